@@ -1,0 +1,15 @@
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/screenSetup.ts'],
+  transform: { '\\.pack$': '<rootDir>/test/assetTransformer.js' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+});
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000 };

@@ -1,0 +1,56 @@
+import type { SqlConnection, SqlReader, SqlWriter } from '@/device/sqlite/types';
+import { createQueue } from '@/lib/queue';
+
+import { MIGRATIONS } from './migrations';
+import { newerDatabaseError } from './problems';
+
+export type { SqlReader, SqlWriter };
+
+export interface Database extends SqlReader {
+  /** Runs the job in a transaction of its own, after every earlier one. */
+  write<Result>(job: (sql: SqlWriter) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Promise<Result>) {
+  await sql.execAsync('BEGIN');
+  try {
+    const result = await job(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and the first error is the one to report.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Brings the file up to date. One from a newer release is refused and left as it is. */
+export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
+  const queue = createQueue();
+  const db: Database = {
+    getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
+    write: (job) => queue(() => inTransaction(connection, job)),
+    close: () => queue(() => connection.closeAsync()),
+  };
+  const [{ user_version: version }] = await db.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  if (version > migrations.length) throw newerDatabaseError();
+  if (version < migrations.length) {
+    const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length};`];
+    await db.write((sql) => sql.execAsync(script.join('\n')));
+  }
+  return db;
+}
+
+/** Holds nothing. Someone whose storage will not open can still talk on it. */
+export function unsavedDatabase(): Database {
+  const nothing: SqlWriter = {
+    getAllAsync: async () => [],
+    execAsync: async () => undefined,
+    runAsync: async () => ({ changes: 0 }),
+  };
+  return { getAllAsync: nothing.getAllAsync, write: (job) => job(nothing), close: async () => undefined };
+}

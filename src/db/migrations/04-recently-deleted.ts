@@ -1,0 +1,7 @@
+export const recentlyDeleted = `
+  CREATE TABLE recently_deleted (
+    id TEXT PRIMARY KEY,
+    data TEXT NOT NULL,
+    removed_at INTEGER NOT NULL
+  );
+`;

@@ -1,0 +1,13 @@
+export type StorageProblem = 'full' | 'newer' | 'broken';
+
+const NEWER = 'The database was written by a newer release';
+const FULL = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|out of space/i;
+
+export const newerDatabaseError = () => new Error(NEWER);
+
+/** What to tell the user about an error from the database or the media folder. */
+export function storageProblemOf(error: unknown): StorageProblem {
+  const description = String(error);
+  if (description.includes(NEWER)) return 'newer';
+  return FULL.test(description) ? 'full' : 'broken';
+}

@@ -1,0 +1,3 @@
+import type { Input } from './types';
+
+export const createInput = (): Input => ({});

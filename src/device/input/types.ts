@@ -1,0 +1,1 @@
+export type Input = Record<never, never>;

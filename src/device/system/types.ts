@@ -1,0 +1,36 @@
+import type { Cancel } from '@/lib/clock';
+
+export interface Secrets {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface Crypto {
+  uuid(): string;
+  /** In hex. */
+  sha256(bytes: Uint8Array): Promise<string>;
+}
+
+export interface Signal {
+  get(): boolean;
+  subscribe(listener: (value: boolean) => void): Cancel;
+}
+
+export interface Haptics {
+  selected(): void;
+  refused(): void;
+}
+
+export interface System {
+  platform: 'phone' | 'browser';
+  secrets: Secrets;
+  crypto: Crypto;
+  haptics: Haptics;
+  online: Signal;
+  foreground: Signal;
+  /** BCP 47 tags, most preferred first. */
+  locales(): string[];
+  /** The bytes of a bundled file, given what importing it returns. */
+  readAsset(asset: number): Promise<Uint8Array>;
+}

@@ -1,0 +1,7 @@
+import type { WithPrediction } from './prediction';
+
+export function withHistory(base: WithPrediction) {
+  return { ...base };
+}
+
+export type WithHistory = Awaited<ReturnType<typeof withHistory>>;

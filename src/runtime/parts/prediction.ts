@@ -1,0 +1,7 @@
+import type { WithSpeech } from './speech';
+
+export function withPrediction(base: WithSpeech) {
+  return { ...base };
+}
+
+export type WithPrediction = Awaited<ReturnType<typeof withPrediction>>;

@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Database } from '@/db/database';
+import { storageProblemOf, type StorageProblem } from '@/db/problems';
+import { listRecords, putRecords } from '@/db/repos/records';
+import { keepReplaced } from '@/db/repos/recentlyDeleted';
+import type { Cancel } from '@/lib/clock';
+import { createLibrary } from '@/services/library';
+import { loadLocalValues } from '@/services/localValues';
+import { recordSchema, SETTINGS_KINDS } from '@/types/records';
+
+import type { Shell } from '../shell';
+
+/** One person's data on this device: a database and a media folder of that name. */
+export interface Space {
+  name: string;
+  db: Database;
+  /** False when the user is talking without storage. Nothing may then be judged unused. */
+  durable: boolean;
+  /** Closes this runtime and opens another space in its place, from now on. */
+  switchTo(name: string): Promise<void>;
+}
+
+export async function withStorage(shell: Shell, { db, ...space }: Space) {
+  const { clock, device } = shell;
+  const storageProblem = createStore<StorageProblem | null>(() => null);
+  const reportStorageFailure = (error: unknown) => storageProblem.setState(storageProblemOf(error));
+
+  const [local, early] = await Promise.all([
+    loadLocalValues(db, reportStorageFailure),
+    listRecords(db, [...SETTINGS_KINDS, 'shortcut', 'substitution']),
+  ]);
+  const serverTimeOffset = local.define('serverTimeOffset', z.int(), 0);
+  const library = createLibrary({
+    // Parsing gives a setting that is newer than the stored record its default.
+    initial: early.map((record) => recordSchema.parse(record)),
+    persist: (revisions) =>
+      db.write(async (sql) => {
+        await keepReplaced(sql, revisions, clock.now());
+        await putRecords(
+          sql,
+          revisions.map(({ after }) => after),
+          { unsent: true },
+        );
+      }),
+    now: () => clock.now() + serverTimeOffset.getState(),
+    uuid: device.crypto.uuid,
+  });
+  library.load(() => listRecords(db, ['category', 'phrase', 'note'])).catch(reportStorageFailure);
+
+  const cleanUps: Cancel[] = [];
+  return {
+    ...shell,
+    db,
+    space,
+    local,
+    library,
+    serverTimeOffset,
+    storageProblem,
+    /** For a write that no form is waiting for. The user is told, and can go on talking. */
+    reportStorageFailure,
+    onClose: (cleanUp: Cancel) => void cleanUps.push(cleanUp),
+    async close() {
+      for (const cleanUp of cleanUps.splice(0).reverse()) cleanUp();
+      await db.close();
+    },
+  };
+}
+
+export type WithStorage = Awaited<ReturnType<typeof withStorage>>;

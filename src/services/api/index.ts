@@ -1,0 +1,2 @@
+export const createApi = (serverUrl: string) => ({ serverUrl });
+export type Api = ReturnType<typeof createApi>;

@@ -1,0 +1,42 @@
+import {
+  DEFAULT_SETTINGS,
+  type RecordKind,
+  type RecordOf,
+  type RecordRef,
+  type SettingsKind,
+  type SyncedRecord,
+} from '@/types/records';
+
+import type { RecordTables } from './types';
+
+export const emptyTables = (): RecordTables => ({
+  profile: new Map(),
+  appearance: new Map(),
+  access: new Map(),
+  typing: new Map(),
+  shortcut: new Map(),
+  substitution: new Map(),
+  category: new Map(),
+  phrase: new Map(),
+  note: new Map(),
+});
+
+/** Copies only the tables that change, so that followers of the others are not woken. */
+export function withRecords(
+  tables: RecordTables,
+  records: readonly SyncedRecord[],
+  gone: readonly RecordRef[] = [],
+): RecordTables {
+  const changed: Partial<Record<RecordKind, Map<string, SyncedRecord>>> = {};
+  const tableOf = (kind: RecordKind) => (changed[kind] ??= new Map<string, SyncedRecord>(tables[kind]));
+  for (const record of records) tableOf(record.kind).set(record.id, record);
+  for (const { kind, id } of gone) tableOf(kind).delete(id);
+  return { ...tables, ...changed } as RecordTables;
+}
+
+export const settingsIn = <Kind extends SettingsKind>(tables: RecordTables, kind: Kind): RecordOf<Kind> =>
+  tables[kind].get(kind) ?? DEFAULT_SETTINGS[kind];
+
+/** A table without its tombstones. */
+export const living = <Item extends SyncedRecord>(table: ReadonlyMap<string, Item>): Item[] =>
+  [...table.values()].filter((record) => !record.deleted);

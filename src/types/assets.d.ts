@@ -1,0 +1,12 @@
+declare module '*.pack' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+import { LANGUAGE_TAGS } from '../enums';
+
+/** A NUL or half an emoji: PostgreSQL stores neither. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+/** Text of at most `max` code points. */
+export const text = (max: number) =>
+  z
+    .string()
+    .refine((value) => value.length <= max || [...value].length <= max, 'tooLong')
+    .refine((value) => !UNSTORABLE.test(value), 'unstorable');
+
+export const languageTag = z.enum(LANGUAGE_TAGS);
+export const hexColor = z.string().regex(/^#[0-9a-f]{6}$/i);
+
+/** The SHA-256 of a picture or recording. It names the file on the device and on the server. */
+export const mediaKey = z.string().regex(/^[0-9a-f]{64}$/);
+
+/** An OpenMoji hexcode. */
+export const symbolId = z.string().regex(/^[0-9A-F-]{4,64}$/);
+
+/**
+ * What every synced record has. The greater `(updatedAt, editId)` wins. Unknown fields are kept,
+ * so that an older app does not strip what a newer one wrote.
+ */
+export const synced = <Kind extends string, Id extends z.ZodType<string>>(kind: Kind, id: Id) =>
+  z.looseObject({
+    kind: z.literal(kind),
+    id,
+    updatedAt: z.int().nonnegative(),
+    editId: z.string().regex(/^[\w-]{0,64}$/),
+    deleted: z.boolean().default(false),
+  });
+
+/** An account has one record of each settings kind, and its id is the kind. */
+export const settings = <Kind extends string>(kind: Kind) => synced(kind, z.literal(kind));

@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+import { mediaKey, synced, text } from './fields';
+
+// prettier-ignore
+export const SHORTCUT_TYPES = [
+  'notes', 'share', 'translate', 'aiChat', 'draw', 'yes', 'no', 'wait', 'sayAgain', 'copy',
+] as const;
+export type ShortcutType = (typeof SHORTCUT_TYPES)[number];
+
+/** A shortcut's id is its type. */
+export const shortcutSchema = synced('shortcut', z.enum(SHORTCUT_TYPES)).extend({
+  enabled: z.boolean(),
+  order: z.int(),
+});
+export type Shortcut = z.infer<typeof shortcutSchema>;
+
+export const MAX_NOTE_TEXT = 20_000;
+
+export const noteSchema = synced('note', z.uuid()).extend({
+  text: text(MAX_NOTE_TEXT),
+  drawingKey: mediaKey.nullable().default(null),
+});
+export type Note = z.infer<typeof noteSchema>;

@@ -1,0 +1,2 @@
+/** Importing a data file gives its path, which the fake device reads. */
+module.exports = { process: (_source, path) => ({ code: `module.exports = ${JSON.stringify(path)};` }) };

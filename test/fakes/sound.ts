@@ -1,0 +1,1 @@
+export const fakeSound = (_clock: unknown) => ({});

@@ -1,0 +1,40 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+function fakeSignal() {
+  let value = true;
+  const listeners = new Set<(value: boolean) => void>();
+  return {
+    get: () => value,
+    subscribe(listener: (value: boolean) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    set(next: boolean) {
+      value = next;
+      for (const listener of listeners) listener(next);
+    },
+  };
+}
+
+export function fakeSystem() {
+  const secrets = new Map<string, string>();
+  return {
+    platform: 'phone' as 'phone' | 'browser',
+    secrets: {
+      get: async (name: string) => secrets.get(name) ?? null,
+      set: async (name: string, value: string) => void secrets.set(name, value),
+      remove: async (name: string) => void secrets.delete(name),
+    },
+    crypto: {
+      uuid: (): string => randomUUID(),
+      sha256: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
+    },
+    haptics: { selected() {}, refused() {} },
+    online: fakeSignal(),
+    foreground: fakeSignal(),
+    locales: () => ['en-GB'],
+    // In tests, importing a data file gives its path.
+    readAsset: async (asset: number) => new Uint8Array(readFileSync(String(asset))),
+  };
+}
