@@ -1,3 +1,4 @@
+import { openFolder } from './folder';
 import type { Media } from './types';
 
-export const createMedia = (): Media => ({});
+export const createMedia = (): Media => ({ folder: openFolder });

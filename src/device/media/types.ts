@@ -6,6 +6,7 @@ export interface MediaFile {
 
 /** One account's pictures and recordings, each under the SHA-256 of its content. */
 export interface MediaFolder {
+  /** The file is there whole or not at all. */
   write(key: string, file: MediaFile): Promise<void>;
   read(key: string): Promise<MediaFile | null>;
   /** An address that an image or a player can load, or null if the file is not here. */
@@ -14,4 +15,7 @@ export interface MediaFolder {
   remove(keys: readonly string[]): Promise<void>;
 }
 
-export type Media = Record<never, never>;
+export interface Media {
+  /** The folder of the space with this name. */
+  folder(space: string): MediaFolder;
+}

@@ -1,0 +1,41 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+
+import type { MediaFolder } from './types';
+
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+/** An SVG can hold scripts. Opened from a blob: address they would run as the app; from data: they cannot. */
+const addressOf = async (blob: Blob) =>
+  blob.type === 'image/svg+xml'
+    ? `data:${blob.type};base64,${toBase64(await bytesOf(blob))}`
+    : URL.createObjectURL(blob);
+
+export function openFolder(space: string): MediaFolder {
+  const store = createStore(`${space}-media`, 'files');
+  // A stored Blob stays on disk, so keeping its address costs no memory.
+  const addresses = new Map<string, string>();
+
+  return {
+    write: (key, { bytes, type }) => set(key, new Blob([bytes as Uint8Array<ArrayBuffer>], { type }), store),
+    async read(key) {
+      const blob = await get<Blob>(key, store);
+      return blob ? { bytes: await bytesOf(blob), type: blob.type } : null;
+    },
+    async uri(key) {
+      if (!addresses.has(key)) {
+        const blob = await get<Blob>(key, store);
+        if (blob && !addresses.has(key)) addresses.set(key, await addressOf(blob));
+      }
+      return addresses.get(key) ?? null;
+    },
+    keys: () => keys<string>(store),
+    async remove(unwanted) {
+      await delMany([...unwanted], store);
+      for (const key of unwanted) {
+        URL.revokeObjectURL(addresses.get(key) ?? '');
+        addresses.delete(key);
+      }
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { createDeviceShelf } from './shelf';
+export type * from './types';
