@@ -1,20 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { MEDIA_EXTENSIONS } from '@/lib/mediaType';
+
 import type { MediaFolder } from './types';
 
 /** iOS chooses a decoder by the file's extension, which is also how a file remembers its type. */
-const EXTENSIONS: Record<string, string> = {
-  'audio/wav': 'wav',
-  'audio/mp4': 'm4a',
-  'audio/mpeg': 'mp3',
-  'audio/aac': 'aac',
-  'audio/flac': 'flac',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/svg+xml': 'svg',
-  'image/gif': 'gif',
-  'image/webp': 'webp',
-};
+const EXTENSIONS: Record<string, string> = MEDIA_EXTENSIONS;
 
 /** Paths are worked out afresh each time, because an update can move the app's documents. */
 export function openFolder(space: string): MediaFolder {

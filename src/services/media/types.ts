@@ -8,6 +8,8 @@ export interface MediaShelf {
   read(key: string): Promise<MediaFile | null>;
   /** An address that an image or a player can load, or null if the file has not arrived yet. */
   uri(key: string): Promise<string | null>;
+  /** Takes back one `add` for each key, and removes the files that nothing else needs. */
+  discard(keys: readonly string[]): Promise<void>;
   /** Follows files as they are stored. A record can arrive long before its media. */
   onAdded(listener: (key: string) => void): Cancel;
 }
@@ -15,8 +17,6 @@ export interface MediaShelf {
 /** The shelf on a communicator's device. */
 export interface DeviceShelf extends MediaShelf {
   keys(): Promise<string[]>;
-  /** Takes back one `add` for each key, and removes the files that nothing else needs. */
-  discard(keys: readonly string[]): Promise<void>;
   /** Removes the files that nothing needs, except those added since the app started. */
   sweep(): Promise<void>;
 }

@@ -1,0 +1,1 @@
+export { byOrder, ordersAfter, placeAt } from './order';
