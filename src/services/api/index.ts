@@ -1,2 +1,3 @@
-export const createApi = (serverUrl: string) => ({ serverUrl });
-export type Api = ReturnType<typeof createApi>;
+export { createApi, type Api, type CallOptions, type Download } from './client';
+export { apiError, failureOf, type ApiFailure } from './failure';
+export { pushBatches } from './pushBatches';

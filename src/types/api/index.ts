@@ -1,0 +1,6 @@
+export * from './auth';
+export * from './engines';
+export * from './errors';
+export * from './media';
+export * from './sync';
+export * from './training';

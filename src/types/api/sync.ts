@@ -1,0 +1,72 @@
+import * as z from 'zod';
+
+import { recordSchema, type SyncedRecord } from '../records';
+
+/** The most that one push or one page of a pull holds. */
+export const MAX_SYNC_RECORDS = 500;
+export const MAX_SYNC_BYTES = 2 * 1024 * 1024;
+export const MAX_RECORD_BYTES = 128 * 1024;
+/** An edit stamped further ahead of the server's clock is refused, or it would win for ever. */
+export const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+export const TOMBSTONE_DAYS = 30;
+
+const stamp = z.iso.datetime({ offset: true });
+
+/** Each field echoes the previous reply: its `cursor`, `generation` and, between pages, its `floor`. */
+export const pullQuerySchema = z.object({
+  since: stamp.optional(),
+  generation: z.string().max(100).optional(),
+  floor: stamp.optional(),
+});
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+const anyRecords = z.array(z.looseObject({ kind: z.string(), id: z.string() }));
+
+/** A record that only a newer app understands must not hold up the others. */
+function sortOut(received: z.infer<typeof anyRecords>) {
+  const records: SyncedRecord[] = [];
+  const unreadable: { kind: string; id: string }[] = [];
+  for (const candidate of received) {
+    const { data } = recordSchema.safeParse(candidate);
+    if (data) records.push(data);
+    else unreadable.push({ kind: candidate.kind, id: candidate.id });
+  }
+  return { records, unreadable };
+}
+
+export const pullReplySchema = z
+  .object({
+    records: anyRecords,
+    more: z.boolean(),
+    cursor: stamp,
+    /** This page starts from the beginning, so the pass that it opens lists every record. */
+    reset: z.boolean(),
+    /** The server may have lost writes: drop nothing and push everything. Comes with `reset`. */
+    restored: z.boolean(),
+    /** The stamp of the newest purged tombstone. */
+    floor: stamp,
+    generation: z.string(),
+    serverTime: stamp,
+  })
+  .transform((page) => ({ ...page, ...sortOut(page.records) }));
+export type PullReply = z.infer<typeof pullReplySchema>;
+
+/** Records are checked one by one, so that a bad one blocks no other. */
+export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_SYNC_RECORDS) });
+
+const refusedRecordSchema = z.object({
+  /** Its place in the push. */
+  index: z.int(),
+  reason: z.enum(['invalid', 'tooLarge', 'future']),
+});
+export type RefusedRecord = z.infer<typeof refusedRecordSchema>;
+
+export const pushReplySchema = z
+  .object({
+    /** The server's copy wherever it differs from what was sent: it won, or has more uses. */
+    records: anyRecords,
+    refused: z.array(refusedRecordSchema),
+    serverTime: stamp,
+  })
+  .transform((reply) => ({ ...reply, ...sortOut(reply.records) }));
+export type PushReply = z.infer<typeof pushReplySchema>;
