@@ -1,0 +1,86 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LanguageTag } from '@/types/enums';
+import type { NGram } from '@/types/ngram';
+
+export interface Query {
+  lang: LanguageTag;
+  /** The text before the caret, without any ten-key presses or reading still to be resolved. */
+  before: string;
+  count: number;
+}
+
+export interface WordQuery extends Query {
+  /** The letters on the keys around a letter's, for mending a slip. Without it, any letter may be meant. */
+  neighbours?: (letter: string) => string;
+}
+
+export interface Suggestion {
+  /** As written inside a sentence. The message model adds a sentence's capital and the spaces. */
+  word: string;
+  /** How many UTF-16 units before the caret it takes the place of. With 0 it is the next word. */
+  replaces: number;
+}
+
+/** One entry for each press of an ambiguous key, holding that key's letters: `['ghi', 'mno']`. */
+export type Presses = readonly string[];
+
+export interface Resolution {
+  /** The likeliest word of exactly these presses, if there is one. */
+  word: string | null;
+  /** What to show meanwhile: `word`, else the start of the likeliest longer word, else the keys' first letters. */
+  shown: string;
+  /** The other words of these presses and the longer ones, likeliest first. */
+  others: string[];
+}
+
+export interface Candidate {
+  text: string;
+  /** How many letters (or presses) at the start of the reading it stands for. */
+  consumes: number;
+}
+
+export interface LearnedWord {
+  word: string;
+  count: number;
+  lastUsed: number;
+}
+
+export type PackStatus = 'loading' | 'ready' | 'failed';
+
+export interface PredictionState {
+  /** Only the chosen languages are here. Without its pack, a language offers the user's own words. */
+  packs: Partial<Record<LanguageTag, PackStatus>>;
+  /** Goes up whenever the same question could get a new answer. */
+  revision: number;
+}
+
+/** Lookups answer at once from whatever has loaded. Changes reject when they cannot be stored. */
+export interface Prediction {
+  store: Pick<StoreApi<PredictionState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Loads these languages, tries failed packs again and lets go of the rest. Never rejects. */
+  use(langs: readonly LanguageTag[]): Promise<void>;
+
+  /** Completions of the word at the caret, or next words. Half-built Hangul syllables match too. */
+  predict(query: WordQuery): Suggestion[];
+  /** Ten-key: the words that a run of presses may spell. */
+  resolve(query: Query & { presses: Presses }): Resolution;
+  /** Chinese and Japanese: what toneless pinyin or hiragana may be written as, likeliest first. */
+  convert(query: Query & { reading: string | Presses }): Candidate[];
+
+  /** For a message that was spoken or shared. */
+  learn(text: string, lang: LanguageTag): Promise<void>;
+  /** Takes back one `learn` of each message. */
+  unlearn(messages: readonly { text: string; lang: LanguageTag }[]): Promise<void>;
+  /** Removes a word, and all that was learned to follow it. */
+  forget(word: string, lang: LanguageTag): Promise<void>;
+  /** Of one language, or of all. */
+  forgetAll(lang?: LanguageTag): Promise<void>;
+  /** Most used first. `search` matches anywhere in a word, whatever its capitals and accents. */
+  listWords(lang: LanguageTag, search?: string): Promise<LearnedWord[]>;
+
+  /** Everything learned, in every language, for a backup. */
+  exportNGrams(): Promise<NGram[]>;
+  /** Keeps the larger count and the later use of each, so restoring twice changes nothing. */
+  mergeNGrams(ngrams: readonly NGram[]): Promise<void>;
+}
