@@ -1,0 +1,90 @@
+import { carryOn, choose, enter, fromTop, leave, move, present, timeUp, unchanged, wait } from './moves';
+import { isScanning, relocate } from './position';
+import type { Command, Outcome, ScanContext, ScanEvent, ScanState } from './types';
+
+export const SCAN_OFF: ScanState = {
+  phase: 'off',
+  levels: [],
+  lit: false,
+  idleSteps: 0,
+  staying: false,
+  resting: false,
+  held: false,
+  waitMs: null,
+  due: 0,
+  ticket: 0,
+};
+
+function obey(before: ScanState, command: Command, heard: ScanContext): Outcome {
+  const { options } = heard;
+  const state = { ...before, held: false, idleSteps: 0 };
+  // Any press cuts an announcement short.
+  const context = heard.sound === 'announcement' ? { ...heard, sound: null } : heard;
+  if (state.phase === 'paused') return fromTop(state, context);
+  if (state.phase === 'speaking') {
+    // Someone who selects by keeping still has only the one input to stop it with.
+    const stops = command === 'select' || options.selectSource === 'dwell';
+    return stops ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
+  }
+  if (!isScanning(state)) return unchanged(state);
+  if (command === 'back') return leave(state, context);
+  if (command !== 'select') return move(state, command === 'next' ? 1 : -1, context);
+  return state.phase === 'cueing' && options.waitForCue ? unchanged(state) : choose(state, context);
+}
+
+function followTree(state: ScanState, context: ScanContext): Outcome {
+  if (!isScanning(state)) return unchanged(state);
+  const { id, children = [] } = state.levels[0].group;
+  if (id !== context.tree.id || children.length === 0) return fromTop(state, context);
+  const { levels, found } = relocate(state.levels, context.tree, context.options);
+  // A press may already be on its way to the stop that went. It must not land on the neighbour.
+  return found ? unchanged({ ...state, levels }) : present({ ...state, levels, lit: false }, context);
+}
+
+function followSound(state: ScanState, context: ScanContext): Outcome {
+  if (state.phase === 'speaking') return carryOn(state, context);
+  return isScanning(state) ? present(state, context, context.options.firstStopExtraMs) : unchanged(state);
+}
+
+/** A press belongs to the stop that was lit when it began, so time stands still while it is judged. */
+function freeze(state: ScanState, now: number): Outcome {
+  if (state.held || state.phase !== 'waiting' || state.waitMs === null)
+    return unchanged({ ...state, held: true });
+  return wait({ ...state, held: true, waitMs: Math.max(0, state.due - now) }, now);
+}
+
+/** The scanner: what follows from an event, as a new state and the things to do. */
+export function scan(state: ScanState, event: ScanEvent, context: ScanContext): Outcome {
+  if (event.type === 'start') return fromTop({ ...SCAN_OFF, ticket: state.ticket }, context, 0);
+  if (state.phase === 'off' || ('ticket' in event && event.ticket !== state.ticket)) return unchanged(state);
+  switch (event.type) {
+    case 'stop':
+      return enter({ ...SCAN_OFF, ticket: state.ticket }, 'off');
+    case 'suspend':
+      return enter({ ...state, held: false }, 'suspended');
+    case 'resume':
+      return state.phase === 'suspended' ? enter(state, 'paused') : unchanged(state);
+    case 'rest':
+      return enter({ ...state, resting: true }, 'paused');
+    case 'wake':
+      return fromTop({ ...state, resting: false }, context);
+    case 'hold':
+      return freeze(state, context.now);
+    case 'release': {
+      const released = { ...state, held: false };
+      return state.held && state.phase === 'waiting' ? wait(released, context.now) : unchanged(released);
+    }
+    case 'treeChanged':
+      return followTree(state, context);
+    case 'soundChanged':
+      return followSound(state, context);
+    case 'timer':
+      return timeUp(state, context);
+    case 'cued':
+      return wait(state, context.now);
+    case 'drawn':
+      return carryOn(state, context);
+    default:
+      return obey(state, event.type, context);
+  }
+}
