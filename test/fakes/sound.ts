@@ -1,1 +1,73 @@
-export const fakeSound = (_clock: unknown) => ({});
+import type { Clip, Delivery, DeviceVoice, Progress, Utterance } from '@/device/sound/types';
+import type { Clock } from '@/lib/clock';
+import { LANGUAGE_TAGS } from '@/types/enums';
+
+export const deviceVoice = (id: string, locale: string, more: Partial<DeviceVoice> = {}): DeviceVoice => ({
+  id,
+  name: id,
+  locale,
+  network: false,
+  favoured: false,
+  ...more,
+});
+
+/** `unreported` makes sound but never calls back; `dead` does neither; `stuck` claims to speak for ever. */
+type Behaviour = 'works' | 'fails' | 'unreported' | 'dead' | 'stuck';
+
+/** An engine with the offline voice `<tag>-voice` for every language. */
+export function fakeSound(clock: Clock) {
+  let voices = LANGUAGE_TAGS.map((tag) => deviceVoice(`${tag}-voice`, tag));
+  let busy = false;
+  let cancelEnd = () => {};
+  const listeners = new Set<() => void>();
+
+  function begin(what: Utterance | Clip, progress: Progress) {
+    sound.stop();
+    const behaviour = sound.behaviourOf(what);
+    if (behaviour === 'fails') return progress.onError();
+    busy = behaviour !== 'dead';
+    if (behaviour === 'dead' || behaviour === 'stuck') return;
+    if (behaviour === 'works') progress.onStart('text' in what ? undefined : sound.durationMs);
+    cancelEnd = clock.after(sound.durationMs, () => {
+      busy = false;
+      if (behaviour === 'works') progress.onEnd();
+    });
+  }
+
+  const sound = {
+    /** All that the engine was given, cues included, with the clock's `elapsed`. */
+    said: [] as (Utterance & { at: number })[],
+    played: [] as (Clip & Delivery & { at: number })[],
+    audioModeRestored: 0,
+    /** How long each utterance and clip lasts. */
+    durationMs: 500,
+    behaviourOf: (_what: Utterance | Clip): Behaviour => 'works',
+    setVoices(next: DeviceVoice[], { announce = true } = {}) {
+      voices = next;
+      if (announce) for (const listener of listeners) listener();
+    },
+
+    listVoices: async () => voices,
+    onVoicesChanged(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    say(utterance: Utterance, progress: Progress) {
+      sound.said.push({ ...utterance, at: clock.elapsed() });
+      begin(utterance, progress);
+    },
+    isSpeaking: async () => busy,
+    play(clip: Clip, delivery: Delivery, progress: Progress) {
+      sound.played.push({ ...clip, ...delivery, at: clock.elapsed() });
+      begin(clip, progress);
+    },
+    stop() {
+      busy = false;
+      cancelEnd();
+    },
+    async restoreAudioMode() {
+      sound.audioModeRestored++;
+    },
+  };
+  return sound;
+}

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { LANGUAGE_TAGS } from '../../src/types/enums';
+
+export interface FakeVoice {
+  name: string;
+  lang: string;
+  /** False marks a network voice. */
+  localService?: boolean;
+}
+
+export interface VoiceOptions {
+  /** By default, the offline voice `<tag>-voice` for every language. */
+  voices?: FakeVoice[];
+  /** The list is empty for this long. */
+  lateMs?: number;
+  /** How long each utterance lasts. */
+  durationMs?: number;
+  /** The engine takes utterances and does nothing. */
+  dead?: boolean;
+}
+
+export interface Spoken {
+  text: string;
+  voice: string;
+  lang: string;
+  rate: number;
+  volume: number;
+  /** `performance.now()` when the engine was called. */
+  at: number;
+}
+
+type FakeEngine = SpeechSynthesis & { spoken: Spoken[]; setVoices(voices: FakeVoice[]): void };
+
+export const ALL_VOICES: FakeVoice[] = LANGUAGE_TAGS.map((lang) => ({ name: `${lang}-voice`, lang }));
+
+// Source text, because tsx adds helpers to a function that the page would not have.
+const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead }) => {
+  let list = [];
+  let current = null;
+  let timer;
+  const engine = Object.assign(new EventTarget(), {
+    spoken: [],
+    speaking: false,
+    getVoices: () => list,
+    setVoices(next) {
+      list = next.map((voice) => ({ voiceURI: voice.name, localService: true, default: false, ...voice }));
+      engine.dispatchEvent(new Event('voiceschanged'));
+    },
+    speak(utterance) {
+      const { text, voice, lang, rate, volume } = utterance;
+      engine.spoken.push({ text, voice: voice.name, lang, rate, volume, at: performance.now() });
+      if (dead) return;
+      current = utterance;
+      engine.speaking = true;
+      queueMicrotask(() => utterance.onstart?.());
+      timer = setTimeout(() => {
+        current = null;
+        engine.speaking = false;
+        utterance.onend?.();
+      }, durationMs);
+    },
+    cancel() {
+      clearTimeout(timer);
+      engine.speaking = false;
+      current?.onerror?.({ error: 'interrupted' });
+      current = null;
+    },
+  });
+  if (lateMs) setTimeout(() => engine.setVoices(voices), lateMs);
+  else engine.setVoices(voices);
+  Object.defineProperty(window, 'speechSynthesis', { value: engine, configurable: true });
+  window.SpeechSynthesisUtterance = function (text) {
+    this.text = text;
+  };
+}`;
+
+/** Gives the page a fake speech engine from its next load on. A later call replaces an earlier one. */
+export async function installVoices(page: Page, options: VoiceOptions = {}) {
+  const settings = { voices: ALL_VOICES, durationMs: 50, ...options };
+  await page.addInitScript(`(${FAKE_ENGINE})(${JSON.stringify(settings)})`);
+}
+
+/** What the engine has been given since the page loaded. */
+export const spoken = (page: Page) => page.evaluate(() => (speechSynthesis as FakeEngine).spoken);
+
+export const spokenTexts = async (page: Page) => (await spoken(page)).map(({ text }) => text);
+
+/** Adds or removes voices while the app runs. */
+export const setVoices = (page: Page, voices: FakeVoice[]) =>
+  page.evaluate((next) => (speechSynthesis as FakeEngine).setVoices(next), voices);

@@ -1,0 +1,2 @@
+export { createSpeech, type Speech } from './speech';
+export type * from './types';

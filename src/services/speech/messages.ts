@@ -1,0 +1,61 @@
+import type { LanguageTag } from '@/types/enums';
+
+import type { Channel } from './channel';
+import type { Manner, Output } from './output';
+import { createRemedies, type Obstacle, type RemedyDeps } from './remedies';
+import type { Outcome, Passage, Sounding, Voice } from './types';
+
+interface MessageDeps extends RemedyDeps {
+  channel: Channel;
+  output: Output;
+  manner(): Manner;
+}
+
+/** Voices that speak this one message in place of the usual ones. */
+type StandIns = Partial<Record<LanguageTag, Voice>>;
+
+type Attempt = Outcome | (Obstacle & { rest: readonly Passage[] });
+
+/** Says passages aloud for others to hear, or makes sure that the user knows why not. */
+export function createMessenger(deps: MessageDeps) {
+  const { channel, output, voices, online, manner } = deps;
+  const remedies = createRemedies(deps);
+  const isOutOfReach = (voice: Voice) => voice.source !== 'device' && !online.get();
+
+  async function attempt(passages: readonly Passage[], standIns: StandIns, signal: AbortSignal): Promise<Attempt> {
+    const voiceFor = (lang: LanguageTag) => standIns[lang] ?? voices.voiceFor(lang);
+    // With the voices at hand nothing is awaited, so the engine is called within the tap.
+    if (passages.some(({ lang }) => !voiceFor(lang))) await Promise.all([voices.listed, voices.refresh()]);
+    if (signal.aborted) return 'stopped';
+
+    let voiceless: LanguageTag | undefined;
+    for (const [index, { text, lang }] of passages.entries()) {
+      const voice = voiceFor(lang);
+      if (!voice) {
+        // One foreign name must not silence the rest of the message.
+        voiceless ??= lang;
+        continue;
+      }
+      if (!standIns[lang]) remedies.noteStandIn(lang, voice);
+      const ending = isOutOfReach(voice) ? 'failed' : await output.say(text, voice, manner(), signal);
+      if (ending === 'stopped') return 'stopped';
+      if (ending === 'failed') {
+        return { kind: isOutOfReach(voice) ? 'offline' : 'failed', lang, voice, rest: passages.slice(index) };
+      }
+    }
+    return voiceless ? { kind: 'noVoice', lang: voiceless, rest: passages } : 'spoken';
+  }
+
+  return async function deliver(
+    passages: readonly Passage[],
+    sounding: Sounding,
+    standIns: StandIns = {},
+  ): Promise<Outcome> {
+    const result = await channel.run(sounding, (signal) => attempt(passages, standIns, signal));
+    if (typeof result === 'string') return result;
+    // The channel is free again by now, so the scan runs and a switch user can answer a dialog.
+    const mayRetry = sounding.kind === 'message' && !standIns[result.lang];
+    const voice = mayRetry ? await remedies.overcome(result) : remedies.mention(result);
+    return voice ? deliver(result.rest, sounding, { ...standIns, [result.lang]: voice }) : 'unspoken';
+  };
+}

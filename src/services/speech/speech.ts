@@ -1,0 +1,130 @@
+import callSound from '@assets/sounds/call.wav';
+import leave from '@assets/sounds/leave.wav';
+import pause from '@assets/sounds/pause.wav';
+import wrap from '@assets/sounds/wrap.wav';
+
+import { stringsIn } from '@/i18n';
+import { createQueue } from '@/lib/queue';
+import { living, type Library } from '@/services/library';
+import type { LanguageTag } from '@/types/enums';
+
+import { createChannel } from './channel';
+import { createMessenger } from './messages';
+import { createOutput, type Manner } from './output';
+import { passagesOf } from './passages';
+import type { RemedyDeps } from './remedies';
+import type { Outcome, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { VoiceListDeps } from './voiceList';
+import { createVoices } from './voices';
+
+type SpeechDeps = VoiceListDeps & Omit<RemedyDeps, 'voices'> & { library: Library };
+
+const TONES: Record<Tone, number> = { wrap, leave, pause };
+
+/** A large voice can take seconds to load for its first sentence. */
+const ALOUD: Manner = { rate: 1, volume: 1, patienceMs: 4000 };
+/** The scan waits for each cue, so a broken engine must not hold it for long. */
+const CUE_PATIENCE_MS = 1000;
+
+/** The one way to make sound. */
+export function createSpeech(deps: SpeechDeps) {
+  const { clock, sound, server, library, i18n, notices } = deps;
+  const voices = createVoices(deps);
+  const channel = createChannel(sound);
+  const output = createOutput(clock, sound, server);
+  const manner = () => ({ ...ALOUD, rate: library.settings('profile').speechRate });
+  const deliver = createMessenger({ ...deps, voices, channel, output, manner });
+  /** Typed words waiting to be said. Replacing the queue drops them. */
+  let typed = createQueue();
+
+  function cueManner(): Manner {
+    const { previewRate, previewVolume } = library.settings('access');
+    return { rate: previewRate, volume: previewVolume, patienceMs: CUE_PATIENCE_MS };
+  }
+
+  function prepare(text: string, lang: LanguageTag) {
+    const { primaryLang, secondaryLang } = library.settings('profile');
+    const pronunciations = living(library.store.getState().substitution).filter(({ use }) => use === 'pronunciation');
+    return passagesOf({ text, lang }, lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
+  }
+
+  function speak(text: string, lang: LanguageTag, { tag, asTyped }: SpeakOptions = {}): Promise<Outcome> {
+    const say = () => deliver(prepare(text, lang), { kind: asTyped ? 'typed' : 'message', tag: tag ?? null });
+    if (!asTyped) {
+      typed = createQueue();
+      return say();
+    }
+    const queue = typed;
+    return queue(async () => {
+      await channel.quiet();
+      return queue === typed ? say() : 'stopped';
+    });
+  }
+
+  /** Plays a recording, or speaks its text if it cannot be played. */
+  async function play({ uri, text, lang }: Recording, { tag }: SpeakOptions = {}): Promise<Outcome> {
+    const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
+      const address = uri === null || typeof uri === 'string' ? uri : await uri.catch(() => null);
+      if (signal.aborted) return 'stopped';
+      return address === null ? 'failed' : output.play({ uri: address }, ALOUD, signal);
+    });
+    if (ending !== 'failed') return ending === 'ended' ? 'spoken' : ending;
+    notices.problem(i18n.t('speech.cannotPlay'));
+    return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag });
+  }
+
+  /** Cues and tones are for the user alone, and give way to whatever others are listening to. */
+  async function privately(job: (signal: AbortSignal) => Promise<unknown>) {
+    if (!channel.isSounding()) await channel.run(null, job);
+  }
+
+  function stop() {
+    typed = createQueue();
+    channel.stop();
+  }
+
+  // Speech does not depend on it, and the watchdog reports any silence that follows.
+  const restoreAudioMode = () => sound.restoreAudioMode().catch(() => undefined);
+  void restoreAudioMode();
+
+  return {
+    store: channel.store,
+    voices,
+    speak,
+    play,
+    stop,
+    /** Call after recording or showing a video, which both change how iOS routes sound. */
+    restoreAudioMode,
+
+    /** Resolves when the cue has ended, been replaced or been given up on. */
+    cue: (text: string, lang: LanguageTag) =>
+      privately(async (signal) => {
+        for (const passage of prepare(text, lang)) {
+          const voice = voices.cueVoiceFor(passage.lang);
+          if (voice && (await output.say(passage.text, voice, cueManner(), signal)) !== 'ended') return;
+        }
+      }),
+    tone: (tone: Tone) => privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(), rate: 1 }, signal)),
+    stopCue() {
+      if (!channel.isSounding()) channel.stop();
+    },
+
+    async call() {
+      const ending = await channel.run({ kind: 'call', tag: null }, (signal) => output.play({ asset: callSound }, ALOUD, signal));
+      if (ending === 'failed') notices.problem(i18n.t('speech.cannotPlay'));
+    },
+
+    /** Lets a voice say a sentence of ours. Its id is the tag of what is sounding. */
+    async sample(voice: Voice, lang: LanguageTag) {
+      const text = (await stringsIn(i18n, lang))('speech.sample');
+      return deliver([{ text, lang }], { kind: 'sample', tag: voice.id }, { [lang]: voice });
+    },
+
+    close() {
+      stop();
+      voices.close();
+    },
+  };
+}
+
+export type Speech = ReturnType<typeof createSpeech>;

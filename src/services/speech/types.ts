@@ -1,0 +1,46 @@
+import type { Api } from '@/services/api';
+import type { LanguageTag } from '@/types/enums';
+
+export interface Voice {
+  id: string;
+  name: string;
+  /** The engine's own tag. */
+  locale: string;
+  /** Null for a language that is not one of Sayleaf's. */
+  lang: LanguageTag | null;
+  /** Only `device` keeps the text here: `network` sends it to the voice's maker, `server` to ours. */
+  source: 'device' | 'network' | 'server';
+  /** It borrows another language's sounds. */
+  approximate?: boolean;
+}
+
+/** After `unspoken` the user has been told why, and the caller shows the text instead. */
+export type Outcome = 'spoken' | 'stopped' | 'unspoken';
+
+/** What others can hear. Cues and tones are not part of it. */
+export interface Sounding {
+  kind: 'message' | 'typed' | 'call' | 'sample';
+  /** The caller's own mark, so that a tile can show that it is the one playing. */
+  tag: string | null;
+}
+
+export interface SpeakOptions {
+  tag?: string;
+  /** For a word or sentence just typed: it waits its turn, and never opens a dialog. */
+  asTyped?: boolean;
+}
+
+/** Text for one voice. */
+export interface Passage {
+  text: string;
+  lang: LanguageTag;
+}
+
+export interface Recording extends Passage {
+  /** Null if the file is not on this device. */
+  uri: string | null | Promise<string | null>;
+}
+
+export type Tone = 'wrap' | 'leave' | 'pause';
+
+export type OnlineEngine = Pick<Api, 'voices' | 'tts'>;

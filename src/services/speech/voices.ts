@@ -1,0 +1,66 @@
+import * as z from 'zod';
+
+import type { Library, SaveOptions } from '@/services/library';
+import type { LanguageTag } from '@/types/enums';
+import { languageTag } from '@/types/records/fields';
+
+import type { Voice } from './types';
+import { createVoiceList, isServerId, type VoiceListDeps } from './voiceList';
+
+/** Which voice speaks each language on this device. */
+export function createVoices({ library, ...deps }: VoiceListDeps & { library: Library }) {
+  const list = createVoiceList(deps);
+  const choices = deps.local.define('chosenVoices', z.partialRecord(languageTag, z.string()), {});
+  const find = (wanted: (voice: Voice) => boolean) => list.store.getState().voices.find(wanted) ?? null;
+
+  function profileField(lang: LanguageTag) {
+    const { primaryLang, secondaryLang } = library.settings('profile');
+    if (lang === primaryLang) return 'primaryVoiceId';
+    return lang === secondaryLang ? 'secondaryVoiceId' : null;
+  }
+
+  /** What was chosen on another device counts where this one has the same voice. */
+  function syncedChoice(lang: LanguageTag) {
+    const field = profileField(lang);
+    const id = field && library.settings('profile')[field];
+    return find((voice) => voice.id === id && voice.lang === lang);
+  }
+
+  const ownChoice = (lang: LanguageTag) => find(({ id }) => id === choices.getState()[lang]);
+
+  const bestOffline = (lang: LanguageTag, except?: Voice) =>
+    find((voice) => voice.lang === lang && voice.source === 'device' && voice.id !== except?.id);
+
+  /** Only a choice can give a voice that sends the text away. */
+  const voiceFor = (lang: LanguageTag) => ownChoice(lang) ?? syncedChoice(lang) ?? bestOffline(lang);
+
+  /** Cues spell out what the user has not yet decided to say, so they never leave the device. */
+  function cueVoiceFor(lang: LanguageTag) {
+    const { previewVoiceId } = library.settings('access');
+    const preview = find((voice) => voice.id === previewVoiceId && voice.lang === lang);
+    return [preview, voiceFor(lang)].find((voice) => voice?.source === 'device') ?? bestOffline(lang);
+  }
+
+  const { primaryVoiceId, secondaryVoiceId } = library.settings('profile');
+  if ([primaryVoiceId, secondaryVoiceId].some(isServerId)) void list.refreshOnline();
+
+  return {
+    ...list,
+    choices,
+    voiceFor,
+    cueVoiceFor,
+    bestOffline,
+    bestOnline: (lang: LanguageTag) => find((voice) => voice.lang === lang && voice.source !== 'device'),
+    /** The choice is kept all the same, in case the voice comes back. */
+    hasGone: (lang: LanguageTag) => lang in choices.getState() && ownChoice(lang) === null,
+    async choose(lang: LanguageTag, voiceId: string, options?: SaveOptions) {
+      const field = profileField(lang);
+      await Promise.all([
+        choices.set({ ...choices.getState(), [lang]: voiceId }),
+        field && library.saveSettings('profile', { [field]: voiceId }, options),
+      ]);
+    },
+  };
+}
+
+export type Voices = ReturnType<typeof createVoices>;
