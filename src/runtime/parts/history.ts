@@ -1,7 +1,9 @@
+import { createHistory } from '@/services/history';
+
 import type { WithPrediction } from './prediction';
 
 export function withHistory(base: WithPrediction) {
-  return { ...base };
+  return { ...base, history: createHistory({ ...base, uuid: base.device.crypto.uuid }) };
 }
 
-export type WithHistory = Awaited<ReturnType<typeof withHistory>>;
+export type WithHistory = ReturnType<typeof withHistory>;

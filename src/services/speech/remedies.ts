@@ -1,6 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { Signal, System } from '@/device/system/types';
+import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
 import type { Voice } from './types';
@@ -38,7 +39,7 @@ export function createRemedies(deps: RemedyDeps) {
   const toldGone = new Set<LanguageTag>();
 
   function describe({ kind, lang }: Obstacle) {
-    if (kind === 'noVoice') return i18n.t('speech.noVoice', { language: i18n.t(`keys.languages.${lang}`) });
+    if (kind === 'noVoice') return i18n.t('speech.noVoice', { language: LANGUAGES[lang].ownName });
     return i18n.t(kind === 'offline' ? 'speech.needsInternet' : 'speech.voiceFailed');
   }
 

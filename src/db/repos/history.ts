@@ -1,0 +1,76 @@
+import { searchFold } from '@/lib/text';
+import type { LanguageTag } from '@/types/enums';
+import type { HistoryEntry } from '@/types/history';
+
+import type { SqlReader, SqlWriter } from '../database';
+
+export interface HistoryQuery {
+  /** Every word of it must occur, whatever the capitals and accents. */
+  search?: string;
+  /** All of them, if left out. */
+  limit?: number;
+  offset?: number;
+}
+
+/** One wording, however often it was said. */
+export type SentenceRow = [text: string, folded: string, lang: LanguageTag, uses: number, lastAt: number];
+
+const NEWEST_FIRST = 'ORDER BY spoken_at DESC, seq DESC';
+const MAX_SEARCH_WORDS = 20;
+const ROWS_PER_INSERT = 1000;
+
+function matching(search = '') {
+  const words = searchFold(search).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+  return { words, where: words.map(() => 'instr(folded, ?)').join(' AND ') || 'TRUE' };
+}
+
+export async function listHistory(db: SqlReader, { search, limit = -1, offset = 0 }: HistoryQuery = {}): Promise<HistoryEntry[]> {
+  const { words, where } = matching(search);
+  const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
+    `SELECT id, text, lang, spoken_at AS spokenAt, taught FROM history
+     WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+    [...words, limit, offset],
+  );
+  return rows.map((row) => ({ ...row, taught: row.taught === 1 }));
+}
+
+export async function countHistory(db: SqlReader, search?: string): Promise<number> {
+  const { words, where } = matching(search);
+  const rows = await db.getAllAsync<{ total: number }>(`SELECT count(*) AS total FROM history WHERE ${where}`, words);
+  return rows[0]?.total ?? 0;
+}
+
+/** The wordings among the latest messages. They come as one value, which is much quicker than rows. */
+export async function recentSentences(db: SqlReader, messages: number): Promise<SentenceRow[]> {
+  const rows = await db.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_array(text, folded, lang, uses, last_at)) AS json FROM (
+       SELECT text, folded, lang, count(*) AS uses, max(spoken_at) AS last_at
+       FROM (SELECT text, folded, lang, spoken_at FROM history ${NEWEST_FIRST} LIMIT ?)
+       GROUP BY lang, folded)`,
+    [messages],
+  );
+  return rows.flatMap(({ json }) => JSON.parse(json) as SentenceRow[]);
+}
+
+/** Takes them oldest first. An entry that is there already is left as it is. */
+export async function addHistory(db: SqlWriter, entries: readonly HistoryEntry[]): Promise<void> {
+  for (let start = 0; start < entries.length; start += ROWS_PER_INSERT) {
+    const rows = entries
+      .slice(start, start + ROWS_PER_INSERT)
+      .map(({ id, text, lang, spokenAt, taught }) => [id, text, searchFold(text), lang, spokenAt, taught]);
+    await db.runAsync(
+      `INSERT OR IGNORE INTO history (id, text, folded, lang, spoken_at, taught)
+       SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5 FROM json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+  }
+}
+
+/** False if it had gone already. */
+export async function deleteHistoryEntry(db: SqlWriter, id: string): Promise<boolean> {
+  return (await db.runAsync('DELETE FROM history WHERE id = ?', [id])).changes > 0;
+}
+
+export async function clearHistory(db: SqlWriter): Promise<void> {
+  await db.runAsync('DELETE FROM history', []);
+}

@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Database, SqlWriter } from '@/db/database';
+import {
+  addHistory, clearHistory, countHistory, deleteHistoryEntry, listHistory, recentSentences,
+  type HistoryQuery, type SentenceRow,
+} from '@/db/repos/history';
+import type { Clock } from '@/lib/clock';
+import { createQueue } from '@/lib/queue';
+import { searchFold } from '@/lib/text';
+import type { Library } from '@/services/library';
+import type { Prediction } from '@/services/prediction/types';
+import type { LanguageTag } from '@/types/enums';
+import type { HistoryEntry } from '@/types/history';
+
+import { createSuggester } from './suggestions';
+
+interface HistoryDeps {
+  db: Database;
+  clock: Clock;
+  library: Library;
+  prediction: Pick<Prediction, 'unlearn' | 'forgetAll'>;
+  uuid(): string;
+  reportStorageFailure(error: unknown): void;
+}
+
+interface HistoryState {
+  /** While history is paused, this is remembered until the app closes and is never stored. */
+  last: HistoryEntry | null;
+  /** Goes up with every change. */
+  revision: number;
+}
+
+/** Suggestions come from this many of the latest messages, so that years of history slow nothing. */
+const RECENT_MESSAGES = 5000;
+
+export function createHistory({ db, clock, library, prediction, uuid, reportStorageFailure }: HistoryDeps) {
+  const store = createStore<HistoryState>(() => ({ last: null, revision: 0 }));
+  const publish = (state?: Partial<HistoryState>) => store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
+  const pick = createSuggester();
+  // Keeps what is in memory in step with the table, and lets a read see every earlier change.
+  const inTurn = createQueue();
+  let sentences: SentenceRow[] = [];
+  let added = 0;
+
+  /** Changes the table, then reads afresh what is kept in memory. */
+  function revise<Result>(job?: (sql: SqlWriter) => Promise<Result>) {
+    const addedBefore = added;
+    return inTurn(async () => {
+      const result = job && (await db.write(job));
+      const [newest = null] = await listHistory(db, { limit: 1 });
+      sentences = newest ? await recentSentences(db, RECENT_MESSAGES) : [];
+      // A message spoken meanwhile is newer than anything in the table.
+      publish(added === addedBefore ? { last: newest } : {});
+      return result;
+    });
+  }
+
+  function remember({ text, lang, spokenAt }: HistoryEntry) {
+    const folded = searchFold(text);
+    const index = sentences.findIndex((row) => row[1] === folded && row[2] === lang);
+    const [earlier] = index < 0 ? [] : sentences.splice(index, 1);
+    sentences.unshift([text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt]);
+  }
+
+  revise().catch(reportStorageFailure);
+
+  return {
+    store,
+
+    /** Never rejects. Pass `taught: false` for a message that prediction does not learn from. */
+    async add(text: string, lang: LanguageTag, { taught = true } = {}) {
+      const entry = { id: uuid(), text: text.trim(), lang, spokenAt: clock.now(), taught };
+      if (entry.text === '') return;
+      added++;
+      store.setState({ last: entry });
+      if (library.settings('typing').learningPaused) return;
+      await inTurn(async () => {
+        remember(entry);
+        await db.write((sql) => addHistory(sql, [entry])).catch(reportStorageFailure);
+        publish();
+      });
+    },
+
+    /** Newest first. */
+    list: (query?: HistoryQuery) => inTurn(() => listHistory(db, query)),
+    count: (search?: string) => inTurn(() => countHistory(db, search)),
+
+    async remove(entry: HistoryEntry, { forget = false } = {}) {
+      const removed = await revise((sql) => deleteHistoryEntry(sql, entry.id));
+      if (removed && forget && entry.taught) await prediction.unlearn([entry]);
+    },
+
+    async clear({ forget = false } = {}) {
+      if (forget) await prediction.forgetAll();
+      await revise(clearHistory);
+    },
+
+    /** Oldest first. */
+    exportAll: () => inTurn(async () => (await listHistory(db)).reverse()),
+    /** Adds the entries that are not here yet. */
+    merge: (entries: readonly HistoryEntry[]) => revise((sql) => addHistory(sql, entries)),
+
+    /** A whole message that starts with what is typed. Bystanders can read it, so nothing typed gives none. */
+    suggest(typed: string, lang: LanguageTag): string | null {
+      if (!/[\p{L}\p{N}]/u.test(typed) || !library.settings('typing').suggestSentences) return null;
+      return pick(typed.trimStart(), lang, sentences, library.store.getState().phrase.values(), clock.now());
+    },
+  };
+}
+
+export type History = ReturnType<typeof createHistory>;
