@@ -41,7 +41,10 @@ function render({ notes, stepSeconds, ringSeconds, harmonics, peak }: Tune): Flo
       const time = i / SAMPLE_RATE;
       // A note that starts or stops at once clicks.
       const fade = Math.min(1, time / FADE_SECONDS, (ringSeconds - time) / FADE_SECONDS);
-      const wave = harmonics.reduce((sum, gain, n) => sum + gain * Math.sin(2 * Math.PI * hertz * (n + 1) * time), 0);
+      const wave = harmonics.reduce(
+        (sum, gain, n) => sum + gain * Math.sin(2 * Math.PI * hertz * (n + 1) * time),
+        0,
+      );
       samples[note * step + i] += wave * fade * Math.exp((-3 * time) / ringSeconds);
     }
   });

@@ -24,7 +24,10 @@ function matching(search = '') {
   return { words, where: words.map(() => 'instr(folded, ?)').join(' AND ') || 'TRUE' };
 }
 
-export async function listHistory(db: SqlReader, { search, limit = -1, offset = 0 }: HistoryQuery = {}): Promise<HistoryEntry[]> {
+export async function listHistory(
+  db: SqlReader,
+  { search, limit = -1, offset = 0 }: HistoryQuery = {},
+): Promise<HistoryEntry[]> {
   const { words, where } = matching(search);
   const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
     `SELECT id, text, lang, spoken_at AS spokenAt, taught FROM history
@@ -36,7 +39,10 @@ export async function listHistory(db: SqlReader, { search, limit = -1, offset = 
 
 export async function countHistory(db: SqlReader, search?: string): Promise<number> {
   const { words, where } = matching(search);
-  const rows = await db.getAllAsync<{ total: number }>(`SELECT count(*) AS total FROM history WHERE ${where}`, words);
+  const rows = await db.getAllAsync<{ total: number }>(
+    `SELECT count(*) AS total FROM history WHERE ${where}`,
+    words,
+  );
   return rows[0]?.total ?? 0;
 }
 

@@ -2,8 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Database, SqlWriter } from '@/db/database';
 import {
-  addHistory, clearHistory, countHistory, deleteHistoryEntry, listHistory, recentSentences,
-  type HistoryQuery, type SentenceRow,
+  addHistory,
+  clearHistory,
+  countHistory,
+  deleteHistoryEntry,
+  listHistory,
+  recentSentences,
+  type HistoryQuery,
+  type SentenceRow,
 } from '@/db/repos/history';
 import type { Clock } from '@/lib/clock';
 import { createQueue } from '@/lib/queue';
@@ -36,7 +42,8 @@ const RECENT_MESSAGES = 5000;
 
 export function createHistory({ db, clock, library, prediction, uuid, reportStorageFailure }: HistoryDeps) {
   const store = createStore<HistoryState>(() => ({ last: null, revision: 0 }));
-  const publish = (state?: Partial<HistoryState>) => store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
+  const publish = (state?: Partial<HistoryState>) =>
+    store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
   const pick = createSuggester();
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = createQueue();

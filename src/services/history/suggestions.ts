@@ -21,7 +21,13 @@ export function createSuggester() {
     return folded;
   }
 
-  return (typed: string, lang: LanguageTag, said: readonly SentenceRow[], phrases: Iterable<Phrase>, now: number) => {
+  return (
+    typed: string,
+    lang: LanguageTag,
+    said: readonly SentenceRow[],
+    phrases: Iterable<Phrase>,
+    now: number,
+  ) => {
     const loose = searchFold(typed);
     // The stored fold drops every accent, but in Swedish, say, "a" is no way to start "är".
     const ownFold = (text: string) => fold(text, lang).replace(/\s+/g, ' ');

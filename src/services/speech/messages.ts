@@ -22,7 +22,11 @@ export function createMessenger(deps: MessageDeps) {
   const remedies = createRemedies(deps);
   const isOutOfReach = (voice: Voice) => voice.source !== 'device' && !online.get();
 
-  async function attempt(passages: readonly Passage[], standIns: StandIns, signal: AbortSignal): Promise<Attempt> {
+  async function attempt(
+    passages: readonly Passage[],
+    standIns: StandIns,
+    signal: AbortSignal,
+  ): Promise<Attempt> {
     const voiceFor = (lang: LanguageTag) => standIns[lang] ?? voices.voiceFor(lang);
     // With the voices at hand nothing is awaited, so the engine is called within the tap.
     if (passages.some(({ lang }) => !voiceFor(lang))) await Promise.all([voices.listed, voices.refresh()]);

@@ -31,7 +31,9 @@ export function respell({ text, lang }: Passage, pronunciations: readonly Pronun
   const source = text.normalize('NFC');
   let result = '';
   let done = 0;
-  for (const { 0: found, index } of comparable(source).matchAll(new RegExp(`${before}(?:${anyEntry})(?!${edge})`, 'gu'))) {
+  for (const { 0: found, index } of comparable(source).matchAll(
+    new RegExp(`${before}(?:${anyEntry})(?!${edge})`, 'gu'),
+  )) {
     const written = source.slice(index, index + found.length);
     const entry =
       entries.find(({ from }) => from === written) ??

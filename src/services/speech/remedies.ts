@@ -71,7 +71,8 @@ export function createRemedies(deps: RemedyDeps) {
     const voice = online.get() ? voices.bestOnline(lang) : null;
     if (!voice || voice.source === 'device') return explain(obstacle, advice());
     const body = `${advice()}\n\n${i18n.t(`speech.sends.${voice.source}`)}`;
-    if (!(await dialogs.confirm({ title: describe(obstacle), body, label: i18n.t('speech.useOnline') }))) return null;
+    if (!(await dialogs.confirm({ title: describe(obstacle), body, label: i18n.t('speech.useOnline') })))
+      return null;
     voices.choose(lang, voice.id).catch(deps.reportStorageFailure);
     return voice;
   }
@@ -89,7 +90,8 @@ export function createRemedies(deps: RemedyDeps) {
     mention,
     overcome(obstacle: Obstacle): Promise<Voice | null> {
       if (obstacle.kind === 'noVoice') return offerOnline(obstacle);
-      if (obstacle.kind === 'failed' && obstacle.voice.source === 'device') return replace(obstacle, obstacle.voice);
+      if (obstacle.kind === 'failed' && obstacle.voice.source === 'device')
+        return replace(obstacle, obstacle.voice);
       return offerOffline(obstacle);
     },
     /** Says, once, that another voice speaks in place of the chosen one. */

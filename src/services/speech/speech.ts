@@ -44,7 +44,9 @@ export function createSpeech(deps: SpeechDeps) {
 
   function prepare(text: string, lang: LanguageTag) {
     const { primaryLang, secondaryLang } = library.settings('profile');
-    const pronunciations = living(library.store.getState().substitution).filter(({ use }) => use === 'pronunciation');
+    const pronunciations = living(library.store.getState().substitution).filter(
+      ({ use }) => use === 'pronunciation',
+    );
     return passagesOf({ text, lang }, lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
   }
 
@@ -104,13 +106,16 @@ export function createSpeech(deps: SpeechDeps) {
           if (voice && (await output.say(passage.text, voice, cueManner(), signal)) !== 'ended') return;
         }
       }),
-    tone: (tone: Tone) => privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(), rate: 1 }, signal)),
+    tone: (tone: Tone) =>
+      privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(), rate: 1 }, signal)),
     stopCue() {
       if (!channel.isSounding()) channel.stop();
     },
 
     async call() {
-      const ending = await channel.run({ kind: 'call', tag: null }, (signal) => output.play({ asset: callSound }, ALOUD, signal));
+      const ending = await channel.run({ kind: 'call', tag: null }, (signal) =>
+        output.play({ asset: callSound }, ALOUD, signal),
+      );
       if (ending === 'failed') notices.problem(i18n.t('speech.cannotPlay'));
     },
 
