@@ -3,6 +3,7 @@ export const ngrams = `
     lang TEXT NOT NULL,
     context TEXT NOT NULL,
     word TEXT NOT NULL,
+    spelling TEXT NOT NULL,
     count INTEGER NOT NULL,
     last_used INTEGER NOT NULL,
     PRIMARY KEY (lang, context, word)

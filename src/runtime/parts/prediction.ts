@@ -1,7 +1,33 @@
+import { PACK_FILES } from '@assets/packs';
+
+import { createPrediction } from '@/services/prediction';
+
 import type { WithSpeech } from './speech';
 
 export function withPrediction(base: WithSpeech) {
-  return { ...base };
+  const { db, clock, device, languages } = base;
+  const prediction = createPrediction({
+    db,
+    clock,
+    async readPack(lang) {
+      const file = PACK_FILES[lang];
+      if (file === undefined) throw new Error(`There is no pack for ${lang}`);
+      return device.readAsset(file);
+    },
+    onStorageFailure: base.reportStorageFailure,
+  });
+
+  function loadChosen() {
+    const { active, other } = languages.store.getState();
+    void prediction.use(other ? [active, other] : [active]);
+  }
+  loadChosen();
+  base.onClose(() => void prediction.use([]));
+  base.onClose(languages.store.subscribe(loadChosen));
+  // A browser fetches a pack when it is first chosen, which may be while it is offline.
+  base.onClose(device.online.subscribe((online) => online && loadChosen()));
+
+  return { ...base, prediction };
 }
 
 export type WithPrediction = Awaited<ReturnType<typeof withPrediction>>;

@@ -1,1 +1,3 @@
+export { lettersByUse } from './letterOrder';
+export { createPrediction } from './prediction';
 export type * from './types';

@@ -1,0 +1,86 @@
+import { LANGUAGES } from '@/lib/languages';
+import { toKatakana } from '@/lib/text';
+
+import { wordsBefore } from './caret';
+import type { Lexicon } from './lexicon';
+import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
+import { walkKana, walkPinyin } from './readings';
+import { agreementWith } from './spelling';
+import { alternativesOf, oncePerLexicon } from './tenKey';
+import type { Candidate, Presses, Query } from './types';
+
+/** Of a longer reading, the rest waits until this much has been chosen. */
+const LONGEST_READING = 40;
+const PHRASES_KEPT = 2;
+const MOST_COMPLETIONS = 8;
+/** How much less likely a word is when only its beginning has been typed. */
+const COMPLETION = 0.3;
+
+interface Phrase {
+  words: string[];
+  score: number;
+}
+
+type WordsBetween = (ranker: Ranker, start: number, end: number, count: number) => Ranked[];
+
+/** The likeliest runs of several words that use the whole reading. */
+function phrasesFor(model: Model, context: string[], length: number, wordsBetween: WordsBetween): Ranked[] {
+  const endingAt = Array.from({ length: length + 1 }, (): Phrase[] => []);
+  const bestAt = (end: number) => endingAt[end].sort(byScore).slice(0, PHRASES_KEPT);
+  endingAt[0].push({ words: [], score: 1 });
+  for (let start = 0; start < length; start++) {
+    for (const { words, score } of bestAt(start)) {
+      const ranker = rankAfter(model, [...context, ...words]);
+      for (let end = start + 1; end <= length; end++) {
+        for (const next of wordsBetween(ranker, start, end, PHRASES_KEPT)) {
+          endingAt[end].push({ words: [...words, next.word], score: score * next.score });
+        }
+      }
+    }
+  }
+  return bestAt(length).map(({ words, score }) => ({ word: words.join(''), score }));
+}
+
+export function convert(model: Model, query: Query & { reading: string | Presses }): Candidate[] {
+  const { lang, pack, learned } = model;
+  const { count } = query;
+  const reading = query.reading.slice(0, LONGEST_READING);
+  const steps = alternativesOf(reading, lang);
+  const { length } = steps;
+  if (length === 0) return [];
+
+  const isKana = LANGUAGES[lang].composer === 'kana';
+  const kana = isKana && typeof reading === 'string' ? reading : '';
+  const walk = isKana ? walkKana : walkPinyin;
+  const reachFrom = steps.map((_, start) => oncePerLexicon((lexicon) => walk(lexicon, steps.slice(start))));
+  const wordsBetween: WordsBetween = (ranker, start, end, most) => {
+    const search = (lexicon: Lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [];
+    if (search(learned).length === 0 && (!pack || search(pack).length === 0)) return [];
+    return ranker.best(search, most, agreementWith(kana.slice(start, end), lang));
+  };
+
+  const context = wordsBefore(model, query.before);
+  const ranker = rankAfter(model, context);
+  const completions = ranker
+    .best((lexicon) => reachFrom[0](lexicon).longer, MOST_COMPLETIONS, agreementWith(kana, lang))
+    .map(({ word, score }) => ({ word, score: score * COMPLETION }));
+  const entire = distinct(
+    [
+      ...wordsBetween(ranker, 0, length, count),
+      ...phrasesFor(model, context, length, wordsBetween),
+      ...completions,
+    ].sort(byScore),
+  ).map(({ word }) => ({ word, consumes: length }));
+
+  // Any word can be written in kana, so a name that no pack knows is never out of reach.
+  const found = [
+    ...entire,
+    ...(kana ? [kana, toKatakana(kana)] : []).map((word) => ({ word, consumes: length })),
+  ];
+  for (let end = length - 1; end > 0 && distinct(found).length < count; end--) {
+    found.push(...wordsBetween(ranker, 0, end, count).map(({ word }) => ({ word, consumes: end })));
+  }
+  return distinct(found)
+    .slice(0, count)
+    .map(({ word, consumes }) => ({ text: word, consumes }));
+}

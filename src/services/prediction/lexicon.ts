@@ -1,0 +1,84 @@
+/** Words in the order of their keys, so that those with a prefix in common stand together. */
+export interface Lexicon {
+  all(): Span;
+  keyAt(index: number): string;
+}
+
+/** The words from `start` up to `end`, whose keys all begin with `prefix`. */
+export interface Span {
+  prefix: string;
+  start: number;
+  end: number;
+  /** From 0 to 1: how well they fit what was typed. */
+  weight: number;
+}
+
+/** Finds the words that fit some input. The same search runs on the pack's words and on the user's. */
+export type Search = (lexicon: Lexicon) => Span[];
+
+const AFTER_EVERY_LETTER = '\uffff';
+
+export const hasWords = (span: Span) => span.start < span.end;
+
+/** The first index from `start` whose key is not before `key`. */
+export function seek(lexicon: Lexicon, key: string, start: number, end: number): number {
+  while (start < end) {
+    const middle = (start + end) >>> 1;
+    if (lexicon.keyAt(middle) < key) start = middle + 1;
+    else end = middle;
+  }
+  return start;
+}
+
+/** The words of a span that go on with these letters. */
+export function narrow(lexicon: Lexicon, span: Span, letters: string): Span {
+  if (letters === '') return span;
+  const prefix = span.prefix + letters;
+  const start = seek(lexicon, prefix, span.start, span.end);
+  const found = start < span.end && lexicon.keyAt(start).startsWith(prefix);
+  const end = found ? seek(lexicon, prefix + AFTER_EVERY_LETTER, start + 1, span.end) : start;
+  return { prefix, start, end, weight: span.weight };
+}
+
+/** The words of these spans that go on with any one of the alternatives. */
+export function narrowEach(
+  lexicon: Lexicon,
+  spans: readonly Span[],
+  alternatives: readonly string[],
+): Span[] {
+  const found: Span[] = [];
+  for (const span of spans) {
+    for (const letters of alternatives) {
+      const narrower = narrow(lexicon, span, letters);
+      if (hasWords(narrower)) found.push(narrower);
+    }
+  }
+  return found;
+}
+
+/** The words of a span whose key is its prefix and no more. */
+export function exactly(lexicon: Lexicon, { prefix, start, end, weight }: Span): Span {
+  let last = start;
+  while (last < end && lexicon.keyAt(last) === prefix) last++;
+  return { prefix, start, end: last, weight };
+}
+
+/** Splits a span by what comes next in its keys: one letter, or all up to and including `until`. */
+export function branches(lexicon: Lexicon, span: Span, until?: string): Span[] {
+  const found: Span[] = [];
+  const depth = span.prefix.length;
+  const rest = { ...span, start: exactly(lexicon, span).end };
+  while (hasWords(rest)) {
+    const key = lexicon.keyAt(rest.start);
+    const last = until ? key.indexOf(until, depth) : depth;
+    const branch = narrow(lexicon, rest, key.slice(depth, last < 0 ? undefined : last + 1));
+    found.push(branch);
+    rest.start = branch.end;
+  }
+  return found;
+}
+
+export const startingWith =
+  (key: string): Search =>
+  (lexicon) =>
+    narrowEach(lexicon, [lexicon.all()], [key]);

@@ -1,0 +1,82 @@
+import { LANGUAGES } from '@/lib/languages';
+import { lowerCase } from '@/lib/text';
+import type { LanguageTag } from '@/types/enums';
+
+import { exactly, seek } from '../lexicon';
+import { keyOf } from '../spelling';
+import { outlookAfter, type Outlook } from './backOff';
+import { NUMBER, PROBABILITY_OF_COST, readPackData, SENTENCE_START, UNKNOWN_WORD } from './format';
+import { openVocabulary, type Vocabulary } from './vocabulary';
+
+const WORDS_BETWEEN_PAUSES = 2000;
+
+/** A language's bundled model. */
+export interface Pack extends Vocabulary {
+  /** The entries for a word, commonest first: "may" and "May", or one for each reading. */
+  idsOf(word: string): readonly number[];
+  /** A word's probability with no context. */
+  frequencyOf(id: number): number;
+  /** What may follow these words, which open a sentence. */
+  after(words: readonly string[]): Outlook;
+}
+
+export const idOfUnlisted = (word: string) => (/^\p{N}/u.test(word) ? NUMBER : UNKNOWN_WORD);
+
+/** Splitting text into words tries every stretch of it, which needs a quicker lookup than a search. */
+async function indexBySpelling(vocabulary: Vocabulary, pause: () => Promise<void>) {
+  const index = new Map<string, number[]>();
+  const { start, end } = vocabulary.all();
+  for (let id = start; id < end; id++) {
+    const spelling = vocabulary.spellingAt(id);
+    index.set(spelling, index.get(spelling)?.concat(id) ?? [id]);
+    if (id % WORDS_BETWEEN_PAUSES === 0) await pause();
+  }
+  return (word: string) => index.get(word) ?? [];
+}
+
+function searchByKey(vocabulary: Vocabulary, lang: LanguageTag) {
+  const all = vocabulary.all();
+  return (word: string) => {
+    const prefix = keyOf(word, lang);
+    const lower = lowerCase(word, lang);
+    const span = exactly(vocabulary, { ...all, prefix, start: seek(vocabulary, prefix, all.start, all.end) });
+    const ids: number[] = [];
+    for (let id = span.start; id < span.end; id++) {
+      if (lowerCase(vocabulary.spellingAt(id), lang) === lower) ids.push(id);
+    }
+    return ids;
+  };
+}
+
+/** `pause` lets the screen answer a key while a large vocabulary is indexed. */
+export async function openPack(file: Uint8Array, lang: LanguageTag, pause = async () => {}): Promise<Pack> {
+  const { words, levels } = readPackData(file);
+  const { costs } = levels[0];
+  const vocabulary = openVocabulary(words, costs.length, lang);
+  const find = LANGUAGES[lang].spaced
+    ? searchByKey(vocabulary, lang)
+    : await indexBySpelling(vocabulary, pause);
+  function idsOf(word: string) {
+    const ids = find(word);
+    return ids.length > 1 ? ids.sort((a, b) => costs[a] - costs[b]) : ids;
+  }
+
+  function contextId(word: string, opensSentence: boolean): number {
+    const ids = idsOf(word);
+    // A capital says something only inside a sentence, and its absence says little.
+    const capitalised = !opensSentence && ids.length > 1 && word !== lowerCase(word, lang);
+    const asWritten = capitalised ? ids.find((id) => vocabulary.spellingAt(id) === word) : undefined;
+    return asWritten ?? ids.at(0) ?? idOfUnlisted(word);
+  }
+
+  return {
+    ...vocabulary,
+    idsOf,
+    frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]],
+    after(sentence) {
+      const from = Math.max(0, sentence.length - (levels.length - 1));
+      const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
+      return outlookAfter(levels, from === 0 ? [SENTENCE_START, ...ids] : ids);
+    },
+  };
+}

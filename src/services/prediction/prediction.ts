@@ -1,0 +1,64 @@
+import type { SqlWriter } from '@/db/database';
+import {
+  addNGrams,
+  eraseNGrams,
+  eraseWord,
+  keepLargerNGrams,
+  listNGrams,
+  listSingleWords,
+  subtractNGrams,
+} from '@/db/repos/ngrams';
+import { lowerCase, searchFold } from '@/lib/text';
+import type { NGram } from '@/types/ngram';
+
+import { convert } from './convert';
+import { ngramsOf } from './lessons';
+import { createModels, type PredictionNeeds } from './models';
+import { predict } from './predict';
+import { resolve } from './tenKey';
+import type { Prediction } from './types';
+
+export function createPrediction(needs: PredictionNeeds): Prediction {
+  const { db } = needs;
+  const models = createModels(needs);
+
+  /** Memory follows the database, so that no chip rests on something that a restart would lose. */
+  async function change(job: (sql: SqlWriter) => Promise<NGram[]>) {
+    for (const ngram of await db.write(job)) models.current(ngram.lang).learned.set(ngram);
+    models.announce();
+  }
+
+  return {
+    store: models.store,
+    use: models.use,
+    predict: (query) => predict(models.current(query.lang), query),
+    resolve: (query) => resolve(models.current(query.lang), query),
+    convert: (query) => convert(models.current(query.lang), query),
+
+    async learn(text, lang) {
+      const ngrams = ngramsOf(await models.forSplitting(lang), [text]);
+      await change((sql) => addNGrams(sql, ngrams));
+    },
+    async unlearn(messages) {
+      const taught = await Promise.all(
+        Array.from(new Set(messages.map(({ lang }) => lang)), async (lang) => {
+          const texts = messages.filter((message) => message.lang === lang).map(({ text }) => text);
+          return ngramsOf(await models.forSplitting(lang), texts);
+        }),
+      );
+      await change((sql) => subtractNGrams(sql, taught.flat()));
+    },
+    forget: (word, lang) => change((sql) => eraseWord(sql, lang, lowerCase(word, lang))),
+    forgetAll: (lang) => db.write((sql) => eraseNGrams(sql, lang)).then(models.refresh),
+
+    async listWords(lang, search = '') {
+      const wanted = searchFold(search.trim());
+      return (await listSingleWords(db, lang))
+        .filter(({ word }) => wanted === '' || searchFold(word).includes(wanted))
+        .map(({ spelling, count, lastUsed }) => ({ word: spelling, count, lastUsed }))
+        .sort((a, b) => b.count - a.count || b.lastUsed - a.lastUsed);
+    },
+    exportNGrams: () => listNGrams(db),
+    mergeNGrams: (ngrams) => db.write((sql) => keepLargerNGrams(sql, ngrams)).then(models.refresh),
+  };
+}

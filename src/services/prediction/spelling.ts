@@ -1,0 +1,30 @@
+import { LANGUAGES } from '@/lib/languages';
+import { fitsTyped, fold, lowerCase } from '@/lib/text';
+import type { LanguageTag } from '@/types/enums';
+
+/** How much less likely a word is when its accent or apostrophe was not typed. */
+const MARK_LEFT_OUT = 0.15;
+
+/** What words are sorted and found by. It has no apostrophes, so "dont" finds "don't". */
+export const keyOf = (text: string, lang: LanguageTag): string => fold(text, lang).replace(/['"]/g, '');
+
+/** Chinese and Japanese words are found by how they are read, not by how they are written. */
+export function isTypedByReading(lang: LanguageTag): boolean {
+  const { composer } = LANGUAGES[lang];
+  return composer === 'pinyin' || composer === 'kana';
+}
+
+/** Weighs a word whose key matches, from 0 to 1, by the marks that the key leaves out. */
+export function agreementWith(typed: string, lang: LanguageTag): (word: string) => number {
+  const { composer } = LANGUAGES[lang];
+  if (typed === '' || composer === 'hangul') return () => 1;
+  const lower = lowerCase(typed, lang).replaceAll('’', "'");
+  // These add a letter's mark after it, so the last letter may not be finished.
+  const settled = composer === 'kana' || composer === 'vietnamese' ? lower.slice(0, -1) : lower;
+  return (word) => {
+    const written = lowerCase(word, lang);
+    if (written.startsWith(lower)) return 1;
+    if (!fitsTyped(word, typed, lang) || (lower.includes("'") && !written.includes("'"))) return 0;
+    return written.startsWith(settled) ? Math.sqrt(MARK_LEFT_OUT) : MARK_LEFT_OUT;
+  };
+}
