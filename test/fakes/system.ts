@@ -34,6 +34,7 @@ export function fakeSystem() {
     online: fakeSignal(),
     foreground: fakeSignal(),
     locales: () => ['en-GB'],
+    loadFonts: async () => undefined,
     // In tests, importing a data file gives its path.
     readAsset: async (asset: number) => new Uint8Array(readFileSync(String(asset))),
   };

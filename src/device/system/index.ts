@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
+import { loadFonts } from './loadFonts';
 import { watchOnline } from './online';
 import { readAsset } from './readAsset';
 import { secrets } from './secrets';
@@ -16,6 +17,7 @@ export const createSystem = (): System => ({
   platform: Platform.OS === 'web' ? 'browser' : 'phone',
   secrets,
   readAsset,
+  loadFonts,
   crypto: {
     uuid: randomUUID,
     sha256: async (bytes) =>

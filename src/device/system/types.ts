@@ -33,4 +33,6 @@ export interface System {
   locales(): string[];
   /** The bytes of a bundled file, given what importing it returns. */
   readAsset(asset: number): Promise<Uint8Array>;
+  /** Makes bundled font files usable under their family names. */
+  loadFonts(files: Record<string, number>): Promise<void>;
 }

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowCard, Screen } from '@/components/ui';
+
+const GROUPS = [
+  [
+    { page: 'languages', icon: 'languages' },
+    { page: 'access', icon: 'access' },
+    { page: 'keyboard', icon: 'keypad' },
+    { page: 'appearance', icon: 'appearance' },
+    { page: 'shortcuts', icon: 'shortcuts' },
+  ],
+  [
+    { page: 'account', icon: 'synced' },
+    { page: 'lock', icon: 'lock' },
+  ],
+  [
+    { page: 'help', icon: 'help' },
+    { page: 'about', icon: 'info' },
+  ],
+] as const;
+
+export function SettingsHome() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.settings')}>
+      {GROUPS.map((rows) => (
+        <RowCard key={rows[0].page}>
+          {rows.map(({ page, icon }) => (
+            <ListRow key={page} icon={icon} title={t(`settings.titles.${page}`)} onSelect={() => router.push(page === 'help' ? '/help' : `/settings/${page}`)} />
+          ))}
+        </RowCard>
+      ))}
+    </Screen>
+  );
+}

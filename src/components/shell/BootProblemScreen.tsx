@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Ground, ScanScope, Screen } from '@/components/ui';
+import { APP_NAME } from '@/lib/appName';
+import type { Boot, BootProblem } from '@/runtime/boot';
+
+export function BootProblemScreen({ problem, boot }: { problem: BootProblem; boot: Boot }) {
+  const { t } = useTranslation();
+  const waiting = problem === 'elsewhere';
+  return (
+    <ScanScope>
+      <Ground />
+      <Screen title={APP_NAME}>
+        <EmptyState
+          icon={waiting ? 'copy' : 'warning'}
+          title={waiting ? t('common.storage.elsewhereTitle') : t('common.storage.title')}
+          body={t(`common.storage.${problem}`)}
+        >
+          {!waiting && <Button tone="primary" icon="restore" label={t('common.tryAgain')} onSelect={boot.reopen} />}
+          <Button icon="keyboardTab" label={t('common.storage.talkAnyway')} onSelect={boot.talkWithoutSaving} />
+        </EmptyState>
+      </Screen>
+    </ScanScope>
+  );
+}

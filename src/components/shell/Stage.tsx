@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { DialogHost, Directional, flex, InterfaceLangContext, NoticeHost, OverlayHost } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+/** The window in the interface's language and direction, clear of the system's bars and keyboard. */
+export function Stage({ children }: { children: ReactNode }) {
+  const { colors, dark } = useTheme();
+  const lang = useTranslation().i18n.language as LanguageTag;
+  return (
+    <InterfaceLangContext value={lang}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <KeyboardAvoidingView behavior="padding" style={[flex.fill, { backgroundColor: colors.ground }]}>
+        <SafeAreaView style={flex.fill}>
+          <Directional direction={LANGUAGES[lang].direction} style={flex.fill}>
+            {children}
+          </Directional>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </InterfaceLangContext>
+  );
+}
+
+/** Dialogs and notices, over the screens. */
+export function Layers({ children }: { children: ReactNode }) {
+  return (
+    <>
+      <OverlayHost>
+        {children}
+        <DialogHost />
+      </OverlayHost>
+      <NoticeHost />
+    </>
+  );
+}

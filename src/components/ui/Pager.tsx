@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { space } from '@/theme';
+
+import { Button } from './Button';
+import { RowCard } from './Card';
+import { Column, flex, Row } from './layout';
+import { Text } from './Text';
+
+export interface Paging {
+  /** From 0. */
+  page: number;
+  pages: number;
+  onPage(page: number): void;
+}
+
+/** One page of a list. It goes back to the first when `listKey`, such as a search text, changes. */
+export function usePages<Item>(items: readonly Item[], pageSize: number, listKey = '') {
+  const [place, setPlace] = useState({ listKey, page: 0 });
+  const pages = Math.max(1, Math.ceil(items.length / pageSize));
+  const page = place.listKey === listKey ? Math.min(place.page, pages - 1) : 0;
+  const paging: Paging = { page, pages, onPage: (next) => setPlace({ listKey, page: next }) };
+  return { shown: items.slice(page * pageSize, (page + 1) * pageSize), paging };
+}
+
+/** Page buttons, for people who cannot scroll. They go round, so the last page is one step from the first. */
+export function Pager({ page, pages, onPage }: Paging) {
+  const { t } = useTranslation();
+  if (pages <= 1) return null;
+  const button = { shape: 'icon', stays: true, style: flex.fill } as const;
+  return (
+    <Row cue={t('common.pages')} style={styles.pager}>
+      <Button {...button} icon="previous" label={t('common.previousPage')} onSelect={() => onPage((page + pages - 1) % pages)} />
+      <Text preset="caption" tone="softInk" align="center" aria-live="polite" style={styles.place}>
+        {t('common.pageOf', { page: page + 1, pages })}
+      </Text>
+      <Button {...button} icon="next" label={t('common.nextPage')} onSelect={() => onPage((page + 1) % pages)} />
+    </Row>
+  );
+}
+
+interface PagedRowsProps<Item> extends Omit<ViewProps, 'children'> {
+  items: readonly Item[];
+  /** Gives a row with its `key`. */
+  renderItem(item: Item): ReactElement;
+  pageSize?: number;
+  listKey?: string;
+}
+
+/** A RowCard of any length, a page at a time. */
+export function PagedRows<Item>({ items, renderItem, pageSize = 7, listKey, ...card }: PagedRowsProps<Item>) {
+  const { shown, paging } = usePages(items, pageSize, listKey);
+  if (items.length === 0) return null;
+  return (
+    <Column>
+      <RowCard {...card}>{shown.map((item) => renderItem(item))}</RowCard>
+      <Pager {...paging} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { alignItems: 'center' },
+  place: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { size, space, useTheme } from '@/theme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Cover } from './Cover';
+import { Column, flex } from './layout';
+import { Heading } from './Title';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** `question` is narrow and has no close button: its footer holds the way out. `full` does not scroll. */
+  shape?: 'question' | 'form' | 'full';
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A sheet of paper over the screen, open for as long as it is mounted. */
+export function Sheet({ title, onClose, shape = 'form', footer, children }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const heading = (
+    <Heading preset="heading" tone="ink">
+      {title}
+    </Heading>
+  );
+  const actions = footer && <Column gap="sm">{footer}</Column>;
+  const asking = shape === 'question';
+  return (
+    <Cover label={title} onClose={onClose} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+      <Card taped style={[styles.sheet, styles[shape], { backgroundColor: colors.paper }]}>
+        {!asking && (
+          <View style={styles.header}>
+            <View style={flex.fill}>{heading}</View>
+            <Button shape="icon" icon="close" label={t('common.close')} onSelect={onClose} />
+          </View>
+        )}
+        {shape === 'full' ? (
+          <Column style={flex.fill}>{children}</Column>
+        ) : (
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {asking && heading}
+            {children}
+            {asking && actions}
+          </ScrollView>
+        )}
+        {!asking && actions}
+      </Card>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'center', padding: space.md },
+  sheet: { width: '100%', maxHeight: '100%', maxWidth: size.readable },
+  question: { maxWidth: size.dialog },
+  form: {},
+  full: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // The margin leaves room for the scan outline, which a scroller would clip.
+  scroller: { flexGrow: 0, margin: -space.sm },
+  content: { gap: space.md, padding: space.sm },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { fittedSize, space, useTheme } from '@/theme';
+
+import { Text, useTextStyle, type TextLook } from './Text';
+import { useBox } from './useBox';
+
+interface Props extends Pick<TextLook, 'lang'> {
+  children: string;
+  centered?: boolean;
+}
+
+/** A handwritten heading over a marker stroke. A long one shrinks a little before it wraps. */
+export function Title({ children, centered, lang }: Props) {
+  const { colors, plain } = useTheme();
+  const [box, onLayout] = useBox();
+  const { fontSize: largest } = useTextStyle({ preset: 'title' });
+  const sizeOn = (maxLines: number) =>
+    box ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines }) : largest;
+  const size = Math.max(sizeOn(1), Math.min(sizeOn(3), largest * 0.72));
+  return (
+    <View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
+      <View style={styles.stroke}>
+        {!plain && <View style={[styles.marker, { backgroundColor: colors.marker, height: size * 0.36, bottom: size * 0.14 }]} />}
+        <Text role="heading" preset="title" size={size} lang={lang} align={centered ? 'center' : 'start'}>
+          {children}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The heading of one part of a screen. */
+export function Heading({ children, ...look }: TextLook & { children: string }) {
+  return (
+    <Text role="heading" {...{ 'aria-level': 2 }} preset="label" tone="softInk" {...look}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { alignItems: 'flex-start' },
+  centered: { alignItems: 'center', alignSelf: 'stretch' },
+  stroke: { maxWidth: '100%', paddingHorizontal: space.xs },
+  marker: { position: 'absolute', start: 0, end: 0 },
+});

@@ -1,0 +1,53 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, Line, Pattern, Rect } from 'react-native-svg';
+
+import { space, useTheme } from '@/theme';
+
+/** Dotted sand paper, filling its parent. */
+export const Ground = memo(function Ground() {
+  const { colors, plain } = useTheme();
+  const id = useId();
+  return (
+    <View aria-hidden style={[styles.ground, { backgroundColor: colors.ground }]}>
+      {!plain && (
+        <Svg width="100%" height="100%">
+          <Defs>
+            <Pattern id={id} width={space.lg} height={space.lg} patternUnits="userSpaceOnUse">
+              <Circle cx={space.sm} cy={space.sm} r={0.9} fill={colors.dot} />
+            </Pattern>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        </Svg>
+      )}
+    </View>
+  );
+});
+
+/** A strip of tape across the middle of its parent's top edge. */
+export function Tape({ width = 68 }: { width?: number }) {
+  const { colors, plain } = useTheme();
+  if (plain) return null;
+  return (
+    <View aria-hidden style={styles.topEdge}>
+      <View style={[styles.tape, { width, backgroundColor: colors.tape }]} />
+    </View>
+  );
+}
+
+/** A dashed line. It is drawn, because phones cannot dash one side of a border. */
+export function Divider() {
+  const { colors, outlineWidth, plain } = useTheme();
+  const y = outlineWidth / 2;
+  return (
+    <Svg aria-hidden width="100%" height={outlineWidth}>
+      <Line x1={0} x2="100%" y1={y} y2={y} stroke={colors.outline} strokeWidth={outlineWidth} strokeDasharray={plain ? undefined : '3 2'} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  topEdge: { position: 'absolute', top: -space.sm, start: 0, end: 0, alignItems: 'center', pointerEvents: 'none', zIndex: 1 },
+  tape: { height: space.lg, transform: [{ rotate: '-2deg' }] },
+});

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { corner, size, space, useTheme } from '@/theme';
+
+import { useRaised } from './Card';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Column, flex, useWindowShape } from './layout';
+import { Tape } from './paper';
+import { Text } from './Text';
+import { Heading } from './Title';
+
+const PRINT = { width: 132, height: 108, icon: 64 };
+
+/** An icon as a taped photograph. */
+function Illustration({ icon }: { icon: IconName }) {
+  const { colors, plain, shadow } = useTheme();
+  if (plain) return <Icon name={icon} size={PRINT.icon} />;
+  return (
+    <View style={[styles.photograph, { backgroundColor: colors.raised, boxShadow: shadow.paper }]}>
+      <Tape width={size.target} />
+      <View style={[styles.print, { backgroundColor: colors.chip }]}>
+        <Icon name={icon} size={PRINT.icon} color={colors.onChip} />
+      </View>
+    </View>
+  );
+}
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing to show, or that failed. */
+export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
+  const { short } = useWindowShape();
+  return (
+    <Column style={styles.middle}>
+      {!short && <Illustration icon={icon} />}
+      <Heading preset="heading" face="hand" tone="ink" align="center">
+        {title}
+      </Heading>
+      <Column style={styles.advice}>
+        {body !== undefined && (
+          <Text tone="softInk" align="center">
+            {body}
+          </Text>
+        )}
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+export function Loading({ label }: { label?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Column role="status" style={styles.middle}>
+      <ActivityIndicator aria-hidden size="large" color={useTheme().colors.accent} />
+      <Text tone="softInk" align="center">
+        {label ?? t('common.loading')}
+      </Text>
+    </Column>
+  );
+}
+
+interface CalloutProps {
+  text: string;
+  tone?: 'info' | 'problem';
+  icon?: IconName;
+  /** Buttons under the text. */
+  children?: ReactNode;
+}
+
+/** A remark that stays on the screen. */
+export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
+  const { colors, outlineWidth } = useTheme();
+  const problem = tone === 'problem';
+  const paint = {
+    backgroundColor: problem ? colors.accentWash : colors.paper,
+    borderColor: problem ? colors.accent : colors.outline,
+    borderWidth: outlineWidth,
+  };
+  return (
+    <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
+      <View style={styles.remark}>
+        <Icon name={icon ?? (problem ? 'warning' : 'info')} />
+        <Text role={problem ? 'alert' : undefined} style={flex.fill}>
+          {text}
+        </Text>
+      </View>
+      {children}
+    </Column>
+  );
+}
+
+/** `value` is from 0 to 1. */
+export function ProgressBar({ label, value }: { label: string; value: number }) {
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  return (
+    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, useRaised()]}>
+      <View style={[flex.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: space.lg },
+  photograph: {
+    padding: space.sm,
+    paddingBottom: space.xxl + space.sm,
+    marginBottom: space.xs,
+    borderRadius: corner.slip,
+    transform: [{ rotate: '-3deg' }],
+  },
+  print: { width: PRINT.width, height: PRINT.height, alignItems: 'center', justifyContent: 'center' },
+  advice: { width: '88%', maxWidth: size.dialog },
+  callout: { padding: space.md, borderRadius: corner.control },
+  dashed: { borderStyle: 'dashed' },
+  remark: { flexDirection: 'row', gap: space.sm },
+  track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
+});

@@ -1,0 +1,3 @@
+import { loadAsync } from 'expo-font';
+
+export const loadFonts = (files: Record<string, number>) => loadAsync(files);

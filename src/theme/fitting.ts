@@ -1,0 +1,73 @@
+/** Advance widths of the bold faces in ems, rounded up. The first match counts. */
+const WIDTHS: readonly (readonly [RegExp, number])[] = [
+  [/[ ilj'’.,:;!|ıíì]/, 0.3],
+  [/[ftrI()-]/, 0.43],
+  [/[csz?]/, 0.51],
+  [/[aekvxy0-9åäáàéè]/, 0.59],
+  [/[mwMW@%æœжмфшщыюЖМФШЩЫЮωψφ]/, 0.96],
+  [/\p{Lu}/u, 0.74],
+  [/[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]/u, 0.65],
+  [/[\p{Mn}\p{Cf}]/u, 0.02],
+  [/[اأإآلدذرزوؤژڑڈ]/, 0.42],
+  [/[سشصض]/, 1],
+  [/\p{Script=Arabic}/u, 0.6],
+  [/[\p{Script=Hebrew}\p{Script=Thai}]/u, 0.64],
+  [/\p{Script=Tamil}/u, 1],
+  [/\p{Mc}/u, 0.42],
+  [/[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Gurmukhi}]/u, 0.72],
+  [/\p{Script=Telugu}/u, 0.86],
+  [/\p{Extended_Pictographic}/u, 1.3],
+  [/[^\0-\u2dff]/u, 1.02],
+];
+const OTHER_WIDTH = 0.66;
+const SMALLEST = 8;
+
+/** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
+const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
+
+/** About how wide the text is drawn, in ems. */
+export function widthInEms(text: string): number {
+  let width = 0;
+  for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
+  return width;
+}
+
+interface Run {
+  visible: number;
+  withSpace: number;
+}
+
+function linesNeeded(runs: readonly Run[], lineWidth: number): number {
+  let lines = 1;
+  let used = 0;
+  for (const { visible, withSpace } of runs) {
+    if (visible > lineWidth) return Infinity;
+    if (used + visible > lineWidth) [lines, used] = [lines + 1, 0];
+    used += withSpace;
+  }
+  return lines;
+}
+
+export interface FitBox {
+  width: number;
+  height: number;
+  largest: number;
+  leading: number;
+  maxLines: number;
+}
+
+/**
+ * The largest font size at which the text fits the box with no word broken. It is worked out, not
+ * measured, so that a chip is drawn once, at its final size, on every platform.
+ */
+export function fittedSize(text: string, { width, height, largest, leading, maxLines }: FitBox): number {
+  const runs = (text.match(UNBREAKABLE_RUN) ?? []).map((run) => ({
+    visible: widthInEms(run.trimEnd()),
+    withSpace: widthInEms(run),
+  }));
+  for (let size = Math.floor(largest); size > SMALLEST; size -= Math.ceil(size / 24)) {
+    const lines = linesNeeded(runs, width / size);
+    if (lines <= maxLines && lines * size * leading <= height) return size;
+  }
+  return SMALLEST;
+}
