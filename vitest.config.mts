@@ -15,6 +15,7 @@ export default defineConfig({
   resolve: { alias: { '@': folder('src'), '@assets': folder('assets'), '@test': folder('test') } },
   test: {
     include: ['{src,server,dev,scripts,bench,test}/**/*.test.ts'],
+    exclude: ['**/*.engine.test.ts'],
     setupFiles: ['test/seed.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,6 +1,8 @@
 import type { Library } from '@/services/library';
+import type { MediaShelf } from '@/services/media';
 
 /** What the editors and settings forms work on, so that the web platform can reuse them. */
 export interface Workspace {
   library: Library;
+  media: MediaShelf;
 }

@@ -97,6 +97,8 @@ export const GLYPHS = {
   export: 'share-outline',
   backup: 'archive-outline',
   list: 'list-outline',
+  file: 'document-outline',
+  downloading: 'cloud-download-outline',
 
   notes: 'document-text-outline',
   share: 'share-outline',

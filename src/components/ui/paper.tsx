@@ -1,23 +1,29 @@
-import { memo, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, Line, Pattern, Rect } from 'react-native-svg';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import { space, useTheme } from '@/theme';
 
 /** Dotted sand paper, filling its parent. */
 export const Ground = memo(function Ground() {
   const { colors, plain } = useTheme();
-  const id = useId();
+  const { width, height } = useWindowDimensions();
+  // Each row of dots is one line, with dashes of no length and round ends.
+  const rows = Array.from(
+    { length: Math.ceil(height / space.lg) },
+    (_, row) => `M${space.sm} ${space.sm + row * space.lg}H${width}`,
+  );
   return (
     <View aria-hidden style={[styles.ground, { backgroundColor: colors.ground }]}>
       {!plain && (
         <Svg width="100%" height="100%">
-          <Defs>
-            <Pattern id={id} width={space.lg} height={space.lg} patternUnits="userSpaceOnUse">
-              <Circle cx={space.sm} cy={space.sm} r={0.9} fill={colors.dot} />
-            </Pattern>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+          <Path
+            d={rows.join('')}
+            stroke={colors.dot}
+            strokeWidth={1.8}
+            strokeLinecap="round"
+            strokeDasharray={[0.01, space.lg]}
+          />
         </Svg>
       )}
     </View>
@@ -41,13 +47,29 @@ export function Divider() {
   const y = outlineWidth / 2;
   return (
     <Svg aria-hidden width="100%" height={outlineWidth}>
-      <Line x1={0} x2="100%" y1={y} y2={y} stroke={colors.outline} strokeWidth={outlineWidth} strokeDasharray={plain ? undefined : '3 2'} />
+      <Line
+        x1={0}
+        x2="100%"
+        y1={y}
+        y2={y}
+        stroke={colors.outline}
+        strokeWidth={outlineWidth}
+        strokeDasharray={plain ? undefined : '3 2'}
+      />
     </Svg>
   );
 }
 
 const styles = StyleSheet.create({
   ground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  topEdge: { position: 'absolute', top: -space.sm, start: 0, end: 0, alignItems: 'center', pointerEvents: 'none', zIndex: 1 },
+  topEdge: {
+    position: 'absolute',
+    top: -space.sm,
+    start: 0,
+    end: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+    zIndex: 1,
+  },
   tape: { height: space.lg, transform: [{ rotate: '-2deg' }] },
 });

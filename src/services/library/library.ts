@@ -21,14 +21,14 @@ export function createLibrary({ initial, persist, now, uuid }: Dependencies): Li
   const queue = createQueue();
   const publish: Publish = (records, gone) => store.setState((state) => withRecords(state, records, gone));
 
-  function revise({ kind, id, fields }: RecordChange, { keepStamp }: SaveOptions): Revision {
+  function revise({ kind, id, fields, stamp: given }: RecordChange, { keepStamp }: SaveOptions): Revision {
     const before = store.getState()[kind].get(id);
     const { updatedAt = 0, editId = '' } = before ?? {};
     // The extra millisecond lets an edit on a slow clock still beat the version that it changes.
     const stamp = keepStamp
       ? { updatedAt, editId }
       : { updatedAt: Math.max(now(), updatedAt + 1), editId: uuid() };
-    return { before, after: recordSchema.parse({ ...before, ...fields, kind, id, ...stamp }) };
+    return { before, after: recordSchema.parse({ ...before, ...fields, kind, id, ...(given ?? stamp) }) };
   }
 
   const save: Library['save'] = (changes, options = {}) =>

@@ -14,7 +14,10 @@ export type LibraryState = RecordTables & {
 /** Fields to lay over the current record, or all that a new one needs. `deleted: true` deletes. */
 export type RecordChange = {
   [Kind in RecordKind]: { kind: Kind; id: string; fields: Partial<FieldsOf<Kind>> };
-}[RecordKind];
+}[RecordKind] & {
+  /** When the edit was really made, if not now: a restored record must not beat later edits. */
+  stamp?: Pick<SyncedRecord, 'updatedAt' | 'editId'>;
+};
 
 export interface SaveOptions {
   /** Leaves `updatedAt` alone, so the change beats no real edit: use counts and onboarding choices. */
