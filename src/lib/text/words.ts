@@ -39,13 +39,18 @@ export function splitSentences(text: string, lang: LanguageTag): string[] {
 export const endsSentence = (text: string, lang: LanguageTag): boolean =>
   sentenceEnds(`${text} `, lang).at(-1) === text.length + 1;
 
-/** Where each word stands. A run of Chinese, Japanese or Thai counts as one. */
-export function wordSpans(text: string): WordSpan[] {
-  return Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
-    text: word,
-    start: index,
-    end: index + word.length,
-  }));
+const cutUp = (run: string, segment?: Segmenter) =>
+  segment && STARTS_UNSPACED.test(run) ? segment(run) : [run];
+
+/** Where each word stands. Without `segment`, a run of Chinese, Japanese or Thai counts as one. */
+export function wordSpans(text: string, segment?: Segmenter): WordSpan[] {
+  return [...text.matchAll(WORD)].flatMap(({ 0: run, index }) => {
+    let end = index;
+    return cutUp(run, segment).map((word) => {
+      end += word.length;
+      return { text: word, start: end - word.length, end };
+    });
+  });
 }
 
 /** Letters that other keyboards type in place of the language's own. */
@@ -65,7 +70,7 @@ function oneSpelling(text: string, lang: LanguageTag): string {
 /** The words of a text with their capitals, in the one spelling that packs and learning use. */
 export function wordsOf(text: string, lang: LanguageTag, segment?: Segmenter): string[] {
   const words: string[] = oneSpelling(text, lang).match(WORD) ?? [];
-  return segment ? words.flatMap((word) => (STARTS_UNSPACED.test(word) ? segment(word) : word)) : words;
+  return segment ? words.flatMap((run) => cutUp(run, segment)) : words;
 }
 
 /** The words of each sentence. */
@@ -92,7 +97,7 @@ export function wordAround(text: string, caret: number): WordSpan {
 export function wordAtCaret(before: string, lang: LanguageTag, segment?: Segmenter) {
   const sentence = before.slice(sentenceEnds(before, lang).at(-1));
   const run = wordAround(sentence, sentence.length).text;
-  const prefix = segment && STARTS_UNSPACED.test(run) ? (segment(run).at(-1) ?? '') : run;
+  const prefix = cutUp(run, segment).at(-1) ?? '';
   return { context: wordsOf(sentence.slice(0, sentence.length - prefix.length), lang, segment), prefix };
 }
 

@@ -1,0 +1,13 @@
+export { scanLetters } from './layouts/frequency';
+export { layoutFor } from './layouts/layoutFor';
+export { keyNeighbours } from './layouts/neighbours';
+export { afterChip, keyFace, pressKey, START_KEYS, typesCapital } from './layouts/pressKey';
+export { tenKeyGroups } from './layouts/tenKey';
+export type { Arrangement, Key, KeyName, KeyState, Layer, LayerId, Layout } from './layouts/types';
+export { applyEdit } from './message/applyEdit';
+export { startsWithCapital } from './message/capitals';
+export { chipFace } from './message/chips';
+export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
+export type { Chip, Edit, EditOptions, Message } from './message/types';
+export { canUndo } from './message/undo';
+export { inputOf, plainCandidates } from './message/unfinished';

@@ -1,0 +1,94 @@
+import * as z from 'zod';
+
+import type { Segmenter } from '@/lib/text';
+import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
+
+const offset = z.int().min(0);
+
+/** Everything about a message but its text and its past. Positions and lengths are in UTF-16 units. */
+const cursorSchema = z.object({
+  caret: offset,
+  /**
+   * How much of the text before the caret is unfinished: pinyin, kana or a ten-key guess. It stands in the
+   * text itself, so whatever speaks, stores or shares the message cannot lose it.
+   */
+  composing: offset,
+  composedIn: z.enum(LANGUAGE_TAGS).nullable(),
+  /** The letters on each ten-key key pressed for the unfinished word. */
+  presses: z.array(z.string()),
+  /** The character before the caret is a space that nobody typed, or a Hangul syllable still being built. */
+  justAdded: z.enum(['space', 'syllable']).nullable(),
+  /** The caret was put inside a word, so a chip replaces the rest of that word too. */
+  inWord: z.boolean(),
+});
+
+/** Undoing puts `removed` back in place of the `added` units at `at`. */
+const stepSchema = cursorSchema.extend({ at: offset, added: offset, removed: z.string() });
+
+export const messageSchema = cursorSchema
+  .extend({ text: z.string(), past: z.array(stepSchema) })
+  .refine(({ text, caret, composing }) => composing <= caret && caret <= text.length);
+
+export type Message = z.infer<typeof messageSchema>;
+
+export const EMPTY_MESSAGE: Message = {
+  text: '',
+  caret: 0,
+  composing: 0,
+  composedIn: null,
+  presses: [],
+  justAdded: null,
+  inWord: false,
+  past: [],
+};
+
+export const messageOf = (text: string): Message => ({ ...EMPTY_MESSAGE, text, caret: text.length });
+
+/** With neither number, a chip replaces the unfinished input, or else the word at the caret. */
+export interface Chip {
+  text: string;
+  /** How much of the text before the caret it stands for. With 0 it is the next word. */
+  replaces?: number;
+  /** How many letters or presses at the start of the unfinished input it stands for. The rest stay. */
+  consumes?: number;
+}
+
+export interface Keystroke {
+  text: string;
+  /** Overrides the automatic capital, either way. */
+  capital?: boolean;
+  /** How Latin letters are meant in a language that is written otherwise. */
+  latin?: 'literal' | 'romaji';
+}
+
+export type Edit =
+  | ({ type: 'key' } & Keystroke)
+  /** A character from a hardware keyboard. */
+  | { type: 'physical'; text: string }
+  /** A ten-key key. */
+  | { type: 'press'; letters: string }
+  | ({ type: 'chip' } & Chip)
+  /** A whole text, at the caret. */
+  | { type: 'insert'; text: string }
+  /** A whole text, in place of the message. */
+  | { type: 'replace'; text: string }
+  /** What a system keyboard has made of the field, taken as it is. */
+  | { type: 'set'; text: string; caret: number }
+  | { type: 'move'; by: 'character' | 'word'; step: 1 | -1 }
+  | { type: 'moveTo'; position: number }
+  | { type: 'backspace' }
+  | { type: 'deleteWord' }
+  | { type: 'clear' }
+  | { type: 'undo' }
+  /** Accepts unfinished input as it stands. */
+  | { type: 'commit' };
+
+export interface EditOptions {
+  lang: LanguageTag;
+  /** No automatic spaces or capitals, for passwords and addresses. */
+  plain?: boolean;
+  /** What to show for a run of ten-key presses. */
+  guess?: (before: string, presses: string[]) => string | undefined;
+  /** Finds the words of Chinese, Japanese and Thai. Without it, each character counts as one. */
+  segment?: Segmenter;
+}
