@@ -1,7 +1,17 @@
+import { createKeyboardType, createTalk } from '@/services/talk';
+
 import type { WithHistory } from './history';
 
 export function withTalk(base: WithHistory) {
-  return { ...base };
+  const { languages, library, prediction } = base;
+  const talk = createTalk(base, languages.store.getState().active);
+  const { writer } = talk;
+  base.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
+  base.onClose(prediction.store.subscribe(writer.refresh));
+  base.onClose(
+    library.store.subscribe((now, before) => now.substitution !== before.substitution && writer.refresh()),
+  );
+  return { ...base, talk, keyboardType: createKeyboardType(base) };
 }
 
 export type WithTalk = Awaited<ReturnType<typeof withTalk>>;

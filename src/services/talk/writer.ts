@@ -1,0 +1,175 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Cancel } from '@/lib/clock';
+import { LANGUAGES } from '@/lib/languages';
+import {
+  afterChip,
+  applyEdit,
+  chipFace,
+  EMPTY_MESSAGE,
+  keyNeighbours,
+  pressKey,
+  START_KEYS,
+  typesCapital,
+  type Chip,
+  type Edit,
+  type EditOptions,
+  type Key,
+  type KeyState,
+  type Layout,
+  type Message,
+} from '@/services/typing';
+import { remember } from '@/services/typing/message/undo';
+import type { LanguageTag } from '@/types/enums';
+
+import { chipsFor, type WordSources } from './chips';
+
+export interface Offer {
+  chip: Chip;
+  /** The word as it would be inserted. */
+  face: string;
+  /** Where the caret stood when it was offered. */
+  caret: number;
+}
+
+interface Writing {
+  lang: LanguageTag;
+  message: Message;
+  keys: KeyState;
+  /** The message has been said. A new word starts the next one, and any other edit goes on with this one. */
+  finished: boolean;
+}
+
+export interface WriterState extends Writing {
+  offers: readonly Offer[];
+  /** The next letter will be a capital. */
+  capital: boolean;
+}
+
+export interface Change {
+  edit: Edit;
+  before: Message;
+  after: Message;
+}
+
+interface WriterSetup extends Pick<Writing, 'lang'>, Partial<Pick<Writing, 'message' | 'finished'>> {
+  /** Without them there are no chips. */
+  sources?: WordSources;
+  /** No automatic spaces or capitals. */
+  plain?: boolean;
+}
+
+export const PHONE_CHIPS = 4;
+export const TABLET_CHIPS = 6;
+
+function startsAWord(edit: Edit): boolean {
+  if (edit.type === 'key' || edit.type === 'physical') return /^[\p{L}\p{M}\p{N}¿¡΄]/u.test(edit.text);
+  return ['press', 'chip', 'insert', 'replace', 'set'].includes(edit.type);
+}
+
+/** One text being written, with its keys and chips: the Keyboard's message, a field or a note. */
+export function createWriter({
+  sources,
+  plain,
+  lang,
+  message = EMPTY_MESSAGE,
+  finished = false,
+}: WriterSetup) {
+  const listeners = new Set<(change: Change) => void>();
+  let chipCount = PHONE_CHIPS;
+  let neighbours: ((letter: string) => string) | undefined;
+
+  const optionsOf = ({ lang }: Writing): EditOptions => ({
+    lang,
+    plain,
+    guess: (before, presses) => sources?.prediction.resolve({ lang, before, presses, count: 1 }).shown,
+  });
+  /** What the next word will be added to. */
+  const openMessage = (writing: Writing) => (writing.finished ? EMPTY_MESSAGE : writing.message);
+
+  function offersFor(writing: Writing, count: number): Offer[] {
+    const open = openMessage(writing);
+    const chips = sources ? chipsFor(sources, open, { lang: writing.lang, count, neighbours }) : [];
+    return chips.map((chip) => ({ chip, face: chipFace(open, chip, optionsOf(writing)), caret: open.caret }));
+  }
+
+  const stateOf = (writing: Writing): WriterState => ({
+    ...writing,
+    offers: offersFor(writing, chipCount),
+    capital: typesCapital(writing.keys, openMessage(writing), optionsOf(writing)),
+  });
+  const { setState, ...store } = createStore(() => stateOf({ lang, message, finished, keys: START_KEYS }));
+  const update = (changes?: Partial<Writing>) => setState((state) => stateOf({ ...state, ...changes }));
+
+  function apply(edit: Edit, keys = store.getState().keys) {
+    const state = store.getState();
+    const before = startsAWord(edit) ? openMessage(state) : state.message;
+    const edited = applyEdit(before, withConversion(edit, state), optionsOf(state));
+    // One Undo brings back the message that a new one has taken the place of.
+    const after = before === state.message ? edited : remember(state.message, edited);
+    update({ message: after, keys, finished: false });
+    for (const listener of listeners) listener({ edit, before, after });
+  }
+
+  return {
+    store,
+    edit: (edit: Edit) => apply(edit),
+
+    press(key: Key) {
+      const state = store.getState();
+      const { state: keys, edit } = pressKey(state.keys, key, openMessage(state), optionsOf(state));
+      if (edit) apply(edit, keys);
+      else update({ keys });
+    },
+
+    pick({ chip, caret }: Offer) {
+      const state = store.getState();
+      // Another finger may have typed since this one came down. The word holds, but not what it replaces.
+      const current = caret === openMessage(state).caret;
+      apply({ type: 'chip', ...(current ? chip : { text: chip.text }) }, afterChip(state.keys));
+    },
+
+    /** More than the chips have room for. */
+    allOffers: (count: number) => offersFor(store.getState(), count),
+
+    /** Unfinished input stays in the message, as it was typed. */
+    setLang(next: LanguageTag) {
+      const state = store.getState();
+      if (next === state.lang) return;
+      if (state.message.composing > 0) apply({ type: 'commit' });
+      update({ lang: next, keys: START_KEYS });
+    },
+
+    setChipCount(count: number) {
+      if (count === chipCount) return;
+      chipCount = count;
+      update();
+    },
+
+    /** The keys on show, which tell what a slip of the finger may have meant. */
+    setLayout(layout: Layout | null) {
+      const around = layout && keyNeighbours(layout);
+      neighbours = around ? (letter) => around.get(letter)?.join('') ?? '' : undefined;
+      if (store.getState().keys !== START_KEYS) update({ keys: START_KEYS });
+    },
+
+    setFinished: (value: boolean) => update({ finished: value, keys: afterChip(store.getState().keys) }),
+    /** Asks for the chips again, because their sources have changed. */
+    refresh: () => update(),
+
+    onChange(listener: (change: Change) => void): Cancel {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** As on every pinyin keyboard, the space bar takes the first candidate. */
+function withConversion(edit: Edit, { lang, message, offers }: WriterState): Edit {
+  const space = (edit.type === 'key' || edit.type === 'physical') && edit.text === ' ';
+  const converts =
+    space && message.composing > 0 && LANGUAGES[lang].composer === 'pinyin' && offers.length > 0;
+  return converts ? { type: 'chip', ...offers[0].chip } : edit;
+}
+
+export type Writer = ReturnType<typeof createWriter>;
