@@ -1,24 +1,37 @@
-import { Stack, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Stack, useIsFocused, usePathname } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Ground, ScanScope } from '@/components/ui';
+import { LockGate } from '@/components/lock/LockGate';
+import { goBack, Ground, ScanScope } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 import { CrashGuard } from './CrashGuard';
 
+const GUARDED_ROUTE = /^(settings|edit)\//;
+
 function Frame({ route, children }: { route: string; children: ReactNode }) {
   return (
-    <ScanScope active={useIsFocused()} unfiltered={route.startsWith('settings')}>
+    <ScanScope active={useIsFocused()} unfiltered={usePathname().startsWith('/settings')}>
       <Ground />
-      <CrashGuard>{children}</CrashGuard>
+      <CrashGuard>
+        {GUARDED_ROUTE.test(route) ? <LockGate onCancel={() => goBack()}>{children}</LockGate> : children}
+      </CrashGuard>
     </ScanScope>
   );
 }
 
-/** The communicator's stack. Every screen on it can be scanned, without knowing about scanning. */
+/** The communicator's stack. A screen on it is scanned and locked without knowing about either. */
 export function Screens() {
-  const onboarded = useStore(useRuntime().onboarded);
+  const { lock, onboarded: onboardedValue } = useRuntime();
+  const onboarded = useStore(onboardedValue);
+
+  // Back on the Keyboard, the device is the communicator's again.
+  const onKeyboard = usePathname() === '/';
+  useEffect(() => {
+    if (onKeyboard) lock.shut();
+  }, [lock, onKeyboard]);
+
   return (
     <Stack
       screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}

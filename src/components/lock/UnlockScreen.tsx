@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button, Callout, Screen } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+
+import { PinPad } from './PinPad';
+import { useCountdown } from './useCountdown';
+
+function Wait({
+  what,
+  until,
+  children,
+}: {
+  what: 'paused' | 'clearing';
+  until: number;
+  children?: ReactNode;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Callout icon="timer" text={t(`lock.${what}`, { time: useCountdown(until) })}>
+      {children}
+    </Callout>
+  );
+}
+
+export function UnlockScreen({ onCancel }: { onCancel(): void }) {
+  const { t } = useTranslation();
+  const { lock, dialogs, notices } = useRuntime();
+  const { pausedUntil, clearsAt } = useStore(lock.status);
+
+  async function tryPin(pin: string) {
+    if (!(await lock.tryPin(pin))) notices.problem(t('lock.wrong'));
+  }
+
+  async function forget() {
+    const sure = await dialogs.confirm({
+      title: t('lock.forgot'),
+      body: t('lock.forgotBody'),
+      label: t('lock.remove'),
+    });
+    if (sure) await lock.startForgetting();
+  }
+
+  return (
+    <Screen title={t('settings.titles.lock')}>
+      <PinPad
+        prompt={t('lock.enter')}
+        disabled={pausedUntil !== null}
+        onComplete={tryPin}
+        onCancel={onCancel}
+      >
+        {pausedUntil !== null && <Wait what="paused" until={pausedUntil} />}
+        {clearsAt !== null && (
+          <Wait what="clearing" until={clearsAt}>
+            <Button label={t('lock.keep')} onSelect={lock.cancelForgetting} />
+          </Wait>
+        )}
+      </PinPad>
+      {clearsAt === null && <Button tone="quiet" label={t('lock.forgot')} onSelect={forget} />}
+    </Screen>
+  );
+}
