@@ -42,6 +42,7 @@ module.exports = defineConfig([
     // TypeScript checks these.
     rules: { 'import/namespace': 'off', 'import/default': 'off', 'import/no-named-as-default-member': 'off' },
   },
+  { files: ['scripts/web/offline.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

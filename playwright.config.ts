@@ -2,7 +2,19 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './e2e/support/chromium';
 
+/** Set APP_URL to test an app that is already running. Otherwise dist/ is served on PostgreSQL. */
+const { APP_URL } = process.env;
+const PORT = '4783';
+
 export default defineConfig({
+  webServer: APP_URL
+    ? undefined
+    : {
+        command: 'node --import tsx e2e/support/serve.ts',
+        env: { PORT },
+        url: `http://localhost:${PORT}/health`,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      },
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
@@ -11,7 +23,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.APP_URL,
+    baseURL: APP_URL ?? `http://localhost:${PORT}`,
+    // Only the offline tests need the worker, and it stores the whole app for every new context.
+    serviceWorkers: 'block',
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     launchOptions: chromiumOptions(),
