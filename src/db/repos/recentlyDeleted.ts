@@ -9,9 +9,8 @@ export type Loss =
 export type DeletedEntry = Loss & { id: string; removedAt: number };
 
 function lossIn(before: SyncedRecord | undefined, after: SyncedRecord): Loss | null {
-  if (!before || before.deleted) return null;
-  if (before.kind !== 'phrase' && before.kind !== 'category' && before.kind !== 'note') return null;
-  if (after.deleted) return { lost: 'record', record: before };
+  if (before?.kind !== 'phrase' && before?.kind !== 'category' && before?.kind !== 'note') return null;
+  if (after.deleted) return before.deleted ? null : { lost: 'record', record: before };
   return before.kind === 'phrase' && before.audioKey !== null && before.audioKey !== after.audioKey
     ? { lost: 'recording', record: before }
     : null;
@@ -55,4 +54,10 @@ export async function listDeleted(db: SqlReader): Promise<DeletedEntry[]> {
 
 export async function forgetDeletedBefore(db: SqlWriter, moment: number): Promise<void> {
   await db.runAsync('DELETE FROM recently_deleted WHERE removed_at < ?', [moment]);
+}
+
+export async function forgetDeleted(db: SqlWriter, ids: readonly string[]): Promise<void> {
+  await db.runAsync('DELETE FROM recently_deleted WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
 }

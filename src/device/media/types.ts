@@ -15,7 +15,44 @@ export interface MediaFolder {
   remove(keys: readonly string[]): Promise<void>;
 }
 
-export interface Media {
+/** The user, or the device's settings, refused the permission. */
+export type Denied = 'denied';
+
+/** A microphone that is recording. */
+export interface Take {
+  /** How loud it is now: 0 at full scale, and negative below. */
+  decibels(): number;
+  /** Frees the microphone and gives the clip, in a form that every platform plays. */
+  stop(): Promise<MediaFile>;
+}
+
+/** A computer's camera, which has no camera app to go with it. */
+export interface Webcam {
+  /** Fills the view, given as its ref, with the live picture. */
+  showIn(view: unknown): void;
+  capture(): Promise<MediaFile>;
+  close(): void;
+}
+
+export type PictureSource = 'camera' | 'gallery';
+
+/** Requests to the system around the app. */
+export interface Outside {
+  /** Null in a browser, whose settings a page cannot open. */
+  openSystemSettings: (() => Promise<void>) | null;
+  /** Rejects if the page did not open. */
+  openLink(url: string): Promise<void>;
+  /** Asks a browser not to clear the app's data when space runs short. */
+  keepStorage(): void;
+}
+
+export interface Media extends Outside {
   /** The folder of the space with this name. */
   folder(space: string): MediaFolder;
+  /** The caller restores the audio mode afterwards, however the take ends. */
+  startRecording(): Promise<Take | Denied>;
+  /** A picture scaled down and without its metadata, or null if the user chose none. */
+  pickPicture(source: PictureSource): Promise<MediaFile | Denied | null>;
+  /** Null where `pickPicture` can use the camera. */
+  openWebcam: (() => Promise<Webcam | Denied>) | null;
 }

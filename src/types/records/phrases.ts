@@ -16,6 +16,15 @@ export const categorySchema = synced('category', z.uuid()).extend({
 });
 export type Category = z.infer<typeof categorySchema>;
 
+/** A recording's length, and its loudness from 0 to 100 at even steps, to draw without decoding it. */
+const waveformSchema = z.object({
+  ms: z.int().nonnegative(),
+  levels: z.array(z.int().min(0).max(100)).max(64),
+});
+export type Waveform = z.infer<typeof waveformSchema>;
+
+export const linkSchema = z.url({ protocol: /^https?$/, error: 'badLink' }).pipe(text(2000));
+
 export const phraseSchema = synced('phrase', z.uuid())
   .extend({
     categoryId: z.uuid(),
@@ -26,11 +35,9 @@ export const phraseSchema = synced('phrase', z.uuid())
     symbol: symbolId.nullable().default(null),
     imageKey: mediaKey.nullable().default(null),
     audioKey: mediaKey.nullable().default(null),
-    link: z
-      .url({ protocol: /^https?$/, error: 'badLink' })
-      .max(2000)
-      .nullable()
-      .default(null),
+    waveform: waveformSchema.nullish(),
+    link: linkSchema.nullable().default(null),
+    /** Null takes the category's colour. */
     color: hexColor.nullable().default(null),
     order: z.int(),
     useCount: z.int().nonnegative().default(0),

@@ -1,0 +1,3 @@
+import type { Media } from './types';
+
+export const openWebcam: Media['openWebcam'] = null;

@@ -1,0 +1,38 @@
+import { living, type RecordTables } from '@/services/library';
+import { TILE_COLORS } from '@/theme/tokens';
+import { UNSORTED_ID, type Category, type Phrase } from '@/types/records';
+
+import { byOrder } from './order';
+
+/** A category with its phrases, in their order on the board. */
+export interface Section {
+  id: string;
+  /** Null for Unsorted, which has no record. */
+  category: Category | null;
+  phrases: Phrase[];
+}
+
+export type BoardTables = Pick<RecordTables, 'category' | 'phrase'>;
+
+/** Phrases whose category is deleted, or has not arrived yet, come last, in Unsorted. */
+export function boardOf(tables: BoardTables): Section[] {
+  const unsorted: Section = { id: UNSORTED_ID, category: null, phrases: [] };
+  const sections = living(tables.category)
+    .sort(byOrder)
+    .map((category): Section => ({ id: category.id, category, phrases: [] }));
+  const byId = new Map(sections.map((section) => [section.id, section]));
+  for (const phrase of living(tables.phrase)) (byId.get(phrase.categoryId) ?? unsorted).phrases.push(phrase);
+  if (unsorted.phrases.length > 0) sections.push(unsorted);
+  for (const { phrases } of sections) phrases.sort(byOrder);
+  return sections;
+}
+
+export const categoriesOf = (board: readonly Section[]) => board.flatMap(({ category }) => category ?? []);
+
+/** What a tile shows. Empty for a recording that has no words. */
+export const captionOf = ({ label, text }: Pick<Phrase, 'label' | 'text'>) => label || text;
+
+const COLORS = Object.values(TILE_COLORS);
+
+/** The colour for a new category at this place on the board. */
+export const colorAt = (place: number): string => COLORS[place % COLORS.length];

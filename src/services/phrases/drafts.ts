@@ -1,0 +1,106 @@
+import type * as z from 'zod';
+
+import type { RecordChange } from '@/services/library';
+import type { LanguageTag } from '@/types/enums';
+import { categorySchema, phraseSchema, type Category, type FieldsOf, type Phrase } from '@/types/records';
+
+import { boardOf, categoriesOf, type BoardTables } from './board';
+import { ordersIn } from './edits';
+import { parseLink } from './link';
+import { ordersAfter, placeAt } from './order';
+
+export type Problem = 'required' | 'textOrRecording' | 'tooLong' | 'unstorable' | 'badLink';
+export type Problems<Draft> = Partial<Record<keyof Draft, Problem>>;
+export type Checked<Draft> =
+  { record: Draft; problems?: undefined } | { record?: undefined; problems: Problems<Draft> };
+
+const UNSAVED = { updatedAt: 0, editId: '', deleted: false, order: 0 };
+
+export const blankPhrase = (id: string, categoryId: string, lang: LanguageTag, text = ''): Phrase => ({
+  ...UNSAVED,
+  kind: 'phrase',
+  id,
+  categoryId,
+  text,
+  label: null,
+  lang,
+  symbol: null,
+  imageKey: null,
+  audioKey: null,
+  link: null,
+  color: null,
+  useCount: 0,
+});
+
+export const blankCategory = (id: string, color: string): Category => ({
+  ...UNSAVED,
+  kind: 'category',
+  id,
+  name: '',
+  icon: null,
+  color,
+});
+
+function check<Draft>(schema: z.ZodType<Draft>, draft: Draft): Checked<Draft> {
+  const { data, error } = schema.safeParse(draft);
+  return error
+    ? {
+        problems: Object.fromEntries(
+          error.issues.map(({ path, message }) => [path[0], message]),
+        ) as Problems<Draft>,
+      }
+    : { record: data };
+}
+
+/** Tidies what was typed and holds it to the record's schema. */
+export const checkPhrase = (draft: Phrase) =>
+  check(phraseSchema, {
+    ...draft,
+    text: draft.text.trim(),
+    label: draft.label?.trim() || null,
+    link: draft.link?.trim() ? (parseLink(draft.link) ?? '') : null,
+  });
+
+export const checkCategory = (draft: Category) =>
+  check(categorySchema, { ...draft, name: draft.name.trim() });
+
+/** A field that was emptied again has not changed. */
+export const changedFields = <Draft extends object>(original: Draft, edited: Draft) =>
+  Object.fromEntries(
+    Object.entries(edited).filter(([name, value]) => (value ?? '') !== (original[name as keyof Draft] ?? '')),
+  ) as Partial<Draft>;
+
+/**
+ * Saves only the fields that the editor changed, so a form left open does not undo an edit made
+ * elsewhere. If the phrase was deleted meanwhile, it comes back.
+ */
+export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phrase): RecordChange[] {
+  const changed = tables.phrase.has(edited.id) ? changedFields(original, edited) : edited;
+  if (Object.keys(changed).length === 0) return [];
+  const fields: Partial<FieldsOf<'phrase'>> = { ...changed, deleted: false };
+  if (fields.categoryId) fields.order = ordersIn(boardOf(tables), fields.categoryId)(0);
+  return [{ kind: 'phrase', id: edited.id, fields }];
+}
+
+/** Likewise for a category. `place` counts from 0; without one, a new category goes last. */
+export function savingCategory(
+  tables: BoardTables,
+  original: Category,
+  edited: Category,
+  place?: number,
+): RecordChange[] {
+  const { id } = edited;
+  const siblings = categoriesOf(boardOf(tables));
+  const [own, ...pushed] = place === undefined ? [] : placeAt(siblings, id, place);
+  const changed = {
+    ...(tables.category.has(id)
+      ? changedFields(original, edited)
+      : { ...edited, order: ordersAfter(siblings)(0) }),
+    ...(own && { order: own.order }),
+  };
+  if (Object.keys(changed).length === 0) return [];
+  return [
+    { kind: 'category', id, fields: { ...changed, deleted: false } },
+    ...pushed.map(({ id, order }): RecordChange => ({ kind: 'category', id, fields: { order } })),
+  ];
+}

@@ -1,0 +1,27 @@
+import { searchFold } from '@/lib/text';
+import type { Phrase } from '@/types/records';
+
+import type { Section } from './board';
+
+export const searchTermsOf = (query: string) => searchFold(query).split(/\s+/).filter(Boolean);
+
+/** Finds the phrases that hold every word of a query, in board order, so results do not jump about. */
+export function createPhraseSearch() {
+  // Records are replaced when they change, so each is folded once.
+  const folded = new WeakMap<Phrase, string>();
+  function wordsIn(phrase: Phrase) {
+    let words = folded.get(phrase);
+    if (words === undefined) {
+      words = searchFold(phrase.label ? `${phrase.label} ${phrase.text}` : phrase.text);
+      folded.set(phrase, words);
+    }
+    return words;
+  }
+
+  return (board: readonly Section[], query: string): Phrase[] => {
+    const terms = searchTermsOf(query);
+    return board.flatMap(({ phrases }) =>
+      phrases.filter((phrase) => terms.every((term) => wordsIn(phrase).includes(term))),
+    );
+  };
+}

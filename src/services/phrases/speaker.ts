@@ -1,0 +1,46 @@
+import { createQueue } from '@/lib/queue';
+import type { Library } from '@/services/library';
+import type { MediaShelf } from '@/services/media';
+import type { Outcome, Speech } from '@/services/speech';
+import type { Phrase } from '@/types/records';
+
+interface Dependencies {
+  library: Library;
+  media: MediaShelf;
+  speech: Speech;
+  onNotDownloaded(): void;
+  reportStorageFailure(error: unknown): void;
+}
+
+/** Gives what selecting a tile does. While it sounds, the phrase's id is the speech store's tag. */
+export function createPhraseSpeaker({
+  library,
+  media,
+  speech,
+  onNotDownloaded,
+  reportStorageFailure,
+}: Dependencies) {
+  const counting = createQueue();
+
+  async function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<Outcome> {
+    if (audioKey === null) return speech.speak(text, lang, { tag });
+    const uri = await media.uri(audioKey).catch(() => null);
+    if (uri !== null) return speech.play({ uri, text, lang }, { tag });
+    onNotDownloaded();
+    return text === '' ? 'unspoken' : speech.speak(text, lang, { tag });
+  }
+
+  async function countUse(id: string) {
+    const phrase = library.store.getState().phrase.get(id);
+    if (phrase)
+      await library.save([{ kind: 'phrase', id, fields: { useCount: phrase.useCount + 1 } }], {
+        keepStamp: true,
+      });
+  }
+
+  return async function say(phrase: Phrase): Promise<Outcome> {
+    const outcome = await sound(phrase);
+    counting(() => countUse(phrase.id)).catch(reportStorageFailure);
+    return outcome;
+  };
+}
