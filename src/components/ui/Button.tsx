@@ -13,6 +13,8 @@ export type ButtonTone = 'primary' | 'secondary' | 'danger' | 'quiet';
 
 export interface ButtonProps extends Omit<SelectableProps, 'children'> {
   icon?: IconName;
+  /** A shorter text to draw. The label stays the name. */
+  caption?: string;
   /** One `primary` on a screen: its main action. */
   tone?: ButtonTone;
   /** `stacked` puts a small label under the icon and shares a row equally. `icon` draws no label. */
@@ -34,7 +36,16 @@ function paintOf(tone: ButtonTone, on: boolean, { colors, outlineWidth }: Theme)
   return paint(colors.paper, colors.outline, tone === 'danger' ? colors.accent : colors.ink);
 }
 
-export function Button({ icon, tone = 'secondary', shape = 'row', busy, lang, style, ...control }: ButtonProps) {
+export function Button({
+  icon,
+  caption,
+  tone = 'secondary',
+  shape = 'row',
+  busy,
+  lang,
+  style,
+  ...control
+}: ButtonProps) {
   const theme = useTheme();
   const { lineHeight } = useTextStyle({ preset: 'small' });
   const { box, ink } = paintOf(tone, Boolean(control.selected ?? control.checked), theme);
@@ -50,15 +61,30 @@ export function Button({ icon, tone = 'secondary', shape = 'row', busy, lang, st
         const color = lit ? theme.colors.onScanFill : ink;
         return (
           <>
-            {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
+            {busy ? (
+              <ActivityIndicator aria-hidden color={color} />
+            ) : (
+              icon && <Icon name={icon} color={color} />
+            )}
             {shape === 'row' && (
-              <Text preset={main ? 'action' : 'strong'} align="center" color={color} lang={lang} style={styles.label}>
-                {control.label}
+              <Text
+                preset={main ? 'action' : 'strong'}
+                align="center"
+                color={color}
+                lang={lang}
+                style={styles.label}
+              >
+                {caption ?? control.label}
               </Text>
             )}
             {shape === 'stacked' && (
-              <FitText preset="small" color={color} lang={lang} style={[styles.smallLabel, { height: lineHeight + space.sm }]}>
-                {control.label}
+              <FitText
+                preset="small"
+                color={color}
+                lang={lang}
+                style={[styles.smallLabel, { height: lineHeight + space.sm }]}
+              >
+                {caption ?? control.label}
               </FitText>
             )}
           </>

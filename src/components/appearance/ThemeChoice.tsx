@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FitText, Icon, Row, Selectable, useTextStyle } from '@/components/ui';
+import { buildTheme, corner, size, space, useTheme } from '@/theme';
+import { THEME_NAMES, type ThemeName } from '@/types/enums';
+
+interface Props {
+  value: ThemeName;
+  onChange(theme: ThemeName): void;
+}
+
+/** The four themes, each drawn in its own colours. */
+export function ThemeChoice({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const current = useTheme();
+  const { lineHeight } = useTextStyle({ preset: 'label' });
+  const label = t('settings.appearance.theme');
+  return (
+    <Row gap="xs" role="radiogroup" aria-label={label} cue={label}>
+      {THEME_NAMES.map((theme) => {
+        const { colors, outlineWidth } = buildTheme({ theme, fontScale: 1, keyColor: null, bgColor: null });
+        const name = t(`settings.appearance.themes.${theme}`);
+        const checked = theme === value;
+        return (
+          <Selectable
+            key={theme}
+            role="radio"
+            label={name}
+            checked={checked}
+            onSelect={() => onChange(theme)}
+            style={[styles.option, checked && { borderColor: current.colors.accent }]}
+          >
+            <View
+              style={[
+                styles.sample,
+                { backgroundColor: colors.paper, borderColor: colors.outline, borderWidth: outlineWidth },
+              ]}
+            >
+              <Icon name={checked ? 'chosen' : 'unchosen'} color={checked ? colors.accent : colors.ink} />
+              <FitText
+                preset="label"
+                color={colors.ink}
+                style={[styles.name, { height: lineHeight * 2 + space.xs }]}
+              >
+                {name}
+              </FitText>
+            </View>
+          </Selectable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flex: 1,
+    padding: space.xs / 2,
+    borderWidth: space.xs / 2,
+    borderColor: 'transparent',
+    borderRadius: corner.card,
+  },
+  sample: {
+    flex: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    padding: space.xs,
+    paddingTop: space.sm,
+    borderRadius: corner.control,
+  },
+  name: { alignSelf: 'stretch' },
+});

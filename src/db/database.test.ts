@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { connect } from '@test/sqlite';
+
+import { openDatabase } from './database';
+import { storageProblemOf } from './problems';
+
+const FIRST = 'CREATE TABLE words (word TEXT);';
+const add = (db, word) => db.write((sql) => sql.runAsync('INSERT INTO words (word) VALUES (?)', [word]));
+const wordsIn = async (db) => (await db.getAllAsync('SELECT word FROM words', [])).map(({ word }) => word);
+
+test('only the migrations that a file lacks are run', async () => {
+  const file = connect();
+  await add(await openDatabase(file, [FIRST]), "it's 😀 ماء");
+  const db = await openDatabase(file, [FIRST, 'ALTER TABLE words ADD COLUMN uses INTEGER;']);
+  expect(await db.getAllAsync('SELECT * FROM words', [])).toEqual([{ word: "it's 😀 ماء", uses: null }]);
+});
+
+test('a migration that fails leaves the file as it was', async () => {
+  const file = connect();
+  await add(await openDatabase(file, [FIRST]), 'tea');
+  expect(await openDatabase(file, [FIRST, 'DELETE FROM words; NOT SQL;']).catch(storageProblemOf)).toBe(
+    'broken',
+  );
+  expect(await wordsIn(await openDatabase(file, [FIRST]))).toEqual(['tea']);
+});
+
+test('a file from a newer release is refused and kept', async () => {
+  const file = connect();
+  await add(await openDatabase(file, [FIRST, 'SELECT 1;']), 'tea');
+  expect(await openDatabase(file, [FIRST]).catch(storageProblemOf)).toBe('newer');
+  expect(await wordsIn(file)).toEqual(['tea']);
+});
+
+test('a full disk fails that write alone, and is named', async () => {
+  const file = connect();
+  const db = await openDatabase(file, [FIRST]);
+  await file.execAsync('PRAGMA max_page_count = 4');
+  const [, problem] = await Promise.all([
+    add(db, 'tea'),
+    add(db, 'x'.repeat(100_000)).catch(storageProblemOf),
+    add(db, 'milk'),
+  ]);
+  expect(problem).toBe('full');
+  expect(await wordsIn(db)).toEqual(['tea', 'milk']);
+});
