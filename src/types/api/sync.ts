@@ -14,7 +14,7 @@ const stamp = z.iso.datetime({ offset: true });
 
 /** Each field echoes the previous reply: its `cursor`, `generation` and, between pages, its `floor`. */
 export const pullQuerySchema = z.object({
-  since: stamp.optional(),
+  since: stamp.or(z.literal('')).optional(),
   generation: z.string().max(100).optional(),
   floor: stamp.optional(),
 });

@@ -1,0 +1,63 @@
+import compression from 'compression';
+import express from 'express';
+
+import { systemClock, type Clock } from '@/lib/clock';
+
+import type { Engines } from './engines/types';
+import { VIDEO_FOLDER } from './folders';
+import type { Context } from './http/context';
+import { answerError } from './http/errors';
+import { createLimiter, RATE_LIMITS, type RateLimits } from './http/rateLimits';
+import { logRequests } from './http/requestLog';
+import { keepPrivate, securityHeaders } from './http/security';
+import type { Log } from './log';
+import { refusal } from './refusal';
+import { authRoutes } from './routes/auth';
+import { engineRoutes } from './routes/engines';
+import { healthRoutes } from './routes/health';
+import { MEDIA_QUOTA_BYTES, mediaRoutes } from './routes/media';
+import { syncRoutes } from './routes/sync';
+import { trainingRoutes } from './routes/training';
+import { videoRoutes, webRoutes } from './routes/web';
+import type { Store } from './store/types';
+
+export interface AppParts {
+  store: Store;
+  engines: Engines;
+  log: Log;
+  clock?: Clock;
+  rateLimits?: RateLimits;
+  mediaQuota?: number;
+  /** The web build. Without it only the API and the videos are served. */
+  webFolder?: string;
+  videoFolder?: string;
+  /** How many proxies stand in front, and so how much of X-Forwarded-For to believe. */
+  proxies?: number;
+}
+
+export function createApp({
+  store,
+  engines,
+  log,
+  clock = systemClock,
+  rateLimits = RATE_LIMITS,
+  mediaQuota = MEDIA_QUOTA_BYTES,
+  webFolder,
+  videoFolder = VIDEO_FOLDER,
+  proxies = 0,
+}: AppParts) {
+  const context: Context = { store, clock, limit: createLimiter(store.rates, clock, rateLimits) };
+  const app = express();
+  app.set('trust proxy', proxies);
+  // No API reply is cached, so hashing each would be wasted. Static files have tags of their own.
+  app.set('etag', false);
+
+  app.use(logRequests(log), securityHeaders(), keepPrivate, compression());
+  app.use(syncRoutes(context), mediaRoutes(context, mediaQuota), authRoutes(context));
+  app.use(engineRoutes(context, engines), trainingRoutes(context), healthRoutes(context));
+  app.use('/videos', videoRoutes(videoFolder));
+  if (webFolder) app.use(webRoutes(webFolder));
+  app.use((_request, _response, next) => next(refusal('notFound')));
+  app.use(answerError(log));
+  return app;
+}

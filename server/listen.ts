@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+/** Longer than a proxy keeps an idle connection, so that it never sends on one that we are closing. */
+const KEEP_ALIVE_MS = 125_000;
+/** Lets an engine's slowest answer through. */
+const DRAIN_MS = 20_000;
+
+export async function listen(app: RequestListener, port: number, host?: string) {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(port, host);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    throw new Error(
+      `cannot listen on port ${port} (${(error as NodeJS.ErrnoException).code}); check PORT and HOST`,
+    );
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    /** Takes no new request, and gives those under way some time to finish. */
+    async close(drainMs = DRAIN_MS) {
+      const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+      const cutOff = setTimeout(() => server.closeAllConnections(), drainMs);
+      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      await new Promise((resolve) => server.close(resolve));
+      clearInterval(closeIdle);
+      clearTimeout(cutOff);
+    },
+  };
+}

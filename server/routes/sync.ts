@@ -1,0 +1,33 @@
+import { Router } from 'express';
+
+import { MAX_SYNC_BYTES, pullQuerySchema, pushRequestSchema } from '@/types/api';
+
+import { checked, json } from '../http/body';
+import type { Context } from '../http/context';
+import { accountOf, signedIn } from '../http/signedIn';
+import { pull } from '../sync/pull';
+import { push } from '../sync/push';
+
+export function syncRoutes({ store, clock }: Context) {
+  /** Records are stored as JSON, and go out without being parsed. */
+  function serialise({ records, ...rest }: { records: string[] }) {
+    const fields = JSON.stringify({ ...rest, serverTime: new Date(clock.now()) });
+    return `{"records":[${records.join()}],${fields.slice(1)}`;
+  }
+
+  const router = Router();
+
+  router.get('/sync', signedIn(store), async (request, response) => {
+    const query = checked(pullQuerySchema, request.query);
+    response.type('json').send(serialise(await pull(store.records, accountOf(response), query)));
+  });
+
+  router.post('/sync', signedIn(store), json(MAX_SYNC_BYTES), async (request, response) => {
+    const { records } = checked(pushRequestSchema, request.body);
+    response
+      .type('json')
+      .send(serialise(await push(store.records, accountOf(response).id, records, clock.now())));
+  });
+
+  return router;
+}

@@ -1,0 +1,89 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+
+import { inTransaction, type Database, type Transaction } from './database';
+import { accounts, tokens } from './schema';
+import type { Account, AccountStore } from './types';
+
+export const SYNC_POSITION = {
+  clock: accounts.syncClock,
+  floor: accounts.syncFloor,
+  // Restoring a dump makes the table anew, usually under another id, which renews every generation.
+  generation: sql<string>`${accounts.generation} || '.' || ${accounts}.tableoid`,
+};
+
+const ACCOUNT = {
+  id: accounts.id,
+  email: accounts.email,
+  passwordHash: accounts.passwordHash,
+  recoveryHash: accounts.recoveryHash,
+  sync: SYNC_POSITION,
+};
+
+/** Waits for the account's other writers. Taking this lock first rules deadlocks out. False if it is gone. */
+export async function lockAccount(tx: Transaction, accountId: string) {
+  const found = await tx
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.id, accountId))
+    .for('no key update');
+  return found.length > 0;
+}
+
+/** Every change of secrets salts the password anew, so its hash stands for both. */
+const unchanged = ({ id, passwordHash }: Account) =>
+  and(eq(accounts.id, id), eq(accounts.passwordHash, passwordHash));
+
+export function accountStore(db: Database): AccountStore {
+  const byToken = db
+    .select(ACCOUNT)
+    .from(tokens)
+    .innerJoin(accounts, eq(accounts.id, tokens.accountId))
+    .where(eq(tokens.hash, sql.placeholder('hash')))
+    .prepare('account_by_token');
+
+  return {
+    async create(email, secrets) {
+      const [account] = await db
+        .insert(accounts)
+        .values({ email, ...secrets })
+        .onConflictDoNothing()
+        .returning({ id: accounts.id, ...SYNC_POSITION });
+      if (!account) return undefined;
+      const { id, ...sync } = account;
+      return { id, email, ...secrets, sync };
+    },
+
+    byEmail: async (email) =>
+      (await db.select(ACCOUNT).from(accounts).where(eq(accounts.email, email))).at(0),
+
+    byToken: async (hash) => (await byToken.execute({ hash })).at(0),
+
+    addToken: (account, hash) =>
+      inTransaction(db, async (tx) => {
+        const found = await tx
+          .select({ id: accounts.id })
+          .from(accounts)
+          .where(unchanged(account))
+          .for('share');
+        if (found.length === 0) return false;
+        await tx.insert(tokens).values({ hash, accountId: account.id });
+        return true;
+      }),
+
+    async removeToken(hash) {
+      await db.delete(tokens).where(eq(tokens.hash, hash));
+    },
+
+    replaceSecrets: (account, secrets, keptTokenHash = '') =>
+      inTransaction(db, async (tx) => {
+        const { rowCount } = await tx.update(accounts).set(secrets).where(unchanged(account));
+        if (rowCount === 0) return false;
+        await tx.delete(tokens).where(and(eq(tokens.accountId, account.id), ne(tokens.hash, keptTokenHash)));
+        return true;
+      }),
+
+    async remove(accountId) {
+      await db.delete(accounts).where(eq(accounts.id, accountId));
+    },
+  };
+}

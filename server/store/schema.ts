@@ -1,0 +1,102 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** UTC milliseconds. With more precision a row would compare as newer than its own cursor. */
+const instant = customType<{ data: number; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  toDriver: (time) => new Date(time).toISOString(),
+  fromDriver: (time) => Date.parse(time),
+});
+
+const EPOCH = sql`'epoch'`;
+
+export const accounts = pgTable('accounts', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  recoveryHash: text('recovery_hash').notNull(),
+  syncClock: instant('sync_clock').notNull().default(EPOCH),
+  syncFloor: instant('sync_floor').notNull().default(EPOCH),
+  generation: uuid('generation').notNull().defaultRandom(),
+  createdAt: instant('created_at')
+    .notNull()
+    .default(sql`now()`),
+});
+
+const owner = () => uuid('account_id').references(() => accounts.id, { onDelete: 'cascade' });
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text('hash').primaryKey(),
+    accountId: owner().notNull(),
+    createdAt: instant('created_at')
+      .notNull()
+      .default(sql`now()`),
+  },
+  (table) => [index('tokens_by_account').on(table.accountId)],
+);
+
+export const records = pgTable(
+  'records',
+  {
+    accountId: owner().notNull(),
+    key: text('key').notNull(),
+    /** Text and not jsonb: it is sent on as it is, and jsonb rejects some strings that JSON allows. */
+    json: text('json').notNull(),
+    deleted: boolean('deleted').notNull(),
+    mediaKeys: text('media_keys').array().notNull(),
+    changedAt: instant('changed_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.key] }),
+    uniqueIndex('records_by_change').on(table.accountId, table.changedAt),
+    index('tombstones_by_age')
+      .on(table.changedAt)
+      .where(sql`deleted`),
+  ],
+);
+
+export const media = pgTable(
+  'media',
+  {
+    accountId: owner().notNull(),
+    key: text('key').notNull(),
+    type: text('type').notNull(),
+    bytes: bytea('bytes').notNull(),
+    /** When a purge first found that no record needs it. */
+    unusedSince: instant('unused_since'),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.key] })],
+);
+
+export const rateWindows = pgTable('rate_windows', {
+  key: text('key').primaryKey(),
+  count: integer('count').notNull(),
+  resetsAt: instant('resets_at').notNull(),
+});
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: text('id').primaryKey(),
+    accountId: owner(),
+    contact: text('contact').notNull(),
+    preferredDate: text('preferred_date').notNull(),
+    topic: text('topic').notNull(),
+    receivedAt: instant('received_at').notNull(),
+  },
+  (table) => [index('bookings_by_account').on(table.accountId)],
+);

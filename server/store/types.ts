@@ -1,0 +1,117 @@
+import type { RecordRef, SyncedRecord } from '@/types/records';
+
+// Times are UTC milliseconds. A change to an account that has just been deleted is refused as `signedOut`.
+
+export interface Secrets {
+  passwordHash: string;
+  recoveryHash: string;
+}
+
+export interface SyncPosition {
+  /** No change has a later stamp, and every change to come will. */
+  clock: number;
+  /** The stamp of the newest purged tombstone. */
+  floor: number;
+  /** Changes when the server may have lost writes. */
+  generation: string;
+}
+
+export interface Account extends Secrets {
+  id: string;
+  email: string;
+  sync: SyncPosition;
+}
+
+export interface AccountStore {
+  /** Undefined if the address is taken. */
+  create(email: string, secrets: Secrets): Promise<Account | undefined>;
+  byEmail(email: string): Promise<Account | undefined>;
+  byToken(tokenHash: string): Promise<Account | undefined>;
+  /** False if the password has changed since `account` was read, so no token outlives a revocation. */
+  addToken(account: Account, tokenHash: string): Promise<boolean>;
+  removeToken(tokenHash: string): Promise<void>;
+  /** Also revokes every token but the one kept. False if the secrets have changed since `account` was read. */
+  replaceSecrets(account: Account, secrets: Secrets, keptTokenHash?: string): Promise<boolean>;
+  /** With its tokens, records, media and bookings. */
+  remove(accountId: string): Promise<void>;
+}
+
+/** Names a record within its account. */
+export const recordKey = ({ kind, id }: RecordRef) => `${kind}/${id}`;
+
+export interface Change {
+  json: string;
+  changedAt: number;
+}
+
+export interface RecordStore {
+  /** The position, and the oldest changes after the stamp chosen from it, in one snapshot. */
+  read(
+    accountId: string,
+    after: (position: SyncPosition) => number,
+    limit: number,
+  ): Promise<{ position: SyncPosition; changes: Change[] }>;
+  /**
+   * Shows `decide` the records held under `keys` and stores those that it returns, at most one for
+   * each key. An account's writers take turns, so stamps rise in the order that they become visible.
+   */
+  update(
+    accountId: string,
+    keys: string[],
+    now: number,
+    decide: (held: SyncedRecord[]) => SyncedRecord[],
+  ): Promise<void>;
+  /** Of one account, or of all. */
+  renewGeneration(accountId?: string): Promise<void>;
+  /** Also raises each account's floor. */
+  purgeTombstones(changedBefore: number): Promise<void>;
+}
+
+export interface MediaFile {
+  type: string;
+  bytes: Buffer;
+}
+
+export interface MediaStore {
+  /** False if it would take the account over its quota. A file that is held already costs nothing. */
+  add(accountId: string, key: string, file: MediaFile, quota: number): Promise<boolean>;
+  get(accountId: string, key: string): Promise<MediaFile | undefined>;
+  /** Those of the keys that are held. They count as in use again, since the caller will not upload them. */
+  keep(accountId: string, keys: string[]): Promise<string[]>;
+  /** Notes which files no record needs as of `now`, and removes those unused since before the cut-off. */
+  purgeUnused(unusedBefore: number, now: number): Promise<void>;
+}
+
+export interface RateStore {
+  /** Adds one to the key's window, or opens a new window if that has ended. */
+  count(key: string, now: number, windowMs: number): Promise<{ count: number; resetsAt: number }>;
+  purge(now: number): Promise<void>;
+}
+
+export interface Booking {
+  id: string;
+  accountId: string | null;
+  contact: string;
+  preferredDate: string;
+  topic: string;
+  receivedAt: number;
+}
+
+export interface BookingStore {
+  /** Does nothing if the id is known. */
+  add(booking: Booking): Promise<void>;
+  /** Oldest first. */
+  list(): Promise<Booking[]>;
+}
+
+/** All the state that the server has. */
+export interface Store {
+  accounts: AccountStore;
+  records: RecordStore;
+  media: MediaStore;
+  rates: RateStore;
+  bookings: BookingStore;
+  /** Rejects if the store cannot be reached. */
+  ping(): Promise<void>;
+  close(): Promise<void>;
+}

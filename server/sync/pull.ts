@@ -1,0 +1,49 @@
+import { MAX_SYNC_BYTES, MAX_SYNC_RECORDS, type PullQuery } from '@/types/api';
+
+import type { Account, Change, RecordStore, SyncPosition } from '../store/types';
+
+/** Where a pull starts: at its cursor if that can be trusted, and otherwise at the beginning. */
+function startOf(query: PullQuery, { clock, floor, generation }: SyncPosition) {
+  const since = query.since ? Date.parse(query.since) : undefined;
+  const restored = (query.generation ?? generation) !== generation || (since ?? 0) > clock;
+  // The early pages of a full pass lie below the floor, and are safe until it moves.
+  const knowsFloor = query.floor !== undefined && Date.parse(query.floor) === floor;
+  if (restored || since === undefined || (since < floor && !knowsFloor))
+    return { after: 0, reset: true, restored };
+  return { after: Math.max(since, 0), reset: false, restored };
+}
+
+/** As many changes as a page has room for. No one record is too large for it. */
+function onePage(changes: Change[]) {
+  let bytes = 0;
+  return changes
+    .slice(0, MAX_SYNC_RECORDS)
+    .filter(({ json }) => (bytes += Buffer.byteLength(json)) <= MAX_SYNC_BYTES);
+}
+
+export async function pull(store: RecordStore, account: Account, query: PullQuery) {
+  const expected = startOf(query, account.sync);
+  // This generation gave out a cursor that it no longer reaches, so it has lost writes. A new
+  // generation tells the account's other devices too, even once the clock has passed their cursors.
+  if (expected.restored && query.generation === account.sync.generation)
+    await store.renewGeneration(account.id);
+
+  // Most pulls find nothing new, which looking up the token has shown already.
+  const upToDate = !expected.reset && expected.after === account.sync.clock;
+  const { position, changes } = upToDate
+    ? { position: account.sync, changes: [] }
+    : await store.read(account.id, (current) => startOf(query, current).after, MAX_SYNC_RECORDS + 1);
+
+  const { reset, restored } = startOf(query, position);
+  const page = onePage(changes);
+  const more = page.length < changes.length;
+  return {
+    records: page.map(({ json }) => json),
+    more,
+    cursor: new Date(more ? page[page.length - 1].changedAt : position.clock),
+    reset,
+    restored,
+    floor: new Date(position.floor),
+    generation: position.generation,
+  };
+}

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { pushBatches } from '@/services/api';
+import { DEFAULT_SETTINGS, MAX_NOTE_TEXT, noteSchema } from '@/types/records';
+
+import { NOW, onBothStores, outcome, phrase, pullAll } from './support';
+
+onBothStores('pushing', (serve) => {
+  test('a record comes back whole, with fields that the server does not know', async () => {
+    const { api, token } = await serve();
+    const sent = phrase({
+      text: `It's "tea" 🍵 أريد شاي \\ '); drop table records; --`,
+      later: { odd: ['\0', '\ud83d'] },
+    });
+    expect(await api.push(token, [sent])).toMatchObject({
+      records: [],
+      refused: [],
+      serverTime: new Date(NOW).toISOString(),
+    });
+    expect((await api.pull(token, {})).records).toEqual([sent]);
+  });
+
+  test('the later edit wins, then the greater edit id, and a loser gets the winner back', async () => {
+    const { api, token } = await serve();
+    const first = phrase();
+    await api.push(token, [first]);
+    const answerTo = async (fields) =>
+      (await api.push(token, [{ ...first, text: 'Changed', ...fields }])).records;
+
+    expect(await answerTo({ updatedAt: first.updatedAt - 1, editId: 'z' })).toEqual([first]);
+    expect(await answerTo({ editId: 'Z' })).toEqual([first]);
+    expect(await answerTo({ editId: 'n' })).toEqual([]);
+    expect(await answerTo({ updatedAt: first.updatedAt + 1, editId: 'a', text: 'Last' })).toEqual([]);
+    expect((await api.pull(token, {})).records).toMatchObject([{ text: 'Last' }]);
+  });
+
+  test('a push repeated after a lost reply changes nothing', async () => {
+    const { api, token, setFault } = await serve();
+    const sent = phrase();
+    await setFault('drop-reply');
+    expect(await outcome(api.push(token, [sent]))).toBe('noConnection');
+    await setFault('none');
+    const { records, next } = await pullAll(api, token);
+    expect(records).toEqual([sent]);
+
+    expect((await api.push(token, [sent])).records).toEqual([]);
+    expect((await api.pull(token, next)).records).toEqual([]);
+  });
+
+  test("a fresh install's choices fill a gap and replace nothing", async () => {
+    const { api, token } = await serve();
+    const first = { ...DEFAULT_SETTINGS.profile, primaryLang: 'sv' };
+    expect((await api.push(token, [first])).records).toEqual([]);
+    expect((await api.push(token, [{ ...first, primaryLang: 'de', editId: 'z' }])).records).toEqual([first]);
+  });
+
+  test('use counts merge by maximum, and use neither undoes an edit nor revives a phrase', async () => {
+    const { api, token } = await serve();
+    const used = phrase({ useCount: 5 });
+    await api.push(token, [used]);
+    const deleted = { ...used, useCount: 2, deleted: true, updatedAt: NOW };
+    expect((await api.push(token, [deleted])).records).toEqual([{ ...deleted, useCount: 5 }]);
+
+    const { next } = await pullAll(api, token);
+    await api.push(token, [{ ...used, useCount: 9 }]);
+    expect((await api.pull(token, next)).records).toEqual([{ ...deleted, useCount: 9 }]);
+  });
+
+  test('each bad record is refused alone, with its reason', async () => {
+    const { api, token } = await serve();
+    const good = phrase({ updatedAt: NOW + 5 * 60_000 });
+    const bad = [
+      ['invalid', { ...phrase(), text: 'a\0b' }],
+      ['invalid', { ...phrase(), text: 'half \ud83d' }],
+      ['invalid', { ...phrase(), link: 'javascript:alert(1)' }],
+      ['invalid', { kind: 'history' }],
+      ['invalid', null],
+      ['tooLarge', phrase({ padding: 'x'.repeat(200_000) })],
+      ['future', phrase({ updatedAt: NOW + 5 * 60_000 + 1 })],
+    ];
+    const { refused } = await api.push(token, [...bad.map(([, record]) => record), good]);
+    expect(refused).toEqual(bad.map(([reason], index) => ({ index, reason })));
+    expect((await api.pull(token, {})).records).toEqual([good]);
+  });
+
+  test('a record nested too deep to serialise is refused', async () => {
+    const { raw, token } = await serve();
+    const body = JSON.stringify({ records: [phrase({ deep: 'HERE' })] }).replace(
+      '"HERE"',
+      '['.repeat(50_000) + ']'.repeat(50_000),
+    );
+    const reply = await raw('POST', '/sync', { token, body });
+    expect((await reply.json()).refused).toEqual([{ index: 0, reason: 'invalid' }]);
+  });
+
+  test('one id twice in a push keeps the later edit', async () => {
+    const { api, token } = await serve();
+    const earlier = phrase();
+    const later = { ...earlier, text: 'Later', updatedAt: NOW };
+    expect((await api.push(token, [later, earlier])).records).toEqual([later]);
+    expect((await api.pull(token, {})).records).toEqual([later]);
+  });
+
+  test('the longest notes go up and come down in as many parts as they need', async () => {
+    const { api, token } = await serve();
+    const notes = Array.from({ length: 60 }, () =>
+      noteSchema.parse({
+        kind: 'note',
+        id: randomUUID(),
+        updatedAt: NOW,
+        editId: 'a',
+        text: '🍵'.repeat(MAX_NOTE_TEXT),
+      }),
+    );
+    expect(await outcome(api.push(token, notes))).toBe('tooLarge');
+    for (const batch of pushBatches(notes)) await api.push(token, batch);
+    const { pages, records } = await pullAll(api, token);
+    expect(pages).toHaveLength(3);
+    expect(records).toEqual(notes);
+  });
+
+  test('a reader that polls while eight devices write misses no record, and the last edit of a shared one wins', async () => {
+    const { api, token } = await serve();
+    const shared = phrase();
+    const written = new Set([shared.id]);
+    let writing = true;
+    const writers = Promise.all(
+      Array.from({ length: 8 }, async (_, writer) => {
+        for (let round = 0; round < 25; round++) {
+          const own = phrase();
+          written.add(own.id);
+          await api.push(token, [own, { ...shared, updatedAt: NOW + round * 8 + writer }]);
+        }
+      }),
+    ).finally(() => (writing = false));
+
+    const seen = new Map();
+    let query = {};
+    for (let last = false; !last;) {
+      last = !writing;
+      const { records, next } = await pullAll(api, token, query);
+      for (const record of records) seen.set(record.id, record);
+      query = next;
+    }
+    await writers;
+    expect(new Set(seen.keys())).toEqual(written);
+    expect(seen.get(shared.id).updatedAt).toBe(NOW + 199);
+  });
+});
