@@ -2,6 +2,7 @@ import type { Device } from '@/device/types';
 import { createI18n } from '@/i18n';
 import type { Clock } from '@/lib/clock';
 import type { Api } from '@/services/api';
+import { createSymbols } from '@/services/symbols';
 import { createDialogs } from '@/stores/dialogs';
 import { createFieldEntry } from '@/stores/fieldEntry';
 import { createNotices } from '@/stores/notices';
@@ -16,6 +17,7 @@ export interface Surroundings {
 export const createShell = (surroundings: Surroundings) => ({
   ...surroundings,
   i18n: createI18n(),
+  symbols: createSymbols(surroundings.device.readAsset),
   dialogs: createDialogs(),
   notices: createNotices(),
   fieldEntry: createFieldEntry(),
