@@ -1,3 +1,23 @@
-import type { Input } from './types';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-export const createInput = (): Input => ({});
+import { createKeyListeners } from './keyListeners';
+import type { Input } from './types';
+import { useKeys } from './useKeys';
+
+export function createInput(): Input {
+  const listeners = createKeyListeners();
+  let wakeLocks = 0;
+  return {
+    onKey: listeners.add,
+    KeySource({ place }) {
+      useKeys(listeners, place);
+      return null;
+    },
+    keepAwake() {
+      const tag = `scanning-${wakeLocks++}`;
+      // A browser may refuse, for example on a low battery. Scanning goes on without it.
+      const taken = activateKeepAwakeAsync(tag).catch(() => undefined);
+      return () => void taken.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+    },
+  };
+}

@@ -1,1 +1,25 @@
-export type Input = Record<never, never>;
+import type { ComponentType } from 'react';
+
+import type { Cancel } from '@/lib/clock';
+
+/** A hardware key going down or coming up. Switch interfaces act as keyboards. */
+export interface KeyEdge {
+  /** As `KeyboardEvent.code`: `Space`, `Enter`, `Digit1`. */
+  code: string;
+  down: boolean;
+  /** The system is repeating a key that is held. */
+  repeat: boolean;
+  /** A field or a button has the keyboard's focus. */
+  aimed: boolean;
+}
+
+/** Returns true to take the key, so that nothing else sees it. */
+export type KeyListener = (edge: KeyEdge) => boolean;
+
+export interface Input {
+  /** The latest listener is asked first. */
+  onKey(listener: KeyListener): Cancel;
+  /** Draws nothing. Keys arrive while one is mounted. `place` names the screen on show. */
+  KeySource: ComponentType<{ place: string }>;
+  keepAwake(): Cancel;
+}

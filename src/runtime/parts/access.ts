@@ -1,7 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Cancel } from '@/lib/clock';
+import {
+  askAboutSwitches,
+  createSelector,
+  createSession,
+  createTrials,
+  FIRST_SCAN,
+  followDraft,
+  recallMethod,
+  rememberMethod,
+} from '@/services/access';
+
+import { previewVoiceOf } from '../previewVoice';
 import type { WithPhrases } from './phrases';
 
 export function withAccess(base: WithPhrases) {
-  return { ...base };
+  const { clock, device, dialogs, notices, fieldEntry, i18n } = base;
+  const { t } = i18n;
+  const voice = previewVoiceOf(base);
+  const draft = followDraft(
+    createStore(() => base.talk.writer),
+    clock,
+    t,
+  );
+  base.onClose(draft.close);
+  let isResting = () => false;
+
+  const { close, confirmed, ...trials } = createTrials({
+    ...base,
+    isBusy: () => voice.isSpeaking() || draft.isBeingWritten() || isResting() || !device.foreground.get(),
+    onWentBack: () => notices.problem(t('access.trial.wentBack')),
+    onFailure: base.reportStorageFailure,
+  });
+  base.onClose(close);
+  const { method } = trials;
+  const selector = createSelector({ clock, haptics: device.haptics, t, method, voice });
+  const session = createSession(selector, device);
+  isResting = () => selector.scan.getState().resting;
+
+  if (base.space.durable) {
+    confirmed.subscribe(
+      (kept) => kept && rememberMethod(device.secrets, kept).catch(base.reportStorageFailure),
+    );
+  } else {
+    void recallMethod(device.secrets).then((spare) => spare && trials.adopt(spare.options, spare.keys));
+  }
+
+  const isSecret = () => fieldEntry.store.getState().request?.kind === 'password';
+
+  function run(): Cancel {
+    const offerOwnKeyboard = () => fieldEntry.setRequired(method.getState().options.scanEnabled);
+    offerOwnKeyboard();
+    const stops = [
+      session.run(),
+      method.subscribe(offerOwnKeyboard),
+      draft.onEdit((echo) => {
+        if (method.getState().options.auditoryPreview && !isSecret()) selector.announce(...echo());
+      }),
+      notices.store.subscribe(({ latest }) => latest && selector.announce(latest)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  /** Lets someone who has only a switch set up scanning with it. */
+  async function startBySwitch() {
+    const before = method.getState();
+    method.setState({ options: FIRST_SCAN });
+    const options = await askAboutSwitches(dialogs.ask, t);
+    method.setState(before);
+    if (options) await trials.propose({ options }, { keepStamp: true }).catch(base.reportStorageFailure);
+  }
+
+  /** Resolves to whether to open something of the system's, where our switches do not reach. */
+  const mayOpenSystemUi = async () =>
+    !method.getState().options.scanEnabled ||
+    dialogs.confirm({
+      title: t('access.leaving.title'),
+      body: t('access.leaving.body'),
+      label: t('common.continue'),
+    });
+
+  return {
+    ...base,
+    access: {
+      ...trials,
+      ...session,
+      voice,
+      run,
+      startBySwitch,
+      mayOpenSystemUi,
+      readBack: () => selector.announce(draft.reading()),
+      spellWord: () => selector.announce(...draft.spelling()),
+    },
+  };
 }
 
 export type WithAccess = Awaited<ReturnType<typeof withAccess>>;

@@ -1,2 +1,15 @@
+export { needsTwo, screenIsSwitch, sharesAKey, switchOf, withKey } from './bindings';
+export type { PressReport } from './inputFilter';
+export { paceOf, withPace, withVolume } from './pace';
 export * from './presets';
+export { SILENT_VOICE, type PreviewVoice } from './preview';
+export { followDraft } from './readBack';
+export { EVERY_SCOPE } from './registry';
 export * from './scanner';
+export { createSelector, SCREEN_INPUT, type Selector } from './selector';
+export { createSession, type Session } from './session';
+export { recallMethod, rememberMethod } from './spareCopy';
+export { askAboutSwitches, FIRST_SCAN, onFirstPress } from './switchStart';
+export { takesTwoTouches } from './touchFilter';
+export { createTrials, trialLengthMs, wentBack } from './trial';
+export type * from './types';

@@ -1,7 +1,9 @@
 import { accessOptionsSchema, longPressOf, switchKeysSchema, type AccessOptions } from '@/types/records';
 
+import type { AccessMethod } from './types';
+
 export const DEFAULT_OPTIONS = accessOptionsSchema.parse({});
-export const DEFAULT_KEYS = switchKeysSchema.parse({});
+export const DEFAULT_METHOD: AccessMethod = { options: DEFAULT_OPTIONS, keys: switchKeysSchema.parse({}) };
 
 /** A preset chooses the inputs. Timings belong to the person, so it leaves them alone. */
 export const PRESETS = {

@@ -1,13 +1,34 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Scope } from '@/services/access';
+
+import { ParentContext, useSelector } from './context';
+import { useEntry, useStop } from './useEntry';
+
+const ActiveContext = createContext(true);
 
 interface Props {
   active?: boolean;
-  /** Touch filters do not apply inside. A nested scope inherits this unless it says otherwise. */
+  /** Touch filters do not apply inside. A scope that lies over it inherits this unless it says otherwise. */
   unfiltered?: boolean;
+  /** Said by auditory preview when the scope comes to the top. */
+  cue?: string;
   children: ReactNode;
 }
 
 /** A screen or a dialog. Only the topmost active scope is scanned. */
-export function ScanScope({ children }: Props) {
-  return children;
+export function ScanScope({ active = true, unfiltered, cue, children }: Props) {
+  const isActive = use(ActiveContext) && active;
+  const { ref, stop } = useStop();
+  const scope = useMemo((): Scope => ({ ...stop, kind: 'scope', unfiltered, cue }), [stop, unfiltered, cue]);
+  useEntry(useSelector(), isActive ? scope : null);
+  return (
+    <ActiveContext value={isActive}>
+      <View ref={ref} style={styles.placeInTree} />
+      <ParentContext value={stop.id}>{children}</ParentContext>
+    </ActiveContext>
+  );
 }
+
+const styles = StyleSheet.create({ placeInTree: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,8 +1,14 @@
-import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
-import { opacity } from '@/theme';
+import type { Control, TouchMark } from '@/services/access';
+import { opacity, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
+
+import { useSelector } from './context';
+import { ScanOutline, TouchOutline } from './marks';
+import { TouchArea } from './TouchArea';
+import { useEntry, useStop } from './useEntry';
 
 export interface SelectableState {
   pressed: boolean;
@@ -11,7 +17,7 @@ export interface SelectableState {
 }
 
 export interface SelectableProps {
-  /** The accessible name. */
+  /** The accessible name. When it changes, the scan takes the control for another one. */
   label: string;
   onSelect(): void;
   /** What auditory preview says, if not the label. */
@@ -23,10 +29,15 @@ export interface SelectableProps {
   /** The current tab, or a button that is switched on. */
   selected?: boolean;
   disabled?: boolean;
+  /** Lower is scanned earlier. Equals, at 0 by default, go in tree order. */
+  order?: number;
   /** What the repeat guard counts as the same control, if not this component. */
   guardKey?: string;
   /** Often wanted twice running, so the scan stays here after a selection. */
   stays?: boolean;
+  /** A hold that this control needs, in place of the user's own touch filters. */
+  holdMs?: number;
+  /** Offered only while no touch filter, preview or scanning is on. */
   onLongPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((state: SelectableState) => ReactNode);
@@ -34,19 +45,43 @@ export interface SelectableProps {
 
 /** The one control. Every key, chip, tile, tab, row and dialog button is built on it. */
 export function Selectable(props: SelectableProps) {
-  const { label, onSelect, role = 'button', checked, selected, disabled, onLongPress, style, children } = props;
+  const { label, role = 'button', checked, selected, disabled, style, children } = props;
+  const { colors } = useTheme();
+  const selector = useSelector();
+  const { ref, mark, stop } = useStop();
+  const [touch, showTouch] = useState<TouchMark | null>(null);
+  const control = useMemo((): Control => ({ ...props, ...stop, kind: 'control', showTouch }), [props, stop]);
+  useEntry(selector, control);
+
+  const pressed = touch?.look === 'pressed';
+  const lit = mark?.look === 'lit' || mark?.look === 'member';
+  const outlined = mark && mark.look !== 'member';
   return (
-    <Pressable
+    <TouchArea
+      ref={ref}
+      selector={selector}
+      control={control}
+      onPress={() => disabled || selector.choose(control)}
       role={role}
+      tabIndex={disabled ? -1 : 0}
       aria-label={label}
       aria-checked={checked}
-      {...{ [role === 'tab' ? 'aria-selected' : 'aria-pressed']: selected }}
-      disabled={disabled}
-      onPress={() => onSelect()}
-      onLongPress={onLongPress}
-      style={({ pressed }) => [style, pressed && { opacity: opacity.pressed }, disabled && { opacity: opacity.disabled }]}
+      aria-disabled={disabled}
+      {...{
+        [role === 'tab' || Platform.OS !== 'web' ? 'aria-selected' : 'aria-pressed']: selected,
+        'aria-current': lit || undefined,
+      }}
+      style={[
+        style,
+        lit && { backgroundColor: colors.scanFill },
+        outlined && { zIndex: 1 },
+        pressed && !touch.countdownMs && { opacity: opacity.pressed },
+        disabled && { opacity: opacity.disabled },
+      ]}
     >
-      {({ pressed }) => (typeof children === 'function' ? children({ pressed, lit: false }) : children)}
-    </Pressable>
+      {typeof children === 'function' ? children({ pressed, lit }) : children}
+      {outlined && <ScanOutline mark={mark} on={style} />}
+      {touch && (!pressed || touch.countdownMs !== undefined) && <TouchOutline mark={touch} on={style} />}
+    </TouchArea>
   );
 }

@@ -1,0 +1,53 @@
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { RuntimeContext, useRuntime, useShell } from '@/runtime/context';
+import { createSpareAccess, type SpareAccess } from '@/runtime/spareAccess';
+
+import { AccessFrame } from './layer/AccessFrame';
+import { RestingCover } from './layer/RestingCover';
+import { ScanTools } from './layer/ScanTools';
+import { TrialCover } from './layer/TrialCover';
+
+interface Props {
+  children: ReactNode;
+}
+
+function WithRuntime({ children }: Props) {
+  const { access, onboarded, space } = useRuntime();
+  const trial = useStore(access.trial);
+  const resting = useStore(access.selector.scan, (scan) => scan.resting);
+  const isNewcomer = !useStore(onboarded) || !space.durable;
+  return (
+    <AccessFrame
+      session={access}
+      onFirstPress={isNewcomer ? access.startBySwitch : undefined}
+      cover={trial ? <TrialCover endsAt={trial.endsAt} /> : resting && <RestingCover />}
+      tools={<ScanTools mode={trial ? 'callOnly' : resting ? 'none' : 'all'} />}
+    >
+      {children}
+    </AccessFrame>
+  );
+}
+
+function WithoutRuntime({ children }: Props) {
+  const shell = useShell();
+  const [spare, setSpare] = useState<SpareAccess>();
+  useEffect(() => {
+    const opening = createSpareAccess(shell);
+    void opening.then(setSpare);
+    return () => void opening.then(({ close }) => close());
+  }, [shell]);
+
+  if (!spare) return children;
+  return (
+    <AccessFrame session={spare} onFirstPress={spare.startBySwitch}>
+      {children}
+    </AccessFrame>
+  );
+}
+
+/** Makes every control inside it work by the user's access method: touch, switches or the screen. */
+export function AccessLayer(props: Props) {
+  return use(RuntimeContext) ? <WithRuntime {...props} /> : <WithoutRuntime {...props} />;
+}

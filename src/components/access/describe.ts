@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/components/ui';
+import { needsTwo, presetOf } from '@/services/access';
+import { longPressOf, type AccessOptions } from '@/types/records';
+
+const ARROWS = { right: '→', left: '←', down: '↓', up: '↑' };
+
+/** A key as it is printed on a keyboard or a switch interface. */
+export const keyName = (code: string) => code.replace(/^(Key|Digit)/, '');
+
+/** How to work the app with these options, in plain sentences. */
+export function useInstructions(options: AccessOptions): string {
+  const { t } = useTranslation();
+  const { seconds } = useFormat();
+  const { advanceSource, selectSource } = options;
+  const holdMs = options.scanEnabled ? options.switchHoldMs : options.holdMs;
+  const longPress = { time: seconds(options.longPressMs) };
+
+  function inputs(): string[] {
+    if (longPressOf(options) === 'select') return [t('access.sentences.shortAndLong', longPress)];
+    if (needsTwo(options, 'switch')) return [t('access.sentences.twoSwitches')];
+    if (needsTwo(options, 'tap')) return [t('access.sentences.halves')];
+    if (advanceSource === selectSource)
+      return [
+        t('access.sentences.swipes', {
+          next: ARROWS[options.swipeNext],
+          select: ARROWS[options.swipeSelect],
+        }),
+      ];
+    return [
+      t(`access.moves.${advanceSource}`, { time: seconds(options.intervalMs) }),
+      t(`access.selects.${selectSource}`, { time: seconds(options.dwellMs) }),
+    ];
+  }
+
+  const sentences = options.scanEnabled ? inputs() : [];
+  if (options.scanEnabled && longPressOf(options) === 'back')
+    sentences.push(t('access.sentences.longBack', longPress));
+  if (holdMs > 0) sentences.push(t('access.sentences.hold', { time: seconds(holdMs) }));
+  return sentences.join(' ');
+}
+
+/** The method in a few words, such as "One switch, 1.0 s". */
+export function useAccessSummary(options: AccessOptions): string {
+  const { t } = useTranslation();
+  const { seconds } = useFormat();
+  const preset = presetOf(options);
+  const scanName = preset ? t(`access.presets.${preset}`) : t('access.builder.title');
+  const scanMs = options.advanceSource === 'timer' ? options.intervalMs : 0;
+  const [name, ms] = options.scanEnabled ? [scanName, scanMs] : [t('access.touch.title'), options.holdMs];
+  return ms > 0 ? `${name}, ${seconds(ms)}` : name;
+}

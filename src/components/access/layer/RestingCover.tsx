@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+
+import { TopCover } from './TopCover';
+
+export function RestingCover() {
+  const { t } = useTranslation();
+  const { access, speech } = useRuntime();
+  return (
+    <TopCover title={t('access.resting.title')} body={t('access.resting.body')}>
+      <Button tone="primary" icon="wake" label={t('access.tools.wake')} onSelect={access.selector.wake} />
+      <Button icon="call" label={t('access.tools.call')} onSelect={speech.call} />
+    </TopCover>
+  );
+}

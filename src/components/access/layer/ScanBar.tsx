@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { flex, Icon, InEveryScope, Text, useWindowShape } from '@/components/ui';
+import { BACK_STOP, litStop, type Selector } from '@/services/access';
+import { corner, size, space, useTheme } from '@/theme';
+
+/** The supporter's corner, and with it the thickness of the bar. */
+export const CORNER = { width: 76, height: size.target };
+
+/** Says why nothing on the screen is lit. */
+export function ScanStatus({ selector }: { selector: Selector }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const status = useStore(selector.scan, (scan) => {
+    if (scan.phase === 'paused') return scan.resting ? null : 'paused';
+    const onBack =
+      scan.levels.length === 1 && litStop(scan, selector.method.getState().options) === BACK_STOP;
+    return onBack ? 'back' : null;
+  });
+  if (!status) return null;
+  return (
+    <View style={styles.statusLine}>
+      <View
+        role="status"
+        style={[styles.status, { backgroundColor: colors.scanFill, borderColor: colors.scanOutline }]}
+      >
+        <Icon name={status === 'paused' ? 'pause' : 'undo'} size={size.smallIcon} color={colors.onScanFill} />
+        <Text preset="small" color={colors.onScanFill} style={flex.shrink}>
+          {status === 'paused' ? t('access.paused') : t('access.cues.leaveGroup')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  roomForCorner: boolean;
+  children: ReactNode;
+}
+
+/** The strip of tools that ends every pass, on every screen and dialog. */
+export function ScanBar({ roomForCorner, children }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { short } = useWindowShape();
+  return (
+    <View
+      role="complementary"
+      aria-label={t('access.builder.title')}
+      style={[styles.bar, short ? styles.upright : styles.level, { backgroundColor: colors.functionKey }]}
+    >
+      <InEveryScope>{children}</InEveryScope>
+      {roomForCorner && <View style={CORNER} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.xs, padding: space.xs },
+  level: { flexDirection: 'row' },
+  upright: { width: CORNER.width + 2 * space.xs },
+  statusLine: { position: 'absolute', top: 0, start: 0, end: 0, alignItems: 'center', pointerEvents: 'none' },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderWidth: size.scanOutline / 2,
+    borderTopWidth: 0,
+    borderBottomStartRadius: corner.control,
+    borderBottomEndRadius: corner.control,
+  },
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, ScanGroup, useFormat, useWindowShape } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { paceOf, withPace, withVolume } from '@/services/access';
+import { space } from '@/theme';
+import type { AccessOptions } from '@/types/records';
+
+/** What a tiring user needs at once and without a PIN. */
+export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
+  const { t } = useTranslation();
+  const { seconds, percent } = useFormat();
+  const { short } = useWindowShape();
+  const { access, speech, notices } = useRuntime();
+  const { options } = useStore(access.method);
+  const [turned, setTurned] = useState(false);
+  const listening = options.auditoryPreview;
+
+  function adjust(changes: Partial<AccessOptions>) {
+    access.adopt(changes);
+    const ms = changes.intervalMs ?? changes.dwellMs;
+    notices.done(ms ? seconds(ms) : percent(changes.previewRate ?? changes.previewVolume ?? 1));
+  }
+
+  const tool = { shape: 'stacked', disabled: mode !== 'all', style: styles.tool } as const;
+  const firstSide = (
+    <>
+      {listening && (
+        <Button {...tool} icon="listen" label={t('access.tools.read')} onSelect={access.readBack} />
+      )}
+      {paceOf(options) &&
+        (['slower', 'faster'] as const).map((change) => (
+          <Button
+            {...tool}
+            key={change}
+            stays
+            icon={ICONS[change]}
+            label={t(`access.tools.${change}`)}
+            onSelect={() => adjust(withPace(options, change))}
+          />
+        ))}
+      <Button {...tool} icon="rest" label={t('access.tools.rest')} onSelect={access.selector.rest} />
+    </>
+  );
+  const secondSide = (
+    <>
+      <Button {...tool} icon="text" label={t('access.tools.spell')} onSelect={access.spellWord} />
+      {(['quieter', 'louder'] as const).map((change) => (
+        <Button
+          {...tool}
+          key={change}
+          stays
+          icon={ICONS[change]}
+          label={t(`access.tools.${change}`)}
+          onSelect={() => adjust(withVolume(options, change))}
+        />
+      ))}
+    </>
+  );
+  return (
+    <ScanGroup cue={t('access.tools.title')} style={[styles.tools, !short && styles.level]}>
+      <Button
+        {...tool}
+        disabled={mode === 'none'}
+        icon="call"
+        label={t('access.tools.call')}
+        onSelect={speech.call}
+      />
+      {listening && turned ? secondSide : firstSide}
+      {listening && (
+        <Button {...tool} stays icon="more" label={t('common.more')} onSelect={() => setTurned(!turned)} />
+      )}
+    </ScanGroup>
+  );
+}
+
+const ICONS = { slower: 'wait', faster: 'speed', quieter: 'sample', louder: 'speak' } as const;
+
+const styles = StyleSheet.create({
+  tools: { flex: 1, gap: space.xs },
+  level: { flexDirection: 'row' },
+  tool: { minWidth: 0 },
+});

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button, Callout, ProgressBar } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { trialLengthMs } from '@/services/access';
+
+import { useInstructions } from '../describe';
+import { TopCover } from './TopCover';
+
+const REDRAW_MS = 500;
+
+function TimeLeft({ endsAt, lengthMs }: { endsAt: number; lengthMs: number }) {
+  const { t } = useTranslation();
+  const { clock } = useRuntime();
+  const [now, setNow] = useState(clock.elapsed);
+  useEffect(() => clock.after(REDRAW_MS, () => setNow(clock.elapsed())), [clock, now]);
+  return <ProgressBar label={t('access.trial.timeLeft')} value={(endsAt - now) / lengthMs} />;
+}
+
+export function TrialCover({ endsAt }: { endsAt: number }) {
+  const { t } = useTranslation();
+  const { access, notices } = useRuntime();
+  const { options } = useStore(access.method);
+  const instructions = useInstructions(options);
+
+  function keep() {
+    // A touch proves nothing about a switch.
+    const scanned = access.selector.scan.getState().phase === 'recovering';
+    if (scanned || !options.scanEnabled) access.keep();
+    else notices.problem(instructions);
+  }
+
+  return (
+    <TopCover title={t('access.trial.title')} body={t('access.trial.body')}>
+      {instructions !== '' && (
+        <Callout icon={options.scanEnabled ? 'scanning' : 'access'} text={instructions} />
+      )}
+      <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
+      <Button label={t('access.trial.goBack')} onSelect={access.goBack} />
+      <Button tone="primary" label={t('access.trial.keep')} onSelect={keep} />
+    </TopCover>
+  );
+}

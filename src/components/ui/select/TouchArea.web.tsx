@@ -1,0 +1,101 @@
+import { useRef, type DOMAttributes, type SyntheticEvent } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Control, Selector } from '@/services/access';
+
+import type { TouchAreaProps } from './types';
+
+const pointOf = ({ clientX, clientY }: Touch | PointerEvent) => ({ x: clientX, y: clientY });
+
+/** A browser sends each finger to its own control, so the view round them need not listen. */
+export const touchHandlers = (): ViewProps => ({});
+
+/**
+ * Fingers are followed by touch events, because pointer events are cancelled by any slide or second
+ * contact. They keep going to the element first touched, even after it has left the page.
+ */
+function followFinger({ touches }: Selector, control: Control, first: Touch) {
+  const id = `finger ${first.identifier}`;
+  const following = new AbortController();
+  function hear(event: TouchEvent) {
+    const finger = [...event.changedTouches].find(({ identifier }) => identifier === first.identifier);
+    if (!finger) return;
+    if (event.type === 'touchmove') return touches.move(id, pointOf(finger));
+    following.abort();
+    // The click that would follow could land on whatever this touch has opened.
+    if (event.cancelable) event.preventDefault();
+    if (event.type === 'touchend') touches.up(id, pointOf(finger));
+    else touches.cancel(id);
+  }
+  for (const type of ['touchmove', 'touchend', 'touchcancel'] as const) {
+    const how = { signal: following.signal, passive: type === 'touchmove' };
+    (first.target as HTMLElement).addEventListener(type, hear, how);
+  }
+  touches.down(id, control, pointOf(first));
+}
+
+function followPointer({ touches }: Selector, control: Control, first: PointerEvent) {
+  const id = `pointer ${first.pointerId}`;
+  const following = new AbortController();
+  const how = { signal: following.signal, capture: true };
+  function stop() {
+    following.abort();
+    touches.cancel(id);
+  }
+  function hear(event: PointerEvent) {
+    if (event.pointerId !== first.pointerId) return;
+    if (event.type === 'pointermove') return touches.move(id, pointOf(event));
+    if (event.type === 'pointerup') touches.up(id, pointOf(event));
+    stop();
+  }
+  for (const type of ['pointermove', 'pointerup', 'pointercancel'] as const)
+    window.addEventListener(type, hear, how);
+  // Some pens go on to send touch events as well, and must count once.
+  if (first.pointerType === 'pen') first.target?.addEventListener('touchstart', stop, how);
+  touches.down(id, control, pointOf(first));
+}
+
+/** A screen reader's pointer has no size, or presses no button. Its click is what counts. */
+const isReal = ({ width, buttons }: PointerEvent) => width > 0 && buttons === 1;
+
+const isInnermost = ({ target, currentTarget }: SyntheticEvent) =>
+  (target as Element).closest('[tabindex]') === currentTarget;
+
+const prevent = (event: SyntheticEvent) => event.preventDefault();
+
+export function TouchArea({ selector, control, onPress, style, ...view }: TouchAreaProps) {
+  const virtual = useRef(false);
+  const handlers: DOMAttributes<HTMLElement> = {
+    onTouchStart(event) {
+      if (!isInnermost(event)) return;
+      for (const finger of event.nativeEvent.changedTouches)
+        if (finger.target === event.target) followFinger(selector, control, finger);
+    },
+    onPointerDown(event) {
+      if (!isInnermost(event)) return;
+      virtual.current = event.button === 0 && !isReal(event.nativeEvent);
+      if (event.pointerType !== 'touch' && isReal(event.nativeEvent))
+        followPointer(selector, control, event.nativeEvent);
+    },
+    onClick(event) {
+      if (isInnermost(event) && (event.detail === 0 || virtual.current)) onPress();
+      virtual.current = false;
+    },
+    onKeyDown(event) {
+      if ((event.key !== 'Enter' && event.key !== ' ') || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      event.stopPropagation();
+      if (!event.repeat) onPress();
+    },
+    // The focus stays where it is, so that the next Space is typed and does not press this again.
+    onMouseDown: prevent,
+    onContextMenu: prevent,
+  };
+  const active = control.disabled ? {} : (handlers as ViewProps);
+  return <View {...view} {...active} style={[styles.area, !control.disabled && styles.active, style]} />;
+}
+
+const styles = StyleSheet.create({
+  area: { userSelect: 'none', touchAction: 'manipulation' },
+  active: { cursor: 'pointer' },
+});

@@ -1,0 +1,7 @@
+import type { Point, Rect } from './types';
+
+/** How far a point lies outside a rectangle: 0 if it is inside. */
+export const distanceTo = ({ x, y, width, height }: Rect, point: Point) =>
+  Math.hypot(Math.max(x - point.x, 0, point.x - x - width), Math.max(y - point.y, 0, point.y - y - height));
+
+export const distanceBetween = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);

@@ -1,0 +1,28 @@
+import { ACCESS_RANGES, type AccessOptions } from '@/types/records';
+
+type Pace = 'intervalMs' | 'dwellMs' | 'previewRate';
+
+/** Each change is felt, yet the whole range takes only a dozen or so. */
+const SHARE_PER_CHANGE = 0.2;
+
+function nudge(options: AccessOptions, name: Pace | 'previewVolume', by: 1 | -1): Partial<AccessOptions> {
+  const { min, max, step } = ACCESS_RANGES[name];
+  const scaled = options[name] * (1 + SHARE_PER_CHANGE) ** by;
+  const steps = Math.max(1, Math.round(Math.abs(scaled - options[name]) / step));
+  return { [name]: Math.min(max, Math.max(min, Number((options[name] + by * steps * step).toFixed(2)))) };
+}
+
+/** The setting that Slower and Faster change. Silent step scanning has none. */
+export function paceOf({ advanceSource, selectSource, auditoryPreview }: AccessOptions): Pace | null {
+  if (advanceSource === 'timer') return 'intervalMs';
+  if (selectSource === 'dwell') return 'dwellMs';
+  return auditoryPreview ? 'previewRate' : null;
+}
+
+export function withPace(options: AccessOptions, change: 'slower' | 'faster'): Partial<AccessOptions> {
+  const name = paceOf(options);
+  return name ? nudge(options, name, (change === 'faster') === (name === 'previewRate') ? 1 : -1) : {};
+}
+
+export const withVolume = (options: AccessOptions, change: 'quieter' | 'louder') =>
+  nudge(options, 'previewVolume', change === 'louder' ? 1 : -1);

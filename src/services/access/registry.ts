@@ -1,0 +1,94 @@
+import { distanceTo } from './geometry';
+import type { Cue, ScanNode } from './scanner';
+import type { Control, Entry, Group, Point, Scope } from './types';
+
+/** The parent of groups that are scanned after the topmost scope, whichever that is. */
+export const EVERY_SCOPE = 'everyScope';
+
+const DOCUMENT_POSITION_FOLLOWING = 4;
+
+function byPlace(a: Control | Group | Scope, b: Control | Group | Scope) {
+  const [viewA, viewB] = [a.view(), b.view()];
+  const byOrder = (a.order ?? 0) - (b.order ?? 0);
+  if (byOrder !== 0 || !viewA || !viewB) return byOrder;
+  return viewA.compareDocumentPosition(viewB) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
+}
+
+/** What can be reached right now. */
+export interface Reach {
+  tree: ScanNode;
+  /** By the id of their node. */
+  entries: ReadonlyMap<string, Control | Group>;
+  remarks: ReadonlyMap<string, Cue>;
+}
+
+/** Every mounted control, group and scope. Nothing is worked out until somebody asks. */
+export function createRegistry(cueOf: (control: Control) => Cue, onChange: () => void) {
+  const all = new Map<string, Entry>();
+  let known: Reach | null = null;
+
+  /** From the bottom up: what is drawn last lies on top. */
+  const scopes = () => [...all.values()].filter((entry) => entry.kind === 'scope').sort(byPlace);
+
+  function survey(): Reach {
+    const children = new Map<string | null, Entry[]>();
+    for (const entry of all.values()) {
+      const siblings = children.get(entry.parentId);
+      if (siblings) siblings.push(entry);
+      else children.set(entry.parentId, [entry]);
+    }
+    const entries = new Map<string, Control | Group>();
+    const remarks = new Map<string, Cue>();
+
+    function nodeOf(entry: Control | Group): ScanNode {
+      // A list reuses its views, so a control that takes another label has become another target.
+      const id = entry.kind === 'control' ? `${entry.id} ${entry.label}` : entry.id;
+      entries.set(id, entry);
+      if (entry.kind === 'control') return { id, cue: cueOf(entry), stays: entry.stays };
+      const cue = entry.cue ? { text: entry.cue, lang: entry.cueLang } : undefined;
+      return { id, cue, children: nodesIn(id) };
+    }
+
+    function nodesIn(parentId: string): ScanNode[] {
+      const stops: (Control | Group)[] = [];
+      for (const entry of children.get(parentId) ?? []) {
+        if (entry.kind === 'remark') remarks.set(`${entry.id} ${entry.text}`, entry);
+        else if (entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled)) stops.push(entry);
+      }
+      return stops.sort(byPlace).map(nodeOf);
+    }
+
+    const top = scopes().at(-1);
+    if (top?.cue) remarks.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
+    const nodes = [...(top ? nodesIn(top.id) : []), ...nodesIn(EVERY_SCOPE)];
+    return { tree: { id: top?.id ?? EVERY_SCOPE, children: nodes }, entries, remarks };
+  }
+
+  function changed() {
+    known = null;
+    onChange();
+  }
+
+  const reach = () => (known ??= survey());
+
+  return {
+    reach,
+    put(entry: Entry) {
+      all.set(entry.id, entry);
+      changed();
+    },
+    remove(id: string) {
+      if (all.delete(id)) changed();
+    },
+    isFiltered: () => !scopes().findLast(({ unfiltered }) => unfiltered !== undefined)?.unfiltered,
+    controlAt(point: Point): Control | null {
+      const under = [...reach().entries.values()].filter((entry): entry is Control => {
+        const bounds = entry.kind === 'control' && entry.view()?.getBoundingClientRect();
+        return bounds ? distanceTo(bounds, point) === 0 : false;
+      });
+      return under.at(-1) ?? null;
+    },
+  };
+}
+
+export type Registry = ReturnType<typeof createRegistry>;

@@ -1,0 +1,157 @@
+import type { TFunction } from 'i18next';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { KeyEdge } from '@/device/input/types';
+import type { Haptics } from '@/device/system/types';
+import type { Cancel, Clock } from '@/lib/clock';
+
+import { bindingOf, switchOf } from './bindings';
+import { createInputFilter, type PressReport } from './inputFilter';
+import { createPreview, type PreviewVoice } from './preview';
+import { createRegistry } from './registry';
+import { createScanDriver } from './scanDriver';
+import type { Cue, ScanState } from './scanner';
+import { createTouchFilter } from './touchFilter';
+import type { AccessMethod, Control, Point, Readable } from './types';
+
+interface Dependencies {
+  clock: Clock;
+  haptics: Haptics;
+  t: TFunction;
+  method: Readable<AccessMethod>;
+  voice: PreviewVoice;
+}
+
+export const SCREEN_INPUT = 'screen';
+
+/** What the user can adjust in mid-scan without losing their place. */
+const PACE = { intervalMs: 0, dwellMs: 0, previewRate: 0, previewVolume: 0 };
+
+/** Everything between a person's touches and switches and the controls on screen. */
+export function createSelector({ clock, haptics, t, method, voice }: Dependencies) {
+  const options = () => method.getState().options;
+  const lastPress = createStore<PressReport | null>(() => null);
+  const choices = createStore(() => 0);
+  let running = false;
+  let surveyDue = false;
+  let remarked: ReadonlyMap<string, Cue> = new Map();
+
+  function cueOf({ cue, label, cueLang, checked }: Control): Cue {
+    const name = cue ?? label;
+    // The state is in the interface's language, which another language's voice could not say.
+    return { text: checked && !cueLang ? t('access.cues.chosen', { name }) : name, lang: cueLang };
+  }
+
+  function choose(control: Control) {
+    haptics.selected();
+    choices.setState((count) => count + 1);
+    control.onSelect();
+  }
+
+  function announce(...cues: Cue[]) {
+    if (running && options().auditoryPreview) preview.announce(cues);
+  }
+
+  function survey() {
+    surveyDue = false;
+    const { remarks } = registry.reach();
+    const fresh = [...remarks].filter(([key]) => !remarked.has(key));
+    remarked = remarks;
+    announce(...fresh.map(([, cue]) => cue));
+    driver.send({ type: 'treeChanged' });
+  }
+
+  // One survey follows a whole render, and plain touch needs none.
+  const registry = createRegistry(cueOf, () => {
+    if (surveyDue || !(options().scanEnabled || options().auditoryPreview)) return;
+    surveyDue = true;
+    void Promise.resolve().then(survey);
+  });
+  const preview = createPreview(voice, () => driver.send({ type: 'soundChanged' }));
+  const backCue = () => ({ text: t('access.cues.leaveGroup') });
+  const driver = createScanDriver({ clock, options, reach: registry.reach, voice, preview, backCue, choose });
+  const input = createInputFilter({
+    clock,
+    options,
+    send: (type) => (type === 'hold' || type === 'release' ? driver.send({ type }) : driver.command(type)),
+    report: (press) => lastPress.setState(press, true),
+  });
+  const touches = createTouchFilter({
+    clock,
+    options,
+    choose,
+    isFiltered: registry.isFiltered,
+    controlAt: registry.controlAt,
+    refuse: haptics.refused,
+    preview(control) {
+      if (!options().auditoryPreview) return;
+      preview.interrupt();
+      announce(cueOf(control));
+    },
+  });
+
+  function restart() {
+    input.forgetAll();
+    driver.send({ type: running && options().scanEnabled ? 'start' : 'stop' });
+  }
+
+  return {
+    method,
+    registry,
+    touches,
+    choose,
+    announce,
+    scan: driver.store as Readable<ScanState>,
+    lastPress,
+    /** How many controls have been chosen. */
+    choices,
+
+    /** Returns whether the key is a switch, which nothing else may then see. */
+    key({ code, down, repeat }: KeyEdge): boolean {
+      const name = switchOf(method.getState().keys, code);
+      const binding = name && options().scanEnabled && bindingOf(options(), 'switch', name);
+      if (!binding) return false;
+      if (!down) input.up(code);
+      else if (!repeat) input.down(code, code, binding);
+      return true;
+    },
+
+    /** Touches while the screen is the switch. */
+    screen: {
+      down: (id: string, at: Point, half: 'first' | 'second') =>
+        input.down(id, SCREEN_INPUT, bindingOf(options(), 'tap', half), at),
+      up: input.up,
+      cancel: input.cancel,
+    },
+
+    rest: () => driver.send({ type: 'rest' }),
+    wake: () => driver.send({ type: 'wake' }),
+    resume: () => driver.send({ type: 'resume' }),
+    suspend() {
+      input.forgetAll();
+      touches.cancelAll();
+      driver.send({ type: 'suspend' });
+    },
+
+    /** Scans, whenever the method says so, until cancelled. */
+    run(): Cancel {
+      running = true;
+      restart();
+      const stopFollowingSpeech = preview.follow();
+      const stopFollowingMethod = method.subscribe((now, before) => {
+        if (!shallow({ ...now.options, ...PACE }, { ...before.options, ...PACE })) restart();
+      });
+      return () => {
+        stopFollowingMethod();
+        stopFollowingSpeech();
+        running = false;
+        preview.interrupt();
+        touches.cancelAll();
+        restart();
+      };
+    },
+  };
+}
+
+export type Selector = ReturnType<typeof createSelector>;

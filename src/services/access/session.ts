@@ -1,0 +1,53 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Input } from '@/device/input/types';
+import type { Signal } from '@/device/system/types';
+import type { Cancel } from '@/lib/clock';
+
+import type { Selector } from './selector';
+
+/** Connects a selector to the device: its keys, its screen, and going to the background. */
+export function createSession(
+  selector: Selector,
+  { input, foreground }: { input: Input; foreground: Signal },
+) {
+  /** How many others have the switches and the screen just now. */
+  const borrowers = createStore(() => 0);
+
+  function run(): Cancel {
+    let stopListening: Cancel | undefined;
+    let letSleep: Cancel | undefined;
+
+    function refresh() {
+      const { scanEnabled } = selector.method.getState().options;
+      if (scanEnabled) stopListening ??= input.onKey(selector.key);
+      else stopListening = void stopListening?.();
+      // A browser drops the wake lock in the background, so it is taken again on each return.
+      if (scanEnabled && foreground.get()) letSleep ??= input.keepAwake();
+      else letSleep = void letSleep?.();
+
+      if (foreground.get() && borrowers.getState() === 0) selector.resume();
+      else selector.suspend();
+    }
+
+    const stops = [
+      selector.run(),
+      ...[selector.method, borrowers, foreground].map((it) => it.subscribe(refresh)),
+    ];
+    refresh();
+    return () => [...stops, stopListening, letSleep].forEach((stop) => stop?.());
+  }
+
+  return {
+    selector,
+    borrowers,
+    run,
+    /** Holds the scan until cancelled: for a supporter, the practice area or mapping a switch. */
+    standAside(): Cancel {
+      borrowers.setState((count) => count + 1);
+      return () => borrowers.setState((count) => count - 1);
+    },
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

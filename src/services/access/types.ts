@@ -1,0 +1,91 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LanguageTag } from '@/types/enums';
+import type { AccessOptions, SwitchKeys } from '@/types/records';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Rect extends Point {
+  width: number;
+  height: number;
+}
+
+export type Readable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+/** How a person works the app on this device. */
+export interface AccessMethod {
+  options: AccessOptions;
+  keys: SwitchKeys;
+}
+
+export interface ScanMark {
+  /** `member` is inside a lit group. `open` is a group entered with nothing lit, `back` one to leave. */
+  look: 'lit' | 'member' | 'open' | 'back';
+  /** Keeping still for this long will choose it. */
+  countdownMs?: number;
+}
+
+export interface TouchMark {
+  /** `heard` has been spoken, and the next touch will choose it. */
+  look: 'pressed' | 'ignored' | 'heard';
+  /** Holding on for this long will make the touch count. */
+  countdownMs?: number;
+}
+
+/** The two methods that a browser's elements and React Native's have in common. */
+export interface Placed {
+  getBoundingClientRect(): Rect;
+  compareDocumentPosition(other: Placed): number;
+}
+
+interface Registered {
+  id: string;
+  /** The enclosing group or scope. */
+  parentId: string | null;
+  view(): Placed | null;
+  /** Lower comes first. Equals keep the order that they have on screen. */
+  order?: number;
+  cue?: string;
+  cueLang?: LanguageTag;
+}
+
+export interface Control extends Registered {
+  kind: 'control';
+  label: string;
+  checked?: boolean;
+  disabled?: boolean;
+  stays?: boolean;
+  /** A hold that this control needs, in place of the user's own touch filters. */
+  holdMs?: number;
+  /** Controls with the same key count as one for the repeat guard. */
+  guardKey?: string;
+  onSelect(): void;
+  onLongPress?(): void;
+  showScan(mark: ScanMark | null): void;
+  showTouch(mark: TouchMark | null): void;
+}
+
+export interface Group extends Registered {
+  kind: 'group';
+  showScan(mark: ScanMark | null): void;
+}
+
+export interface Scope extends Registered {
+  kind: 'scope';
+  /** Touches are taken as they come. A scope that does not say follows the one beneath it. */
+  unfiltered?: boolean;
+}
+
+/** Text that a sighted user would notice: a title, an error, an empty state. */
+export interface Remark {
+  kind: 'remark';
+  id: string;
+  parentId: string | null;
+  text: string;
+  lang?: LanguageTag;
+}
+
+export type Entry = Control | Group | Scope | Remark;
