@@ -1,5 +1,5 @@
 import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,8 +10,19 @@ import { flex } from './layout';
 const createLayers = () => createStore<ReadonlyMap<string, ReactNode>>(() => new Map());
 const LayersContext = createContext<ReturnType<typeof createLayers> | null>(null);
 
-/** Takes a covered layer away from screen readers and from the Tab key. */
-const coveredIf = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
+const CoveredContext = createContext(false);
+
+/** Whether a dialog or another overlay lies over the caller. */
+export const useCovered = () => use(CoveredContext);
+
+/** A covered layer is taken away from screen readers and from the Tab key. */
+function Layer({ covered, ...view }: ViewProps & { covered: boolean }) {
+  return (
+    <CoveredContext value={covered}>
+      <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} {...view} />
+    </CoveredContext>
+  );
+}
 
 /** Draws every open Overlay above its children, the latest on top. */
 export function OverlayHost({ children }: { children: ReactNode }) {
@@ -19,13 +30,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = [...useStore(store)];
   return (
     <LayersContext value={store}>
-      <View role="main" collapsable={false} style={flex.fill} {...coveredIf(layers.length > 0)}>
+      <Layer role="main" covered={layers.length > 0} style={flex.fill}>
         {children}
-      </View>
+      </Layer>
       {layers.map(([id, layer], index) => (
-        <View key={id} collapsable={false} style={StyleSheet.absoluteFill} {...coveredIf(index < layers.length - 1)}>
+        <Layer key={id} covered={index < layers.length - 1} style={StyleSheet.absoluteFill}>
           {layer}
-        </View>
+        </Layer>
       ))}
     </LayersContext>
   );

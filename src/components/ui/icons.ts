@@ -38,7 +38,10 @@ export const GLYPHS = {
   undo: 'arrow-undo-outline',
   clear: 'close-circle-outline',
   backspace: 'backspace-outline',
-  deleteWord: 'play-back-outline',
+  deleteWord: 'backspace-outline',
+  cursor: 'code-outline',
+  toStart: 'play-skip-back-outline',
+  toEnd: 'play-skip-forward-outline',
   shift: 'arrow-up',
   enter: 'return-down-back-outline',
   swap: 'swap-horizontal-outline',
@@ -123,4 +126,5 @@ export type IconName = keyof typeof GLYPHS;
 // prettier-ignore
 export const MIRRORED: readonly IconName[] = [
   'back', 'forward', 'previous', 'next', 'undo', 'backspace', 'deleteWord', 'enter', 'insert', 'signIn', 'signOut',
+  'toStart', 'toEnd',
 ];

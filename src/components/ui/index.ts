@@ -12,7 +12,7 @@ export { Column, flex, Row, useWindowShape } from './layout';
 export { ListRow, rowStyles, RowWording, ToggleRow } from './ListRow';
 export { LeafMark } from './LeafMark';
 export { NoticeHost } from './NoticeHost';
-export { OverlayHost } from './Overlay';
+export { OverlayHost, useCovered } from './Overlay';
 export { PagedRows, Pager, usePages, type Paging } from './Pager';
 export { Divider, Ground, Tape } from './paper';
 export { goBack, Screen } from './Screen';

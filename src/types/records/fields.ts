@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 import { LANGUAGE_TAGS } from '../enums';
 
+// The page's security policy forbids the code that zod would otherwise generate.
+z.config({ jitless: true });
+
 /** A NUL or half an emoji: PostgreSQL stores neither. */
 const UNSTORABLE = /[\0\p{Cs}]/u;
 
