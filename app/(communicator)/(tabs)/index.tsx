@@ -1,1 +1,1 @@
-export { Loading as default } from '@/components/ui';
+export { KeyboardScreen as default } from '@/components/keyboard/KeyboardScreen';

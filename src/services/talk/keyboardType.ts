@@ -29,9 +29,14 @@ export function createKeyboardType({ library, local }: { library: Library; local
   };
 }
 
-/** How Sayleaf's own keys are set out. A scan needs them whatever the keyboard type. */
-export function arrangementOf(type: KeyboardType, order: LetterOrder | null, scanning: boolean): Arrangement {
+/** How Sayleaf's own keys are set out, or null if there are none. A scan needs them whatever the keyboard type. */
+export function arrangementOf(
+  type: KeyboardType,
+  order: LetterOrder | null,
+  scanning: boolean,
+): Arrangement | null {
   if (type === 'numeric10') return 'tenKey';
+  if (type !== 'qwerty' && !scanning) return null;
   return order ?? (scanning ? 'frequency' : 'standard');
 }
 

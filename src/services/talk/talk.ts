@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { Cancel } from '@/lib/clock';
 import type { History } from '@/services/history';
 import { living, type Library } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
@@ -12,7 +13,7 @@ import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
 import type { WordSources } from './chips';
-import { createWriter } from './writer';
+import { createWriter, type Writer } from './writer';
 
 interface TalkDeps {
   local: LocalValues;
@@ -21,6 +22,7 @@ interface TalkDeps {
   history: History;
   speech: Pick<Speech, 'speak'>;
   reportStorageFailure(error: unknown): void;
+  onNothingToSay(): void;
 }
 
 const draftSchema = z.object({
@@ -50,10 +52,19 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   };
   const writer = createWriter({ ...draft.getState(), sources, lang: startLang });
   const large = createStore<Passage | null>(() => null);
+  const sentence = createStore<string | null>(() => null);
+  const inFront = createStore(() => writer);
   let latestSaying: Promise<unknown> | undefined;
+
+  function suggestSentence() {
+    const { message, lang, finished } = writer.store.getState();
+    const open = !finished && message.caret === message.text.length;
+    sentence.setState(open ? history.suggest(message.text, lang) : null, true);
+  }
 
   writer.store.subscribe(({ message, finished }, before) => {
     if (message !== before.message || finished !== before.finished) keep({ message, finished });
+    suggestSentence();
   });
 
   writer.onChange((change) => {
@@ -91,7 +102,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   async function speak() {
     const { text, lang } = current();
-    if (text === '') return;
+    if (text === '') return deps.onNothingToSay();
     const saying = (latestSaying = say(text, lang));
     const taught = learn({ text, lang });
     if (taught || history.store.getState().last?.text !== text) void history.add(text, lang, { taught });
@@ -119,11 +130,15 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     insert: (text: string) => writer.edit({ type: 'insert', text: text.trim() }),
     /** Call with `current()` once it has been shared, which teaches as speaking does. */
     shared: (passage: Passage) => void learn(passage),
-
     /** An earlier message or a phrase that starts with what has been typed. */
-    sentence(): string | null {
-      const { message, lang, finished } = writer.store.getState();
-      return finished || message.caret < message.text.length ? null : history.suggest(message.text, lang);
+    sentence,
+    suggestSentence,
+
+    /** The writer in use: the Keyboard's, unless a field or a note is being written. */
+    inFront,
+    bringToFront(other: Writer): Cancel {
+      inFront.setState(other, true);
+      return () => inFront.setState(writer, true);
     },
   };
 }

@@ -38,6 +38,8 @@ interface Writing {
   keys: KeyState;
   /** The message has been said. A new word starts the next one, and any other edit goes on with this one. */
   finished: boolean;
+  /** The keys that move the caret are on show in place of the letters. */
+  cursorKeys: boolean;
 }
 
 export interface WriterState extends Writing {
@@ -98,7 +100,9 @@ export function createWriter({
     offers: offersFor(writing, chipCount),
     capital: typesCapital(writing.keys, openMessage(writing), optionsOf(writing)),
   });
-  const { setState, ...store } = createStore(() => stateOf({ lang, message, finished, keys: START_KEYS }));
+  const { setState, ...store } = createStore(() =>
+    stateOf({ lang, message, finished, keys: START_KEYS, cursorKeys: false }),
+  );
   const update = (changes?: Partial<Writing>) => setState((state) => stateOf({ ...state, ...changes }));
 
   function apply(edit: Edit, keys = store.getState().keys) {
@@ -153,7 +157,9 @@ export function createWriter({
       if (store.getState().keys !== START_KEYS) update({ keys: START_KEYS });
     },
 
-    setFinished: (value: boolean) => update({ finished: value, keys: afterChip(store.getState().keys) }),
+    showCursorKeys: (cursorKeys: boolean) => update({ cursorKeys }),
+    setFinished: (value: boolean) =>
+      update({ finished: value, keys: afterChip(store.getState().keys), cursorKeys: false }),
     /** Asks for the chips again, because their sources have changed. */
     refresh: () => update(),
 

@@ -1,0 +1,1 @@
+export { KeyboardSettings as default } from '@/components/keyboard/KeyboardSettings';

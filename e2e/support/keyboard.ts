@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { button, expect } from './test';
+
+const KEY_NAMES: Record<string, string> = {
+  ' ': 'space',
+  '.': 'full stop',
+  ',': 'comma',
+  '?': 'question mark',
+  "'": 'apostrophe',
+};
+
+const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+/** A key by its name, as opposed to a chip with the same word. */
+export const key = (page: Page, name: string) =>
+  group(page, 'Keyboard').getByRole('button', { name, exact: true });
+
+export const chips = (page: Page) => group(page, 'Suggestions').getByRole('button');
+
+export const chip = (page: Page, name: string) =>
+  group(page, 'Suggestions').getByRole('button', { name, exact: true });
+
+export const sentenceSuggestion = (page: Page) => group(page, 'Suggested sentence').getByRole('button');
+
+export const messageBar = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
+
+/** The message exactly, spaces included, on any kind of keyboard. */
+export const messageText = (page: Page) =>
+  messageBar(page).evaluate((bar) => (bar instanceof HTMLTextAreaElement ? bar.value : bar.textContent));
+
+export const expectMessage = (page: Page, text: string) => expect.poll(() => messageText(page)).toBe(text);
+
+export async function pressKeys(page: Page, ...names: string[]) {
+  for (const name of names) await key(page, name).click();
+}
+
+/** Types on the keys that are on show, and leaves the capitals to the app. */
+export const typeText = (page: Page, text: string) =>
+  pressKeys(page, ...[...text].map((letter) => KEY_NAMES[letter] ?? letter.toLowerCase()));
+
+/** Types a message on a physical keyboard, which is quick, and speaks it to the end. */
+export async function say(page: Page, text: string) {
+  await messageBar(page).waitFor();
+  await page.keyboard.type(text);
+  await button(page, 'Speak').click();
+  await button(page, 'Speak').waitFor();
+}

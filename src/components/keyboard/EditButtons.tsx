@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import type { Writer } from '@/services/talk';
+import { canUndo } from '@/services/typing';
+import type { LanguageTag } from '@/types/enums';
+
+export interface LanguageToggle {
+  /** Where the toggle leads. With null there is none. */
+  otherLang: LanguageTag | null;
+  onToggle(lang: LanguageTag): void;
+}
+
+/** The language toggle, Undo, Delete word and Clear, for a row to hold. */
+export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { writer: Writer }) {
+  const { t } = useTranslation();
+  const empty = useStore(writer.store, ({ message }) => message.text === '');
+  const undoable = useStore(writer.store, ({ message }) => canUndo(message));
+  return (
+    <>
+      {otherLang && (
+        <Button
+          shape="stacked"
+          icon="swap"
+          label={LANGUAGES[otherLang].ownName}
+          lang={otherLang}
+          onSelect={() => onToggle(otherLang)}
+        />
+      )}
+      <Button
+        shape="stacked"
+        icon="undo"
+        label={t('common.undo')}
+        stays
+        disabled={!undoable}
+        onSelect={() => writer.edit({ type: 'undo' })}
+      />
+      <Button
+        shape="stacked"
+        icon="deleteWord"
+        label={t('keyboard.deleteWord')}
+        caption={t('keyboard.deleteWordShort')}
+        stays
+        disabled={empty}
+        onSelect={() => writer.edit({ type: 'deleteWord' })}
+      />
+      <Button
+        shape="stacked"
+        icon="clear"
+        label={t('common.clear')}
+        disabled={empty}
+        onSelect={() => writer.edit({ type: 'clear' })}
+      />
+    </>
+  );
+}

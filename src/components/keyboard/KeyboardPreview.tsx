@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Directional, Text, useBox, useInterfaceLang, useTextStyle } from '@/components/ui';
+import { keysFor } from '@/services/talk';
+import { size, space } from '@/theme';
+
+import { Slip } from './chips/Slip';
+import { useChipGrid } from './chips/useChipGrid';
+import { capOf } from './keys/caps';
+import { KeyFace } from './keys/KeyFace';
+import { useKeyRoom } from './keys/useKeyRoom';
+import { RuledPaper } from './message/RuledPaper';
+
+/** A picture of the Keyboard as the workspace's Appearance draws it. It needs no runtime. */
+export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
+  const { t } = useTranslation();
+  const lang = useInterfaceLang();
+  const [box, onLayout] = useBox();
+  const { count, height } = useChipGrid();
+  const { lineHeight } = useTextStyle({ preset: 'message', lang });
+
+  const width = box?.width ?? size.dialog;
+  const state = { lang, capital: false, layer: 'letters', shift: 'off' } as const;
+  const rows = keysFor(lang, 'standard')
+    .letters.slice(0, keyRows)
+    .map((row) => row.map((key) => capOf(key, state, t)));
+  const roomOf = useKeyRoom(rows, { width, height: keyRows * size.row });
+  const words = t('keyboard.preview.words').split('|').slice(0, count);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('keyboard.preview.label')}
+      style={styles.preview}
+      onLayout={onLayout}
+    >
+      <View style={{ height: Math.min(lineHeight, size.target * 2) + space.lg }}>
+        <RuledPaper lang={lang}>
+          {(ruling) => (
+            <Text
+              preset="message"
+              size={ruling.fontSize}
+              numberOfLines={1}
+              style={{ lineHeight: ruling.lineHeight }}
+            >
+              {t('keyboard.preview.message')}
+            </Text>
+          )}
+        </RuledPaper>
+      </View>
+      <View style={styles.row}>
+        {words.map((word) => (
+          <View key={word} style={{ flex: 1, height }}>
+            <Slip word={word} lang={lang} width={width / count} height={height} />
+          </View>
+        ))}
+      </View>
+      <Directional direction="ltr">
+        {rows.map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row.map((cap) => (
+              <View key={cap.id} style={{ flex: cap.share, height: size.row }}>
+                <KeyFace {...cap} {...roomOf(cap, row)} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </Directional>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: space.xs, paddingTop: space.sm },
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,83 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
+import { Button, type IconName } from '@/components/ui';
+import { useRuntime, useSettings } from '@/runtime/context';
+import type { Passage } from '@/services/speech/types';
+import { space } from '@/theme';
+
+import { SentenceSlot } from './chips/SentenceSlot';
+import { Desk } from './Desk';
+
+function SpeakButton() {
+  const { t } = useTranslation();
+  const { talk, speech } = useRuntime();
+  const speaking = useStore(speech.store, ({ sounding }) => sounding?.kind === 'message');
+  return (
+    <Button
+      tone="primary"
+      icon={speaking ? 'stop' : 'speak'}
+      label={speaking ? t('common.stop') : t('common.speak')}
+      onSelect={speaking ? speech.stop : talk.speak}
+      style={styles.speak}
+    />
+  );
+}
+
+/** A button on the sheet that does something with the message, if there is one. */
+function MessageTool({ onUse, ...button }: { icon: IconName; label: string; onUse(message: Passage): void }) {
+  const { talk } = useRuntime();
+  const empty = useStore(talk.writer.store, ({ message }) => message.text.trim() === '');
+  return (
+    <Button {...button} shape="icon" tone="quiet" disabled={empty} onSelect={() => onUse(talk.current())} />
+  );
+}
+
+/** The home screen. `shortcuts` is the bar of shortcuts: leave it out when there are none. */
+export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
+  const { t } = useTranslation();
+  const { talk, speech, languages } = useRuntime();
+  const { suggestSentences } = useSettings('typing');
+  const saveAsPhrase = useSaveAsPhrase();
+  return (
+    <Desk
+      writer={talk.writer}
+      label={t('keyboard.message')}
+      focused={useIsFocused()}
+      main={<SpeakButton />}
+      actionsCue={t('keyboard.actions')}
+      otherLang={useStore(languages.store, ({ other }) => other)}
+      onToggle={languages.toggle}
+      tools={[
+        <MessageTool key="large" icon="showLarge" label={t('keyboard.showLarge')} onUse={talk.showLarge} />,
+        <MessageTool
+          key="save"
+          icon="savePhrase"
+          label={t('keyboard.saveAsPhrase')}
+          onUse={({ text, lang }) => saveAsPhrase(text, lang)}
+        />,
+        <Button
+          key="call"
+          shape="icon"
+          tone="quiet"
+          icon="call"
+          label={t('keyboard.call')}
+          onSelect={speech.call}
+        />,
+      ]}
+      toolsCue={t('keyboard.tools')}
+      sentence={suggestSentences && <SentenceSlot />}
+      shortcuts={shortcuts}
+      onEnter={talk.speak}
+      onEscape={speech.stop}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  speak: { flexGrow: 1, paddingHorizontal: space.xs, flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+});

@@ -1,0 +1,79 @@
+import { memo, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Directional, ScanGroup, Selectable, useBox, useWindowShape } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { hasCandidates, type Writer } from '@/services/talk';
+import { corner, opacity, useTheme } from '@/theme';
+
+import { SCAN_ORDER } from '../scanOrder';
+import { MoreCandidates } from './MoreCandidates';
+import { Slip, slipStyles } from './Slip';
+import { useChipGrid } from './useChipGrid';
+
+interface Props {
+  writer: Writer;
+  /** The physical keys that pick the chips, in order. */
+  hints: readonly string[];
+}
+
+export const ChipRow = memo(function ChipRow({ writer, hints }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const window = useWindowShape();
+  const [box, onLayout] = useBox();
+  const { count, columns, height } = useChipGrid();
+  const lang = useStore(writer.store, (state) => state.lang);
+  const offers = useStore(writer.store, (state) => state.offers);
+  useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
+
+  const width = (box ?? window).width / columns;
+  const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` as const, height }];
+  const name = t('keyboard.suggestions');
+  return (
+    <Directional direction={LANGUAGES[lang].direction}>
+      <ScanGroup cue={name} order={SCAN_ORDER.chips} style={styles.row}>
+        <View role="group" aria-label={name} style={styles.chips} onLayout={onLayout}>
+          {Array.from({ length: count }, (_, slot) => {
+            const offer = offers.at(slot);
+            return offer ? (
+              <Selectable
+                key={slot}
+                label={offer.face}
+                cueLang={lang}
+                guardKey={`chip ${slot}`}
+                onSelect={() => writer.pick(offer)}
+                style={cell}
+              >
+                {({ lit }) => (
+                  <Slip
+                    word={offer.face}
+                    lang={lang}
+                    hint={hints[slot]}
+                    lit={lit}
+                    width={width}
+                    height={height}
+                  />
+                )}
+              </Selectable>
+            ) : (
+              <View key={slot} style={cell}>
+                <View style={[slipStyles.slip, styles.empty, { backgroundColor: colors.chip }]} />
+              </View>
+            );
+          })}
+        </View>
+        {hasCandidates(lang) && <MoreCandidates writer={writer} />}
+      </ScanGroup>
+    </Directional>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderRadius: corner.key },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { borderRadius: corner.slip },
+  empty: { opacity: opacity.disabled / 2 },
+});

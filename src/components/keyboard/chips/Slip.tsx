@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text, useTextStyle, type Box } from '@/components/ui';
+import { graphemes } from '@/lib/text';
+import { corner, fittedSize, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+interface Props extends Box {
+  word: string;
+  lang: LanguageTag;
+  /** The physical key that picks it. */
+  hint?: string;
+  lit?: boolean;
+}
+
+/** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
+const LONGEST = 48;
+/** Words on slips wider than this grow with them, by up to a third. */
+const ROOMY_SLIP = 130;
+const MOST_GROWTH = 4 / 3;
+
+const opening = (text: string) =>
+  `${graphemes(text)
+    .slice(0, LONGEST / 2)
+    .join('')
+    .replace(/\s\S*$/, '')}…`;
+
+/** A word on a yellow slip, in a cell of the given size. */
+export function Slip({ word, lang, hint, lit, width, height }: Props) {
+  const { colors, shadow } = useTheme();
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
+  const shown = word.length > LONGEST ? opening(word) : word;
+  const color = lit ? colors.onScanFill : colors.onChip;
+  const size = fittedSize(shown, {
+    width: width - space.sm,
+    height: height - space.xs - (hint ? space.md : 0),
+    largest: fontSize * Math.min(MOST_GROWTH, Math.max(1, width / ROOMY_SLIP)),
+    leading: lineHeight / fontSize,
+    maxLines: Infinity,
+  });
+  return (
+    <View
+      style={[
+        slipStyles.slip,
+        { backgroundColor: lit ? colors.scanFill : colors.chip, boxShadow: shadow.key },
+      ]}
+    >
+      {hint !== undefined && (
+        <Text preset="small" size={space.md} color={color} align="center" style={slipStyles.hint}>
+          {hint}
+        </Text>
+      )}
+      <Text preset="tile" size={size} color={color} lang={lang} align="center">
+        {shown}
+      </Text>
+    </View>
+  );
+}
+
+export const slipStyles = StyleSheet.create({
+  slip: { position: 'absolute', inset: space.xs / 2, justifyContent: 'center', borderRadius: corner.slip },
+  hint: { lineHeight: space.md },
+});

@@ -1,0 +1,23 @@
+import { useTextStyle, useWindowShape } from '@/components/ui';
+import { useSettings } from '@/runtime/context';
+import { PHONE_CHIPS, TABLET_CHIPS } from '@/services/talk';
+import { size, space, useTheme } from '@/theme';
+
+const TALL_PHONE = 700;
+const LARGE_TEXT = 2;
+
+/** How many chips there are, and how they stand. Large text gets two rows where a phone has the height. */
+export function useChipGrid() {
+  const { predictionCount } = useSettings('appearance');
+  const { tablet, height } = useWindowShape();
+  const { fontScale } = useTheme();
+  const { lineHeight } = useTextStyle({ preset: 'tile' });
+  const count = predictionCount ?? (tablet ? TABLET_CHIPS : PHONE_CHIPS);
+  const twoRows = !tablet && count > 3 && fontScale >= LARGE_TEXT && height >= TALL_PHONE;
+  const wanted = lineHeight + (tablet ? size.target : space.xl);
+  return {
+    count,
+    columns: twoRows ? Math.ceil(count / 2) : count,
+    height: Math.round(Math.max(size.target + space.sm, Math.min(wanted, height / (twoRows ? 13 : 9)))),
+  };
+}

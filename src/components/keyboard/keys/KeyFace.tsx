@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, useTextStyle, type IconName } from '@/components/ui';
+import { corner, fittedSize, size, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+export interface KeyLook {
+  face?: string;
+  icon?: IconName;
+  /** The digit above a ten-key key's letters. */
+  hint?: string;
+  /** The face's language, if not the interface's. */
+  lang?: LanguageTag;
+  /** It types no letter, so it is drawn darker and its face smaller. */
+  control?: boolean;
+  on?: boolean;
+  locked?: boolean;
+}
+
+export interface KeyRoom {
+  /** Of its cell, which includes half of each gap. */
+  width: number;
+  height: number;
+  gap: number;
+  /** The size of a letter, where there is room. */
+  largest: number;
+}
+
+const CONTROL_SHARE = 0.68;
+const HINT_SHARE = 0.6;
+
+/** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
+export function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
+  const { face, icon, hint, lang, control, on, locked, lit, width, height, gap } = props;
+  const { colors, outlineWidth, shadow } = useTheme();
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'key', lang });
+
+  function paint() {
+    if (lit) return [colors.scanFill, colors.onScanFill];
+    if (locked) return [colors.accent, colors.onAccent];
+    if (on) return [colors.accentWash, colors.ink];
+    return control ? [colors.functionKey, colors.ink] : [colors.key, colors.onKey];
+  }
+  const [backgroundColor, color] = paint();
+  const edge = on
+    ? { borderColor: colors.accent, borderWidth: outlineWidth * 2 }
+    : { borderColor: colors.outline, borderWidth: outlineWidth };
+
+  const inset = gap + outlineWidth * 2;
+  const hintSize = hint ? Math.min(props.largest * HINT_SHARE, height / 4) : 0;
+  const iconSize = icon
+    ? Math.min(Math.max(size.icon, props.largest * CONTROL_SHARE), width - inset, height / 2)
+    : 0;
+  const faceSize = fittedSize(face ?? '', {
+    width: width - inset - (control ? space.xs : 0),
+    height: height - inset - hintSize - iconSize,
+    largest: props.largest * (control ? CONTROL_SHARE : 1),
+    leading: lineHeight / fontSize,
+    maxLines: 1,
+  });
+
+  return (
+    <View style={[styles.face, edge, { margin: gap / 2, backgroundColor, boxShadow: shadow.key }]}>
+      {hint !== undefined && (
+        <Text preset="key" size={hintSize} color={color} style={{ lineHeight: hintSize }}>
+          {hint}
+        </Text>
+      )}
+      {icon && <Icon name={icon} size={iconSize} color={color} />}
+      {Boolean(face) && (
+        // As wide as the cell, so that a broad letter overhangs rather than wraps.
+        <Text preset="key" size={faceSize} color={color} lang={lang} align="center" style={{ width }}>
+          {face}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.key,
+  },
+});

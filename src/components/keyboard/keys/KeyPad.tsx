@@ -1,0 +1,79 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Directional, flex, ScanGroup, Selectable, useBox, useWindowShape } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import type { Writer } from '@/services/talk';
+import type { Layout } from '@/services/typing';
+import { corner, size } from '@/theme';
+
+import { cursorCaps, layerCaps, type Cap } from './caps';
+import { KeyFace, type KeyRoom } from './KeyFace';
+import { useKeyRoom } from './useKeyRoom';
+
+const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
+  const { id, label, cueLang, share, stays, does, writer, ...look } = props;
+  return (
+    <Selectable
+      label={label}
+      cueLang={cueLang}
+      stays={stays}
+      selected={look.on}
+      // A key is the same key to the repeat guard after a visit to another layer.
+      guardKey={`key ${id}`}
+      onSelect={() => (typeof does === 'function' ? does(writer) : writer.press(does))}
+      style={[styles.cell, { flex: share }]}
+    >
+      {({ lit }) => <KeyFace {...look} lit={lit} />}
+    </Selectable>
+  );
+});
+
+/** The keys. Typing redraws them only when their case or their layer changes. */
+export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer; layout: Layout }) {
+  const { t } = useTranslation();
+  const { width } = useWindowShape();
+  const [box, onLayout] = useBox();
+  const state = useStore(
+    writer.store,
+    useShallow(({ lang, capital, cursorKeys, keys: { layer, shift } }) => ({
+      lang,
+      capital,
+      cursorKeys,
+      layer,
+      shift,
+    })),
+  );
+  const rows = useMemo(
+    () => (state.cursorKeys ? cursorCaps(t) : layerCaps(layout, state, t)),
+    [layout, state, t],
+  );
+  const roomOf = useKeyRoom(rows, box ?? { width, height: rows.length * size.row });
+
+  return (
+    // Letters stand where their writers know them, whichever way they are read.
+    <Directional
+      role="group"
+      aria-label={t('common.tabs.keyboard')}
+      direction={state.cursorKeys ? LANGUAGES[state.lang].direction : 'ltr'}
+      style={flex.fill}
+      onLayout={onLayout}
+    >
+      {rows.map((row, index) => (
+        <ScanGroup key={index} style={styles.row}>
+          {row.map((cap) => (
+            <KeyCap key={cap.id} writer={writer} {...cap} {...roomOf(cap, row)} />
+          ))}
+        </ScanGroup>
+      ))}
+    </Directional>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', borderRadius: corner.control },
+  cell: { borderRadius: corner.key },
+});

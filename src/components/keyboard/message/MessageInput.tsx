@@ -1,0 +1,107 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputChangeEvent,
+  type TextInputSelectionChangeEvent,
+} from 'react-native';
+import { useStore } from 'zustand';
+
+import { useTextStyle } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { editFromField, type Writer } from '@/services/talk';
+import type { Message } from '@/services/typing';
+import { space, useTheme } from '@/theme';
+
+import type { Ruling } from './RuledPaper';
+
+interface Props extends Ruling {
+  writer: Writer;
+  label: string;
+  /** A keyboard with real keys, which adds no capitals by itself. */
+  hardware: boolean;
+  /** False while something covers it. */
+  active: boolean;
+  /** Without it, Enter starts a new line. */
+  onEnter?(): void;
+}
+
+/** The message as a real text field, for the system keyboard and a Bluetooth one. */
+export function MessageInput({ writer, label, hardware, active, onEnter, fontSize, lineHeight }: Props) {
+  const { colors } = useTheme();
+  const { message, lang, finished } = useStore(writer.store);
+  const { direction } = LANGUAGES[lang];
+  const look = useTextStyle({ preset: 'message', lang, size: fontSize });
+  const field = useRef<TextInput>(null);
+  /** The last message that the field itself made. Setting its selection then would end a composition. */
+  const [ownMessage, setOwnMessage] = useState<Message | null>(null);
+
+  const selection = useMemo(() => {
+    if (finished) return { start: 0, end: message.text.length };
+    return message === ownMessage ? undefined : { start: message.caret, end: message.caret };
+  }, [finished, message, ownMessage]);
+
+  useEffect(() => {
+    if (!active) return;
+    // A chip or a button takes the focus in a browser, and typing has to go on.
+    const focus = () => field.current?.focus();
+    focus();
+    return writer.store.subscribe((now, before) => {
+      if (now.message !== before.message || now.lang !== before.lang || now.keys !== before.keys) focus();
+    });
+  }, [active, writer]);
+
+  function change({ nativeEvent }: TextInputChangeEvent) {
+    const composing = 'isComposing' in nativeEvent && nativeEvent.isComposing;
+    const capitals = hardware || Platform.OS === 'web';
+    const tidies = composing ? 'nothing' : capitals ? 'spacesAndCapitals' : 'spaces';
+    writer.edit(editFromField(nativeEvent.text, { ...writer.store.getState(), tidies }));
+    const next = writer.store.getState().message;
+    if (next.text === nativeEvent.text) setOwnMessage(next);
+  }
+
+  function select({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
+    const now = writer.store.getState();
+    // A phone may report the caret before the text that moved it, or again as the message is selected.
+    if (selection.end === now.message.caret || selection.end > now.message.text.length) return;
+    if (now.finished && selection.start !== selection.end) return;
+    writer.edit({ type: 'moveTo', position: selection.end });
+    setOwnMessage(writer.store.getState().message);
+  }
+
+  return (
+    <TextInput
+      ref={field}
+      aria-label={label}
+      {...(Platform.OS === 'web' && { dir: direction, lang, blurOnSubmit: false })}
+      multiline
+      value={message.text}
+      selection={selection}
+      onChange={change}
+      onSelectionChange={select}
+      submitBehavior={onEnter ? 'submit' : 'newline'}
+      enterKeyHint={onEnter ? 'send' : 'enter'}
+      onSubmitEditing={() => onEnter?.()}
+      disableFullscreenUI
+      allowFontScaling={false}
+      cursorColor={colors.accent}
+      style={[
+        look,
+        styles.field,
+        { lineHeight, writingDirection: direction, textAlign: direction === 'rtl' ? 'right' : 'left' },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    paddingVertical: 0,
+    paddingHorizontal: space.xs,
+    verticalAlign: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,90 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as Span, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { flex, Selectable, Text } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import type { Writer } from '@/services/talk';
+import { corner, space, useTheme } from '@/theme';
+
+import type { Ruling } from './RuledPaper';
+import { useGeometry } from './useGeometry';
+
+interface Props extends Ruling {
+  writer: Writer;
+  label: string;
+  secret?: boolean;
+}
+
+/** The message as Sayleaf draws it. It is no text field, whose focus would cut a phone's switches off. */
+export function MessageText({ writer, label, secret, fontSize, lineHeight, room }: Props) {
+  const { t } = useTranslation();
+  const { colors, outlineWidth } = useTheme();
+  const { message, lang, finished } = useStore(writer.store);
+  const { direction } = LANGUAGES[lang];
+  const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+
+  const reveal = useCallback(
+    (line: number) => {
+      const lowest = (line + 1 - Math.max(1, Math.floor(room / lineHeight))) * lineHeight;
+      const y = Math.max(lowest, Math.min(scrolled.current, line * lineHeight));
+      if (y !== scrolled.current) scroller.current?.scrollTo({ y, animated: false });
+    },
+    [lineHeight, room],
+  );
+  const caretLook = { color: colors.accent, width: outlineWidth + 1, fontSize, lineHeight };
+  const { area, text: textProps, mark, takeTouch } = useGeometry(message, caretLook, direction, reveal);
+
+  function moveCaret() {
+    const position = takeTouch();
+    if (position === null) writer.showCursorKeys(true);
+    else writer.edit({ type: 'moveTo', position });
+  }
+
+  const { caret, composing } = message;
+  const text = secret ? '•'.repeat(message.text.length) : message.text;
+  // What has been said looks selected, because the next word takes its place.
+  const said = finished && { backgroundColor: colors.chip, color: colors.onChip };
+  return (
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+      // The spare height lets it scroll by whole lines, which keeps the text on the rules.
+      contentContainerStyle={[styles.content, { paddingBottom: Math.max(0, room) % lineHeight }]}
+    >
+      <View {...area} aria-label={label} style={flex.grow}>
+        {text !== '' && (
+          <Selectable label={t('keyboard.cursor.move')} onSelect={moveCaret} style={styles.target}>
+            <View style={[flex.fill, { backgroundColor: colors.raised }]} />
+          </Selectable>
+        )}
+        <View style={styles.ink}>
+          <Text
+            {...textProps}
+            preset="message"
+            lang={lang}
+            size={fontSize}
+            style={{ lineHeight, writingDirection: direction }}
+          >
+            <Span style={said}>{text.slice(0, caret - composing)}</Span>
+            {composing > 0 && <Span style={styles.unfinished}>{text.slice(caret - composing, caret)}</Span>}
+            {mark}
+            <Span style={said}>{text.slice(caret)}</Span>
+          </Text>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.xs },
+  target: { position: 'absolute', inset: 0, top: space.xs, borderRadius: corner.slip },
+  ink: { pointerEvents: 'none', zIndex: 2 },
+  unfinished: { textDecorationLine: 'underline' },
+});

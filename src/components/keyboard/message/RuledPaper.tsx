@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { flex, Tape, useBox, useRaised, useTextStyle, useWindowShape } from '@/components/ui';
+import { corner, size, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+/** How text is set on the paper, and how much height it has. */
+export interface Ruling {
+  fontSize: number;
+  lineHeight: number;
+  room: number;
+}
+
+interface Props {
+  lang: LanguageTag;
+  /** Icon buttons down the far edge. On a low sheet they take more columns. */
+  tools?: readonly ReactNode[];
+  children(ruling: Ruling): ReactNode;
+}
+
+const LEAST_LEADING = 1.5;
+const TABLET_GROWTH = 1.25;
+
+const Rules = memo(function Rules({ lineHeight, room }: Omit<Ruling, 'fontSize'>) {
+  const { colors } = useTheme();
+  return Array.from({ length: Math.max(0, Math.floor((room - space.xs) / lineHeight)) }, (_, line) => (
+    <View
+      key={line}
+      style={[styles.rule, { top: space.xs + (line + 1) * lineHeight, backgroundColor: colors.rule }]}
+    />
+  ));
+});
+
+/** A taped sheet of ruled paper that fills its parent. */
+export function RuledPaper({ lang, tools = [], children }: Props) {
+  const { plain, shadow, outlineWidth } = useTheme();
+  const { tablet } = useWindowShape();
+  const [box, onLayout] = useBox();
+  const text = useTextStyle({ preset: 'message', lang });
+
+  const height = box?.height ?? tools.length * size.target;
+  const room = height - space.xs - outlineWidth * 2;
+  const leading = Math.max(LEAST_LEADING, text.lineHeight / text.fontSize);
+  // However large the text, one whole line shows.
+  const fontSize = Math.floor(
+    Math.min(text.fontSize * (tablet ? TABLET_GROWTH : 1), box ? room / leading : Infinity),
+  );
+  const lineHeight = Math.floor(fontSize * leading);
+  const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));
+
+  return (
+    <View style={[styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>
+      <Tape />
+      <View style={[flex.fill, styles.text, tools.length === 0 && styles.alone]}>
+        {children({ fontSize, lineHeight, room })}
+      </View>
+      {!plain && <Rules lineHeight={lineHeight} room={room} />}
+      <View style={[styles.tools, { width: toolColumns * size.target }]}>{tools}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { position: 'absolute', inset: 0, flexDirection: 'row', borderRadius: corner.key },
+  text: { marginTop: space.xs, marginStart: space.md },
+  alone: { marginEnd: space.md },
+  rule: { position: 'absolute', start: 0, end: 0, height: 1, pointerEvents: 'none' },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignContent: 'flex-start' },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement, Ref } from 'react';
+import type { TextProps, View, ViewProps } from 'react-native';
+
+export interface CaretLook {
+  color: string;
+  fontSize: number;
+  lineHeight: number;
+  width: number;
+}
+
+/** Where the letters of a drawn text lie, which each platform tells in its own way. */
+export interface TextGeometry {
+  /** For the view that holds the text and takes the touches. */
+  area: ViewProps & { ref?: Ref<View> };
+  text: TextProps;
+  /** Goes into the text, at the caret. */
+  mark: ReactElement;
+  /** The place in the text of the last touch, once. Null if there was no touch. */
+  takeTouch(): number | null;
+}

@@ -1,0 +1,51 @@
+import { useRef } from 'react';
+import { View, type TextLayoutLine } from 'react-native';
+
+import type { Message } from '@/services/typing';
+import type { Direction } from '@/types/enums';
+
+import type { CaretLook, TextGeometry } from './geometryTypes';
+import { lineOf, positionIn } from './lines';
+
+/** A phone reports whole lines only. The caret is a view in the text, and counts there as one character. */
+export function useGeometry(
+  { caret }: Message,
+  look: CaretLook,
+  direction: Direction,
+  reveal: (line: number) => void,
+): TextGeometry {
+  const area = useRef<View>(null);
+  const lines = useRef<readonly TextLayoutLine[]>([]);
+  const touched = useRef<number | null>(null);
+  return {
+    area: {
+      ref: area,
+      onTouchStart: ({ nativeEvent: { pageX, pageY } }) =>
+        area.current?.measure((_x, _y, _width, _height, left, top) => {
+          const position = positionIn(lines.current, { x: pageX - left, y: pageY - top }, direction);
+          touched.current = position > caret ? position - 1 : position;
+        }),
+    },
+    text: {
+      onTextLayout({ nativeEvent }) {
+        lines.current = nativeEvent.lines;
+        reveal(lineOf(nativeEvent.lines, caret));
+      },
+    },
+    mark: (
+      <View
+        style={{
+          width: look.width,
+          height: look.fontSize,
+          backgroundColor: look.color,
+          transform: [{ translateY: look.fontSize / 6 }],
+        }}
+      />
+    ),
+    takeTouch() {
+      const position = touched.current;
+      touched.current = null;
+      return position;
+    },
+  };
+}

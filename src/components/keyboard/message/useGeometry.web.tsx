@@ -1,0 +1,69 @@
+import { useEffect, useRef } from 'react';
+import type { View } from 'react-native';
+
+import type { Message } from '@/services/typing';
+import type { Direction } from '@/types/enums';
+
+import type { CaretLook, TextGeometry } from './geometryTypes';
+
+/** The position in an element's text that is nearest to a point: on its line first, then along it. */
+function positionAt(element: HTMLElement, x: number, y: number, lineHeight: number): number {
+  const lineAt = (level: number) => Math.floor((level - element.getBoundingClientRect().top) / lineHeight);
+  const line = lineAt(y);
+  const nodes = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  let nearest = { position: Infinity, distance: Infinity };
+  for (let start = 0; nodes.nextNode(); start += range.startOffset) {
+    for (let offset = 0; offset <= (nodes.currentNode as Text).length; offset++) {
+      range.setStart(nodes.currentNode, offset);
+      const { left, top, height } = range.getBoundingClientRect();
+      const distance = Math.abs(left - x);
+      if (lineAt(top + height / 2) === line && distance < nearest.distance)
+        nearest = { position: start + offset, distance };
+    }
+  }
+  return nearest.position;
+}
+
+/** The caret is an empty span, which neither parts joined letters nor lets a word break. */
+export function useGeometry(
+  message: Message,
+  look: CaretLook,
+  direction: Direction,
+  reveal: (line: number) => void,
+): TextGeometry {
+  const area = useRef<View>(null);
+  const mark = useRef<HTMLSpanElement>(null);
+  const touched = useRef<{ x: number; y: number } | null>(null);
+
+  useEffect(() => {
+    // By then the page is laid out anyway.
+    const frame = requestAnimationFrame(() => {
+      if (mark.current) reveal(Math.floor((mark.current.offsetTop + look.fontSize / 2) / look.lineHeight));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [message, look.fontSize, look.lineHeight, reveal]);
+
+  const asField: object = { role: 'textbox', 'aria-readonly': true, 'aria-multiline': true };
+  const directed: object = { dir: direction };
+  return {
+    area: {
+      ...asField,
+      ref: area,
+      onPointerDown: ({ nativeEvent }) =>
+        (touched.current = { x: nativeEvent.clientX, y: nativeEvent.clientY }),
+    },
+    text: directed,
+    mark: (
+      <span
+        ref={mark}
+        style={{ fontFamily: 'sans-serif', boxShadow: `0 0 0 ${look.width / 2}px ${look.color}` }}
+      />
+    ),
+    takeTouch() {
+      const point = touched.current;
+      touched.current = null;
+      return point && positionAt(area.current as unknown as HTMLElement, point.x, point.y, look.lineHeight);
+    },
+  };
+}
