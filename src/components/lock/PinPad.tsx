@@ -2,7 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, Directional, flex, Heading, Row, useWindowShape } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Directional,
+  flex,
+  Heading,
+  Row,
+  useSpoken,
+  useSpokenChange,
+  useWindowShape,
+} from '@/components/ui';
 import { PIN_LENGTH } from '@/services/lock';
 import { corner, size, space, useTheme } from '@/theme';
 
@@ -22,6 +33,9 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
   const { colors, outlineWidth } = useTheme();
   const { short } = useWindowShape();
   const [pin, setPin] = useState('');
+
+  useSpoken(prompt);
+  useSpokenChange(t('common.pageOf', { page: pin.length, pages: PIN_LENGTH }));
 
   function press(digit: string) {
     const longer = pin + digit;

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard, Screen } from '@/components/ui';
+import { ListRow, RowCard, ScanGroup, Screen } from '@/components/ui';
+
+import { useSettingsDetails } from './useSettingsDetails';
 
 const GROUPS = [
   [
@@ -23,14 +25,23 @@ const GROUPS = [
 
 export function SettingsHome() {
   const { t } = useTranslation();
+  const details = useSettingsDetails();
   return (
     <Screen title={t('common.tabs.settings')}>
       {GROUPS.map((rows) => (
-        <RowCard key={rows[0].page}>
-          {rows.map(({ page, icon }) => (
-            <ListRow key={page} icon={icon} title={t(`settings.titles.${page}`)} onSelect={() => router.push(page === 'help' ? '/help' : `/settings/${page}`)} />
-          ))}
-        </RowCard>
+        <ScanGroup key={rows[0].page}>
+          <RowCard>
+            {rows.map(({ page, icon }) => (
+              <ListRow
+                key={page}
+                icon={icon}
+                detail={details[page]}
+                title={t(`settings.titles.${page}`)}
+                onSelect={() => router.push(page === 'help' ? '/help' : `/settings/${page}`)}
+              />
+            ))}
+          </RowCard>
+        </ScanGroup>
       ))}
     </Screen>
   );

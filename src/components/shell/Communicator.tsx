@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { AccessLayer } from '@/components/access/AccessLayer';
+import { Themed } from '@/components/appearance/Themed';
+import { KeyboardLayers } from '@/components/keyboard/KeyboardLayers';
 import { Ground } from '@/components/ui';
 import { createBoot } from '@/runtime/boot';
 import { RuntimeContext, useShell, WorkspaceContext } from '@/runtime/context';
@@ -8,7 +11,6 @@ import { RuntimeContext, useShell, WorkspaceContext } from '@/runtime/context';
 import { BootProblemScreen } from './BootProblemScreen';
 import { Layers, Stage } from './Stage';
 import { StorageWarning } from './StorageWarning';
-import { Themed } from './Themed';
 
 /** Opens the communicator's data, and then shows its screens. */
 export function Communicator({ children }: { children: ReactNode }) {
@@ -20,9 +22,11 @@ export function Communicator({ children }: { children: ReactNode }) {
   if (state.phase === 'stuck') {
     return (
       <Stage>
-        <Layers>
-          <BootProblemScreen problem={state.problem} boot={boot} />
-        </Layers>
+        <AccessLayer>
+          <Layers>
+            <BootProblemScreen problem={state.problem} boot={boot} />
+          </Layers>
+        </AccessLayer>
       </Stage>
     );
   }
@@ -31,10 +35,13 @@ export function Communicator({ children }: { children: ReactNode }) {
       <WorkspaceContext value={state.runtime}>
         <Themed>
           <Stage>
-            <Layers>
-              <StorageWarning />
-              {children}
-            </Layers>
+            <AccessLayer>
+              <Layers>
+                <StorageWarning />
+                {children}
+                <KeyboardLayers />
+              </Layers>
+            </AccessLayer>
           </Stage>
         </Themed>
       </WorkspaceContext>

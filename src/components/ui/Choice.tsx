@@ -9,7 +9,10 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { PagedRows } from './Pager';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> extends Pick<ListRowProps, 'title' | 'detail' | 'lang' | 'icon' | 'leading' | 'disabled'> {
+export interface Option<Value> extends Pick<
+  ListRowProps,
+  'title' | 'detail' | 'lang' | 'icon' | 'leading' | 'disabled'
+> {
   value: Value;
 }
 
@@ -28,7 +31,13 @@ export function ChoiceList<Value>({ title, options, value, onChange }: ChoicePro
       aria-label={title}
       items={options}
       renderItem={({ value: own, ...row }) => (
-        <ListRow key={String(own)} {...row} role="radio" checked={own === value} onSelect={() => onChange(own)} />
+        <ListRow
+          key={String(own)}
+          {...row}
+          role="radio"
+          checked={own === value}
+          onSelect={() => onChange(own)}
+        />
       )}
     />
   );
@@ -53,7 +62,13 @@ export function ChoiceRow<Value>({ icon, ...choice }: ChoiceProps<Value> & { ico
   const current = choice.options.find(({ value }) => value === choice.value);
   return (
     <>
-      <ListRow icon={icon} title={choice.title} detail={current?.title} onSelect={() => setOpen(true)} />
+      <ListRow
+        icon={icon}
+        title={choice.title}
+        detail={current?.title}
+        cue={current && `${choice.title}, ${current.title}`}
+        onSelect={() => setOpen(true)}
+      />
       {open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
     </>
   );
@@ -68,7 +83,17 @@ interface PickerBoxProps extends Pick<ListRowProps, 'title' | 'lang' | 'onSelect
 
 /** A form's drop-down box. The caller opens the choices. */
 export function PickerBox({ label, style, ...row }: PickerBoxProps) {
-  return <ListRow {...row} label={`${label}: ${row.title}`} cueLang={undefined} trailing="down" style={[styles.box, useRaised(), style]} />;
+  return (
+    <ListRow
+      {...row}
+      label={`${label}: ${row.title}`}
+      cueLang={undefined}
+      trailing="down"
+      style={[styles.box, useRaised(), style]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ box: { minHeight: size.target, gap: space.sm, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  box: { minHeight: size.target, gap: space.sm, paddingVertical: space.xs },
+});

@@ -18,8 +18,15 @@ function CoverContent({ label, onClose, style, children }: Props) {
   const dialog = useRef<View>(null);
   useDismissal(dialog, onClose);
   return (
-    <ScanScope>
-      <View ref={dialog} role="dialog" aria-modal aria-label={label} tabIndex={-1} style={[styles.cover, style]}>
+    <ScanScope cue={label}>
+      <View
+        ref={dialog}
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        tabIndex={-1}
+        style={[styles.cover, style]}
+      >
         {children}
       </View>
     </ScanScope>

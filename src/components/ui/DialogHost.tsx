@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { useShell } from '@/runtime/context';
 
 import { Button } from './Button';
+import { Remark } from './Remark';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 /** Shows the question at the head of the line. The way out comes first, so a scan starts on it. */
 export function DialogHost() {
@@ -17,7 +17,10 @@ export function DialogHost() {
   const dismiss = () => answer(null);
   const buttons = (
     <>
-      <Button label={dismissLabel ?? (choices.length > 0 ? t('common.cancel') : t('common.ok'))} onSelect={dismiss} />
+      <Button
+        label={dismissLabel ?? (choices.length > 0 ? t('common.cancel') : t('common.ok'))}
+        onSelect={dismiss}
+      />
       {choices.map(({ id, label, tone }) => (
         <Button key={id} label={label} tone={tone} onSelect={() => answer(id)} />
       ))}
@@ -25,7 +28,7 @@ export function DialogHost() {
   );
   return (
     <Sheet key={key} shape="question" title={title} onClose={dismiss} footer={buttons}>
-      {body !== undefined && <Text>{body}</Text>}
+      {body !== undefined && <Remark>{body}</Remark>}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Column } from './layout';
+import { Remark } from './Remark';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -22,9 +23,9 @@ export function Field({ label, hint, error, style, children }: FieldProps & { ch
       )}
       {children}
       {error ? (
-        <Text role="alert" preset="label" tone="accent">
+        <Remark role="alert" preset="label" tone="accent">
           {error}
-        </Text>
+        </Remark>
       ) : (
         hint !== undefined && (
           <Text preset="caption" tone="softInk">

@@ -7,6 +7,7 @@ import { space } from '@/theme';
 import { Button } from './Button';
 import { RowCard } from './Card';
 import { Column, flex, Row } from './layout';
+import { useSpokenChange } from './select';
 import { Text } from './Text';
 
 export interface Paging {
@@ -28,15 +29,27 @@ export function usePages<Item>(items: readonly Item[], pageSize: number, listKey
 /** Page buttons, for people who cannot scroll. They go round, so the last page is one step from the first. */
 export function Pager({ page, pages, onPage }: Paging) {
   const { t } = useTranslation();
+  const place = t('common.pageOf', { page: page + 1, pages });
+  useSpokenChange(place);
   if (pages <= 1) return null;
   const button = { shape: 'icon', stays: true, style: flex.fill } as const;
   return (
     <Row cue={t('common.pages')} style={styles.pager}>
-      <Button {...button} icon="previous" label={t('common.previousPage')} onSelect={() => onPage((page + pages - 1) % pages)} />
+      <Button
+        {...button}
+        icon="previous"
+        label={t('common.previousPage')}
+        onSelect={() => onPage((page + pages - 1) % pages)}
+      />
       <Text preset="caption" tone="softInk" align="center" aria-live="polite" style={styles.place}>
-        {t('common.pageOf', { page: page + 1, pages })}
+        {place}
       </Text>
-      <Button {...button} icon="next" label={t('common.nextPage')} onSelect={() => onPage((page + 1) % pages)} />
+      <Button
+        {...button}
+        icon="next"
+        label={t('common.nextPage')}
+        onSelect={() => onPage((page + 1) % pages)}
+      />
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import { size, space } from '@/theme';
 
 import { Button } from './Button';
 import { flex, Row, useWindowShape } from './layout';
+import { useSpoken } from './select';
 import { Title } from './Title';
 
 /** Leaves the screen. After a deep link or a reload there is nothing behind it, so it goes to `parent`. */
@@ -32,6 +33,7 @@ interface Props {
 
 export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
   const { t } = useTranslation();
+  useSpoken(title);
   const edge = useWindowShape().short ? space.xs : space.md;
   const column = [styles.column, !wide && styles.readable];
   const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];
@@ -41,7 +43,12 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
         <View style={[column, { paddingTop: edge }]}>
           <Row style={styles.header}>
             {back !== undefined && (
-              <Button shape="icon" icon="back" label={t('common.back')} onSelect={typeof back === 'function' ? back : () => goBack(back)} />
+              <Button
+                shape="icon"
+                icon="back"
+                label={t('common.back')}
+                onSelect={typeof back === 'function' ? back : () => goBack(back)}
+              />
             )}
             <View style={flex.fill}>
               <Title>{title}</Title>
@@ -51,7 +58,11 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
         </View>
       )}
       {scroll ? (
-        <ScrollView style={flex.fill} contentContainerStyle={[content, flex.grow]} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          style={flex.fill}
+          contentContainerStyle={[content, flex.grow]}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
       ) : (

@@ -5,7 +5,7 @@ import { corner, size, space } from '@/theme';
 
 import { Button } from './Button';
 import { rowStyles, RowWording } from './ListRow';
-import { ScanGroup } from './select';
+import { ScanGroup, useSpokenChange } from './select';
 import { Text, useTextStyle } from './Text';
 
 interface Props {
@@ -27,7 +27,9 @@ const WORDING_EMS = 8;
 export function StepperRow({ title, detail, value, min, max, step = 1, format = String, onChange }: Props) {
   const { t } = useTranslation();
   const { fontSize } = useTextStyle({ preset: 'strong' });
-  const moveBy = (change: number) => () => onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
+  useSpokenChange(format(value));
+  const moveBy = (change: number) => () =>
+    onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
   const button = { shape: 'icon', stays: true, style: styles.round } as const;
   return (
     <ScanGroup cue={`${title}, ${format(value)}`} style={[rowStyles.row, styles.row]}>
@@ -35,11 +37,25 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
         <RowWording title={title} detail={detail} />
       </View>
       <View style={styles.controls}>
-        <Button {...button} icon="subtract" label={`${title}: ${t('common.less')}`} cue={t('common.less')} disabled={value <= min} onSelect={moveBy(-step)} />
+        <Button
+          {...button}
+          icon="subtract"
+          label={`${title}: ${t('common.less')}`}
+          cue={t('common.less')}
+          disabled={value <= min}
+          onSelect={moveBy(-step)}
+        />
         <Text preset="strong" align="center" aria-live="polite" style={styles.value}>
           {format(value)}
         </Text>
-        <Button {...button} icon="add" label={`${title}: ${t('common.more')}`} cue={t('common.more')} disabled={value >= max} onSelect={moveBy(step)} />
+        <Button
+          {...button}
+          icon="add"
+          label={`${title}: ${t('common.more')}`}
+          cue={t('common.more')}
+          disabled={value >= max}
+          onSelect={moveBy(step)}
+        />
       </View>
     </ScanGroup>
   );

@@ -28,3 +28,4 @@ export { Toggle } from './Toggle';
 export { useAttempt, useEditableSettings } from './useAttempt';
 export { useBox, type Box } from './useBox';
 export { useFormat } from './useFormat';
+export { Remark } from './Remark';

@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, flex, useWindowShape } from './layout';
 import { Tape } from './paper';
+import { Remark } from './Remark';
+import { useSpoken } from './select';
 import { Text } from './Text';
 import { Heading } from './Title';
 
@@ -39,6 +41,7 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   const { short } = useWindowShape();
+  useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>
       {!short && <Illustration icon={icon} />}
@@ -90,9 +93,9 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
     <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
       <View style={styles.remark}>
         <Icon name={icon ?? (problem ? 'warning' : 'info')} />
-        <Text role={problem ? 'alert' : undefined} style={flex.fill}>
+        <Remark role={problem ? 'alert' : undefined} style={flex.fill}>
           {text}
-        </Text>
+        </Remark>
       </View>
       {children}
     </Column>
@@ -104,7 +107,14 @@ export function ProgressBar({ label, value }: { label: string; value: number }) 
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, useRaised()]}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, useRaised()]}
+    >
       <View style={[flex.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
   );

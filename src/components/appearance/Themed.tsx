@@ -6,6 +6,9 @@ import { buildTheme, ThemeContext } from '@/theme';
 /** Draws its children as the workspace's Appearance says. */
 export function Themed({ children }: { children: ReactNode }) {
   const { theme: name, fontScale, keyColor, bgColor } = useSettings('appearance');
-  const theme = useMemo(() => buildTheme({ theme: name, fontScale, keyColor, bgColor }), [name, fontScale, keyColor, bgColor]);
+  const theme = useMemo(
+    () => buildTheme({ theme: name, fontScale, keyColor, bgColor }),
+    [name, fontScale, keyColor, bgColor],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
