@@ -11,8 +11,8 @@ export function fakeFiles(_clock?: unknown) {
     async writeZip(name: string, fill: (add: AddToZip) => Promise<void>) {
       const { writeBlobZip } = await import('@/device/files/blobZip');
       const file = new File([await writeBlobZip(fill)], name);
-      return { name, size: file.size, save: async () => void disk.saved.push(file) };
+      return { name, save: async () => void disk.saved.push(file) };
     },
-    tidy: () => undefined,
+    tidy: async () => undefined,
   };
 }

@@ -5,7 +5,7 @@ import {
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/index-native.js';
 
 import { fromCodePage850 } from './codePage850';
 import type { AddToZip, Zip } from './types';

@@ -3,14 +3,20 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { unusedName } from '@/lib/fileName';
+
 import { openNativeZip, writeNativeZip } from './nativeZip';
-import { remove, scratchRoot } from './scratch';
+import { fileIn, remove, scratchRoot } from './scratch';
 import type { Files } from './types';
 
 async function copyToChosenFolder(file: File) {
   // The picker rejects when its user backs out.
   const folder = await Directory.pickDirectoryAsync().catch(() => null);
-  if (folder) await file.copy(folder);
+  if (!folder) return;
+  const taken = new Set(folder.list().map(({ name }) => name));
+  const stem = unusedName(Paths.basename(file, '.zip'), (candidate) => taken.has(`${candidate}.zip`));
+  if (taken.has(file.name)) await file.move(fileIn(file.parentDirectory, `${stem}.zip`));
+  await file.copy(folder);
 }
 
 export const createFiles = (): Files => ({
@@ -34,9 +40,9 @@ export const createFiles = (): Files => ({
     // Android's share sheet has no "Save to Files", and a backup must work with no other app.
     const ways =
       Platform.OS === 'android' ? { save: () => copyToChosenFolder(file), share } : { save: share };
-    return { name, size: file.size, ...ways };
+    return { name, ...ways };
   },
-  tidy() {
+  async tidy() {
     remove(scratchRoot());
     remove(new Directory(Paths.cache, 'DocumentPicker'));
   },

@@ -16,7 +16,7 @@ export const createFiles = (): Files => ({
   },
   async writeZip(name, fill) {
     const blob = await (await import('./blobZip')).writeBlobZip(fill);
-    return { name, size: blob.size, save: async () => download(name, blob) };
+    return { name, save: async () => download(name, blob) };
   },
-  tidy: () => undefined,
+  tidy: async () => undefined,
 });

@@ -28,7 +28,6 @@ export type AddToZip = (path: string, bytes: Uint8Array) => Promise<void>;
 
 export interface WrittenFile {
   name: string;
-  size: number;
   /** Hands the file to the user: a download, the share sheet on iOS, a folder picker on Android. */
   save(): Promise<void>;
   /** The share sheet, where `save` is something else. */
@@ -43,5 +42,5 @@ export interface Files {
   /** Builds a zip from what `fill` adds, one file at a time. If `fill` rejects, nothing is kept. */
   writeZip(name: string, fill: (add: AddToZip) => Promise<void>): Promise<WrittenFile>;
   /** Deletes what earlier runs left, such as the copy of a package that was being imported. */
-  tidy(): void;
+  tidy(): Promise<void>;
 }

@@ -1,0 +1,5 @@
+import { DeviceImport } from '@/components/transfer/DeviceImport';
+
+export default function ImportRoute() {
+  return <DeviceImport purpose="import" />;
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { EmptyState, ListRow, Loading, PagedRows, Text } from '@/components/ui';
+import { useShell, useWorkspace } from '@/runtime/context';
+import { boardOf, colorAt } from '@/services/phrases';
+
+import { useWriting, WritingScreen } from './WritingScreen';
+
+export function ExportScreen() {
+  const { t } = useTranslation();
+  const { device } = useShell();
+  const { library, media } = useWorkspace();
+  const tables = useStore(library.store);
+  const sections = useMemo(() => boardOf(tables).filter(({ phrases }) => phrases.length > 0), [tables]);
+  const writing = useWriting();
+
+  return (
+    <WritingScreen title={t('transfer.export.title')} icon="export" writing={writing}>
+      {!tables.loaded && <Loading />}
+      {tables.loaded && sections.length === 0 && (
+        <EmptyState icon="phrases" title={t('transfer.export.empty')} />
+      )}
+      {sections.length > 0 && <Text tone="softInk">{t('transfer.export.detail')}</Text>}
+      <PagedRows
+        items={sections}
+        renderItem={({ id, category, phrases }) => {
+          const { name = t('phrases.unsorted'), icon = null, color = colorAt(0) } = category ?? {};
+          const start = () =>
+            void writing.write(({ exportCategory }, steps) =>
+              exportCategory({ name, icon, color, phrases }, { media, device }, steps),
+            );
+          return (
+            <ListRow
+              key={id}
+              title={name}
+              detail={t('phrases.count', { count: phrases.length })}
+              trailing="export"
+              onSelect={start}
+            />
+          );
+        }}
+      />
+    </WritingScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Href } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Screen, useAttempt, useSystemUiWarning } from '@/components/ui';
+import { useShell, useWorkspace } from '@/runtime/context';
+import type { Outcome, Personal } from '@/services/backup';
+import { createLongJob, type LongJob } from '@/stores/longJob';
+
+import { JobProgress, StoppageNote, useJobState } from './JobProgress';
+import { OutcomeReport } from './OutcomeReport';
+
+interface Props {
+  /** Chooses the wording only. What happens depends on the file. */
+  purpose?: 'import' | 'restore';
+  back?: Href | (() => void);
+  /** Given the category, if everything went into one. */
+  onShowPhrases(categoryId: string | null): void;
+  /** A job that outlives the screen, so that its user can go and talk meanwhile. */
+  incoming?: LongJob<Outcome>;
+  personal?: Personal;
+}
+
+/** Choose a file, follow its progress, read the report. It needs a workspace and no runtime. */
+export function ImportScreen({ purpose = 'import', back, onShowPhrases, incoming, personal }: Props) {
+  const { t } = useTranslation();
+  const { device, dialogs, notices } = useShell();
+  const { library, media } = useWorkspace();
+  const { attempt } = useAttempt();
+  const mayOpenPicker = useSystemUiWarning();
+  const [ownJob] = useState(createLongJob<Outcome>);
+  const job = incoming ?? ownJob;
+  const { running, result, stoppage } = useJobState(job);
+
+  const watching = useRef(false);
+  useEffect(() => {
+    watching.current = true;
+    return () => {
+      watching.current = false;
+      ownJob.cancel();
+      job.dismiss();
+    };
+  }, [job, ownJob]);
+
+  const wantsOlderSettings = () =>
+    dialogs.confirm({
+      title: t('transfer.restore.askSettings'),
+      body: t('transfer.restore.newerSettings'),
+      label: t('transfer.restore.useSettings'),
+      dismissLabel: t('transfer.restore.keepSettings'),
+    });
+
+  async function choose() {
+    if (!(await mayOpenPicker())) return;
+    const file = await device.files.pick();
+    if (!file) return;
+    await job.run(async (steps) => {
+      const { bringIn } = await import('@/services/backup');
+      return bringIn(file, { library, media, device, personal }, { ...steps, wantsOlderSettings });
+    });
+    if (incoming && !watching.current) notices.done(t('transfer.report.waiting'));
+  }
+
+  const categories = result?.kind === 'imported' ? result.report.categories : [];
+  const succeeded = result !== null && result.kind !== 'refused';
+  const footer = running ? (
+    <Button key="cancel" label={t('common.cancel')} onSelect={job.cancel} />
+  ) : (
+    <>
+      {succeeded && (
+        <Button
+          tone="primary"
+          label={t('transfer.report.show')}
+          onSelect={() => onShowPhrases(categories.length === 1 ? categories[0].id : null)}
+        />
+      )}
+      <Button
+        tone={succeeded ? 'secondary' : 'primary'}
+        label={t('transfer.chooseFile')}
+        onSelect={() => void attempt(choose)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={purpose === 'import' ? t('transfer.import.title') : t('transfer.restore.title')}
+      back={back}
+      footer={footer}
+    >
+      {stoppage && <StoppageNote stoppage={stoppage} />}
+      {running ? (
+        <JobProgress job={job} icon={purpose} />
+      ) : result ? (
+        <OutcomeReport outcome={result} />
+      ) : purpose === 'import' ? (
+        <EmptyState icon="import" title={t('transfer.import.heading')} body={t('transfer.import.body')} />
+      ) : (
+        <EmptyState icon="restore" title={t('transfer.restore.detail')} body={t('transfer.restore.body')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Callout, EmptyState, ProgressBar, Text, type IconName } from '@/components/ui';
+import type { LongJob, Stoppage } from '@/stores/longJob';
+
+/** How a job stands. Only `JobProgress` follows each step, so the screen is not redrawn for every clip. */
+export function useJobState<Result>({ store }: LongJob<Result>) {
+  return {
+    running: useStore(store, ({ progress }) => progress !== null),
+    result: useStore(store, ({ result }) => result),
+    stoppage: useStore(store, ({ stoppage }) => stoppage),
+  };
+}
+
+export function JobProgress<Result>({ job, icon }: { job: LongJob<Result>; icon: IconName }) {
+  const { t } = useTranslation();
+  const { done = 0, total = 0 } = useStore(job.store, ({ progress }) => progress) ?? {};
+  return (
+    <EmptyState icon={icon} title={t('transfer.working')} body={t('transfer.keepOpen')}>
+      <ProgressBar label={t('transfer.working')} value={total > 0 ? done / total : 0} />
+      <Text preset="strong" align="center">
+        {total > 0 ? t('common.pageOf', { page: done, pages: total }) : t('common.loading')}
+      </Text>
+    </EmptyState>
+  );
+}
+
+export function StoppageNote({ stoppage }: { stoppage: Stoppage }) {
+  const { t } = useTranslation();
+  if (stoppage === 'cancelled') return <Callout text={t('transfer.cancelled')} />;
+  return (
+    <Callout tone="problem" text={stoppage === 'full' ? t('common.storage.full') : t('transfer.failed')} />
+  );
+}

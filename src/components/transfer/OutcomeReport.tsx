@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui';
+import type { Outcome, RestoreReport } from '@/services/backup';
+import type { Refusal, Remark, Report } from '@/services/import';
+
+import { Receipt, ReceiptLine } from './Receipt';
+import { describePlace, Remarks } from './Remarks';
+
+function Skipped({ remarks }: { remarks: readonly Remark[] }) {
+  const { t } = useTranslation();
+  return (
+    <Remarks
+      heading={t('transfer.report.skipped', { total: remarks.length })}
+      icon="warning"
+      remarks={remarks}
+    />
+  );
+}
+
+function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted }: Report) {
+  const { t } = useTranslation();
+  const only = categories.length === 1 ? categories[0] : undefined;
+  const toCheck = [...warnings, ...unlisted.map((file) => ({ file, reason: 'unlisted' as const }))];
+  return (
+    <>
+      <Receipt
+        title={added > 0 ? t('transfer.report.added', { count: added }) : t('transfer.report.nothingNew')}
+        subject={only?.name}
+      >
+        <ReceiptLine label={t('transfer.report.categories')} value={!only && categories.length} />
+        <ReceiptLine label={t('transfer.report.alreadyHere')} value={alreadyHere} />
+      </Receipt>
+      <Skipped remarks={skipped} />
+      <Remarks
+        heading={t('transfer.report.toCheck', { total: toCheck.length })}
+        icon="info"
+        remarks={toCheck}
+      />
+    </>
+  );
+}
+
+function Restored({ phrases, notes, settings, personal, missingMedia }: RestoreReport) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Receipt title={t('transfer.restore.done')}>
+        <ReceiptLine label={t('common.tabs.phrases')} value={phrases} />
+        <ReceiptLine label={t('transfer.report.notes')} value={notes} />
+        <ReceiptLine label={t('common.tabs.settings')} value={settings} />
+        <ReceiptLine label={t('transfer.report.personal')} value={personal} />
+      </Receipt>
+      {missingMedia > 0 && (
+        <Callout tone="problem" text={t('transfer.missingMedia', { total: missingMedia })} />
+      )}
+    </>
+  );
+}
+
+function Refused({ reason, skipped = [], ...place }: Refusal) {
+  const { t } = useTranslation();
+  const advice = reason === 'damaged' && place.file ? 'damagedPart' : reason;
+  return (
+    <>
+      <Receipt
+        problem
+        title={t('transfer.refused.title')}
+        subject={describePlace(place, t)}
+        advice={t(`transfer.refused.${advice}`)}
+      />
+      <Skipped remarks={skipped} />
+    </>
+  );
+}
+
+export function OutcomeReport({ outcome }: { outcome: Outcome }) {
+  if (outcome.kind === 'imported') return <Imported {...outcome.report} />;
+  if (outcome.kind === 'restored') return <Restored {...outcome.report} />;
+  return <Refused {...outcome.refusal} />;
+}

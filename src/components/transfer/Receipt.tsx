@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, flex, Heading, Icon, Text, useFormat, useSpoken } from '@/components/ui';
+import { space, useTheme } from '@/theme';
+
+const MARK_SIZE = 40;
+
+interface Props {
+  title: string;
+  /** The category or file that it is about. */
+  subject?: string;
+  advice?: string;
+  problem?: boolean;
+  children?: ReactNode;
+}
+
+/** The taped slip that says how a job ended. */
+export function Receipt({ title, subject, advice, problem, children }: Props) {
+  const { colors } = useTheme();
+  useSpoken([title, advice].join('\n'));
+  return (
+    <Card taped role={problem ? 'alert' : 'status'} style={styles.slip}>
+      <View style={styles.mark}>
+        <Icon name={problem ? 'warning' : 'chosen'} size={MARK_SIZE} color={colors.accent} />
+      </View>
+      <Heading preset="heading" face="hand" tone="ink" align="center">
+        {title}
+      </Heading>
+      {Boolean(subject) && (
+        <Text preset="strong" align="center">
+          {subject}
+        </Text>
+      )}
+      {advice !== undefined && <Text align="center">{advice}</Text>}
+      {children}
+    </Card>
+  );
+}
+
+/** A count, or a tick for `true`. A line with nothing to tell is left off. */
+export function ReceiptLine({ label, value }: { label: string; value: number | boolean }) {
+  const format = useFormat();
+  if (!value) return null;
+  return (
+    <>
+      <Divider />
+      <View style={styles.line}>
+        <Text style={flex.fill}>{label}</Text>
+        {value === true ? <Icon name="check" /> : <Text preset="strong">{format.number(value)}</Text>}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slip: { gap: space.sm, marginTop: space.sm },
+  mark: { alignItems: 'center', paddingTop: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

@@ -1,0 +1,195 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { FIXTURES, picture, zipOf } from '@test/packages';
+import { startRuntime } from '@test/runtime';
+import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/transfer';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { living } from '@/services/library';
+import { boardOf } from '@/services/phrases';
+import { THEME_NAMES } from '@/types/enums';
+
+import { writeBackup } from '.';
+
+const phrasesIn = (app) => boardOf(app.library.store.getState()).flatMap(({ phrases }) => phrases);
+const edit = (app, { id }, fields, options?) => app.library.save([{ kind: 'phrase', id, fields }], options);
+
+async function say(app, text) {
+  await app.history.add(text, 'en');
+  await app.prediction.learn(text, 'en');
+  await app.clock.advance(1);
+}
+
+async function withPhrases(...phrases) {
+  const app = await startRuntime();
+  await addCategory(app, { name: 'Food', phrases });
+  return app;
+}
+
+test('backup then restore gives a fresh install the same data, and restoring twice changes nothing', async () => {
+  const life = fc.record({
+    categories: fc.array(anyCategory, { maxLength: 2 }),
+    said: fc.array(fc.oneof(anyWords, fc.lorem()), { maxLength: 3 }),
+    note: anyWords,
+    theme: fc.constantFrom(...THEME_NAMES),
+  });
+  await fc.assert(
+    fc.asyncProperty(life, async ({ categories, said, note, theme }) => {
+      const [from, to] = [await startRuntime(), await startRuntime()];
+      const { uuid } = from.device.crypto;
+      for (const category of categories) await addCategory(from, category);
+      for (const text of said) await say(from, text);
+      const drawingKey = await from.media.add({ bytes: picture(note), type: 'image/png' });
+      await from.library.save([
+        { kind: 'note', id: uuid(), fields: { text: note, drawingKey } },
+        {
+          kind: 'substitution',
+          id: uuid(),
+          fields: { use: 'abbreviation', lang: 'en', from: 'n', to: note },
+        },
+        { kind: 'shortcut', id: 'draw', fields: { enabled: true, order: 1 } },
+        { kind: 'appearance', id: 'appearance', fields: { theme } },
+      ]);
+
+      const file = await backUp(from);
+      for (const _ of [1, 2]) {
+        await bring(to, file);
+        expect(await everythingIn(to)).toEqual(await everythingIn(from));
+      }
+    }),
+    { numRuns: 25 },
+  );
+});
+
+describe('restoring merges', () => {
+  test('deleted phrases revive, later edits and additions stay, and the larger count wins', async () => {
+    const app = await withPhrases(
+      { text: 'Tea', audio: 1 },
+      { text: 'Toast', useCount: 5 },
+      { text: 'Jam', useCount: 1 },
+    );
+    await say(app, 'tea');
+    const file = await backUp(app);
+    const [tea, toast, jam] = phrasesIn(app);
+    await edit(app, tea, { deleted: true });
+    await edit(app, toast, { text: 'Brown toast', useCount: 2 });
+    await edit(app, jam, { useCount: 8 }, { keepStamp: true });
+    await say(app, 'more tea');
+    const deletedAt = app.library.store.getState().phrase.get(tea.id).updatedAt;
+
+    await bring(app, file);
+    expect(phrasesIn(app)).toMatchObject([
+      { text: 'Tea', audioKey: tea.audioKey },
+      { text: 'Brown toast', useCount: 5 },
+      { text: 'Jam', useCount: 8 },
+    ]);
+    expect(phrasesIn(app)[0].updatedAt).toBeGreaterThan(deletedAt);
+    const { history, learned } = await everythingIn(app);
+    expect(history).toHaveLength(2);
+    expect(learned).toContainEqual(expect.objectContaining({ context: '', word: 'tea', count: 2 }));
+  });
+
+  test('of two backups the later edit wins, in either order', async () => {
+    const from = await withPhrases({ text: 'Tea' });
+    const early = await backUp(from);
+    await edit(from, phrasesIn(from)[0], { text: 'Green tea' });
+    const late = await backUp(from);
+    for (const files of [
+      [early, late],
+      [late, early],
+    ]) {
+      const to = await startRuntime();
+      await to.clock.advance(60_000);
+      for (const file of files) await bring(to, file);
+      expect(phrasesIn(to)).toEqual(phrasesIn(from));
+    }
+  });
+
+  test("the backup's languages replace those chosen while onboarding the new device", async () => {
+    const [from, to] = [await startRuntime(), await startRuntime()];
+    await from.library.saveSettings('profile', { secondaryLang: 'sv' }, { keepStamp: true });
+    await to.library.saveSettings('profile', { secondaryLang: null }, { keepStamp: true });
+    await bring(to, await backUp(from));
+    expect(to.library.settings('profile').secondaryLang).toBe('sv');
+  });
+
+  test.each([
+    [true, 'dark'],
+    [false, 'lowVision'],
+  ])('settings changed since the backup are replaced only if the user says so: %s', async (answer, theme) => {
+    const app = await startRuntime();
+    await app.library.saveSettings('appearance', { theme: 'dark' });
+    const file = await backUp(app);
+    await app.library.saveSettings('appearance', { theme: 'lowVision' });
+    await bring(app, file, { wantsOlderSettings: async () => answer });
+    expect(app.library.settings('appearance').theme).toBe(theme);
+  });
+});
+
+test('restored access settings and switch keys are on trial, and go back unless confirmed', async () => {
+  const [from, to] = [await startRuntime(), await startRuntime()];
+  await from.library.saveSettings('access', { scanEnabled: true });
+  from.access.trySwitchKeys({ ...from.access.method.getState().keys, first: 'Digit1' });
+  from.access.keep();
+
+  await bring(to, await backUp(from));
+  expect(to.access.method.getState()).toMatchObject({
+    options: { scanEnabled: true },
+    keys: { first: 'Digit1' },
+  });
+  await to.clock.advance(60_000);
+  expect(to.access.method.getState()).toMatchObject({
+    options: { scanEnabled: false },
+    keys: { first: 'Space' },
+  });
+});
+
+test('a backup holds no secret', async () => {
+  const app = await withPhrases({ text: 'Toast' });
+  await app.device.secrets.set('token', 'a-secret-token');
+  const written = await (await backUp(app)).text();
+  expect(written).toContain('Toast');
+  expect(written).not.toContain('a-secret-token');
+});
+
+test('a recording that has not reached the device is counted, and its phrase is kept', async () => {
+  const [from, to] = [await withPhrases({ text: 'Tea' }), await startRuntime()];
+  await edit(from, phrasesIn(from)[0], { audioKey: 'a'.repeat(64) });
+  expect(await writeBackup({ ...from, ...from.transfer }, {})).toMatchObject({ missingMedia: 1 });
+  expect(await bring(to, await backUp(from))).toMatchObject({ report: { phrases: 1, missingMedia: 1 } });
+});
+
+test('a backup from a newer release is refused, and says why', async () => {
+  const file = await zipOf({ 'unzipped/sayleaf-backup.json': '{"format":"sayleaf-backup","version":2}' });
+  expect(await bring(await startRuntime(), file)).toEqual({
+    kind: 'refused',
+    refusal: { reason: 'newer_backup' },
+  });
+});
+
+// The fixture was written by release 1.0. Never write it again: add another for each new version.
+test('a backup of format version 1 restores whole', async () => {
+  const app = await startRuntime();
+  const file = new File([readFileSync(join(FIXTURES, 'backups/version-1.zip'))], 'version-1.zip');
+  expect(await bring(app, file)).toMatchObject({ kind: 'restored', report: { missingMedia: 0 } });
+
+  const all = await everythingIn(app);
+  expect(living(all.category)).toMatchObject([{ name: 'Mum’s "best" 🍵', icon: '1F37D' }]);
+  expect(phrasesIn(app)).toMatchObject([
+    { text: 'I\'d say "yes" 👍🏽', label: 'Yes', useCount: 3, audioKey: expect.any(String) },
+    { text: 'أريد ماء، من فضلك', label: null, lang: 'ar', imageKey: expect.any(String) },
+    { text: '', label: 'Laugh' },
+  ]);
+  expect(living(all.note)).toMatchObject([{ text: "Ask about 'the dose'\nسؤال 💊" }]);
+  expect(living(all.substitution)).toMatchObject([{ from: 'ily', to: 'I love you ❤️' }]);
+  expect(living(all.shortcut)).toMatchObject([{ id: 'notes', enabled: true }]);
+  expect(Object.keys(all.media)).toHaveLength(4);
+  expect(all.history).toMatchObject([{ text: "I'm thirsty 🥛" }]);
+  expect(all.learned).toContainEqual(expect.objectContaining({ word: 'thirsty', count: 1 }));
+  expect(app.library.settings('profile').secondaryLang).toBe('ar');
+  expect(app.library.settings('appearance').theme).toBe('dark');
+  expect(app.library.settings('typing').clearAfterSpeaking).toBe(true);
+  expect(app.library.settings('access').repeatGuardMs).toBe(500);
+});

@@ -1,0 +1,33 @@
+import type { Files, WrittenFile } from '@/device/files/types';
+import type { MediaShelf } from '@/services/media';
+import type { PersonalData } from '@/types/transfer';
+
+/** What only a communicator's device has. The web platform restores without it. */
+export interface Personal {
+  collect(): Promise<PersonalData>;
+  /** Adds to the history, and keeps the larger of two counts. */
+  merge(data: PersonalData): Promise<void>;
+  /** Puts the switch keys on trial, along with the access settings. */
+  trySwitchKeys(keys: PersonalData['switchKeys']): void;
+}
+
+export interface Origin {
+  media: Pick<MediaShelf, 'read'>;
+  device: { files: Pick<Files, 'writeZip'> };
+}
+
+export interface Written {
+  file: WrittenFile;
+  /** Pictures and recordings that have not reached this device yet. */
+  missingMedia: number;
+}
+
+export interface RestoreReport {
+  /** Those that were added, revived or brought up to date. */
+  phrases: number;
+  notes: number;
+  settings: boolean;
+  /** Whether the backup had history or learned words, and they were merged. */
+  personal: boolean;
+  missingMedia: number;
+}

@@ -1,0 +1,22 @@
+/** One line of a manifest, with its cells trimmed. */
+export interface Row {
+  file: string;
+  text: string;
+  label: string;
+}
+
+/** Each column's position, or -1. */
+export type Columns = Record<keyof Row, number>;
+
+/** Where a manifest has several, the earliest name here wins. */
+const NAMES = {
+  file: ['file', 'filename', 'audio', 'audiofile', 'recording', 'sound', 'path'],
+  text: ['text', 'message', 'phrase', 'transcript', 'transcription'],
+  label: ['label', 'title', 'name', 'caption'],
+};
+
+export function columnsOf(headings: readonly string[]): Columns {
+  const plain = headings.map((heading) => heading.toLowerCase().replace(/[\s_-]/g, ''));
+  const find = (names: string[]) => names.map((name) => plain.indexOf(name)).find((at) => at >= 0) ?? -1;
+  return { file: find(NAMES.file), text: find(NAMES.text), label: find(NAMES.label) };
+}

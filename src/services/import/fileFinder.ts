@@ -1,0 +1,29 @@
+import { baseName, isRecording, recordingName, tidyPath } from './paths';
+import type { Entry, FileProblem } from './types';
+
+export type FindFile = (written: string, folder: string) => Entry | FileProblem;
+
+function indexBy(entries: readonly Entry[], keyOf: (path: string) => string) {
+  const index = new Map<string, Entry | 'ambiguous_file'>();
+  for (const entry of entries) {
+    const key = keyOf(entry.path);
+    index.set(key, index.has(key) ? 'ambiguous_file' : entry);
+  }
+  return (path: string) => index.get(keyOf(path));
+}
+
+/** Finds what a manifest means by a file name, from the strictest reading to the loosest. */
+export function createFileFinder(entries: readonly Entry[]): FindFile {
+  const recordings = entries.filter(({ path }) => isRecording(path));
+  const steps = [
+    indexBy(entries, (path) => path),
+    indexBy(entries, (path) => path.toLowerCase()),
+    indexBy(entries, (path) => baseName(path).toLowerCase()),
+    indexBy(recordings, (path) => recordingName(path).toLowerCase()),
+  ];
+  return (written, folder) => {
+    if (written === '') return 'missing_file';
+    const path = tidyPath(folder + written);
+    return steps.map((find) => find(path)).find((found) => found !== undefined) ?? 'missing_file';
+  };
+}

@@ -1,0 +1,208 @@
+import { clip, picture, sampleBank, zipOf } from '@test/packages';
+import { startRuntime } from '@test/runtime';
+import { addCategory, anyCategory, backUp, bring, everythingIn, savedFile } from '@test/transfer';
+import fc from 'fast-check';
+import { describe, expect, test, vi } from 'vitest';
+
+import { exportCategory } from '@/services/backup';
+import { boardOf } from '@/services/phrases';
+
+const boardIn = (app) => boardOf(app.library.store.getState());
+const wordsIn = (app) =>
+  boardIn(app).map(({ category, phrases }) => [category?.name, ...phrases.map(({ text }) => text)]);
+const bankOf = (words: string[], name?: string) =>
+  zipOf(Object.fromEntries(words.map((word) => [`${word}.wav`, clip(word)])), { name });
+const hundredClips = () => bankOf(Array.from({ length: 100 }, (_, index) => `clip ${index}`));
+
+test('acceptance check 10: of three rows, one without its file, two become phrases and one is reported', async () => {
+  const app = await startRuntime();
+  expect(await bring(app, sampleBank('01-check-10.zip'))).toMatchObject({
+    report: { added: 2, skipped: [{ row: 2, file: 'tea.wav', reason: 'missing_file' }] },
+  });
+  const restarted = await startRuntime(app);
+  expect(wordsIn(restarted)).toEqual([['01-check-10', 'Hello there', 'Thank you']]);
+  expect(await restarted.media.read(boardIn(restarted)[0].phrases[0].audioKey)).toMatchObject({
+    type: 'audio/wav',
+  });
+});
+
+describe('importing again', () => {
+  test('doubles nothing, though the file, the category and a phrase have been renamed', async () => {
+    const app = await startRuntime();
+    await bring(app, await bankOf(['Yes', 'No']));
+    const [{ id, phrases }] = boardIn(app);
+    await app.library.save([
+      { kind: 'category', id, fields: { name: 'My voice' } },
+      { kind: 'phrase', id: phrases[0].id, fields: { text: 'Yes please' } },
+    ]);
+    const again = await bring(app, await bankOf(['Yes', 'No'], 'Copy of it.zip'));
+    expect(again).toMatchObject({ report: { added: 0, alreadyHere: 2 } });
+    expect(wordsIn(app)).toEqual([['My voice', 'Yes please', 'No']]);
+  });
+
+  test('adds what a bank has gained, and brings back what was deleted', async () => {
+    const app = await startRuntime();
+    await bring(app, await bankOf(['Yes', 'No']));
+    await app.library.save([
+      { kind: 'phrase', id: boardIn(app)[0].phrases[1].id, fields: { deleted: true } },
+    ]);
+    await bring(app, await bankOf(['Yes', 'No', 'Maybe'], 'bank (1).zip'));
+    expect(wordsIn(app)).toEqual([['bank', 'Yes', 'No', 'Maybe']]);
+  });
+
+  test('keeps different packages apart, whether they share a name or some phrases', async () => {
+    const app = await startRuntime();
+    await bring(app, await bankOf(['Yes']));
+    await bring(app, await bankOf(['No']));
+    await bring(app, await bankOf(['Yes', 'No'], 'both.zip'));
+    expect(wordsIn(app)).toEqual([
+      ['bank', 'Yes'],
+      ['bank', 'No'],
+      ['both', 'Yes', 'No'],
+    ]);
+  });
+
+  test('keeps identical buttons and identical boards, each once', async () => {
+    const app = await startRuntime();
+    const board = JSON.stringify({ name: 'Chat', buttons: [{ label: 'Yes' }, { label: 'Yes' }] });
+    for (const _ of [1, 2]) await bring(app, await zipOf({ 'a.obf': board, 'b.obf': board }));
+    expect(wordsIn(app)).toEqual([
+      ['Chat', 'Yes', 'Yes'],
+      ['Chat', 'Yes', 'Yes'],
+    ]);
+  });
+});
+
+describe('nothing is left behind', () => {
+  test('when it is cancelled', async () => {
+    const app = await startRuntime();
+    const before = await everythingIn(app);
+    const controller = new AbortController();
+    const onProgress = vi.fn(({ done }) => done === 40 && controller.abort());
+    await expect(bring(app, await hundredClips(), { signal: controller.signal, onProgress })).rejects.toThrow(
+      'Cancelled',
+    );
+    expect(onProgress.mock.calls.length).toBeLessThan(100);
+    expect(await everythingIn(app)).toEqual(before);
+  });
+
+  test('when the disk fills half way', async () => {
+    const app = await startRuntime();
+    const before = await everythingIn(app);
+    let room = 50;
+    const add = (file) => (room-- > 0 ? app.media.add(file) : Promise.reject(new Error('ENOSPC')));
+    await expect(bring({ ...app, media: { ...app.media, add } }, await hundredClips())).rejects.toThrow(
+      'ENOSPC',
+    );
+    expect(await everythingIn(app)).toEqual(before);
+  });
+
+  test('when there is no room, which is found before anything is unpacked', async () => {
+    const app = await startRuntime();
+    app.device.files.disk.free = 1000;
+    const onProgress = vi.fn();
+    expect(await bring(app, await hundredClips(), { onProgress })).toMatchObject({
+      refusal: { reason: 'no_space' },
+    });
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  test('when the app is killed half way', async () => {
+    const app = await startRuntime();
+    const file = await hundredClips();
+    await new Promise((killed) => {
+      let left = 32;
+      const add = (media) => (left-- > 0 ? app.media.add(media) : new Promise(() => killed(null)));
+      void bring({ ...app, media: { ...app.media, add } }, file);
+    });
+    await app.close();
+    const restarted = await startRuntime(app);
+    expect(await restarted.media.keys()).toHaveLength(32);
+    await restarted.clock.advance(120_000);
+    expect(await restarted.media.keys()).toEqual([]);
+    expect(wordsIn(restarted)).toEqual([]);
+  });
+});
+
+test('export then import gives back the same category, and doubles nothing where it came from', async () => {
+  const content = ({ id, updatedAt, editId, categoryId, order, useCount, ...fields }) => fields;
+  const contentIn = (app) => boardIn(app).map(({ category, phrases }) => [category, ...phrases].map(content));
+  await fc.assert(
+    fc.asyncProperty(anyCategory, async (made) => {
+      const [from, to] = [await startRuntime(), await startRuntime()];
+      await addCategory(from, made);
+      const [{ category, phrases }] = boardIn(from);
+      const file = await savedFile(from, await exportCategory({ ...category, phrases }, from, {}));
+      await bring(to, file);
+      expect(contentIn(to)).toEqual(contentIn(from));
+      expect(await bring(from, file)).toMatchObject({ report: { added: 0 } });
+    }),
+    { numRuns: 40 },
+  );
+});
+
+describe('a damaged package', () => {
+  const damage = fc.record({ at: fc.nat(), flip: fc.integer({ min: 1, max: 255 }), truncate: fc.boolean() });
+
+  async function packages() {
+    const from = await startRuntime();
+    await addCategory(from, { name: 'Food', phrases: [{ text: 'Tea', audio: 1, image: 1 }] });
+    const board = { buttons: [{ label: 'Sun', image_id: 1 }], images: [{ id: 1, path: 'sun.png' }] };
+    return [
+      await zipOf({ 'list.csv': 'file,text\na.wav,Yes\nb.wav,No', 'a.wav': clip(1), 'b.wav': clip(2) }),
+      await zipOf({ 'home.obf': JSON.stringify(board), 'sun.png': picture(1) }),
+      await backUp(from),
+    ];
+  }
+
+  test('is refused with nothing changed or, if the damage missed what matters, only adds', async () => {
+    let refusals = 0;
+    await fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom(...(await packages())),
+        fc.noBias(damage),
+        async (file, { at, flip, truncate }) => {
+          const app = await startRuntime();
+          await addCategory(app, { name: 'Mine', phrases: [{ text: 'Hello', audio: 1 }] });
+          const [before, [mine]] = [await everythingIn(app), boardIn(app)];
+          const bytes = new Uint8Array(await file.arrayBuffer());
+          bytes[at % bytes.length] ^= flip;
+
+          const { kind } = await bring(
+            app,
+            new File([truncate ? bytes.slice(0, at % bytes.length) : bytes], file.name),
+          );
+          expect(boardIn(app)).toContainEqual(mine);
+          if (kind !== 'refused') return;
+          refusals++;
+          expect(await everythingIn(app)).toEqual(before);
+        },
+      ),
+    );
+    expect(refusals).toBeGreaterThan(50);
+  });
+
+  test('with any JSON for a manifest, board or backup is answered, never thrown at', async () => {
+    const app = await startRuntime();
+    // prettier-ignore
+    const key = fc.constantFrom(
+      'buttons', 'grid', 'order', 'images', 'id', 'label', 'name', 'locale', 'strings', 'data', 'image_id',
+      'background_color', 'file', 'text', 'root', 'paths', 'version', 'records', '__proto__',
+    );
+    const { json } = fc.letrec((tie) => ({
+      json: fc.oneof(
+        { maxDepth: 4 },
+        fc.oneof(fc.jsonValue({ maxDepth: 0 }), fc.constant('a.wav')),
+        fc.array(tie('json'), { maxLength: 3 }),
+        fc.dictionary(key, tie('json')),
+      ),
+    }));
+    const name = fc.constantFrom('manifest.json', 'home.obf', 'sayleaf-backup.json');
+    await fc.assert(
+      fc.asyncProperty(name, fc.dictionary(key, json), async (path, value) => {
+        const { kind } = await bring(app, await zipOf({ [path]: JSON.stringify(value), 'a.wav': clip(1) }));
+        expect(['imported', 'refused']).toContain(kind);
+      }),
+    );
+  });
+});

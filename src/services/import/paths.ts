@@ -1,0 +1,18 @@
+const AUDIO_EXTENSION = /\.(wav|wave|mp3|m4a|mp4|aac|flac|wma|ogg|oga|opus|weba|webm|aiff?|caf|amr|3gp)$/i;
+
+/** One spelling for a path, however Windows, a Mac or a person wrote it. */
+export function tidyPath(path: string): string {
+  const steps: string[] = [];
+  for (const step of path.normalize('NFC').split(/[\\/]/)) {
+    if (step === '..') steps.pop();
+    else if (step !== '' && step !== '.') steps.push(step);
+  }
+  return steps.join('/');
+}
+
+/** With its last slash, or empty at the top. */
+export const folderOf = (path: string) => path.slice(0, path.lastIndexOf('/') + 1);
+export const baseName = (path: string) => path.slice(path.lastIndexOf('/') + 1);
+
+export const isRecording = (path: string) => AUDIO_EXTENSION.test(path);
+export const recordingName = (path: string) => baseName(path).replace(AUDIO_EXTENSION, '');

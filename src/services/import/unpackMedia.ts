@@ -1,0 +1,71 @@
+import type { MediaFile } from '@/device/media/types';
+import { isAudio, isImage, isUnplayableAudio, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType';
+
+import { MB } from './limits';
+import { sizeOf } from './package';
+import { refuse } from './refusal';
+import type { Destination, Entry, Job, MediaProblem, Package } from './types';
+
+/** Left free for the records, and so that the user can go on saving what they write. */
+const SPARE_BYTES = 32 * MB;
+
+export interface MediaSink extends Job {
+  /** Stores a file and gives its key. */
+  add(file: MediaFile): Promise<string>;
+  freeSpace(): Promise<number>;
+}
+
+export interface UnpackedMedia {
+  audio: Map<Entry, string>;
+  images: Map<Entry, string>;
+  /** Why each of the other entries is no use as a recording. */
+  problems: Map<Entry, MediaProblem>;
+}
+
+/** Stores the entries whose first bytes show them to be what they are wanted as, each once. */
+export async function unpackMedia(
+  source: Package,
+  wanted: Record<'audio' | 'images', ReadonlySet<Entry | undefined>>,
+  { add, freeSpace, onProgress }: MediaSink,
+): Promise<UnpackedMedia> {
+  const { audio, images, problems }: UnpackedMedia = {
+    audio: new Map(),
+    images: new Map(),
+    problems: new Map(),
+  };
+  const entries = [...new Set([...wanted.audio, ...wanted.images])].filter((entry) => entry !== undefined);
+  for (const entry of entries) if (entry.size > MAX_MEDIA_BYTES) problems.set(entry, 'file_too_large');
+
+  const fitting = entries.filter((entry) => !problems.has(entry));
+  if (sizeOf(fitting) + SPARE_BYTES > (await freeSpace())) refuse('no_space');
+
+  let done = 0;
+  await source.each(fitting, async (entry, bytes) => {
+    const type = mediaTypeOf(bytes);
+    if (type && isAudio(type) && wanted.audio.has(entry)) audio.set(entry, await add({ bytes, type }));
+    else problems.set(entry, isUnplayableAudio(bytes) ? 'unsupported_audio' : 'not_audio');
+    if (type && isImage(type) && wanted.images.has(entry)) images.set(entry, await add({ bytes, type }));
+    onProgress?.({ done: ++done, total: fitting.length });
+  });
+  return { audio, images, problems };
+}
+
+/** Runs a job that stores files and then saves records. Files that no record came to need are removed. */
+export async function withMediaSink<Result>(
+  { media, device }: Destination,
+  job: Job,
+  run: (sink: MediaSink) => Promise<Result>,
+): Promise<Result> {
+  const added: string[] = [];
+  async function add(file: MediaFile) {
+    const key = await media.add(file);
+    added.push(key);
+    return key;
+  }
+  try {
+    return await run({ ...job, add, freeSpace: device.files.freeSpace });
+  } finally {
+    // Should this fail too, or the app be killed first, the sweep after the next start removes them.
+    await media.discard(added).catch(() => undefined);
+  }
+}

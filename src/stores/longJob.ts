@@ -1,0 +1,49 @@
+import { createStore } from 'zustand/vanilla';
+
+import { storageProblemOf } from '@/db/problems';
+import type { Job } from '@/services/import';
+
+export type Stoppage = 'cancelled' | 'full' | 'failed';
+
+interface State<Result> {
+  /** Null unless it is running. The total is 0 until it is known. */
+  progress: { done: number; total: number } | null;
+  result: Result | null;
+  stoppage: Stoppage | null;
+}
+
+const IDLE = { progress: null, result: null, stoppage: null };
+
+/** One import, backup or export at a time, which a screen can follow, leave and come back to. */
+export function createLongJob<Result>() {
+  const store = createStore<State<Result>>(() => IDLE);
+  let running: AbortController | null = null;
+
+  /** Resolves to null if the job did not finish. */
+  async function run(work: (job: Job) => Promise<Result>): Promise<Result | null> {
+    if (running) return null;
+    const { signal } = (running = new AbortController());
+    store.setState({ ...IDLE, progress: { done: 0, total: 0 } });
+    try {
+      const result = await work({ signal, onProgress: (progress) => store.setState({ progress }) });
+      store.setState({ ...IDLE, result });
+      return result;
+    } catch (error) {
+      const failure = storageProblemOf(error) === 'full' ? 'full' : 'failed';
+      store.setState({ ...IDLE, stoppage: signal.aborted ? 'cancelled' : failure });
+      return null;
+    } finally {
+      running = null;
+    }
+  }
+
+  return {
+    store,
+    run,
+    cancel: () => running?.abort(),
+    /** Forgets how the last job ended. */
+    dismiss: () => store.setState({ result: null, stoppage: null }),
+  };
+}
+
+export type LongJob<Result> = ReturnType<typeof createLongJob<Result>>;
