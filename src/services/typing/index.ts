@@ -9,5 +9,5 @@ export { startsWithCapital } from './message/capitals';
 export { chipFace } from './message/chips';
 export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Message } from './message/types';
-export { canUndo } from './message/undo';
+export { canUndo, remember } from './message/undo';
 export { inputOf, plainCandidates } from './message/unfinished';
