@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+
+import type { LanguageTag } from '@/types/enums';
+
+import { readLines, tokeniseTexts, type Texts } from './corpus';
+import { encodeWords, fitToBudget } from './encode';
+import { estimate } from './estimate';
+import { heldBackIn } from './heldBack';
+import { pruner } from './prune';
+import { spellCheckerFor } from './spellings';
+import { splitterFor } from './splitters';
+import { tabulate } from './table';
+import { withVocabulary } from './vocabulary';
+
+/** Tatoeba's, as English writes them. A folder lists its own language's forms in `stock-names.list`. */
+// prettier-ignore
+const STOCK_NAMES = [
+  'Tom', 'Mary', 'John', 'Alice', 'Linda', 'Sami', 'Layla', 'Fadil', 'Dania', 'Ziri', 'Rima', 'Skura', 'Nuja',
+  'Yanni', 'Mennad', 'Baya', 'Boston', 'Tatoeba',
+];
+
+export const stockNamesIn = (folder: string) => [...STOCK_NAMES, ...readLines(join(folder, 'stock-names.list'))];
+
+interface Order {
+  lang: LanguageTag;
+  texts: Texts;
+  stockNames: readonly string[];
+  /** The most bytes that the pack may take. */
+  budget: number;
+}
+
+export async function buildPack({ lang, texts, stockNames, budget }: Order): Promise<Uint8Array> {
+  const splitter = await splitterFor(lang);
+  const corpus = withVocabulary(tokeniseTexts(texts, lang, splitter?.segment), {
+    lang,
+    stockNames: new Set(stockNames),
+    isHeldBack: heldBackIn(lang),
+    check: await spellCheckerFor(lang),
+    essentials: splitter?.essentials,
+  });
+  const table = tabulate(corpus);
+  return fitToBudget(encodeWords(corpus.words), pruner(table, estimate(corpus, table)), budget);
+}

@@ -1,0 +1,46 @@
+import type { LanguageTag } from '@/types/enums';
+
+/** The model-written care and everyday sentences in `sentences/`. */
+export const OWN = 'own';
+
+/** The longest n-gram. */
+export const ORDER = 4;
+
+export const budgetOf = (lang: LanguageTag): number => (lang === 'en' ? 3_990_000 : 660_000);
+
+/** Text that is like what our users say. Every other sentence is graded by its likeness to these. */
+export const MODEL_SOURCES = [OWN, 'aac-train', 'tico19-medical'];
+
+/** Typed in haste or translated by machine, so a word seen once there may be a misspelling. */
+export const UNEDITED_SOURCES = ['massive', 'multi3woz', 'xpersona', 'xpersona-mt'];
+
+const FIXED_SHARES: Record<string, number> = { [OWN]: 0.15, 'aac-train': 0.75 };
+
+/** How much like conversation a source is. One that is not listed counts 1. */
+const RELEVANCE: Record<string, number> = {
+  'chatbot-data': 2,
+  'real-persona-chat': 1.5,
+  storybooks: 0.4,
+  xpersona: 0.3,
+  'common-voice': 0.15,
+  massive: 0.15,
+  'tatoeba-names': 0.1,
+  ud: 0.1,
+  flores: 0.05,
+  kdconv: 0.05,
+  ntrex: 0.05,
+  tico19: 0.05,
+  multi3woz: 0.02,
+  wikipedia: 0.02,
+  'xpersona-mt': 0.02,
+};
+
+/** Each source's part in the text that the model is tuned to predict. */
+export function tuningShares(sources: readonly { name: string; sentences: number }[]): number[] {
+  const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+  const fixed = sources.map(({ name }) => FIXED_SHARES[name] ?? 0);
+  const claims = sources.map(({ name, sentences }) =>
+    name in FIXED_SHARES ? 0 : (RELEVANCE[name] ?? 1) * Math.sqrt(sentences),
+  );
+  return claims.map((claim, index) => fixed[index] || ((1 - sum(fixed)) * claim) / sum(claims));
+}

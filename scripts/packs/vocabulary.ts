@@ -1,0 +1,87 @@
+import { LANGUAGES } from '@/lib/languages';
+import { isCapitalised } from '@/lib/text';
+import { idOfUnlisted } from '@/services/prediction/pack';
+import { AFTER_READING, FIRST_WORD, MOST_WORDS, UNKNOWN_WORD } from '@/services/prediction/pack/format';
+import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
+import { isTypedByReading, keyOf } from '@/services/prediction/spelling';
+import type { LanguageTag } from '@/types/enums';
+
+import { tokensOf, type Corpus } from './corpus';
+import { spellingsOf, usagesIn, type SpellChecker, type Usage } from './spellings';
+
+const LONGEST_ENTRY = 40;
+/** A name must be seen this often. So must any word, where there is text enough to check spelling. */
+const WELL_ATTESTED = 3;
+
+export interface WordRules {
+  lang: LanguageTag;
+  /** The names that example sentences use over and over. */
+  stockNames: Set<string>;
+  /** Words that are never offered unasked. */
+  isHeldBack(word: string): boolean;
+  check?: SpellChecker;
+  essentials?: string[];
+}
+
+/** Elsewhere the same letters may be a real word, as "tom" is in Swedish. */
+function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
+  const masked = { ...corpus, tokens: corpus.tokens.slice() };
+  const isName = corpus.words.map((word) => stockNames.has(spellingIn(word).replace(/'.*/, '')) || stockNames.has(word));
+  for (const source of corpus.sources.filter(({ name }) => name.startsWith('tatoeba'))) {
+    const tokens = tokensOf(masked, source);
+    tokens.set(tokens.map((id) => (isName[id] ? UNKNOWN_WORD : id)));
+  }
+  return masked;
+}
+
+function isWanted(entry: string, usage: Usage, { lang, stockNames, isHeldBack, check }: WordRules): boolean {
+  const word = spellingIn(entry);
+  const { script, cased } = LANGUAGES[lang];
+  if (entry.length > LONGEST_ENTRY || !/^\p{L}\P{N}*$/u.test(word) || isHeldBack(word)) return false;
+  if (isTypedByReading(lang) && !entry.includes(AFTER_READING)) return false;
+  if (usage.isOwn) return true;
+  if (script !== 'Latn' && /[a-z]/i.test(word)) return false;
+  if (cased && stockNames.has(word.replace(/'.*/, ''))) return false;
+  const isName = lang !== 'de' && isCapitalised(word);
+  return isName || check ? usage.count >= WELL_ATTESTED : usage.editedCount > 0 || usage.count > 1;
+}
+
+const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+/** Chooses a pack's words, puts them in the order of their keys, and rewrites the corpus in their ids. */
+export function withVocabulary(raw: Corpus, rules: WordRules): Corpus {
+  const { lang, check } = rules;
+  const corpus = maskStockNames(raw, rules.stockNames);
+  const usages = usagesIn(corpus, lang);
+  const keyOfEntry = (entry: string) => keyOf(readingIn(entry), lang);
+
+  const entries = new Set(rules.essentials?.filter((entry) => entry.includes(AFTER_READING)));
+  const chosen = new Map<Usage, string[]>();
+  const commonestByKey = new Map<string, string[]>();
+  for (const usage of [...new Set(usages)].sort((a, b) => b.importance - a.importance)) {
+    const spellings = spellingsOf(usage, lang, check);
+    const key = keyOfEntry(usage.lower);
+    const twin = commonestByKey.get(key);
+    // "dont" counts as "don't", and a word that only hasty writers leave unaccented as the accented one.
+    const doubtful = spellings.length === 0 || (usage.editedCount === 0 && !isTypedByReading(lang));
+    const wanted = spellings.filter((entry) => isWanted(entry, usage, rules));
+    if (twin && doubtful) chosen.set(usage, twin);
+    else if (wanted.length > 0 && FIRST_WORD + entries.size + wanted.length <= MOST_WORDS) {
+      for (const entry of wanted) entries.add(entry);
+      chosen.set(usage, wanted);
+      if (!twin) commonestByKey.set(key, wanted);
+    }
+  }
+
+  const sorted = Array.from(entries, (entry) => ({ entry, key: keyOfEntry(entry) }))
+    .sort((a, b) => compare(a.key, b.key) || compare(a.entry, b.entry))
+    .map(({ entry }) => entry);
+  const ids = new Map(sorted.map((entry, index) => [entry, FIRST_WORD + index]));
+  const idOf = (word: string, options: string[] = []) => ids.get(options[0]) ?? idOfUnlisted(word);
+  const opening = corpus.words.map((word, id) => (id < FIRST_WORD ? id : idOf(word, chosen.get(usages[id]))));
+  const inside = corpus.words.map((word, id) => ids.get(word) ?? opening[id]);
+
+  const tokens = corpus.tokens.map((id) => inside[id]);
+  for (const start of corpus.starts.subarray(0, -1)) tokens[start + 1] = opening[corpus.tokens[start + 1]];
+  return { ...corpus, words: [...corpus.words.slice(0, FIRST_WORD), ...sorted], tokens };
+}
