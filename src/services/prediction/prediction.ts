@@ -8,13 +8,14 @@ import {
   listSingleWords,
   subtractNGrams,
 } from '@/db/repos/ngrams';
-import { lowerCase, searchFold } from '@/lib/text';
+import { graphemes, lowerCase, searchFold } from '@/lib/text';
 import type { NGram } from '@/types/ngram';
 
 import { convert } from './convert';
 import { ngramsOf } from './lessons';
 import { createModels, type PredictionNeeds } from './models';
 import { predict } from './predict';
+import { segmenterFor } from './segment';
 import { resolve } from './tenKey';
 import type { Prediction } from './types';
 
@@ -34,6 +35,7 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     predict: (query) => predict(models.current(query.lang), query),
     resolve: (query) => resolve(models.current(query.lang), query),
     convert: (query) => convert(models.current(query.lang), query),
+    segment: (run, lang) => (segmenterFor(lang, models.current(lang).pack) ?? graphemes)(run),
 
     async learn(text, lang) {
       const ngrams = ngramsOf(await models.forSplitting(lang), [text]);

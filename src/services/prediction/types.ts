@@ -67,6 +67,8 @@ export interface Prediction {
   resolve(query: Query & { presses: Presses }): Resolution;
   /** Chinese and Japanese: what toneless pinyin or hiragana may be written as, likeliest first. */
   convert(query: Query & { reading: string | Presses }): Candidate[];
+  /** Cuts a run of Chinese, Japanese or Thai into words, or into characters until the pack has loaded. */
+  segment(run: string, lang: LanguageTag): string[];
 
   /** For a message that was spoken or shared. */
   learn(text: string, lang: LanguageTag): Promise<void>;

@@ -1,0 +1,43 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { openPack } from '@/services/prediction/pack';
+import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
+import { languageTag } from '@/types/records/fields';
+
+import { buildPack, stockNamesIn } from './build';
+import { readTexts } from './corpus';
+import { rankLetters } from './letterOrder';
+import { budgetOf } from './recipe';
+
+const USAGE = 'usage: npm run make:packs -- FOLDER [TAG...], where FOLDER/TAG holds .txt or .txt.gz files';
+const PACKS = join(__dirname, '../../assets/packs');
+
+function saveLetters(lang: LanguageTag, letters: string[]) {
+  const file = join(PACKS, 'letters.json');
+  const orders = { ...JSON.parse(readFileSync(file, 'utf8')), [lang]: letters.join('') };
+  writeFileSync(file, `${JSON.stringify(orders, [...LANGUAGE_TAGS], 2)}\n`);
+}
+
+async function main([root, ...named]: string[]) {
+  const hasText = (tag: string) => root !== undefined && existsSync(join(root, tag));
+  const { data: langs } = languageTag
+    .array()
+    .safeParse(named.length > 0 ? named : LANGUAGE_TAGS.filter(hasText));
+  if (!langs?.length || !langs.every(hasText)) throw new Error(USAGE);
+
+  for (const lang of langs) {
+    const folder = join(root, lang);
+    const texts = readTexts(folder, lang);
+    const file = await buildPack({ lang, texts, stockNames: stockNamesIn(folder), budget: budgetOf(lang) });
+    const pack = await openPack(file, lang);
+    writeFileSync(join(PACKS, `${lang}.pack`), file);
+    saveLetters(lang, await rankLetters(pack, texts, lang));
+    console.log(JSON.stringify({ lang, words: pack.all().end - pack.all().start, bytes: file.length }));
+  }
+}
+
+main(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
