@@ -7,16 +7,16 @@ import { CrashGuard } from './CrashGuard';
 import { TabBar } from './TabBar';
 
 function CurrentTab() {
-  const { state } = Navigator.useContext();
+  const { state, NavigationContent } = Navigator.useContext();
   return (
-    <>
+    <NavigationContent>
       <View style={flex.fill}>
         <CrashGuard>
           <Navigator.Slot />
         </CrashGuard>
       </View>
       <TabBar route={state.routes[state.index].name} />
-    </>
+    </NavigationContent>
   );
 }
 
