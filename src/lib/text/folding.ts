@@ -33,7 +33,7 @@ export const toKatakana = (text: string) => text.replace(/[ぁ-ゖ]/g, shifted(K
 const isHangul = (character: string) => /[ㄱ-ㅣ가-힣]/.test(character);
 
 function plainLetter(character: string): string {
-  const bare = toHiragana(character.normalize('NFD').replace(OPTIONAL_MARKS, ''));
+  const bare = toHiragana(character.normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC'));
   return LOOK_ALIKES[bare] ?? bare;
 }
 

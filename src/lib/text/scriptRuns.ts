@@ -1,28 +1,26 @@
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag, Script } from '@/types/enums';
 
-import { wordSpans } from './words';
-
 export interface ScriptRun {
   text: string;
   lang: LanguageTag;
 }
 
-const LETTER_OF: Record<Script, RegExp> = {
-  Latn: /\p{Script=Latin}/u,
-  Cyrl: /\p{Script=Cyrillic}/u,
-  Grek: /\p{Script=Greek}/u,
-  Arab: /\p{Script=Arabic}/u,
-  Hebr: /\p{Script=Hebrew}/u,
-  Deva: /\p{Script=Devanagari}/u,
-  Beng: /\p{Script=Bengali}/u,
-  Guru: /\p{Script=Gurmukhi}/u,
-  Taml: /\p{Script=Tamil}/u,
-  Telu: /\p{Script=Telugu}/u,
-  Thai: /\p{Script=Thai}/u,
-  Hans: /\p{Script=Han}/u,
-  Jpan: /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u,
-  Kore: /\p{Script=Hangul}/u,
+const LETTERS_OF: Record<Script, RegExp> = {
+  Latn: /\p{Script=Latin}+/gu,
+  Cyrl: /\p{Script=Cyrillic}+/gu,
+  Grek: /\p{Script=Greek}+/gu,
+  Arab: /\p{Script=Arabic}+/gu,
+  Hebr: /\p{Script=Hebrew}+/gu,
+  Deva: /\p{Script=Devanagari}+/gu,
+  Beng: /\p{Script=Bengali}+/gu,
+  Guru: /\p{Script=Gurmukhi}+/gu,
+  Taml: /\p{Script=Tamil}+/gu,
+  Telu: /\p{Script=Telugu}+/gu,
+  Thai: /\p{Script=Thai}+/gu,
+  Hans: /\p{Script=Han}+/gu,
+  Jpan: /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]+/gu,
+  Kore: /\p{Script=Hangul}+/gu,
 };
 
 /**
@@ -30,11 +28,23 @@ const LETTER_OF: Record<Script, RegExp> = {
  * read it. Digits, punctuation and any third script stay with the run before them. The runs join up again.
  */
 export function runsByScript(text: string, main: LanguageTag, other: LanguageTag | null): ScriptRun[] {
-  const candidates = other ? [main, other] : [main];
+  const stretches = (other ? [main, other] : [main])
+    .flatMap((lang) =>
+      Array.from(text.matchAll(LETTERS_OF[LANGUAGES[lang].script]), ({ 0: letters, index }) => ({
+        lang,
+        start: index,
+        end: index + letters.length,
+      })),
+    )
+    // Where both could read on, the one that gets further does, and else the main language.
+    .sort((a, b) => a.start - b.start || b.end - a.end || (a.lang === main ? -1 : 1));
+
   const cuts: { start: number; lang: LanguageTag }[] = [];
-  for (const word of wordSpans(text)) {
-    const lang = candidates.find((tag) => LETTER_OF[LANGUAGES[tag].script].test(word.text));
-    if (lang && lang !== cuts.at(-1)?.lang) cuts.push({ start: cuts.length > 0 ? word.start : 0, lang });
+  let reached = 0;
+  for (const { lang, start, end } of stretches) {
+    if (start < reached) continue;
+    if (lang !== cuts.at(-1)?.lang) cuts.push({ start: cuts.length > 0 ? start : 0, lang });
+    reached = end;
   }
   if (cuts.length === 0) return text ? [{ text, lang: main }] : [];
   return cuts.map(({ start, lang }, index) => ({ text: text.slice(start, cuts[index + 1]?.start), lang }));

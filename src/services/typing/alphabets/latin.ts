@@ -6,7 +6,7 @@ const QWERTZ = 'qwertzuiop asdfghjkl yxcvbnm';
 const A_TO_Z = 'abcdefghijklmnopqrstuvwxyz';
 
 /** For names and borrowed words, in any language of the Latin script. */
-export const FOREIGN_LETTERS = 'àáâäãåæçčćèéêëğìíîïłñòóôöõøœřšşßùúûüýž';
+export const FOREIGN_LETTERS = 'àáâäãåæçčćèéêëğìíîïłñòóôöõōøœřšşßùúûüūýž';
 
 function latin(rows: string, letters: string, rest?: Partial<Alphabet>): Alphabet {
   return { rows, letters, pad: 'abc def ghi jkl mno pqrs tuv wxyz', ...rest };

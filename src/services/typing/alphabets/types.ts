@@ -6,6 +6,8 @@ export interface Alphabet {
   letters: string;
   /** The ten-key groups, where they are not `letters` cut at its spaces. */
   pad?: string;
+  /** Faces for ten-key groups, by position, where the first and last letter would not explain them. */
+  padFaces?: Record<number, string>;
   /** The rows of the second layer, where writers know them by heart. */
   shifted?: string;
   /** The face of the key to the second layer, where its first letters would not explain it. */

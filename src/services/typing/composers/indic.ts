@@ -14,6 +14,7 @@ export function isVowelSign(key: string): boolean {
 export const fullVowel = (sign: string) => String.fromCharCode(sign.charCodeAt(0) - SIGN_TO_VOWEL);
 
 function takesSign(letter: string): boolean {
+  if (letter === '\u200d') return true;
   const place = placeOf(letter);
   return (place >= 0x15 && place <= 0x39) || (place >= 0x58 && place <= 0x5f) || place === NUKTA;
 }

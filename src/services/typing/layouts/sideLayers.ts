@@ -20,7 +20,7 @@ import type { Key, Layer, Layout } from './types';
 export const DIGITS = '1234567890';
 const COMMON_SYMBOLS = `-/:;()&@"%'`;
 /** With the common ones, all of ASCII, so that any password can be typed. */
-const RARE_SYMBOLS = '+=*#_£$€¥°[]{}<>\\|~^`–—…«»„“”.,?!\n';
+const RARE_SYMBOLS = '+=*#_£$€¥°[]{}<>\\|~^`–—…«»„“”.,?!¿¡\n';
 
 /** Keys above a bottom row that leads back to the letters. */
 function sideLayer(lang: LanguageTag, rows: Layer, ways: Key[] = []): Layer {

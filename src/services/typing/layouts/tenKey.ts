@@ -23,44 +23,39 @@ const ROWS = 4;
 const MOST_ON_A_FACE = 5;
 
 interface Group {
-  /** What is printed on the key. */
-  printed: string[];
-  /** Every letter that it stands for, accented ones too. */
+  face: string;
+  /** Every letter that the key stands for, accented ones too. */
   letters: string[];
+  /** The same letters as `fold` gives them, which is how the predictor knows words. */
+  folded: string;
 }
 
 /** Whether a letter is a press of its own. Tones, accents and joiners come with the word. */
 const takesAPress = (letter: string) => /[\p{L}\p{M}]/u.test(searchFold(letter)) && !isKanaModifier(letter);
 
+const plainOf = (letter: string) => searchFold(letter)[0];
+
+function faceOf(listed: string[], lang: LanguageTag): string {
+  if (LANGUAGES[lang].composer === 'kana') return listed[0];
+  const plain = listed.map(plainOf);
+  const printed = listed.filter((letter, index) => /\p{L}/u.test(letter) && plain.indexOf(plain[index]) === index);
+  return printed.length <= MOST_ON_A_FACE ? sample(printed, lang) : `${printed[0]}–${printed.at(-1)}`;
+}
+
 function groupsOf(lang: LanguageTag): Group[] {
-  const { pad, letters } = ALPHABETS[lang];
+  const alphabet = ALPHABETS[lang];
   const all = lettersOf(lang).all.filter(takesAPress);
-  return (pad ?? letters).split(' ').map((group) => {
-    const plain = [...group].filter(takesAPress).map(searchFold);
-    const printed = [...group].filter(takesAPress).filter((letter, index) => {
-      return /\p{L}/u.test(letter) && plain.indexOf(plain[index]) === index;
-    });
-    return {
-      printed,
-      letters: all.filter(
-        (letter) => plain.includes(searchFold(letter)) || plain.includes(searchFold(letter)[0]),
-      ),
-    };
+  return (alphabet.pad ?? alphabet.letters).split(' ').map((group, index) => {
+    const listed = [...group].filter(takesAPress);
+    const plain = listed.map(plainOf);
+    const letters = all.filter((letter) => plain.includes(plainOf(letter)));
+    const folded = [...new Set(letters.map((letter) => fold(letter, lang)[0]))].join('');
+    return { face: alphabet.padFaces?.[index] ?? faceOf(listed, lang), letters, folded };
   });
 }
 
-const foldedLetters = ({ letters }: Group, lang: LanguageTag) =>
-  distinctKeys(letters.map((letter) => fold(letter, lang)[0]).join('')).join('');
-
 /** The letters that each key stands for, as `fold` gives them. */
-export const tenKeyGroups = (lang: LanguageTag): string[] =>
-  groupsOf(lang).map((group) => foldedLetters(group, lang));
-
-function faceOf({ printed }: Group, lang: LanguageTag): string {
-  if (LANGUAGES[lang].composer === 'kana') return printed[0];
-  if (printed.length <= MOST_ON_A_FACE) return sample(printed, lang);
-  return `${printed[0]}–${printed[printed.length - 1]}`;
-}
+export const tenKeyGroups = (lang: LanguageTag): string[] => groupsOf(lang).map((group) => group.folded);
 
 /** A phone pad. A word takes one press a letter; in `spell`, a key opens its letters and one is chosen. */
 export function tenKeyLayout(lang: LanguageTag): Layout {
@@ -74,9 +69,9 @@ export function tenKeyLayout(lang: LanguageTag): Layout {
 
   function pad(spelling: boolean): Layer {
     const keys = groups.map((group, index): Key => {
-      const key = { id: `group${index}`, face: faceOf(group, lang), hint: digitOf(index), width: 1 };
+      const key = { id: `group${index}`, face: group.face, hint: digitOf(index), width: 1 };
       if (spelling) return { ...key, kind: 'group', to: `spell${index}` };
-      return { ...key, kind: 'group', edit: { type: 'press', letters: foldedLetters(group, lang) } };
+      return { ...key, kind: 'group', edit: { type: 'press', letters: group.folded } };
     });
     const marks = layerKey('punctuation', stop + question + exclamation, 'punctuation');
     const spell = { ...layerKey(spelling ? 'letters' : 'spell', '', 'spell'), id: 'spell', active: spelling };

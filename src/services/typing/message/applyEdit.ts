@@ -15,6 +15,12 @@ function commit(current: Message, options: EditOptions): Message {
   return finished === message.text ? message : rewrite(message, finished);
 }
 
+function addPress(current: Message, letters: string, options: EditOptions): Message {
+  // A reading that was spelled out stays as it is.
+  const message = current.presses.length > 0 ? current : settle(current);
+  return withPresses(message, splitUnfinished(message).settled, [...message.presses, letters], options);
+}
+
 function setFromOutside(message: Message, text: string, caret: number): Message {
   // A field reports our own changes back, which must not end a composition.
   if (text === message.text && caret === message.caret) return message;
@@ -29,12 +35,7 @@ function change(message: Message, edit: Exclude<Edit, { type: 'undo' }>, options
     case 'physical':
       return typePhysical(message, edit.text, options);
     case 'press':
-      return withPresses(
-        message,
-        splitUnfinished(message).settled,
-        [...message.presses, edit.letters],
-        options,
-      );
+      return addPress(message, edit.letters, options);
     case 'chip':
       return takeChip(message, edit, options);
     case 'insert':

@@ -10,8 +10,9 @@ export function startsSentence(before: string, { lang, plain }: EditOptions): bo
   if (plain || !LANGUAGES[lang].cased) return false;
   const lead = before.slice(-LOOK_BACK).replace(/(^|\s)[¿¡("'“„«΄]+$/, '$1');
   if (lead.trim() === '') return true;
-  // People go on with the same sentence after "...".
-  return /\s$/.test(lead) && !/(\.\.|…) +$/.test(lead) && endsSentence(lead, lang);
+  // People go on with the same sentence after "...", and with a name after "Dr.".
+  if (!/\s$/.test(lead) || /(\.\.|…) +$/.test(lead)) return false;
+  return /\. +$/.test(lead) || endsSentence(lead, lang);
 }
 
 /** Whether a letter typed now would be a capital by itself. */
