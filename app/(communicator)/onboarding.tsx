@@ -1,14 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Button, Screen } from '@/components/ui';
-import { useRuntime } from '@/runtime/context';
+import { Onboarding } from '@/components/onboarding/Onboarding';
 
 export default function OnboardingRoute() {
-  const { t } = useTranslation();
-  const { onboarded } = useRuntime();
-  return (
-    <Screen>
-      <Button label={t('common.continue')} onSelect={() => onboarded.set(true)} />
-    </Screen>
-  );
+  return <Onboarding />;
 }

@@ -4,7 +4,6 @@ import type { Database, SqlWriter } from '@/db/database';
 import {
   addHistory,
   clearHistory,
-  countHistory,
   deleteHistoryEntry,
   listHistory,
   recentSentences,
@@ -19,6 +18,7 @@ import type { Prediction } from '@/services/prediction/types';
 import type { LanguageTag } from '@/types/enums';
 import type { HistoryEntry } from '@/types/history';
 
+import { readPage, type PageQuery } from './pages';
 import { createSuggester } from './suggestions';
 
 interface HistoryDeps {
@@ -91,7 +91,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
 
     /** Newest first. */
     list: (query?: HistoryQuery) => inTurn(() => listHistory(db, query)),
-    count: (search?: string) => inTurn(() => countHistory(db, search)),
+    page: (query: PageQuery) => inTurn(() => readPage(db, query)),
 
     async remove(entry: HistoryEntry, { forget = false } = {}) {
       const removed = await revise((sql) => deleteHistoryEntry(sql, entry.id));

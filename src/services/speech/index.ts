@@ -1,2 +1,3 @@
+export { languagesOf, withPrimary, withSecondary } from './languagePair';
 export { createSpeech, type Speech } from './speech';
 export type * from './types';

@@ -161,7 +161,7 @@ describe('voices', () => {
     void speech.speak('Private', 'en');
     await settle();
     expect(heard()).toEqual([]);
-    expect(question().body).toContain('sends your text');
+    expect(question().body).toContain('send your text');
     question().answer('yes');
     await settle();
     speech.stop();

@@ -1,0 +1,5 @@
+import { SubstitutionsScreen } from '@/components/words/Substitutions';
+
+export default function AbbreviationsRoute() {
+  return <SubstitutionsScreen use="abbreviation" />;
+}

@@ -1,0 +1,5 @@
+import { SubstitutionsScreen } from '@/components/words/Substitutions';
+
+export default function PronunciationsRoute() {
+  return <SubstitutionsScreen use="pronunciation" />;
+}

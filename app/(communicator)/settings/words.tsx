@@ -1,0 +1,1 @@
+export { MyWordsScreen as default } from '@/components/words/MyWordsScreen';

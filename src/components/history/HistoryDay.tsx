@@ -1,0 +1,75 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Column, Directional, flex, Heading, Icon, RowCard, rowStyles, Selectable, Text, useFormat, type TextLook } from '@/components/ui';
+import { RowWithAction } from '@/components/ui/RowWithAction';
+import { LANGUAGES } from '@/lib/languages';
+import { useRuntime } from '@/runtime/context';
+import { useTheme } from '@/theme';
+import type { HistoryEntry } from '@/types/history';
+
+/** A message in its own typeface and direction, whatever the interface's. */
+export function EntryText({ entry, ...look }: TextLook & { entry: HistoryEntry; numberOfLines?: number }) {
+  return (
+    <Directional direction={LANGUAGES[entry.lang].direction}>
+      <Text lang={entry.lang} {...look}>
+        {entry.text}
+      </Text>
+    </Directional>
+  );
+}
+
+function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { time } = useFormat();
+  const { speech, talk } = useRuntime();
+  const { id, text, lang } = entry;
+  const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === id);
+  return (
+    <RowWithAction action={{ icon: 'more', label: `${t('common.more')}: ${text}`, cue: t('common.more'), onSelect: onMore }}>
+      <Selectable
+        label={text}
+        cueLang={lang}
+        onSelect={playing ? speech.stop : () => talk.say(text, lang, { tag: id })}
+        style={[rowStyles.row, flex.fill, playing && { backgroundColor: colors.accentWash }]}
+      >
+        {({ lit }) => {
+          const color = lit ? colors.onScanFill : undefined;
+          return (
+            <>
+              <Icon name={playing ? 'stop' : 'sample'} color={color} />
+              <View style={flex.fill}>
+                <EntryText entry={entry} preset="strong" color={color} numberOfLines={2} />
+                <Text preset="caption" tone="softInk" color={color}>
+                  {time(entry.spokenAt)}
+                </Text>
+              </View>
+            </>
+          );
+        }}
+      </Selectable>
+    </RowWithAction>
+  );
+}
+
+/** The messages of one day, under its name. */
+export function HistoryDay({ entries, onMore }: { entries: HistoryEntry[]; onMore(entry: HistoryEntry): void }) {
+  const { t } = useTranslation();
+  const { date } = useFormat();
+  const { clock } = useRuntime();
+  const [{ spokenAt }] = entries;
+  const daysAgo = differenceInCalendarDays(clock.now(), spokenAt);
+  return (
+    <Column gap="xs">
+      <Heading>{[t('history.today'), t('history.yesterday')][daysAgo] ?? date(spokenAt)}</Heading>
+      <RowCard>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} onMore={() => onMore(entry)} />
+        ))}
+      </RowCard>
+    </Column>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Callout, EmptyState, Loading, Pager, Screen, TextField, useWindowShape } from '@/components/ui';
+import { useRowsThatFit } from '@/components/ui/useRowsThatFit';
+import { useSettings } from '@/runtime/context';
+import type { HistoryEntry } from '@/types/history';
+
+import { EntrySheet } from './EntrySheet';
+import { HistoryDay } from './HistoryDay';
+import { ReadFailure } from './ReadFailure';
+import { useHistoryActions } from './useHistoryActions';
+import { useHistoryPage } from './useHistoryPage';
+
+/** The title, the search, two day headings, the pager and the tabs, with room for a few long messages. */
+const FRAME_HEIGHT = 420;
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const { short } = useWindowShape();
+  const { learningPaused } = useSettings('typing');
+  const { found, failed, reload, paging, search, setSearch } = useHistoryPage(useRowsThatFit(FRAME_HEIGHT));
+  const actions = useHistoryActions(reload);
+  const [opened, setOpened] = useState<HistoryEntry | null>(null);
+  const pager = paging.pages > 1 && <Pager {...paging} />;
+
+  function content() {
+    if (failed) return <ReadFailure onRetry={reload} />;
+    if (!found) return <Loading />;
+    if (found.empty) {
+      return (
+        <EmptyState icon="history" title={t('history.empty')} body={t('history.emptyAdvice')}>
+          <Button tone="primary" label={t('common.toKeyboard')} onSelect={() => router.navigate('/')} />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <TextField kind="search" label={t('history.search')} value={search} onChange={setSearch} />
+        {found.days.map((entries) => (
+          <HistoryDay key={entries[0].id} entries={entries} onMore={setOpened} />
+        ))}
+        {found.days.length === 0 && <EmptyState icon="search" title={t('common.nothingFound')} />}
+        {short && pager}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.history')}
+      actions={found && !found.empty && <Button icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />}
+      footer={!short && pager}
+    >
+      {learningPaused && <Callout icon="pause" text={t('history.paused')} />}
+      {content()}
+      {opened && <EntrySheet entry={opened} actions={actions} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}

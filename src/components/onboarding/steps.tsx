@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { KeyboardTypeChoice } from '@/components/keyboard/KeyboardTypeChoice';
+import { Column, Heading, useAttempt } from '@/components/ui';
+import { useRowsThatFit } from '@/components/ui/useRowsThatFit';
+import { LanguagePicker } from '@/components/voices/LanguagePicker';
+import { useVoiceChoice, VoicePicker } from '@/components/voices/VoicePicker';
+import { LANGUAGES } from '@/lib/languages';
+import { useRuntime, useSettings } from '@/runtime/context';
+import { languagesOf, withPrimary, withSecondary } from '@/services/speech';
+import type { LanguageTag } from '@/types/enums';
+import type { FieldsOf } from '@/types/records';
+
+/** What is chosen here never replaces the settings of an account that is signed in to later. */
+export const PROVISIONAL = { keepStamp: true };
+
+/** The height that each step needs besides its list. */
+const FRAME = { primary: 600, secondary: 400, voices: 460 };
+
+function useProfile() {
+  const { library } = useRuntime();
+  const { attempt } = useAttempt();
+  const change = (fields: Partial<FieldsOf<'profile'>>) => attempt(() => library.saveSettings('profile', fields, PROVISIONAL));
+  return [useSettings('profile'), change] as const;
+}
+
+function PrimaryStep() {
+  const { t } = useTranslation();
+  const [profile, change] = useProfile();
+  return (
+    <LanguagePicker title={t('speech.primary')} value={profile.primaryLang} onChange={(lang) => change(withPrimary(profile, lang))} pageSize={useRowsThatFit(FRAME.primary)} />
+  );
+}
+
+function SecondaryStep() {
+  const { t } = useTranslation();
+  const [profile, change] = useProfile();
+  const choose = (lang: LanguageTag | null) => change(withSecondary(profile, lang));
+  return (
+    <LanguagePicker
+      title={t('speech.secondary')}
+      value={profile.secondaryLang}
+      except={profile.primaryLang}
+      onChange={choose}
+      none={{ title: t('common.none'), onSelect: () => choose(null) }}
+      pageSize={useRowsThatFit(FRAME.secondary)}
+    />
+  );
+}
+
+function VoicesOf({ lang, pageSize }: { lang: LanguageTag; pageSize: number }) {
+  const { t } = useTranslation();
+  const title = t('speech.voiceFor', { language: LANGUAGES[lang].ownName });
+  return (
+    <Column gap="xs">
+      <Heading>{title}</Heading>
+      <VoicePicker title={title} pageSize={pageSize} {...useVoiceChoice(lang, PROVISIONAL)} />
+    </Column>
+  );
+}
+
+function VoicesStep() {
+  const langs = languagesOf(useSettings('profile'));
+  const pageSize = Math.ceil(useRowsThatFit(FRAME.voices) / langs.length);
+  return langs.map((lang) => <VoicesOf key={lang} lang={lang} pageSize={pageSize} />);
+}
+
+function KeyboardStep() {
+  const { keyboardType } = useRuntime();
+  return <KeyboardTypeChoice value={useStore(keyboardType)} onChange={keyboardType.set} />;
+}
+
+export const STEPS = [
+  { name: 'primary', content: <PrimaryStep /> },
+  { name: 'secondary', content: <SecondaryStep /> },
+  { name: 'voices', content: <VoicesStep /> },
+  { name: 'keyboard', content: <KeyboardStep /> },
+] as const;

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ListRow, RowCard, Screen } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { useRuntime } from '@/runtime/context';
+import type { LanguageTag } from '@/types/enums';
+
+import { LanguageRow } from './LanguagePicker';
+import { LanguagesForm } from './LanguagesForm';
+import { useVoices } from './useVoices';
+import { useVoiceChoice, VoiceRow } from './VoicePicker';
+
+function MessageVoiceRow({ lang }: { lang: LanguageTag }) {
+  const { t } = useTranslation();
+  const title = t('speech.voiceFor', { language: LANGUAGES[lang].ownName });
+  return <VoiceRow icon="thought" title={title} anyLanguage {...useVoiceChoice(lang)} />;
+}
+
+export function LanguagesScreen() {
+  const { t } = useTranslation();
+  const { languages, speech } = useRuntime();
+  const interfaceLang = useStore(languages.interfaceLang);
+  const { active } = useStore(languages.store);
+  const { current } = useVoices(active);
+  return (
+    <Screen title={t('settings.titles.languages')} back="/settings">
+      <LanguagesForm
+        voiceRow={(lang) => <MessageVoiceRow lang={lang} />}
+        sampleRow={current && <ListRow title={t('speech.hearSample')} trailing="sample" stays onSelect={() => speech.sample(current, active)} />}
+      />
+      <RowCard>
+        <ListRow icon="listen" title={t('words.title.pronunciation')} onSelect={() => router.push('/settings/pronunciations')} />
+        <LanguageRow
+          icon="list"
+          title={t('speech.interface')}
+          value={interfaceLang}
+          onChange={languages.interfaceLang.set}
+          none={{ title: t('speech.sameAsPrimary'), onSelect: () => languages.interfaceLang.set(null) }}
+        />
+      </RowCard>
+    </Screen>
+  );
+}

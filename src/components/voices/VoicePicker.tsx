@@ -1,0 +1,107 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Callout, Column, ListRow, Loading, PagedRows, Sheet, Text, useAttempt, type IconName } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { useRuntime } from '@/runtime/context';
+import type { SaveOptions } from '@/services/library';
+import type { LanguageTag } from '@/types/enums';
+
+import { useVoices } from './useVoices';
+import { VoiceOption } from './VoiceOption';
+
+interface Props {
+  /** What is being chosen. */
+  title: string;
+  lang: LanguageTag;
+  /** A voice's id. */
+  value: string | null;
+  onChange(voiceId: string): void;
+  /** For cues, which never leave the device. */
+  offlineOnly?: boolean;
+  /** Offers the voices of other languages too. */
+  anyLanguage?: boolean;
+  pageSize?: number;
+}
+
+/** The `lang`, `value` and `onChange` of a picker for the voice that speaks messages. */
+export function useVoiceChoice(lang: LanguageTag, options?: SaveOptions) {
+  const { voices } = useRuntime().speech;
+  const { attempt } = useAttempt();
+  const onChange = (voiceId: string) => attempt(() => voices.choose(lang, voiceId, options));
+  return { lang, value: useVoices(lang).current?.id ?? null, onChange };
+}
+
+export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLanguage, pageSize = 6 }: Props) {
+  const { t } = useTranslation();
+  const { speech, device } = useRuntime();
+  const { voices, listed } = useVoices(lang);
+  const [showAll, setShowAll] = useState(false);
+
+  useEffect(() => {
+    void speech.voices.refresh();
+    if (!offlineOnly) void speech.voices.refreshOnline();
+  }, [speech, offlineOnly]);
+
+  if (!listed) return <Loading />;
+  const allowed = voices.filter(({ source }) => !offlineOnly || source === 'device');
+  const own = allowed.filter((voice) => voice.lang === lang);
+  const others = allowed.filter((voice) => voice.lang !== lang && (showAll || (anyLanguage && voice.id === value)));
+  const shown = [...own, ...others.sort((a, b) => a.locale.localeCompare(b.locale))];
+  const has = (source: string) => shown.some((voice) => voice.source === source);
+
+  return (
+    <Column gap="sm">
+      {!own.some(({ source }) => source === 'device') && (
+        <Callout text={t('speech.noVoice', { language: LANGUAGES[lang].ownName })}>
+          <Text preset="caption" tone="softInk">
+            {t(`speech.advice.${device.platform}`)} {t('speech.stillUsable')}
+          </Text>
+        </Callout>
+      )}
+      <PagedRows
+        role="radiogroup"
+        aria-label={title}
+        items={shown}
+        pageSize={pageSize}
+        renderItem={(voice) => (
+          <VoiceOption key={voice.id} voice={voice} lang={lang} checked={voice.id === value} onSelect={() => onChange(voice.id)} />
+        )}
+      />
+      {(['network', 'server'] as const).filter(has).map((source) => (
+        <Text key={source} preset="caption" tone="softInk">
+          {t(`speech.sends.${source}`)}
+        </Text>
+      ))}
+      {anyLanguage && shown.length < allowed.length && <Button label={t('speech.allVoices')} onSelect={() => setShowAll(true)} />}
+    </Column>
+  );
+}
+
+/** A row of a form that shows a voice and opens the picker. */
+export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const { voices, listed } = useVoices(picker.lang);
+  const voice = voices.find(({ id }) => id === picker.value);
+  const close = () => setOpen(false);
+
+  function detail() {
+    if (voice) return voice.source === 'device' ? voice.name : `${voice.name} · ${t('speech.online')}`;
+    if (!listed) return t('common.loading');
+    return voices.some(({ lang, source }) => lang === picker.lang && source === 'device')
+      ? t('common.automatic')
+      : t('speech.noVoice', { language: LANGUAGES[picker.lang].ownName });
+  }
+
+  return (
+    <>
+      <ListRow icon={icon} title={picker.title} detail={detail()} onSelect={() => setOpen(true)} />
+      {open && (
+        <Sheet title={picker.title} onClose={close} footer={<Button tone="primary" label={t('common.done')} onSelect={close} />}>
+          <VoicePicker {...picker} />
+        </Sheet>
+      )}
+    </>
+  );
+}
