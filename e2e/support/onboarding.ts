@@ -11,7 +11,7 @@ interface Languages {
 /** Picks a language in the open picker. */
 export async function pickLanguage(page: Page, lang: LanguageTag) {
   const { ownName } = LANGUAGES[lang];
-  await page.getByRole('textbox').fill(ownName);
+  await page.getByRole('searchbox').fill(ownName);
   await page.getByRole('radio', { name: ownName }).click();
 }
 

@@ -3,7 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Column, Directional, flex, Heading, Icon, RowCard, rowStyles, Selectable, Text, useFormat, type TextLook } from '@/components/ui';
+import {
+  Column,
+  Directional,
+  flex,
+  Heading,
+  Icon,
+  RowCard,
+  rowStyles,
+  Selectable,
+  Text,
+  useFormat,
+  type TextLook,
+} from '@/components/ui';
 import { RowWithAction } from '@/components/ui/RowWithAction';
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
@@ -25,15 +37,28 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { time } = useFormat();
-  const { speech, talk } = useRuntime();
+  const { speech, talk, history } = useRuntime();
   const { id, text, lang } = entry;
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === id);
+
+  function sayAgain() {
+    void talk.say(text, lang, { tag: id });
+    if (history.store.getState().last?.text !== text) void history.add(text, lang, { taught: false });
+  }
+
   return (
-    <RowWithAction action={{ icon: 'more', label: `${t('common.more')}: ${text}`, cue: t('common.more'), onSelect: onMore }}>
+    <RowWithAction
+      action={{
+        icon: 'more',
+        label: `${t('common.more')}: ${text}`,
+        cue: t('common.more'),
+        onSelect: onMore,
+      }}
+    >
       <Selectable
         label={text}
         cueLang={lang}
-        onSelect={playing ? speech.stop : () => talk.say(text, lang, { tag: id })}
+        onSelect={playing ? speech.stop : sayAgain}
         style={[rowStyles.row, flex.fill, playing && { backgroundColor: colors.accentWash }]}
       >
         {({ lit }) => {
@@ -56,7 +81,13 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
 }
 
 /** The messages of one day, under its name. */
-export function HistoryDay({ entries, onMore }: { entries: HistoryEntry[]; onMore(entry: HistoryEntry): void }) {
+export function HistoryDay({
+  entries,
+  onMore,
+}: {
+  entries: HistoryEntry[];
+  onMore(entry: HistoryEntry): void;
+}) {
   const { t } = useTranslation();
   const { date } = useFormat();
   const { clock } = useRuntime();

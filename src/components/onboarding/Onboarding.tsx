@@ -3,12 +3,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 
+import { SwitchHint } from '@/components/access/SwitchHint';
 import { Button, Column, flex, LeafMark, Row, Screen, Text, Title, useWindowShape } from '@/components/ui';
-import { languageOfLocale } from '@/lib/locales';
 import { useRuntime } from '@/runtime/context';
 import { size } from '@/theme';
 
-import { PROVISIONAL, STEPS } from './steps';
+import { STEPS } from './steps';
 
 interface Props {
   /** An optional last step. It calls `finish` once the user has signed in. */
@@ -17,22 +17,11 @@ interface Props {
 
 const MARK_SIZE = 64;
 
-/** Starts from the device's language, so that one tap is enough to begin talking in it. */
-function useDeviceLanguage() {
-  const { library, device, reportStorageFailure } = useRuntime();
-  useEffect(() => {
-    const primaryLang = device.locales().map(languageOfLocale).find(Boolean);
-    if (!primaryLang || library.store.getState().profile.size > 0) return;
-    library.saveSettings('profile', { primaryLang }, PROVISIONAL).catch(reportStorageFailure);
-  }, [library, device, reportStorageFailure]);
-}
-
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
   const { short } = useWindowShape();
   const [index, setIndex] = useState(0);
-  useDeviceLanguage();
 
   useEffect(() => {
     if (index === 0 || device.platform !== 'phone') return;
@@ -57,7 +46,13 @@ export function Onboarding({ signInStep }: Props) {
 
   const footer = (
     <Actions gap="sm">
-      <Button tone="primary" label={last ? t('onboarding.finish') : t('common.continue')} onSelect={last ? finish : () => setIndex(index + 1)} guardKey="onboarding" style={action} />
+      <Button
+        tone="primary"
+        label={last ? t('onboarding.finish') : t('common.continue')}
+        onSelect={last ? finish : () => setIndex(index + 1)}
+        guardKey="onboarding"
+        style={action}
+      />
       {first && <Button label={t('onboarding.startNow')} onSelect={finish} style={action} />}
     </Actions>
   );
@@ -65,12 +60,21 @@ export function Onboarding({ signInStep }: Props) {
   return (
     <Screen key={name} footer={footer}>
       <Row style={styles.top}>
-        {!first && <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => setIndex(index - 1)} />}
+        {!first && (
+          <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => setIndex(index - 1)} />
+        )}
         <Text preset="caption" tone="softInk" style={flex.grow}>
           {t('onboarding.step', { step: index + 1, steps: steps.length })}
         </Text>
         {first && device.platform === 'browser' && (
-          <Button role="link" tone="quiet" icon="supporter" label={t('onboarding.manage')} onSelect={() => router.push('/manage')} style={styles.link} />
+          <Button
+            role="link"
+            tone="quiet"
+            icon="supporter"
+            label={t('onboarding.manage')}
+            onSelect={() => router.push('/manage')}
+            style={styles.link}
+          />
         )}
       </Row>
       <Column gap="xs" style={styles.greeting}>
@@ -79,6 +83,7 @@ export function Onboarding({ signInStep }: Props) {
         <Text align="center">{t(`onboarding.prompts.${name}`)}</Text>
       </Column>
       {content}
+      {first && <SwitchHint />}
     </Screen>
   );
 }

@@ -21,7 +21,8 @@ const FRAME = { primary: 600, secondary: 400, voices: 460 };
 function useProfile() {
   const { library } = useRuntime();
   const { attempt } = useAttempt();
-  const change = (fields: Partial<FieldsOf<'profile'>>) => attempt(() => library.saveSettings('profile', fields, PROVISIONAL));
+  const change = (fields: Partial<FieldsOf<'profile'>>) =>
+    attempt(() => library.saveSettings('profile', fields, PROVISIONAL));
   return [useSettings('profile'), change] as const;
 }
 
@@ -29,7 +30,12 @@ function PrimaryStep() {
   const { t } = useTranslation();
   const [profile, change] = useProfile();
   return (
-    <LanguagePicker title={t('speech.primary')} value={profile.primaryLang} onChange={(lang) => change(withPrimary(profile, lang))} pageSize={useRowsThatFit(FRAME.primary)} />
+    <LanguagePicker
+      title={t('speech.primary')}
+      value={profile.primaryLang}
+      onChange={(lang) => change(withPrimary(profile, lang))}
+      pageSize={useRowsThatFit(FRAME.primary)}
+    />
   );
 }
 
@@ -68,7 +74,13 @@ function VoicesStep() {
 
 function KeyboardStep() {
   const { keyboardType } = useRuntime();
-  return <KeyboardTypeChoice value={useStore(keyboardType)} onChange={keyboardType.set} />;
+  const { attempt } = useAttempt();
+  return (
+    <KeyboardTypeChoice
+      value={useStore(keyboardType)}
+      onChange={(type) => attempt(() => keyboardType.set(type, PROVISIONAL))}
+    />
+  );
 }
 
 export const STEPS = [

@@ -1,0 +1,57 @@
+import { expectMessage, key, say } from './support/keyboard';
+import { onboard, pickLanguage } from './support/onboarding';
+import { button, expect, openTab, test } from './support/test';
+import { installVoices, spoken } from './support/voices';
+
+test('acceptance check 1: English and Swedish lead to an empty message and no categories', async ({
+  page,
+}) => {
+  await onboard(page, { primary: 'en', secondary: 'sv' });
+  await expectMessage(page, '');
+  await expect(page.getByRole('button', { name: 'Svenska' })).toBeVisible();
+  await openTab(page, 'Phrases');
+  await expect(page.getByText('No categories yet')).toBeVisible();
+});
+
+test('a language is found by its translated name, and a voice is heard before it is chosen', async ({
+  page,
+}) => {
+  const voices = [
+    { name: 'Anna', lang: 'en-GB' },
+    { name: 'Ben', lang: 'en-US' },
+  ];
+  await installVoices(page, { voices });
+  await page.goto('/');
+  await button(page, 'Continue').click();
+  await page.getByRole('searchbox').fill('arabic');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await button(page, 'Continue').click();
+
+  await expect(page.getByText('No voice for العربية on this device')).toBeVisible();
+  await expect(page.getByText('speech settings')).toBeVisible();
+  await button(page, 'Hear Ben').click();
+  await expect.poll(() => spoken(page)).toMatchObject([{ voice: 'Ben' }]);
+  await expect(page.getByRole('radio', { name: 'Anna' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Ben' }).click();
+
+  await button(page, 'Back').click();
+  await pickLanguage(page, 'sv');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('radio', { name: 'Ben' })).toBeChecked();
+  await button(page, 'Continue').click();
+  await button(page, 'Start talking').click();
+  await say(page, 'hi');
+  await expect.poll(async () => (await spoken(page))[1]).toMatchObject({ text: 'Hi', voice: 'Ben' });
+});
+
+test.describe('on a Swedish device', () => {
+  test.use({ locale: 'sv-SE' });
+
+  test('one tap starts talking in the device’s language', async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName(/Svenska/);
+    await expect(page.getByRole('radio').first()).toBeChecked();
+    await page.getByRole('button').last().click();
+    await expect(key(page, 'å')).toBeVisible();
+  });
+});
