@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { Cancel } from '@/lib/clock';
 import {
   askAboutSwitches,
@@ -19,11 +17,7 @@ export function withAccess(base: WithPhrases) {
   const { clock, device, dialogs, notices, fieldEntry, i18n } = base;
   const { t } = i18n;
   const voice = previewVoiceOf(base);
-  const draft = followDraft(
-    createStore(() => base.talk.writer),
-    clock,
-    t,
-  );
+  const draft = followDraft(base.talk.inFront, clock, t);
   base.onClose(draft.close);
   let isResting = () => false;
 

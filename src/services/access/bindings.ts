@@ -8,6 +8,7 @@ import {
 } from '@/types/records';
 
 import type { Command } from './scanner';
+import type { AccessMethod } from './types';
 
 /** What a switch, or a half of the screen, means. */
 export interface Binding {
@@ -60,9 +61,10 @@ export const switchOf = (keys: SwitchKeys, code: string) => SWITCH_NAMES.find((n
 export const sharesAKey = (keys: SwitchKeys) =>
   SWITCH_NAMES.some((name) => keys[name] !== null && switchOf(keys, keys[name]) !== name);
 
-/** Gives a switch a key. Another switch that had the key takes this one's old key in exchange. */
-export function withKey(keys: SwitchKeys, name: SwitchName, code: string): SwitchKeys {
-  const holder = switchOf(keys, code);
-  const canSwap = holder && (keys[name] !== null || holder === 'back' || holder === 'previous');
-  return { ...keys, ...(canSwap && { [holder]: keys[name] }), [name]: code };
+/** The keys that this method depends on and that nobody has pressed yet. */
+export function untestedKeys({ options, keys }: AccessMethod, pressed: readonly string[]): string[] {
+  if (!options.scanEnabled || !usesSource(options, 'switch')) return [];
+  const untested = [keys.first, keys.second].filter((code) => !pressed.includes(code));
+  if (needsTwo(options, 'switch')) return untested;
+  return untested.length < 2 ? [] : [keys.first];
 }

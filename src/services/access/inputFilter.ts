@@ -14,6 +14,9 @@ export interface PressReport {
   result: Command | Refusal;
 }
 
+export const isCommand = (result: PressReport['result']): result is Command =>
+  result === 'next' || result === 'previous' || result === 'select' || result === 'back';
+
 interface Dependencies {
   clock: Clock;
   options(): AccessOptions;
@@ -108,7 +111,7 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
     if (!press) return;
     const heldMs = clock.elapsed() - press.since;
     const result = press.result ?? judge(press, heldMs, at);
-    const counted = result === 'next' || result === 'previous' || result === 'select' || result === 'back';
+    const counted = isCommand(result);
     if (counted) releasedAt.set(press.input, clock.elapsed());
     if (!press.result) send(counted ? result : 'release');
     report({ input: press.input, heldMs: Math.round(heldMs), result });

@@ -15,6 +15,8 @@ export const SCAN_OFF: ScanState = {
   ticket: 0,
 };
 
+const AWAITED_IN = { timer: 'waiting', cued: 'cueing', drawn: 'recovering' };
+
 function obey(before: ScanState, command: Command, heard: ScanContext): Outcome {
   const { options } = heard;
   const state = { ...before, held: false, idleSteps: 0 };
@@ -56,7 +58,9 @@ function freeze(state: ScanState, now: number): Outcome {
 /** The scanner: what follows from an event, as a new state and the things to do. */
 export function scan(state: ScanState, event: ScanEvent, context: ScanContext): Outcome {
   if (event.type === 'start') return fromTop({ ...SCAN_OFF, ticket: state.ticket }, context, 0);
-  if (state.phase === 'off' || ('ticket' in event && event.ticket !== state.ticket)) return unchanged(state);
+  const isStale =
+    'ticket' in event && (event.ticket !== state.ticket || state.phase !== AWAITED_IN[event.type]);
+  if (state.phase === 'off' || isStale) return unchanged(state);
   switch (event.type) {
     case 'stop':
       return enter({ ...SCAN_OFF, ticket: state.ticket }, 'off');

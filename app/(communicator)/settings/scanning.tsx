@@ -1,0 +1,1 @@
+export { ScanningScreen as default } from '@/components/access/ScanningScreen';

@@ -1,0 +1,43 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout, goBack, Screen } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+
+import { ApplyButton } from './ApplyButton';
+import type { DraftProps } from './useAccessDraft';
+
+interface Props extends DraftProps {
+  title: string;
+  parent: Href;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function TurnedDown({ draft }: DraftProps) {
+  const { t } = useTranslation();
+  return draft.wasTurnedDown && <Callout icon="restore" text={t('access.trial.wentBack')} />;
+}
+
+/** A screen that edits a draft, and asks before it drops one. */
+export function DraftScreen({ draft, parent, children, ...screen }: Props) {
+  const { t } = useTranslation();
+  const { dialogs } = useShell();
+
+  async function leave() {
+    const question = {
+      title: t('access.builder.unsaved'),
+      label: t('access.builder.discard'),
+      tone: 'danger',
+    } as const;
+    if (!draft.changed || (await dialogs.confirm(question))) goBack(parent);
+  }
+
+  return (
+    <Screen {...screen} back={leave} footer={<ApplyButton draft={draft} />}>
+      <TurnedDown draft={draft} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, Row, ScanScope, Selectable, Text, useRaised } from '@/components/ui';
+import { corner, size, useTheme } from '@/theme';
+
+export const STAR = '★';
+
+/** Digits read the same in every interface language. */
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', STAR, '5'],
+];
+
+interface Props {
+  disabled?: boolean;
+  onSelect(face: string): void;
+}
+
+export function PracticeKeys({ disabled, onSelect }: Props) {
+  const { t } = useTranslation();
+  const { colors, shadow } = useTheme();
+  const raised = useRaised();
+  return (
+    <ScanScope>
+      <Column gap="sm">
+        {ROWS.map((faces) => (
+          <Row key={faces[0]} gap="xs">
+            {faces.map((face) => (
+              <Selectable
+                key={face}
+                label={face === STAR ? t('access.practice.star') : face}
+                disabled={disabled}
+                onSelect={() => onSelect(face)}
+                style={[styles.key, raised, { boxShadow: shadow.key }]}
+              >
+                {({ lit }) => {
+                  const color = lit ? colors.onScanFill : colors.ink;
+                  return face === STAR ? (
+                    <Icon name="star" color={color} />
+                  ) : (
+                    <Text preset="heading" color={color}>
+                      {face}
+                    </Text>
+                  );
+                }}
+              </Selectable>
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </ScanScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    minHeight: size.row,
+    borderRadius: corner.key,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,97 @@
+import { useIsFocused } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, Card, RowWording, SelectorView, Text } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+import { isCommand, SCREEN_INPUT, screenIsSwitch, type Selector } from '@/services/access';
+
+import { keyName } from '../describe';
+import { ScanStatus } from '../layer/ScanBar';
+import { ScreenSwitch } from '../layer/ScreenSwitch';
+import { PracticeKeys, STAR } from './PracticeKeys';
+import type { DraftProps } from './useAccessDraft';
+import { useBorrowedSwitches } from './useBorrowedSwitches';
+import { useKeyListener } from './useKeyListener';
+import { usePractice } from './usePractice';
+
+const BORROWED_MS = 45_000;
+
+function LastPress({ selector }: { selector: Selector }) {
+  const { t } = useTranslation();
+  const press = useStore(selector.lastPress);
+  const input = press?.input === SCREEN_INPUT ? t('access.sources.tap') : keyName(press?.input ?? '');
+  return (
+    <View aria-live="polite">
+      <Text preset="caption" tone="softInk">
+        {press ? t('access.practice.lastPress', { input, ms: press.heldMs }) : t('access.practice.noPress')}
+      </Text>
+      {press && (
+        <Text preset="label" tone={isCommand(press.result) ? 'ink' : 'accent'}>
+          {isCommand(press.result)
+            ? t(`access.commands.${press.result}`)
+            : t(`access.ignored.${press.result}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The live test. It runs by itself unless the switches, or Space and Enter, are needed to get about. */
+export function ScanPractice({ draft }: DraftProps) {
+  const { t } = useTranslation();
+  const { clock, notices } = useShell();
+  const [started, setStarted] = useState(false);
+  const [tabbing, setTabbing] = useState(false);
+  const workable = useIsFocused() && draft.options.scanEnabled && !draft.problem;
+  const running = workable && (started || (draft.onDevice && !draft.isScanning && !tabbing));
+  const selector = usePractice(draft.method, running);
+  const strangerSince = useRef(0);
+
+  useBorrowedSwitches(running && started, BORROWED_MS, () => setStarted(false));
+  useKeyListener((edge) => {
+    const { code, down, repeat } = edge;
+    if (!down) draft.notePress(code);
+    if (selector.key(edge)) return true;
+    if (code === 'Tab') setTabbing(true);
+    if (down && !repeat) strangerSince.current = clock.elapsed();
+    const heldMs = Math.round(clock.elapsed() - strangerSince.current);
+    if (!down) selector.lastPress.setState({ input: code, heldMs, result: 'notASwitch' }, true);
+    return false;
+  }, running);
+
+  function start() {
+    draft.change({ scanEnabled: true });
+    setStarted(true);
+  }
+
+  function check(face: string) {
+    if (face !== STAR) return;
+    notices.done(t('access.practice.done'));
+    setStarted(false);
+  }
+
+  return (
+    <Card taped>
+      <View>
+        <RowWording title={t('access.practice.title')} detail={t('access.practice.hint')} />
+      </View>
+      <SelectorView selector={selector} reveals={started}>
+        <PracticeKeys disabled={!running} onSelect={check} />
+        <ScanStatus selector={selector} />
+      </SelectorView>
+      <LastPress selector={selector} />
+      {!running && (
+        <Button
+          icon="play"
+          label={t('access.practice.start')}
+          disabled={draft.problem !== null}
+          onSelect={start}
+        />
+      )}
+      {running && screenIsSwitch(draft.options) && <ScreenSwitch selector={selector} />}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Callout, ListRow, RowCard, ScanGroup, Sheet } from '@/components/ui';
+import { needsTwo } from '@/services/access';
+import type { SwitchName } from '@/types/records';
+
+import { keyName } from '../describe';
+import type { DraftProps } from './useAccessDraft';
+import { useBorrowedSwitches } from './useBorrowedSwitches';
+import { useKeyListener } from './useKeyListener';
+
+const LISTENING_MS = 15_000;
+
+interface LearnerProps extends DraftProps {
+  name: SwitchName;
+  title: string;
+  onClose(): void;
+}
+
+/** Takes the next whole press as the switch. The press that opened it has only its key-up left. */
+function KeyLearner({ draft, name, title, onClose }: LearnerProps) {
+  const { t } = useTranslation();
+  const { options, keys } = draft;
+  const held = useRef<string>(null);
+
+  function map(code: string | null) {
+    // With one switch, the second is only a spare and out of sight, so it gives way.
+    const spare = name === 'first' && code === keys.second && !needsTwo(options, 'switch');
+    draft.changeKeys({ [name]: code, ...(spare && { second: keys.first }) });
+    if (code) draft.notePress(code);
+    onClose();
+  }
+
+  useBorrowedSwitches(draft.isScanning, LISTENING_MS, onClose);
+  useKeyListener(({ code, down, repeat }) => {
+    if (code === 'Escape' || code === '') return false;
+    if (down && !repeat) held.current = code;
+    if (!down && held.current === code) map(code);
+    return true;
+  });
+
+  const optional = name === 'back' || name === 'previous';
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={optional && <Button label={t('common.none')} onSelect={() => map(null)} />}
+    >
+      <Callout icon="oneSwitch" text={t('access.switches.pressNow')} />
+    </Sheet>
+  );
+}
+
+export function SwitchMapping({ draft }: DraftProps) {
+  const { t } = useTranslation();
+  const [learning, setLearning] = useState<SwitchName | null>(null);
+  const two = needsTwo(draft.options, 'switch');
+  const names: SwitchName[] = [
+    'first',
+    ...(two || draft.problem === 'sameKey' ? (['second'] as const) : []),
+    'back',
+    'previous',
+  ];
+  const titleOf = (name: SwitchName) =>
+    name === 'first' && !two ? t('access.sources.switch') : t(`access.switches.${name}`);
+  return (
+    <ScanGroup cue={t('access.switches.title')}>
+      <RowCard>
+        {names.map((name) => {
+          const code = draft.keys[name];
+          const detail = code ? keyName(code) : t('common.none');
+          return (
+            <ListRow key={name} title={titleOf(name)} detail={detail} onSelect={() => setLearning(name)} />
+          );
+        })}
+      </RowCard>
+      {learning && (
+        <KeyLearner
+          draft={draft}
+          name={learning}
+          title={titleOf(learning)}
+          onClose={() => setLearning(null)}
+        />
+      )}
+    </ScanGroup>
+  );
+}

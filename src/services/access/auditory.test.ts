@@ -1,0 +1,108 @@
+import { expect, test } from 'vitest';
+
+import { startScanning } from '@test/scanning';
+
+import { PRESETS } from './presets';
+
+async function listen(options = {}, rows?: string[][]) {
+  const app = await startScanning({ auditoryPreview: true, ...options }, rows);
+  const { sound } = app.device;
+  /** What has been said since the last time of asking. */
+  const heard = () => sound.said.splice(0).map(({ text }) => text);
+  return { ...app, sound, heard };
+}
+
+test('rows are named by their contents, in the preview volume and rate', async () => {
+  const app = await listen({ previewVolume: 0.3 });
+  expect(app.sound.said).toMatchObject([{ text: 'a, b, c', volume: 0.3, rate: 1.2 }]);
+});
+
+test('a 2 s cue finishes at a 300 ms interval', async () => {
+  const app = await listen({ intervalMs: 300 }, [['Yes'], ['A cup of tea, please'], ['No']]);
+  app.sound.durationMs = 2000;
+  await app.wait(800);
+  await app.wait(2299);
+  expect(app.lit()).toBe('A cup of tea, please');
+  await app.wait(1);
+  expect(app.lit()).toBe('No');
+});
+
+test('an engine that never calls back does not stop the scan', async () => {
+  const app = await listen({ loops: 1 });
+  app.sound.behaviourOf = () => 'dead';
+  await app.wait(60_000);
+  expect(app.heard()).toEqual(['a, b, c', 'd, e, f', 'g, h, i']);
+  expect(app.selector.scan.getState().phase).toBe('paused');
+});
+
+test('during a 5 s message there is no cue, beep or move, and then the scan and any notice follow', async () => {
+  const app = await listen({ intervalMs: 300 });
+  app.heard();
+  app.sound.durationMs = 5000;
+  void app.speech.speak('Please open the window a little, it is warm in here', 'en');
+  await app.wait(1000);
+  app.sound.durationMs = 500;
+  app.notices.done('Saved');
+  await app.wait(3999);
+  expect([app.heard().length, app.sound.played, app.lit()]).toEqual([1, [], '']);
+  await app.wait(600);
+  expect(app.heard()).toEqual(['Saved', 'a, b, c']);
+});
+
+test('a press during the message stops it and chooses nothing', async () => {
+  const app = await listen({ scanPattern: 'linear' });
+  const saying = app.speech.speak('Hello', 'en');
+  await app.wait(100);
+  await app.press();
+  expect([await saying, app.chosen, app.lit()]).toEqual(['stopped', [], 'a']);
+});
+
+test('moving on cuts the cue short, and its late end moves nothing', async () => {
+  const app = await listen(PRESETS.twoSwitches);
+  await app.press('Space');
+  await app.press('Space', 0, 10_000);
+  expect([app.heard(), app.lit()]).toEqual([['a, b, c', 'd, e, f', 'g, h, i'], '[g+h+i]']);
+});
+
+test('someone who asked to hear the whole cue cannot select during it', async () => {
+  const app = await listen({ waitForCue: true, scanPattern: 'linear' });
+  await app.press('Space', 0, 500);
+  expect(app.chosen).toEqual([]);
+  await app.press();
+  expect(app.chosen).toEqual(['a']);
+});
+
+test('wrapping, leaving a row and pausing each have their own tone', async () => {
+  const app = await listen({ loops: 2 });
+  await app.press('Space', 0, 60_000);
+  expect(JSON.stringify(app.sound.played).match(/\w+(?=\.wav)/g)).toEqual(['leave', 'wrap', 'pause']);
+});
+
+test('each edit is confirmed, and the draft is read only on request and never aloud', async () => {
+  const app = await listen(PRESETS.twoSwitches);
+  async function after(action: () => void) {
+    app.heard();
+    action();
+    await app.wait(5000);
+    expect(app.sound.said.every(({ volume }) => volume === 0.6)).toBe(true);
+    return app.heard().slice(0, -1);
+  }
+  const { edit } = app.talk.writer;
+  expect(await after(app.access.readBack)).toEqual(['Empty']);
+  expect(await after(() => edit({ type: 'chip', text: 'more' }))).toEqual(['more']);
+  for (const text of 'tex') expect(await after(() => edit({ type: 'key', text }))).toEqual([text]);
+  expect(await after(() => edit({ type: 'backspace' }))).toEqual(['Deleted', 'x']);
+  await after(() => edit({ type: 'key', text: 'a' }));
+  expect(await after(() => edit({ type: 'key', text: ' ' }))).toEqual(['tea']);
+  expect(await after(app.access.spellWord)).toEqual(['t', 'e', 'a']);
+  expect(await after(app.access.readBack)).toEqual(['More tea']);
+});
+
+test('a press that cuts an announcement short selects nothing unheard', async () => {
+  const app = await listen({ scanPattern: 'linear' });
+  app.heard();
+  app.notices.problem('A long explanation');
+  await app.wait(100);
+  await app.press();
+  expect([app.heard(), app.chosen]).toEqual([['A long explanation', 'a'], []]);
+});
