@@ -43,7 +43,8 @@ function drawingOf({ hexcode }: OpenMoji) {
   const { data } = optimize(source, { multipass: true, floatPrecision: 2 });
   const inside = /^<svg [^>]*viewBox="0 0 72 72"[^>]*>(.*)<\/svg>$/s.exec(data);
   if (!inside) throw new Error(`${hexcode} is not drawn on OpenMoji's 72-point square`);
-  return [hexcode, inside[1]];
+  // A few files have stray letters between their tags, which a phone would try to show as text.
+  return [hexcode, inside[1].replace(/(^|>)[^<]+/g, '$1')];
 }
 
 const all: OpenMoji[] = JSON.parse(readPackageFile('openmoji/data/openmoji.json'));

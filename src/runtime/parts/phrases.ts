@@ -12,8 +12,19 @@ export function withPhrases(base: WithTalk) {
   const { clock, db, device, i18n, library, media, notices } = base;
   const recentlyDeleted = createRecentlyDeleted({ db, library, now: clock.now, uuid: device.crypto.uuid });
 
+  function prefetchSymbolKeywords() {
+    const { active, other } = base.languages.store.getState();
+    // If this fails, the picker fetches them itself.
+    for (const lang of [active, other, i18n.language as LanguageTag]) {
+      if (lang) base.symbols.prefetch(lang).catch(() => undefined);
+    }
+  }
+
   function tidy() {
     recentlyDeleted.forgetExpired().then(media.sweep).catch(base.reportStorageFailure);
+    if (device.platform !== 'browser') return;
+    prefetchSymbolKeywords();
+    base.languages.store.subscribe(prefetchSymbolKeywords);
   }
   base.onClose(clock.after(TIDY_AFTER_MS, tidy));
 

@@ -13,7 +13,8 @@ function setUp() {
   const { foreground } = fakeSystem();
   const restoreAudioMode = vi.fn();
   const recorder = createRecorder({ startRecording, restoreAudioMode, foreground, clock });
-  const expectReleased = () => {
+  const expectReleased = async () => {
+    await clock.advance(0);
     expect(world.listening).toBe(false);
     expect(restoreAudioMode).toHaveBeenCalledOnce();
     expect(recorder.store.getState().phase).toBe('idle');
@@ -28,7 +29,7 @@ test('a stopped take is kept with its length and levels, and recording mode ends
   expect(recorder.store.getState()).toMatchObject({ phase: 'recording', ms: 3000 });
   recorder.stop();
   expect(await clip).toMatchObject({ waveform: { ms: 3000, levels: Array(16).fill(50) } });
-  expectReleased();
+  await expectReleased();
 });
 
 test('at 60 seconds it stops by itself and keeps the clip', async () => {
@@ -36,7 +37,7 @@ test('at 60 seconds it stops by itself and keeps the clip', async () => {
   const clip = recorder.record();
   await clock.advance(90_000);
   expect(readWav(((await clip) as Clip).file.bytes)).toMatchObject({ sampleRate: 1000, length: 60_000 });
-  expectReleased();
+  await expectReleased();
 });
 
 test('leaving the app keeps what has been said so far', async () => {
@@ -45,7 +46,7 @@ test('leaving the app keeps what has been said so far', async () => {
   await clock.advance(2000);
   foreground.set(false);
   expect(await clip).toMatchObject({ waveform: { ms: 2000 } });
-  expectReleased();
+  await expectReleased();
 });
 
 test.each([null, 150])('a take cancelled after %s ms gives no clip', async (ms) => {
@@ -54,7 +55,7 @@ test.each([null, 150])('a take cancelled after %s ms gives no clip', async (ms) 
   if (ms) await clock.advance(ms);
   recorder.stop();
   expect(await clip).toBeNull();
-  expectReleased();
+  await expectReleased();
 });
 
 test('recording mode also ends after an error', async () => {
@@ -64,12 +65,27 @@ test('recording mode also ends after an error', async () => {
   world.microphoneFails = true;
   recorder.stop();
   await expect(clip).rejects.toThrow('unplugged');
-  expectReleased();
+  await expectReleased();
 });
 
 test('a refused microphone is reported as denied', async () => {
   const { world, recorder, expectReleased } = setUp();
   world.permitted = false;
   expect(await recorder.record()).toBe('denied');
-  expectReleased();
+  await expectReleased();
+});
+
+test('Stop works while the permission prompt is unanswered, and a late yes records nothing', async () => {
+  const clock = fakeClock();
+  const { world, startRecording } = fakeMedia(clock);
+  const answeredLate = () => new Promise<void>((resolve) => clock.after(5000, resolve)).then(startRecording);
+  const restoreAudioMode = vi.fn();
+  const recorder = createRecorder({ ...fakeSystem(), clock, restoreAudioMode, startRecording: answeredLate });
+  const clip = recorder.record();
+  recorder.stop();
+  expect(await clip).toBeNull();
+  expect(restoreAudioMode).not.toHaveBeenCalled();
+  await clock.advance(5000);
+  expect(world).toMatchObject({ takes: 1, listening: false });
+  expect(restoreAudioMode).toHaveBeenCalledOnce();
 });

@@ -9,6 +9,8 @@ import { barsOf, levelOf } from './waveform';
 
 export const MAX_RECORDING_MS = 60_000;
 const METER_MS = 100;
+/** Less is a double tap, which must not replace a real recording. */
+const SHORTEST_MS = 300;
 
 export interface RecorderState {
   phase: 'idle' | 'starting' | 'recording' | 'finishing';
@@ -35,46 +37,54 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
   const store = createStore(() => IDLE);
   const stop = () => store.setState(({ phase }) => ({ phase: phase === 'idle' ? phase : 'finishing' }));
 
-  /** Reads the meter until the phase moves on. */
-  const meter = (take: Take) =>
-    new Promise<void>((resolve) => {
-      const start = clock.elapsed();
-      let cancelTick: Cancel;
-      const tick = () => {
-        const ms = Math.min(MAX_RECORDING_MS, Math.round(clock.elapsed() - start));
-        cancelTick = clock.after(Math.min(METER_MS, MAX_RECORDING_MS - ms), tick);
-        store.setState(({ levels }) => ({ ms, levels: [...levels, levelOf(take.decibels())] }));
-        if (ms === MAX_RECORDING_MS) stop();
-      };
-      cancelTick = clock.after(METER_MS, tick);
-      store.setState({ phase: 'recording' });
-      // The system may end an app that is out of sight, so what has been said is kept first.
-      const unwatch = foreground.subscribe((visible) => visible || stop());
+  const stopped = () =>
+    new Promise<null>((resolve) => {
       const unsubscribe = store.subscribe(({ phase }) => {
         if (phase === 'recording') return;
-        for (const cancel of [cancelTick, unwatch, unsubscribe]) cancel();
-        resolve();
+        unsubscribe();
+        resolve(null);
       });
     });
+
+  function meter(take: Take): Cancel {
+    const start = clock.elapsed();
+    let cancelTick = clock.after(METER_MS, function tick() {
+      const ms = Math.min(MAX_RECORDING_MS, Math.round(clock.elapsed() - start));
+      store.setState(({ levels }) => ({ ms, levels: [...levels, levelOf(take.decibels())] }));
+      if (ms === MAX_RECORDING_MS) stop();
+      else cancelTick = clock.after(Math.min(METER_MS, MAX_RECORDING_MS - ms), tick);
+    });
+    return () => cancelTick();
+  }
+
+  async function abandon(opening: Promise<Take | Denied>) {
+    const take = await opening;
+    if (take !== 'denied') await take.stop();
+  }
 
   /** Resolves when `stop` is called or the time is up. Null if nothing was recorded. */
   async function record(): Promise<Clip | Denied | null> {
     if (store.getState().phase !== 'idle') return null;
     store.setState({ phase: 'starting' });
+    const [opening, ending] = [startRecording(), stopped()];
+    let released = Promise.resolve();
     try {
-      const take = await startRecording();
+      // A switch cannot answer the system's permission prompt, so Stop does not wait for it.
+      const take = await Promise.race([ending, opening]);
       if (take === 'denied') return take;
-      if (store.getState().phase === 'starting') await meter(take);
-      const { ms, levels } = store.getState();
-      // A double tap leaves nothing to decode, and must not replace a real recording.
-      if (ms < 3 * METER_MS)
-        return await take.stop().then(
-          () => null,
-          () => null,
-        );
-      return { file: await take.stop(), waveform: { ms, levels: barsOf(levels) } };
+      if (take) {
+        store.setState({ phase: 'recording' });
+        // The system may end an app that is out of sight, so what has been said is kept first.
+        const watches = [meter(take), foreground.subscribe((visible) => visible || stop())];
+        await ending;
+        for (const cancel of watches) cancel();
+        const { ms, levels } = store.getState();
+        if (ms >= SHORTEST_MS) return { file: await take.stop(), waveform: { ms, levels: barsOf(levels) } };
+      }
+      released = abandon(opening);
+      return null;
     } finally {
-      restoreAudioMode();
+      void released.then(restoreAudioMode, restoreAudioMode);
       store.setState(IDLE);
     }
   }

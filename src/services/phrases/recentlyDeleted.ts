@@ -11,6 +11,8 @@ import {
 import type { Library, RecordChange } from '@/services/library';
 import type { Phrase } from '@/types/records';
 
+import { checkPhrase } from './drafts';
+
 export type { DeletedEntry };
 
 export const KEPT_DAYS = 30;
@@ -72,7 +74,10 @@ export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) 
       );
     },
     /** Keeps a take from the moment it is made, in case its editor is never saved. */
-    keepTake: (record: Phrase) => db.write((sql) => keepLosses(sql, [{ lost: 'recording', record }], now())),
+    keepTake(draft: Phrase) {
+      const record = checkPhrase(draft).record ?? { ...draft, text: '', label: null, link: null };
+      return db.write((sql) => keepLosses(sql, [{ lost: 'recording', record }], now()));
+    },
     forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKept())),
   };
 }

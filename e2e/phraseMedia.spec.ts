@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import { readWav } from '../src/lib/samples';
+import { onboard } from './support/onboarding';
+import { addCategory, field, finishAdding, openCategory, record, startAdding } from './support/phrases';
+import { button, expect, test } from './support/test';
+import { spokenTexts } from './support/voices';
+
+/** The files in the browser's own storage, each replaced with rubbish if `damage` is set. */
+async function storedFiles(page: Page, damage = false) {
+  const files = await page.evaluate(async (damage) => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const { name } = (await indexedDB.databases()).find(({ name }) => name?.endsWith('-media'))!;
+    const store = (await done(indexedDB.open(name!))).transaction('files', 'readwrite').objectStore('files');
+    if (damage) for (const key of await done(store.getAllKeys())) store.put(new Blob(['rubbish']), key);
+    const blobs: Blob[] = await done(store.getAll());
+    await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+    return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer()).join()));
+  }, damage);
+  return files.map((numbers) => Buffer.from(numbers.split(',').map(Number)));
+}
+
+test.beforeEach(async ({ page }) => {
+  await onboard(page);
+  await addCategory(page, 'Food');
+  await openCategory(page, 'Food');
+  await startAdding(page);
+  await field(page, 'What it says').fill('A cup of tea');
+});
+
+test('acceptance check 4: a tile plays its recording, after a reload and five times running, and its text once the clip is damaged', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['microphone']);
+  const streams = await page.evaluateHandle(() => {
+    const opened: MediaStream[] = [];
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => opened[opened.push(await open(wanted)) - 1];
+    return opened;
+  });
+  await record(page);
+  expect(await streams.evaluate((opened) => opened.map(({ active }) => active))).toEqual([false]);
+  await finishAdding(page);
+
+  // Mono 16-bit WAV, which phones play, with the fake microphone's beep in it.
+  const [clip] = await storedFiles(page);
+  const wav = readWav(clip)!;
+  expect(clip.length).toBe(44 + 2 * wav.length);
+  expect(Array.from(wav, (_, index) => wav.sampleAt(index)).some((sample) => sample > 0.05)).toBe(true);
+
+  let playedToTheEnd = 0;
+  await page.exposeFunction('clipEnded', () => playedToTheEnd++);
+  await page.addInitScript(`{
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.addEventListener('ended', () => clipEnded(), { once: true });
+      return play.call(this);
+    };
+  }`);
+  await page.reload();
+  const tile = button(page, 'A cup of tea');
+  for (const times of [1, 2, 3, 4, 5]) {
+    await tile.click();
+    await expect.poll(() => playedToTheEnd).toBe(times);
+    await expect(tile).toHaveAttribute('aria-pressed', 'false');
+  }
+  expect(await spokenTexts(page)).toEqual([]);
+
+  await storedFiles(page, true);
+  await page.reload();
+  await tile.click();
+  await expect.poll(() => spokenTexts(page)).toEqual(['A cup of tea']);
+});
+
+test('acceptance check 5: a denied microphone is explained with a settings link, and the phrase is saved with its text', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await button(page, 'Record').click();
+  await expect(page.getByText('permission to use the microphone')).toBeVisible();
+  await page.getByRole('link', { name: 'Open settings' }).click();
+  await expect(page.getByRole('dialog')).toContainText('beside the web address');
+  await button(page, 'OK').click();
+  await button(page, 'Camera').click();
+  await expect(page.getByText('permission to use the camera')).toBeVisible();
+
+  await button(page, 'Symbol').click();
+  await page.getByLabel('Search symbols').fill('tea');
+  await button(page, 'hot beverage').click();
+  await finishAdding(page);
+  await expect(button(page, 'A cup of tea').locator('img')).toBeVisible();
+  await button(page, 'A cup of tea').click();
+  await expect.poll(() => spokenTexts(page)).toEqual(['A cup of tea']);
+});
+
+test('a photo is stored upright, scaled down and without its metadata, and a file that is no picture is refused', async ({
+  page,
+}) => {
+  async function choose(buffer: Buffer) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Gallery').click()]);
+    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  }
+  await choose(Buffer.from('not a picture'));
+  await expect(page.getByText('No picture came through')).toBeVisible();
+
+  const drawn = await page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), { width: 2000, height: 1500 }).toDataURL('image/jpeg'),
+  );
+  const jpeg = Buffer.from(drawn.split(',')[1], 'base64');
+  // Says that the camera was on its side, and where it was.
+  const exif = Buffer.from(
+    'Exif\0\0MM\0*\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0GPS 51.5N 0.1W',
+    'latin1',
+  );
+  await choose(
+    Buffer.concat([Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2]), exif, jpeg.subarray(2)]),
+  );
+  await button(page, 'Remove picture').waitFor();
+  await finishAdding(page);
+
+  await page.reload();
+  const picture = button(page, 'A cup of tea').locator('img');
+  await expect(picture).toHaveJSProperty('naturalWidth', 768);
+  await expect(picture).toHaveJSProperty('naturalHeight', 1024);
+  const [stored] = await storedFiles(page);
+  expect(stored.toString('latin1')).not.toMatch(/Exif|GPS/);
+});

@@ -1,0 +1,79 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, goBack, Row, Screen } from '@/components/ui';
+
+import { useHeaderShape } from './BoardActions';
+
+interface Props {
+  title: string;
+  parent: Href;
+  add: Href;
+  empty: boolean;
+  arranging: boolean;
+  onArranging(arranging: boolean): void;
+  /** Take the place of the usual tools while arranging. */
+  arrangeTools: ReactNode;
+  moreTools?: ReactNode;
+  children: ReactNode;
+}
+
+/** The title and tools of Edit mode. */
+export function EditFrame({
+  title,
+  parent,
+  add,
+  empty,
+  arranging,
+  onArranging,
+  arrangeTools,
+  moreTools,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const tools = (
+    <Row>
+      <Button
+        shape="stacked"
+        tone="primary"
+        icon="add"
+        label={t('common.add')}
+        onSelect={() => router.push(add)}
+      />
+      <Button
+        shape="stacked"
+        icon="swipes"
+        label={t('phrases.arrange.select')}
+        disabled={empty}
+        onSelect={() => onArranging(true)}
+      />
+      {moreTools}
+      <Button
+        shape="stacked"
+        icon="restore"
+        label={t('phrases.deleted.title')}
+        onSelect={() => router.push('/edit/deleted')}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      wide
+      scroll={empty}
+      title={title}
+      back={arranging ? () => onArranging(false) : undefined}
+      actions={
+        <Button
+          shape={useHeaderShape()}
+          icon="check"
+          label={t('common.done')}
+          onSelect={() => goBack(parent)}
+        />
+      }
+      footer={arranging ? arrangeTools : tools}
+    >
+      {children}
+    </Screen>
+  );
+}

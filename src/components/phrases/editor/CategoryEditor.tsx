@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field, RowCard, StepperRow, Swatches, TextField } from '@/components/ui';
+import { categoriesOf, checkCategory } from '@/services/phrases';
+import { TILE_COLORS } from '@/theme';
+import { MAX_CATEGORY_NAME, type Category } from '@/types/records';
+
+import { useBoard } from '../useBoard';
+import { EditorFrame, type EditorHost } from './EditorFrame';
+import { PictureRow } from './PictureRow';
+import { useDraft } from './useDraft';
+
+interface Props extends EditorHost {
+  /** A stored category or a `blankCategory`. It is read once, so give the editor its id as `key`. */
+  category: Category;
+  /** Resolves to whether it was saved. `place` counts from 0, and is given if the user changed it. */
+  onSave(original: Category, edited: Category, place?: number): Promise<boolean>;
+}
+
+export function CategoryEditor({ category, onSave, ...host }: Props) {
+  const { t } = useTranslation();
+  const { original, draft, changed, change, errorOf, submit } = useDraft(
+    category,
+    checkCategory,
+    MAX_CATEGORY_NAME,
+  );
+  // A new category starts at the end.
+  const ids = [...new Set([...categoriesOf(useBoard()).map(({ id }) => id), draft.id])];
+  const present = ids.indexOf(draft.id);
+  const [place, setPlace] = useState<number>();
+
+  async function save() {
+    const edited = submit();
+    return edited !== null && onSave(original, edited, place);
+  }
+
+  return (
+    <EditorFrame {...host} unsaved={changed || place !== undefined} onSave={save}>
+      <TextField
+        label={t('phrases.category.name')}
+        value={draft.name}
+        error={errorOf('name')}
+        onChange={(name) => change({ name })}
+      />
+      <Field label={t('phrases.editor.picture')}>
+        <PictureRow symbol={draft.icon} color={draft.color} onSymbol={(icon) => change({ icon })} />
+      </Field>
+      <Swatches
+        label={t('phrases.editor.color')}
+        colors={TILE_COLORS}
+        value={draft.color}
+        onChange={(color) => change({ color })}
+      />
+      <RowCard>
+        <StepperRow
+          title={t('phrases.category.place')}
+          value={place ?? present}
+          min={0}
+          max={ids.length - 1}
+          format={(index) => t('common.pageOf', { page: index + 1, pages: ids.length })}
+          onChange={(index) => setPlace(index === present ? undefined : index)}
+        />
+      </RowCard>
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, flex, Row, Screen } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+
+import { useUnloadWarning } from './useUnloadWarning';
+
+export interface EditorHandle {
+  /** Asks about unsaved changes. For a host that replaces the editor without leaving its screen. */
+  mayLeave(): Promise<boolean>;
+}
+
+/** What the place that shows an editor gives it. */
+export interface EditorHost {
+  /** Shows the title row with Back. Without it the editor is only its fields and buttons. */
+  title?: string;
+  /** Resolves to whether the record was deleted. A new record has none. */
+  onDelete?(): Promise<boolean>;
+  /** After a save, a deletion or Back. */
+  onClose(): void;
+  ref?: Ref<EditorHandle>;
+}
+
+interface Props extends EditorHost {
+  unsaved: boolean;
+  /** Resolves to whether the record was saved. */
+  onSave(): Promise<boolean>;
+  children: ReactNode;
+}
+
+export function EditorFrame({ title, unsaved, onSave, onDelete, onClose, ref, children }: Props) {
+  const { t } = useTranslation();
+  const { dialogs } = useShell();
+  const navigation = useNavigation();
+  const [saving, setSaving] = useState(false);
+  const settled = useRef(false);
+
+  async function mayLeave() {
+    settled.current ||=
+      !unsaved ||
+      (await dialogs.confirm({
+        title: t('phrases.editor.discard'),
+        dismissLabel: t('phrases.editor.keepEditing'),
+        label: t('phrases.editor.discardChoice'),
+        tone: 'danger',
+      }));
+    return settled.current;
+  }
+  useImperativeHandle(ref, () => ({ mayLeave }));
+  useUnloadWarning(unsaved);
+  usePreventRemove(unsaved, async ({ data }) => (await mayLeave()) && navigation.dispatch(data.action));
+
+  async function closeAfter(job: () => Promise<boolean>) {
+    settled.current = await job();
+    if (settled.current) onClose();
+  }
+
+  function save() {
+    setSaving(true);
+    void closeAfter(onSave).finally(() => setSaving(false));
+  }
+
+  return (
+    <Screen
+      title={title}
+      back={() => closeAfter(mayLeave)}
+      footer={
+        <Row wrap>
+          {onDelete && (
+            <Button
+              tone="danger"
+              label={t('common.delete')}
+              style={flex.grow}
+              onSelect={() => closeAfter(onDelete)}
+            />
+          )}
+          <Button tone="primary" label={t('common.save')} busy={saving} style={styles.save} onSelect={save} />
+        </Row>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flexGrow: 6 } });

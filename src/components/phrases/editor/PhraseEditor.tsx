@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { Field, flex, Row, Swatches, TextField, useTextStyle } from '@/components/ui';
+import { checkPhrase } from '@/services/phrases';
+import { TILE_COLORS } from '@/theme';
+import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
+
+import { useTileColor } from '../tiles/RecordTiles';
+import { CategoryBox } from './CategoryPicker';
+import { EditorFrame, type EditorHost } from './EditorFrame';
+import { LanguageBox } from './LanguageBox';
+import { PictureField } from './PictureField';
+import { RecordingField, type ClipPlayer } from './RecordingField';
+import { useDraft } from './useDraft';
+import { useRecording } from './useRecording';
+
+interface Props extends EditorHost {
+  /** A stored phrase or a `blankPhrase`. It is read once, so give the editor its id as `key`. */
+  phrase: Phrase;
+  /** Resolves to whether it was saved. */
+  onSave(original: Phrase, edited: Phrase): Promise<boolean>;
+  /** Gets the draft each time a recording is made, before anything is saved. */
+  onTake?(draft: Phrase): void;
+  player?: ClipPlayer;
+}
+
+/** Below this many ems each, the two drop-down boxes take a line of their own. */
+const BOX_EMS = 10;
+const LINK_EXAMPLE = 'example.com';
+
+export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props) {
+  const { t } = useTranslation();
+  const { original, draft, changed, change, errorOf, submit } = useDraft(
+    phrase,
+    checkPhrase,
+    MAX_PHRASE_TEXT,
+  );
+  const recording = useRecording((recorded) => {
+    const withTake = change(recorded);
+    onTake?.(withTake);
+  });
+  const half = [flex.grow, flex.shrink, { flexBasis: useTextStyle({ preset: 'strong' }).fontSize * BOX_EMS }];
+  const bound = (name: 'text' | 'label' | 'link') => ({
+    label: t(`phrases.editor.${name}`),
+    value: draft[name] ?? '',
+    error: errorOf(name),
+    onChange: (value: string) => change({ [name]: value }),
+  });
+
+  async function save() {
+    await recording.finish();
+    const edited = submit();
+    return edited !== null && onSave(original, edited);
+  }
+
+  return (
+    <EditorFrame {...host} unsaved={changed || recording.state === 'busy'} onSave={save}>
+      <TextField {...bound('text')} multiline lang={draft.lang} />
+      <Row wrap>
+        <Field label={t('phrases.editor.category')} style={half}>
+          <CategoryBox value={draft.categoryId} onChange={(categoryId) => change({ categoryId })} />
+        </Field>
+        <Field label={t('phrases.editor.language')} style={half}>
+          <LanguageBox value={draft.lang} onChange={(lang) => change({ lang })} />
+        </Field>
+      </Row>
+      <PictureField draft={draft} onChange={change} />
+      <RecordingField
+        {...{ recording, player }}
+        audioKey={draft.audioKey}
+        waveform={draft.waveform}
+        onDelete={() => change({ audioKey: null, waveform: null })}
+      />
+      <TextField {...bound('label')} lang={draft.lang} />
+      <TextField {...bound('link')} kind="url" placeholder={LINK_EXAMPLE} />
+      <Swatches
+        label={t('phrases.editor.color')}
+        colors={TILE_COLORS}
+        value={useTileColor(draft)}
+        onChange={(color) => change({ color })}
+      />
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,119 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Field, flex, Row, ScanScope } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+import { size } from '@/theme';
+
+import { useMediaUri } from '../tiles/pictures';
+import { ClipLevels, LiveLevels } from './Levels';
+import { PermissionHelp } from './PermissionHelp';
+import type { Recorded, Recording } from './useRecording';
+
+export interface ClipPlayer {
+  /** Settles when the clip has ended, for whatever reason. */
+  play(uri: string): Promise<unknown>;
+  stop(): void;
+}
+
+/** For a host with no speech service. */
+function useDevicePlayer(): ClipPlayer {
+  const { t } = useTranslation();
+  const { device, notices } = useShell();
+  return {
+    play: (uri) =>
+      new Promise<void>((onEnd, onError) =>
+        device.sound.play({ uri }, { rate: 1, volume: 1 }, { onStart() {}, onEnd, onError }),
+      ).catch(() => notices.problem(t('speech.cannotPlay'))),
+    stop: device.sound.stop,
+  };
+}
+
+interface Props extends Recorded {
+  recording: Recording;
+  player?: ClipPlayer;
+  onDelete(): void;
+}
+
+export function RecordingField({ audioKey, waveform, recording, player, onDelete }: Props) {
+  const { t } = useTranslation();
+  const devicePlayer = useDevicePlayer();
+  const { play, stop } = player ?? devicePlayer;
+  const uri = useMediaUri(audioKey);
+  const [playing, setPlaying] = useState(false);
+
+  function silence() {
+    if (playing) stop();
+    setPlaying(false);
+  }
+  const onLeave = useEffectEvent(silence);
+  useEffect(() => () => onLeave(), []);
+
+  async function listen() {
+    setPlaying(true);
+    if (uri) await play(uri);
+    setPlaying(false);
+  }
+
+  const silently = (action: () => void) => () => {
+    silence();
+    action();
+  };
+
+  return (
+    <Field
+      label={t('phrases.recorder.title')}
+      error={recording.state === 'failed' ? t('phrases.recorder.failed') : null}
+    >
+      <Row cue={t('phrases.recording')}>
+        {recording.state === 'busy' ? (
+          // Stop is then all that is scanned, so one press of a switch ends the take.
+          <ScanScope>
+            <LiveLevels recorder={recording.recorder} />
+            <Button
+              tone="primary"
+              icon="stop"
+              label={t('common.stop')}
+              style={styles.stop}
+              onSelect={recording.recorder.stop}
+            />
+          </ScanScope>
+        ) : audioKey === null ? (
+          <Button
+            icon="record"
+            label={t('phrases.recorder.record')}
+            style={flex.fill}
+            onSelect={recording.start}
+          />
+        ) : (
+          <>
+            <Button
+              shape="icon"
+              disabled={!uri}
+              {...(playing
+                ? { icon: 'stop', label: t('common.stop'), onSelect: silence }
+                : { icon: 'play', label: t('phrases.recorder.play'), onSelect: listen })}
+            />
+            <ClipLevels key={audioKey} audioKey={audioKey} waveform={waveform} awaited={uri === null} />
+            <Button
+              shape="icon"
+              icon="record"
+              label={t('phrases.recorder.again')}
+              onSelect={silently(recording.start)}
+            />
+            <Button
+              shape="icon"
+              icon="delete"
+              label={t('phrases.recorder.delete')}
+              onSelect={silently(onDelete)}
+            />
+          </>
+        )}
+      </Row>
+      {recording.state === 'denied' && <PermissionHelp refused="microphone" />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ stop: { minHeight: size.target } });

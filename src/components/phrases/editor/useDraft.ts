@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
+
+import { useShell } from '@/runtime/context';
+import { changedFields, type Checked, type Problem } from '@/services/phrases';
+
+/** A record being edited. Later versions of it do not disturb the form. */
+export function useDraft<Draft extends object>(
+  record: Draft,
+  check: (draft: Draft) => Checked<Draft>,
+  max: number,
+) {
+  const { t } = useTranslation();
+  const { notices } = useShell();
+  const [store] = useState(() => createStore(() => record));
+  const [submitted, setSubmitted] = useState(false);
+  const original = store.getInitialState();
+  const draft = useStore(store);
+  const { problems } = check(draft);
+  const explain = (problem: Problem) => t(`phrases.problems.${problem}`, { max });
+
+  return {
+    original,
+    draft,
+    changed: Object.keys(changedFields(original, draft)).length > 0,
+    change(fields: Partial<Draft>) {
+      store.setState(fields);
+      return store.getState();
+    },
+    /** A limit shows as soon as it is passed. The rest wait for Save, since the user may not have finished. */
+    errorOf(field: keyof Draft) {
+      const problem = problems?.[field];
+      return problem && (submitted || problem === 'tooLong') ? explain(problem) : null;
+    },
+    /** The tidied record, or null once the user has been told what is wrong. */
+    submit() {
+      setSubmitted(true);
+      const checked = check(store.getState());
+      // The field itself may be scrolled out of view.
+      if (checked.problems) notices.problem(explain(Object.values(checked.problems)[0] as Problem));
+      return checked.record ?? null;
+    },
+  };
+}

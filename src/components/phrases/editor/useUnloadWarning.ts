@@ -1,0 +1,2 @@
+/** A phone app is not reloaded. */
+export function useUnloadWarning(_unsaved: boolean) {}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '@/components/ui';
+
+export function NoCategories() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="thought" title={t('phrases.empty.board')} body={t('phrases.empty.advice')}>
+      <Button
+        tone="primary"
+        icon="add"
+        label={t('common.add')}
+        onSelect={() => router.push('/edit/category')}
+      />
+      <Button label={t('phrases.empty.starters')} onSelect={() => router.push('/edit/starters')} />
+      <Button label={t('phrases.empty.import')} onSelect={() => router.push('/settings/import')} />
+    </EmptyState>
+  );
+}
+
+export function NoPhrases({ categoryId }: { categoryId: string }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="thought" title={t('phrases.empty.category')} body={t('phrases.empty.advice')}>
+      <Button
+        tone="primary"
+        icon="add"
+        label={t('common.add')}
+        onSelect={() => router.push(`/edit/phrase?category=${categoryId}`)}
+      />
+    </EmptyState>
+  );
+}

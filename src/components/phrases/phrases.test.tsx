@@ -1,0 +1,77 @@
+import { renderApp } from '@test/renderApp';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { UNSORTED_ID } from '@/types/records';
+
+const ID = '0b0f6f3e-5d0c-4c56-9a59-0d5f1f6f0001';
+
+async function start(url: string) {
+  const fields = { categoryId: UNSORTED_ID, text: 'Tack', lang: 'sv', symbol: '2615', order: 1 } as const;
+  const app = await renderApp({
+    url,
+    prepare: ({ library }) => library.save([{ kind: 'phrase', id: ID, fields }]),
+  });
+  async function press(name: string, role = 'button') {
+    // Nothing is laid out in a test, and a grid waits for its size.
+    for (const view of screen.root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout)) {
+      fireEvent(view, 'layout', {
+        persist() {},
+        nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 560 } },
+      });
+    }
+    fireEvent.press(screen.getByRole(role, { name }));
+    await app.advance();
+  }
+  return { ...app, press };
+}
+
+test('a tile speaks in its own language and shows that it is playing', async () => {
+  const { device, press, advance } = await start('/phrases');
+  await press('Unsorted');
+  await press('Tack');
+  expect(device.sound.said).toMatchObject([{ text: 'Tack', voice: { id: 'sv-voice' } }]);
+  expect(screen.getByRole('button', { name: 'Tack' })).toBeSelected();
+  await advance(1000);
+  expect(screen.getByRole('button', { name: 'Tack' })).not.toBeSelected();
+});
+
+test('a recording counts down, stops at 60 seconds and is kept', async () => {
+  const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);
+  await press('Record');
+  await advance(15_000);
+  expect(screen.getByText('0:45 left')).toBeTruthy();
+  const restored = device.sound.audioModeRestored;
+  await advance(50_000);
+  expect(screen.getByText('1:00')).toBeTruthy();
+  expect(device.sound.audioModeRestored).toBe(restored + 1);
+});
+
+test('Save in the middle of a take saves the take', async () => {
+  const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);
+  await press('Record');
+  await advance(2000);
+  await press('Save');
+  await press('Unsorted');
+  await press('Tack');
+  expect([device.sound.played.length, device.sound.said.length]).toEqual([1, 0]);
+});
+
+test('leaving in the middle of a take frees the microphone and puts the take in Recently deleted', async () => {
+  const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);
+  await press('Record');
+  await advance(2000);
+  for (const name of ['Back', 'Discard', 'Edit', 'Recently deleted']) await press(name);
+  expect(device.media.world.listening).toBe(false);
+  expect(screen.getByText(/^Recording, set aside/)).toBeTruthy();
+});
+
+test.each(['Record', 'Camera', 'Gallery'])(
+  '%s without permission links to the system settings',
+  async (name) => {
+    const { device, press } = await start(`/edit/phrase?id=${ID}`);
+    device.media.world.permitted = false;
+    await press(name);
+    await press('Open settings', 'link');
+    expect(device.media.world.opened).toEqual(['settings']);
+  },
+);

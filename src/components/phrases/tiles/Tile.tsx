@@ -1,0 +1,177 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Icon,
+  Selectable,
+  Tape,
+  Text,
+  useTextStyle,
+  type Box,
+  type IconName,
+  type SelectableProps,
+} from '@/components/ui';
+import { corner, size, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+import { fitCaption } from './geometry';
+import { Picture } from './pictures';
+
+export interface TileControl extends Omit<SelectableProps, 'label' | 'children' | 'style'> {
+  box: Box;
+  /** Says what selecting the tile will do, if that is not the usual thing. */
+  mark?: IconName;
+}
+
+interface Props extends TileControl {
+  label: string;
+  lang?: LanguageTag;
+  detail?: string;
+  color: string;
+  symbol: string | null;
+  imageKey?: string | null;
+  /** A taped photograph, in place of a sticky note. */
+  framed?: boolean;
+  badges?: readonly IconName[];
+}
+
+function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: accent ? colors.accent : colors.ink, borderColor: colors.raised },
+      ]}
+    >
+      <Icon name={icon} size={size.smallIcon} color={accent ? colors.onAccent : colors.raised} />
+    </View>
+  );
+}
+
+export function Tile({
+  box,
+  mark,
+  lang,
+  detail,
+  color,
+  symbol,
+  imageKey,
+  framed,
+  badges = [],
+  ...control
+}: Props) {
+  const { colors, plain, outlineWidth, shadow, surface } = useTheme();
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
+  const detailStyle = useTextStyle({ preset: 'caption' });
+  const pictured = Boolean(symbol ?? imageKey);
+  const on = control.selected || control.checked;
+  const sign = control.checked === undefined ? mark : control.checked ? 'check' : 'unchosen';
+  const { fill, ink } = plain || framed ? { fill: colors.raised, ink: colors.ink } : surface(color);
+
+  const edge = space.sm + (plain ? outlineWidth : 0);
+  const leading = lineHeight / fontSize;
+  const fit = (text: string, largest: number, share: number) =>
+    fitCaption(text, {
+      width: box.width - 2 * edge,
+      height: (box.height - 2 * edge) * share,
+      largest,
+      leading,
+    });
+  const caption = fit(
+    control.label,
+    framed ? fontSize * 0.9 : fontSize,
+    (pictured ? 0.56 : 1) - (detail ? 0.2 : 0),
+  );
+
+  return (
+    <Selectable
+      cueLang={lang}
+      {...control}
+      style={[
+        styles.tile,
+        plain
+          ? [styles.plain, { borderWidth: outlineWidth, borderColor: colors.outline }]
+          : !framed && styles.note,
+        { ...box, backgroundColor: fill, boxShadow: shadow.paper },
+      ]}
+    >
+      {({ lit }) => {
+        const look = { align: 'center', color: lit ? colors.onScanFill : ink } as const;
+        return (
+          <>
+            {pictured && (
+              <Picture {...{ symbol, imageKey, color }} style={framed ? styles.print : styles.icon} />
+            )}
+            <View style={[styles.wording, framed && styles.underPrint]}>
+              <Text {...look} preset="tile" size={caption.size} lang={lang}>
+                {caption.text}
+              </Text>
+              {detail !== undefined && (
+                <Text {...look} preset="caption" size={fit(detail, detailStyle.fontSize, 0.2).size}>
+                  {detail}
+                </Text>
+              )}
+            </View>
+            {on && (
+              <View
+                style={[
+                  styles.ring,
+                  plain ? styles.plain : !framed && styles.note,
+                  { borderColor: colors.accent },
+                ]}
+              />
+            )}
+            {framed && <Tape width={size.target} />}
+            {(sign || badges.length > 0) && (
+              <View style={[styles.badges, framed && styles.onPrint]}>
+                <View style={styles.sign}>{sign && <Badge icon={sign} accent={sign !== 'unchosen'} />}</View>
+                {badges.map((icon) => (
+                  <Badge key={icon} icon={icon} />
+                ))}
+              </View>
+            )}
+          </>
+        );
+      }}
+    </Selectable>
+  );
+}
+
+const BADGE = space.xl + space.xs;
+
+const styles = StyleSheet.create({
+  tile: { padding: space.sm, borderRadius: corner.slip, alignItems: 'center', justifyContent: 'center' },
+  note: { borderBottomEndRadius: corner.curl },
+  plain: { borderRadius: corner.control },
+  print: { flex: 1, alignSelf: 'stretch' },
+  icon: { flex: 1, maxHeight: '54%', aspectRatio: 1 },
+  wording: { alignSelf: 'stretch', justifyContent: 'center' },
+  underPrint: { minHeight: '30%', paddingTop: space.xs, marginBottom: -space.xs },
+  ring: {
+    position: 'absolute',
+    inset: -space.xs / 2,
+    borderWidth: space.xs,
+    borderRadius: corner.slip,
+    pointerEvents: 'none',
+  },
+  // On a sticky note they ride on the edge, clear of the words.
+  badges: {
+    position: 'absolute',
+    top: -space.sm,
+    start: -space.xs,
+    end: -space.xs,
+    flexDirection: 'row',
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
+  onPrint: { top: space.md, start: space.md, end: space.md },
+  sign: { flex: 1 },
+  badge: {
+    width: BADGE,
+    height: BADGE,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,117 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, flex, Pager, ScanGroup, useBox, type Box, type ButtonProps } from '@/components/ui';
+import { useSettings, useShell } from '@/runtime/context';
+import { size, space, useTheme } from '@/theme';
+
+import { gridIn, idealWidthOf } from './geometry';
+
+interface Props<Item> {
+  items: readonly Item[];
+  /** Gives a tile of that size, with its `key`. */
+  renderTile(item: Item, box: Box): ReactElement;
+  /** In place of the user's tile size. */
+  idealWidth?: number;
+  /** The index of an item to keep in view. */
+  follow?: number;
+  /** A button that shares the row of the page buttons. */
+  toggle?: ButtonProps;
+}
+
+const GAP = space.md;
+
+/** Tiles that fill their room a page at a time. Give it a new `key` to start again from the first. */
+export function TileGrid<Item>({ items, renderTile, idealWidth, follow = -1, toggle }: Props<Item>) {
+  const [box, onLayout] = useBox();
+  const list = useRef<FlashListRef<number>>(null);
+  const { tileSize } = useSettings('appearance');
+  const { fontScale } = useTheme();
+  const scanning = useStore(useShell().fieldEntry.store, ({ required }) => required);
+  // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
+  const still = useSettings('access').releaseSelect || scanning;
+
+  const room = box ?? { width: size.target, height: size.target };
+  const { columns, rows, rowHeight, tile } = gridIn(
+    room,
+    idealWidth ?? idealWidthOf(tileSize, fontScale),
+    GAP,
+  );
+  const perPage = rows * columns;
+  const pageHeight = rows * rowHeight;
+  const pages = box ? Math.max(1, Math.ceil(items.length / perPage)) : 1;
+  // The place is kept as an item, so that turning the device shows the same tiles.
+  const [firstShown, setFirstShown] = useState(0);
+  const page = Math.min(pages - 1, Math.floor(firstShown / perPage));
+
+  const [firstRow, rowCount] = still ? [page * rows, rows] : [0, pages * rows];
+  const data = useMemo(
+    () => Array.from({ length: rowCount }, (_, row) => firstRow + row),
+    [firstRow, rowCount],
+  );
+
+  function turnTo(next: number) {
+    setFirstShown(next * perPage);
+    list.current?.scrollToOffset({ offset: still ? 0 : next * pageHeight, animated: false });
+  }
+  const settle = useEffectEvent(() => turnTo(follow < 0 ? page : Math.floor(follow / perPage)));
+  useEffect(() => settle(), [follow, pageHeight, perPage, still]);
+
+  return (
+    <View style={flex.fill}>
+      <View style={styles.room} onLayout={onLayout}>
+        {box && (
+          <FlashList
+            // A list that has scrolled has reused its views, and the scan would meet its rows out of order.
+            key={still ? rows : 'scrolling'}
+            ref={list}
+            data={data}
+            keyExtractor={(_, index) => String(index)}
+            renderItem={({ item: row }) => (
+              <ScanGroup key={row} style={[styles.row, { height: rowHeight }]}>
+                {items.slice(row * columns, (row + 1) * columns).map((item) => renderTile(item, tile))}
+              </ScanGroup>
+            )}
+            drawDistance={0}
+            scrollEnabled={!still}
+            showsVerticalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            onScroll={({ nativeEvent }) =>
+              still ||
+              setFirstShown(Math.max(0, Math.round(nativeEvent.contentOffset.y / pageHeight)) * perPage)
+            }
+          />
+        )}
+      </View>
+      <View style={styles.foot}>
+        <View style={styles.pager}>
+          <Pager page={page} pages={pages} onPage={turnTo} />
+        </View>
+        {toggle && (
+          <View style={styles.toggle}>
+            <Button shape="stacked" {...toggle} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows' padding keeps tape, shadows and the scan outline inside the scroller, which would clip them.
+  room: { flex: 1, marginHorizontal: -GAP / 2, marginTop: -space.sm },
+  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: GAP / 2, paddingTop: space.sm },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    minHeight: size.action,
+    marginTop: space.sm,
+  },
+  toggle: { flexDirection: 'row', width: size.target * 1.75 },
+  pager: { flexGrow: 1, justifyContent: 'center' },
+});

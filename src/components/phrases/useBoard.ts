@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkspace } from '@/runtime/context';
+import { boardOf } from '@/services/phrases';
+import { TILE_COLORS } from '@/theme';
+import type { Category } from '@/types/records';
+
+/** The categories in order, each with its phrases. */
+export function useBoard() {
+  const { store } = useWorkspace().library;
+  const category = useStore(store, (tables) => tables.category);
+  const phrase = useStore(store, (tables) => tables.phrase);
+  return useMemo(() => boardOf({ category, phrase }), [category, phrase]);
+}
+
+export const UNSORTED_LOOK = { icon: '1F5C2', color: TILE_COLORS.yellow };
+
+/** A category's name, icon and colour. Null is Unsorted. */
+export const lookOf = (category: Category | null, t: TFunction): Pick<Category, 'name' | 'icon' | 'color'> =>
+  category ?? { ...UNSORTED_LOOK, name: t('phrases.unsorted') };

@@ -1,0 +1,82 @@
+import { clip, startBoard } from '@test/phrases';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+
+import { UNSORTED_ID } from '@/types/records';
+
+import { blankPhrase, deletingCategory, deletingPhrases } from '.';
+
+const DAY = 86_400_000;
+
+async function withFood() {
+  const app = await startBoard();
+  const food = await app.addCategory('Food');
+  const tea = await app.addPhrase(food, { text: 'Tea', audioKey: await app.media.add(clip('first')) });
+  await app.addPhrase(food, { text: 'It’s "شاي" 🍵' });
+  return { ...app, ...app.phrases.recentlyDeleted, tea };
+}
+
+test('a category comes back with the phrases deleted with it, but not those deleted before', async () => {
+  const app = await withFood();
+  await app.library.save(deletingPhrases([app.tea.id]));
+  await app.clock.advance(DAY);
+  await app.library.save(deletingCategory(app.board()[0], 'delete'));
+  await app.restore((await app.list())[0]);
+  expect(app.outline()).toEqual([['Food', 'It’s "شاي" 🍵']]);
+  expect(await app.list()).toMatchObject([{ record: { text: 'Tea' } }]);
+});
+
+test('a phrase comes back into its category, even if that was deleted too', async () => {
+  const app = await withFood();
+  await app.library.save(deletingCategory(app.board()[0], 'delete'));
+  await app.restore((await app.list()).find(({ record }) => record.id === app.tea.id)!);
+  expect(app.outline()).toEqual([['Food', 'Tea']]);
+});
+
+test('every replaced recording is kept, and restoring one keeps the one that it displaces', async () => {
+  const app = await withFood();
+  const [second, third] = [await app.media.add(clip('second')), await app.media.add(clip('third'))];
+  await app.edit(await app.edit(app.tea, { audioKey: second }), { audioKey: third, text: 'Green tea' });
+  await app.restore((await app.list()).find(({ record }) => record.audioKey === app.tea.audioKey)!);
+  expect(app.phraseWith(app.tea.id)).toMatchObject({ text: 'Green tea', audioKey: app.tea.audioKey });
+  expect((await app.list()).map(({ record }) => record.audioKey)).toEqual([second, third]);
+});
+
+test('a take whose editor was never saved survives a restart and a sweep, whatever else the form held', async () => {
+  const before = await startBoard();
+  const audioKey = await before.media.add(clip('take'));
+  await before.phrases.recentlyDeleted.keepTake({
+    ...blankPhrase(randomUUID(), UNSORTED_ID, 'en'),
+    audioKey,
+    link: 'half typ',
+  });
+  await before.close();
+  const app = await startBoard(before);
+  await app.clock.advance(DAY);
+  await app.phrases.recentlyDeleted.restore((await app.phrases.recentlyDeleted.list())[0]);
+  expect(app.board()[0].phrases).toMatchObject([{ audioKey }]);
+  expect(await app.media.read(audioKey)).toEqual(clip('take'));
+  expect(await app.phrases.recentlyDeleted.list()).toEqual([]);
+});
+
+test('a take that was saved is not listed', async () => {
+  const app = await withFood();
+  await app.keepTake(app.tea);
+  expect(await app.list()).toEqual([]);
+});
+
+test('a deleted note can be restored for 30 days and no longer', async () => {
+  const app = await withFood();
+  const note = { kind: 'note', id: randomUUID() } as const;
+  await app.library.save([{ ...note, fields: { text: 'Ask the doctor' } }]);
+  await app.library.save([{ ...note, fields: { deleted: true } }, ...deletingPhrases([app.tea.id])]);
+  await app.clock.advance(29.9 * DAY);
+  await app.restore((await app.list())[0]);
+  expect(app.library.store.getState().note.get(note.id)).toMatchObject({
+    text: 'Ask the doctor',
+    deleted: false,
+  });
+  expect(await app.list()).toHaveLength(1);
+  await app.clock.advance(0.2 * DAY);
+  expect(await app.list()).toEqual([]);
+});
