@@ -6,10 +6,11 @@ import { Client } from 'pg';
 
 /** What `psql postgres` would reach: the PG variables, or else the local server as the current user. */
 function localServer() {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username, PGDATABASE = 'postgres' } = process.env;
-  const socket = ['/var/run/postgresql', '/tmp'].find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
-  const host = encodeURIComponent(PGHOST ?? socket ?? 'localhost');
-  return `postgres://${encodeURIComponent(PGUSER)}@${host}:${PGPORT}/${PGDATABASE}`;
+  const port = process.env.PGPORT ?? '5432';
+  const socket = ['/var/run/postgresql', '/tmp'].find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`));
+  const host = encodeURIComponent(process.env.PGHOST ?? socket ?? 'localhost');
+  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
+  return `postgres://${user}@${host}:${port}/postgres`;
 }
 
 /** Runs one statement on a connection of its own, and gives its rows. */

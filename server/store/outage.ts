@@ -1,5 +1,5 @@
-/** Network errors, and PostgreSQL's codes for a lost connection, exhausted resources, a shutdown and a missing database. */
-const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|57|3D000)/;
+/** Network errors, and PostgreSQL's codes for a lost connection, exhausted resources, a shutdown and a closed or missing database. */
+const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|57|55000|3D000)/;
 /** The driver gives its own failures no code. */
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

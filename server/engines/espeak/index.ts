@@ -35,10 +35,13 @@ export async function openEspeak(path?: string): Promise<Speech | undefined> {
     async speak({ text, voiceId, rate }, signal) {
       const chosen = voices.find(({ listing }) => listing.id === voiceId);
       if (!chosen) throw refusal('unsupportedVoice');
+      const spelling = await chosen.spell(plainText(text));
+      // Silence would pass for speech, and the user would not know that nothing was said.
+      if (spelling.trim() === '') throw refusal('unsupportedVoice');
       const speed = String(Math.round(WORDS_A_MINUTE * rate));
       // Without -m, markup is only read aloud.
       const options = ['-b', '1', '-v', chosen.voice, '-s', speed, '--stdin', '--stdout'];
-      const wav = await runEspeak(program, options, `${await chosen.spell(plainText(text))}\n`, signal);
+      const wav = await runEspeak(program, options, `${spelling}\n`, signal);
       if (wav.length <= WAV_HEADER_BYTES) throw engineFault('NO_AUDIO');
       return withTrueLengths(wav);
     },

@@ -32,6 +32,7 @@ const digitsInWords = (digits: string) =>
 export const spellSomaliNumbers = (text: string) =>
   text
     .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
+    .replace(/(\d[\d.]*) ?%/g, ' boqolkiiba $1')
     .replace(/(?<=\d)\.(?=\d)/g, ' dhibic ')
     .replace(/\d+/g, (digits) => ` ${digitsInWords(digits)} `);
 

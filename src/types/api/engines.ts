@@ -6,7 +6,11 @@ import { languageTag, text } from '../records/fields';
 export const MAX_ENGINE_TEXT = 1000;
 export const ENGINE_TIMEOUT_MS = 20_000;
 
-const message = text(MAX_ENGINE_TEXT).trim().min(1, 'required');
+/** Nothing here is stored, so a pasted NUL or half an emoji is no reason to leave someone unheard. */
+const message = z
+  .string()
+  .overwrite((value) => value.replace(/[\0\p{Cs}]/gu, ' '))
+  .pipe(text(MAX_ENGINE_TEXT).trim().min(1, 'required'));
 
 export const assistRequestSchema = z.object({
   prompt: message,

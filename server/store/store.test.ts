@@ -1,0 +1,90 @@
+import { expect, onTestFinished, test } from 'vitest';
+
+import { outcome, phrase, picture, pullAll, serve } from '@test/contract/support';
+import { createDatabase, query } from '@test/postgres';
+import { PASSWORD } from '@test/server';
+
+import { openStore } from '.';
+import { createLog } from '../log';
+
+async function serveOnPostgres() {
+  const database = await createDatabase();
+  onTestFinished(database.drop);
+  const lines = [];
+  const log = createLog('info', { write: (line) => lines.push(line) });
+  const store = await openStore(database.url, log);
+  onTestFinished(store.close);
+  return { ...(await serve({ store, log })), database, lines };
+}
+
+test('processes that start together migrate one database', async () => {
+  const database = await createDatabase();
+  onTestFinished(database.drop);
+  const stores = await Promise.all([1, 2, 3].map(() => openStore(database.url, createLog('silent'))));
+  for (const store of stores) {
+    expect(await store.bookings.list()).toEqual([]);
+    await store.close();
+  }
+});
+
+test('the database holds no secret as it was given, and nothing of a deleted account', async () => {
+  const { api, database, accountId, email, token, recoveryCode } = await serveOnPostgres();
+  const everything = async () =>
+    (await query(database.url, `select schema_to_xml('public', true, false, '') as xml`))[0].xml;
+  const { key, bytes } = picture();
+  await api.login({ email, password: PASSWORD });
+  await api.putMedia(token, key, bytes);
+  await api.push(token, [phrase()]);
+  await api.bookTraining(token, { preferredDate: '2027-03-15', topic: 'Switches' });
+
+  expect(await everything()).toContain('$argon2id$');
+  for (const secret of [PASSWORD, token, recoveryCode, '127.0.0.1'])
+    expect(await everything()).not.toContain(secret);
+  await api.deleteAccount(token, { password: PASSWORD });
+  for (const trace of [accountId, email]) expect(await everything()).not.toContain(trace);
+});
+
+test("a failed query is logged by its code, and the log never holds a user's words", async () => {
+  const { api, raw, database, lines, email, token } = await serveOnPostgres();
+  await query(database.url, 'alter table records add check (false)');
+  const text = 'private\n    at private';
+  await raw('GET', '/private?private');
+  await raw('POST', '/assist', { token, body: '{"prompt": private' });
+  await api.assist(token, { prompt: text });
+  const reply = await raw('POST', '/sync', { token, body: { records: [phrase({ text })] } });
+
+  expect(await reply.json()).toEqual({ error: { code: 'serverError' } });
+  const entries = lines.map((line) => JSON.parse(line));
+  expect(entries.find(({ level }) => level === 'error').fault.cause.code).toBe('23514');
+  expect(entries).toContainEqual(expect.objectContaining({ method: 'POST', route: '/assist', status: 200 }));
+  const withoutPaths = lines.join().replaceAll(process.cwd(), '');
+  for (const secret of ['private', email, token, PASSWORD]) expect(withoutPaths).not.toContain(secret);
+});
+
+test('the server says so while its database is away, and carries on when it is back', async () => {
+  const { api, raw, token, database } = await serveOnPostgres();
+  const { name, serverUrl } = database;
+  const acknowledged = [];
+  const writers = Array.from({ length: 20 }, async () => {
+    for (;;) {
+      const record = phrase();
+      const result = await outcome(api.push(token, [record]));
+      if (result !== 'ok') return result;
+      acknowledged.push(record);
+    }
+  });
+  await expect.poll(() => acknowledged.length, { timeout: 30_000 }).toBeGreaterThan(20);
+
+  await query(serverUrl, `alter database ${name} allow_connections false`);
+  await query(
+    serverUrl,
+    'select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  expect(new Set(await Promise.all(writers))).toEqual(new Set(['unavailable']));
+  expect((await raw('GET', '/health')).status).toBe(503);
+
+  await query(serverUrl, `alter database ${name} allow_connections true`);
+  expect((await raw('GET', '/health')).status).toBe(200);
+  expect((await pullAll(api, token)).records).toEqual(expect.arrayContaining(acknowledged));
+});
