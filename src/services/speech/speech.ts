@@ -13,7 +13,7 @@ import { createMessenger } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
 import type { RemedyDeps } from './remedies';
-import type { Outcome, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { Outcome, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
 import type { VoiceListDeps } from './voiceList';
 import { createVoices } from './voices';
 
@@ -26,6 +26,12 @@ const ALOUD: Manner = { rate: 1, volume: 1, patienceMs: 4000 };
 /** The scan waits for each cue, so a broken engine must not hold it for long. */
 const CUE_PATIENCE_MS = 1000;
 
+const cueManner = ({ previewRate, previewVolume }: Preview): Manner => ({
+  rate: previewRate,
+  volume: previewVolume,
+  patienceMs: CUE_PATIENCE_MS,
+});
+
 /** The one way to make sound. */
 export function createSpeech(deps: SpeechDeps) {
   const { clock, sound, server, library, i18n, notices } = deps;
@@ -36,11 +42,6 @@ export function createSpeech(deps: SpeechDeps) {
   const deliver = createMessenger({ ...deps, voices, channel, output, manner });
   /** Typed words waiting to be said. Replacing the queue drops them. */
   let typed = createQueue();
-
-  function cueManner(): Manner {
-    const { previewRate, previewVolume } = library.settings('access');
-    return { rate: previewRate, volume: previewVolume, patienceMs: CUE_PATIENCE_MS };
-  }
 
   function prepare(text: string, lang: LanguageTag) {
     const { primaryLang, secondaryLang } = library.settings('profile');
@@ -99,15 +100,16 @@ export function createSpeech(deps: SpeechDeps) {
     restoreAudioMode,
 
     /** Resolves when the cue has ended, been replaced or been given up on. */
-    cue: (text: string, lang: LanguageTag) =>
+    cue: (text: string, lang: LanguageTag, preview: Preview = library.settings('access')) =>
       privately(async (signal) => {
         for (const passage of prepare(text, lang)) {
-          const voice = voices.cueVoiceFor(passage.lang);
-          if (voice && (await output.say(passage.text, voice, cueManner(), signal)) !== 'ended') return;
+          const voice = voices.cueVoiceFor(passage.lang, preview.previewVoiceId);
+          if (voice && (await output.say(passage.text, voice, cueManner(preview), signal)) !== 'ended')
+            return;
         }
       }),
-    tone: (tone: Tone) =>
-      privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(), rate: 1 }, signal)),
+    tone: (tone: Tone, preview: Preview = library.settings('access')) =>
+      privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(preview), rate: 1 }, signal)),
     stopCue() {
       if (!channel.isSounding()) channel.stop();
     },

@@ -1,5 +1,6 @@
 import type { Api } from '@/services/api';
 import type { LanguageTag } from '@/types/enums';
+import type { AccessSettings } from '@/types/records';
 
 export interface Voice {
   id: string;
@@ -40,6 +41,9 @@ export interface Recording extends Passage {
   /** Null if the file is not on this device. */
   uri: string | null | Promise<string | null>;
 }
+
+/** How cues sound. The practice area passes settings that are not saved yet. */
+export type Preview = Pick<AccessSettings, 'previewVoiceId' | 'previewRate' | 'previewVolume'>;
 
 export type Tone = 'wrap' | 'leave' | 'pause';
 

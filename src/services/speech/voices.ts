@@ -35,8 +35,7 @@ export function createVoices({ library, ...deps }: VoiceListDeps & { library: Li
   const voiceFor = (lang: LanguageTag) => ownChoice(lang) ?? syncedChoice(lang) ?? bestOffline(lang);
 
   /** Cues spell out what the user has not yet decided to say, so they never leave the device. */
-  function cueVoiceFor(lang: LanguageTag) {
-    const { previewVoiceId } = library.settings('access');
+  function cueVoiceFor(lang: LanguageTag, previewVoiceId: string | null) {
     const preview = find((voice) => voice.id === previewVoiceId && voice.lang === lang);
     return [preview, voiceFor(lang)].find((voice) => voice?.source === 'device') ?? bestOffline(lang);
   }
