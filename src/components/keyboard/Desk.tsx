@@ -22,7 +22,6 @@ interface Props extends LanguageToggle {
   writer: Writer;
   /** Names the text. */
   label: string;
-  secret?: boolean;
   /** False while another screen is in front. */
   focused?: boolean;
   main: ReactNode;
@@ -43,7 +42,6 @@ export function Desk(props: Props) {
   const {
     writer,
     label,
-    secret,
     focused = true,
     tools,
     toolsCue,
@@ -71,7 +69,7 @@ export function Desk(props: Props) {
         <RuledPaper lang={lang} tools={tools}>
           {(ruling) =>
             layout ? (
-              <MessageText {...ruling} writer={writer} label={label} secret={secret} />
+              <MessageText {...ruling} writer={writer} label={label} />
             ) : (
               <MessageInput
                 {...ruling}
@@ -92,9 +90,10 @@ export function Desk(props: Props) {
       {...slots}
       sheet={sheet}
       editButtons={<EditButtons writer={writer} otherLang={otherLang} onToggle={onToggle} />}
-      chips={!secret && <ChipRow writer={writer} hints={chipKeys} />}
+      chips={!writer.secret && <ChipRow writer={writer} hints={chipKeys} />}
       keys={layout && <KeyPad writer={writer} layout={layout} />}
       keyRows={layout?.letters.length ?? 0}
+      fewKeys={arrangement === 'tenKey'}
       scanning={scanning}
     />
   );

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { flex, ScanGroup, useBox, useWindowShape } from '@/components/ui';
+import { flex, ScanGroup, useBox, useTextStyle, useWindowShape } from '@/components/ui';
 import { corner, size, space } from '@/theme';
 
+import { useChipGrid } from './chips/useChipGrid';
+import { planDesk, type DeskNeeds } from './deskPlan';
 import { SCAN_ORDER } from './scanOrder';
 
-interface Props {
+interface Props extends Pick<DeskNeeds, 'keyRows' | 'fewKeys'> {
   sheet: ReactNode;
   /** Speak, or whatever ends the writing. */
   main: ReactNode;
@@ -16,105 +18,108 @@ interface Props {
   chips: ReactNode;
   sentence?: ReactNode;
   shortcuts?: ReactNode;
-  /** Null with a system or Bluetooth keyboard. */
   keys: ReactNode;
-  keyRows: number;
   scanning: boolean;
 }
 
-const WIDE = 560;
-/** About what the tabs and all but the keys take on an upright phone. */
-const BESIDE_KEYS = 360;
-const KEY_HEIGHT = { cramped: 40, phone: 80, tablet: 112 };
-
-/**
- * Sets the parts out for the window: in a column on a phone, with the actions beside the sheet where it is
- * wide, and in two panes on a phone on its side. It scrolls only if they cannot all fit.
- */
-export function DeskLayout({ main, editButtons, actionsCue, keyRows, scanning, ...parts }: Props) {
-  const { width, height, tablet, short } = useWindowShape();
+/** Sets the parts out as `planDesk` says. It scrolls only if they cannot all fit. */
+export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, scanning, ...parts }: Props) {
+  const window = useWindowShape();
+  const chipGrid = useChipGrid();
   const [box, onLayout] = useBox();
   const [contentHeight, setContentHeight] = useState(0);
+  const plan = planDesk({
+    window,
+    height: box?.height ?? window.height - size.row,
+    barHeight: useTextStyle({ preset: 'small' }).lineHeight + size.icon + size.smallIcon,
+    chipsHeight: parts.chips ? chipGrid.height * Math.ceil(chipGrid.count / chipGrid.columns) : 0,
+    keyRows,
+    fewKeys,
+    sentence: Boolean(parts.sentence),
+    shortcuts: Boolean(parts.shortcuts),
+  });
 
-  // A system keyboard changes the height, and a new arrangement would take the focus from its field.
-  const shape = width < WIDE ? 'column' : short && parts.keys ? 'panes' : 'wide';
-  const mainOnTop = shape === 'panes' ? width < 720 : shape === 'wide' && !short;
-  const cramped = height - (short ? size.target * 3 : BESIDE_KEYS) < keyRows * size.target;
-  const keysHeight = {
-    flexBasis: keyRows * (cramped ? KEY_HEIGHT.cramped : size.target),
-    maxHeight: keyRows * (tablet ? KEY_HEIGHT.tablet : KEY_HEIGHT.phone),
-  };
-
-  const sheet = <View style={styles.sheet}>{parts.sheet}</View>;
-  const sentence = parts.sentence && <View>{parts.sentence}</View>;
-  const chips = <View style={styles.cells}>{parts.chips}</View>;
-  const keys = parts.keys && <View style={[styles.cells, styles.keys, keysHeight]}>{parts.keys}</View>;
-  const shortcuts = parts.shortcuts && <ScanGroup order={SCAN_ORDER.shortcuts}>{parts.shortcuts}</ScanGroup>;
+  const wide = plan.shape === 'wide';
   const actions = (
     <ScanGroup
       cue={actionsCue}
       order={SCAN_ORDER.actions}
-      style={[styles.actions, !mainOnTop && styles.row, shape === 'wide' && flex.grow]}
+      style={[styles.actions, wide && (window.short ? styles.half : styles.beside)]}
     >
-      {mainOnTop ? (
+      {wide && !window.short ? (
         <>
-          <View style={styles.mainOnTop}>{main}</View>
-          <View style={[styles.actions, styles.row]}>{editButtons}</View>
+          {main}
+          <View style={styles.buttons}>{editButtons}</View>
         </>
       ) : (
-        <>
+        <View style={styles.buttons}>
           {editButtons}
-          <View style={styles.mainBeside}>{main}</View>
-        </>
+          <View style={styles.main}>{main}</View>
+        </View>
       )}
     </ScanGroup>
   );
-  const side = { width: short ? '50%' : Math.max(300, width * 0.29) } as const;
-  const extras = (sentence || shortcuts) && (
-    <View style={styles.panes}>
-      {sentence && <View style={flex.fill}>{parts.sentence}</View>}
-      {shortcuts && <View style={sentence ? styles.shortcuts : flex.fill}>{shortcuts}</View>}
+  // A system keyboard that opens may change the shape. Coming first in both, its field keeps the focus.
+  const top = (
+    <View style={[styles.sideBySide, wide ? flex.grow : plan.sheet]}>
+      {parts.sheet}
+      {wide && actions}
     </View>
   );
+  const sentence = plan.sentence && <View style={wide && flex.fill}>{parts.sentence}</View>;
+  const shortcuts = parts.shortcuts && (
+    <ScanGroup order={SCAN_ORDER.shortcuts} style={wide && flex.fill}>
+      {parts.shortcuts}
+    </ScanGroup>
+  );
+  const extras = (sentence || shortcuts) && (
+    <View style={styles.sideBySide}>
+      {sentence}
+      {shortcuts}
+    </View>
+  );
+  const chipsAndKeys = (
+    <>
+      {parts.chips && <View style={styles.cells}>{parts.chips}</View>}
+      {parts.keys && <View style={[styles.cells, plan.keys]}>{parts.keys}</View>}
+    </>
+  );
 
-  const arrangements = {
-    column: (
+  const shapes = {
+    column: scanning ? (
       <>
-        {sheet}
-        {!scanning && actions}
-        {!scanning && shortcuts}
-        {!scanning && sentence}
-        {chips}
-        {keys}
-        {scanning && sentence}
-        {scanning && actions}
-        {scanning && shortcuts}
+        {top}
+        {chipsAndKeys}
+        {sentence}
+        {actions}
+        {shortcuts}
+      </>
+    ) : (
+      <>
+        {top}
+        {actions}
+        {shortcuts}
+        {sentence}
+        {chipsAndKeys}
       </>
     ),
     wide: (
       <>
-        <View style={[styles.panes, styles.top]}>
-          {sheet}
-          <View style={side}>{actions}</View>
-        </View>
-        {!short && extras}
-        {chips}
-        {keys}
-        {short && extras}
+        {top}
+        {!window.short && extras}
+        {chipsAndKeys}
+        {window.short && extras}
       </>
     ),
     panes: (
-      <View style={[styles.panes, flex.grow]}>
+      <View style={[styles.sideBySide, flex.grow]}>
         <View style={styles.messagePane}>
-          {sheet}
+          {top}
           {sentence}
           {actions}
           {shortcuts}
         </View>
-        <View style={styles.keysPane}>
-          {chips}
-          {keys}
-        </View>
+        <View style={styles.keysPane}>{chipsAndKeys}</View>
       </View>
     ),
   };
@@ -122,14 +127,14 @@ export function DeskLayout({ main, editButtons, actionsCue, keyRows, scanning, .
   return (
     <ScrollView
       // In a browser the window's height is what a system keyboard leaves of the page.
-      style={[flex.fill, { maxHeight: height }]}
-      contentContainerStyle={[styles.desk, tablet && styles.roomy, (cramped || short) && styles.tight]}
+      style={[flex.fill, { maxHeight: window.height }]}
+      contentContainerStyle={[styles.desk, window.tablet && styles.roomy, plan.tight && styles.tight]}
       keyboardShouldPersistTaps="always"
       scrollEnabled={box !== null && contentHeight > box.height + 1}
       onLayout={onLayout}
-      onContentSizeChange={(_, content) => setContentHeight(content)}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
     >
-      {arrangements[shape]}
+      {shapes[plan.shape]}
     </ScrollView>
   );
 }
@@ -138,17 +143,14 @@ const styles = StyleSheet.create({
   desk: { flexGrow: 1, gap: space.sm, padding: space.sm, paddingTop: space.lg },
   roomy: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
   tight: { gap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
-  sheet: { flexGrow: 1, minHeight: size.target + space.xs },
   // Keys and chips draw their own half gaps, which must not indent them.
   cells: { margin: -space.xs / 2 },
-  keys: { flexGrow: 1 },
   actions: { gap: space.xs, borderRadius: corner.control },
-  row: { flexDirection: 'row' },
-  mainBeside: { flex: 2.2 },
-  mainOnTop: { flexGrow: 1, maxHeight: size.action * 3 },
-  panes: { flexDirection: 'row', gap: space.sm },
-  top: { flexGrow: 1 },
-  shortcuts: { width: '50%', maxWidth: size.dialog },
-  messagePane: { flex: 2, gap: space.xs },
+  beside: { width: '30%', minWidth: size.target * 6 },
+  half: { width: '50%', alignSelf: 'flex-end' },
+  buttons: { flexDirection: 'row', gap: space.xs },
+  main: { flex: 2.2 },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  messagePane: { flex: 2, minWidth: size.target * 6, gap: space.xs },
   keysPane: { flex: 3, gap: space.xs },
 });

@@ -1,29 +1,26 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
 import { Button, type IconName } from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
-import { space } from '@/theme';
 
 import { SentenceSlot } from './chips/SentenceSlot';
 import { Desk } from './Desk';
+import { MainButton } from './MainButton';
 
 function SpeakButton() {
   const { t } = useTranslation();
   const { talk, speech } = useRuntime();
   const speaking = useStore(speech.store, ({ sounding }) => sounding?.kind === 'message');
   return (
-    <Button
-      tone="primary"
+    <MainButton
       icon={speaking ? 'stop' : 'speak'}
       label={speaking ? t('common.stop') : t('common.speak')}
       onSelect={speaking ? speech.stop : talk.speak}
-      style={styles.speak}
     />
   );
 }
@@ -77,7 +74,3 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  speak: { flexGrow: 1, paddingHorizontal: space.xs, flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-});

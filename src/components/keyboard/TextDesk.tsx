@@ -2,13 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, flex } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { createWriter } from '@/services/talk';
 import { messageOf, type Message } from '@/services/typing';
 import type { FieldRequest } from '@/stores/fieldEntry';
 
 import { Desk } from './Desk';
+import { MainButton } from './MainButton';
 
 function valueOf({ text, caret, justAdded }: Message, multiline?: boolean): string {
   // The space after a chip is there for a next word, which may never come.
@@ -31,11 +30,11 @@ export function TextDesk({
   const { active, other } = useStore(languages.store);
   const startLang = kind === 'email' || kind === 'url' ? 'en' : (lang ?? active);
   const [writer] = useState(() =>
-    createWriter({
+    talk.newWriter({
       message: messageOf(value),
       lang: startLang,
       plain: kind !== 'text',
-      sources: kind === 'password' ? undefined : talk.sources,
+      secret: kind === 'password',
     }),
   );
   const writingIn = useStore(writer.store, (state) => state.lang);
@@ -57,8 +56,8 @@ export function TextDesk({
     <Desk
       writer={writer}
       label={label}
-      secret={kind === 'password'}
-      main={<Button tone="primary" label={t('common.done')} onSelect={finish} style={flex.grow} />}
+
+      main={<MainButton icon="check" label={t('common.done')} onSelect={finish} />}
       actionsCue={t('keyboard.corrections')}
       otherLang={[startLang, active, other].find((tag) => tag !== writingIn) ?? null}
       onToggle={writer.setLang}

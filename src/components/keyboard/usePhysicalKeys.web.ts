@@ -12,33 +12,35 @@ const isField = (target: EventTarget | null) =>
 
 /** Lets a real keyboard write, whatever is on the screen and wherever the focus is. */
 export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }: PhysicalKeys) {
+  /** Returns whether the key was taken. */
   const handle = useEffectEvent((event: KeyboardEvent): boolean => {
     const { message, lang, offers } = writer.store.getState();
-    if (event.key === 'Escape' && onEscape) onEscape();
-    else if (event.key === 'Enter' && message.composing > 0 && hasCandidates(lang))
-      writer.edit({ type: 'commit' });
-    else if (event.key === 'Enter' && onEnter && !event.shiftKey) {
-      if (!event.repeat) onEnter();
-    } else if (chipKeys.includes(event.key)) {
-      const offer = offers.at(chipKeys.indexOf(event.key));
-      if (offer && !event.repeat) writer.pick(offer);
-    } else return !isField(event.target) && typeStroke(writer, event);
-    return true;
+    const converting = message.composing > 0 && hasCandidates(lang);
+    const commands: Record<string, (() => void) | undefined> = {
+      ...Object.fromEntries(
+        chipKeys.map((key, slot) => [key, () => offers[slot] && writer.pick(offers[slot])]),
+      ),
+      Enter: converting ? () => writer.edit({ type: 'commit' }) : onEnter,
+      Escape: onEscape,
+    };
+    const command = !event.shiftKey && commands[event.key];
+    if (command) {
+      if (!event.repeat) command();
+      return true;
+    }
+    // A field edits itself, but knows nothing of our Undo or our candidates.
+    const oursAlone =
+      (event.key === 'z' && (event.ctrlKey || event.metaKey)) || (converting && /^\d$/.test(event.key));
+    return (oursAlone || !isField(event.target)) && typeStroke(writer, event);
   });
 
   useEffect(() => {
     if (!active) return;
-    // Space and Enter belong to a control that was reached with Tab, but not to one that was last clicked.
-    let clicked: EventTarget | null = document.querySelector(':focus:not(:focus-visible)');
 
     function onKeyDown(event: KeyboardEvent) {
-      if (event.key === 'Tab') clicked = null;
-      const control =
-        event.target instanceof HTMLElement && event.target.matches('button, [tabindex="0"]')
-          ? event.target
-          : null;
-      const operated =
-        control && !control.contains(clicked as Node | null) && [' ', 'Enter'].includes(event.key);
+      // Space and Enter belong to a control that was reached with Tab, until writing takes the focus off it.
+      const control = document.querySelector<HTMLElement>('[role][tabindex="0"]:focus');
+      const operated = control && [' ', 'Enter'].includes(event.key);
       if (operated || event.isComposing || event.defaultPrevented || !handle(event)) return;
       event.preventDefault();
       event.stopPropagation();
@@ -53,7 +55,6 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
     const options = { capture: true, signal: listening.signal };
     document.addEventListener('keydown', onKeyDown, options);
     document.addEventListener('paste', onPaste, options);
-    document.addEventListener('pointerdown', ({ target }) => (clicked = target), options);
     return () => listening.abort();
   }, [active, writer]);
 }

@@ -4,8 +4,10 @@ import type { WithHistory } from './history';
 
 export function withTalk(base: WithHistory) {
   const { languages, library, prediction, history, notices, i18n } = base;
-  const onNothingToSay = () => notices.problem(i18n.t('keyboard.nothingToSay'));
-  const talk = createTalk({ ...base, onNothingToSay }, languages.store.getState().active);
+  const talk = createTalk(
+    { ...base, refuse: (reason) => notices.problem(i18n.t(`keyboard.refused.${reason}`)) },
+    languages.store.getState().active,
+  );
   const { writer } = talk;
   base.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
   base.onClose(prediction.store.subscribe(writer.refresh));

@@ -7,7 +7,7 @@ import type { Substitution } from '@/types/records';
 
 /** Where a writer's chips come from. */
 export interface WordSources {
-  prediction: Pick<Prediction, 'predict' | 'resolve' | 'convert'>;
+  prediction: Pick<Prediction, 'predict' | 'resolve' | 'convert' | 'segment'>;
   abbreviations(lang: LanguageTag): readonly Pick<Substitution, 'from' | 'to'>[];
 }
 

@@ -16,11 +16,21 @@ export function editFromField(text: string, { message, finished, tidies }: Typin
   const before = finished ? '' : message.text.slice(0, message.caret);
   const after = finished ? '' : message.text.slice(message.caret);
   const added = text.slice(before.length, text.length - after.length);
-  if (text === before + added + after && tidies !== 'nothing') {
-    const ours = SPACING.test(added) || (tidies === 'spacesAndCapitals' && CASED_LETTER.test(added));
-    if (ours) return { type: 'physical', text: added };
+
+  if (text === before + added + after) {
+    const ours = SPACING.test(added)
+      ? tidies !== 'nothing'
+      : CASED_LETTER.test(added) && tidies === 'spacesAndCapitals';
+    return ours
+      ? { type: 'physical', text: added }
+      : { type: 'set', text, caret: text.length - after.length };
   }
   if (message.composing > 0 && text === before.slice(0, -1) + after) return { type: 'backspace' };
+
+  // A phone may report the caret's move before the text that moved it.
+  const { caret } = message;
+  if (added && text.slice(0, caret - added.length) + text.slice(caret) === message.text)
+    return { type: 'set', text, caret };
 
   let kept = 0;
   while (kept < after.length && text.at(-1 - kept) === after.at(-1 - kept)) kept++;

@@ -13,7 +13,7 @@ import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
 import type { WordSources } from './chips';
-import { createWriter, type Writer } from './writer';
+import { createWriter, type Writer, type WriterSetup } from './writer';
 
 interface TalkDeps {
   local: LocalValues;
@@ -22,7 +22,8 @@ interface TalkDeps {
   history: History;
   speech: Pick<Speech, 'speak'>;
   reportStorageFailure(error: unknown): void;
-  onNothingToSay(): void;
+  /** Tells the user why nothing happened. */
+  refuse(reason: 'nothingToSay' | 'tooLong'): void;
 }
 
 const draftSchema = z.object({
@@ -50,7 +51,9 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
         (it) => it.use === 'abbreviation' && it.lang === lang,
       ),
   };
-  const writer = createWriter({ ...draft.getState(), sources, lang: startLang });
+  const newWriter = (setup: Omit<WriterSetup, 'sources'>) =>
+    createWriter({ ...setup, sources, onTooLong: () => deps.refuse('tooLong') });
+  const writer = newWriter({ ...draft.getState(), lang: startLang });
   const large = createStore<Passage | null>(() => null);
   const sentence = createStore<string | null>(() => null);
   const inFront = createStore(() => writer);
@@ -102,7 +105,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   async function speak() {
     const { text, lang } = current();
-    if (text === '') return deps.onNothingToSay();
+    if (text === '') return deps.refuse('nothingToSay');
     const saying = (latestSaying = say(text, lang));
     const taught = learn({ text, lang });
     if (taught || history.store.getState().last?.text !== text) void history.add(text, lang, { taught });
@@ -118,8 +121,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   return {
     writer,
-    /** For other writers that should offer the user's words. */
-    sources,
+    /** A writer for another text, which offers the user's words and teaches nothing. */
+    newWriter,
     /** What fills the screen for a listener to read. */
     large,
     showLarge,

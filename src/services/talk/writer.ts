@@ -9,6 +9,7 @@ import {
   EMPTY_MESSAGE,
   keyNeighbours,
   pressKey,
+  remember,
   START_KEYS,
   typesCapital,
   type Chip,
@@ -19,8 +20,8 @@ import {
   type Layout,
   type Message,
 } from '@/services/typing';
-import { remember } from '@/services/typing/message/undo';
 import type { LanguageTag } from '@/types/enums';
+import { MAX_NOTE_TEXT } from '@/types/records';
 
 import { chipsFor, type WordSources } from './chips';
 
@@ -54,12 +55,17 @@ export interface Change {
   after: Message;
 }
 
-interface WriterSetup extends Pick<Writing, 'lang'>, Partial<Pick<Writing, 'message' | 'finished'>> {
-  /** Without them there are no chips. */
-  sources?: WordSources;
+export interface WriterSetup extends Pick<Writing, 'lang'>, Partial<Pick<Writing, 'message' | 'finished'>> {
+  sources: WordSources;
+  /** A password, which gets no chips and is neither shown nor read back. */
+  secret?: boolean;
   /** No automatic spaces or capitals. */
   plain?: boolean;
+  onTooLong?(): void;
 }
+
+/** Room for the longest note, in UTF-16 units. A pasted book would make every key slow. */
+const LONGEST_TEXT = MAX_NOTE_TEXT * 2;
 
 export const PHONE_CHIPS = 4;
 export const TABLET_CHIPS = 6;
@@ -73,6 +79,8 @@ function startsAWord(edit: Edit): boolean {
 export function createWriter({
   sources,
   plain,
+  onTooLong,
+  secret = false,
   lang,
   message = EMPTY_MESSAGE,
   finished = false,
@@ -84,14 +92,15 @@ export function createWriter({
   const optionsOf = ({ lang }: Writing): EditOptions => ({
     lang,
     plain,
-    guess: (before, presses) => sources?.prediction.resolve({ lang, before, presses, count: 1 }).shown,
+    guess: (before, presses) => sources.prediction.resolve({ lang, before, presses, count: 1 }).shown,
+    segment: (run) => sources.prediction.segment(run, lang),
   });
   /** What the next word will be added to. */
   const openMessage = (writing: Writing) => (writing.finished ? EMPTY_MESSAGE : writing.message);
 
   function offersFor(writing: Writing, count: number): Offer[] {
     const open = openMessage(writing);
-    const chips = sources ? chipsFor(sources, open, { lang: writing.lang, count, neighbours }) : [];
+    const chips = secret ? [] : chipsFor(sources, open, { lang: writing.lang, count, neighbours });
     return chips.map((chip) => ({ chip, face: chipFace(open, chip, optionsOf(writing)), caret: open.caret }));
   }
 
@@ -109,6 +118,7 @@ export function createWriter({
     const state = store.getState();
     const before = startsAWord(edit) ? openMessage(state) : state.message;
     const edited = applyEdit(before, withConversion(edit, state), optionsOf(state));
+    if (edited.text.length > LONGEST_TEXT) return onTooLong?.();
     // One Undo brings back the message that a new one has taken the place of.
     const after = before === state.message ? edited : remember(state.message, edited);
     update({ message: after, keys, finished: false });
@@ -117,6 +127,7 @@ export function createWriter({
 
   return {
     store,
+    secret,
     edit: (edit: Edit) => apply(edit),
 
     press(key: Key) {
@@ -157,7 +168,7 @@ export function createWriter({
       if (store.getState().keys !== START_KEYS) update({ keys: START_KEYS });
     },
 
-    showCursorKeys: (cursorKeys: boolean) => update({ cursorKeys }),
+    showCursorKeys: (cursorKeys: boolean) => update({ cursorKeys, keys: afterChip(store.getState().keys) }),
     setFinished: (value: boolean) =>
       update({ finished: value, keys: afterChip(store.getState().keys), cursorKeys: false }),
     /** Asks for the chips again, because their sources have changed. */

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, useTextStyle, type Box } from '@/components/ui';
 import { graphemes } from '@/lib/text';
+import { hasCandidates } from '@/services/talk';
 import { corner, fittedSize, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -15,7 +16,7 @@ interface Props extends Box {
 
 /** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
 const LONGEST = 48;
-/** Words on slips wider than this grow with them, by up to a third. */
+/** Words on slips wider than this grow with them, by up to a third. Han characters always need it. */
 const ROOMY_SLIP = 130;
 const MOST_GROWTH = 4 / 3;
 
@@ -34,7 +35,8 @@ export function Slip({ word, lang, hint, lit, width, height }: Props) {
   const size = fittedSize(shown, {
     width: width - space.sm,
     height: height - space.xs - (hint ? space.md : 0),
-    largest: fontSize * Math.min(MOST_GROWTH, Math.max(1, width / ROOMY_SLIP)),
+    largest:
+      fontSize * (hasCandidates(lang) ? MOST_GROWTH : Math.min(MOST_GROWTH, Math.max(1, width / ROOMY_SLIP))),
     leading: lineHeight / fontSize,
     maxLines: Infinity,
   });

@@ -49,7 +49,7 @@ export function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
   const inset = gap + outlineWidth * 2;
   const hintSize = hint ? Math.min(props.largest * HINT_SHARE, height / 4) : 0;
   const iconSize = icon
-    ? Math.min(Math.max(size.icon, props.largest * CONTROL_SHARE), width - inset, height / 2)
+    ? Math.min(Math.max(size.icon, props.largest * (face ? CONTROL_SHARE : 1)), width - inset, height / 2)
     : 0;
   const faceSize = fittedSize(face ?? '', {
     width: width - inset - (control ? space.xs : 0),
@@ -62,7 +62,7 @@ export function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
   return (
     <View style={[styles.face, edge, { margin: gap / 2, backgroundColor, boxShadow: shadow.key }]}>
       {hint !== undefined && (
-        <Text preset="key" size={hintSize} color={color} style={{ lineHeight: hintSize }}>
+        <Text preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 2 }}>
           {hint}
         </Text>
       )}

@@ -37,6 +37,8 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
   /** The last message that the field itself made. Setting its selection then would end a composition. */
   const [ownMessage, setOwnMessage] = useState<Message | null>(null);
 
+  const supersededCaret = useRef<number | null>(null);
+
   const selection = useMemo(() => {
     if (finished) return { start: 0, end: message.text.length };
     return message === ownMessage ? undefined : { start: message.caret, end: message.caret };
@@ -44,11 +46,11 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
 
   useEffect(() => {
     if (!active) return;
-    // A chip or a button takes the focus in a browser, and typing has to go on.
+    // Whoever picks a chip or changes the language is about to type on.
     const focus = () => field.current?.focus();
     focus();
     return writer.store.subscribe((now, before) => {
-      if (now.message !== before.message || now.lang !== before.lang || now.keys !== before.keys) focus();
+      if (now.message !== before.message || now.lang !== before.lang) focus();
     });
   }, [active, writer]);
 
@@ -59,13 +61,16 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
     writer.edit(editFromField(nativeEvent.text, { ...writer.store.getState(), tidies }));
     const next = writer.store.getState().message;
     if (next.text === nativeEvent.text) setOwnMessage(next);
+    else supersededCaret.current = nativeEvent.text.length - (next.text.length - next.caret);
   }
 
   function select({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
     const now = writer.store.getState();
-    // A phone may report the caret before the text that moved it, or again as the message is selected.
-    if (selection.end === now.message.caret || selection.end > now.message.text.length) return;
-    if (now.finished && selection.start !== selection.end) return;
+    // A phone may report the caret of a text that is still to come, or of one that has been tidied since.
+    const outOfStep = selection.end > now.message.text.length || selection.end === supersededCaret.current;
+    supersededCaret.current = null;
+    const moved = now.finished ? selection.start === selection.end : selection.end !== now.message.caret;
+    if (outOfStep || !moved) return;
     writer.edit({ type: 'moveTo', position: selection.end });
     setOwnMessage(writer.store.getState().message);
   }

@@ -14,11 +14,10 @@ import { useGeometry } from './useGeometry';
 interface Props extends Ruling {
   writer: Writer;
   label: string;
-  secret?: boolean;
 }
 
 /** The message as Sayleaf draws it. It is no text field, whose focus would cut a phone's switches off. */
-export function MessageText({ writer, label, secret, fontSize, lineHeight, room }: Props) {
+export function MessageText({ writer, label, fontSize, lineHeight, room }: Props) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const { message, lang, finished } = useStore(writer.store);
@@ -44,7 +43,7 @@ export function MessageText({ writer, label, secret, fontSize, lineHeight, room 
   }
 
   const { caret, composing } = message;
-  const text = secret ? '•'.repeat(message.text.length) : message.text;
+  const text = writer.secret ? '•'.repeat(message.text.length) : message.text;
   // What has been said looks selected, because the next word takes its place.
   const said = finished && { backgroundColor: colors.chip, color: colors.onChip };
   return (

@@ -19,7 +19,8 @@ interface Props {
   children(ruling: Ruling): ReactNode;
 }
 
-const LEAST_LEADING = 1.5;
+const LEAST_LINE_GAP = 14;
+const SHARE_FOR_TWO_LINES = 2 / 3;
 const TABLET_GROWTH = 1.25;
 
 const Rules = memo(function Rules({ lineHeight, room }: Omit<Ruling, 'fontSize'>) {
@@ -41,10 +42,12 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
 
   const height = box?.height ?? tools.length * size.target;
   const room = height - space.xs - outlineWidth * 2;
-  const leading = Math.max(LEAST_LEADING, text.lineHeight / text.fontSize);
-  // However large the text, one whole line shows.
+  const leading = Math.max(1 + LEAST_LINE_GAP / text.fontSize, text.lineHeight / text.fontSize);
+  const wanted = text.fontSize * (tablet ? TABLET_GROWTH : 1);
+  const oneLine = box ? room / leading : Infinity;
+  // One whole line always shows, and large text gives up a little of its size for a second.
   const fontSize = Math.floor(
-    Math.min(text.fontSize * (tablet ? TABLET_GROWTH : 1), box ? room / leading : Infinity),
+    Math.min(wanted, oneLine / 2 >= wanted * SHARE_FOR_TWO_LINES ? oneLine / 2 : oneLine),
   );
   const lineHeight = Math.floor(fontSize * leading);
   const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));

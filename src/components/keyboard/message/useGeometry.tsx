@@ -20,15 +20,19 @@ export function useGeometry(
   return {
     area: {
       ref: area,
-      onTouchStart: ({ nativeEvent: { pageX, pageY } }) =>
+      // The control under the finger keeps the touch to itself, so this only looks on.
+      onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
         area.current?.measure((_x, _y, _width, _height, left, top) => {
           const position = positionIn(lines.current, { x: pageX - left, y: pageY - top }, direction);
           touched.current = position > caret ? position - 1 : position;
-        }),
+        });
+        return false;
+      },
     },
     text: {
       onTextLayout({ nativeEvent }) {
         lines.current = nativeEvent.lines;
+        touched.current = null;
         reveal(lineOf(nativeEvent.lines, caret));
       },
     },

@@ -37,6 +37,7 @@ export function useGeometry(
   const touched = useRef<{ x: number; y: number } | null>(null);
 
   useEffect(() => {
+    touched.current = null;
     // By then the page is laid out anyway.
     const frame = requestAnimationFrame(() => {
       if (mark.current) reveal(Math.floor((mark.current.offsetTop + look.fontSize / 2) / look.lineHeight));
@@ -44,6 +45,11 @@ export function useGeometry(
     return () => cancelAnimationFrame(frame);
   }, [message, look.fontSize, look.lineHeight, reveal]);
 
+  // Only at the end can it take up room, and there it must, or an empty last line would have no height.
+  const stroke =
+    message.caret === message.text.length
+      ? { borderInlineEnd: `${look.width}px solid ${look.color}`, marginInlineEnd: -look.width }
+      : { boxShadow: `0 0 0 ${look.width / 2}px ${look.color}` };
   const asField: object = { role: 'textbox', 'aria-readonly': true, 'aria-multiline': true };
   const directed: object = { dir: direction };
   return {
@@ -54,12 +60,7 @@ export function useGeometry(
         (touched.current = { x: nativeEvent.clientX, y: nativeEvent.clientY }),
     },
     text: directed,
-    mark: (
-      <span
-        ref={mark}
-        style={{ fontFamily: 'sans-serif', boxShadow: `0 0 0 ${look.width / 2}px ${look.color}` }}
-      />
-    ),
+    mark: <span ref={mark} style={{ position: 'relative', fontFamily: 'sans-serif', ...stroke }} />,
     takeTouch() {
       const point = touched.current;
       touched.current = null;

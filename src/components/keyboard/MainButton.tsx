@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  flex,
+  Icon,
+  Selectable,
+  Text,
+  useBox,
+  useTextStyle,
+  useWindowShape,
+  type IconName,
+} from '@/components/ui';
+import { corner, fittedSize, size, space, useTheme } from '@/theme';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  onSelect(): void;
+}
+
+const TABLET_GROWTH = 1.3;
+const SMALLEST_BESIDE_ICON = 15;
+
+/** The desk's main action. Its label fits itself to the button, so that Speak turning to Stop moves nothing. */
+export function MainButton({ label, icon, onSelect }: Props) {
+  const { colors } = useTheme();
+  const [box, onLayout] = useBox();
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'action' });
+  const largest = fontSize * (useWindowShape().tablet ? TABLET_GROWTH : 1);
+  const iconSize = Math.max(size.icon, largest);
+
+  const fittedBeside = (taken: number) =>
+    box
+      ? fittedSize(label, {
+          ...box,
+          width: box.width - taken - space.md,
+          largest,
+          leading: lineHeight / fontSize,
+          maxLines: 2,
+        })
+      : largest;
+  const besideIcon = fittedBeside(iconSize + space.sm);
+  const withIcon = besideIcon >= Math.min(largest, SMALLEST_BESIDE_ICON);
+
+  return (
+    <View style={styles.room} onLayout={onLayout}>
+      <Selectable
+        label={label}
+        onSelect={onSelect}
+        style={[styles.button, { backgroundColor: colors.accent }]}
+      >
+        {({ lit }) => {
+          const color = lit ? colors.onScanFill : colors.onAccent;
+          return (
+            <>
+              {withIcon && <Icon name={icon} size={iconSize} color={color} />}
+              <Text
+                preset="action"
+                size={withIcon ? besideIcon : fittedBeside(0)}
+                color={color}
+                align="center"
+                style={flex.shrink}
+              >
+                {label}
+              </Text>
+            </>
+          );
+        }}
+      </Selectable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: size.action },
+  button: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: corner.control,
+  },
+});

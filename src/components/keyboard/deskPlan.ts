@@ -1,0 +1,62 @@
+import { size, space } from '@/theme/tokens';
+
+export interface DeskNeeds {
+  window: { width: number; landscape: boolean; short: boolean; tablet: boolean };
+  /** What the tabs and the system leave of the window's height. */
+  height: number;
+  /** Of one row of buttons, with its gap. */
+  barHeight: number;
+  chipsHeight: number;
+  /** 0 with a system or Bluetooth keyboard. */
+  keyRows: number;
+  fewKeys: boolean;
+  sentence: boolean;
+  shortcuts: boolean;
+}
+
+const WIDE = 560;
+const KEY_HEIGHT = { cramped: 40, usual: 80, large: 112 };
+const SHEET_HEIGHT = {
+  oneLine: size.target + space.xs,
+  twoLines: size.target * 2 + space.xs,
+  ample: size.target * 5,
+};
+
+function shapeOf({ window: { width, landscape, short }, keyRows }: DeskNeeds) {
+  if (width < WIDE) return 'column';
+  if (keyRows === 0) return short ? 'wide' : 'column';
+  if (short) return 'panes';
+  return landscape ? 'wide' : 'column';
+}
+
+/**
+ * How the parts share a window: in a `column` when it is upright, with the actions beside the sheet when it
+ * is `wide`, and in two `panes` on a phone on its side. Short of height, the sentence suggestion gives way
+ * first, then the sheet goes down to one line, and last the keys shrink.
+ */
+export function planDesk(needs: DeskNeeds) {
+  const { window, barHeight, chipsHeight, keyRows } = needs;
+  const shape = shapeOf(needs);
+  const room = needs.height - space.lg;
+  const bars = barHeight * ((shape === 'wide' ? 0 : 1) + (needs.shortcuts ? 1 : 0));
+  const besideKeys = room - chipsHeight - keyRows * size.target;
+  const forSheet = (shape === 'panes' ? room : besideKeys) - bars;
+
+  const sentence = needs.sentence && (shape === 'wide' || forSheet - barHeight >= SHEET_HEIGHT.twoLines);
+  const lacking = Math.max(0, shape === 'panes' ? -besideKeys : SHEET_HEIGHT.oneLine - forSheet);
+  const largeKeys = window.tablet || needs.fewKeys;
+  return {
+    shape,
+    sentence,
+    tight: window.short || forSheet < SHEET_HEIGHT.ample,
+    sheet: {
+      flexGrow: 1,
+      flexBasis: forSheet >= SHEET_HEIGHT.twoLines ? SHEET_HEIGHT.twoLines : SHEET_HEIGHT.oneLine,
+    },
+    keys: {
+      flexGrow: largeKeys ? 3 : 1.5,
+      flexBasis: Math.max(keyRows * KEY_HEIGHT.cramped, keyRows * size.target - lacking),
+      maxHeight: keyRows * (largeKeys ? KEY_HEIGHT.large : KEY_HEIGHT.usual),
+    },
+  } as const;
+}

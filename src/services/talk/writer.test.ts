@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { startTalking } from '@test/talk';
+
+import { editFromField, typeStroke } from '.';
+
+describe('chips', () => {
+  test('the word that was offered is inserted, although another letter came first', async () => {
+    const app = await startTalking();
+    app.type('thank y');
+    const offer = app.writer.store.getState().offers.find(({ face }) => face === 'you')!;
+    app.type('e');
+    app.writer.pick(offer);
+    expect(app.text()).toBe('Thank you ');
+  });
+
+  test('nothing learned in one language is offered in the other', async () => {
+    const app = await startTalking({ langs: ['en', 'sv'] });
+    app.type('zorbleflux');
+    await app.speak();
+    app.type('zorbl');
+    expect(app.chips()).toContain('Zorbleflux');
+    app.languages.toggle();
+    expect(app.text()).toBe('Zorbl');
+    expect(app.chips()).not.toContain('Zorbleflux');
+  });
+
+  test('an abbreviation is offered first, as a whole word, in its language and on ten-key too', async () => {
+    const app = await startTalking({ langs: ['en', 'sv'] });
+    const fields = { use: 'abbreviation', lang: 'en', from: 'hru', to: 'How are you?' } as const;
+    await app.library.save([{ kind: 'substitution', id: crypto.randomUUID(), fields }]);
+    app.type('thru');
+    expect(app.chips()).not.toContain(fields.to);
+    app.type(' hru');
+    app.languages.toggle();
+    expect(app.chips()).not.toContain(fields.to);
+    app.languages.toggle();
+    expect(app.chips()[0]).toBe(fields.to);
+    app.pick(fields.to);
+    app.press('tenKey', 'ghi', 'pqrs', 'tuv');
+    app.pick(fields.to);
+    expect(app.text()).toBe('Thru How are you? How are you? ');
+  });
+
+  test('a password gets no chips, capitals or spaces', async () => {
+    const { talk } = await startTalking();
+    const writer = talk.newWriter({ lang: 'en', plain: true, secret: true });
+    for (const text of 'th.e') writer.edit({ type: 'key', text });
+    expect(writer.store.getState()).toMatchObject({ message: { text: 'th.e' }, offers: [] });
+  });
+});
+
+describe('unfinished input', () => {
+  test('ten-key resolves a word, and spells one that it does not know', async () => {
+    const app = await startTalking();
+    app.press('tenKey', 'ghi', 'def', 'jkl', 'jkl', 'mno', 'space');
+    app.press('tenKey', 'spell', 'wxyz', 'z', 'pqrs', 'q', 'space', 'wxyz', 'mno', 'tuv');
+    await app.speak();
+    expect(app.said()).toEqual(['Hello zq you']);
+  });
+
+  test('the space bar takes the first pinyin candidate, and a digit any other', async () => {
+    const app = await startTalking({ langs: ['zh'] });
+    app.type('wo shi');
+    const second = app.chips()[1];
+    typeStroke(app.writer, { key: '2' });
+    expect(app.text()).toBe(`我${second}`);
+  });
+
+  test('Speak and the toggle keep it as it was typed', async () => {
+    const app = await startTalking({ langs: ['ja', 'en'] });
+    app.type('mizu');
+    await app.speak();
+    expect(app.said()).toEqual(['みず']);
+    app.type('hon');
+    app.languages.toggle();
+    expect(app.text()).toBe('ほん');
+  });
+});
+
+describe('a real keyboard', () => {
+  test('moves, deletes and undoes as in any field, and leaves other shortcuts to the browser', async () => {
+    const { writer, type, text } = await startTalking();
+    type('one two three');
+    const strokes = [
+      { key: 'Backspace', ctrlKey: true },
+      { key: 'Home' },
+      { key: 'ArrowRight' },
+      { key: 'Delete' },
+    ];
+    for (const stroke of [...strokes, { key: '@', ctrlKey: true, altKey: true }]) typeStroke(writer, stroke);
+    expect(text()).toBe('O@e two ');
+    typeStroke(writer, { key: 'z', metaKey: true });
+    expect(text()).toBe('Oe two ');
+    expect([{ key: 'r', ctrlKey: true }, { key: 'Tab' }].map((stroke) => typeStroke(writer, stroke))).toEqual(
+      [false, false],
+    );
+  });
+
+  test('whatever a composing keyboard makes of its field is taken exactly', async () => {
+    const { writer, text } = await startTalking();
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), fc.boolean(), (typed, finished) => {
+        writer.setFinished(finished);
+        writer.edit(editFromField(typed, { ...writer.store.getState(), tidies: 'nothing' }));
+        expect(text()).toBe(typed);
+      }),
+    );
+  });
+
+  test('a full stop from the system keyboard closes up to the chip before it', async () => {
+    const app = await startTalking();
+    app.type('thank y');
+    app.pick('you');
+    app.writer.edit(editFromField('Thank you .', { ...app.writer.store.getState(), tidies: 'spaces' }));
+    expect(app.text()).toBe('Thank you. ');
+  });
+});
+
+test('the Bluetooth keyboard belongs to the device, and never enters the synced profile', async () => {
+  const app = await startTalking();
+  await app.keyboardType.set('numeric10');
+  await app.keyboardType.set('bluetooth');
+  expect([app.keyboardType.getState(), app.library.settings('profile').keyboardType]).toEqual([
+    'bluetooth',
+    'numeric10',
+  ]);
+
+  const other = await startTalking();
+  await other.library.saveSettings('profile', { keyboardType: 'bluetooth' });
+  expect(other.keyboardType.getState()).toBe('qwerty');
+});
