@@ -33,12 +33,14 @@ async function describe(source: Package) {
 }
 
 /** What the app's own reader makes of a file, with nothing stored. */
-export async function describePackage(name: string, blob: Blob) {
+export async function describePackage(name: string, blob: Blob, explain?: (where: string) => void) {
   try {
     return await describe(await openPackage(pickedBlob(name, blob)));
   } catch (error) {
     const refusal = refusalOf(error);
     if (!refusal) throw error;
+    if (refusal.file)
+      explain?.(`The fault is in ${refusal.file}${refusal.row ? `, row ${refusal.row}` : ''}.`);
     return { refused: refusal.reason };
   }
 }

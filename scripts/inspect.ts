@@ -8,7 +8,7 @@ async function main([given, ...extra]: string[]) {
   // npm runs a script from the project's root, wherever it was called from.
   const path = resolve(process.env.INIT_CWD ?? '.', given);
   if (!statSync(path, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file at ${path}`);
-  console.log(JSON.stringify(await describePackage(basename(path), await openAsBlob(path))));
+  console.log(JSON.stringify(await describePackage(basename(path), await openAsBlob(path), console.error)));
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

@@ -2,13 +2,13 @@ import type { Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, useAttempt, useSystemUiWarning } from '@/components/ui';
+import { Button, EmptyState, flex, Row, Screen, useAttempt, useSystemUiWarning } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { Outcome, Personal } from '@/services/backup';
 import { createLongJob, type LongJob } from '@/stores/longJob';
 
 import { JobProgress, StoppageNote, useJobState } from './JobProgress';
-import { OutcomeReport } from './OutcomeReport';
+import { LimitsNote, OutcomeReport } from './OutcomeReport';
 
 interface Props {
   /** Chooses the wording only. What happens depends on the file. */
@@ -66,20 +66,22 @@ export function ImportScreen({ purpose = 'import', back, onShowPhrases, incoming
   const footer = running ? (
     <Button key="cancel" label={t('common.cancel')} onSelect={job.cancel} />
   ) : (
-    <>
+    <Row wrap>
       {succeeded && (
         <Button
           tone="primary"
+          style={flex.grow}
           label={t('transfer.report.show')}
           onSelect={() => onShowPhrases(categories.length === 1 ? categories[0].id : null)}
         />
       )}
       <Button
         tone={succeeded ? 'secondary' : 'primary'}
+        style={flex.grow}
         label={t('transfer.chooseFile')}
         onSelect={() => void attempt(choose)}
       />
-    </>
+    </Row>
   );
 
   return (
@@ -94,7 +96,9 @@ export function ImportScreen({ purpose = 'import', back, onShowPhrases, incoming
       ) : result ? (
         <OutcomeReport outcome={result} />
       ) : purpose === 'import' ? (
-        <EmptyState icon="import" title={t('transfer.import.heading')} body={t('transfer.import.body')} />
+        <EmptyState icon="import" title={t('transfer.import.heading')} body={t('transfer.import.body')}>
+          <LimitsNote />
+        </EmptyState>
       ) : (
         <EmptyState icon="restore" title={t('transfer.restore.detail')} body={t('transfer.restore.body')} />
       )}

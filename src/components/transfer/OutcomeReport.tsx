@@ -1,11 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/ui';
+import { Callout, Text } from '@/components/ui';
 import type { Outcome, RestoreReport } from '@/services/backup';
 import type { Refusal, Remark, Report } from '@/services/import';
+import { GB, LIMITS } from '@/services/import/limits';
 
 import { Receipt, ReceiptLine } from './Receipt';
 import { describePlace, Remarks } from './Remarks';
+
+export function LimitsNote() {
+  const { t } = useTranslation();
+  return (
+    <Text preset="caption" tone="softInk" align="center">
+      {t('transfer.import.limits', { phrases: LIMITS.phrases, gigabytes: LIMITS.unpackedBytes / GB })}
+    </Text>
+  );
+}
 
 function Skipped({ remarks }: { remarks: readonly Remark[] }) {
   const { t } = useTranslation();
@@ -68,7 +78,9 @@ function Refused({ reason, skipped = [], ...place }: Refusal) {
         title={t('transfer.refused.title')}
         subject={describePlace(place, t)}
         advice={t(`transfer.refused.${advice}`)}
-      />
+      >
+        {reason === 'too_large' && <LimitsNote />}
+      </Receipt>
       <Skipped remarks={skipped} />
     </>
   );

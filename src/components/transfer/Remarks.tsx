@@ -7,11 +7,9 @@ import {
   Column,
   flex,
   Heading,
-  Icon,
   ListRow,
   PagedRows,
   rowStyles,
-  RowWording,
   Sheet,
   Text,
   type IconName,
@@ -50,24 +48,25 @@ export function Remarks({ heading, icon, remarks }: Props) {
       <Heading>{heading}</Heading>
       <PagedRows
         items={rows}
-        renderItem={({ key, reason, folded, ...place }) =>
-          folded > 0 ? (
+        pageSize={MOST_UNFOLDED}
+        renderItem={({ key, reason, folded, ...place }) => {
+          const why = t(`transfer.reasons.${reason}`);
+          const [title, detail] =
+            folded > 0
+              ? [why, t('transfer.report.seeAll', { total: folded })]
+              : [describePlace(place, t), why];
+          // Every row is a control, so that a scan or a keyboard brings it into view and reads it out.
+          return (
             <ListRow
               key={key}
-              title={t(`transfer.reasons.${reason}`)}
-              detail={t('transfer.report.seeAll', { total: folded })}
               icon={icon}
+              title={title}
+              detail={detail}
+              cue={`${title}\n${detail}`}
               onSelect={() => setOpened(reason)}
             />
-          ) : (
-            <View key={key} style={rowStyles.row}>
-              <Icon name={icon} />
-              <View style={flex.fill}>
-                <RowWording title={describePlace(place, t)} detail={t(`transfer.reasons.${reason}`)} />
-              </View>
-            </View>
-          )
-        }
+          );
+        }}
       />
       {opened && (
         <Sheet title={t(`transfer.reasons.${opened}`)} onClose={() => setOpened(null)}>

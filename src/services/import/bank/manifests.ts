@@ -21,18 +21,16 @@ interface Manifest {
 
 function parseManifest(text: string, entry: Entry, find: FindFile): Manifest | null {
   const file = entry.path;
-  const listed = /^\s*[[{]/.test(text) ? jsonRows(text, file) : null;
-  const table = listed
-    ? { rows: listed, guessed: false }
-    : /\.json$/i.test(file)
-      ? null
-      : tableRows(text, file);
+  const isJson = /\.json$/i.test(file);
+  const listed = isJson || /^\s*[[{]/.test(text) ? jsonRows(text, file) : null;
+  const table = listed || isJson ? { rows: listed ?? [], guessed: false } : tableRows(text, file);
   if (!table || table.rows.length === 0) return null;
   if (table.rows.length > LIMITS.phrases) refuse('too_large');
 
   const rows = table.rows.map((row) => ({ ...row, match: find(row.file, folderOf(file)) }));
   const files = new Set(rows.map(({ match }) => match).filter((match) => typeof match !== 'string'));
-  // A read-me may mention a recording in passing.
+  // A recorder's own data may list paths, and a read-me may mention a recording in passing.
+  if (files.size === 0 && rows.every((row) => row.text + row.label === '')) return null;
   if (table.guessed && files.size * 2 <= rows.length) return null;
   if (text.includes('\ufffd')) refuse('not_unicode', { file });
   return { entry, rows, files, guessed: table.guessed };

@@ -61,6 +61,7 @@ describe('manifests as people write them', () => {
     ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
     ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ["Excel's separator line", `sep=;\n${CLEAN.replaceAll(',', ';')}`],
+    ['a space after each comma', 'text, file\n"Hello there", "a.wav"\nThank you, b.wav'],
     ['many blank rows first', `${',,\n'.repeat(30)}${CLEAN}`],
     [
       'the earliest listed column name',
@@ -86,6 +87,7 @@ describe('manifests as people write them', () => {
     ['list.csv', 'a.wav,Hi,Hello there\nb.wav,Ta,Thank you'],
     ['list.csv', 'file,speaker\na.wav,Me\nb.wav,Me'],
     ['list.xlsx', 'PK'],
+    ['recorder.json', '[{"path": "cover.png"}]'],
   ])('an unclear %s is named in the report, and file names are used', async (file, list) => {
     const result = await read({ [file]: list });
     expect(spoken(result)).toEqual(['a.wav: a', 'b.wav: b']);
@@ -105,6 +107,7 @@ describe('manifests as people write them', () => {
 
   test.each([
     ['list.json', '[{"file": "a.wav", "text": "Hello"},]'],
+    ['list.json', '// Mine\n[{"file": "a.wav", "text": "Hello"}]'],
     ['list.csv', 'file,text\na.wav,"Hello\nb.wav,Thanks'],
   ])('a broken %s is refused rather than misread', async (name, list) => {
     expect(await read({ [name]: list })).toEqual({ refused: 'damaged' });
@@ -122,6 +125,7 @@ describe('manifests as people write them', () => {
   test('too many rows, or too large a manifest, is refused', async () => {
     const refused = { refused: 'too_large' };
     expect(await read({ 'l.csv': `file,text\n${'a.wav,x\n'.repeat(20_001)}` })).toEqual(refused);
+    expect(await read({ 'l.csv': CLEAN + '\n'.repeat(2e6) })).toEqual(refused);
     expect(await read({ 'l.csv': CLEAN + ' '.repeat(17e6) })).toEqual(refused);
   });
 });

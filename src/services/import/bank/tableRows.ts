@@ -10,6 +10,10 @@ const DELIMITERS = [',', ';', '\t'];
 
 /** The header is among this many rows, which passes over titles and Excel's `sep=` line. */
 const TOP_ROWS = 10;
+const TOP_CHARACTERS = 100_000;
+
+/** A spreadsheet can save every one of its 1,048,576 rows, however empty. */
+const MAX_LINES = 1_100_000;
 
 interface Line {
   cells: string[];
@@ -19,9 +23,10 @@ interface Line {
 interface Layout {
   delimiter: string;
   columns: Columns;
-  /** The first data line, and how many cells a line should have. */
+  /** The first line of data. */
   start: number;
-  width: number;
+  /** The header's cells, or else the first line's. */
+  pattern: string[];
   guessed: boolean;
 }
 
@@ -43,7 +48,7 @@ function headedLayout(top: readonly Line[], delimiter: string): Layout | null {
   for (const [at, { cells }] of top.entries()) {
     const columns = columnsOf(cells);
     if (columns.file >= 0 && (columns.text >= 0 || columns.label >= 0)) {
-      return { delimiter, columns, start: at + 1, width: cells.length, guessed: false };
+      return { delimiter, columns, start: at + 1, pattern: cells, guessed: false };
     }
   }
   return null;
@@ -66,27 +71,41 @@ function bareLayout(top: readonly Line[], delimiter: string): Layout | null {
   const clear = worded.length === 1 || (worded.length === 2 && worded[1] < file);
   if (!clear || /[;\t]/.test(cells[file])) return null;
   const columns = { file, text: worded.at(-1) ?? -1, label: worded.at(-2) ?? -1 };
-  return { delimiter, columns, start, width: cells.length, guessed: true };
+  return { delimiter, columns, start, pattern: cells, guessed: true };
 }
 
-function rowOf({ cells }: Line, { columns, width, delimiter }: Layout): Row {
+/** In a list typed with a space after every comma, that space would hide the start of a quoted cell. */
+function closeUpQuotes(text: string, { pattern, delimiter }: Layout): string {
+  if (!pattern.slice(1).every((cell) => cell.startsWith(' '))) return text;
+  return text.replace(new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+}
+
+function rowOf({ cells }: Line, { columns, pattern, delimiter }: Layout): Row {
   const cell = (at: number) => tidyText(cells[at] ?? '');
   // Someone typing the list by hand does not quote the commas in a last column of text.
   const rest = cells.slice(columns.text, cells.findLastIndex((each) => each.trim() !== '') + 1);
-  const text = columns.text === width - 1 ? tidyText(rest.join(delimiter)) : cell(columns.text);
+  const text = columns.text === pattern.length - 1 ? tidyText(rest.join(delimiter)) : cell(columns.text);
   return { file: cell(columns.file), text, label: cell(columns.label) };
 }
 
 /** Null if the text is not a table of recordings. */
 export function tableRows(written: string, file: string): { rows: Row[]; guessed: boolean } | null {
   const text = written.replace(/\r\n?/g, '\n');
-  const tops = DELIMITERS.map((delimiter) => ({ delimiter, top: linesOf(text, delimiter, TOP_ROWS) }));
+  const tops = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    top: linesOf(text.slice(0, TOP_CHARACTERS), delimiter, TOP_ROWS),
+  }));
   const layout = [headedLayout, bareLayout]
     .flatMap((find) => tops.map(({ top, delimiter }) => find(top, delimiter)))
     .find((found) => found !== null);
   if (!layout) return null;
+  if (text.split('\n', MAX_LINES).length === MAX_LINES) refuse('too_large');
 
-  const lines = linesOf(text, layout.delimiter, layout.start + LIMITS.phrases + 1).slice(layout.start);
+  const lines = linesOf(
+    closeUpQuotes(text, layout),
+    layout.delimiter,
+    layout.start + LIMITS.phrases + 1,
+  ).slice(layout.start);
   // A quotation mark that is not closed swallows the rows after it.
   const broken = lines.findIndex(({ badQuotes }) => badQuotes);
   if (broken >= 0) refuse('damaged', { file, row: broken + 1 });

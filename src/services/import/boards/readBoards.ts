@@ -1,4 +1,5 @@
 import { createFileFinder } from '../fileFinder';
+import { LIMITS } from '../limits';
 import { parseEach } from '../package';
 import { baseName, folderOf } from '../paths';
 import { refuse } from '../refusal';
@@ -10,11 +11,16 @@ import { boardSchema, indexSchema } from './schema';
 
 const isBoardFile = ({ path }: Entry) => /\.obf$/i.test(path);
 
-function parseBoard(text: string, entry: Entry) {
-  const json = parseJson(text);
-  if (!isObject(json)) return isBoardFile(entry) ? refuse('damaged', { file: entry.path }) : null;
-  if (!isBoardFile(entry) && !Array.isArray(json.buttons)) return null;
-  return { entry, board: boardSchema.parse(json) };
+function parseBoards(source: Package, entries: readonly Entry[]) {
+  let buttons = 0;
+  return parseEach(source, entries, (text, entry) => {
+    const json = parseJson(text);
+    if (!isObject(json)) return isBoardFile(entry) ? refuse('damaged', { file: entry.path }) : null;
+    if (Array.isArray(json.buttons)) buttons += json.buttons.length;
+    else if (!isBoardFile(entry)) return null;
+    if (buttons > LIMITS.buttons) refuse('too_large');
+    return { entry, board: boardSchema.parse(json) };
+  });
 }
 
 async function readIndex(source: Package) {
@@ -41,7 +47,7 @@ export async function readBoards(source: Package): Promise<Draft | null> {
   const indexed = [index?.root, ...(index?.paths?.boards?.values() ?? [])].flatMap(
     (path) => locate(path) ?? [],
   );
-  const boards = await parseEach(source, [...new Set([...indexed, ...files])], parseBoard);
+  const boards = await parseBoards(source, [...new Set([...indexed, ...files])]);
   if (boards.length === 0) return null;
 
   const draft: Draft = { format: 'boards', categories: [], skipped: [], warnings: [], unlisted: [] };
