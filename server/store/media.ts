@@ -1,5 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, lt, not, or, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { refusal } from '../refusal';
 import { lockAccount } from './accounts';
@@ -7,22 +6,53 @@ import { inTransaction, type Database, type Transaction } from './database';
 import { media, records } from './schema';
 import type { MediaStore } from './types';
 
-/** Tombstones count, so that a deleted phrase can be restored with its recording. */
-const NEEDED = sql`exists (
-  select from (select account_id, unnest(media_keys) as key from ${records}) as needed
-  where needed.account_id = ${media.accountId} and needed.key = ${media.key})`;
+const USE = { key: media.key, unusedSince: media.unusedSince };
+
+/** One parameter for all the keys, since a statement may have only so many. */
+const named = (accountId: string, keys: string[]) =>
+  and(eq(media.accountId, accountId), sql`${media.key} = any(${sql.param(keys)})`);
+
+const keysOf = (files: { key: string }[]) => files.map(({ key }) => key);
+
+async function mark(
+  tx: Transaction,
+  accountId: string,
+  files: { key: string }[],
+  unusedSince: number | null,
+) {
+  if (files.length > 0)
+    await tx
+      .update(media)
+      .set({ unusedSince })
+      .where(named(accountId, keysOf(files)));
+}
 
 async function keep(tx: Transaction, accountId: string, keys: string[]) {
   if (!(await lockAccount(tx, accountId))) throw refusal('signedOut');
-  const named = and(eq(media.accountId, accountId), inArray(media.key, keys));
-  const held = await tx.select({ key: media.key, unusedSince: media.unusedSince }).from(media).where(named);
-  if (held.some(({ unusedSince }) => unusedSince !== null)) {
-    await tx
-      .update(media)
-      .set({ unusedSince: null })
-      .where(and(named, isNotNull(media.unusedSince)));
-  }
-  return held.map(({ key }) => key);
+  const held = await tx.select(USE).from(media).where(named(accountId, keys));
+  const marked = held.filter(({ unusedSince }) => unusedSince !== null);
+  await mark(tx, accountId, marked, null);
+  return keysOf(held);
+}
+
+async function sweep(tx: Transaction, accountId: string, unusedBefore: number, now: number) {
+  // Under the lock, no record can start to need a file while it is being removed.
+  await lockAccount(tx, accountId);
+  const held = await tx.select(USE).from(media).where(eq(media.accountId, accountId));
+  // Tombstones count, so that a deleted phrase can be restored with its recording.
+  const references = await tx
+    .select({ key: sql<string>`unnest(${records.mediaKeys})` })
+    .from(records)
+    .where(eq(records.accountId, accountId));
+  const needed = new Set(keysOf(references));
+
+  const neededAgain = held.filter(({ key, unusedSince }) => needed.has(key) && unusedSince !== null);
+  const unused = held.filter(({ key }) => !needed.has(key));
+  const newlyUnused = unused.filter(({ unusedSince }) => unusedSince === null);
+  const expired = unused.filter(({ unusedSince }) => unusedSince !== null && unusedSince < unusedBefore);
+  await mark(tx, accountId, neededAgain, null);
+  await mark(tx, accountId, newlyUnused, now);
+  if (expired.length > 0) await tx.delete(media).where(named(accountId, keysOf(expired)));
 }
 
 export const mediaStore = (db: Database): MediaStore => ({
@@ -49,27 +79,8 @@ export const mediaStore = (db: Database): MediaStore => ({
   keep: (accountId, keys) => inTransaction(db, (tx) => keep(tx, accountId, keys)),
 
   async purgeUnused(unusedBefore, now) {
-    const neededAgain = and(NEEDED, isNotNull(media.unusedSince));
-    const unnoticed = isNull(media.unusedSince);
-    const expired = lt(media.unusedSince, unusedBefore);
-    const owners = () => db.select({ id: media.accountId }).from(media);
-    const affected = await union(
-      owners().where(neededAgain),
-      owners().where(and(not(NEEDED), or(unnoticed, expired))),
-    );
-
-    for (const { id } of affected) {
-      // Under the account's lock, no record can start to need a file while it is being removed.
-      await inTransaction(db, async (tx) => {
-        await lockAccount(tx, id);
-        const owned = eq(media.accountId, id);
-        await tx.update(media).set({ unusedSince: null }).where(and(owned, neededAgain));
-        await tx.delete(media).where(and(owned, expired));
-        await tx
-          .update(media)
-          .set({ unusedSince: now })
-          .where(and(owned, unnoticed, not(NEEDED)));
-      });
+    for (const { id } of await db.selectDistinct({ id: media.accountId }).from(media)) {
+      await inTransaction(db, (tx) => sweep(tx, id, unusedBefore, now));
     }
   },
 });
