@@ -26,6 +26,7 @@ export default defineConfig({
     baseURL: APP_URL ?? `http://localhost:${PORT}`,
     // Only the offline tests need the worker, and it stores the whole app for every new context.
     serviceWorkers: 'block',
+    actionTimeout: 40_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     launchOptions: chromiumOptions(),

@@ -5,13 +5,16 @@ import { generateSW } from 'workbox-build';
 
 const DIST = 'dist';
 
+/** The web app talks to the server that serves it, whatever address .env holds for phones. */
+const OWN_ORIGIN = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' };
+
 function exportApp() {
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', DIST],
     {
       stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...OWN_ORIGIN },
     },
   );
 }

@@ -29,3 +29,6 @@ export { useAttempt, useEditableSettings } from './useAttempt';
 export { useBox, type Box } from './useBox';
 export { useFormat } from './useFormat';
 export { Remark } from './Remark';
+export { RowWithAction } from './RowWithAction';
+export { useLoaded } from './useLoaded';
+export { useRowsThatFit } from './useRowsThatFit';
