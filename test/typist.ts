@@ -4,7 +4,6 @@ import {
   afterChip,
   applyEdit,
   EMPTY_MESSAGE,
-  plainCandidates,
   pressKey,
   START_KEYS,
   typesCapital,
@@ -104,8 +103,7 @@ function attempt(start: Progress, strokes: string[], target: string, desk: Desk)
   const { message } = progress;
   if (reach(message, target) > done) return progress;
   if (message.composing === 0) return null;
-  const candidates = [...(desk.candidates?.(message) ?? []), ...plainCandidates(message, desk.lang)];
-  return takeBest(progress, candidates, target, done, desk);
+  return takeBest(progress, desk.candidates?.(message) ?? [], target, done, desk);
 }
 
 function advance(progress: Progress, target: string, desk: Desk): Progress | null {

@@ -10,4 +10,4 @@ export { chipFace } from './message/chips';
 export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Message } from './message/types';
 export { canUndo, remember } from './message/undo';
-export { inputOf, plainCandidates } from './message/unfinished';
+export { inputOf } from './message/unfinished';

@@ -37,10 +37,14 @@ const plainOf = (letter: string) => searchFold(letter)[0];
 
 function faceOf(listed: string[], lang: LanguageTag): string {
   if (LANGUAGES[lang].composer === 'kana') return listed[0];
-  const plain = listed.map(plainOf);
-  const printed = listed.filter((letter, index) => /\p{L}/u.test(letter) && plain.indexOf(plain[index]) === index);
+  const plain = listed.map((letter) => fold(letter, lang));
+  const printed = listed.filter(
+    (letter, index) => /\p{L}/u.test(letter) && plain.indexOf(plain[index]) === index,
+  );
   return printed.length <= MOST_ON_A_FACE ? sample(printed, lang) : `${printed[0]}–${printed.at(-1)}`;
 }
+
+const letterByLetter = (face: string) => face.match(/\p{L}/gu)?.join(', ');
 
 function groupsOf(lang: LanguageTag): Group[] {
   const alphabet = ALPHABETS[lang];
@@ -69,7 +73,13 @@ export function tenKeyLayout(lang: LanguageTag): Layout {
 
   function pad(spelling: boolean): Layer {
     const keys = groups.map((group, index): Key => {
-      const key = { id: `group${index}`, face: group.face, hint: digitOf(index), width: 1 };
+      const key = {
+        id: `group${index}`,
+        face: group.face,
+        cue: letterByLetter(group.face),
+        hint: digitOf(index),
+        width: 1,
+      };
       if (spelling) return { ...key, kind: 'group', to: `spell${index}` };
       return { ...key, kind: 'group', edit: { type: 'press', letters: group.folded } };
     });

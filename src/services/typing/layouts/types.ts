@@ -25,6 +25,8 @@ export interface Key {
   name?: KeyName;
   /** Its name in the keyboard's own language. A key with neither name is called by its face. */
   spoken?: string;
+  /** What auditory preview says, where a voice would read the face as a word. */
+  cue?: string;
   /** Its share of the row. */
   width: number;
   /** It stands for a mode that is on. */

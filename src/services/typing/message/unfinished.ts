@@ -1,4 +1,4 @@
-import { capitalise, toKatakana } from '@/lib/text';
+import { capitalise } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 import { withoutDeadAccent } from '../composers/greek';
@@ -39,11 +39,4 @@ export function settle(message: Message): Message {
   if (message.composing === 0) return message;
   const { settled, unfinished } = splitUnfinished(message);
   return rewrite(message, settled + unfinished);
-}
-
-/** The spellings of unfinished kana that need no dictionary: hiragana and katakana. */
-export function plainCandidates(message: Message, lang: LanguageTag): { text: string; consumes: number }[] {
-  const { composing } = inputOf(message);
-  if (lang !== 'ja' || !composing) return [];
-  return [...new Set([composing, toKatakana(composing)])].map((text) => ({ text, consumes: text.length }));
 }
