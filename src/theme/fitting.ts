@@ -12,7 +12,8 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[سشصض]/, 1],
   [/\p{Script=Arabic}/u, 0.6],
   [/[\p{Script=Hebrew}\p{Script=Thai}]/u, 0.64],
-  [/\p{Script=Tamil}/u, 1],
+  [/[ணஹஸஷஊஔொோௌ]/, 1.7],
+  [/\p{Script=Tamil}/u, 1.02],
   [/\p{Mc}/u, 0.42],
   [/[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Gurmukhi}]/u, 0.72],
   [/\p{Script=Telugu}/u, 0.86],
@@ -20,6 +21,9 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[^\0-\u2dff]/u, 1.02],
 ];
 const OTHER_WIDTH = 0.66;
+/** Most Arabic letters grow a tail at the end of a word. */
+const ARABIC_TAIL = /(?![اأإآدذرزوؤژڑڈةه])\p{Script=Arabic}(?!\p{Script=Arabic})/gu;
+const TAIL_WIDTH = 0.42;
 const SMALLEST = 8;
 
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
@@ -27,7 +31,7 @@ const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
 
 /** About how wide the text is drawn, in ems. */
 export function widthInEms(text: string): number {
-  let width = 0;
+  let width = (text.match(ARABIC_TAIL)?.length ?? 0) * TAIL_WIDTH;
   for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
   return width;
 }

@@ -48,6 +48,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
     <Button
       key={digit}
       label={digit}
+      preset="heading"
       disabled={disabled}
       onSelect={() => press(digit)}
       style={[keyStyle, { backgroundColor: colors.raised }]}

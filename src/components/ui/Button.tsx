@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, size, space, useTheme, type Theme } from '@/theme';
+import { corner, size, space, useTheme, type TextPreset, type Theme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { FitText } from './FitText';
@@ -15,6 +15,8 @@ export interface ButtonProps extends Omit<SelectableProps, 'children'> {
   icon?: IconName;
   /** A shorter text to draw. The label stays the name. */
   caption?: string;
+  /** For the label of a `row` button, in place of the usual one. */
+  preset?: TextPreset;
   /** One `primary` on a screen: its main action. */
   tone?: ButtonTone;
   /** `stacked` puts a small label under the icon and shares a row equally. `icon` draws no label. */
@@ -39,6 +41,7 @@ function paintOf(tone: ButtonTone, on: boolean, { colors, outlineWidth }: Theme)
 export function Button({
   icon,
   caption,
+  preset,
   tone = 'secondary',
   shape = 'row',
   busy,
@@ -68,7 +71,7 @@ export function Button({
             )}
             {shape === 'row' && (
               <Text
-                preset={main ? 'action' : 'strong'}
+                preset={preset ?? (main ? 'action' : 'strong')}
                 align="center"
                 color={color}
                 lang={lang}
