@@ -5,7 +5,6 @@ export { afterChip, keyFace, pressKey, START_KEYS, typesCapital } from './layout
 export { tenKeyGroups } from './layouts/tenKey';
 export type { Arrangement, Key, KeyName, KeyState, Layer, LayerId, Layout } from './layouts/types';
 export { applyEdit } from './message/applyEdit';
-export { startsWithCapital } from './message/capitals';
 export { chipFace } from './message/chips';
 export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Message } from './message/types';

@@ -83,7 +83,7 @@ describe('Vietnamese tones', () => {
   });
 });
 
-test('a Greek accent waits for its vowel, and never stays behind', () => {
+test('a Greek accent waits for its vowel, and a consonant or a chip drops it', () => {
   expect(write('el', '΄οχι φα΄¨ι ΄κ').text).toBe('Όχι φαΐ κ');
   expect(inputOf(write('el', 'νερ΄')).before).toBe('Νερ');
   expect(write('el', 'νερ΄', chip('νερό', { replaces: 3 })).text).toBe('Νερό ');

@@ -78,7 +78,7 @@ export function layerKey(to: NonNullable<Key['to']>, face: string, name?: KeyNam
 
 /** Letters side by side. Arabic ones are kept from joining into a word. */
 export const sample = (letters: string[], lang: LanguageTag): string =>
-  letters.join(LANGUAGES[lang].script === 'Arab' ? '\u200c' : '');
+  letters.join(LANGUAGES[lang].script === 'Arab' ? ' ' : '');
 
 export const numbersKey = (width = 1) => layerKey('numbers', '123', 'numbers', width);
 
