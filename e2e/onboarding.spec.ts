@@ -1,5 +1,5 @@
 import { expectMessage, key, say } from './support/keyboard';
-import { onboard, pickLanguage } from './support/onboarding';
+import { onboard } from './support/onboarding';
 import { button, expect, openTab, test } from './support/test';
 import { installVoices, spoken } from './support/voices';
 
@@ -27,17 +27,17 @@ test('a language is found by its translated name, and a voice is heard before it
   await page.getByRole('radio', { name: 'العربية' }).click();
   await button(page, 'Continue').click();
 
-  await expect(page.getByText('No voice for العربية on this device')).toBeVisible();
-  await expect(page.getByText('speech settings')).toBeVisible();
   await button(page, 'Hear Ben').click();
   await expect.poll(() => spoken(page)).toMatchObject([{ voice: 'Ben' }]);
   await expect(page.getByRole('radio', { name: 'Anna' })).toBeChecked();
   await page.getByRole('radio', { name: 'Ben' }).click();
 
-  await button(page, 'Back').click();
-  await pickLanguage(page, 'sv');
   await button(page, 'Continue').click();
+  await expect(page.getByText('No voice for Arabic on this device')).toBeVisible();
+  await expect(page.getByText('speech settings')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'Ben' })).toBeChecked();
+  await button(page, 'Continue').click();
   await button(page, 'Continue').click();
   await button(page, 'Start talking').click();
   await say(page, 'hi');

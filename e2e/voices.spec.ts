@@ -23,7 +23,7 @@ test('the languages, the voices and the rate can be changed', async ({ page }) =
   await openSettings(page, 'Languages and Voices');
   await button(page, 'Secondary language').click();
   await pickLanguage(page, 'so');
-  await button(page, 'Voice for Soomaali').click();
+  await button(page, 'Voice for Somali').click();
   await button(page, 'Show all voices').click();
   await page.getByRole('radio', { name: 'Zuri' }).click();
   await button(page, 'Done').click();

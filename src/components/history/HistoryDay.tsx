@@ -11,12 +11,12 @@ import {
   Icon,
   RowCard,
   rowStyles,
+  RowWithAction,
   Selectable,
   Text,
   useFormat,
   type TextLook,
 } from '@/components/ui';
-import { RowWithAction } from '@/components/ui/RowWithAction';
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import { useTheme } from '@/theme';

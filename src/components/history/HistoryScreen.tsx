@@ -2,8 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, EmptyState, Loading, Pager, Screen, TextField, useWindowShape } from '@/components/ui';
-import { useRowsThatFit } from '@/components/ui/useRowsThatFit';
+import {
+  Button,
+  Callout,
+  EmptyState,
+  Loading,
+  Pager,
+  Screen,
+  TextField,
+  useRowsThatFit,
+  useWindowShape,
+} from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 import type { HistoryEntry } from '@/types/history';
 
@@ -50,7 +59,10 @@ export function HistoryScreen() {
   return (
     <Screen
       title={t('common.tabs.history')}
-      actions={found && !found.empty && <Button icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />}
+      actions={
+        found &&
+        !found.empty && <Button icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
+      }
       footer={!short && pager}
     >
       {learningPaused && <Callout icon="pause" text={t('history.paused')} />}

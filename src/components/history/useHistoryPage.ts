@@ -1,14 +1,26 @@
 import { useCallback, useState } from 'react';
 
 import type { Paging } from '@/components/ui';
-import { useLoaded } from '@/components/ui/useLoaded';
 import { useRuntime } from '@/runtime/context';
 
 /** One page of history. Saying a message again does not reload it, so no row moves under a finger. */
 export function useHistoryPage(pageSize: number) {
   const { history } = useRuntime();
   const [{ search, page }, setPlace] = useState({ search: '', page: 0 });
-  const { value, failed, reload } = useLoaded(useCallback(() => history.page({ search, page, pageSize }), [history, search, page, pageSize]));
-  const paging: Paging = { page: value?.page ?? 0, pages: value?.pages ?? 1, onPage: (next) => setPlace({ search, page: next }) };
-  return { found: value, failed, reload, paging, search, setSearch: (text: string) => setPlace({ search: text, page: 0 }) };
+  const { value, failed, reload } = useLoaded(
+    useCallback(() => history.page({ search, page, pageSize }), [history, search, page, pageSize]),
+  );
+  const paging: Paging = {
+    page: value?.page ?? 0,
+    pages: value?.pages ?? 1,
+    onPage: (next) => setPlace({ search, page: next }),
+  };
+  return {
+    found: value,
+    failed,
+    reload,
+    paging,
+    search,
+    setSearch: (text: string) => setPlace({ search: text, page: 0 }),
+  };
 }

@@ -5,10 +5,10 @@ import { BackHandler, StyleSheet } from 'react-native';
 
 import { SwitchHint } from '@/components/access/SwitchHint';
 import { Button, Column, flex, LeafMark, Row, Screen, Text, Title, useWindowShape } from '@/components/ui';
-import { useRuntime } from '@/runtime/context';
+import { useRuntime, useSettings } from '@/runtime/context';
 import { size } from '@/theme';
 
-import { STEPS } from './steps';
+import { stepsFor } from './steps';
 
 interface Props {
   /** An optional last step. It calls `finish` once the user has signed in. */
@@ -21,12 +21,15 @@ export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
   const { short } = useWindowShape();
-  const [index, setIndex] = useState(0);
+  const setUp = stepsFor(useSettings('profile'));
+  const [place, goTo] = useState(0);
+  // Signing in can bring a profile with fewer languages, and so fewer steps.
+  const index = Math.min(place, signInStep ? setUp.length : setUp.length - 1);
 
   useEffect(() => {
     if (index === 0 || device.platform !== 'phone') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
+      goTo(index - 1);
       return true;
     });
     return () => subscription.remove();
@@ -37,7 +40,7 @@ export function Onboarding({ signInStep }: Props) {
     void onboarded.set(true);
   }
 
-  const steps = signInStep ? [...STEPS, { name: 'signIn', content: signInStep(finish) } as const] : STEPS;
+  const steps = signInStep ? [...setUp, { name: 'signIn', content: signInStep(finish) } as const] : setUp;
   const { name, content } = steps[index];
   const first = index === 0;
   const last = index === steps.length - 1;
@@ -49,7 +52,7 @@ export function Onboarding({ signInStep }: Props) {
       <Button
         tone="primary"
         label={last ? t('onboarding.finish') : t('common.continue')}
-        onSelect={last ? finish : () => setIndex(index + 1)}
+        onSelect={last ? finish : () => goTo(index + 1)}
         guardKey="onboarding"
         style={action}
       />
@@ -58,10 +61,10 @@ export function Onboarding({ signInStep }: Props) {
   );
 
   return (
-    <Screen key={name} footer={footer}>
+    <Screen key={index} footer={footer}>
       <Row style={styles.top}>
         {!first && (
-          <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => setIndex(index - 1)} />
+          <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => goTo(index - 1)} />
         )}
         <Text preset="caption" tone="softInk" style={flex.grow}>
           {t('onboarding.step', { step: index + 1, steps: steps.length })}

@@ -2,21 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { KeyboardTypeChoice } from '@/components/keyboard/KeyboardTypeChoice';
-import { Column, Heading, useAttempt } from '@/components/ui';
-import { useRowsThatFit } from '@/components/ui/useRowsThatFit';
+import { Column, Heading, useAttempt, useRowsThatFit } from '@/components/ui';
 import { LanguagePicker } from '@/components/voices/LanguagePicker';
 import { useVoiceChoice, VoicePicker } from '@/components/voices/VoicePicker';
-import { LANGUAGES } from '@/lib/languages';
+import { useLanguageNames } from '@/components/voices/useLanguageNames';
 import { useRuntime, useSettings } from '@/runtime/context';
 import { languagesOf, withPrimary, withSecondary } from '@/services/speech';
 import type { LanguageTag } from '@/types/enums';
-import type { FieldsOf } from '@/types/records';
+import type { FieldsOf, Profile } from '@/types/records';
 
 /** What is chosen here never replaces the settings of an account that is signed in to later. */
 export const PROVISIONAL = { keepStamp: true };
 
 /** The height that each step needs besides its list. */
-const FRAME = { primary: 600, secondary: 400, voices: 460 };
+const FRAME = { primary: 535, secondary: 350, voices: 480 };
 
 function useProfile() {
   const { library } = useRuntime();
@@ -55,21 +54,20 @@ function SecondaryStep() {
   );
 }
 
-function VoicesOf({ lang, pageSize }: { lang: LanguageTag; pageSize: number }) {
+function VoiceStep({ lang }: { lang: LanguageTag }) {
   const { t } = useTranslation();
-  const title = t('speech.voiceFor', { language: LANGUAGES[lang].ownName });
+  const nameOf = useLanguageNames();
+  const title = t('speech.voiceFor', { language: nameOf(lang) });
   return (
     <Column gap="xs">
       <Heading>{title}</Heading>
-      <VoicePicker title={title} pageSize={pageSize} {...useVoiceChoice(lang, PROVISIONAL)} />
+      <VoicePicker
+        title={title}
+        pageSize={useRowsThatFit(FRAME.voices)}
+        {...useVoiceChoice(lang, PROVISIONAL)}
+      />
     </Column>
   );
-}
-
-function VoicesStep() {
-  const langs = languagesOf(useSettings('profile'));
-  const pageSize = Math.ceil(useRowsThatFit(FRAME.voices) / langs.length);
-  return langs.map((lang) => <VoicesOf key={lang} lang={lang} pageSize={pageSize} />);
 }
 
 function KeyboardStep() {
@@ -83,9 +81,10 @@ function KeyboardStep() {
   );
 }
 
-export const STEPS = [
-  { name: 'primary', content: <PrimaryStep /> },
-  { name: 'secondary', content: <SecondaryStep /> },
-  { name: 'voices', content: <VoicesStep /> },
-  { name: 'keyboard', content: <KeyboardStep /> },
-] as const;
+export const stepsFor = (profile: Profile) =>
+  [
+    { name: 'primary', content: <PrimaryStep /> },
+    { name: 'secondary', content: <SecondaryStep /> },
+    ...languagesOf(profile).map((lang) => ({ name: 'voices', content: <VoiceStep lang={lang} /> }) as const),
+    { name: 'keyboard', content: <KeyboardStep /> },
+  ] as const;

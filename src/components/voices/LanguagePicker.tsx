@@ -25,13 +25,12 @@ interface Props {
 export function LanguagePicker({ title, value, onChange, none, except, pageSize }: Props) {
   const { t } = useTranslation();
   const { device } = useShell();
-  const names = useLanguageNames();
+  const nameOf = useLanguageNames();
   const [search, setSearch] = useState('');
   const [deviceLangs] = useState(() => device.locales().map(languageOfLocale));
   // The choice at the time of opening, so that no row moves under a finger.
   const [first] = useState(value);
 
-  const nameOf = (tag: LanguageTag) => names?.[tag] ?? LANGUAGES[tag].ownName;
   const wanted = searchFold(search.trim());
   const alphabetical = [...LANGUAGE_TAGS].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
   const found = [...new Set([first, ...deviceLangs, ...alphabetical])].filter(
@@ -61,8 +60,20 @@ export function LanguagePicker({ title, value, onChange, none, except, pageSize 
 
   return (
     <Column>
-      <TextField kind="search" label={t('speech.searchLanguages', { total: LANGUAGE_TAGS.length })} value={search} onChange={setSearch} />
-      <PagedRows role="radiogroup" aria-label={title} items={none && !wanted ? [null, ...found] : found} renderItem={renderRow} pageSize={pageSize} listKey={wanted} />
+      <TextField
+        kind="search"
+        label={t('speech.searchLanguages', { total: LANGUAGE_TAGS.length })}
+        value={search}
+        onChange={setSearch}
+      />
+      <PagedRows
+        role="radiogroup"
+        aria-label={title}
+        items={none && !wanted ? [null, ...found] : found}
+        renderItem={renderRow}
+        pageSize={pageSize}
+        listKey={wanted}
+      />
       {found.length === 0 && <Callout icon="search" text={t('common.nothingFound')} />}
     </Column>
   );
@@ -77,7 +88,11 @@ export function LanguageSheet({ onClose, onChange, none, ...picker }: Props & { 
   }
   return (
     <Sheet title={picker.title} onClose={onClose}>
-      <LanguagePicker {...picker} onChange={choose} none={none && { ...none, onSelect: () => choose(null) }} />
+      <LanguagePicker
+        {...picker}
+        onChange={choose}
+        none={none && { ...none, onSelect: () => choose(null) }}
+      />
     </Sheet>
   );
 }

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ListRow, RowCard, Screen } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import type { LanguageTag } from '@/types/enums';
 
 import { LanguageRow } from './LanguagePicker';
 import { LanguagesForm } from './LanguagesForm';
+import { useLanguageNames } from './useLanguageNames';
 import { useVoices } from './useVoices';
 import { useVoiceChoice, VoiceRow } from './VoicePicker';
 
 function MessageVoiceRow({ lang }: { lang: LanguageTag }) {
   const { t } = useTranslation();
-  const title = t('speech.voiceFor', { language: LANGUAGES[lang].ownName });
+  const nameOf = useLanguageNames();
+  const title = t('speech.voiceFor', { language: nameOf(lang) });
   return <VoiceRow icon="thought" title={title} anyLanguage {...useVoiceChoice(lang)} />;
 }
 
@@ -28,10 +29,23 @@ export function LanguagesScreen() {
     <Screen title={t('settings.titles.languages')} back="/settings">
       <LanguagesForm
         voiceRow={(lang) => <MessageVoiceRow lang={lang} />}
-        sampleRow={current && <ListRow title={t('speech.hearSample')} trailing="sample" stays onSelect={() => speech.sample(current, active)} />}
+        sampleRow={
+          current && (
+            <ListRow
+              title={t('speech.hearSample')}
+              trailing="sample"
+              stays
+              onSelect={() => speech.sample(current, active)}
+            />
+          )
+        }
       />
       <RowCard>
-        <ListRow icon="listen" title={t('words.title.pronunciation')} onSelect={() => router.push('/settings/pronunciations')} />
+        <ListRow
+          icon="listen"
+          title={t('words.title.pronunciation')}
+          onSelect={() => router.push('/settings/pronunciations')}
+        />
         <LanguageRow
           icon="list"
           title={t('speech.interface')}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { flex, ListRow } from '@/components/ui';
-import { RowWithAction } from '@/components/ui/RowWithAction';
+import { flex, ListRow, RowWithAction } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import type { Voice } from '@/services/speech';
 import type { LanguageTag } from '@/types/enums';
@@ -20,7 +19,8 @@ export function VoiceOption({ voice, lang, checked, onSelect }: Props) {
   const { t } = useTranslation();
   const { speech } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === voice.id);
-  const marks = [voice.source !== 'device' && t('speech.online'), voice.approximate && t('speech.approximate')].filter(Boolean);
+  const online = voice.source !== 'device' && t(`speech.sends.${voice.source}`);
+  const approximate = voice.approximate && t('speech.approximate');
   return (
     <RowWithAction
       cue={voice.name}
@@ -33,10 +33,9 @@ export function VoiceOption({ voice, lang, checked, onSelect }: Props) {
       <ListRow
         role="radio"
         checked={checked}
-        icon={voice.source === 'device' ? undefined : 'online'}
         title={voice.name}
-        label={[voice.name, ...marks].join(', ')}
-        detail={[voice.locale, ...marks].join(' · ')}
+        label={[voice.name, approximate, online].filter(Boolean).join(', ')}
+        detail={[voice.locale, approximate, online].filter(Boolean).join(' · ')}
         onSelect={onSelect}
         style={flex.fill}
       />

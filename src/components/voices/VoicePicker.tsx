@@ -1,12 +1,23 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, Column, ListRow, Loading, PagedRows, Sheet, Text, useAttempt, type IconName } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
+import {
+  Button,
+  Callout,
+  Column,
+  ListRow,
+  Loading,
+  PagedRows,
+  Sheet,
+  Text,
+  useAttempt,
+  type IconName,
+} from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import type { SaveOptions } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 
+import { useLanguageNames } from './useLanguageNames';
 import { useVoices } from './useVoices';
 import { VoiceOption } from './VoiceOption';
 
@@ -34,6 +45,7 @@ export function useVoiceChoice(lang: LanguageTag, options?: SaveOptions) {
 
 export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLanguage, pageSize = 6 }: Props) {
   const { t } = useTranslation();
+  const nameOf = useLanguageNames();
   const { speech, device } = useRuntime();
   const { voices, listed } = useVoices(lang);
   const [showAll, setShowAll] = useState(false);
@@ -46,14 +58,15 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
   if (!listed) return <Loading />;
   const allowed = voices.filter(({ source }) => !offlineOnly || source === 'device');
   const own = allowed.filter((voice) => voice.lang === lang);
-  const others = allowed.filter((voice) => voice.lang !== lang && (showAll || (anyLanguage && voice.id === value)));
+  const others = allowed.filter(
+    (voice) => voice.lang !== lang && (showAll || (anyLanguage && voice.id === value)),
+  );
   const shown = [...own, ...others.sort((a, b) => a.locale.localeCompare(b.locale))];
-  const has = (source: string) => shown.some((voice) => voice.source === source);
 
   return (
     <Column gap="sm">
       {!own.some(({ source }) => source === 'device') && (
-        <Callout text={t('speech.noVoice', { language: LANGUAGES[lang].ownName })}>
+        <Callout text={t('speech.noVoice', { language: nameOf(lang) })}>
           <Text preset="caption" tone="softInk">
             {t(`speech.advice.${device.platform}`)} {t('speech.stillUsable')}
           </Text>
@@ -65,15 +78,18 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
         items={shown}
         pageSize={pageSize}
         renderItem={(voice) => (
-          <VoiceOption key={voice.id} voice={voice} lang={lang} checked={voice.id === value} onSelect={() => onChange(voice.id)} />
+          <VoiceOption
+            key={voice.id}
+            voice={voice}
+            lang={lang}
+            checked={voice.id === value}
+            onSelect={() => onChange(voice.id)}
+          />
         )}
       />
-      {(['network', 'server'] as const).filter(has).map((source) => (
-        <Text key={source} preset="caption" tone="softInk">
-          {t(`speech.sends.${source}`)}
-        </Text>
-      ))}
-      {anyLanguage && shown.length < allowed.length && <Button label={t('speech.allVoices')} onSelect={() => setShowAll(true)} />}
+      {anyLanguage && shown.length < allowed.length && (
+        <Button label={t('speech.allVoices')} onSelect={() => setShowAll(true)} />
+      )}
     </Column>
   );
 }
@@ -81,6 +97,7 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
 /** A row of a form that shows a voice and opens the picker. */
 export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
   const { t } = useTranslation();
+  const nameOf = useLanguageNames();
   const [open, setOpen] = useState(false);
   const { voices, listed } = useVoices(picker.lang);
   const voice = voices.find(({ id }) => id === picker.value);
@@ -91,14 +108,18 @@ export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
     if (!listed) return t('common.loading');
     return voices.some(({ lang, source }) => lang === picker.lang && source === 'device')
       ? t('common.automatic')
-      : t('speech.noVoice', { language: LANGUAGES[picker.lang].ownName });
+      : t('speech.noVoice', { language: nameOf(picker.lang) });
   }
 
   return (
     <>
       <ListRow icon={icon} title={picker.title} detail={detail()} onSelect={() => setOpen(true)} />
       {open && (
-        <Sheet title={picker.title} onClose={close} footer={<Button tone="primary" label={t('common.done')} onSelect={close} />}>
+        <Sheet
+          title={picker.title}
+          onClose={close}
+          footer={<Button tone="primary" label={t('common.done')} onSelect={close} />}
+        >
           <VoicePicker {...picker} />
         </Sheet>
       )}

@@ -2,10 +2,19 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadFailure } from '@/components/history/ReadFailure';
-import { Button, Callout, EmptyState, ListRow, Loading, PagedRows, TextField, useAttempt } from '@/components/ui';
-import { useLoaded } from '@/components/ui/useLoaded';
-import { useRowsThatFit } from '@/components/ui/useRowsThatFit';
-import { LANGUAGES } from '@/lib/languages';
+import {
+  Button,
+  Callout,
+  EmptyState,
+  ListRow,
+  Loading,
+  PagedRows,
+  TextField,
+  useAttempt,
+  useLoaded,
+  useRowsThatFit,
+} from '@/components/ui';
+import { useLanguageNames } from '@/components/voices/useLanguageNames';
 import { useRuntime } from '@/runtime/context';
 import type { LanguageTag } from '@/types/enums';
 
@@ -14,20 +23,30 @@ const FRAME_HEIGHT = 420;
 
 export function LearnedWords({ lang }: { lang: LanguageTag }) {
   const { t } = useTranslation();
+  const nameOf = useLanguageNames();
   const { prediction, dialogs } = useRuntime();
   const { attempt } = useAttempt();
   const pageSize = useRowsThatFit(FRAME_HEIGHT);
   const [search, setSearch] = useState('');
-  const { value: found, failed, reload } = useLoaded(
-    useCallback(async () => ({ search, words: await prediction.listWords(lang, search.trim()) }), [prediction, lang, search]),
+  const {
+    value: found,
+    failed,
+    reload,
+  } = useLoaded(
+    useCallback(
+      async () => ({ search, words: await prediction.listWords(lang, search.trim()) }),
+      [prediction, lang, search],
+    ),
   );
 
   async function confirmThen(title: string, forget: () => Promise<void>) {
-    if (await dialogs.confirm({ title, label: t('words.forget'), tone: 'danger' })) await attempt(() => forget().finally(reload));
+    if (await dialogs.confirm({ title, label: t('words.forget'), tone: 'danger' }))
+      await attempt(() => forget().finally(reload));
   }
-  const forgetOne = (word: string) => confirmThen(t('words.forgetQuestion', { word }), () => prediction.forget(word, lang));
+  const forgetOne = (word: string) =>
+    confirmThen(t('words.forgetQuestion', { word }), () => prediction.forget(word, lang));
   const forgetAll = () =>
-    confirmThen(t('words.forgetAllQuestion', { language: LANGUAGES[lang].ownName }), () => prediction.forgetAll(lang));
+    confirmThen(t('words.forgetAllQuestion', { language: nameOf(lang) }), () => prediction.forgetAll(lang));
 
   if (failed) return <ReadFailure onRetry={reload} />;
   if (!found) return <Loading />;

@@ -82,7 +82,7 @@ it('offers an online voice when the device has none, and keeps it once accepted'
   const app = await start();
   const outcome = app.speech.speak('Haa', 'so');
   const question = await questionOf(app);
-  expect(question.body).toContain('send your text to the Sayleaf server');
+  expect(question.body).toContain('text is sent to the Sayleaf server');
   expect(app.api.tts).not.toHaveBeenCalled();
   question.answer('yes');
   await app.clock.advance(500);

@@ -35,7 +35,7 @@ export type Obstacle =
 export function createRemedies(deps: RemedyDeps) {
   const { voices, online, platform, i18n, dialogs, notices } = deps;
   /** Someone who talks by showing the screen is not made to answer a dialog for every message. */
-  const advised = new Set<LanguageTag>();
+  const advised = new Set<string>();
   const toldGone = new Set<LanguageTag>();
 
   function describe({ kind, lang }: Obstacle) {
@@ -65,8 +65,10 @@ export function createRemedies(deps: RemedyDeps) {
 
   async function offerOnline(obstacle: Obstacle) {
     const { lang } = obstacle;
-    if (advised.has(lang)) return mention(obstacle);
-    advised.add(lang);
+    // Advice given offline had no online voice to offer.
+    const occasion = `${lang} ${online.get()}`;
+    if (advised.has(occasion)) return mention(obstacle);
+    advised.add(occasion);
     if (online.get()) await voices.refreshOnline();
     const voice = online.get() ? voices.bestOnline(lang) : null;
     if (!voice || voice.source === 'device') return explain(obstacle, advice());

@@ -140,6 +140,15 @@ describe('voices', () => {
     expect(speech.voices.voiceFor('en').id).toBe('Anna');
   });
 
+  it('does not fall back to an online voice that another device chose', async () => {
+    const { speech, sound, library } = await start([anna, ben, cloud]);
+    await speech.voices.choose('en', 'Ben');
+    await library.saveSettings('profile', { primaryVoiceId: 'Cloud' });
+    sound.setVoices([anna, cloud]);
+    await settle();
+    expect(speech.voices.voiceFor('en').id).toBe('Anna');
+  });
+
   it('advises once, and then only mentions it, when a language has no voice', async () => {
     const { speech, clock, heard, question, notice } = await start([]);
     const outcome = speech.speak('Hello', 'en');
@@ -161,7 +170,7 @@ describe('voices', () => {
     void speech.speak('Private', 'en');
     await settle();
     expect(heard()).toEqual([]);
-    expect(question().body).toContain('send your text');
+    expect(question().body).toContain('text is sent');
     question().answer('yes');
     await settle();
     speech.stop();

@@ -32,7 +32,8 @@ export function createVoices({ library, ...deps }: VoiceListDeps & { library: Li
     find((voice) => voice.lang === lang && voice.source === 'device' && voice.id !== except?.id);
 
   /** Only a choice can give a voice that sends the text away. */
-  const voiceFor = (lang: LanguageTag) => ownChoice(lang) ?? syncedChoice(lang) ?? bestOffline(lang);
+  const voiceFor = (lang: LanguageTag) =>
+    (lang in choices.getState() ? ownChoice(lang) : syncedChoice(lang)) ?? bestOffline(lang);
 
   /** Cues spell out what the user has not yet decided to say, so they never leave the device. */
   function cueVoiceFor(lang: LanguageTag, previewVoiceId: string | null) {
