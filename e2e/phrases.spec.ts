@@ -14,11 +14,17 @@ test('starter phrases are added only when chosen, and can be paged, spoken, foun
   await addStarters(page, ['Food', 'Feelings']);
   await expect(button(page, 'Greetings')).toBeHidden();
 
+  await page.setViewportSize({ width: 360, height: 700 });
   await button(page, 'Food').click();
   await button(page, 'Next page').click();
   await expect(button(page, 'That was delicious')).toBeInViewport({ ratio: 1 });
   await button(page, 'That was delicious').click();
   await expect.poll(() => spokenTexts(page)).toEqual(['That was delicious']);
+  await button(page, 'Edit').click();
+  await button(page, 'Done').waitFor();
+  await expect(button(page, 'That was delicious')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Done').click();
+  await button(page, 'That was delicious').hover();
   await page.mouse.wheel(0, -2000);
   await expect(page.getByText('1 of 2')).toBeVisible();
 
@@ -39,7 +45,7 @@ test('a message is saved as a phrase without its words entering the address, and
   expect(page.url()).not.toContain('mum');
 
   await field(page, 'Short label').fill('Mum');
-  for (const leave of [() => button(page, 'Back').click(), () => page.goBack()]) {
+  for (const leave of [() => button(page, 'Back').click(), () => page.evaluate('history.back()')]) {
     await leave();
     await button(page, 'Keep editing').click();
     await expect(field(page, 'Short label')).toHaveValue('Mum');
@@ -103,7 +109,7 @@ test('phrases are reordered without dragging, moved and deleted several at once,
   await button(page, 'Delete').click();
   await answer('Delete');
   await button(page, 'Back').click();
-  await button(page, 'Recently deleted').click();
+  await button(page, 'Restore').click();
   await button(page, 'Goodbye').click();
   await answer('Restore');
   await expect(page.getByText('Restored')).toBeVisible();

@@ -5,10 +5,10 @@ import { EditPhrasesScreen } from '@/components/phrases/EditPhrasesScreen';
 import { WhenLoaded } from '@/components/phrases/WhenLoaded';
 
 export default function EditBoardRoute() {
-  const { category } = useLocalSearchParams<{ category?: string }>();
+  const { category, from } = useLocalSearchParams<{ category?: string; from?: string }>();
   return (
     <WhenLoaded>
-      {category ? <EditPhrasesScreen categoryId={category} /> : <EditCategoriesScreen />}
+      {category ? <EditPhrasesScreen categoryId={category} from={from} /> : <EditCategoriesScreen />}
     </WhenLoaded>
   );
 }

@@ -11,7 +11,7 @@ const ROOMY_WIDTH = 360;
 export const useHeaderShape = () =>
   useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH ? 'icon' : 'row';
 
-export function BoardActions({ edit }: { edit: Href }) {
+export function BoardActions({ edit }: { edit(): Href }) {
   const { t } = useTranslation();
   const { speech } = useRuntime();
   return (
@@ -21,7 +21,7 @@ export function BoardActions({ edit }: { edit: Href }) {
         shape={useHeaderShape()}
         icon="edit"
         label={t('common.edit')}
-        onSelect={() => router.push(edit)}
+        onSelect={() => router.push(edit())}
       />
     </>
   );

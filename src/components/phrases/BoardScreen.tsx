@@ -13,6 +13,7 @@ import { SpeakingGrid } from './SpeakingGrid';
 import { CategoryTile } from './tiles/RecordTiles';
 import { TileGrid } from './tiles/TileGrid';
 import { useBoard } from './useBoard';
+import { useEditLink } from './useEditLink';
 
 export function BoardScreen() {
   const { t } = useTranslation();
@@ -22,7 +23,8 @@ export function BoardScreen() {
   const found = useMemo(() => (query.trim() ? search(board, query) : null), [board, query, search]);
   const roomy = useWindowShape().width >= size.readable;
   const title = t('common.tabs.phrases');
-  const actions = <BoardActions edit="/edit/board" />;
+  const { onFirstShown, toPhrasesShown } = useEditLink(board);
+  const actions = <BoardActions edit={found?.length ? toPhrasesShown : () => '/edit/board'} />;
 
   if (board.length === 0) {
     return (
@@ -67,7 +69,7 @@ export function BoardScreen() {
           )}
         />
       ) : found.length > 0 ? (
-        <SpeakingGrid key={query} phrases={found} />
+        <SpeakingGrid key={query} phrases={found} onFirstShown={onFirstShown} />
       ) : (
         <NothingFound />
       )}

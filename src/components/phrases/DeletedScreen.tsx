@@ -9,8 +9,8 @@ import {
   Text,
   useAttempt,
   useFormat,
+  useLoaded,
 } from '@/components/ui';
-import { useLoaded } from '@/components/ui/useLoaded';
 import { graphemes } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
 import { captionOf, type DeletedEntry } from '@/services/phrases';

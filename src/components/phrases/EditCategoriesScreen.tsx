@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Row } from '@/components/ui';
 import { categoriesOf } from '@/services/phrases';
@@ -37,6 +38,7 @@ export function EditCategoriesScreen() {
           shape="stacked"
           icon="thought"
           label={t('phrases.starters')}
+          style={styles.longLabel}
           onSelect={() => router.push('/edit/starters')}
         />
       }
@@ -61,3 +63,5 @@ export function EditCategoriesScreen() {
     </EditFrame>
   );
 }
+
+const styles = StyleSheet.create({ longLabel: { flex: 1.5 } });

@@ -52,7 +52,7 @@ export function EditFrame({
       <Button
         shape="stacked"
         icon="restore"
-        label={t('phrases.deleted.title')}
+        label={t('phrases.deleted.restore')}
         onSelect={() => router.push('/edit/deleted')}
       />
     </Row>

@@ -12,8 +12,8 @@ import { TileGrid } from './tiles/TileGrid';
 import { lookOf, useBoard } from './useBoard';
 import { useBoardEdits } from './useBoardEdits';
 
-/** Edit mode of one category. */
-export function EditPhrasesScreen({ categoryId }: { categoryId: string }) {
+/** Edit mode of one category, opened on the page of the phrase `from`. */
+export function EditPhrasesScreen({ categoryId, from }: { categoryId: string; from?: string }) {
   const { t } = useTranslation();
   const edits = useBoardEdits();
   const { category = null, phrases = [] } = useBoard().find(({ id }) => id === categoryId) ?? {};
@@ -56,6 +56,7 @@ export function EditPhrasesScreen({ categoryId }: { categoryId: string }) {
       ) : (
         <TileGrid
           items={phrases}
+          start={ids.indexOf(from ?? '')}
           follow={index}
           renderTile={(phrase, box) => (
             <PhraseTile

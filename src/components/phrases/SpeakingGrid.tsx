@@ -58,8 +58,13 @@ function SpeakingTile({
   );
 }
 
+interface Props {
+  phrases: readonly Phrase[];
+  onFirstShown(phrase: Phrase): void;
+}
+
 /** Tiles that speak, or that go into the message once "To message" is on. */
-export function SpeakingGrid({ phrases }: { phrases: readonly Phrase[] }) {
+export function SpeakingGrid({ phrases, onFirstShown }: Props) {
   const { t } = useTranslation();
   const { notices } = useRuntime();
   const [inserting, setInserting] = useState(false);
@@ -70,6 +75,7 @@ export function SpeakingGrid({ phrases }: { phrases: readonly Phrase[] }) {
   return (
     <TileGrid
       items={phrases}
+      onFirstShown={onFirstShown}
       renderTile={(phrase, box) => (
         <SpeakingTile key={phrase.id} phrase={phrase} box={box} inserting={inserting} />
       )}

@@ -60,7 +60,7 @@ test('leaving in the middle of a take frees the microphone and puts the take in 
   const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);
   await press('Record');
   await advance(2000);
-  for (const name of ['Back', 'Discard', 'Edit', 'Recently deleted']) await press(name);
+  for (const name of ['Back', 'Discard', 'Edit', 'Restore']) await press(name);
   expect(device.media.world.listening).toBe(false);
   expect(screen.getByText(/^Recording, set aside/)).toBeTruthy();
 });

@@ -63,6 +63,7 @@ export function addingStarters(
         text: t(`phrases.starter.${key}`),
         lang,
         symbol,
+        color: colorAt(index),
         order: orderAt(index),
       }))
       .filter(({ text }) => !existing?.phrases.some((phrase) => phrase.text === text))

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button, flex, Row, Screen } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserExit } from './useBrowserExit';
 
 export interface EditorHandle {
   /** Asks about unsaved changes. For a host that replaces the editor without leaving its screen. */
@@ -51,13 +51,15 @@ export function EditorFrame({ title, unsaved, onSave, onDelete, onClose, ref, ch
     return settled.current;
   }
   useImperativeHandle(ref, () => ({ mayLeave }));
-  useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => (await mayLeave()) && navigation.dispatch(data.action));
 
   async function closeAfter(job: () => Promise<boolean>) {
     settled.current = await job();
     if (settled.current) onClose();
   }
+
+  const back = () => void closeAfter(mayLeave);
+  useBrowserExit(() => unsaved && !settled.current, back);
 
   function save() {
     setSaving(true);
@@ -67,7 +69,7 @@ export function EditorFrame({ title, unsaved, onSave, onDelete, onClose, ref, ch
   return (
     <Screen
       title={title}
-      back={() => closeAfter(mayLeave)}
+      back={back}
       footer={
         <Row wrap>
           {onDelete && (

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Text, useRaised } from '@/components/ui';
-import { useLoaded } from '@/components/ui/useLoaded';
+import { flex, Text, useLoaded, useRaised } from '@/components/ui';
 import { useWorkspace } from '@/runtime/context';
 import { MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } from '@/services/media';
 import { corner, size, space, useTheme } from '@/theme';

@@ -69,8 +69,8 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
       <Row cue={t('phrases.recording')}>
         {recording.state === 'busy' ? (
           // Stop is then all that is scanned, so one press of a switch ends the take.
+          // It stands where Play will be, so a second tap does no harm.
           <ScanScope>
-            <LiveLevels recorder={recording.recorder} />
             <Button
               tone="primary"
               icon="stop"
@@ -78,6 +78,7 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
               style={styles.stop}
               onSelect={recording.recorder.stop}
             />
+            <LiveLevels recorder={recording.recorder} />
           </ScanScope>
         ) : audioKey === null ? (
           <Button

@@ -15,10 +15,10 @@ import {
   Text,
   TextField,
   useInterfaceLang,
+  useLoaded,
   useRaised,
   useWindowShape,
 } from '@/components/ui';
-import { useLoaded } from '@/components/ui/useLoaded';
 import { useSettings, useShell } from '@/runtime/context';
 import { searchSymbols, SYMBOL_GROUPS, type SymbolGroup } from '@/services/symbols';
 import { corner, size, space, useTheme } from '@/theme';

@@ -15,8 +15,11 @@ interface Props<Item> {
   renderTile(item: Item, box: Box): ReactElement;
   /** In place of the user's tile size. */
   idealWidth?: number;
+  /** The index of the item to open on. */
+  start?: number;
   /** The index of an item to keep in view. */
   follow?: number;
+  onFirstShown?(item: Item): void;
   /** A button that shares the row of the page buttons. */
   toggle?: ButtonProps;
 }
@@ -24,7 +27,8 @@ interface Props<Item> {
 const GAP = space.md;
 
 /** Tiles that fill their room a page at a time. Give it a new `key` to start again from the first. */
-export function TileGrid<Item>({ items, renderTile, idealWidth, follow = -1, toggle }: Props<Item>) {
+export function TileGrid<Item>(props: Props<Item>) {
+  const { items, renderTile, idealWidth, start = 0, follow = -1, onFirstShown, toggle } = props;
   const [box, onLayout] = useBox();
   const list = useRef<FlashListRef<number>>(null);
   const { tileSize } = useSettings('appearance');
@@ -43,8 +47,15 @@ export function TileGrid<Item>({ items, renderTile, idealWidth, follow = -1, tog
   const pageHeight = rows * rowHeight;
   const pages = box ? Math.max(1, Math.ceil(items.length / perPage)) : 1;
   // The place is kept as an item, so that turning the device shows the same tiles.
-  const [firstShown, setFirstShown] = useState(0);
+  const [firstShown, setFirstShown] = useState(Math.max(0, start));
+  const [followed, setFollowed] = useState(follow);
+  if (follow !== followed) {
+    setFollowed(follow);
+    if (follow >= 0) setFirstShown(follow);
+  }
   const page = Math.min(pages - 1, Math.floor(firstShown / perPage));
+  const first = items[page * perPage];
+  useEffect(() => void onFirstShown?.(first), [first, onFirstShown]);
 
   const [firstRow, rowCount] = still ? [page * rows, rows] : [0, pages * rows];
   const data = useMemo(
@@ -52,12 +63,15 @@ export function TileGrid<Item>({ items, renderTile, idealWidth, follow = -1, tog
     [firstRow, rowCount],
   );
 
+  const scrollTo = (to: number) =>
+    list.current?.scrollToOffset({ offset: still ? 0 : to * pageHeight, animated: false });
+  const onRearranged = useEffectEvent(() => scrollTo(page));
+  useEffect(() => onRearranged(), [follow, pageHeight, perPage, still]);
+
   function turnTo(next: number) {
     setFirstShown(next * perPage);
-    list.current?.scrollToOffset({ offset: still ? 0 : next * pageHeight, animated: false });
+    scrollTo(next);
   }
-  const settle = useEffectEvent(() => turnTo(follow < 0 ? page : Math.floor(follow / perPage)));
-  useEffect(() => settle(), [follow, pageHeight, perPage, still]);
 
   return (
     <View style={flex.fill}>
@@ -74,6 +88,8 @@ export function TileGrid<Item>({ items, renderTile, idealWidth, follow = -1, tog
                 {items.slice(row * columns, (row + 1) * columns).map((item) => renderTile(item, tile))}
               </ScanGroup>
             )}
+            style={{ maxHeight: pageHeight }}
+            onLoad={() => scrollTo(page)}
             drawDistance={0}
             scrollEnabled={!still}
             showsVerticalScrollIndicator={false}

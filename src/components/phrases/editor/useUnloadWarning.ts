@@ -1,2 +1,0 @@
-/** A phone app is not reloaded. */
-export function useUnloadWarning(_unsaved: boolean) {}
