@@ -21,6 +21,7 @@ export const GLYPHS = {
   add: 'add',
   subtract: 'remove',
   edit: 'pencil-outline',
+  editMark: 'create-outline',
   delete: 'trash-outline',
   restore: 'refresh-outline',
   move: 'folder-open-outline',
