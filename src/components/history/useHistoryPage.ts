@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { Paging } from '@/components/ui';
+import { useLoaded, type Paging } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 /** One page of history. Saying a message again does not reload it, so no row moves under a finger. */

@@ -23,6 +23,7 @@ test('a newcomer sets up two languages, speaks, and says it again from History',
   await select('button', 'q');
   await select('button', 'Speak');
   await select('tab', 'History');
+  await advance();
   await select('button', 'Q');
   expect(device.sound.said.map(({ text }) => text)).toEqual(['Q', 'Q']);
 
