@@ -11,7 +11,6 @@ import { installVoices, spoken } from './support/voices';
 async function toggleTo(page: Page, secondary: LanguageTag) {
   await onboard(page, { secondary });
   await button(page, LANGUAGES[secondary].ownName).click();
-  await chips(page).first().waitFor();
 }
 
 async function expectSpeech(page: Page, ...passages: [text: string, lang: LanguageTag][]) {
@@ -43,6 +42,7 @@ test('Arabic runs right to left under English menus, with digits and a Latin nam
   page,
 }) => {
   await toggleTo(page, 'ar');
+  await key(page, 'ض').waitFor();
   const [first, second] = await Promise.all([0, 1].map((slot) => chips(page).nth(slot).boundingBox()));
   expect(first!.x).toBeGreaterThan(second!.x);
 
@@ -76,6 +76,7 @@ test('Hindi takes vowel signs, and Backspace removes one at a time', async ({ pa
 
 test('Chinese is typed in pinyin, with the space bar, chips and the long list', async ({ page }) => {
   await toggleTo(page, 'zh');
+  await chips(page).first().waitFor();
   await typeText(page, 'wo yao');
   await expectMessage(page, '我yao');
   await chip(page, '要').click();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { hasCandidates, typeStroke } from '@/services/talk';
 
@@ -34,7 +34,8 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
     return (oursAlone || !isField(event.target)) && typeStroke(writer, event);
   });
 
-  useEffect(() => {
+  // It listens from the moment the message bar shows, so that no first letter is lost.
+  useLayoutEffect(() => {
     if (!active) return;
 
     function onKeyDown(event: KeyboardEvent) {

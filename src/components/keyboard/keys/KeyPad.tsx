@@ -15,10 +15,11 @@ import { KeyFace, type KeyRoom } from './KeyFace';
 import { useKeyRoom } from './useKeyRoom';
 
 const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
-  const { id, label, cueLang, share, stays, does, writer, ...look } = props;
+  const { id, label, cue, cueLang, share, stays, does, writer, ...look } = props;
   return (
     <Selectable
       label={label}
+      cue={cue}
       cueLang={cueLang}
       stays={stays}
       selected={look.on}

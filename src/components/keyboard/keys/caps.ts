@@ -11,6 +11,7 @@ import type { KeyLook } from './KeyFace';
 export interface Cap extends KeyLook {
   id: string;
   label: string;
+  cue?: string;
   cueLang?: LanguageTag;
   /** Its share of the row. */
   share: number;
@@ -23,7 +24,14 @@ type PadState = Pick<WriterState, 'lang' | 'capital'> & Omit<WriterState['keys']
 
 export function capOf(key: Key, { lang, capital, shift }: PadState, t: TFunction): Cap {
   const label = key.name ? t(`keys.${key.name}`) : (key.spoken ?? key.face);
-  const cap = { id: key.id, label, cueLang: key.name ? undefined : lang, share: key.width, does: key };
+  const cap = {
+    id: key.id,
+    label,
+    cue: key.cue,
+    cueLang: key.name ? undefined : lang,
+    share: key.width,
+    does: key,
+  };
   if (key.kind === 'backspace') return { ...cap, control: true, icon: 'backspace', stays: true };
   if (key.kind === 'shift')
     return { ...cap, control: true, icon: 'shift', on: capital, locked: shift === 'locked' };
