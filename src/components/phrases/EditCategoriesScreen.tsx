@@ -55,7 +55,7 @@ export function EditCategoriesScreen() {
               {...{ section, box }}
               {...(arranging
                 ? { role: 'radio', checked: section.id === chosen, onSelect: () => setChosen(section.id) }
-                : { mark: 'edit', onSelect: () => router.push(`/edit/category?id=${section.id}`) })}
+                : { mark: 'editMark', onSelect: () => router.push(`/edit/category?id=${section.id}`) })}
             />
           )}
         />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, goBack, Row, Screen } from '@/components/ui';
 
-import { useHeaderShape } from './BoardActions';
+import { useCramped } from './useCramped';
 
 interface Props {
   title: string;
@@ -65,7 +65,7 @@ export function EditFrame({
       back={arranging ? () => onArranging(false) : undefined}
       actions={
         <Button
-          shape={useHeaderShape()}
+          shape={useCramped() ? 'icon' : 'row'}
           icon="check"
           label={t('common.done')}
           onSelect={() => goBack(parent)}

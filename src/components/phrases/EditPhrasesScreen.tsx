@@ -64,7 +64,7 @@ export function EditPhrasesScreen({ categoryId, from }: { categoryId: string; fr
               {...{ phrase, box }}
               {...(arranging
                 ? { role: 'checkbox', checked: ticked.has(phrase.id), onSelect: () => toggle(phrase.id) }
-                : { mark: 'edit', onSelect: () => router.push(`/edit/phrase?id=${phrase.id}`) })}
+                : { mark: 'editMark', onSelect: () => router.push(`/edit/phrase?id=${phrase.id}`) })}
             />
           )}
           toggle={

@@ -34,6 +34,11 @@ interface Props extends TileControl {
   badges?: readonly IconName[];
 }
 
+/** The most of a tile's height that its words take. */
+const SHARES = { underPicture: 0.56, detail: 0.2 };
+/** On a large tile the words grow to keep this proportion. */
+const EMS_ACROSS = 10;
+
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
   const { colors } = useTheme();
   return (
@@ -79,8 +84,8 @@ export function Tile({
     });
   const caption = fit(
     control.label,
-    framed ? fontSize * 0.9 : fontSize,
-    (pictured ? 0.56 : 1) - (detail ? 0.2 : 0),
+    Math.max(fontSize, Math.min(box.width, box.height) / EMS_ACROSS) * (framed ? 0.9 : 1),
+    (pictured ? SHARES.underPicture : 1) - (detail ? SHARES.detail : 0),
   );
 
   return (
@@ -107,7 +112,7 @@ export function Tile({
                 {caption.text}
               </Text>
               {detail !== undefined && (
-                <Text {...look} preset="caption" size={fit(detail, detailStyle.fontSize, 0.2).size}>
+                <Text {...look} preset="caption" size={fit(detail, detailStyle.fontSize, SHARES.detail).size}>
                   {detail}
                 </Text>
               )}

@@ -7,6 +7,7 @@ import { Button, flex, Pager, ScanGroup, useBox, type Box, type ButtonProps } fr
 import { useSettings, useShell } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
+import { useCramped } from '../useCramped';
 import { gridIn, idealWidthOf } from './geometry';
 
 interface Props<Item> {
@@ -33,6 +34,7 @@ export function TileGrid<Item>(props: Props<Item>) {
   const list = useRef<FlashListRef<number>>(null);
   const { tileSize } = useSettings('appearance');
   const { fontScale } = useTheme();
+  const cramped = useCramped();
   const scanning = useStore(useShell().fieldEntry.store, ({ required }) => required);
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
   const still = useSettings('access').releaseSelect || scanning;
@@ -107,8 +109,8 @@ export function TileGrid<Item>(props: Props<Item>) {
           <Pager page={page} pages={pages} onPage={turnTo} />
         </View>
         {toggle && (
-          <View style={styles.toggle}>
-            <Button shape="stacked" {...toggle} />
+          <View style={[styles.toggle, !cramped && styles.labelled]}>
+            <Button shape={cramped ? 'icon' : 'stacked'} {...toggle} />
           </View>
         )}
       </View>
@@ -118,16 +120,15 @@ export function TileGrid<Item>(props: Props<Item>) {
 
 const styles = StyleSheet.create({
   // The rows' padding keeps tape, shadows and the scan outline inside the scroller, which would clip them.
-  room: { flex: 1, marginHorizontal: -GAP / 2, marginTop: -space.sm },
+  room: { flex: 1, minHeight: size.target + GAP, marginHorizontal: -GAP / 2, marginTop: -space.sm },
   row: { flexDirection: 'row', gap: GAP, paddingHorizontal: GAP / 2, paddingTop: space.sm },
   foot: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: space.sm,
     minHeight: size.action,
     marginTop: space.sm,
   },
-  toggle: { flexDirection: 'row', width: size.target * 1.75 },
-  pager: { flexGrow: 1, justifyContent: 'center' },
+  toggle: { flexDirection: 'row' },
+  labelled: { width: size.target * 1.75 },
+  pager: { flex: 1, justifyContent: 'center' },
 });

@@ -5,13 +5,16 @@ import type { TileSize } from '@/types/enums';
 
 const TILE_WIDTHS: Record<TileSize | 'symbol', number> = { symbol: 72, small: 108, medium: 170, large: 250 };
 const TILE_SHAPE = 0.95;
+/** A tablet stands further from the eye and the hand, so its tiles are larger. */
+const TABLET = { pageWidth: 700, growth: 1.3 };
 
 /** Tiles grow with the text, though less, since their words can wrap. */
 export const idealWidthOf = (size: keyof typeof TILE_WIDTHS, fontScale: number) =>
   TILE_WIDTHS[size] * (1 + Math.max(0, fontScale - 1) * 0.3);
 
 /** The whole rows and columns that fill a page with tiles of about the ideal width. Each has half a gap round it. */
-export function gridIn(page: Box, idealWidth: number, gap: number) {
+export function gridIn(page: Box, phoneWidth: number, gap: number) {
+  const idealWidth = phoneWidth * (page.width > TABLET.pageWidth ? TABLET.growth : 1);
   const columns = Math.max(1, Math.round(page.width / (idealWidth + gap)));
   const width = page.width / columns - gap;
   const rows = Math.max(1, Math.round(page.height / (Math.min(width, idealWidth) * TILE_SHAPE + gap)));
