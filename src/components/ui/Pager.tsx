@@ -76,5 +76,5 @@ export function PagedRows<Item>({ items, renderItem, pageSize = 7, listKey, ...c
 
 const styles = StyleSheet.create({
   pager: { alignItems: 'center' },
-  place: { paddingHorizontal: space.lg },
+  place: { flexShrink: 1, paddingHorizontal: space.lg },
 });
