@@ -39,6 +39,7 @@ test('a language is found by its translated name, and a voice is heard before it
   await expect(page.getByRole('radio', { name: 'Ben' })).toBeChecked();
   await button(page, 'Continue').click();
   await button(page, 'Continue').click();
+  await button(page, 'Continue').click();
   await button(page, 'Start talking').click();
   await say(page, 'hi');
   await expect.poll(async () => (await spoken(page))[1]).toMatchObject({ text: 'Hi', voice: 'Ben' });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { recordKey, type RecordStore } from '../../server/store/types';
+import { recordKey } from '@/lib/recordKey';
+
+import type { RecordStore } from '../../server/store/types';
 import { holdingOf, type Holdings } from './holdings';
 
 export const recordStore = (holdings: Holdings): RecordStore => ({

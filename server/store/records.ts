@@ -1,12 +1,13 @@
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
+import { recordKey } from '@/lib/recordKey';
 import { mediaKeysOf } from '@/types/records';
 
 import { refusal } from '../refusal';
 import { lockAccount, SYNC_POSITION } from './accounts';
 import { inTransaction, type Database } from './database';
 import { accounts, records } from './schema';
-import { recordKey, type RecordStore } from './types';
+import type { RecordStore } from './types';
 
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 

@@ -1,4 +1,4 @@
-import type { RecordRef, SyncedRecord } from '@/types/records';
+import type { SyncedRecord } from '@/types/records';
 
 // Times are UTC milliseconds. A change to an account that has just been deleted is refused as `signedOut`.
 
@@ -35,9 +35,6 @@ export interface AccountStore {
   /** With its tokens, records, media and bookings. */
   remove(accountId: string): Promise<void>;
 }
-
-/** Names a record within its account. */
-export const recordKey = ({ kind, id }: RecordRef) => `${kind}/${id}`;
 
 export interface Change {
   json: string;

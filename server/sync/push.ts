@@ -1,8 +1,9 @@
 import { mergeRecords } from '@/lib/mergeRecords';
+import { recordKey } from '@/lib/recordKey';
 import { MAX_CLOCK_LEAD_MS, MAX_RECORD_BYTES, type RefusedRecord } from '@/types/api';
 import { recordSchema, type SyncedRecord } from '@/types/records';
 
-import { recordKey, type RecordStore } from '../store/types';
+import type { RecordStore } from '../store/types';
 
 /** Fields that we do not know are kept, but not nested so deep that serialising them would overflow the stack. */
 const MAX_DEPTH = 16;

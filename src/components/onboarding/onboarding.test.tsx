@@ -18,6 +18,7 @@ test('a newcomer sets up two languages, speaks, and says it again from History',
   await select('button', 'Continue');
   await select('radio', 'sv-voice');
   await select('button', 'Continue');
+  await select('button', 'Continue');
   await select('button', 'Start talking');
 
   await select('button', 'q');

@@ -1,7 +1,39 @@
+import { openDatabase } from '@/db/database';
+import { createAccountSession, createSpaces, signIn } from '@/services/account';
+import { createSync } from '@/services/sync';
+import type { ChangePasswordRequest, SignInReply } from '@/types/api';
+
 import type { WithTransfer } from './transfer';
 
 export function withAccount(base: WithTransfer) {
-  return { ...base };
+  const { access, api, device, i18n } = base;
+  const parts = { ...base, secrets: device.secrets, uuid: device.crypto.uuid };
+  const session = createAccountSession(parts);
+  const { owner, withToken, signOut, deleteAccount } = session;
+  const spaces = createSpaces({
+    ...parts,
+    owner,
+    openSpace: async (name) => openDatabase(await device.sqlite.open(`${name}.db`)),
+    accessInForce: () => access.method.getState().options,
+  });
+  const wakers = [device.online, device.foreground];
+  const { store, syncNow, close } = createSync({ ...parts, owner, withToken, wakers });
+  base.onClose(close);
+  const unowned = spaces.ownedBy(null);
+
+  const account = {
+    store,
+    syncNow,
+    withToken,
+    signOut,
+    deleteAccount,
+    signIn: (reply: SignInReply) => signIn({ ...base, session, spaces, t: i18n.t }, reply),
+    changePassword: (request: ChangePasswordRequest) =>
+      withToken((token) => api.changePassword(token, request)),
+    /** Opens the data that was kept out of an account. Null if there is none. */
+    openSeparate: unowned === undefined ? null : () => spaces.moveTo(unowned),
+  };
+  return { ...base, account };
 }
 
 export type WithAccount = Awaited<ReturnType<typeof withAccount>>;

@@ -6,6 +6,9 @@ export type ApiFailure = ErrorCode | 'noConnection' | 'timeout' | 'cancelled' | 
 /** Holds the reason alone. An axios error also holds the request, with its words or password. */
 export const apiError = (failure: ApiFailure) => Object.assign(new Error(failure), { name: 'ApiError' });
 
+export const isApiError = (error: unknown): error is Error =>
+  error instanceof Error && error.name === 'ApiError';
+
 /** Classifies whatever a call rejected with. `signedOut` is the 401 of a token that no longer works. */
 export const failureOf = (error: unknown): ApiFailure =>
-  error instanceof Error && error.name === 'ApiError' ? (error.message as ApiFailure) : 'unexpected';
+  isApiError(error) ? (error.message as ApiFailure) : 'unexpected';

@@ -1,3 +1,3 @@
 export { createApi, type Api, type CallOptions, type Download } from './client';
-export { apiError, failureOf, type ApiFailure } from './failure';
+export { apiError, failureOf, isApiError, type ApiFailure } from './failure';
 export { pushBatches } from './pushBatches';

@@ -20,16 +20,18 @@ export const pullQuerySchema = z.object({
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-const anyRecords = z.array(z.looseObject({ kind: z.string(), id: z.string() }));
+const anyRecord = z.looseObject({ kind: z.string(), id: z.string() });
+const anyRecords = z.array(anyRecord);
+export type AnyRecord = z.infer<typeof anyRecord>;
 
 /** A record that only a newer app understands must not hold up the others. */
-function sortOut(received: z.infer<typeof anyRecords>) {
+export function sortOut(received: readonly AnyRecord[]) {
   const records: SyncedRecord[] = [];
-  const unreadable: { kind: string; id: string }[] = [];
+  const unreadable: AnyRecord[] = [];
   for (const candidate of received) {
     const { data } = recordSchema.safeParse(candidate);
     if (data) records.push(data);
-    else unreadable.push({ kind: candidate.kind, id: candidate.id });
+    else unreadable.push(candidate);
   }
   return { records, unreadable };
 }

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { TransferSection } from '@/components/transfer/TransferSection';
+import { Button, Screen, useAttempt } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+
+import { AccountActions } from './AccountActions';
+import { SignInButtons } from './SignInButtons';
+import { SyncCard } from './SyncCard';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { account } = useRuntime();
+  const { openSeparate } = account;
+  const { attempt } = useAttempt();
+  const signedIn = useStore(account.store, ({ userId }) => userId !== null);
+  return (
+    <Screen title={t('settings.titles.account')} back="/settings">
+      <SyncCard>
+        {signedIn ? (
+          <Button tone="primary" icon="sync" label={t('account.syncNow')} onSelect={account.syncNow} />
+        ) : (
+          <SignInButtons tone="primary" />
+        )}
+      </SyncCard>
+      {signedIn && <AccountActions />}
+      {!signedIn && openSeparate && (
+        <Button icon="swap" label={t('account.openSeparate')} onSelect={() => attempt(openSeparate)} />
+      )}
+      <TransferSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Remark, Sheet } from '@/components/ui';
+
+/** The code is never shown again, so a stray Escape or Back must not take it away. */
+const stayOpen = () => undefined;
+
+export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      shape="question"
+      title={t('account.fields.recoveryCode')}
+      onClose={stayOpen}
+      footer={<Button tone="primary" label={t('account.code.kept')} onSelect={onKept} />}
+    >
+      <Remark>{t('account.code.body')}</Remark>
+      <Card>
+        <Remark selectable preset="heading" align="center" lang="en">
+          {code}
+        </Remark>
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Callout, Card, Column, flex, Icon, ProgressBar, Remark, Text, type IconName } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import type { Progress } from '@/services/sync';
+import { corner, size, space, useTheme } from '@/theme';
+
+import { useFailureText } from './useFailureText';
+import { useLastSync } from './useSyncSummary';
+
+const ICONS = {
+  signedOut: 'account',
+  idle: 'synced',
+  waiting: 'timer',
+  syncing: 'sync',
+  error: 'offline',
+} satisfies Record<string, IconName>;
+
+const LEFT_OVER = ['refused', 'refusedFiles', 'awaitedFiles', 'unreadable'] as const;
+
+function Transfer({ way, progress }: { way: 'uploads' | 'downloads'; progress: Progress | null }) {
+  const { t } = useTranslation();
+  if (!progress) return null;
+  const label = t(`account.${way}`, { ...progress });
+  return (
+    <Column gap="xs">
+      <Text preset="caption" tone="softInk">
+        {label}
+      </Text>
+      <ProgressBar label={label} value={progress.done / progress.total} />
+    </Column>
+  );
+}
+
+/** Whose data this is, and how it stands with the server. The children are its buttons. */
+export function SyncCard({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const failureText = useFailureText();
+  const lastSync = useLastSync();
+  const state = useStore(useRuntime().account.store);
+  const { status, email, unsent, lastError } = state;
+  const leftOver = LEFT_OVER.filter((name) => state[name] > 0);
+  const standing = status === 'idle' && unsent + leftOver.length > 0 ? 'waiting' : status;
+
+  // What comes and goes is below the buttons, so that they never move from under a finger.
+  return (
+    <Card taped>
+      <View style={styles.header}>
+        <View style={[styles.badge, { backgroundColor: colors.chip }]}>
+          <Icon name={ICONS[standing]} color={colors.onChip} />
+        </View>
+        <View style={flex.fill}>
+          <Remark role="status" preset="heading">
+            {t(`account.status.${standing}`)}
+          </Remark>
+          {email !== null && (
+            <Text preset="caption" tone="softInk">
+              {lastSync}
+            </Text>
+          )}
+        </View>
+      </View>
+      {email !== null && <Text preset="strong">{email}</Text>}
+      {status === 'signedOut' && (
+        <Text>{email === null ? t('account.invitation') : t('account.signInAgain')}</Text>
+      )}
+      {children}
+      {unsent > 0 && <Remark>{t('account.unsent', { number: unsent })}</Remark>}
+      <Transfer way="uploads" progress={state.uploads} />
+      <Transfer way="downloads" progress={state.downloads} />
+      {lastError && (
+        <Callout tone="problem" text={failureText(lastError)}>
+          <Text preset="caption">{t('account.willRetry')}</Text>
+        </Callout>
+      )}
+      {leftOver.map((name) => (
+        <Callout key={name} text={t(`account.leftOver.${name}`, { number: state[name] })} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  badge: {
+    width: size.target,
+    height: size.target,
+    borderRadius: corner.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

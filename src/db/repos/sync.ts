@@ -1,0 +1,97 @@
+import type { AnyRecord, PullQuery } from '@/types/api';
+import type { RecordRef, SyncedRecord } from '@/types/records';
+
+import type { SqlReader, SqlWriter } from '../database';
+import { AMONG_REFS, refList } from './records';
+
+/** Where the next pull starts, and the server's time when it said so. */
+export interface SyncPosition {
+  query: PullQuery;
+  serverTime: number;
+}
+
+/** How a record stands with the server. */
+export interface Standing extends RecordRef {
+  /** Null if the server is not known to have it. */
+  serverEditId: string | null;
+}
+
+/** True of an edit that the server lacks, and false where only a use count has grown. */
+const EDITED = `unsent AND server_edit_id IS NOT data ->> 'editId'`;
+const STANDING = `json_object('kind', kind, 'id', id, 'serverEditId', server_edit_id)`;
+
+async function gather<Item>(db: SqlReader, item: string, source: string): Promise<Item[]> {
+  const rows = await db.getAllAsync<{ list: string }>(
+    `SELECT json_group_array(${item}) AS list FROM ${source}`,
+    [],
+  );
+  return rows.flatMap(({ list }) => JSON.parse(list) as Item[]);
+}
+
+export const readPosition = async (db: SqlReader) =>
+  (await gather<SyncPosition>(db, 'json(data)', 'sync_position')).at(0);
+
+export async function putPosition(db: SqlWriter, position: SyncPosition): Promise<void> {
+  await db.runAsync('INSERT OR REPLACE INTO sync_position VALUES (1, ?)', [JSON.stringify(position)]);
+}
+
+export const listUnsent = (db: SqlReader) => gather<Standing>(db, STANDING, 'records WHERE unsent');
+
+/** The records whose present version the server once held. */
+export const listShared = (db: SqlReader) =>
+  gather<Standing>(db, STANDING, `records WHERE server_edit_id IS NOT NULL AND NOT (${EDITED})`);
+
+export async function countUnsentEdits(db: SqlReader): Promise<number> {
+  const rows = await db.getAllAsync<{ edits: number }>(
+    `SELECT count(*) AS edits FROM records WHERE ${EDITED}`,
+    [],
+  );
+  return rows.at(0)?.edits ?? 0;
+}
+
+export async function markMissingOnServer(db: SqlWriter, refs: readonly RecordRef[]): Promise<void> {
+  await db.runAsync(`UPDATE records SET unsent = 1, server_edit_id = NULL WHERE ${AMONG_REFS}`, [
+    refList(refs),
+  ]);
+}
+
+/** Leaves the data as if it had never been synced. */
+export const forgetServer = (db: SqlWriter): Promise<void> =>
+  db.execAsync(`
+    UPDATE records SET unsent = 1, server_edit_id = NULL;
+    DELETE FROM sync_position;
+    DELETE FROM uploaded_media;
+  `);
+
+export const listUnreadable = (db: SqlReader) => gather<AnyRecord>(db, 'json(data)', 'unreadable_records');
+
+export async function putUnreadable(db: SqlWriter, records: readonly AnyRecord[]): Promise<void> {
+  if (records.length === 0) return;
+  await db.runAsync(
+    `INSERT OR REPLACE INTO unreadable_records (kind, id, data)
+     SELECT value ->> 'kind', value ->> 'id', value FROM json_each(?)`,
+    [JSON.stringify(records)],
+  );
+}
+
+export async function eraseUnreadable(
+  db: SqlWriter,
+  records: readonly (AnyRecord | SyncedRecord)[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await db.runAsync(`DELETE FROM unreadable_records WHERE ${AMONG_REFS}`, [refList(records)]);
+}
+
+export const listUploaded = (db: SqlReader) => gather<string>(db, 'key', 'uploaded_media');
+
+export async function markUploaded(db: SqlWriter, keys: readonly string[]): Promise<void> {
+  await db.runAsync('INSERT OR IGNORE INTO uploaded_media SELECT value FROM json_each(?)', [
+    JSON.stringify(keys),
+  ]);
+}
+
+export async function forgetUploaded(db: SqlWriter, keys: readonly string[]): Promise<void> {
+  await db.runAsync('DELETE FROM uploaded_media WHERE key IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(keys),
+  ]);
+}

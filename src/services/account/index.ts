@@ -1,0 +1,3 @@
+export { createAccountSession, type AccountSession } from './session';
+export { signIn } from './signIn';
+export { createSpaces } from './spaces';

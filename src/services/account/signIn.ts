@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+
+import type { Library } from '@/services/library';
+import { everyRecord } from '@/services/sync';
+import type { SignInReply } from '@/types/api';
+
+import type { AccountSession } from './session';
+import type { Spaces } from './spaces';
+
+/** Whether an account takes the data that is open, or has a space apart. */
+type Place = 'here' | 'apart';
+
+interface PlaceQuestion {
+  title: string;
+  body: string;
+  choices: { id: Place; label: string; tone?: 'primary' }[];
+}
+
+interface Dependencies {
+  session: AccountSession;
+  spaces: Spaces;
+  library: Library;
+  dialogs: { ask(question: PlaceQuestion): Promise<Place | null> };
+  t: TFunction;
+}
+
+/** Null if the user thinks better of it. */
+async function choosePlace({ session, spaces, library, dialogs, t }: Dependencies, reply: SignInReply) {
+  const owner = session.owner.getState();
+  if (owner?.id === reply.accountId) return 'here';
+  // The same address with a new id is an account made again, and nothing else could ever open its data.
+  if (owner && owner.email !== reply.email) {
+    return dialogs.ask({
+      title: t('account.change.title'),
+      body: t('account.change.body', { email: owner.email }),
+      choices: [{ id: 'apart', label: t('common.continue'), tone: 'primary' }],
+    });
+  }
+  if (spaces.ownedBy(reply.accountId)) return 'apart';
+
+  const untouched = await library.exclusively(async () => {
+    const tables = library.store.getState();
+    return tables.loaded && everyRecord(tables).every(({ updatedAt }) => updatedAt === 0);
+  });
+  if (untouched) return 'here';
+  return dialogs.ask({
+    title: t('account.merge.title'),
+    body: t('account.merge.body', { email: reply.email }),
+    choices: [
+      { id: 'here', label: t('account.merge.add'), tone: 'primary' },
+      { id: 'apart', label: t('account.merge.separate') },
+    ],
+  });
+}
+
+/** Takes up a sign-in that the server has accepted, unless the user cancels it. */
+export async function signIn(deps: Dependencies, reply: SignInReply): Promise<void> {
+  const place = await choosePlace(deps, reply);
+  if (place === 'here') await deps.session.begin(reply);
+  else if (place === 'apart') await deps.spaces.enterAs(reply);
+  else deps.session.revoke(reply.token);
+}

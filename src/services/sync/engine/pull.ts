@@ -1,0 +1,77 @@
+import type { SqlWriter } from '@/db/database';
+import { keepReplaced } from '@/db/repos/recentlyDeleted';
+import { eraseRecords } from '@/db/repos/records';
+import {
+  eraseUnreadable,
+  forgetUploaded,
+  listShared,
+  listUnreadable,
+  listUploaded,
+  markMissingOnServer,
+  putPosition,
+  readPosition,
+} from '@/db/repos/sync';
+import { recordKey } from '@/lib/recordKey';
+import type { LibraryState } from '@/services/library';
+import { DEFAULT_SETTINGS } from '@/types/records';
+
+import { recordAt } from '../records';
+import type { SyncContext } from '../types';
+import { absorb } from './absorb';
+import { askAndSetClock } from './serverClock';
+import { commit, type Changes } from './steps';
+
+/** A pull from the beginning, which lists all that the server has. */
+interface FullPass {
+  seen: Set<string>;
+  restored: boolean;
+}
+
+/** Deals with the records that the server once had, and no longer lists. */
+async function settleUnseen(
+  { clock }: SyncContext,
+  sql: SqlWriter,
+  tables: LibraryState,
+  { seen, restored }: FullPass,
+): Promise<Changes> {
+  const isUnseen = (record: { kind: string; id: string }) => !seen.has(recordKey(record));
+  const unseen = (await listShared(sql)).filter(isUnseen).flatMap((ref) => recordAt(tables, ref) ?? []);
+  await forgetUploaded(sql, await listUploaded(sql));
+
+  // An account with nothing in it is far likelier to have been lost than emptied.
+  if (restored || seen.size === 0) {
+    await markMissingOnServer(sql, unseen);
+    return {};
+  }
+
+  // They were deleted elsewhere, and their tombstones purged. Nobody can delete settings.
+  const gone = unseen.filter(({ kind }) => !(kind in DEFAULT_SETTINGS));
+  const deletions = gone.map((before) => ({ before, after: { ...before, deleted: true } }));
+  await markMissingOnServer(sql, unseen);
+  await keepReplaced(sql, deletions, clock.now());
+  await eraseRecords(sql, gone);
+  await eraseUnreadable(sql, (await listUnreadable(sql)).filter(isUnseen));
+  return { gone };
+}
+
+/** Takes in every change since the last pull. Broken off anywhere, it can simply be run again. */
+export async function pull(context: SyncContext): Promise<void> {
+  let query = (await readPosition(context.db))?.query ?? {};
+  let fullPass: FullPass | undefined;
+
+  for (let more = true; more;) {
+    const page = await askAndSetClock(context, (token, options) => context.api.pull(token, query, options));
+    more = page.more;
+    query = { since: page.cursor, floor: page.floor, generation: page.generation };
+    if (page.reset) fullPass = { seen: new Set(), restored: page.restored || Boolean(fullPass?.restored) };
+    for (const record of [...page.records, ...page.unreadable]) fullPass?.seen.add(recordKey(record));
+
+    await commit(context, async (sql, tables) => {
+      const arrived = await absorb(context, sql, tables, page);
+      // Only a whole pass shows what is missing, so one that is broken off starts again.
+      if (fullPass && page.more) return arrived;
+      await putPosition(sql, { query, serverTime: Date.parse(page.serverTime) });
+      return { ...arrived, ...(fullPass && (await settleUnseen(context, sql, tables, fullPass))) };
+    });
+  }
+}

@@ -1,0 +1,60 @@
+import type { Database } from '@/db/database';
+import type { StorageProblem } from '@/db/problems';
+import type { Clock } from '@/lib/clock';
+import type { Api, ApiFailure } from '@/services/api';
+import type { Library } from '@/services/library';
+import type { LocalValue } from '@/services/localValues';
+import type { DeviceShelf } from '@/services/media';
+
+/** What went wrong, on the way to the server or on the device. */
+export type Failure = ApiFailure | StorageProblem;
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+/** How much is not yet the same here and on the server. */
+export interface Backlog {
+  /** Edits that the server lacks. A use count is no edit. */
+  unsent: number;
+  /** Those of them that it would not take. */
+  refused: number;
+  /** Records that only a newer app can read. */
+  unreadable: number;
+  refusedFiles: number;
+  /** Files that a record needs, and that are neither here nor on the server. */
+  awaitedFiles: number;
+  uploads: Progress | null;
+  downloads: Progress | null;
+}
+
+export interface SyncState extends Backlog {
+  /** Null when signed out. */
+  userId: string | null;
+  /** Whose data this is, even when signed out. */
+  email: string | null;
+  lastSyncAt: number | null;
+  status: 'signedOut' | 'idle' | 'syncing' | 'error';
+  lastError: Failure | null;
+}
+
+export interface SyncParts {
+  api: Api;
+  clock: Clock;
+  db: Database;
+  library: Library;
+  media: DeviceShelf;
+  serverTimeOffset: LocalValue<number>;
+  withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
+  uuid(): string;
+}
+
+/** What the engine works with for the length of one sign-in. */
+export interface SyncContext extends SyncParts {
+  /** Aborted when the sign-in ends. */
+  signal: AbortSignal;
+  report(backlog: Partial<Backlog>): void;
+  /** The records have been exchanged, though files may still be on their way. */
+  onExchanged(): void;
+}
