@@ -6,7 +6,7 @@ import {
   Uint8ArrayReader,
   ZipWriter,
   type ZipWriterConstructorOptions,
-} from '@zip.js/zip.js/index-native.js';
+} from '@zip.js/zip.js/index-native.cjs';
 
 export const FIXTURES = join(__dirname, 'fixtures');
 

@@ -12,6 +12,9 @@ interface State<Result> {
   stoppage: Stoppage | null;
 }
 
+/** Redrawing the bar for each of 4,000 clips would slow the job down. */
+const MOST_UPDATES = 100;
+
 const IDLE = { progress: null, result: null, stoppage: null };
 
 /** One import, backup or export at a time, which a screen can follow, leave and come back to. */
@@ -19,13 +22,18 @@ export function createLongJob<Result>() {
   const store = createStore<State<Result>>(() => IDLE);
   let running: AbortController | null = null;
 
+  function onProgress({ done, total }: { done: number; total: number }) {
+    if (done === total || done % Math.ceil(total / MOST_UPDATES) === 0)
+      store.setState({ progress: { done, total } });
+  }
+
   /** Resolves to null if the job did not finish. */
   async function run(work: (job: Job) => Promise<Result>): Promise<Result | null> {
     if (running) return null;
     const { signal } = (running = new AbortController());
     store.setState({ ...IDLE, progress: { done: 0, total: 0 } });
     try {
-      const result = await work({ signal, onProgress: (progress) => store.setState({ progress }) });
+      const result = await work({ signal, onProgress });
       store.setState({ ...IDLE, result });
       return result;
     } catch (error) {

@@ -1,17 +1,43 @@
+// The one-file build. The other imports a part of itself lazily, which Expo then loads at start-up.
 import {
-  BlobReader,
   BlobWriter,
+  Reader,
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js/index-native.js';
+} from '@zip.js/zip.js/index-native.cjs';
 
 import { fromCodePage850 } from './codePage850';
 import type { AddToZip, Zip } from './types';
 
+const MAX_READ_AHEAD = 32 * 1024 * 1024;
+
+/** An entry's header, with its name, stands before its data. */
+const HEADER_ALLOWANCE = 1024;
+
+/** In a browser each read of a file is a trip to another process, so a batch is fetched in one. */
+function createReadAhead(blob: Blob) {
+  const slice = async (start: number, end: number) =>
+    new Uint8Array(await blob.slice(start, end).arrayBuffer());
+  let held = { start: 0, bytes: new Uint8Array() };
+
+  async function readUint8Array(offset: number, length: number) {
+    const at = offset - held.start;
+    const isHeld = at >= 0 && at + length <= held.bytes.length;
+    return isHeld ? held.bytes.slice(at, at + length) : slice(offset, offset + length);
+  }
+  return {
+    source: Object.assign(new Reader(blob), { size: blob.size, readUint8Array }),
+    async fetch(start: number, end: number) {
+      if (end - start <= MAX_READ_AHEAD) held = { start, bytes: await slice(start, end) };
+    },
+  };
+}
+
 export async function openBlobZip(blob: Blob): Promise<Zip | null> {
-  const reader = new ZipReader(new BlobReader(blob), {
+  const readAhead = createReadAhead(blob);
+  const reader = new ZipReader(readAhead.source, {
     useWebWorkers: false,
     checkCrc32: true,
     // No entry is written under its own name, and some zips list a root folder called "/".
@@ -26,7 +52,14 @@ export async function openBlobZip(blob: Blob): Promise<Zip | null> {
       size: file.uncompressedSize,
       encrypted: file.encrypted,
     })),
-    read: (positions) => Promise.all(positions.map((at) => files[at].getData(new Uint8ArrayWriter()))),
+    async read(positions) {
+      const wanted = positions.map((at) => files[at]);
+      await readAhead.fetch(
+        Math.min(...wanted.map(({ offset }) => offset)),
+        Math.max(...wanted.map(({ offset, compressedSize }) => offset + HEADER_ALLOWANCE + compressedSize)),
+      );
+      return Promise.all(wanted.map((file) => file.getData(new Uint8ArrayWriter())));
+    },
   };
 }
 

@@ -54,7 +54,7 @@ test('backup then restore gives a fresh install the same data, and restoring twi
       ]);
 
       const file = await backUp(from);
-      for (const _ of [1, 2]) {
+      for (let time = 0; time < 2; time++) {
         await bring(to, file);
         expect(await everythingIn(to)).toEqual(await everythingIn(from));
       }

@@ -65,7 +65,7 @@ describe('importing again', () => {
   test('keeps identical buttons and identical boards, each once', async () => {
     const app = await startRuntime();
     const board = JSON.stringify({ name: 'Chat', buttons: [{ label: 'Yes' }, { label: 'Yes' }] });
-    for (const _ of [1, 2]) await bring(app, await zipOf({ 'a.obf': board, 'b.obf': board }));
+    for (let time = 0; time < 2; time++) await bring(app, await zipOf({ 'a.obf': board, 'b.obf': board }));
     expect(wordsIn(app)).toEqual([
       ['Chat', 'Yes', 'Yes'],
       ['Chat', 'Yes', 'Yes'],

@@ -22,6 +22,9 @@ export interface UnpackedMedia {
   problems: Map<Entry, MediaProblem>;
 }
 
+/** A zip is quickest to read from front to back. */
+const positionOf = ({ source }: Entry) => (typeof source === 'number' ? source : -1);
+
 /** Stores the entries whose first bytes show them to be what they are wanted as, each once. */
 export async function unpackMedia(
   source: Package,
@@ -36,10 +39,13 @@ export async function unpackMedia(
   const entries = [...new Set([...wanted.audio, ...wanted.images])].filter((entry) => entry !== undefined);
   for (const entry of entries) if (entry.size > MAX_MEDIA_BYTES) problems.set(entry, 'file_too_large');
 
-  const fitting = entries.filter((entry) => !problems.has(entry));
+  const fitting = entries
+    .filter((entry) => !problems.has(entry))
+    .sort((a, b) => positionOf(a) - positionOf(b));
   if (sizeOf(fitting) + SPARE_BYTES > (await freeSpace())) refuse('no_space');
 
   let done = 0;
+  onProgress?.({ done, total: fitting.length });
   await source.each(fitting, async (entry, bytes) => {
     const type = mediaTypeOf(bytes);
     if (type && isAudio(type) && wanted.audio.has(entry)) audio.set(entry, await add({ bytes, type }));
