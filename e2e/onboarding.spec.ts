@@ -1,5 +1,6 @@
 import { expectMessage, key, say } from './support/keyboard';
 import { onboard } from './support/onboarding';
+import { stopTime, switchUser } from './support/switch';
 import { button, expect, openTab, test } from './support/test';
 import { installVoices, spoken } from './support/voices';
 
@@ -43,6 +44,34 @@ test('a language is found by its translated name, and a voice is heard before it
   await button(page, 'Start talking').click();
   await say(page, 'hi');
   await expect.poll(async () => (await spoken(page))[1]).toMatchObject({ text: 'Hi', voice: 'Ben' });
+});
+
+test('one switch is enough to set up, answer a voice’s question and say a message again', async ({
+  page,
+}) => {
+  test.slow();
+  await installVoices(page, { voices: [{ name: 'Cloud', lang: 'en-GB', localService: false }] });
+  await page.goto('/');
+  await expect(page.getByRole('radio', { name: 'العربية, Arabic' })).toBeVisible();
+  await stopTime(page);
+  const user = switchUser(page);
+  await user.select();
+  for (const name of [
+    'One switch',
+    'Off',
+    'Keep',
+    'Continue',
+    'العربية, Arabic',
+    'Continue',
+    'Continue',
+    'Continue',
+    'Start talking',
+  ]) {
+    await user.pick(name);
+  }
+  await user.pick(key(page, 'o'));
+  for (const name of ['Speak', 'Use online voice', 'History', 'O']) await user.pick(name);
+  expect(await spoken(page)).toMatchObject([{ text: 'O' }, { text: 'O' }]);
 });
 
 test.describe('on a Swedish device', () => {
