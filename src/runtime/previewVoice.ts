@@ -5,7 +5,7 @@ import type { WithSpeech } from './parts/speech';
 
 export function previewVoiceOf({ speech, i18n }: WithSpeech): PreviewVoice {
   return {
-    cue: ({ text, lang }) => speech.cue(text, lang ?? (i18n.language as LanguageTag)),
+    cue: ({ text, lang }, options) => speech.cue(text, lang ?? (i18n.language as LanguageTag), options),
     stopCue: speech.stopCue,
     tone: speech.tone,
     isSpeaking: () => speech.store.getState().sounding !== null,

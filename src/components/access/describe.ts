@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/ui';
-import { needsTwo, presetOf } from '@/services/access';
+import { needsTwo, presetOf, takesTwoTouches } from '@/services/access';
 import { longPressOf, type AccessOptions } from '@/types/records';
 
 const ARROWS = { right: '→', left: '←', down: '↓', up: '↑' };
@@ -37,6 +37,7 @@ export function useInstructions(options: AccessOptions): string {
   const sentences = options.scanEnabled ? inputs() : [];
   if (options.scanEnabled && longPressOf(options) === 'back')
     sentences.push(t('access.sentences.longBack', longPress));
+  if (!options.scanEnabled && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
   if (holdMs > 0) sentences.push(t('access.sentences.hold', { time: seconds(holdMs) }));
   return sentences.join(' ');
 }

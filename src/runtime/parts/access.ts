@@ -14,7 +14,7 @@ import { previewVoiceOf } from '../previewVoice';
 import type { WithPhrases } from './phrases';
 
 export function withAccess(base: WithPhrases) {
-  const { clock, device, dialogs, notices, fieldEntry, i18n } = base;
+  const { clock, device, dialogs, notices, fieldEntry, i18n, library, space } = base;
   const { t } = i18n;
   const voice = previewVoiceOf(base);
   const draft = followDraft(base.talk.inFront, clock, t);
@@ -33,13 +33,18 @@ export function withAccess(base: WithPhrases) {
   const session = createSession(selector, device);
   isResting = () => selector.scan.getState().resting;
 
-  if (base.space.durable) {
-    confirmed.subscribe(
-      (kept) => kept && rememberMethod(device.secrets, kept).catch(base.reportStorageFailure),
-    );
-  } else {
-    void recallMethod(device.secrets).then((spare) => spare && trials.adopt(spare.options, spare.keys));
+  /** With no database, or the empty one of another account, the user still needs their own method. */
+  async function carryOver() {
+    const spare = await recallMethod(device.secrets);
+    if (!spare || library.store.getState().access.size > 0) return;
+    if (space.durable) await trials.propose(spare, { keepStamp: true });
+    else trials.adopt(spare.options, spare.keys);
   }
+
+  if (!confirmed.getState()) carryOver().catch(base.reportStorageFailure);
+  confirmed.subscribe((kept) => {
+    if (kept && space.durable) rememberMethod(device.secrets, kept).catch(base.reportStorageFailure);
+  });
 
   const isSecret = () => fieldEntry.store.getState().request?.kind === 'password';
 
@@ -67,13 +72,16 @@ export function withAccess(base: WithPhrases) {
   }
 
   /** Resolves to whether to open something of the system's, where our switches do not reach. */
-  const mayOpenSystemUi = async () =>
-    !method.getState().options.scanEnabled ||
-    dialogs.confirm({
+  async function mayOpenSystemUi() {
+    // A browser opens nothing for a finger that is still down.
+    if (device.platform === 'browser') await selector.touches.lifted();
+    if (!method.getState().options.scanEnabled) return true;
+    return dialogs.confirm({
       title: t('access.leaving.title'),
       body: t('access.leaving.body'),
       label: t('common.continue'),
     });
+  }
 
   return {
     ...base,

@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { createI18n } from '@/i18n';
+import { layoutFor, START_KEYS } from '@/services/typing';
+import { LANGUAGE_TAGS } from '@/types/enums';
 import { startScanning } from '@test/scanning';
 
 import { PRESETS } from './presets';
+import { cuesOf } from './scanner';
 
 async function listen(options = {}, rows?: string[][]) {
   const app = await startScanning({ auditoryPreview: true, ...options }, rows);
@@ -105,4 +109,16 @@ test('a press that cuts an announcement short selects nothing unheard', async ()
   await app.wait(100);
   await app.press();
   expect([app.heard(), app.chosen]).toEqual([['A long explanation', 'a'], []]);
+});
+
+test.each(LANGUAGE_TAGS)('every row of the %s scanning keyboard names all its keys', (lang) => {
+  const { t } = createI18n();
+  for (const keys of layoutFor(lang, 'frequency').layers[START_KEYS.layer]!) {
+    const children = keys.map(({ id, name, spoken, face }) => ({
+      id,
+      cue: name ? { text: t(`keys.${name}`) } : { text: spoken ?? face, lang },
+    }));
+    const names = cuesOf({ id: 'row', children }).flatMap(({ text }) => text.split(', '));
+    expect(names.filter((name) => /[\p{L}\p{N}]/u.test(name))).toHaveLength(keys.length);
+  }
 });

@@ -51,9 +51,11 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
 
   function actWhileHeld(press: Press, command: Command) {
     const { holdToRepeat, intervalMs } = options();
-    if (holdToRepeat && (command === 'next' || command === 'previous'))
-      press.timers.push(clock.after(intervalMs, () => actWhileHeld(press, command)));
     act(press, command);
+    if (command !== 'next' && command !== 'previous') return;
+    // Holding the switch is not keeping still, so a dwell counts from the release.
+    send('hold');
+    if (holdToRepeat) press.timers.push(clock.after(intervalMs, () => actWhileHeld(press, command)));
   }
 
   function judge({ binding, origin }: Press, heldMs: number, end?: Point): Command | Refusal {
@@ -78,7 +80,7 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
 
   function cancel(id: string) {
     const press = take(id);
-    if (press && !press.result) send('release');
+    if (press && press.result !== 'tooSoon') send('release');
   }
 
   /** `id` tells fingers apart. `input` names what bounces: a key, or the screen. */
@@ -97,13 +99,13 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
     }
 
     const later = (ms: number, run: () => void) => press.timers.push(clock.after(ms, run));
+    later(ABANDONED_AFTER_MS, () => cancel(id));
     const longPress = binding?.longPress;
     const actsWhileDown = binding && !origin && !longPress && !actOnRelease;
     if (actsWhileDown && switchHoldMs === 0) return actWhileHeld(press, binding.press);
     send('hold');
     if (actsWhileDown) later(switchHoldMs, () => actWhileHeld(press, binding.press));
     else if (longPress) later(longPressMs, () => act(press, longPress));
-    else later(ABANDONED_AFTER_MS, () => cancel(id));
   }
 
   function up(id: string, at?: Point) {
@@ -113,7 +115,8 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
     const result = press.result ?? judge(press, heldMs, at);
     const counted = isCommand(result);
     if (counted) releasedAt.set(press.input, clock.elapsed());
-    if (!press.result) send(counted ? result : 'release');
+    if (counted && !press.result) send(result);
+    else if (result !== 'tooSoon') send('release');
     report({ input: press.input, heldMs: Math.round(heldMs), result });
   }
 

@@ -1,13 +1,14 @@
 import type { Cancel } from '@/lib/clock';
+import type { AccessOptions } from '@/types/records';
 
 import type { Cue, ScanContext, ScanTone } from './scanner';
 
 /** The part of the speech service that access needs. */
 export interface PreviewVoice {
   /** Resolves when the cue ends, fails, times out or is replaced. */
-  cue(cue: Cue): Promise<void>;
+  cue(cue: Cue, options: AccessOptions): Promise<void>;
   stopCue(): void;
-  tone(tone: ScanTone): Promise<void>;
+  tone(tone: ScanTone, options: AccessOptions): Promise<void>;
   /** Whether the user's own message, recording or call is sounding. */
   isSpeaking(): boolean;
   onSpeakingChange(listener: () => void): Cancel;
@@ -28,7 +29,7 @@ export const SILENT_VOICE: PreviewVoice = {
  * Shares the preview voice between cues, which replace each other, and announcements, which wait
  * their turn behind the user's message and each other.
  */
-export function createPreview(voice: PreviewVoice, onSoundChange: () => void) {
+export function createPreview(voice: PreviewVoice, options: () => AccessOptions, onSoundChange: () => void) {
   let turn = 0;
   let talking = false;
   let announcements: Cue[] = [];
@@ -38,7 +39,7 @@ export function createPreview(voice: PreviewVoice, onSoundChange: () => void) {
     const mine = ++turn;
     talking = true;
     if (after) await after;
-    for (let cue; mine === turn && (cue = next());) await voice.cue(cue);
+    for (let cue; mine === turn && (cue = next());) await voice.cue(cue, options());
     if (mine === turn) talking = false;
     return mine === turn;
   }

@@ -41,7 +41,7 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
   function perform(effects: readonly ScanEffect[], now: number) {
     let tone: Promise<void> | undefined;
     for (const effect of effects) {
-      if (effect.type === 'tone') tone = voice.tone(effect.tone);
+      if (effect.type === 'tone') tone = voice.tone(effect.tone, options());
       else if (effect.type === 'stopSpeech') voice.stopSpeaking();
       else if (effect.type === 'timer') {
         const ms = effect.ms - (clock.elapsed() - now);

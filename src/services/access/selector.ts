@@ -68,7 +68,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     surveyDue = true;
     void Promise.resolve().then(survey);
   });
-  const preview = createPreview(voice, () => driver.send({ type: 'soundChanged' }));
+  const preview = createPreview(voice, options, () => driver.send({ type: 'soundChanged' }));
   const backCue = () => ({ text: t('access.cues.leaveGroup') });
   const driver = createScanDriver({ clock, options, reach: registry.reach, voice, preview, backCue, choose });
   const input = createInputFilter({

@@ -38,7 +38,7 @@ const PALM_AFTER_MS = 250;
 const IGNORED_SHOWN_MS = 500;
 
 /** A long press would be indistinguishable from the slow, careful touch that these settings invite. */
-export const allowsLongPress = (options: AccessOptions) =>
+const allowsLongPress = (options: AccessOptions) =>
   options.holdMs + options.repeatGuardMs === 0 &&
   !(options.releaseSelect || options.scanEnabled || options.auditoryPreview);
 
@@ -53,6 +53,8 @@ export function createTouchFilter(dependencies: Dependencies) {
   const fading = new Map<string, Cancel>();
   let recent: { key: string; bounds?: Rect; at: number }[] = [];
   let heard: Control | null = null;
+  /** The finger that has chosen by holding, and is still down. */
+  let lingering: { id: string; onLift?(): void } | null = null;
 
   const rulesFor = ({ filtered, control }: Touch) =>
     filtered ? options() : { holdMs: control?.holdMs ?? 0, repeatGuardMs: 0, releaseSelect: false };
@@ -72,6 +74,10 @@ export function createTouchFilter(dependencies: Dependencies) {
   }
 
   function end(id: string) {
+    if (lingering?.id === id) {
+      lingering.onLift?.();
+      lingering = null;
+    }
     const touch = touches.get(id);
     if (!touch) return;
     touches.delete(id);
@@ -90,7 +96,7 @@ export function createTouchFilter(dependencies: Dependencies) {
     return false;
   }
 
-  function accept(touch: Touch, control: Control): boolean {
+  function accept(touch: Touch, control: Control) {
     for (const other of touches.values()) {
       other.isPalm ||= touch.began - other.began >= PALM_AFTER_MS;
       if (other.isPalm) show(other.control, null);
@@ -100,12 +106,10 @@ export function createTouchFilter(dependencies: Dependencies) {
       show(heard, null);
       heard = isSecond ? null : control;
       show(heard, { look: 'heard' });
-      if (!isSecond) return false;
+      if (!isSecond) return;
     }
-    const repeated = isRepeat(touch, control.guardKey ?? control.id);
-    if (repeated) ignore(control);
+    if (isRepeat(touch, control.guardKey ?? control.id)) ignore(control);
     else choose(control);
-    return !repeated;
   }
 
   function reach(id: string, touch: Touch, control: Control | null) {
@@ -122,6 +126,7 @@ export function createTouchFilter(dependencies: Dependencies) {
     if (holdMs > 0 && !releaseSelect) {
       touch.cancelTimer = clock.after(holdMs, () => {
         end(id);
+        lingering = { id };
         accept(touch, control);
       });
     } else if (control.onLongPress && allowsLongPress(options())) {
@@ -161,15 +166,13 @@ export function createTouchFilter(dependencies: Dependencies) {
     }
   }
 
-  /** Returns whether the lift chose something. */
-  function up(id: string, at: Point): boolean {
+  function up(id: string, at: Point) {
     move(id, at);
     const touch = touches.get(id);
     end(id);
-    if (!touch?.control || touch.isPalm) return false;
-    if (clock.elapsed() - touch.reached >= rulesFor(touch).holdMs) return accept(touch, touch.control);
-    ignore(touch.control);
-    return false;
+    if (!touch?.control || touch.isPalm) return;
+    if (clock.elapsed() - touch.reached >= rulesFor(touch).holdMs) accept(touch, touch.control);
+    else ignore(touch.control);
   }
 
   return {
@@ -177,6 +180,7 @@ export function createTouchFilter(dependencies: Dependencies) {
     move,
     up,
     cancel: end,
+    lifted: () => new Promise<void>((resolve) => (lingering ? (lingering.onLift = resolve) : resolve())),
     cancelAll: () => [...touches.keys()].forEach(end),
   };
 }

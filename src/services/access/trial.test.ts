@@ -4,6 +4,7 @@ import { createShell } from '@/runtime/shell';
 import { createSpareAccess } from '@/runtime/spareAccess';
 import type { AccessSettings } from '@/types/records';
 import { startRuntime } from '@test/runtime';
+import { memorySqlite } from '@test/sqlite';
 
 import { DEFAULT_METHOD, DEFAULT_OPTIONS, trialLengthMs, wentBack, withPace } from '.';
 
@@ -111,4 +112,11 @@ test('the confirmed method is at hand when the database will not open', async ()
   app.access.adopt({ scanEnabled: true, selectSource: 'tap' });
   const spare = await createSpareAccess(createShell(app));
   expect(spare.selector.method.getState()).toEqual(app.access.method.getState());
+});
+
+test('the confirmed method is offered again on the empty database of another account', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true });
+  const other = await startRuntime({ ...app, device: { ...app.device, sqlite: memorySqlite() } });
+  expect([inForce(other).scanEnabled, onTrial(other), stored(other).updatedAt]).toEqual([true, true, 0]);
 });

@@ -9,7 +9,11 @@ export function RestingCover() {
   const { t } = useTranslation();
   const { access, speech } = useRuntime();
   return (
-    <TopCover title={t('access.resting.title')} body={t('access.resting.body')}>
+    <TopCover
+      title={t('access.resting.title')}
+      body={t('access.resting.body')}
+      onClose={access.selector.wake}
+    >
       <Button tone="primary" icon="wake" label={t('access.tools.wake')} onSelect={access.selector.wake} />
       <Button icon="call" label={t('access.tools.call')} onSelect={speech.call} />
     </TopCover>

@@ -15,7 +15,7 @@ export function ScanStatus({ selector }: { selector: Selector }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const status = useStore(selector.scan, (scan) => {
-    if (scan.phase === 'paused') return scan.resting ? null : 'paused';
+    if (scan.phase === 'paused') return 'paused';
     const onBack =
       scan.levels.length === 1 && litStop(scan, selector.method.getState().options) === BACK_STOP;
     return onBack ? 'back' : null;

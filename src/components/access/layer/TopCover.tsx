@@ -1,32 +1,37 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card, Heading, ScanScope, Text, useSpoken } from '@/components/ui';
+import { Card, Heading, Remark, ScanScope } from '@/components/ui';
+import { useDismissal } from '@/components/ui/useDismissal';
 import { size, space, useTheme } from '@/theme';
 
 interface Props {
   title: string;
   body: string;
+  onClose(): void;
   children: ReactNode;
 }
 
-function Body({ children }: { children: string }) {
-  useSpoken(children);
-  return <Text>{children}</Text>;
-}
-
 /** A question that stays above every dialog, and that the user's touch filters always apply to. */
-export function TopCover({ title, body, children }: Props) {
+export function TopCover({ title, body, onClose, children }: Props) {
   const { colors } = useTheme();
+  const dialog = useRef<View>(null);
+  useDismissal(dialog, onClose);
   return (
-    <View role="dialog" aria-label={title} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+    <View
+      ref={dialog}
+      tabIndex={-1}
+      role="dialog"
+      aria-label={title}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    >
       <ScanScope unfiltered={false} cue={title}>
         <Card taped style={[styles.card, { backgroundColor: colors.paper }]}>
           <ScrollView contentContainerStyle={styles.content}>
             <Heading preset="heading" tone="ink">
               {title}
             </Heading>
-            <Body>{body}</Body>
+            <Remark>{body}</Remark>
             {children}
           </ScrollView>
         </Card>
@@ -42,6 +47,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   card: { width: '100%', maxWidth: size.dialog, maxHeight: '100%', padding: space.sm },
   content: { gap: space.md, padding: space.sm },

@@ -33,7 +33,7 @@ export function TrialCover({ endsAt }: { endsAt: number }) {
   }
 
   return (
-    <TopCover title={t('access.trial.title')} body={t('access.trial.body')}>
+    <TopCover title={t('access.trial.title')} body={t('access.trial.body')} onClose={access.goBack}>
       {instructions !== '' && (
         <Callout icon={options.scanEnabled ? 'scanning' : 'access'} text={instructions} />
       )}

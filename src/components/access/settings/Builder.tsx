@@ -4,7 +4,6 @@ import { ChoiceRow, RowCard, ScanGroup } from '@/components/ui';
 import {
   ADVANCE_SOURCES,
   longPressOf,
-  longPressUses,
   SCAN_PATTERNS,
   SELECT_SOURCES,
   SWIPE_DIRECTIONS,
@@ -56,17 +55,6 @@ export function Builder({ draft }: DraftProps) {
         {timed && numberRow('intervalMs')}
         {timed && numberRow('loops')}
         {options.selectSource === 'dwell' && numberRow('dwellMs')}
-        {longPressUses(options).length > 1 && (
-          <ChoiceRow
-            title={t('access.builder.longPress')}
-            options={longPressUses(options).map((value) => ({
-              value,
-              title: value === 'off' ? t('common.off') : t(`access.commands.${value}`),
-            }))}
-            value={longPressOf(options)}
-            onChange={(longPress) => change({ longPress })}
-          />
-        )}
         {longPressOf(options) !== 'off' && numberRow('longPressMs')}
       </RowCard>
     </ScanGroup>

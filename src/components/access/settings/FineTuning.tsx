@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard, ScanGroup, ToggleRow } from '@/components/ui';
-import { longPressOf, usesSource } from '@/types/records';
+import { ChoiceRow, ListRow, RowCard, ScanGroup, ToggleRow } from '@/components/ui';
+import { longPressOf, longPressUses, usesSource } from '@/types/records';
 
 import { NumberRow } from './NumberRow';
 import type { DraftProps } from './useAccessDraft';
@@ -52,6 +52,18 @@ export function FineTuning({ draft }: DraftProps) {
       title={t('access.touch.guard')}
       detail={t('access.touch.guardDetail')}
     />,
+    longPressUses(options).length > 1 && (
+      <ChoiceRow
+        key="longPress"
+        title={t('access.builder.longPress')}
+        options={longPressUses(options).map((value) => ({
+          value,
+          title: value === 'off' ? t('common.off') : t(`access.commands.${value}`),
+        }))}
+        value={longPressOf(options)}
+        onChange={(longPress) => change({ longPress })}
+      />
+    ),
     presses && toggleRow('actOnRelease'),
     repeats && toggleRow('holdToRepeat'),
     repeats && options.holdToRepeat && numberRow('intervalMs'),

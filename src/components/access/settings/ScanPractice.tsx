@@ -8,7 +8,7 @@ import { Button, Card, RowWording, SelectorView, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import { isCommand, SCREEN_INPUT, screenIsSwitch, type Selector } from '@/services/access';
 
-import { keyName } from '../describe';
+import { keyName, useInstructions } from '../describe';
 import { ScanStatus } from '../layer/ScanBar';
 import { ScreenSwitch } from '../layer/ScreenSwitch';
 import { PracticeKeys, STAR } from './PracticeKeys';
@@ -48,6 +48,7 @@ export function ScanPractice({ draft }: DraftProps) {
   const workable = useIsFocused() && draft.options.scanEnabled && !draft.problem;
   const running = workable && (started || (draft.onDevice && !draft.isScanning && !tabbing));
   const selector = usePractice(draft.method, running);
+  const instructions = useInstructions({ ...draft.options, scanEnabled: true });
   const strangerSince = useRef(0);
 
   useBorrowedSwitches(running && started, BORROWED_MS, () => setStarted(false));
@@ -76,7 +77,10 @@ export function ScanPractice({ draft }: DraftProps) {
   return (
     <Card taped>
       <View>
-        <RowWording title={t('access.practice.title')} detail={t('access.practice.hint')} />
+        <RowWording
+          title={t('access.practice.title')}
+          detail={`${t('access.practice.hint')} ${instructions}`}
+        />
       </View>
       <SelectorView selector={selector} reveals={started}>
         <PracticeKeys disabled={!running} onSelect={check} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Heading } from '@/components/ui';
 import { usesSource } from '@/types/records';
 
-import { useInstructions } from '../describe';
 import { Builder } from './Builder';
 import { FineTuning } from './FineTuning';
 import { Presets } from './Presets';
@@ -14,21 +13,18 @@ import type { DraftProps } from './useAccessDraft';
 export function ScanningForm({ draft }: DraftProps) {
   const { t } = useTranslation();
   const { options, problem } = draft;
-  const instructions = useInstructions(options);
+  const explanation = problem && <Callout tone="problem" text={t(`access.problems.${problem}`)} />;
   return (
     <>
       <Presets draft={draft} />
-      {problem && problem !== 'sameKey' ? (
-        <Callout tone="problem" text={t(`access.problems.${problem}`)} />
-      ) : (
-        <Callout icon="scanning" text={options.scanEnabled ? instructions : t('access.builder.off')} />
-      )}
+      {!options.scanEnabled && <Callout icon="scanning" text={t('access.builder.off')} />}
       <Builder draft={draft} />
+      {problem !== 'sameKey' && explanation}
       <ScanPractice draft={draft} />
       {draft.onDevice && (usesSource(options, 'switch') || problem === 'sameKey') && (
         <>
           <Heading>{t('access.switches.title')}</Heading>
-          {problem === 'sameKey' && <Callout tone="problem" text={t('access.problems.sameKey')} />}
+          {problem === 'sameKey' && explanation}
           <SwitchMapping draft={draft} />
         </>
       )}

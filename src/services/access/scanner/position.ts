@@ -1,5 +1,6 @@
 import type { AccessOptions } from '@/types/records';
 
+import { leadsTo } from './tree';
 import type { Level, ScanNode, ScanState } from './types';
 
 /** The stop that leaves a group without choosing anything. */
@@ -29,8 +30,21 @@ export function litStop(state: ScanState, options: AccessOptions): ScanNode | nu
 export const movedTo = (levels: readonly Level[], index: number): Level[] =>
   levels.map((level, depth) => (depth === levels.length - 1 ? { ...level, index } : level));
 
+function pathTo(id: string, group: ScanNode, depth: number, options: AccessOptions): Level[] {
+  const stops = stopsIn(group, depth, options);
+  const index = stops.findIndex((stop) => leadsTo(stop, id));
+  if (index < 0) return [];
+  return [{ group, index }, ...(stops[index].id === id ? [] : pathTo(id, stops[index], depth + 1, options))];
+}
+
 /** Finds the same stop in a changed tree. If it has gone, the nearest place is kept. */
 export function relocate(levels: readonly Level[], tree: ScanNode, options: AccessOptions) {
+  // A control changes depth when its only neighbour is enabled or disabled.
+  const place = placeOf(levels, options);
+  const stop = place.stops.at(place.index) ?? BACK_STOP;
+  const path = stop === BACK_STOP ? [] : pathTo(stop.id, tree, 0, options);
+  if (path.length > 0) return { levels: path, found: true };
+
   const kept: Level[] = [];
   let group = tree;
   for (const [depth, level] of levels.entries()) {

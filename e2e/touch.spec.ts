@@ -1,0 +1,156 @@
+import type { Page } from '@playwright/test';
+
+import { fingersOn, middleOf } from './support/fingers';
+import { chips, expectMessage, key } from './support/keyboard';
+import { onboard } from './support/onboarding';
+import { addStarters, openBoard } from './support/phrases';
+import { pass, stopTime } from './support/switch';
+import { button, expect, openSettings, openTab, test } from './support/test';
+import { spoken, spokenTexts } from './support/voices';
+
+test.use({ hasTouch: true });
+
+async function raise(page: Page, row: string, times: number) {
+  for (let done = 0; done < times; done++) await button(page, `${row}: More`).tap();
+}
+
+/** Changes something in Access settings and keeps it. `touch` is how the user touches from then on. */
+async function setUp(page: Page, change: () => Promise<unknown>, touch = { delay: 0, clickCount: 1 }) {
+  await openSettings(page, 'Access');
+  await change();
+  await button(page, 'Use these settings').tap();
+  await button(page, 'Keep').click(touch);
+  await button(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'Keyboard' }).click(touch);
+}
+
+test('acceptance check 6: with a repeat guard of 1000 ms, two taps on "a" within 0.5 s type one', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addStarters(page, ['Greetings']);
+  await setUp(page, () => raise(page, 'Ignore repeats', 10));
+  await stopTime(page);
+  async function twice(control: ReturnType<typeof key>) {
+    const { x, y } = await middleOf(control);
+    await page.touchscreen.tap(x, y);
+    await pass(page, 400);
+    await page.touchscreen.tap(x, y);
+    await pass(page, 1000);
+  }
+
+  await twice(key(page, 'a'));
+  await expectMessage(page, 'A');
+
+  // The guard also covers a chip's slot, whose word has changed, and Speak, categories and tiles.
+  const word = await chips(page).first().getAttribute('aria-label');
+  await twice(chips(page).first());
+  await expectMessage(page, `${word} `);
+  await twice(button(page, 'Speak'));
+  await openTab(page, 'Phrases');
+  await pass(page, 500);
+  await twice(button(page, 'Greetings'));
+  await twice(button(page, 'Hello'));
+  expect(await spokenTexts(page)).toEqual([word, 'Hello']);
+});
+
+test('a slide still types, a resting palm types nothing, and a keyboard or screen reader can press', async ({
+  page,
+}) => {
+  await onboard(page);
+  await stopTime(page);
+  const fingers = await fingersOn(page);
+  for (const [letter, dx, dy] of [
+    ['h', 25, 0],
+    ['e', 0, 25],
+  ] as const) {
+    await fingers.land(await middleOf(key(page, letter)));
+    await fingers.slide(await middleOf(key(page, letter), dx, dy));
+    await fingers.lift();
+  }
+  await fingers.land(await middleOf(key(page, 'm')), 1);
+  await pass(page, 1000);
+  await fingers.land(await middleOf(key(page, 'l')));
+  await fingers.lift();
+  await fingers.lift(1);
+  await key(page, 'l').press('Enter');
+  await key(page, 'o').dispatchEvent('click');
+  await expectMessage(page, 'Hello');
+});
+
+test('touches of 50 to 3000 ms on a category each act once, and the next touch works', async ({ page }) => {
+  await onboard(page);
+  await addStarters(page, ['Greetings']);
+  await stopTime(page);
+  const fingers = await fingersOn(page);
+  for (const ms of [50, 200, 1000, 3000]) {
+    await fingers.land(await middleOf(button(page, 'Greetings')));
+    await pass(page, ms);
+    await fingers.lift();
+    await pass(page, 200);
+    await button(page, 'Good morning').tap();
+    await openBoard(page);
+    await pass(page, 200);
+  }
+  expect(await spokenTexts(page)).toEqual(Array(4).fill('Good morning'));
+});
+
+test('a hold time can be practised before it is saved, and then ignores a brief touch', async ({ page }) => {
+  await onboard(page);
+  await openSettings(page, 'Access');
+  await stopTime(page);
+  const fingers = await fingersOn(page);
+  async function hold(control: ReturnType<typeof key>, ms: number) {
+    await fingers.land(await middleOf(control));
+    await pass(page, ms);
+    await fingers.lift();
+  }
+
+  await raise(page, 'Hold time', 5);
+  await hold(button(page, '1'), 400);
+  await hold(button(page, '2'), 600);
+  await expect(page.getByText('Selected: 2', { exact: true })).toBeVisible();
+
+  await button(page, 'Use these settings').tap();
+  await hold(button(page, 'Keep'), 100);
+  await hold(button(page, 'Keep'), 600);
+  await button(page, 'Back').tap();
+  await hold(page.getByRole('tab', { name: 'Keyboard' }), 600);
+  await hold(key(page, 'a'), 400);
+  await hold(key(page, 'b'), 3000);
+  await expectMessage(page, 'B');
+});
+
+test('with release-to-select the key under the lift is typed, and scrolling selects nothing', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 560 });
+  await onboard(page);
+  await setUp(page, () => page.getByRole('switch', { name: 'Select on release' }).tap());
+  const fingers = await fingersOn(page);
+  await fingers.land(await middleOf(key(page, 'q')));
+  await fingers.slide(await middleOf(key(page, 'n')));
+  await fingers.lift();
+  await expectMessage(page, 'N');
+
+  await openTab(page, 'Settings');
+  const start = await middleOf(button(page, 'Appearance'));
+  await fingers.land(start);
+  await fingers.slide({ x: start.x, y: start.y - 100 });
+  await fingers.lift();
+  await expect.poll(async () => (await middleOf(button(page, 'Appearance'))).y).toBeLessThan(start.y);
+  await expect(page).toHaveURL('/settings');
+});
+
+test('with auditory preview a touched key is spoken quietly before it is typed', async ({ page }) => {
+  await onboard(page);
+  await setUp(page, () => page.getByRole('switch', { name: 'Auditory preview' }).tap(), {
+    delay: 0,
+    clickCount: 2,
+  });
+  await key(page, 'w').tap();
+  await expect.poll(async () => (await spoken(page)).at(-1)).toMatchObject({ text: 'w', volume: 0.6 });
+  await expectMessage(page, '');
+  await key(page, 'w').tap();
+  await expectMessage(page, 'W');
+});
