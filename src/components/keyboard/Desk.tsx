@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Directional, flex, ScanGroup, useCovered } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime, useSettings } from '@/runtime/context';
-import { arrangementOf, keysFor, type Writer } from '@/services/talk';
+import { arrangementOf, layoutsIn, type Writer } from '@/services/talk';
 import { corner } from '@/theme';
 
 import { ChipRow } from './chips/ChipRow';
@@ -58,7 +58,8 @@ export function Desk(props: Props) {
   const lang = useStore(writer.store, (state) => state.lang);
   const active = !useCovered() && focused;
 
-  const layout = useMemo(() => arrangement && keysFor(lang, arrangement), [lang, arrangement]);
+  const layoutOf = useMemo(() => arrangement && layoutsIn(arrangement), [arrangement]);
+  const layout = layoutOf && layoutOf(lang);
   useLayoutEffect(() => writer.setLayout(layout), [writer, layout]);
   const chipKeys = type === 'bluetooth' && !layout ? CHIP_KEYS : NO_KEYS;
   usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape });
@@ -92,7 +93,8 @@ export function Desk(props: Props) {
       editButtons={<EditButtons writer={writer} otherLang={otherLang} onToggle={onToggle} />}
       chips={!writer.secret && <ChipRow writer={writer} hints={chipKeys} />}
       keys={layout && <KeyPad writer={writer} layout={layout} />}
-      keyRows={layout?.letters.length ?? 0}
+      // Both languages get the taller one's room, so that the toggle stays under the finger.
+      keyRows={Math.max(...[lang, otherLang ?? lang].map((tag) => layoutOf?.(tag).letters.length ?? 0))}
       fewKeys={arrangement === 'tenKey'}
       scanning={scanning}
     />

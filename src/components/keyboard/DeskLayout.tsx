@@ -27,6 +27,7 @@ export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, sc
   const window = useWindowShape();
   const chipGrid = useChipGrid();
   const [box, onLayout] = useBox();
+  const [shortcutsBox, onShortcutsLayout] = useBox();
   const [contentHeight, setContentHeight] = useState(0);
   const plan = planDesk({
     window,
@@ -36,7 +37,7 @@ export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, sc
     keyRows,
     fewKeys,
     sentence: Boolean(parts.sentence),
-    shortcuts: Boolean(parts.shortcuts),
+    shortcutsHeight: parts.shortcuts ? (shortcutsBox?.height ?? size.target) + space.xs : 0,
   });
 
   const wide = plan.shape === 'wide';
@@ -68,7 +69,7 @@ export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, sc
   );
   const sentence = plan.sentence && <View style={wide && flex.fill}>{parts.sentence}</View>;
   const shortcuts = parts.shortcuts && (
-    <ScanGroup order={SCAN_ORDER.shortcuts} style={wide && flex.fill}>
+    <ScanGroup order={SCAN_ORDER.shortcuts} onLayout={onShortcutsLayout} style={wide && flex.fill}>
       {parts.shortcuts}
     </ScanGroup>
   );

@@ -7,11 +7,11 @@ export interface DeskNeeds {
   /** Of one row of buttons, with its gap. */
   barHeight: number;
   chipsHeight: number;
+  shortcutsHeight: number;
   /** 0 with a system or Bluetooth keyboard. */
   keyRows: number;
   fewKeys: boolean;
   sentence: boolean;
-  shortcuts: boolean;
 }
 
 const WIDE = 560;
@@ -19,6 +19,7 @@ const KEY_HEIGHT = { cramped: 40, usual: 80, large: 112 };
 const SHEET_HEIGHT = {
   oneLine: size.target + space.xs,
   twoLines: size.target * 2 + space.xs,
+  threeLines: size.target * 3 + space.xs,
   ample: size.target * 5,
 };
 
@@ -38,11 +39,15 @@ export function planDesk(needs: DeskNeeds) {
   const { window, barHeight, chipsHeight, keyRows } = needs;
   const shape = shapeOf(needs);
   const room = needs.height - space.lg;
-  const bars = barHeight * ((shape === 'wide' ? 0 : 1) + (needs.shortcuts ? 1 : 0));
+  const bars = (shape === 'wide' ? 0 : barHeight) + needs.shortcutsHeight;
   const besideKeys = room - chipsHeight - keyRows * size.target;
   const forSheet = (shape === 'panes' ? room : besideKeys) - bars;
 
   const sentence = needs.sentence && (shape === 'wide' || forSheet - barHeight >= SHEET_HEIGHT.twoLines);
+  // Each of these heights lets one more tool stand in the sheet's margin, which widens the text.
+  const sheetHeight = [SHEET_HEIGHT.threeLines, SHEET_HEIGHT.twoLines].find(
+    (height) => height <= forSheet - (sentence ? barHeight : 0),
+  );
   const lacking = Math.max(0, shape === 'panes' ? -besideKeys : SHEET_HEIGHT.oneLine - forSheet);
   const largeKeys = window.tablet || needs.fewKeys;
   return {
@@ -51,7 +56,7 @@ export function planDesk(needs: DeskNeeds) {
     tight: window.short || forSheet < SHEET_HEIGHT.ample,
     sheet: {
       flexGrow: 1,
-      flexBasis: forSheet >= SHEET_HEIGHT.twoLines ? SHEET_HEIGHT.twoLines : SHEET_HEIGHT.oneLine,
+      flexBasis: sheetHeight ?? SHEET_HEIGHT.oneLine,
     },
     keys: {
       flexGrow: largeKeys ? 3 : 1.5,

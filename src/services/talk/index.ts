@@ -1,5 +1,5 @@
 export { hasCandidates, type WordSources } from './chips';
-export { arrangementOf, createKeyboardType, keysFor } from './keyboardType';
+export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';
 export { createTalk, type Talk } from './talk';
 export { createWriter, PHONE_CHIPS, TABLET_CHIPS, type Offer, type Writer, type WriterState } from './writer';
 export { editFromField } from './fieldChange';

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Library, SaveOptions } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import { lettersByUse } from '@/services/prediction';
-import { layoutFor, type Arrangement } from '@/services/typing';
+import { layoutFor, type Arrangement, type Layout } from '@/services/typing';
 import type { KeyboardType, LanguageTag, LetterOrder } from '@/types/enums';
 
 /** The keyboard in use. Bluetooth belongs to the device: synced, it would take the keys off the others. */
@@ -42,3 +42,9 @@ export function arrangementOf(
 
 export const keysFor = (lang: LanguageTag, arrangement: Arrangement) =>
   layoutFor(lang, arrangement, lettersByUse(lang));
+
+/** Lays each language's keys out once, however often it is toggled to. */
+export function layoutsIn(arrangement: Arrangement) {
+  const made: Partial<Record<LanguageTag, Layout>> = {};
+  return (lang: LanguageTag) => (made[lang] ??= keysFor(lang, arrangement));
+}

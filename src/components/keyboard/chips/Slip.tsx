@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, useTextStyle, type Box } from '@/components/ui';
@@ -27,7 +28,7 @@ const opening = (text: string) =>
     .replace(/\s\S*$/, '')}…`;
 
 /** A word on a yellow slip, in a cell of the given size. */
-export function Slip({ word, lang, hint, lit, width, height }: Props) {
+export const Slip = memo(function Slip({ word, lang, hint, lit, width, height }: Props) {
   const { colors, shadow } = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
   const shown = word.length > LONGEST ? opening(word) : word;
@@ -44,7 +45,8 @@ export function Slip({ word, lang, hint, lit, width, height }: Props) {
     <View
       style={[
         slipStyles.slip,
-        { backgroundColor: lit ? colors.scanFill : colors.chip, boxShadow: shadow.key },
+        { backgroundColor: colors.chip, boxShadow: shadow.key },
+        lit && { backgroundColor: colors.scanFill, boxShadow: `0 0 0 1px ${colors.onScanFill}` },
       ]}
     >
       {hint !== undefined && (
@@ -57,7 +59,7 @@ export function Slip({ word, lang, hint, lit, width, height }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 export const slipStyles = StyleSheet.create({
   slip: { position: 'absolute', inset: space.xs / 2, justifyContent: 'center', borderRadius: corner.slip },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, useTextStyle, type IconName } from '@/components/ui';
@@ -30,7 +31,7 @@ const CONTROL_SHARE = 0.68;
 const HINT_SHARE = 0.6;
 
 /** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
-export function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
+export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
   const { face, icon, hint, lang, control, on, locked, lit, width, height, gap } = props;
   const { colors, outlineWidth, shadow } = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'key', lang });
@@ -75,7 +76,7 @@ export function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

@@ -65,8 +65,9 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
     >
       {rows.map((row, index) => (
         <ScanGroup key={index} style={styles.row}>
-          {row.map((cap) => (
-            <KeyCap key={cap.id} writer={writer} {...cap} {...roomOf(cap, row)} />
+          {row.map((cap, column) => (
+            // Known by their place, the same views serve every layer and both languages.
+            <KeyCap key={column} writer={writer} {...cap} {...roomOf(cap, row)} />
           ))}
         </ScanGroup>
       ))}

@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
 
+import type { TextGeometry } from './geometryTypes';
 import type { Ruling } from './RuledPaper';
 import { useGeometry } from './useGeometry';
 
@@ -16,11 +17,49 @@ interface Props extends Ruling {
   label: string;
 }
 
+/** All of the sheet that a letter redraws. */
+function Ink({
+  writer,
+  geometry,
+  fontSize,
+  lineHeight,
+}: Omit<Props, 'label' | 'room'> & { geometry: TextGeometry }) {
+  const { colors } = useTheme();
+  const { message, lang, finished } = useStore(writer.store);
+  const { caret, composing } = message;
+  const text = writer.secret ? '•'.repeat(message.text.length) : message.text;
+  const letters = (
+    <>
+      {text.slice(0, caret - composing)}
+      {composing > 0 && <Span style={styles.unfinished}>{text.slice(caret - composing, caret)}</Span>}
+      {geometry.mark(caret === text.length)}
+      {text.slice(caret)}
+    </>
+  );
+  return (
+    <Text
+      {...geometry.text}
+      preset="message"
+      lang={lang}
+      size={fontSize}
+      style={{ lineHeight, writingDirection: LANGUAGES[lang].direction }}
+    >
+      {/* What has been said looks selected, because the next word takes its place. */}
+      {finished ? (
+        <Span style={{ backgroundColor: colors.chip, color: colors.onChip }}>{text}</Span>
+      ) : (
+        letters
+      )}
+    </Text>
+  );
+}
+
 /** The message as Sayleaf draws it. It is no text field, whose focus would cut a phone's switches off. */
 export function MessageText({ writer, label, fontSize, lineHeight, room }: Props) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
-  const { message, lang, finished } = useStore(writer.store);
+  const lang = useStore(writer.store, (state) => state.lang);
+  const empty = useStore(writer.store, ({ message }) => message.text === '');
   const { direction } = LANGUAGES[lang];
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
@@ -34,18 +73,14 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
     [lineHeight, room],
   );
   const caretLook = { color: colors.accent, width: outlineWidth + 1, fontSize, lineHeight };
-  const { area, text: textProps, mark, takeTouch } = useGeometry(message, caretLook, direction, reveal);
+  const geometry = useGeometry(writer, caretLook, direction, reveal);
 
   function moveCaret() {
-    const position = takeTouch();
+    const position = geometry.takeTouch();
     if (position === null) writer.showCursorKeys(true);
     else writer.edit({ type: 'moveTo', position });
   }
 
-  const { caret, composing } = message;
-  const text = writer.secret ? '•'.repeat(message.text.length) : message.text;
-  // What has been said looks selected, because the next word takes its place.
-  const said = finished && { backgroundColor: colors.chip, color: colors.onChip };
   return (
     <ScrollView
       ref={scroller}
@@ -56,25 +91,14 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
       // The spare height lets it scroll by whole lines, which keeps the text on the rules.
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(0, room) % lineHeight }]}
     >
-      <View {...area} aria-label={label} style={flex.grow}>
-        {text !== '' && (
+      <View {...geometry.area} aria-label={label} style={flex.grow}>
+        {!empty && (
           <Selectable label={t('keyboard.cursor.move')} onSelect={moveCaret} style={styles.target}>
             <View style={[flex.fill, { backgroundColor: colors.raised }]} />
           </Selectable>
         )}
         <View style={styles.ink}>
-          <Text
-            {...textProps}
-            preset="message"
-            lang={lang}
-            size={fontSize}
-            style={{ lineHeight, writingDirection: direction }}
-          >
-            <Span style={said}>{text.slice(0, caret - composing)}</Span>
-            {composing > 0 && <Span style={styles.unfinished}>{text.slice(caret - composing, caret)}</Span>}
-            {mark}
-            <Span style={said}>{text.slice(caret)}</Span>
-          </Text>
+          <Ink writer={writer} geometry={geometry} fontSize={fontSize} lineHeight={lineHeight} />
         </View>
       </View>
     </ScrollView>

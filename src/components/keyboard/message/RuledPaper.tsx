@@ -19,7 +19,9 @@ interface Props {
   children(ruling: Ruling): ReactNode;
 }
 
+const SMALLEST = 14;
 const LEAST_LINE_GAP = 14;
+const NARROWEST_LINE_EMS = 4;
 const SHARE_FOR_TWO_LINES = 2 / 3;
 const TABLET_GROWTH = 1.25;
 
@@ -42,15 +44,15 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
 
   const height = box?.height ?? tools.length * size.target;
   const room = height - space.xs - outlineWidth * 2;
+  const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));
   const leading = Math.max(1 + LEAST_LINE_GAP / text.fontSize, text.lineHeight / text.fontSize);
   const wanted = text.fontSize * (tablet ? TABLET_GROWTH : 1);
   const oneLine = box ? room / leading : Infinity;
+  const oneWord = box ? (box.width - toolColumns * size.target) / NARROWEST_LINE_EMS : Infinity;
   // One whole line always shows, and large text gives up a little of its size for a second.
-  const fontSize = Math.floor(
-    Math.min(wanted, oneLine / 2 >= wanted * SHARE_FOR_TWO_LINES ? oneLine / 2 : oneLine),
-  );
+  const byHeight = oneLine / 2 >= wanted * SHARE_FOR_TWO_LINES ? oneLine / 2 : oneLine;
+  const fontSize = Math.max(SMALLEST, Math.floor(Math.min(wanted, byHeight, oneWord)));
   const lineHeight = Math.floor(fontSize * leading);
-  const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));
 
   return (
     <View style={[styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>

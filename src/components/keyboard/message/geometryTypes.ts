@@ -14,7 +14,7 @@ export interface TextGeometry {
   area: ViewProps & { ref?: Ref<View> };
   text: TextProps;
   /** Goes into the text, at the caret. */
-  mark: ReactElement;
+  mark(atEnd: boolean): ReactElement;
   /** The place in the text of the last touch, once. Null if there was no touch. */
   takeTouch(): number | null;
 }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View, type TextLayoutLine } from 'react-native';
 
-import type { Message } from '@/services/typing';
+import type { Writer } from '@/services/talk';
 import type { Direction } from '@/types/enums';
 
 import type { CaretLook, TextGeometry } from './geometryTypes';
@@ -9,7 +9,7 @@ import { lineOf, positionIn } from './lines';
 
 /** A phone reports whole lines only. The caret is a view in the text, and counts there as one character. */
 export function useGeometry(
-  { caret }: Message,
+  { store }: Writer,
   look: CaretLook,
   direction: Direction,
   reveal: (line: number) => void,
@@ -17,6 +17,7 @@ export function useGeometry(
   const area = useRef<View>(null);
   const lines = useRef<readonly TextLayoutLine[]>([]);
   const touched = useRef<number | null>(null);
+  const caret = () => store.getState().message.caret;
   return {
     area: {
       ref: area,
@@ -24,7 +25,7 @@ export function useGeometry(
       onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
         area.current?.measure((_x, _y, _width, _height, left, top) => {
           const position = positionIn(lines.current, { x: pageX - left, y: pageY - top }, direction);
-          touched.current = position > caret ? position - 1 : position;
+          touched.current = position > caret() ? position - 1 : position;
         });
         return false;
       },
@@ -33,10 +34,10 @@ export function useGeometry(
       onTextLayout({ nativeEvent }) {
         lines.current = nativeEvent.lines;
         touched.current = null;
-        reveal(lineOf(nativeEvent.lines, caret));
+        reveal(lineOf(nativeEvent.lines, caret()));
       },
     },
-    mark: (
+    mark: () => (
       <View
         style={{
           width: look.width,

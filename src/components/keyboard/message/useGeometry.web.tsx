@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
-import type { Message } from '@/services/typing';
+import type { Writer } from '@/services/talk';
 import type { Direction } from '@/types/enums';
 
 import type { CaretLook, TextGeometry } from './geometryTypes';
@@ -27,7 +27,7 @@ function positionAt(element: HTMLElement, x: number, y: number, lineHeight: numb
 
 /** The caret is an empty span, which neither parts joined letters nor lets a word break. */
 export function useGeometry(
-  message: Message,
+  { store }: Writer,
   look: CaretLook,
   direction: Direction,
   reveal: (line: number) => void,
@@ -37,19 +37,20 @@ export function useGeometry(
   const touched = useRef<{ x: number; y: number } | null>(null);
 
   useEffect(() => {
-    touched.current = null;
-    // By then the page is laid out anyway.
-    const frame = requestAnimationFrame(() => {
-      if (mark.current) reveal(Math.floor((mark.current.offsetTop + look.fontSize / 2) / look.lineHeight));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [message, look.fontSize, look.lineHeight, reveal]);
+    function follow() {
+      touched.current = null;
+      // By then the page is laid out anyway.
+      requestAnimationFrame(() => {
+        if (mark.current) reveal(Math.floor((mark.current.offsetTop + look.fontSize / 2) / look.lineHeight));
+      });
+    }
+    follow();
+    return store.subscribe((now, before) => now.message !== before.message && follow());
+  }, [store, look.fontSize, look.lineHeight, reveal]);
 
   // Only at the end can it take up room, and there it must, or an empty last line would have no height.
-  const stroke =
-    message.caret === message.text.length
-      ? { borderInlineEnd: `${look.width}px solid ${look.color}`, marginInlineEnd: -look.width }
-      : { boxShadow: `0 0 0 ${look.width / 2}px ${look.color}` };
+  const last = { borderInlineEnd: `${look.width}px solid ${look.color}`, marginInlineEnd: -look.width };
+  const between = { boxShadow: `0 0 0 ${look.width / 2}px ${look.color}` };
   const asField: object = { role: 'textbox', 'aria-readonly': true, 'aria-multiline': true };
   const directed: object = { dir: direction };
   return {
@@ -60,7 +61,12 @@ export function useGeometry(
         (touched.current = { x: nativeEvent.clientX, y: nativeEvent.clientY }),
     },
     text: directed,
-    mark: <span ref={mark} style={{ position: 'relative', fontFamily: 'sans-serif', ...stroke }} />,
+    mark: (atEnd) => (
+      <span
+        ref={mark}
+        style={{ position: 'relative', fontFamily: 'sans-serif', ...(atEnd ? last : between) }}
+      />
+    ),
     takeTouch() {
       const point = touched.current;
       touched.current = null;
