@@ -10,12 +10,14 @@ type Started = Awaited<ReturnType<typeof startRuntime>>;
 interface Options {
   url?: string;
   onboarded?: boolean;
+  /** Components to show in place of some routes. */
+  screens?: Record<string, () => null>;
   /** Stores what the app should find when it starts. */
   prepare?(runtime: Started): Promise<unknown>;
 }
 
 /** The real routes on a fake device and real SQLite. `advance` moves the app's clock. */
-export async function renderApp({ url = '/', onboarded = true, prepare }: Options = {}) {
+export async function renderApp({ url = '/', onboarded = true, screens, prepare }: Options = {}) {
   const earlier = await startRuntime();
   await earlier.onboarded.set(onboarded);
   await prepare?.(earlier);
@@ -27,7 +29,7 @@ export async function renderApp({ url = '/', onboarded = true, prepare }: Option
       <Slot />
     </ShellProvider>
   );
-  renderRouter({ appDir: './app', overrides: { _layout: Root } }, { initialUrl: url });
+  renderRouter({ appDir: './app', overrides: { ...screens, _layout: Root } }, { initialUrl: url });
   const advance = (ms = 0) => act(() => clock.advance(ms));
   await advance();
   await advance();

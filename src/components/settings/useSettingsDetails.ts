@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAccessSummary } from '@/components/access/describe';
+import { useSyncSummary } from '@/components/account/useSyncSummary';
 import { useFormat } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useRecords, useRuntime, useSettings } from '@/runtime/context';
@@ -22,7 +23,7 @@ export function useSettingsDetails() {
     keyboard: t(`keyboard.types.${useStore(keyboardType)}`),
     appearance: listed(t(`settings.appearance.themes.${theme}`), format.percent(fontScale)),
     shortcuts: shortcuts === 0 ? t('common.off') : t('settings.details.shortcuts', { number: shortcuts }),
-    account: undefined,
+    account: useSyncSummary(),
     lock: useStore(lock.status).enabled ? t('common.on') : t('common.off'),
     help: t('settings.details.help'),
     about: t('settings.details.about'),

@@ -16,8 +16,14 @@ export function BootProblemScreen({ problem, boot }: { problem: BootProblem; boo
           title={waiting ? t('common.storage.elsewhereTitle') : t('common.storage.title')}
           body={t(`common.storage.${problem}`)}
         >
-          {!waiting && <Button tone="primary" icon="restore" label={t('common.tryAgain')} onSelect={boot.reopen} />}
-          <Button icon="keyboardTab" label={t('common.storage.talkAnyway')} onSelect={boot.talkWithoutSaving} />
+          {!waiting && (
+            <Button tone="primary" icon="restore" label={t('common.tryAgain')} onSelect={boot.reopen} />
+          )}
+          <Button
+            icon="keyboardTab"
+            label={t('common.storage.talkAnyway')}
+            onSelect={boot.talkWithoutSaving}
+          />
         </EmptyState>
       </Screen>
     </ScanScope>

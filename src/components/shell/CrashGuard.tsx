@@ -7,7 +7,9 @@ import { DeadEnd } from './DeadEnd';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
-  return <DeadEnd title={t('common.crashed.title')} body={t('common.crashed.body')} onLeave={resetErrorBoundary} />;
+  return (
+    <DeadEnd title={t('common.crashed.title')} body={t('common.crashed.body')} onLeave={resetErrorBoundary} />
+  );
 }
 
 /** Keeps a crash to the screen that it happened in. The draft lives in the runtime, outside it. */

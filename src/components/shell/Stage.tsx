@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { DialogHost, Directional, flex, InterfaceLangContext, NoticeHost, OverlayHost } from '@/components/ui';
+import {
+  DialogHost,
+  Directional,
+  flex,
+  InterfaceLangContext,
+  NoticeHost,
+  OverlayHost,
+} from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';

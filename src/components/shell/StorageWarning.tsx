@@ -17,7 +17,7 @@ export function StorageWarning() {
     <View role="alert" style={[styles.strip, { backgroundColor: colors.ink }]}>
       <Icon name="warning" size={size.smallIcon} color={colors.raised} />
       <Text preset="small" color={colors.raised} style={flex.shrink}>
-        {t('common.storage.notSaving')} {problem === 'full' && t('common.storage.full')}
+        {t('common.storage.notSaving')} {problem !== null && t('common.storage.full')}
       </Text>
     </View>
   );

@@ -22,14 +22,25 @@ export function TabBar({ route }: { route: string }) {
   const { short } = useWindowShape();
   const { lineHeight } = useTextStyle({ preset: 'small' });
   const current = TABS.find(({ name }) => route.startsWith(name)) ?? TABS[0];
-  const paint = { backgroundColor: colors.paper, borderTopColor: colors.outline, borderTopWidth: outlineWidth };
+  const paint = {
+    backgroundColor: colors.paper,
+    borderTopColor: colors.outline,
+    borderTopWidth: outlineWidth,
+  };
   return (
     <ScanGroup role="tablist" cue={t('common.screens')} order={SCAN_ORDER} style={[styles.bar, paint]}>
       {TABS.map((tab) => {
         const label = t(`common.tabs.${tab.name}`);
         const selected = tab === current;
         return (
-          <Selectable key={tab.name} role="tab" label={label} selected={selected} onSelect={() => router.navigate(tab.href)} style={[styles.tab, short && styles.low]}>
+          <Selectable
+            key={tab.name}
+            role="tab"
+            label={label}
+            selected={selected}
+            onSelect={() => router.navigate(tab.href)}
+            style={[styles.tab, short && styles.low]}
+          >
             {({ lit }) => {
               const color = lit ? colors.onScanFill : selected ? colors.accent : colors.softInk;
               return (
@@ -56,7 +67,14 @@ export function TabBar({ route }: { route: string }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: size.row, alignItems: 'center', justifyContent: 'center', padding: space.xs / 2, borderRadius: corner.key },
+  tab: {
+    flex: 1,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs / 2,
+    borderRadius: corner.key,
+  },
   low: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
   besideIcon: { flexShrink: 1 },
   underIcon: { alignSelf: 'stretch' },

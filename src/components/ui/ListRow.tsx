@@ -44,20 +44,35 @@ export interface ListRowProps extends Wording, Omit<SelectableProps, 'label' | '
 }
 
 /** A row of a RowCard: a way to another screen, or, by its `role`, a radio, checkbox or switch. */
-export function ListRow({ title, detail, lang, icon, leading, trailing = 'next', style, ...control }: ListRowProps) {
+export function ListRow({
+  title,
+  detail,
+  lang,
+  icon,
+  leading,
+  trailing = 'next',
+  style,
+  ...control
+}: ListRowProps) {
   const { colors } = useTheme();
   const { role, checked = false } = control;
 
   function ending(color: string | undefined) {
     if (role === 'switch') return <ToggleTrack on={checked} />;
     if (role === 'radio' || role === 'checkbox') {
-      return <Icon name={checked ? 'chosen' : 'unchosen'} size={MARK_SIZE} color={color ?? (checked ? colors.accent : colors.ink)} />;
+      return (
+        <Icon
+          name={checked ? 'chosen' : 'unchosen'}
+          size={MARK_SIZE}
+          color={color ?? (checked ? colors.accent : colors.ink)}
+        />
+      );
     }
     return trailing && <Icon name={trailing} color={color} />;
   }
 
   return (
-    <Selectable label={title} cueLang={lang} {...control} style={[rowStyles.row, style]}>
+    <Selectable cueLang={lang} {...control} label={control.label ?? title} style={[rowStyles.row, style]}>
       {({ lit }) => {
         const color = lit ? colors.onScanFill : undefined;
         return (

@@ -22,10 +22,25 @@ export interface Space {
   switchTo(name: string): Promise<void>;
 }
 
-export async function withStorage(shell: Shell, { db, ...space }: Space) {
+const WARNING_MS = 2 * 60_000;
+
+export async function withStorage(shell: Shell, { db: opened, ...space }: Space) {
   const { clock, device } = shell;
   const storageProblem = createStore<StorageProblem | null>(() => null);
-  const reportStorageFailure = (error: unknown) => storageProblem.setState(storageProblemOf(error));
+  let failedAt = -Infinity;
+  function reportStorageFailure(error: unknown) {
+    failedAt = clock.elapsed();
+    storageProblem.setState(storageProblemOf(error));
+  }
+  const db: Database = {
+    ...opened,
+    async write(job) {
+      const result = await opened.write(job);
+      // The warning goes once writes have been working again for a while.
+      if (clock.elapsed() - failedAt > WARNING_MS) storageProblem.setState(null);
+      return result;
+    },
+  };
 
   const [local, early] = await Promise.all([
     loadLocalValues(db, reportStorageFailure),
