@@ -113,7 +113,7 @@ test('a press that cuts an announcement short selects nothing unheard', async ()
 
 test.each(LANGUAGE_TAGS)('every row of the %s scanning keyboard names all its keys', (lang) => {
   const { t } = createI18n();
-  for (const keys of layoutFor(lang, 'frequency').layers[START_KEYS.layer]!) {
+  for (const keys of layoutFor(lang, 'frequency')[START_KEYS.layer]!) {
     const children = keys.map(({ id, name, spoken, face }) => ({
       id,
       cue: name ? { text: t(`keys.${name}`) } : { text: spoken ?? face, lang },
