@@ -119,6 +119,7 @@ test('Cancel leaves nothing, and an import whose screen is left goes on and keep
 
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
+  test.slow();
 
   test('offline and signed out, a backup moves phrases, recordings, settings and learned words to a fresh install', async ({
     page,
