@@ -1,1 +1,9 @@
-export { KeyboardScreen as default } from '@/components/keyboard/KeyboardScreen';
+import { KeyboardScreen } from '@/components/keyboard/KeyboardScreen';
+import { ShortcutBar } from '@/components/shortcuts/ShortcutBar';
+import { useRecords } from '@/runtime/context';
+import { barOf } from '@/services/shortcuts';
+
+export default function KeyboardRoute() {
+  const types = barOf(useRecords('shortcut'));
+  return <KeyboardScreen shortcuts={types.length > 0 && <ShortcutBar types={types} />} />;
+}

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
-import { mediaKey, synced, text } from './fields';
+import { languageTag, mediaKey, synced, text } from './fields';
 
 // prettier-ignore
 export const SHORTCUT_TYPES = [
   'notes', 'share', 'translate', 'aiChat', 'draw', 'yes', 'no', 'wait', 'sayAgain', 'copy',
 ] as const;
 export type ShortcutType = (typeof SHORTCUT_TYPES)[number];
+
+/** How many fit on the bar. */
+export const MAX_SHORTCUTS = 8;
 
 /** A shortcut's id is its type. */
 export const shortcutSchema = synced('shortcut', z.enum(SHORTCUT_TYPES)).extend({
@@ -19,6 +22,8 @@ export const MAX_NOTE_TEXT = 20_000;
 
 export const noteSchema = synced('note', z.uuid()).extend({
   text: text(MAX_NOTE_TEXT),
+  /** The language that it was last written in, which picks its typeface and its voice. */
+  lang: languageTag.optional(),
   drawingKey: mediaKey.nullable().default(null),
 });
 export type Note = z.infer<typeof noteSchema>;

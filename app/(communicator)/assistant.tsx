@@ -1,0 +1,5 @@
+import { ChatScreen } from '@/components/assistant';
+
+export default function ChatRoute() {
+  return <ChatScreen />;
+}

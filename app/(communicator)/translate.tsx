@@ -1,0 +1,5 @@
+import { TranslateScreen } from '@/components/assistant';
+
+export default function TranslateRoute() {
+  return <TranslateScreen />;
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { PagedScroll } from '@/components/shortcuts/PagedScroll';
+import { PassageText } from '@/components/shortcuts/PassageText';
+import { ReadOutButton } from '@/components/shortcuts/ReadOutButton';
+import { WithTools } from '@/components/shortcuts/WithTools';
+import { Button, Card, goBack, Heading, Row, Screen, useSpoken, useWindowShape } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { useRuntime } from '@/runtime/context';
+import type { Passage } from '@/services/speech/types';
+import { space } from '@/theme';
+
+import { MessageSlip } from './MessageSlip';
+import { Unanswered } from './Unanswered';
+import { useAnswer, useOpeningMessage } from './useAnswer';
+
+function Translation({ text, lang }: Passage) {
+  useSpoken(text, lang);
+  return (
+    <Card taped style={styles.translation}>
+      <Heading lang={lang}>{LANGUAGES[lang].ownName}</Heading>
+      <PassageText text={text} lang={lang} preset="message" />
+    </Card>
+  );
+}
+
+function Uses({ translation }: { translation: Passage }) {
+  const { t } = useTranslation();
+  const { languages, talk } = useRuntime();
+
+  function putInMessage() {
+    // The message is spoken in the active language's voice, so that must become the translation's.
+    if (languages.store.getState().active !== translation.lang) languages.toggle();
+    talk.writer.edit({ type: 'replace', text: translation.text });
+    goBack();
+  }
+
+  return (
+    <>
+      <Row gap="xs">
+        <Button shape="stacked" icon="insert" label={t('history.insert')} onSelect={putInMessage} />
+        <Button
+          shape="stacked"
+          icon="showLarge"
+          label={t('keyboard.showLarge')}
+          onSelect={() => talk.showLarge(translation)}
+        />
+      </Row>
+      <ReadOutButton tone="primary" order={-1} passage={translation} />
+    </>
+  );
+}
+
+export function TranslateScreen() {
+  const { t } = useTranslation();
+  const { languages, shortcuts } = useRuntime();
+  const { short } = useWindowShape();
+  const { active, other } = useStore(languages.store);
+  const { text } = useOpeningMessage();
+  // For a message in the language that is not active, such as a listener's reply.
+  const [swapped, setSwapped] = useState(false);
+  const [from, to] = swapped && other ? [other, active] : [active, other];
+  const message = { text, lang: from };
+  const { answer, ...progress } = useAnswer({
+    text,
+    variant: `${from} ${to}`,
+    ask: to && ((signal) => shortcuts.translate(message, to, signal)),
+  });
+  const translation = to && answer !== undefined ? { text: answer, lang: to } : null;
+
+  return (
+    <Screen title={t('shortcuts.names.translate')} back="/" scroll={false} wide={short}>
+      <WithTools tools={translation && <Uses translation={translation} />}>
+        <PagedScroll>
+          <MessageSlip heading={LANGUAGES[from].ownName} message={message}>
+            {!progress.obstacle && (
+              <Button
+                shape="icon"
+                icon="flip"
+                label={t('shortcuts.assistant.swap')}
+                order={1}
+                onSelect={() => setSwapped(!swapped)}
+              />
+            )}
+          </MessageSlip>
+          {translation ? <Translation {...translation} /> : <Unanswered {...progress} />}
+        </PagedScroll>
+      </WithTools>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ translation: { flexGrow: 1, gap: space.xs, marginTop: space.sm } });

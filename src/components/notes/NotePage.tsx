@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { PagedScroll } from '@/components/shortcuts/PagedScroll';
+import { PassageText } from '@/components/shortcuts/PassageText';
+import { ReadOutButton } from '@/components/shortcuts/ReadOutButton';
+import { WithTools } from '@/components/shortcuts/WithTools';
+import { Button, Card, flex, Row, Screen, Text, useFormat, useWindowShape } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import type { Note } from '@/types/records';
+
+import { NoteDrawing } from './NoteDrawing';
+
+interface Props {
+  note: Note;
+  onEdit(): void;
+  remove(): void;
+  removeDrawing(): void;
+}
+
+const DRAWING_SHARE = 0.45;
+
+/** A note to read, with all that can be done with it. */
+export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const { height, short } = useWindowShape();
+  const { dialogs, languages, media, notices, shortcuts, talk } = useRuntime();
+  const lang = useStore(languages.store, ({ active }) => note.lang ?? active);
+  const { id, drawingKey } = note;
+  const text = note.text.trim();
+  const written = text !== '';
+
+  async function shareDrawing(key: string) {
+    const file = await media.read(key).catch(() => null);
+    if (file) await shortcuts.sharePicture(async () => file.bytes);
+    else notices.problem(t('shortcuts.notes.drawingMissing'));
+  }
+
+  async function share() {
+    if (drawingKey === null) return shortcuts.shareText(text);
+    if (!written) return shareDrawing(drawingKey);
+    const part = await dialogs.ask({
+      title: t('shortcuts.names.share'),
+      choices: [
+        { id: 'text', label: t('shortcuts.notes.text') },
+        { id: 'drawing', label: t('shortcuts.draw.drawing') },
+      ],
+    });
+    if (part) await (part === 'text' ? shortcuts.shareText(text) : shareDrawing(drawingKey));
+  }
+
+  function putInMessage() {
+    talk.insert(text);
+    router.dismissTo('/');
+  }
+
+  const tools = (
+    <>
+      <Row gap="xs">
+        <Button shape="stacked" icon="edit" label={t('common.edit')} onSelect={onEdit} />
+        <ReadOutButton shape="stacked" passage={{ text, lang }} disabled={!written} />
+        <Button shape="stacked" icon="share" label={t('shortcuts.names.share')} onSelect={share} />
+        <Button
+          shape="stacked"
+          icon="draw"
+          label={t('shortcuts.names.draw')}
+          disabled={drawingKey !== null}
+          onSelect={() => router.push({ pathname: '/draw', params: { note: id } })}
+        />
+      </Row>
+      <Button
+        tone="primary"
+        icon="insert"
+        label={t('history.insert')}
+        order={-1}
+        disabled={!written}
+        onSelect={putInMessage}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('shortcuts.notes.note')}
+      back="/notes"
+      scroll={false}
+      wide={short}
+      actions={
+        <Button shape="icon" tone="danger" icon="delete" label={t('common.delete')} onSelect={remove} />
+      }
+    >
+      <WithTools tools={tools}>
+        <PagedScroll>
+          <Card taped style={flex.grow}>
+            <Text preset="caption" tone="softInk">
+              {dateTime(note.updatedAt)}
+            </Text>
+            {written && <PassageText text={text} lang={lang} preset="tile" face="regular" />}
+            {drawingKey !== null && <NoteDrawing drawingKey={drawingKey} height={height * DRAWING_SHARE} />}
+            {drawingKey !== null && written && (
+              <Button
+                tone="quiet"
+                icon="clear"
+                label={t('shortcuts.notes.removeDrawing')}
+                order={1}
+                onSelect={removeDrawing}
+              />
+            )}
+          </Card>
+        </PagedScroll>
+      </WithTools>
+    </Screen>
+  );
+}

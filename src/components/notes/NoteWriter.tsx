@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TextDesk } from '@/components/keyboard/TextDesk';
+import { flex, Heading, Icon, Remark, Text } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { size, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+import { useNoteWriting } from './useNoteWriting';
+
+interface Props {
+  id: string;
+  lang?: LanguageTag;
+  onDone(): void;
+}
+
+/** Writes a note with the user's own keyboard and predictions, and saves every change. */
+export function NoteWriter({ id, lang, onDone }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { talk } = useRuntime();
+  const [startLang] = useState(lang);
+  const { startText, write, saved, problem, finish } = useNoteWriting(id, 0, onDone);
+  const name = t('shortcuts.notes.note');
+
+  return (
+    <View style={flex.fill}>
+      <View style={styles.header}>
+        <Heading>{name}</Heading>
+        <View style={styles.status}>
+          <Icon
+            name={problem ? 'warning' : saved ? 'check' : 'edit'}
+            size={size.smallIcon}
+            color={problem ? colors.accent : colors.softInk}
+          />
+          {problem ? (
+            <Remark role="alert" preset="label" tone="accent" style={flex.shrink}>
+              {problem}
+            </Remark>
+          ) : (
+            <Text preset="caption" tone="softInk" numberOfLines={1} style={flex.shrink}>
+              {saved ? t('common.saved') : t('shortcuts.notes.savedAsWritten')}
+            </Text>
+          )}
+        </View>
+      </View>
+      <TextDesk
+        multiline
+        kind="text"
+        label={name}
+        value={startText}
+        lang={startLang}
+        onChange={(text) => write({ text, lang: talk.inFront.getState().store.getState().lang })}
+        onDone={finish}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  status: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+});

@@ -1,0 +1,48 @@
+import type { Clock } from '@/lib/clock';
+import { apiError, type Api, type CallOptions } from '@/services/api';
+import type { Passage } from '@/services/speech/types';
+import { assistRequestSchema, ENGINE_TIMEOUT_MS } from '@/types/api';
+import type { LanguageTag } from '@/types/enums';
+
+/** What keeps a message from being sent at all. */
+export type Obstacle = 'signedOut' | 'oneLanguage' | 'empty' | 'tooLong';
+
+export function obstacleTo(text: string, signedIn: boolean): Obstacle | null {
+  if (!signedIn) return 'signedOut';
+  if (text === '') return 'empty';
+  return assistRequestSchema.shape.prompt.safeParse(text).success ? null : 'tooLong';
+}
+
+interface Dependencies {
+  api: Pick<Api, 'assist' | 'translate'>;
+  clock: Clock;
+  withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
+}
+
+/** The two questions that are put to the server. Each sends one message and its language, and nothing else. */
+export function createAssistant({ api, clock, withToken }: Dependencies) {
+  /** The HTTP client's own timeout would leave out reading the token and loading the client. */
+  function inTime<Reply>(
+    call: (token: string, options: CallOptions) => Promise<Reply>,
+    signal?: AbortSignal,
+  ) {
+    const request = new AbortController();
+    signal?.addEventListener('abort', () => request.abort());
+    return new Promise<Reply>((resolve, reject) => {
+      const cancelDeadline = clock.after(ENGINE_TIMEOUT_MS, () => {
+        reject(apiError('timeout'));
+        request.abort();
+      });
+      withToken((token) => call(token, { signal: request.signal }))
+        .then(resolve, reject)
+        .finally(cancelDeadline);
+    });
+  }
+
+  return {
+    suggest: ({ text, lang }: Passage, signal?: AbortSignal) =>
+      inTime((token, options) => api.assist(token, { prompt: text, lang }, options), signal),
+    translate: ({ text, lang }: Passage, to: LanguageTag, signal?: AbortSignal) =>
+      inTime((token, options) => api.translate(token, { text, from: lang, to }, options), signal),
+  };
+}
