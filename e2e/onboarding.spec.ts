@@ -65,6 +65,7 @@ test('one switch is enough to set up, answer a voice’s question and say a mess
     'Continue',
     'Continue',
     'Continue',
+    'Continue',
     'Start talking',
   ]) {
     await user.pick(name);

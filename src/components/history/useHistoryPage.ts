@@ -10,9 +10,13 @@ export function useHistoryPage(pageSize: number) {
   const { value, failed, reload } = useLoaded(
     useCallback(() => history.page({ search, page, pageSize }), [history, search, page, pageSize]),
   );
+  // Counting reads every entry, so the page does not wait for it.
+  const { value: matches = 0 } = useLoaded(
+    useCallback(async () => (value?.days.length ? history.count(value.search) : 0), [history, value]),
+  );
   const paging: Paging = {
     page: value?.page ?? 0,
-    pages: value?.pages ?? 1,
+    pages: Math.ceil(matches / pageSize),
     onPage: (next) => setPlace({ search, page: next }),
   };
   return {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { SwitchHint } from '@/components/access/SwitchHint';
 import { Button, Column, flex, LeafMark, Row, Screen, Text, Title, useWindowShape } from '@/components/ui';
@@ -19,8 +20,11 @@ const MARK_SIZE = 64;
 
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
-  const { onboarded, device, speech } = useRuntime();
+  const { onboarded, device, speech, access } = useRuntime();
   const { short } = useWindowShape();
+  const scanning = useStore(access.method, ({ options }) => options.scanEnabled);
+  // The web platform has no scanning, so a switch user could not come back from it.
+  const offersManage = device.platform === 'browser' && !scanning;
   const setUp = stepsFor(useSettings('profile'));
   const [place, goTo] = useState(0);
   // Signing in can bring a profile with fewer languages, and so fewer steps.
@@ -69,7 +73,7 @@ export function Onboarding({ signInStep }: Props) {
         <Text preset="caption" tone="softInk" style={flex.grow}>
           {t('onboarding.step', { step: index + 1, steps: steps.length })}
         </Text>
-        {first && device.platform === 'browser' && (
+        {first && offersManage && (
           <Button
             role="link"
             tone="quiet"

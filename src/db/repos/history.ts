@@ -17,6 +17,7 @@ export type SentenceRow = [text: string, folded: string, lang: LanguageTag, uses
 
 const NEWEST_FIRST = 'ORDER BY spoken_at DESC, seq DESC';
 const MAX_SEARCH_WORDS = 20;
+const CACHE_KILOBYTES = 24_000;
 const ROWS_PER_INSERT = 1000;
 
 function matching(search = '') {
@@ -37,10 +38,16 @@ export async function listHistory(
   return rows.map((row) => ({ ...row, taught: row.taught === 1 }));
 }
 
+/** A search reads the whole index, which outgrows SQLite's usual 2 MB of cache. A browser's files are slow. */
+export async function makeRoomForSearch(db: SqlReader): Promise<void> {
+  await db.getAllAsync(`PRAGMA cache_size = -${CACHE_KILOBYTES}`, []);
+}
+
+/** It always reads the search index, so that opening History makes the first search quick. */
 export async function countHistory(db: SqlReader, search?: string): Promise<number> {
   const { words, where } = matching(search);
   const rows = await db.getAllAsync<{ total: number }>(
-    `SELECT count(*) AS total FROM history WHERE ${where}`,
+    `SELECT count(*) AS total FROM history INDEXED BY history_by_time WHERE ${where}`,
     words,
   );
   return rows[0]?.total ?? 0;

@@ -4,8 +4,10 @@ import type { Database, SqlWriter } from '@/db/database';
 import {
   addHistory,
   clearHistory,
+  countHistory,
   deleteHistoryEntry,
   listHistory,
+  makeRoomForSearch,
   recentSentences,
   type HistoryQuery,
   type SentenceRow,
@@ -92,6 +94,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
     /** Newest first. */
     list: (query?: HistoryQuery) => inTurn(() => listHistory(db, query)),
     page: (query: PageQuery) => inTurn(() => readPage(db, query)),
+    count: (search?: string) => makeRoomForSearch(db).then(() => inTurn(() => countHistory(db, search))),
 
     async remove(entry: HistoryEntry, { forget = false } = {}) {
       const removed = await revise((sql) => deleteHistoryEntry(sql, entry.id));

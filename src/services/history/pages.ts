@@ -11,6 +11,12 @@ export interface PageQuery {
   pageSize: number;
 }
 
+interface Page extends Omit<PageQuery, 'pageSize'> {
+  days: HistoryEntry[][];
+  /** There is no history at all, as opposed to none that matches. */
+  empty: boolean;
+}
+
 function byDay(entries: readonly HistoryEntry[]) {
   const days: HistoryEntry[][] = [];
   for (const entry of entries) {
@@ -21,16 +27,12 @@ function byDay(entries: readonly HistoryEntry[]) {
   return days;
 }
 
-export async function readPage(db: SqlReader, { search, page: wanted, pageSize }: PageQuery) {
-  const matches = await countHistory(db, search);
-  const pages = Math.max(1, Math.ceil(matches / pageSize));
-  const page = Math.min(wanted, pages - 1);
-  const entries = matches === 0 ? [] : await listHistory(db, { search, limit: pageSize, offset: page * pageSize });
-  return {
-    page,
-    pages,
-    days: byDay(entries),
-    /** There is no history at all, as opposed to none that matches. */
-    empty: matches === 0 && (await listHistory(db, { limit: 1 })).length === 0,
-  };
+export async function readPage(db: SqlReader, { search, page, pageSize }: PageQuery): Promise<Page> {
+  const entries = await listHistory(db, { search, limit: pageSize, offset: page * pageSize });
+  if (entries.length === 0 && page > 0) {
+    const last = Math.ceil((await countHistory(db, search)) / pageSize) - 1;
+    return readPage(db, { search, page: Math.max(0, last), pageSize });
+  }
+  const empty = entries.length === 0 && (await listHistory(db, { limit: 1 })).length === 0;
+  return { search, page, days: byDay(entries), empty };
 }
