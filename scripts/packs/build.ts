@@ -19,7 +19,10 @@ const STOCK_NAMES = [
   'Yanni', 'Mennad', 'Baya', 'Boston', 'Tatoeba',
 ];
 
-export const stockNamesIn = (folder: string) => [...STOCK_NAMES, ...readLines(join(folder, 'stock-names.list'))];
+export const stockNamesIn = (folder: string) => [
+  ...STOCK_NAMES,
+  ...readLines(join(folder, 'stock-names.list')),
+];
 
 interface Order {
   lang: LanguageTag;

@@ -6,7 +6,7 @@ import { tokenise, type Segmenter } from '@/lib/text';
 import { FIRST_WORD, SENTENCE_START } from '@/services/prediction/pack/format';
 import type { LanguageTag } from '@/types/enums';
 
-import { MODEL_SOURCES, OWN } from './recipe';
+import { SPOKEN_SOURCES, OWN } from './recipe';
 
 export interface Source {
   name: string;
@@ -72,7 +72,7 @@ export function tokeniseTexts(texts: Texts, lang: LanguageTag, segment?: Segment
 
   for (const [name, lines] of texts) {
     const first = starts.length;
-    for (const line of MODEL_SOURCES.includes(name) ? lines : withFewerRepeats(lines)) {
+    for (const line of SPOKEN_SOURCES.includes(name) ? lines : withFewerRepeats(lines)) {
       for (const sentence of tokenise(line, lang, segment)) {
         starts.push(length);
         push(SENTENCE_START);

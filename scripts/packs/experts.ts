@@ -15,7 +15,8 @@ export const FEATURES = 4;
 /** Chen and Goodman's discounts for counts of 0, 1, 2 and more. */
 function discountsFor(counts: Uint32Array): number[] {
   const times = [0, 1, 1, 1, 1];
-  for (let gram = 0; gram < counts.length; gram++) if (counts[gram] > 0 && counts[gram] < 5) times[counts[gram]]++;
+  for (let gram = 0; gram < counts.length; gram++)
+    if (counts[gram] > 0 && counts[gram] < 5) times[counts[gram]]++;
   const base = times[1] / (times[1] + 2 * times[2]);
   const discountOf = (count: number) => count - ((count + 1) * base * times[count + 1]) / times[count];
   return [0, 1, 2, 3].map((count) => count && Math.min(0.9 * count, Math.max(0.3, discountOf(count))));

@@ -9,7 +9,7 @@ const CAUTION = 2e-4;
 /** Plain Kneser-Ney, shared among many experts. */
 const FIRST_GUESS = [-3, 1, 0, 0];
 /** Pruning often leaves a shorter context to stand alone, so it has to predict well by itself too. */
-const STANDING_ALONE = 0.15;
+const STANDING_ALONE = 0.3;
 
 /** An expert's weight after a context is the exponential of these times its features. */
 export type Gate = Float64Array;

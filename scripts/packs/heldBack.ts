@@ -8,7 +8,10 @@ import patterns from './heldBack.json';
  * words for the body and its functions are not among them, because care is spoken of in those words.
  */
 export function heldBackIn(lang: LanguageTag): (word: string) => boolean {
-  const options = `${patterns.any} ${patterns[lang]}`.normalize('NFC').replaceAll('*', '.*').replaceAll(' ', '|');
+  const options = `${patterns.any} ${patterns[lang]}`
+    .normalize('NFC')
+    .replaceAll('*', '.*')
+    .replaceAll(' ', '|');
   const listed = new RegExp(`(?:^|')(?:${options})(?:$|')`, 'u');
   return (word) => listed.test(lowerCase(word, lang));
 }

@@ -27,7 +27,8 @@ export function byLikeness(table: Grams[], starts: Uint32Array, examples: Uint32
 
   function teach(sentence: number, answer: number) {
     const error = answer - 1 / (1 + Math.exp(-wordingOf(sentence) - ofLength[lengthOf(sentence)]));
-    const nudge = (weights: Float32Array, at: number) => (weights[at] += STEP * (error - FADING * weights[at]));
+    const nudge = (weights: Float32Array, at: number) =>
+      (weights[at] += STEP * (error - FADING * weights[at]));
     nudge(ofLength, lengthOf(sentence));
     for (let position = starts[sentence] + 1; position < starts[sentence + 1]; position++) {
       nudge(ofWord, singles.at[position]);

@@ -1,17 +1,17 @@
-import { costOf, FIRST_WORD, NGRAMS_PER_BLOCK, SENTENCE_START, type Level } from '@/services/prediction/pack/format';
+import { costOf, FIRST_WORD, SENTENCE_START } from '@/services/prediction/pack/format';
 
 import type { Grams } from './table';
 
 /** About one word in six opens a sentence. */
 const OPENINGS = 0.17;
 /** A word this likely is on a chip already, and gains little from being likelier. */
-const ON_A_CHIP = Number(process.env.CHIP ?? 0.05);
-const KL = !!process.env.KL;
+const ON_A_CHIP = 0.05;
 
 /** What listing a word is worth: how often it is wanted, times about how many letters sooner it shows. */
 function gainOf(listed: number, unlisted: number): number {
-  if (KL) return listed * Math.log(listed / unlisted) - listed + unlisted;
-  return (listed - unlisted) * Math.log((listed * (unlisted + ON_A_CHIP)) / (unlisted * (listed + ON_A_CHIP)));
+  return (
+    (listed - unlisted) * Math.log((listed * (unlisted + ON_A_CHIP)) / (unlisted * (listed + ON_A_CHIP)))
+  );
 }
 
 /** How often each n-gram comes up in the text that the model expects. */
@@ -21,7 +21,8 @@ function frequenciesOf(table: Grams[], probabilities: Float32Array[]): Float32Ar
   for (let depth = 1; depth < frequencies.length; depth++) {
     const { firsts } = table[depth];
     frequencies[depth - 1].forEach((frequency, context) => {
-      for (let gram = firsts[context]; gram < firsts[context + 1]; gram++) frequencies[depth][gram] *= frequency;
+      for (let gram = firsts[context]; gram < firsts[context + 1]; gram++)
+        frequencies[depth][gram] *= frequency;
     });
   }
   return frequencies;
@@ -36,7 +37,13 @@ interface Pruned {
 }
 
 /** Lists the n-grams that improve on the shorter ones, as already pruned, by more than `price` each. */
-function pruneLevel(grams: Grams, wanted: Float32Array, frequencies: Float32Array, shorter: Pruned, price: number) {
+function pruneLevel(
+  grams: Grams,
+  wanted: Float32Array,
+  frequencies: Float32Array,
+  shorter: Pruned,
+  price: number,
+) {
   const { size, firsts, tails } = grams;
   const kept = new Uint8Array(size);
   const given = new Float32Array(size);
@@ -70,43 +77,35 @@ function pruneLevel(grams: Grams, wanted: Float32Array, frequencies: Float32Arra
     if (profit <= least * (2 - shorter.kept[context])) kept.fill(0, first, end);
     else {
       shorter.backOffs[context] = backOff;
-      for (let gram = first; gram < end; gram++) given[gram] = kept[gram] ? wanted[gram] : backOff * given[gram];
+      for (let gram = first; gram < end; gram++)
+        given[gram] = kept[gram] ? wanted[gram] : backOff * given[gram];
     }
   }
   return { kept, given, backOffs: new Float32Array(size) };
 }
 
-/** Lays a level out as the app reads it. `sizes` counts each n-gram's listed followers. */
-function levelOf(grams: Grams, { kept, given, backOffs }: Pruned, sizes: Uint16Array): Level {
-  const listed: number[] = [];
-  for (let gram = 0; gram < grams.size; gram++) if (kept[gram]) listed.push(gram);
-  const contexts = listed.filter((gram) => sizes[gram] > 0);
-  const costs = Uint8Array.from(listed, (gram) => costOf(given[gram]));
-  const floors = new Uint8Array(Math.ceil(listed.length / NGRAMS_PER_BLOCK)).fill(255);
-  const links = new Uint32Array(contexts.length > 0 ? floors.length * 3 : 0);
-  let rank = 0;
-  let followers = 0;
-  listed.forEach((gram, index) => {
-    const block = Math.floor(index / NGRAMS_PER_BLOCK);
-    floors[block] = Math.min(floors[block], costs[index]);
-    if (sizes[gram] === 0) return;
-    if (links[block * 3] === 0) links.set([rank, followers], block * 3 + 1);
-    links[block * 3] |= 1 << index % NGRAMS_PER_BLOCK;
-    rank++;
-    followers += sizes[gram];
-  });
-  return {
-    words: Uint16Array.from(listed, (gram) => grams.words[gram]),
-    costs,
-    floors,
-    links,
-    sizes: Uint16Array.from(contexts, (gram) => sizes[gram]),
-    backOffs: Uint8Array.from(contexts, (gram) => costOf(backOffs[gram] || 1)),
-  };
+/** The words that a pack lists after a context. */
+export interface Listing {
+  backOff: number;
+  entries: { id: number; cost: number; next: Listing | undefined }[];
 }
 
-/** Answers with a function from the price of an n-gram to the levels of a pack. */
-export function pruner(table: Grams[], probabilities: Float32Array[]): (price: number) => Level[] {
+/** Gathers the listing of each context. An n-gram that is a context itself is listed even if it gains nothing. */
+function listingsOf(grams: Grams, { kept, given }: Pruned, shorter: Pruned, longer: Map<number, Listing>) {
+  const listings = new Map<number, Listing>();
+  for (const gram of longer.keys()) kept[gram] = 1;
+  for (let gram = 0, context = 0; gram < grams.size; gram++) {
+    if (!kept[gram]) continue;
+    while (grams.firsts[context + 1] <= gram) context++;
+    const listing = listings.get(context) ?? { backOff: costOf(shorter.backOffs[context] || 1), entries: [] };
+    listing.entries.push({ id: grams.words[gram], cost: costOf(given[gram]), next: longer.get(gram) });
+    listings.set(context, listing);
+  }
+  return listings;
+}
+
+/** Answers with a function from the price of an n-gram to the listing of the empty context. */
+export function pruner(table: Grams[], probabilities: Float32Array[]): (price: number) => Listing {
   const frequencies = frequenciesOf(table, probabilities);
   return (price) => {
     const { size } = table[0];
@@ -114,21 +113,19 @@ export function pruner(table: Grams[], probabilities: Float32Array[]): (price: n
       { kept: new Uint8Array(size).fill(1), given: probabilities[0], backOffs: new Float32Array(size) },
     ];
     for (let depth = 1; depth < table.length; depth++) {
-      pruned.push(pruneLevel(table[depth], probabilities[depth], frequencies[depth - 1], pruned[depth - 1], price));
+      pruned.push(
+        pruneLevel(table[depth], probabilities[depth], frequencies[depth - 1], pruned[depth - 1], price),
+      );
     }
-
-    const levels: Level[] = [];
-    let sizes = new Uint16Array(table[table.length - 1].size);
+    let listings = new Map<number, Listing>();
     for (let depth = table.length - 1; depth > 0; depth--) {
-      const [{ firsts }, { kept }] = [table[depth], pruned[depth]];
-      levels[depth] = levelOf(table[depth], pruned[depth], sizes);
-      sizes = new Uint16Array(firsts.length - 1);
-      for (let context = 0; context < sizes.length; context++) {
-        for (let gram = firsts[context]; gram < firsts[context + 1]; gram++) sizes[context] += kept[gram];
-        if (sizes[context] > 0) pruned[depth - 1].kept[context] = 1;
-      }
+      listings = listingsOf(table[depth], pruned[depth], pruned[depth - 1], listings);
     }
-    levels[0] = { ...levelOf(table[0], pruned[0], sizes), words: new Uint16Array() };
-    return levels;
+    const entryOf = (probability: number, id: number) => ({
+      id,
+      cost: costOf(probability),
+      next: listings.get(id),
+    });
+    return { backOff: 0, entries: Array.from(probabilities[0], entryOf) };
   };
 }

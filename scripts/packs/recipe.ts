@@ -3,13 +3,19 @@ import type { LanguageTag } from '@/types/enums';
 /** The model-written care and everyday sentences in `sentences/`. */
 export const OWN = 'own';
 
-/** The longest n-gram. */
-export const ORDER = 4;
+// prettier-ignore
+const MUCH_TEXT: LanguageTag[] = ['de', 'es', 'fr', 'he', 'hu', 'it', 'ja', 'ko', 'nl', 'pl', 'pt', 'ru', 'tr', 'uk', 'zh'];
+const LITTLE_TEXT: LanguageTag[] = ['cy', 'el', 'hr', 'ms', 'nb', 'pa', 'ro', 'sk', 'te', 'ur', 'vi'];
 
-export const budgetOf = (lang: LanguageTag): number => (lang === 'en' ? 3_990_000 : 660_000);
+/** In bytes. English stays under 4 MB, and all 43 together under 32 MB. */
+export function budgetOf(lang: LanguageTag): number {
+  if (lang === 'en') return 3_990_000;
+  if (MUCH_TEXT.includes(lang)) return 860_000;
+  return LITTLE_TEXT.includes(lang) ? 465_000 : 620_000;
+}
 
 /** Text that is like what our users say. Every other sentence is graded by its likeness to these. */
-export const MODEL_SOURCES = [OWN, 'aac-train', 'tico19-medical'];
+export const SPOKEN_SOURCES = [OWN, 'aac-train'];
 
 /** Typed in haste or translated by machine, so a word seen once there may be a misspelling. */
 export const UNEDITED_SOURCES = ['massive', 'multi3woz', 'xpersona', 'xpersona-mt'];

@@ -31,8 +31,11 @@ const ENGLISH_SLIPS = /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|iv
 export async function spellCheckerFor(lang: LanguageTag): Promise<SpellChecker | undefined> {
   if (lang !== 'en') return undefined;
   const dictionaries = await Promise.all([import('dictionary-en'), import('dictionary-en-gb')]);
-  const checkers = dictionaries.map(({ default: { aff, dic } }) => nspell(Buffer.from(aff), Buffer.from(dic)));
-  return (word) => !ENGLISH_SLIPS.test(word) && word !== 'i' && checkers.some((checker) => checker.correct(word));
+  const checkers = dictionaries.map(({ default: { aff, dic } }) =>
+    nspell(Buffer.from(aff), Buffer.from(dic)),
+  );
+  return (word) =>
+    !ENGLISH_SLIPS.test(word) && word !== 'i' && checkers.some((checker) => checker.correct(word));
 }
 
 /** The usage of each token id. Ids that differ only in capitals share one. */
@@ -66,7 +69,8 @@ export function usagesIn(corpus: Corpus, lang: LanguageTag): Usage[] {
   const inside = new Uint32Array(words.length);
   for (let sentence = 0; sentence + 1 < starts.length; sentence++) {
     if (careless[tokens[starts[sentence] + 1]]) continue;
-    for (let position = starts[sentence] + 2; position < starts[sentence + 1]; position++) inside[tokens[position]]++;
+    for (let position = starts[sentence] + 2; position < starts[sentence + 1]; position++)
+      inside[tokens[position]]++;
   }
   inside.forEach((count, id) => count > 0 && usages[id].inside.set(words[id], count));
   return usages;
@@ -76,7 +80,9 @@ export function usagesIn(corpus: Corpus, lang: LanguageTag): Usage[] {
 export function spellingsOf(usage: Usage, lang: LanguageTag, check?: SpellChecker): string[] {
   const { lower, inside, isOwn } = usage;
   const timesOf = (spelling: string) => inside.get(spelling) ?? 0;
-  const seen = [...inside.keys()].sort((a, b) => timesOf(b) - timesOf(a) || Number(b === lower) - Number(a === lower));
+  const seen = [...inside.keys()].sort(
+    (a, b) => timesOf(b) - timesOf(a) || Number(b === lower) - Number(a === lower),
+  );
   const options = [...new Set([...seen, lower, capitalise(lower, lang), upperCase(lower, lang)])];
   const passed = check ? options.filter(check) : options;
   if (passed.length === 0) return isOwn ? options.slice(0, 1) : [];

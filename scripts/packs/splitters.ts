@@ -23,7 +23,8 @@ function icuSegmenter(lang: LanguageTag): Segmenter {
 /** The Han characters of a national standard, whose rows of 94 begin at 0xB0. */
 function standardCharacters(encoding: string, lastRow: number): string[] {
   const bytes: number[] = [];
-  for (let row = 0xb0; row <= lastRow; row++) for (let cell = 0xa1; cell <= 0xfe; cell++) bytes.push(row, cell);
+  for (let row = 0xb0; row <= lastRow; row++)
+    for (let cell = 0xa1; cell <= 0xfe; cell++) bytes.push(row, cell);
   return new TextDecoder(encoding).decode(Uint8Array.from(bytes)).match(/\p{Script=Han}/gu) ?? [];
 }
 
@@ -49,7 +50,8 @@ function chinese(): Splitter {
 /** Endings stay with their verb or adjective, so that a chip offers 飲みたい rather than 飲み and たい. */
 function isEnding(token: IpadicFeatures, before: IpadicFeatures): boolean {
   if (!['動詞', '形容詞', '助動詞'].includes(before.pos)) return false;
-  if (token.pos === '助動詞') return !['です', 'らしい'].includes(token.basic_form) && token.surface_form !== 'だろ';
+  if (token.pos === '助動詞')
+    return !['です', 'らしい'].includes(token.basic_form) && token.surface_form !== 'だろ';
   if (token.pos === '動詞') return token.pos_detail_1 === '接尾' || token.basic_form === 'てる';
   return token.pos_detail_1 === '接続助詞' && ['て', 'で', 'ば'].includes(token.surface_form);
 }
@@ -65,7 +67,9 @@ async function japanese(): Promise<Splitter> {
       word.text += token.surface_form;
       word.reading += toHiragana(token.reading ?? token.surface_form);
     });
-    return words.map(({ text, reading }) => (/^[ぁ-ゖー]+$/.test(reading) ? reading + AFTER_READING + text : text));
+    return words.map(({ text, reading }) =>
+      /^[ぁ-ゖー]+$/.test(reading) ? reading + AFTER_READING + text : text,
+    );
   }
   return { segment, essentials: standardCharacters('euc-jp', 0xf3).flatMap(segment) };
 }

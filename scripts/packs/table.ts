@@ -1,12 +1,11 @@
-import { SENTENCE_START } from '@/services/prediction/pack/format';
+import { ORDER, SENTENCE_START } from '@/services/prediction/pack/format';
 
 import type { Corpus } from './corpus';
-import { ORDER } from './recipe';
 
 /** Every n-gram of one length in the corpus, sorted by context and then by last word. */
 export interface Grams {
   size: number;
-  words: Uint16Array;
+  words: Uint32Array;
   /** Each one without its first word, as an index among those one shorter. */
   tails: Uint32Array;
   /** Where the followers of each shorter n-gram start, and where the last ones end. */
@@ -18,7 +17,12 @@ export interface Grams {
 }
 
 /** A stable counting sort of token positions by the key of the token `back` places before. */
-function sortPositions(positions: Uint32Array, keys: Int32Array, keyCount: number, back: number): Uint32Array {
+function sortPositions(
+  positions: Uint32Array,
+  keys: Int32Array,
+  keyCount: number,
+  back: number,
+): Uint32Array {
   const next = new Uint32Array(keyCount + 2);
   const keyOf = positions.map((position) => keys[position - back] + 1);
   for (let index = 0; index < keyOf.length; index++) next[keyOf[index] + 1]++;
@@ -31,7 +35,7 @@ function sortPositions(positions: Uint32Array, keys: Int32Array, keyCount: numbe
 
 function lengthen(shorter: Grams, tokens: Uint32Array, positionsByWord: Uint32Array): Grams {
   const positions = sortPositions(positionsByWord, shorter.at, shorter.size, 1);
-  const words = new Uint16Array(positions.length);
+  const words = new Uint32Array(positions.length);
   const tails = new Uint32Array(positions.length);
   const firsts = new Uint32Array(shorter.size + 1);
   const at = new Int32Array(tokens.length).fill(-1);
@@ -57,7 +61,7 @@ function lengthen(shorter: Grams, tokens: Uint32Array, positionsByWord: Uint32Ar
 export function tabulate({ tokens, words: { length: size } }: Corpus): Grams[] {
   const singles: Grams = {
     size,
-    words: new Uint16Array(size).map((_, id) => id),
+    words: new Uint32Array(size).map((_, id) => id),
     tails: new Uint32Array(size),
     firsts: Uint32Array.of(0, size),
     at: new Int32Array(tokens),
@@ -65,7 +69,9 @@ export function tabulate({ tokens, words: { length: size } }: Corpus): Grams[] {
   };
   const everywhere = tokens.map((_, position) => position);
   const sorted = sortPositions(everywhere, singles.at, size, 0);
-  const positionsByWord = sorted.subarray(sorted.findIndex((position) => tokens[position] !== SENTENCE_START));
+  const positionsByWord = sorted.subarray(
+    sorted.findIndex((position) => tokens[position] !== SENTENCE_START),
+  );
   const table = [singles];
   while (table.length < ORDER) table.push(lengthen(table[table.length - 1], tokens, positionsByWord));
   return table;

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@/lib/languages';
 import { isCapitalised } from '@/lib/text';
 import { idOfUnlisted } from '@/services/prediction/pack';
-import { AFTER_READING, FIRST_WORD, MOST_WORDS, UNKNOWN_WORD } from '@/services/prediction/pack/format';
+import { AFTER_READING, FIRST_WORD, UNKNOWN_WORD } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
 import { isTypedByReading, keyOf } from '@/services/prediction/spelling';
 import type { LanguageTag } from '@/types/enums';
@@ -9,6 +9,7 @@ import type { LanguageTag } from '@/types/enums';
 import { tokensOf, type Corpus } from './corpus';
 import { spellingsOf, usagesIn, type SpellChecker, type Usage } from './spellings';
 
+const MOST_WORDS = 80_000;
 const LONGEST_ENTRY = 40;
 /** A name must be seen this often. So must any word, where there is text enough to check spelling. */
 const WELL_ATTESTED = 3;
@@ -26,7 +27,9 @@ export interface WordRules {
 /** Elsewhere the same letters may be a real word, as "tom" is in Swedish. */
 function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
   const masked = { ...corpus, tokens: corpus.tokens.slice() };
-  const isName = corpus.words.map((word) => stockNames.has(spellingIn(word).replace(/'.*/, '')) || stockNames.has(word));
+  const isName = corpus.words.map(
+    (word) => stockNames.has(spellingIn(word).replace(/'.*/, '')) || stockNames.has(word),
+  );
   for (const source of corpus.sources.filter(({ name }) => name.startsWith('tatoeba'))) {
     const tokens = tokensOf(masked, source);
     tokens.set(tokens.map((id) => (isName[id] ? UNKNOWN_WORD : id)));

@@ -9,65 +9,56 @@ export const SENTENCE_START = 0;
 export const UNKNOWN_WORD = 1;
 export const NUMBER = 2;
 export const FIRST_WORD = 3;
-export const MOST_WORDS = 0xffff;
 
-export const WORDS_PER_BLOCK = 16;
-/** In the text of the words, a byte below this starts a word and counts the letters kept from the last. */
-export const FIRST_LETTER_BYTE = 32;
-/** From this byte on, a letter takes two bytes. */
-export const FIRST_WIDE_BYTE = 208;
-export const NARROW_LETTERS = FIRST_WIDE_BYTE - FIRST_LETTER_BYTE;
+/** The longest n-gram. */
+export const ORDER = 4;
+export const WORDS_PER_BLOCK = 32;
 /** Stands between a reading and the word that it is for. */
 export const AFTER_READING = '\t';
 /** Follows each syllable of a pinyin reading. */
 export const AFTER_SYLLABLE = ' ';
 
-export const NGRAMS_PER_BLOCK = 32;
-const COSTS_PER_NAT = 13;
+/** Every number is an exponential Golomb code, which is shortest for values of about this many bits. */
+export const BITS = {
+  dropped: 1,
+  added: 1,
+  letter: (alphabetSize: number) => (alphabetSize > 256 ? 4 : 2),
+  passed: 0,
+  length: 6,
+  size: 0,
+  backOff: 1,
+  highestCost: 4,
+  costBelow: 2,
+  gap: (words: number, followers: number) => Math.max(0, 30 - Math.clz32(words / followers)),
+};
+
+const COSTS_PER_NAT = 7;
 export const costOf = (probability: number) =>
   Math.max(0, Math.min(255, Math.round(-Math.log(probability) * COSTS_PER_NAT)));
 export const PROBABILITY_OF_COST = Array.from({ length: 256 }, (_, cost) => Math.exp(-cost / COSTS_PER_NAT));
 
-export interface WordData {
-  /** UTF-16 units, commonest first. */
-  alphabet: Uint16Array;
-  text: Uint8Array;
-  /** Where each block of words starts in `text`. */
+/** Coded numbers, and the bit at which those of each block of words start. */
+export interface Stream {
+  bits: Uint32Array;
   blocks: Uint32Array;
 }
 
-/** The n-grams of one length, sorted by context and then by last word. */
-export interface Level {
-  /** The last word of each. Empty for single words, whose index is their id. */
-  words: Uint16Array;
-  costs: Uint8Array;
-  /** The lowest cost in each block, so that a search can pass over it. */
-  floors: Uint8Array;
-  /** For each block: a bit for each n-gram that is a context, the contexts before it, and their followers. */
-  links: Uint32Array;
-  /** For each context, how many followers it has in the next level. */
-  sizes: Uint16Array;
-  /** For each context, the cost of falling back to a shorter one. */
-  backOffs: Uint8Array;
-}
-
 export interface PackData {
-  words: WordData;
-  levels: Level[];
+  /** UTF-16 units, commonest first. */
+  alphabet: Uint16Array;
+  spellings: Stream;
+  /** Of each word with no context. */
+  costs: Uint8Array;
+  followers: Stream;
 }
 
 const padded = (bytes: number) => Math.ceil(bytes / ALIGNMENT) * ALIGNMENT;
 
 /** Each array is written after its length, in the order in which `readPackData` takes them. */
-export function writePackData({ words, levels }: PackData): Uint8Array {
-  const arrays = [
-    words.alphabet,
-    words.text,
-    words.blocks,
-    ...levels.flatMap((at) => [at.words, at.costs, at.floors, at.links, at.sizes, at.backOffs]),
-  ];
+export function writePackData({ alphabet, spellings, costs, followers }: PackData): Uint8Array {
+  const arrays = [alphabet, spellings.bits, spellings.blocks, costs, followers.bits, followers.blocks];
   const parts = [
-    Uint32Array.of(SIGNATURE, levels.length),
+    Uint32Array.of(SIGNATURE),
     ...arrays.flatMap((array) => [Uint32Array.of(array.length), array]),
   ];
   const file = new Uint8Array(parts.reduce((size, part) => size + padded(part.byteLength), 0));
@@ -93,22 +84,15 @@ export function readPackData(file: Uint8Array): PackData {
     offset += padded(length * kind.BYTES_PER_ELEMENT);
     return view;
   }
-  const number = () => take<Uint32Array>(Uint32Array, 1)[0];
-  const bytes = () => take<Uint8Array>(Uint8Array, number());
-  const shorts = () => take<Uint16Array>(Uint16Array, number());
-  const longs = () => take<Uint32Array>(Uint32Array, number());
+  const longs = (length: number) => take<Uint32Array>(Uint32Array, length);
+  const number = () => longs(1)[0];
+  const stream = () => ({ bits: longs(number()), blocks: longs(number()) });
 
   if (number() !== SIGNATURE) throw new Error('This file is not a word pack');
-  const length = number();
   return {
-    words: { alphabet: shorts(), text: bytes(), blocks: longs() },
-    levels: Array.from({ length }, () => ({
-      words: shorts(),
-      costs: bytes(),
-      floors: bytes(),
-      links: longs(),
-      sizes: shorts(),
-      backOffs: bytes(),
-    })),
+    alphabet: take<Uint16Array>(Uint16Array, number()),
+    spellings: stream(),
+    costs: take<Uint8Array>(Uint8Array, number()),
+    followers: stream(),
   };
 }

@@ -5,7 +5,8 @@ import type { LanguageTag } from '@/types/enums';
 import { exactly, seek } from '../lexicon';
 import { keyOf } from '../spelling';
 import { outlookAfter, type Outlook } from './backOff';
-import { NUMBER, PROBABILITY_OF_COST, readPackData, SENTENCE_START, UNKNOWN_WORD } from './format';
+import { openFollowers } from './followers';
+import { NUMBER, ORDER, PROBABILITY_OF_COST, readPackData, SENTENCE_START, UNKNOWN_WORD } from './format';
 import { openVocabulary, type Vocabulary } from './vocabulary';
 
 const WORDS_BETWEEN_PAUSES = 2000;
@@ -50,9 +51,10 @@ function searchByKey(vocabulary: Vocabulary, lang: LanguageTag) {
 
 /** `pause` lets the screen answer a key while a large vocabulary is indexed. */
 export async function openPack(file: Uint8Array, lang: LanguageTag, pause = async () => {}): Promise<Pack> {
-  const { words, levels } = readPackData(file);
-  const { costs } = levels[0];
-  const vocabulary = openVocabulary(words, costs.length, lang);
+  const data = readPackData(file);
+  const { costs } = data;
+  const vocabulary = openVocabulary(data, lang);
+  const followersOf = openFollowers(data);
   const find = LANGUAGES[lang].spaced
     ? searchByKey(vocabulary, lang)
     : await indexBySpelling(vocabulary, pause);
@@ -74,9 +76,9 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
     idsOf,
     frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]],
     after(sentence) {
-      const from = Math.max(0, sentence.length - (levels.length - 1));
+      const from = Math.max(0, sentence.length - (ORDER - 1));
       const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
-      return outlookAfter(levels, from === 0 ? [SENTENCE_START, ...ids] : ids);
+      return outlookAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids);
     },
   };
 }

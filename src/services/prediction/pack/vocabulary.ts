@@ -2,15 +2,8 @@ import type { LanguageTag } from '@/types/enums';
 
 import type { Lexicon } from '../lexicon';
 import { keyOf } from '../spelling';
-import {
-  AFTER_READING,
-  FIRST_LETTER_BYTE,
-  FIRST_WIDE_BYTE,
-  FIRST_WORD,
-  NARROW_LETTERS,
-  WORDS_PER_BLOCK,
-  type WordData,
-} from './format';
+import { readNumber } from './bits';
+import { AFTER_READING, BITS, FIRST_WORD, WORDS_PER_BLOCK, type PackData } from './format';
 
 export interface Vocabulary extends Lexicon {
   spellingAt(id: number): string;
@@ -22,35 +15,28 @@ export const spellingIn = (entry: string) => entry.slice(entry.indexOf(AFTER_REA
 export const readingIn = (entry: string) => entry.split(AFTER_READING, 1)[0];
 
 /** Decodes a word when it is first asked for, so that opening a pack costs nothing. */
-export function openVocabulary(
-  { alphabet, text, blocks }: WordData,
-  size: number,
-  lang: LanguageTag,
-): Vocabulary {
-  const entries = new Map<number, string>();
-  const keys = new Array<string | undefined>(size);
+export function openVocabulary({ alphabet, spellings, costs }: PackData, lang: LanguageTag): Vocabulary {
+  const entries = new Array<string | undefined>(costs.length);
+  const keys = new Array<string | undefined>(costs.length);
+  const readUpTo = spellings.blocks.slice();
+  const letterBits = BITS.letter(alphabet.length);
 
+  /** A word is the one before it in its block, with some letters dropped from the end and some added. */
   function decode(id: number): string {
-    const units: number[] = [];
-    let length = 0;
-    let wordsLeft = (id % WORDS_PER_BLOCK) + 1;
-    for (let at = blocks[Math.floor(id / WORDS_PER_BLOCK)], end = text.length; at < end; at++) {
-      const byte = text[at];
-      if (byte < FIRST_LETTER_BYTE) {
-        if (wordsLeft-- === 0) break;
-        length = byte;
-      } else if (byte < FIRST_WIDE_BYTE) units[length++] = alphabet[byte - FIRST_LETTER_BYTE];
-      else units[length++] = alphabet[NARROW_LETTERS + (byte - FIRST_WIDE_BYTE) * 256 + text[++at]];
+    const previous = id % WORDS_PER_BLOCK === 0 ? '' : entryAt(id - 1);
+    const block = Math.floor(id / WORDS_PER_BLOCK);
+    const cursor = { bits: spellings.bits, at: readUpTo[block] };
+    let entry = previous.slice(0, previous.length - readNumber(cursor, BITS.dropped));
+    for (let added = readNumber(cursor, BITS.added); added > 0; added--) {
+      entry += String.fromCharCode(alphabet[readNumber(cursor, letterBits)]);
     }
-    units.length = length;
-    const entry = String.fromCharCode(...units);
-    entries.set(id, entry);
+    readUpTo[block] = cursor.at;
     return entry;
   }
 
-  const entryAt = (id: number) => entries.get(id) ?? decode(id);
+  const entryAt = (id: number): string => (entries[id] ??= decode(id));
   return {
-    all: () => ({ prefix: '', start: FIRST_WORD, end: size, weight: 1 }),
+    all: () => ({ prefix: '', start: FIRST_WORD, end: costs.length, weight: 1 }),
     keyAt: (id) => (keys[id] ??= keyOf(readingIn(entryAt(id)), lang)),
     spellingAt: (id) => spellingIn(entryAt(id)),
     readingAt: (id) => readingIn(entryAt(id)),
