@@ -2,12 +2,13 @@ import { join } from 'node:path';
 
 import type { LanguageTag } from '@/types/enums';
 
+import { withCompounds } from './compounds';
 import { readLines, tokeniseTexts, type Texts } from './corpus';
+import { dictionaryFor } from './dictionary';
 import { encodeWords, fitToBudget } from './encode';
 import { estimate } from './estimate';
 import { heldBackIn } from './heldBack';
 import { pruner } from './prune';
-import { spellCheckerFor } from './spellings';
 import { splitterFor } from './splitters';
 import { tabulate } from './table';
 import { withVocabulary } from './vocabulary';
@@ -34,11 +35,12 @@ interface Order {
 
 export async function buildPack({ lang, texts, stockNames, budget }: Order): Promise<Uint8Array> {
   const splitter = await splitterFor(lang);
-  const corpus = withVocabulary(tokeniseTexts(texts, lang, splitter?.segment), {
+  const tokenised = tokeniseTexts(texts, lang, splitter?.segment);
+  const corpus = withVocabulary(splitter ? withCompounds(tokenised) : tokenised, {
     lang,
     stockNames: new Set(stockNames),
     isHeldBack: heldBackIn(lang),
-    check: await spellCheckerFor(lang),
+    dictionary: await dictionaryFor(lang),
     essentials: splitter?.essentials,
   });
   const table = tabulate(corpus);

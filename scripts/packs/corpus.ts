@@ -34,8 +34,10 @@ export function readLines(file: string): string[] {
   return (file.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString().split(/\r?\n/).filter(Boolean);
 }
 
+export const ownSentences = (lang: LanguageTag) => readLines(join(__dirname, 'sentences', `${lang}.txt`));
+
 export function readTexts(folder: string, lang: LanguageTag): Texts {
-  const texts = new Map([[OWN, readLines(join(__dirname, 'sentences', `${lang}.txt`))]]);
+  const texts = new Map([[OWN, ownSentences(lang)]]);
   for (const file of readdirSync(folder).sort()) {
     const name = /^(.+)\.txt(?:\.gz)?$/.exec(file)?.[1];
     if (name) texts.set(name, readLines(join(folder, file)));
@@ -94,3 +96,7 @@ export const tokensOf = ({ tokens, starts }: Corpus, { first, sentences }: Sourc
 
 export const sentencesOf = ({ first, sentences }: Source): Uint32Array =>
   new Uint32Array(sentences).map((_, index) => first + index);
+
+/** On how a word is written, each of our own sentences has the say of ten others. */
+export const votesOf = ({ sources: [first] }: Corpus, sentence: number): number =>
+  first.name === OWN && sentence < first.sentences ? 10 : 1;

@@ -9,7 +9,7 @@ import { typeLine } from './idealUser';
 import { tuningShares } from './recipe';
 import { splitterFor } from './splitters';
 
-const LINES_TYPED = 3000;
+const LINES_TYPED = 2000;
 
 /** Ranks the keys by how often they are still pressed once the chips have done their part. */
 export async function rankLetters(pack: Pack, texts: Texts, lang: LanguageTag): Promise<string[]> {

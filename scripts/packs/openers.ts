@@ -23,10 +23,14 @@ export function liftOpeners(
   const openers = Array.from({ length: pairs.firsts[SENTENCE_START + 1] }, (_, gram) => gram)
     .filter((gram) => pairs.words[gram] >= FIRST_WORD)
     .sort((a, b) => meritOf(a) - meritOf(b));
+  const total = () => openers.reduce((sum, gram) => sum + probabilities[gram], 0);
+  const before = total();
   let highest = 0;
   for (const [index, gram] of openers.entries()) {
     if (index >= openers.length - MOST_CHIPS)
       probabilities[gram] = Math.max(probabilities[gram], highest * LEAD);
     highest = Math.max(highest, probabilities[gram]);
   }
+  const growth = total() / before;
+  for (const gram of openers) probabilities[gram] /= growth;
 }

@@ -2,6 +2,7 @@ import type { LanguageTag } from '@/types/enums';
 
 /** The model-written care and everyday sentences in `sentences/`. */
 export const OWN = 'own';
+const AAC = 'aac-train';
 
 // prettier-ignore
 const MUCH_TEXT: LanguageTag[] = ['de', 'es', 'fr', 'he', 'hu', 'it', 'ja', 'ko', 'nl', 'pl', 'pt', 'ru', 'tr', 'uk', 'zh'];
@@ -15,12 +16,15 @@ export function budgetOf(lang: LanguageTag): number {
 }
 
 /** Text that is like what our users say. Every other sentence is graded by its likeness to these. */
-export const SPOKEN_SOURCES = [OWN, 'aac-train'];
+export const SPOKEN_SOURCES = [OWN, AAC];
 
 /** Typed in haste or translated by machine, so a word seen once there may be a misspelling. */
 export const UNEDITED_SOURCES = ['massive', 'multi3woz', 'xpersona', 'xpersona-mt'];
 
-const FIXED_SHARES: Record<string, number> = { [OWN]: 0.15, 'aac-train': 0.75 };
+/** Messages that people wrote as if they could not speak. Where there are any, they count most. */
+const AAC_SHARE = 0.75;
+/** Our own sentences count for more, the less conversation a language has besides. */
+const ownShare = (conversation: number) => Math.max(0.15, Math.min(0.3, 40 / conversation));
 
 /** How much like conversation a source is. One that is not listed counts 1. */
 const RELEVANCE: Record<string, number> = {
@@ -44,9 +48,9 @@ const RELEVANCE: Record<string, number> = {
 /** Each source's part in the text that the model is tuned to predict. */
 export function tuningShares(sources: readonly { name: string; sentences: number }[]): number[] {
   const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
-  const fixed = sources.map(({ name }) => FIXED_SHARES[name] ?? 0);
   const claims = sources.map(({ name, sentences }) =>
-    name in FIXED_SHARES ? 0 : (RELEVANCE[name] ?? 1) * Math.sqrt(sentences),
+    SPOKEN_SOURCES.includes(name) ? 0 : (RELEVANCE[name] ?? 1) * Math.sqrt(sentences),
   );
+  const fixed = sources.map(({ name }) => ({ [OWN]: ownShare(sum(claims)), [AAC]: AAC_SHARE })[name] ?? 0);
   return claims.map((claim, index) => fixed[index] || ((1 - sum(fixed)) * claim) / sum(claims));
 }

@@ -1,10 +1,9 @@
-import nspell from 'nspell';
-
-import { capitalise, isCapitalised, lowerCase, upperCase } from '@/lib/text';
+import { isCapitalised, lowerCase } from '@/lib/text';
 import { FIRST_WORD } from '@/services/prediction/pack/format';
 import type { LanguageTag } from '@/types/enums';
 
-import { tokensOf, type Corpus } from './corpus';
+import { tokensOf, votesOf, type Corpus } from './corpus';
+import type { Dictionary } from './dictionary';
 import { OWN, tuningShares, UNEDITED_SOURCES } from './recipe';
 
 /** A second way to capitalise a word, as with "may" and "May", is kept when it is this common. */
@@ -21,21 +20,6 @@ export interface Usage {
   isOwn: boolean;
   /** How often it is written each way inside a sentence. */
   inside: Map<string, number>;
-}
-
-export type SpellChecker = (word: string) => boolean;
-
-/** In the dictionary, but nearly always a contraction that lost its apostrophe, or a stray letter. */
-const ENGLISH_SLIPS = /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|ive|dont|alot|ur|[b-hj-z])$/i;
-
-export async function spellCheckerFor(lang: LanguageTag): Promise<SpellChecker | undefined> {
-  if (lang !== 'en') return undefined;
-  const dictionaries = await Promise.all([import('dictionary-en'), import('dictionary-en-gb')]);
-  const checkers = dictionaries.map(({ default: { aff, dic } }) =>
-    nspell(Buffer.from(aff), Buffer.from(dic)),
-  );
-  return (word) =>
-    !ENGLISH_SLIPS.test(word) && word !== 'i' && checkers.some((checker) => checker.correct(word));
 }
 
 /** The usage of each token id. Ids that differ only in capitals share one. */
@@ -69,23 +53,30 @@ export function usagesIn(corpus: Corpus, lang: LanguageTag): Usage[] {
   const inside = new Uint32Array(words.length);
   for (let sentence = 0; sentence + 1 < starts.length; sentence++) {
     if (careless[tokens[starts[sentence] + 1]]) continue;
+    const votes = votesOf(corpus, sentence);
     for (let position = starts[sentence] + 2; position < starts[sentence + 1]; position++)
-      inside[tokens[position]]++;
+      inside[tokens[position]] += votes;
   }
   inside.forEach((count, id) => count > 0 && usages[id].inside.set(words[id], count));
   return usages;
 }
 
 /** The one or two ways to write a word, commonest first. None if it seems misspelt. */
-export function spellingsOf(usage: Usage, lang: LanguageTag, check?: SpellChecker): string[] {
+export function spellingsOf(usage: Usage, lang: LanguageTag, dictionary?: Dictionary): string[] {
   const { lower, inside, isOwn } = usage;
   const timesOf = (spelling: string) => inside.get(spelling) ?? 0;
   const seen = [...inside.keys()].sort(
     (a, b) => timesOf(b) - timesOf(a) || Number(b === lower) - Number(a === lower),
   );
-  const options = [...new Set([...seen, lower, capitalise(lower, lang), upperCase(lower, lang)])];
-  const passed = check ? options.filter(check) : options;
-  if (passed.length === 0) return isOwn ? options.slice(0, 1) : [];
-  const [main, second = ''] = passed;
+  let options = [...new Set([...seen, lower])];
+  if (dictionary) {
+    // A typing slip is not let in as the abbreviation that it happens to spell.
+    const isUsual = (spelling: string) => spelling === lower || timesOf(spelling) >= VARIANT_SHARE * timesOf(seen[0]);
+    const accepted = options.filter((spelling) => dictionary.accepts(spelling) && isUsual(spelling));
+    const headword = accepted.find((spelling) => spelling === lower || dictionary.lists(spelling));
+    if (accepted.length === 0) return isOwn ? options.slice(0, 1) : [];
+    options = [...new Set([headword ?? accepted[0], ...accepted])];
+  }
+  const [main, second = ''] = options;
   return timesOf(second) >= Math.max(VARIANT_COUNT, VARIANT_SHARE * timesOf(main)) ? [main, second] : [main];
 }

@@ -8,6 +8,8 @@ import { toHiragana, type Segmenter } from '@/lib/text';
 import { AFTER_READING, AFTER_SYLLABLE } from '@/services/prediction/pack/format';
 import type { LanguageTag } from '@/types/enums';
 
+import { kanjiReadings } from './kanjiReadings';
+
 /** How the words of a script without spaces are first found. The app then splits by those words. */
 export interface Splitter {
   segment: Segmenter;
@@ -49,6 +51,8 @@ function chinese(): Splitter {
 
 /** Endings stay with their verb or adjective, so that a chip offers 飲みたい rather than 飲み and たい. */
 function isEnding(token: IpadicFeatures, before: IpadicFeatures): boolean {
+  // So does a word with its polite prefix, as in お水.
+  if (before.pos === '接頭詞') return ['お', 'ご'].includes(before.surface_form);
   if (!['動詞', '形容詞', '助動詞'].includes(before.pos)) return false;
   if (token.pos === '助動詞')
     return !['です', 'らしい'].includes(token.basic_form) && token.surface_form !== 'だろ';
@@ -57,7 +61,8 @@ function isEnding(token: IpadicFeatures, before: IpadicFeatures): boolean {
 }
 
 async function japanese(): Promise<Splitter> {
-  const loader = builder({ dicPath: join(dirname(require.resolve('kuromoji/package.json')), 'dict') });
+  const dicPath = join(dirname(require.resolve('kuromoji/package.json')), 'dict');
+  const loader = builder({ dicPath });
   const analyser = await promisify(loader.build.bind(loader))();
   function segment(run: string): string[] {
     const words: { text: string; reading: string }[] = [];
@@ -71,7 +76,12 @@ async function japanese(): Promise<Splitter> {
       /^[ぁ-ゖー]+$/.test(reading) ? reading + AFTER_READING + text : text,
     );
   }
-  return { segment, essentials: standardCharacters('euc-jp', 0xf3).flatMap(segment) };
+  const readingsOf = kanjiReadings(dicPath);
+  const essentials = standardCharacters('euc-jp', 0xf4).flatMap((kanji) => [
+    ...segment(kanji),
+    ...readingsOf(kanji).map((reading) => reading + AFTER_READING + kanji),
+  ]);
+  return { segment, essentials };
 }
 
 export async function splitterFor(lang: LanguageTag): Promise<Splitter | undefined> {

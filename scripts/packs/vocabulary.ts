@@ -7,12 +7,14 @@ import { isTypedByReading, keyOf } from '@/services/prediction/spelling';
 import type { LanguageTag } from '@/types/enums';
 
 import { tokensOf, type Corpus } from './corpus';
-import { spellingsOf, usagesIn, type SpellChecker, type Usage } from './spellings';
+import type { Dictionary } from './dictionary';
+import { spellingsOf, usagesIn, type Usage } from './spellings';
 
-const MOST_WORDS = 80_000;
+const MOST_WORDS = 120_000;
 const LONGEST_ENTRY = 40;
-/** A name must be seen this often. So must any word, where there is text enough to check spelling. */
-const WELL_ATTESTED = 3;
+const FEWEST_FOR_A_NAME = 3;
+/** Real words that Tatoeba's most prolific writers use far more than anyone else. */
+const HOBBY_HORSES = /^(?:Berber|Kabyl|Algeria|Algiers|Esperanto|Australia$)/;
 
 export interface WordRules {
   lang: LanguageTag;
@@ -20,16 +22,18 @@ export interface WordRules {
   stockNames: Set<string>;
   /** Words that are never offered unasked. */
   isHeldBack(word: string): boolean;
-  check?: SpellChecker;
+  dictionary?: Dictionary;
   essentials?: string[];
 }
+
+const isStockName = (word: string, names: Set<string>) => names.has(word) || names.has(word.replace(/'.*/, ''));
 
 /** Elsewhere the same letters may be a real word, as "tom" is in Swedish. */
 function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
   const masked = { ...corpus, tokens: corpus.tokens.slice() };
-  const isName = corpus.words.map(
-    (word) => stockNames.has(spellingIn(word).replace(/'.*/, '')) || stockNames.has(word),
-  );
+  const isName = corpus.words
+    .map(spellingIn)
+    .map((word) => isStockName(word, stockNames) || HOBBY_HORSES.test(word));
   for (const source of corpus.sources.filter(({ name }) => name.startsWith('tatoeba'))) {
     const tokens = tokensOf(masked, source);
     tokens.set(tokens.map((id) => (isName[id] ? UNKNOWN_WORD : id)));
@@ -37,23 +41,23 @@ function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
   return masked;
 }
 
-function isWanted(entry: string, usage: Usage, { lang, stockNames, isHeldBack, check }: WordRules): boolean {
+function isWanted(entry: string, usage: Usage, { lang, stockNames, isHeldBack, dictionary }: WordRules): boolean {
   const word = spellingIn(entry);
   const { script, cased } = LANGUAGES[lang];
   if (entry.length > LONGEST_ENTRY || !/^\p{L}\P{N}*$/u.test(word) || isHeldBack(word)) return false;
   if (isTypedByReading(lang) && !entry.includes(AFTER_READING)) return false;
   if (usage.isOwn) return true;
   if (script !== 'Latn' && /[a-z]/i.test(word)) return false;
-  if (cased && stockNames.has(word.replace(/'.*/, ''))) return false;
-  const isName = lang !== 'de' && isCapitalised(word);
-  return isName || check ? usage.count >= WELL_ATTESTED : usage.editedCount > 0 || usage.count > 1;
+  if (cased && isStockName(word, stockNames)) return false;
+  if (lang !== 'de' && isCapitalised(word)) return usage.count >= FEWEST_FOR_A_NAME;
+  return usage.count > 1 || (usage.editedCount > 0 && !dictionary);
 }
 
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 /** Chooses a pack's words, puts them in the order of their keys, and rewrites the corpus in their ids. */
 export function withVocabulary(raw: Corpus, rules: WordRules): Corpus {
-  const { lang, check } = rules;
+  const { lang, dictionary } = rules;
   const corpus = maskStockNames(raw, rules.stockNames);
   const usages = usagesIn(corpus, lang);
   const keyOfEntry = (entry: string) => keyOf(readingIn(entry), lang);
@@ -62,14 +66,14 @@ export function withVocabulary(raw: Corpus, rules: WordRules): Corpus {
   const chosen = new Map<Usage, string[]>();
   const commonestByKey = new Map<string, string[]>();
   for (const usage of [...new Set(usages)].sort((a, b) => b.importance - a.importance)) {
-    const spellings = spellingsOf(usage, lang, check);
+    const spellings = spellingsOf(usage, lang, dictionary);
     const key = keyOfEntry(usage.lower);
     const twin = commonestByKey.get(key);
     // "dont" counts as "don't", and a word that only hasty writers leave unaccented as the accented one.
     const doubtful = spellings.length === 0 || (usage.editedCount === 0 && !isTypedByReading(lang));
     const wanted = spellings.filter((entry) => isWanted(entry, usage, rules));
     if (twin && doubtful) chosen.set(usage, twin);
-    else if (wanted.length > 0 && FIRST_WORD + entries.size + wanted.length <= MOST_WORDS) {
+    else if (wanted.includes(spellings[0]) && entries.size < MOST_WORDS) {
       for (const entry of wanted) entries.add(entry);
       chosen.set(usage, wanted);
       if (!twin) commonestByKey.set(key, wanted);

@@ -2,22 +2,25 @@ import { LANGUAGES } from '@/lib/languages';
 import { toKatakana } from '@/lib/text';
 
 import { wordsBefore } from './caret';
-import type { Lexicon } from './lexicon';
+import { oncePerLexicon, type Lexicon } from './lexicon';
 import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
+import { AFTER_SYLLABLE } from './pack/format';
 import { walkKana, walkPinyin } from './readings';
-import { agreementWith } from './spelling';
-import { alternativesOf, oncePerLexicon } from './tenKey';
+import { agreementWith, alternativesOf } from './spelling';
 import type { Candidate, Presses, Query } from './types';
 
 /** Of a longer reading, the rest waits until this much has been chosen. */
 const LONGEST_READING = 40;
 const PHRASES_KEPT = 2;
+/** A second way to read a phrase is worth a chip only if it is at least this likely beside the first. */
+const RUNNER_UP = 0.05;
 const MOST_COMPLETIONS = 8;
 /** How much less likely a word is when only its beginning has been typed. */
 const COMPLETION = 0.3;
 
 interface Phrase {
   words: string[];
+  reading: string;
   score: number;
 }
 
@@ -27,21 +30,24 @@ type WordsBetween = (ranker: Ranker, start: number, end: number, count: number) 
 function phrasesFor(model: Model, context: string[], length: number, wordsBetween: WordsBetween): Ranked[] {
   const endingAt = Array.from({ length: length + 1 }, (): Phrase[] => []);
   const bestAt = (end: number) => endingAt[end].sort(byScore).slice(0, PHRASES_KEPT);
-  endingAt[0].push({ words: [], score: 1 });
+  endingAt[0].push({ words: [], reading: '', score: 1 });
   for (let start = 0; start < length; start++) {
-    for (const { words, score } of bestAt(start)) {
+    for (const { words, reading, score } of bestAt(start)) {
       const ranker = rankAfter(model, [...context, ...words]);
       for (let end = start + 1; end <= length; end++) {
         for (const next of wordsBetween(ranker, start, end, PHRASES_KEPT)) {
-          endingAt[end].push({ words: [...words, next.word], score: score * next.score });
+          endingAt[end].push({ words: [...words, next.word], reading: reading + next.reading, score: score * next.score });
         }
       }
     }
   }
-  return bestAt(length).map(({ words, score }) => ({ word: words.join(''), score }));
+  return bestAt(length).filter(({ score }, _, [best]) => score >= RUNNER_UP * best.score).map(({ words, ...phrase }) => ({ ...phrase, word: words.join('') }));
 }
 
-export function convert(model: Model, query: Query & { reading: string | Presses }): Candidate[] {
+type ReadingQuery = Query & { reading: string | Presses };
+type Conversion = Omit<Ranked, 'score'> & { consumes: number };
+
+function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const { lang, pack, learned } = model;
   const { count } = query;
   const reading = query.reading.slice(0, LONGEST_READING);
@@ -64,23 +70,26 @@ export function convert(model: Model, query: Query & { reading: string | Presses
   const completions = ranker
     .best((lexicon) => reachFrom[0](lexicon).longer, MOST_COMPLETIONS, agreementWith(kana, lang))
     .map(({ word, score }) => ({ word, score: score * COMPLETION }));
-  const entire = distinct(
-    [
-      ...wordsBetween(ranker, 0, length, count),
-      ...phrasesFor(model, context, length, wordsBetween),
-      ...completions,
-    ].sort(byScore),
-  ).map(({ word }) => ({ word, consumes: length }));
-
+  const entire = [
+    ...wordsBetween(ranker, 0, length, count),
+    ...phrasesFor(model, context, length, wordsBetween),
+    ...completions,
+  ].sort(byScore);
   // Any word can be written in kana, so a name that no pack knows is never out of reach.
-  const found = [
-    ...entire,
-    ...(kana ? [kana, toKatakana(kana)] : []).map((word) => ({ word, consumes: length })),
-  ];
+  const plain = kana ? [{ word: kana }, { word: toKatakana(kana) }] : [];
+
+  const found: Conversion[] = [...entire, ...plain].map((option) => ({ ...option, consumes: length }));
   for (let end = length - 1; end > 0 && distinct(found).length < count; end--) {
-    found.push(...wordsBetween(ranker, 0, end, count).map(({ word }) => ({ word, consumes: end })));
+    found.push(...wordsBetween(ranker, 0, end, count).map((option) => ({ ...option, consumes: end })));
   }
-  return distinct(found)
-    .slice(0, count)
-    .map(({ word, consumes }) => ({ text: word, consumes }));
+  return distinct(found).slice(0, count);
+}
+
+export const convert = (model: Model, query: ReadingQuery): Candidate[] =>
+  conversionsOf(model, query).map(({ word, consumes }) => ({ text: word, consumes }));
+
+/** The pinyin or kana that ten-key presses most likely begin with. */
+export function likeliestReading(model: Model, before: string, presses: Presses): string {
+  const best = conversionsOf(model, { lang: model.lang, before, count: 1, reading: presses }).at(0);
+  return best?.reading?.replaceAll(AFTER_SYLLABLE, '').slice(0, best.consumes) ?? '';
 }

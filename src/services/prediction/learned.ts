@@ -41,6 +41,7 @@ export interface Expectation {
 export interface Learned extends Lexicon {
   /** Sets a count as it is stored. A count of 0 removes it. */
   set(tally: Tally): void;
+  add(tally: Tally): void;
   spellingOf(word: string): string | undefined;
   after(lowerCaseWords: readonly string[], now: number): Expectation;
 }
@@ -140,5 +141,12 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     };
   }
 
-  return { ...lexicon, set, after, spellingOf: (word) => unigrams.tallies.get(word)?.spelling };
+  const countOf = ({ context, word }: Tally) => contexts.get(context)?.tallies.get(word)?.count ?? 0;
+  return {
+    ...lexicon,
+    set,
+    add: (tally) => set({ ...tally, count: countOf(tally) + tally.count }),
+    after,
+    spellingOf: (word) => unigrams.tallies.get(word)?.spelling,
+  };
 }

@@ -82,3 +82,13 @@ export const startingWith =
   (key: string): Search =>
   (lexicon) =>
     narrowEach(lexicon, [lexicon.all()], [key]);
+
+/** Walks each lexicon once, however many searches use the result. */
+export function oncePerLexicon<Result>(walk: (lexicon: Lexicon) => Result): (lexicon: Lexicon) => Result {
+  const results = new Map<Lexicon, Result>();
+  return (lexicon) => {
+    const result = results.get(lexicon) ?? walk(lexicon);
+    results.set(lexicon, result);
+    return result;
+  };
+}

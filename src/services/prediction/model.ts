@@ -24,6 +24,8 @@ export interface Model {
 export interface Ranked {
   word: string;
   score: number;
+  /** What is typed for it in Chinese and Japanese. */
+  reading?: string;
 }
 
 export interface Ranker {
@@ -73,11 +75,11 @@ export function rankAfter({ lang, pack, learned, now }: Model, sentence: readonl
       word: own.capitalsOf(lower) ?? (listed ? pack.spellingAt(id) : learned.spellingOf(lower)) ?? lower,
       // No other word's blend reaches 1.
       score: weight * (lower === habit ? 1 + blend : blend),
+      reading: byReading ? readingOf(lower, id) : undefined,
     };
   }
 
-  function readingOf(word: string): string {
-    const id = pack?.idsOf(word).at(0);
+  function readingOf(word: string, id = pack?.idsOf(word).at(0)): string {
     return pack && id !== undefined ? pack.readingAt(id) : toHiragana(word);
   }
 

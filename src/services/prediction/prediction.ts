@@ -23,7 +23,7 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
   const { db } = needs;
   const models = createModels(needs);
 
-  /** Memory follows the database, so that no chip rests on something that a restart would lose. */
+  /** Memory takes its counts from the database, so the two cannot drift apart. */
   async function change(job: (sql: SqlWriter) => Promise<NGram[]>) {
     for (const ngram of await db.write(job)) models.current(ngram.lang).learned.set(ngram);
     models.announce();
@@ -38,7 +38,10 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     segment: (run, lang) => (segmenterFor(lang, models.current(lang).pack) ?? graphemes)(run),
 
     async learn(text, lang) {
-      const ngrams = ngramsOf(await models.forSplitting(lang), [text]);
+      const model = await models.forSplitting(lang);
+      const ngrams = ngramsOf(model, [text]);
+      // Someone whose storage has failed still gets their words back until the app closes.
+      ngrams.forEach(model.learned.add);
       await change((sql) => addNGrams(sql, ngrams));
     },
     async unlearn(messages) {

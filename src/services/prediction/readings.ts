@@ -2,9 +2,9 @@ import { branches, exactly, hasWords, narrowEach, type Lexicon, type Span } from
 import { AFTER_SYLLABLE } from './pack/format';
 
 /** How much less likely a word is for each syllable given by its first letters only, as in "nh" for 你好. */
-const SHORTENED = 0.02;
+const SHORTENED = 0.005;
 /** The same, for the syllable that is still being typed. */
-const UNFINISHED = 0.3;
+const UNFINISHED = 0.2;
 const ENDS_IN_AN_INITIAL = /(?:^| )(?:[^aeiouv ]|[zcs]h)$/;
 
 /** The words that a reading may begin with. */

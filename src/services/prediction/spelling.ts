@@ -2,11 +2,17 @@ import { LANGUAGES } from '@/lib/languages';
 import { fitsTyped, fold, lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
+import type { Presses } from './types';
+
 /** How much less likely a word is when its accent or apostrophe was not typed. */
 const MARK_LEFT_OUT = 0.15;
 
 /** What words are sorted and found by. It has no apostrophes, so "dont" finds "don't". */
 export const keyOf = (text: string, lang: LanguageTag): string => fold(text, lang).replace(/['"]/g, '');
+
+/** What each press may add to a word's key. */
+export const alternativesOf = (presses: Presses | string, lang: LanguageTag): string[][] =>
+  Array.from(presses, (letters) => [...new Set(Array.from(letters, (letter) => keyOf(letter, lang)))]);
 
 /** Chinese and Japanese words are found by how they are read, not by how they are written. */
 export function isTypedByReading(lang: LanguageTag): boolean {

@@ -1,60 +1,57 @@
 import type { LanguageTag } from '@/types/enums';
 
 import { wordsBefore } from './caret';
-import { exactly, hasWords, narrowEach, type Lexicon } from './lexicon';
+import { likeliestReading } from './convert';
+import { exactly, hasWords, narrowEach, oncePerLexicon, type Search, type Span } from './lexicon';
 import { rankAfter, type Model } from './model';
-import { keyOf } from './spelling';
+import { alternativesOf, isTypedByReading, keyOf } from './spelling';
 import type { Presses, Query, Resolution } from './types';
 
-/** What each press may add to a word's key. */
-export const alternativesOf = (presses: Presses | string, lang: LanguageTag): string[][] =>
-  Array.from(presses, (letters) => [...new Set(Array.from(letters, (letter) => keyOf(letter, lang)))]);
-
-/** Walks each lexicon once, however many searches use the result. */
-export function oncePerLexicon<Result>(walk: (lexicon: Lexicon) => Result): (lexicon: Lexicon) => Result {
-  const results = new Map<Lexicon, Result>();
-  return (lexicon) => {
-    const result = results.get(lexicon) ?? walk(lexicon);
-    results.set(lexicon, result);
-    return result;
-  };
-}
-
 function beginningOf(word: string, letters: number, lang: LanguageTag): string {
-  let end = 1;
+  let end = 0;
   while (end < word.length && keyOf(word.slice(0, end), lang).length < letters) end++;
   return word.slice(0, end);
 }
 
-export function resolve(model: Model, { before, presses, count }: Query & { presses: Presses }): Resolution {
-  const ranker = rankAfter(model, wordsBefore(model, before));
-  const alternatives = alternativesOf(presses, model.lang);
-  const begun = oncePerLexicon((lexicon) =>
-    alternatives.reduce((spans, letters) => narrowEach(lexicon, spans, letters), [lexicon.all()]),
-  );
-  const whole = ranker.best(
-    (lexicon) =>
-      begun(lexicon)
-        .map((span) => exactly(lexicon, span))
-        .filter(hasWords),
-    count + 1,
-  );
-  const [word = null, ...rivals] = whole.map((ranked) => ranked.word);
-  const likeliest = ranker
-    .best(begun, count + 1)
-    .map((ranked) => ranked.word)
-    .filter((other) => other !== word);
+const firstLetters = (presses: Presses) => presses.map(([first]) => first).join('');
 
-  // Another press brings a longer word nearer but never a rival, so rivals are sure of some slots.
+/** Another press brings a longer word nearer but never a rival, so rivals are sure of half the chips. */
+function chipsFrom(likeliest: string[], rivals: string[], count: number): string[] {
   const assured = rivals.slice(0, Math.floor(count / 2));
-  const rest = likeliest.filter((other) => !assured.includes(other)).slice(0, count - assured.length);
-  const others = [...new Set([...likeliest, ...assured])].filter(
-    (it) => assured.includes(it) || rest.includes(it),
-  );
+  const chosen = [...new Set([...assured, ...likeliest])].slice(0, count);
+  return [...new Set([...likeliest, ...assured])].filter((word) => chosen.includes(word));
+}
 
-  const longer = likeliest.at(0);
-  const guess = longer
-    ? beginningOf(longer, presses.length, model.lang)
-    : presses.map(([first]) => first).join('');
-  return { word, shown: presses.length === 0 ? '' : (word ?? guess), others };
+export function resolve(model: Model, { before, presses, count }: Query & { presses: Presses }): Resolution {
+  const { lang, pack, learned } = model;
+  if (isTypedByReading(lang)) {
+    const reading = likeliestReading(model, before, presses);
+    return { word: null, shown: reading + firstLetters(presses.slice(reading.length)), others: [] };
+  }
+
+  const alternatives = alternativesOf(presses, lang);
+  // The words that fit no press, one press and so on, for as long as there are any.
+  const trailIn = oncePerLexicon((lexicon) => {
+    const trail: Span[][] = [];
+    for (let spans = [lexicon.all()]; spans.length > 0; ) {
+      spans = narrowEach(lexicon, spans, alternatives[trail.push(spans) - 1] ?? []);
+    }
+    return trail;
+  });
+  const matched = Math.max(trailIn(learned).length, pack ? trailIn(pack).length : 0) - 1;
+  const begun: Search = (lexicon) => trailIn(lexicon)[matched] ?? [];
+  const whole: Search = (lexicon) =>
+    begun(lexicon)
+      .map((span) => exactly(lexicon, span))
+      .filter(hasWords);
+
+  const ranker = rankAfter(model, wordsBefore(model, before));
+  const best = (search: Search) => ranker.best(search, count + 1).map((ranked) => ranked.word);
+  const likeliest = best(begun);
+  const guess = beginningOf(likeliest.at(0) ?? '', matched, lang) + firstLetters(presses.slice(matched));
+  if (matched < presses.length) return { word: null, shown: guess, others: [] };
+
+  const [word = null, ...rivals] = best(whole);
+  const longer = likeliest.filter((other) => other !== word);
+  return { word, shown: word ?? guess, others: chipsFrom(longer, rivals, count) };
 }

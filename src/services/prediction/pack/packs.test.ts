@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+
+import { lowerCase } from '@/lib/text';
+import { scanLetters } from '@/services/typing';
+import { LANGUAGE_TAGS } from '@/types/enums';
+import { shippedPack, testPrediction } from '@test/prediction';
+
+import { ownSentences } from '../../../../scripts/packs/corpus';
+import { heldBackIn } from '../../../../scripts/packs/heldBack';
+import { lettersByUse } from '../letterOrder';
+import { openPack } from '.';
+
+test('English is within 4 MB, and all 43 within 32 MB', async () => {
+  const files = await Promise.all(LANGUAGE_TAGS.map(shippedPack));
+  expect((await shippedPack('en')).length).toBeLessThanOrEqual(4_000_000);
+  expect(files.reduce((bytes, file) => bytes + file.length, 0)).toBeLessThanOrEqual(32_000_000);
+});
+
+// A failure here means that folding, the keys or the held-back words have changed: build the pack again.
+test.each(LANGUAGE_TAGS)('the %s pack agrees with the code', async (lang) => {
+  const pack = await openPack(await shippedPack(lang), lang);
+  const { start, end } = pack.all();
+  const ids = Array.from({ length: end - start }, (_, index) => start + index);
+  expect(ids.filter((id) => pack.keyAt(id) < pack.keyAt(id - 1)).map(pack.spellingAt)).toEqual([]);
+  expect(ids.map(pack.spellingAt).filter(heldBackIn(lang))).toEqual([]);
+  expect(lettersByUse(lang).sort()).toEqual(scanLetters(lang).sort());
+});
+
+test.each(LANGUAGE_TAGS)('an empty %s message offers words that open everyday sentences', async (lang) => {
+  const { chips } = await testPrediction([lang]);
+  const sentences = ownSentences(lang).map((sentence) => lowerCase(sentence, lang));
+  const opens = (word) => sentences.some((sentence) => sentence.replace(/^[¿¡]/, '').startsWith(lowerCase(word, lang)));
+  expect(chips('', lang, 4).filter(opens)).toHaveLength(4);
+});
