@@ -1,0 +1,38 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Heading, LeafMark, Remark, Screen, Text } from '@/components/ui';
+import { APP_NAME } from '@/lib/appName';
+import { size } from '@/theme';
+
+import { Credits } from './Credits';
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.titles.about')} back="/settings">
+      <Column gap="xs" style={styles.centered}>
+        <LeafMark size={size.target * 1.5} />
+        <Heading preset="heading" face="hand" tone="ink" lang="en">
+          {APP_NAME}
+        </Heading>
+        <Text align="center">{t('settings.about.tagline')}</Text>
+        <Text preset="caption" tone="softInk">
+          {t('settings.about.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </Column>
+      <Card taped>
+        <Heading>{t('settings.about.privacy')}</Heading>
+        <Remark>{t('settings.about.privacyBody')}</Remark>
+        <Heading>{t('settings.about.translations')}</Heading>
+        <Remark>{t('settings.about.translationsBody')}</Remark>
+      </Card>
+      <Heading>{t('settings.about.credits')}</Heading>
+      <Text preset="caption">{t('settings.about.corpora')}</Text>
+      <Credits />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ centered: { alignItems: 'center' } });
