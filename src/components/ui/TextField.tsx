@@ -16,7 +16,10 @@ import { flex, Row } from './layout';
 import { Selectable } from './select';
 import { Text, useTextStyle } from './Text';
 
-interface Props extends FieldProps, Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoComplete' | 'autoFocus'> {
+interface Props
+  extends
+    FieldProps,
+    Pick<TextInputProps, 'placeholder' | 'multiline' | 'numberOfLines' | 'autoComplete' | 'autoFocus'> {
   /** A `search` field shows it inside, as its placeholder. */
   label: string;
   value: string;
@@ -70,7 +73,11 @@ function ScannedInput({ label, value, onChange, kind = 'text', lang, multiline, 
   const { fieldEntry } = useShell();
   const shown = kind === 'password' ? HIDDEN_LETTER.repeat(value.length) : value;
   return (
-    <Selectable label={label} onSelect={() => fieldEntry.open({ label, value, kind, lang, multiline, onChange })} style={[styles.box, useRaised()]}>
+    <Selectable
+      label={label}
+      onSelect={() => fieldEntry.open({ label, value, kind, lang, multiline, onChange })}
+      style={[styles.box, useRaised()]}
+    >
       {({ lit }) => {
         const color = lit ? colors.onScanFill : shown ? colors.ink : colors.softInk;
         return (
@@ -89,7 +96,9 @@ function ScannedInput({ label, value, onChange, kind = 'text', lang, multiline, 
 /** The one text field. Under scanning it never takes the focus, which would cut the switches off. */
 export function TextField({ hint, error, style, ...field }: Props) {
   const { t } = useTranslation();
-  const Input = useStore(useShell().fieldEntry.store, ({ required }) => required) ? ScannedInput : SystemInput;
+  const Input = useStore(useShell().fieldEntry.store, ({ required }) => required)
+    ? ScannedInput
+    : SystemInput;
   const searching = field.kind === 'search';
   return (
     <Field label={searching ? undefined : field.label} hint={hint} error={error} style={style}>
@@ -97,7 +106,14 @@ export function TextField({ hint, error, style, ...field }: Props) {
         <View style={flex.fill}>
           <Input placeholder={searching ? field.label : undefined} {...field} />
         </View>
-        {searching && field.value !== '' && <Button shape="icon" icon="close" label={t('common.clearSearch')} onSelect={() => field.onChange('')} />}
+        {searching && field.value !== '' && (
+          <Button
+            shape="icon"
+            icon="close"
+            label={t('common.clearSearch')}
+            onSelect={() => field.onChange('')}
+          />
+        )}
       </Row>
     </Field>
   );
@@ -112,6 +128,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: corner.control,
   },
-  input: { flex: 1, minWidth: 0, paddingHorizontal: 0, paddingVertical: space.md, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   tall: { minHeight: size.target * 2, verticalAlign: 'top' },
 });
