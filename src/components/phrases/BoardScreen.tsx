@@ -1,26 +1,36 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { flex, Screen, TextField, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
+import type { Section } from '@/services/phrases';
 import { size } from '@/theme';
+import type { Phrase } from '@/types/records';
 
 import { BoardActions } from './BoardActions';
 import { NoCategories } from './emptyStates';
 import { NothingFound } from './NothingFound';
-import { SpeakingGrid } from './SpeakingGrid';
 import { CategoryTile } from './tiles/RecordTiles';
 import { TileGrid } from './tiles/TileGrid';
 import { useBoard } from './useBoard';
 import { useEditLink } from './useEditLink';
+import { useSpeakingTiles } from './useSpeakingTiles';
+
+const SETTLED_MS = 400;
+
+const isPhrase = (item: Section | Phrase): item is Phrase => 'kind' in item;
 
 export function BoardScreen() {
   const { t } = useTranslation();
-  const { search } = useRuntime().phrases;
+  const { clock, phrases } = useRuntime();
+  const { search } = phrases;
+  const speaking = useSpeakingTiles();
   const board = useBoard();
   const [query, setQuery] = useState('');
   const found = useMemo(() => (query.trim() ? search(board, query) : null), [board, query, search]);
+  // An empty search folds every phrase, so that the first letter typed does not have to.
+  useEffect(() => clock.after(SETTLED_MS, () => search(board, '')), [board, clock, search]);
   const roomy = useWindowShape().width >= size.readable;
   const title = t('common.tabs.phrases');
   const { onFirstShown, toPhrasesShown } = useEditLink(board);
@@ -56,22 +66,28 @@ export function BoardScreen() {
       }
     >
       {!roomy && field}
-      {found === null ? (
-        <TileGrid
-          items={board}
-          renderTile={(section, box) => (
-            <CategoryTile
-              key={section.id}
-              section={section}
-              box={box}
-              onSelect={() => router.push(`/phrases/${section.id}`)}
-            />
-          )}
-        />
-      ) : found.length > 0 ? (
-        <SpeakingGrid key={query} phrases={found} onFirstShown={onFirstShown} />
-      ) : (
+      {found?.length === 0 ? (
         <NothingFound />
+      ) : (
+        // One grid shows both, since laying out a new one would cost more than the search itself.
+        <TileGrid<Section | Phrase>
+          items={found ?? board}
+          listKey={query}
+          onFirstShown={onFirstShown}
+          toggle={found ? speaking.toggle : undefined}
+          renderTile={(item, box) =>
+            isPhrase(item) ? (
+              speaking.renderTile(item, box)
+            ) : (
+              <CategoryTile
+                key={item.id}
+                section={item}
+                box={box}
+                onSelect={() => router.push(`/phrases/${item.id}`)}
+              />
+            )
+          }
+        />
       )}
     </Screen>
   );

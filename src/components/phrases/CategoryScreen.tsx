@@ -5,14 +5,16 @@ import { Screen } from '@/components/ui';
 
 import { BoardActions } from './BoardActions';
 import { NoPhrases } from './emptyStates';
-import { SpeakingGrid } from './SpeakingGrid';
+import { TileGrid } from './tiles/TileGrid';
 import { lookOf, useBoard } from './useBoard';
 import { useEditLink } from './useEditLink';
+import { useSpeakingTiles } from './useSpeakingTiles';
 
 export function CategoryScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const board = useBoard();
   const { onFirstShown, toPhrasesShown } = useEditLink(board);
+  const speaking = useSpeakingTiles();
   const section = board.find((other) => other.id === id);
   if (!section) return <Redirect href="/phrases" />;
   const empty = section.phrases.length === 0;
@@ -27,7 +29,7 @@ export function CategoryScreen({ id }: { id: string }) {
       {empty ? (
         <NoPhrases categoryId={id} />
       ) : (
-        <SpeakingGrid key={id} phrases={section.phrases} onFirstShown={onFirstShown} />
+        <TileGrid {...speaking} listKey={id} items={section.phrases} onFirstShown={onFirstShown} />
       )}
     </Screen>
   );

@@ -21,7 +21,9 @@ export function boardOf(tables: BoardTables): Section[] {
     .sort(byOrder)
     .map((category): Section => ({ id: category.id, category, phrases: [] }));
   const byId = new Map(sections.map((section) => [section.id, section]));
-  for (const phrase of living(tables.phrase)) (byId.get(phrase.categoryId) ?? unsorted).phrases.push(phrase);
+  tables.phrase.forEach((phrase) => {
+    if (!phrase.deleted) (byId.get(phrase.categoryId) ?? unsorted).phrases.push(phrase);
+  });
   if (unsorted.phrases.length > 0) sections.push(unsorted);
   for (const { phrases } of sections) phrases.sort(byOrder);
   return sections;

@@ -20,8 +20,13 @@ export function createPhraseSearch() {
 
   return (board: readonly Section[], query: string): Phrase[] => {
     const terms = searchTermsOf(query);
-    return board.flatMap(({ phrases }) =>
-      phrases.filter((phrase) => terms.every((term) => wordsIn(phrase).includes(term))),
-    );
+    const found: Phrase[] = [];
+    for (const { phrases } of board) {
+      for (const phrase of phrases) {
+        const words = wordsIn(phrase);
+        if (terms.every((term) => words.includes(term))) found.push(phrase);
+      }
+    }
+    return found;
   };
 }

@@ -105,7 +105,7 @@ export function SymbolSheet({ onPick, onClose }: Props) {
         <NothingFound />
       ) : (
         <TileGrid
-          key={`${group} ${query}`}
+          listKey={`${group} ${query}`}
           items={shown}
           idealWidth={idealWidthOf('symbol', fontScale)}
           renderTile={({ id, name }, box) => (

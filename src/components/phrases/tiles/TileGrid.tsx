@@ -16,6 +16,8 @@ interface Props<Item> {
   renderTile(item: Item, box: Box): ReactElement;
   /** In place of the user's tile size. */
   idealWidth?: number;
+  /** When it changes, as a search text does, the grid goes back to its first page. */
+  listKey?: string;
   /** The index of the item to open on. */
   start?: number;
   /** The index of an item to keep in view. */
@@ -27,9 +29,9 @@ interface Props<Item> {
 
 const GAP = space.md;
 
-/** Tiles that fill their room a page at a time. Give it a new `key` to start again from the first. */
+/** Tiles that fill their room a page at a time. */
 export function TileGrid<Item>(props: Props<Item>) {
-  const { items, renderTile, idealWidth, start = 0, follow = -1, onFirstShown, toggle } = props;
+  const { items, renderTile, idealWidth, listKey, start = 0, follow = -1, onFirstShown, toggle } = props;
   const [box, onLayout] = useBox();
   const list = useRef<FlashListRef<number>>(null);
   const { tileSize } = useSettings('appearance');
@@ -50,10 +52,10 @@ export function TileGrid<Item>(props: Props<Item>) {
   const pages = box ? Math.max(1, Math.ceil(items.length / perPage)) : 1;
   // The place is kept as an item, so that turning the device shows the same tiles.
   const [firstShown, setFirstShown] = useState(Math.max(0, start));
-  const [followed, setFollowed] = useState(follow);
-  if (follow !== followed) {
-    setFollowed(follow);
-    if (follow >= 0) setFirstShown(follow);
+  const [last, setLast] = useState({ follow, listKey });
+  if (follow !== last.follow || listKey !== last.listKey) {
+    setLast({ follow, listKey });
+    if (follow >= 0 || listKey !== last.listKey) setFirstShown(Math.max(0, follow));
   }
   const page = Math.min(pages - 1, Math.floor(firstShown / perPage));
   const first = items[page * perPage];
@@ -68,7 +70,7 @@ export function TileGrid<Item>(props: Props<Item>) {
   const scrollTo = (to: number) =>
     list.current?.scrollToOffset({ offset: still ? 0 : to * pageHeight, animated: false });
   const onRearranged = useEffectEvent(() => scrollTo(page));
-  useEffect(() => onRearranged(), [follow, pageHeight, perPage, still]);
+  useEffect(() => onRearranged(), [follow, listKey, pageHeight, perPage, still]);
 
   function turnTo(next: number) {
     setFirstShown(next * perPage);

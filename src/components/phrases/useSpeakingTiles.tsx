@@ -3,20 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useSystemUiWarning } from '@/components/ui';
+import { useSystemUiWarning, type Box } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { captionOf, hostOf } from '@/services/phrases';
 import type { Phrase } from '@/types/records';
 
 import { PhraseTile } from './tiles/RecordTiles';
-import type { TileControl } from './tiles/Tile';
-import { TileGrid } from './tiles/TileGrid';
 
-function SpeakingTile({
-  phrase,
-  box,
-  inserting,
-}: Pick<TileControl, 'box'> & { phrase: Phrase; inserting: boolean }) {
+function SpeakingTile({ phrase, box, inserting }: { phrase: Phrase; box: Box; inserting: boolean }) {
   const { t } = useTranslation();
   const { device, dialogs, phrases, speech, talk } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === phrase.id);
@@ -58,13 +52,8 @@ function SpeakingTile({
   );
 }
 
-interface Props {
-  phrases: readonly Phrase[];
-  onFirstShown(phrase: Phrase): void;
-}
-
-/** Tiles that speak, or that go into the message once "To message" is on. */
-export function SpeakingGrid({ phrases, onFirstShown }: Props) {
+/** For a TileGrid: tiles that speak, or that go into the message once "To message" is on. */
+export function useSpeakingTiles() {
   const { t } = useTranslation();
   const { notices } = useRuntime();
   const [inserting, setInserting] = useState(false);
@@ -72,14 +61,10 @@ export function SpeakingGrid({ phrases, onFirstShown }: Props) {
     if (!inserting) notices.done(t('phrases.toMessageHint'));
     setInserting(!inserting);
   }
-  return (
-    <TileGrid
-      items={phrases}
-      onFirstShown={onFirstShown}
-      renderTile={(phrase, box) => (
-        <SpeakingTile key={phrase.id} phrase={phrase} box={box} inserting={inserting} />
-      )}
-      toggle={{ icon: 'insert', label: t('phrases.toMessage'), selected: inserting, onSelect: toggle }}
-    />
-  );
+  return {
+    renderTile: (phrase: Phrase, box: Box) => (
+      <SpeakingTile key={phrase.id} {...{ phrase, box, inserting }} />
+    ),
+    toggle: { icon: 'insert', label: t('phrases.toMessage'), selected: inserting, onSelect: toggle } as const,
+  };
 }
