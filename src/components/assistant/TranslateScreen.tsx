@@ -11,7 +11,7 @@ import { Button, Card, goBack, Heading, Row, Screen, useSpoken, useWindowShape }
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
-import { space } from '@/theme';
+import { fontSizeOf, space, TEXT_PRESETS, useTheme } from '@/theme';
 
 import { MessageSlip } from './MessageSlip';
 import { Unanswered } from './Unanswered';
@@ -19,10 +19,12 @@ import { useAnswer, useOpeningMessage } from './useAnswer';
 
 function Translation({ text, lang }: Passage) {
   useSpoken(text, lang);
+  // As large as the message, but slower to grow, so that long words stay whole.
+  const size = Math.max(TEXT_PRESETS.message.size, fontSizeOf('tile', useTheme().fontScale));
   return (
     <Card taped style={styles.translation}>
       <Heading lang={lang}>{LANGUAGES[lang].ownName}</Heading>
-      <PassageText text={text} lang={lang} preset="message" />
+      <PassageText text={text} lang={lang} preset="message" size={size} />
     </Card>
   );
 }
@@ -59,10 +61,11 @@ export function TranslateScreen() {
   const { languages, shortcuts } = useRuntime();
   const { short } = useWindowShape();
   const { active, other } = useStore(languages.store);
-  const { text } = useOpeningMessage();
+  const { text, lang } = useOpeningMessage();
+  const second = lang === active ? other : active;
   // For a message in the language that is not active, such as a listener's reply.
   const [swapped, setSwapped] = useState(false);
-  const [from, to] = swapped && other ? [other, active] : [active, other];
+  const [from, to] = swapped && second ? [second, lang] : [lang, second];
   const message = { text, lang: from };
   const { answer, ...progress } = useAnswer({
     text,

@@ -42,7 +42,7 @@ const Line = memo(function Line({ color, path }: Stroke) {
 
 function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; scale: number }) {
   const { t } = useTranslation();
-  const { shadow } = useTheme();
+  const { colors, outlineWidth, shadow } = useTheme();
   const svg = useRef<Svg>(null);
   const pen = usePen(scale, (path) => onStroke(sheet, { color: ink, path }));
   const { width, height, strokes } = sheet;
@@ -61,7 +61,7 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
       role="img"
       aria-label={t('shortcuts.draw.drawing')}
       {...pen.handlers}
-      style={[styles.paper, { boxShadow: shadow.paper }]}
+      style={[styles.paper, { boxShadow: shadow.paper ?? `0 0 0 ${outlineWidth}px ${colors.outline}` }]}
     >
       <Tape />
       <View style={styles.untouchable}>

@@ -48,6 +48,7 @@ export function usePen(scale: number, onStroke: (path: string) => void) {
       const next: Point = [(touch.pageX - corner[0]) / scale, (touch.pageY - corner[1]) / scale];
       follow({ ...trace.current, last: next, path: soFar + curveOn(last, next) });
     },
+    onResponderEnd: (event) => ownTouch(event) && lift(),
     onResponderRelease: lift,
     onResponderTerminate: lift,
   };

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMediaUri } from '@/components/phrases/tiles/pictures';
-import { Callout, flex } from '@/components/ui';
+import { Callout } from '@/components/ui';
 import { corner, useTheme } from '@/theme';
 import { DRAWING_PAPER } from '@/theme/inks';
 
-export function NoteDrawing({ drawingKey, height }: { drawingKey: string; height: number }) {
+/** Takes the height that its parent has left. */
+export function NoteDrawing({ drawingKey, minHeight }: { drawingKey: string; minHeight: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const uri = useMediaUri(drawingKey);
   const name = t('shortcuts.draw.drawing');
   if (uri === null) return <Callout icon="downloading" text={t('shortcuts.notes.drawingMissing')} />;
   return (
-    <View style={[styles.paper, { height, borderColor: colors.rule }]}>
+    <View style={[styles.paper, { minHeight, borderColor: colors.rule }]}>
       {uri && (
         <Image
           alt={name}
@@ -22,7 +23,7 @@ export function NoteDrawing({ drawingKey, height }: { drawingKey: string; height
           source={{ uri }}
           contentFit="contain"
           cachePolicy="memory"
-          style={flex.fill}
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>
@@ -30,5 +31,11 @@ export function NoteDrawing({ drawingKey, height }: { drawingKey: string; height
 }
 
 const styles = StyleSheet.create({
-  paper: { backgroundColor: DRAWING_PAPER, borderRadius: corner.key, borderWidth: 1, overflow: 'hidden' },
+  paper: {
+    flexGrow: 1,
+    backgroundColor: DRAWING_PAPER,
+    borderRadius: corner.key,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
 });

@@ -1,5 +1,5 @@
-import type { Href } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useIsFocused, type Href } from 'expo-router';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Tile, type TileControl } from '@/components/phrases/tiles/Tile';
@@ -39,11 +39,9 @@ interface Props {
   onOpen(id: string): void;
 }
 
-/** The screen of all notes. It needs only a workspace, and a parent that gives it a height. */
-export function NoteList({ back, onOpen }: Props) {
+const Pinboard = memo(function Pinboard({ notes, back, onOpen }: Props & { notes: readonly Note[] }) {
   const { t } = useTranslation();
   const { device } = useShell();
-  const notes = useRecords('note');
   const [query, setQuery] = useState('');
   const found = useMemo(() => findNotes(notes, query), [notes, query]);
   const frame = { title: t('shortcuts.names.notes'), back, wide: true };
@@ -81,4 +79,13 @@ export function NoteList({ back, onOpen }: Props) {
       )}
     </Screen>
   );
+});
+
+/** The screen of all notes. It needs only a workspace, and a parent that gives it a height. */
+export function NoteList(props: Props) {
+  const latest = useRecords('note');
+  const [notes, setNotes] = useState(latest);
+  // Under an open note the list stands still, or every key would draw it again.
+  if (useIsFocused() && notes !== latest) setNotes(latest);
+  return <Pinboard {...props} notes={notes} />;
 }

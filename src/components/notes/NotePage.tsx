@@ -19,8 +19,6 @@ interface Props {
   removeDrawing(): void;
 }
 
-const DRAWING_SHARE = 0.45;
-
 /** A note to read, with all that can be done with it. */
 export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
   const { t } = useTranslation();
@@ -62,13 +60,22 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
         <Button shape="stacked" icon="edit" label={t('common.edit')} onSelect={onEdit} />
         <ReadOutButton shape="stacked" passage={{ text, lang }} disabled={!written} />
         <Button shape="stacked" icon="share" label={t('shortcuts.names.share')} onSelect={share} />
-        <Button
-          shape="stacked"
-          icon="draw"
-          label={t('shortcuts.names.draw')}
-          disabled={drawingKey !== null}
-          onSelect={() => router.push({ pathname: '/draw', params: { note: id } })}
-        />
+        {drawingKey === null ? (
+          <Button
+            shape="stacked"
+            icon="draw"
+            label={t('shortcuts.names.draw')}
+            onSelect={() => router.navigate({ pathname: '/draw', params: { note: id } })}
+          />
+        ) : (
+          <Button
+            shape="stacked"
+            icon="clear"
+            label={t('shortcuts.notes.removeDrawing')}
+            caption={t('shortcuts.draw.drawing')}
+            onSelect={written ? removeDrawing : remove}
+          />
+        )}
       </Row>
       <Button
         tone="primary"
@@ -98,16 +105,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
               {dateTime(note.updatedAt)}
             </Text>
             {written && <PassageText text={text} lang={lang} preset="tile" face="regular" />}
-            {drawingKey !== null && <NoteDrawing drawingKey={drawingKey} height={height * DRAWING_SHARE} />}
-            {drawingKey !== null && written && (
-              <Button
-                tone="quiet"
-                icon="clear"
-                label={t('shortcuts.notes.removeDrawing')}
-                order={1}
-                onSelect={removeDrawing}
-              />
-            )}
+            {drawingKey !== null && <NoteDrawing drawingKey={drawingKey} minHeight={height / 3} />}
           </Card>
         </PagedScroll>
       </WithTools>

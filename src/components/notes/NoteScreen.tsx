@@ -9,22 +9,26 @@ import { NotePage } from './NotePage';
 import { NoteWriter } from './NoteWriter';
 import { useNote } from './useNote';
 
+/** Leaves if the note has been deleted, here or elsewhere, or was left empty. */
+function StoredNote({ id, onEdit }: { id: string; onEdit(): void }) {
+  const { note, ...edits } = useNote(id);
+  useFocusEffect(
+    useCallback(() => {
+      if (!note) goBack('/notes');
+    }, [note]),
+  );
+  return note && <NotePage note={note} onEdit={onEdit} {...edits} />;
+}
+
 /** Shows the note with that id, or starts one if the id is new. */
 export function NoteScreen({ id }: { id: string }) {
   const { library } = useRuntime();
-  const { note, ...edits } = useNote(id);
   const [writing, setWriting] = useState(
     () => !library.store.getState().note.has(id) && noteSchema.shape.id.safeParse(id).success,
   );
-
-  // It has been deleted, here or elsewhere, or was left empty.
-  const gone = !writing && !note;
-  useFocusEffect(
-    useCallback(() => {
-      if (gone) goBack('/notes');
-    }, [gone]),
+  return writing ? (
+    <NoteWriter id={id} onDone={() => setWriting(false)} />
+  ) : (
+    <StoredNote id={id} onEdit={() => setWriting(true)} />
   );
-
-  if (writing) return <NoteWriter id={id} lang={note?.lang} onDone={() => setWriting(false)} />;
-  return note && <NotePage note={note} onEdit={() => setWriting(true)} {...edits} />;
 }

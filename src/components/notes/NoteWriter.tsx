@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,23 +5,15 @@ import { TextDesk } from '@/components/keyboard/TextDesk';
 import { flex, Heading, Icon, Remark, Text } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
-import type { LanguageTag } from '@/types/enums';
 
 import { useNoteWriting } from './useNoteWriting';
 
-interface Props {
-  id: string;
-  lang?: LanguageTag;
-  onDone(): void;
-}
-
 /** Writes a note with the user's own keyboard and predictions, and saves every change. */
-export function NoteWriter({ id, lang, onDone }: Props) {
+export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { talk } = useRuntime();
-  const [startLang] = useState(lang);
-  const { startText, write, saved, problem, finish } = useNoteWriting(id, 0, onDone);
+  const { start, write, saved, problem, finish } = useNoteWriting(id, 0, onDone);
   const name = t('shortcuts.notes.note');
 
   return (
@@ -50,8 +41,8 @@ export function NoteWriter({ id, lang, onDone }: Props) {
         multiline
         kind="text"
         label={name}
-        value={startText}
-        lang={startLang}
+        value={start.text}
+        lang={start.lang}
         onChange={(text) => write({ text, lang: talk.inFront.getState().store.getState().lang })}
         onDone={finish}
       />

@@ -15,8 +15,8 @@ function NoteSheet({ id, onClose }: { id: string; onClose(): void }) {
   const { t } = useTranslation();
   const { height } = useWindowShape();
   const { note, remove } = useNote(id);
-  const { startText, write, flush, problem, finish } = useNoteWriting(id, PAUSE_MS, onClose);
-  const [text, setText] = useState(startText);
+  const { start, write, flush, problem, finish } = useNoteWriting(id, PAUSE_MS, onClose);
+  const [text, setText] = useState(start.text);
 
   function change(next: string) {
     setText(next);
@@ -49,7 +49,7 @@ function NoteSheet({ id, onClose }: { id: string; onClose(): void }) {
         hint={t('shortcuts.notes.savedAsWritten')}
         error={problem}
       />
-      {note?.drawingKey && <NoteDrawing drawingKey={note.drawingKey} height={height / 3} />}
+      {note?.drawingKey && <NoteDrawing drawingKey={note.drawingKey} minHeight={height / 3} />}
     </Sheet>
   );
 }

@@ -1,11 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Pager, useBox } from '@/components/ui';
+import { Pager, useBox, useTextStyle } from '@/components/ui';
 import { space } from '@/theme';
-
-/** Pages overlap, so that a line cut by the edge of one is whole on the next. */
-const PAGE_SHARE = 0.8;
 
 /** Fills its parent with content that scrolls, and adds page buttons for those who cannot drag it. */
 export function PagedScroll({ children }: { children: ReactNode }) {
@@ -14,7 +11,9 @@ export function PagedScroll({ children }: { children: ReactNode }) {
   const [contentHeight, setContentHeight] = useState(0);
   const [page, setPage] = useState(0);
   const hidden = box ? Math.max(0, Math.floor(contentHeight - box.height)) : 0;
-  const turns = box?.height ? Math.ceil(hidden / (box.height * PAGE_SHARE)) : 0;
+  // Pages overlap, so that a line cut by the edge of one is whole on the next.
+  const { lineHeight } = useTextStyle({ preset: 'message' });
+  const turns = box?.height ? Math.ceil(hidden / Math.max(box.height - lineHeight, box.height / 2)) : 0;
   const step = hidden / turns;
 
   function turnTo(next: number) {
@@ -43,6 +42,6 @@ export function PagedScroll({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   // The padding leaves room for tape, shadows and the scan outline, which the scroller would clip.
-  scroller: { flex: 1, margin: -space.sm },
-  content: { flexGrow: 1, gap: space.md, padding: space.sm, paddingTop: space.md },
+  scroller: { flex: 1, margin: -space.sm, marginBottom: -space.xs },
+  content: { flexGrow: 1, gap: space.md, padding: space.sm, paddingTop: space.md, paddingBottom: space.xs },
 });

@@ -13,16 +13,24 @@ export function obstacleTo(text: string, signedIn: boolean): Obstacle | null {
   return assistRequestSchema.shape.prompt.safeParse(text).success ? null : 'tooLong';
 }
 
+type Answer = string | string[];
+
 interface Dependencies {
   api: Pick<Api, 'assist' | 'translate'>;
   clock: Clock;
   withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
 }
 
+/** An empty answer would leave the screen blank, with no way to ask again. */
+function unlessEmpty<Reply extends Answer>(reply: Reply): Reply {
+  if (reply.length === 0) throw apiError('engineFailed');
+  return reply;
+}
+
 /** The two questions that are put to the server. Each sends one message and its language, and nothing else. */
 export function createAssistant({ api, clock, withToken }: Dependencies) {
   /** The HTTP client's own timeout would leave out reading the token and loading the client. */
-  function inTime<Reply>(
+  function inTime<Reply extends Answer>(
     call: (token: string, options: CallOptions) => Promise<Reply>,
     signal?: AbortSignal,
   ) {
@@ -34,6 +42,7 @@ export function createAssistant({ api, clock, withToken }: Dependencies) {
         request.abort();
       });
       withToken((token) => call(token, { signal: request.signal }))
+        .then(unlessEmpty)
         .then(resolve, reject)
         .finally(cancelDeadline);
     });

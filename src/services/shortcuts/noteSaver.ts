@@ -23,7 +23,8 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
   const status = createStore<SaveStatus>(() => 'untouched');
   const inTurn = createQueue();
   const stored = () => livingNote(library.store.getState().note, id);
-  let lastKnown = stored()?.text ?? '';
+  const start: Words = stored() ?? { text: '' };
+  let lastKnown = start.text;
   let unsaved: Words | null = null;
   let cancelPause: Cancel | undefined;
 
@@ -65,7 +66,7 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
 
   return {
     status,
-    startText: lastKnown,
+    start,
     flush,
     isUnsaved: () => unsaved !== null,
     write({ text, ...rest }: Words) {
