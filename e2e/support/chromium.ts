@@ -4,9 +4,11 @@ import { execFileSync } from 'node:child_process';
 const UNUSED_FEATURES = [
   // The address bar's own pages, which cost more than a short test does.
   'InitialWebUI', 'PreloadTopChromeWebUI', 'WebUIOmniboxAimPopup', 'WebUIOmniboxPopup',
-  // This list replaces Playwright's, so it repeats those that reach the network or hold back a paint.
-  'DialMediaRouteProvider', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'OptimizationHints',
-  'PaintHolding', 'Translate', 'DestroyProfileOnBrowserClose',
+  // This list replaces Playwright's, so it repeats that one, which keeps the browser off the network.
+  'AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose', 'HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'LensOverlay',
+  'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PaintHolding', 'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
 ];
 
 /** Starts the installed Chromium: the one that `CHROMIUM` names, or else the one on the PATH. */
