@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { historyEntrySchema } from '@/types/history';
 import { UNSORTED_ID } from '@/types/records';
+import { settle } from '@test/fakes/clock';
 import { startRuntime } from '@test/runtime';
 
 async function startWith(...texts) {
@@ -102,6 +103,9 @@ describe('the sentence suggestion', () => {
     await app.clock.advance(30 * DAY);
     await app.history.add('I want juice', 'en');
     for (const { history } of [app, await startRuntime(app)]) {
+      // The first question starts the reading of earlier messages.
+      history.suggest('', 'en');
+      await settle();
       expect([history.suggest('I', 'en'), history.suggest('I want c', 'en')]).toEqual([
         'I want juice',
         'I want coffee',

@@ -50,7 +50,18 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = createQueue();
   let sentences: SentenceRow[] = [];
+  let suggesting = false;
   let added = 0;
+
+  async function readSentences() {
+    sentences = await recentSentences(db, RECENT_MESSAGES);
+  }
+
+  /** Not done at start-up, where the reads that the first key needs would queue behind it. */
+  function startSuggesting() {
+    suggesting = true;
+    inTurn(readSentences).then(() => publish(), reportStorageFailure);
+  }
 
   /** Changes the table, then reads afresh what is kept in memory. */
   function revise<Result>(job?: (sql: SqlWriter) => Promise<Result>) {
@@ -58,7 +69,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
     return inTurn(async () => {
       const result = job && (await db.write(job));
       const [newest = null] = await listHistory(db, { limit: 1 });
-      sentences = newest ? await recentSentences(db, RECENT_MESSAGES) : [];
+      if (job) await readSentences();
       // A message spoken meanwhile is newer than anything in the table.
       publish(added === addedBefore ? { last: newest } : {});
       return result;
@@ -113,6 +124,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
 
     /** A whole message that starts with what is typed. Bystanders can read it, so nothing typed gives none. */
     suggest(typed: string, lang: LanguageTag): string | null {
+      if (!suggesting) startSuggesting();
       if (!/[\p{L}\p{N}]/u.test(typed) || !library.settings('typing').suggestSentences) return null;
       return pick(typed.trimStart(), lang, sentences, library.store.getState().phrase.values(), clock.now());
     },
