@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { onboard } from './support/onboarding';
 import { addStarters } from './support/phrases';
-import { startScanning, type switchUser } from './support/switch';
+import { passUntil, startScanning, type switchUser } from './support/switch';
 import { button, expect, test } from './support/test';
 
 type User = ReturnType<typeof switchUser>;
@@ -68,8 +68,9 @@ for (let part = 0; part < PARTS; part++) {
 
     for (const route of ROUTES.filter((_, index) => index % PARTS === part)) {
       await page.goto(route);
-      await button(page, 'Rest').waitFor();
+      await passUntil(page, button(page, 'Rest'));
       await page.waitForLoadState('networkidle');
+      await passUntil(page, page.getByRole('main').or(page.getByRole('dialog')).locator(CONTROLS).first());
       await user.wait(1000);
       expect.soft(await unreachable(page, user), `Out of the scan on ${route}`).toEqual([]);
       expect.soft(await scanBackToKeyboard(page, user), `A way back from ${route}`).toBe(true);

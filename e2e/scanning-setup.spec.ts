@@ -1,6 +1,15 @@
 import { expectMessage, key, messageBar } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { chooseOption, lit, openBuilder, pass, startScanning, stopTime, switchUser } from './support/switch';
+import {
+  chooseOption,
+  lit,
+  openBuilder,
+  pass,
+  passUntil,
+  startScanning,
+  stopTime,
+  switchUser,
+} from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { installVoices, spokenTexts } from './support/voices';
 
@@ -59,11 +68,12 @@ test('a method that is not confirmed with that method goes back, by the clock an
   await button(page, 'Go back').click();
 
   for (const giveUp of [() => pass(page, 30_000), () => page.reload()]) {
-    await button(page, 'One switch').click();
+    await button(page, 'Try again').click();
     await button(page, 'Use these settings').click();
     await button(page, 'Keep').click();
     await expect(page.getByRole('dialog', { name: 'Keep these settings?' })).toBeVisible();
     await giveUp();
+    await passUntil(page, button(page, 'Try again'));
     await expect(page.getByRole('switch', { name: 'Scanning' })).not.toBeChecked();
     await expect(page.getByRole('main')).toContainText('the old ones are back');
     await expect(lit(page)).toHaveCount(0);
@@ -95,7 +105,7 @@ test('Slower, Rest and Call need no PIN, and the PIN pad and a text field can be
   for (const digit of '12121212') await button(page, digit).click();
   await button(page, 'Change PIN').waitFor();
   await page.goto('/');
-  await messageBar(page).waitFor();
+  await passUntil(page, messageBar(page));
 
   await user.pick('Slower');
   await user.pick('Rest');
@@ -140,10 +150,10 @@ test('the user’s own method still works when their saved words cannot be opene
   const second = await context.newPage();
   await installVoices(second);
   await second.goto('/');
-  await button(second, 'Supporter: hold 3 s').waitFor();
+  await passUntil(second, button(second, 'Supporter: hold 3 s'));
   const user = switchUser(second, { selects: 'Screen tap' });
   await user.pick('Talk without saving');
-  await button(second, 'Rest').waitFor();
+  await passUntil(second, button(second, 'Rest'));
   await user.pick('Start talking now');
   await user.pick(key(second, 'a'));
   await expectMessage(second, 'A');

@@ -37,6 +37,12 @@ export async function pass(page: Page, ms: number) {
   })`);
 }
 
+/** Lets time pass until something shows. A page does not finish loading while its time stands still. */
+export const passUntil = (page: Page, shown: Locator) =>
+  expect
+    .poll(() => pass(page, 20).then(() => shown.isVisible()), { intervals: [20], timeout: 60_000 })
+    .toBe(true);
+
 /** Someone who has only these inputs: by default one switch, with the timer. */
 export function switchUser(page: Page, { moves = 'Timer', selects = 'Switch' }: Sources = {}) {
   const wait = (ms: number) => pass(page, ms);

@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, RowCard, ToggleRow } from '@/components/ui';
 
-import { ApplyButton } from './settings/ApplyButton';
 import { TurnedDown } from './settings/DraftScreen';
 import { PreviewForm } from './settings/PreviewForm';
 import { ScanningForm } from './settings/ScanningForm';
 import { TouchForm } from './settings/TouchForm';
-import { useAccessDraft } from './settings/useAccessDraft';
+import type { DraftProps } from './settings/useAccessDraft';
 
 /** Every access setting as one form, for the web platform. It needs only a workspace. */
-export function AccessEditor() {
+export function AccessEditor({ draft }: DraftProps) {
   const { t } = useTranslation();
-  const draft = useAccessDraft();
   const { scanEnabled } = draft.options;
   return (
     <Column>
@@ -28,7 +26,6 @@ export function AccessEditor() {
         />
       </RowCard>
       {(scanEnabled || draft.problem !== null) && <ScanningForm draft={draft} />}
-      <ApplyButton draft={draft} />
     </Column>
   );
 }

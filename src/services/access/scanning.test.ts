@@ -293,6 +293,25 @@ describe('a screen that changes', () => {
     expect(app.chosen).toEqual(['b']);
   });
 
+  test('a screen that arrives just after the selection that opened it is scanned from its top', async () => {
+    const app = await startScanning({ ...PRESETS.twoSwitches, scanPattern: 'linear' });
+    await app.press('Enter', 0, 400);
+    app.selector.registry.put({ ...app.controls.a, id: 'new', label: 'new', order: -1, showScan() {} });
+    await app.wait(0);
+    await app.press('Space');
+    expect(app.lit()).toBe('a');
+  });
+
+  test('plus keeps the highlight when it enables minus beside it', async () => {
+    const app = await startScanning(PRESETS.twoSwitches, [['back'], ['minus', 'plus']]);
+    const { registry } = app.selector;
+    registry.put({ ...app.controls.minus, disabled: true });
+    registry.put({ ...app.controls.plus, stays: true, onSelect: () => registry.put(app.controls.minus) });
+    await app.wait(0);
+    for (const code of ['Space', 'Enter']) await app.press(code);
+    expect(app.lit()).toBe('plus');
+  });
+
   test('only the topmost scope is scanned, and disabled controls are skipped', async () => {
     const app = await startScanning(PRESETS.twoSwitches);
     const dialog = mountRows(app.selector, [['busy', 'close']], 'dialog');

@@ -34,6 +34,7 @@ test('a change that nobody confirms goes back after 30 s, and the record says so
     false,
     true,
   ]);
+  expect(stored(app).wentBackFrom?.holdMs).toBe(2000);
   await app.library.saveSettings('access', { holdMs: 500 });
   expect([onTrial(app), wentBack(stored(app))]).toEqual([true, false]);
 });

@@ -91,10 +91,11 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
 
   function goBack() {
     const { options } = lastGood();
+    const wentBackFrom = accessOptionsSchema.parse(library.settings('access'));
     settle(lastGood());
     onWentBack();
     // Should the write fail, the trial stays unfinished and the next start goes back again.
-    write({ ...options, wentBackTo: fingerprint(options) })
+    write({ ...options, wentBackTo: fingerprint(options), wentBackFrom })
       .then(() => unfinished.set(trial.getState() !== null))
       .catch(onFailure);
   }

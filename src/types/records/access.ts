@@ -107,6 +107,8 @@ export const accessSchema = settings('access')
     ...accessOptionsSchema.shape,
     /** Names the options that a device went back to when a change was not confirmed there. */
     wentBackTo: text(1000).nullable().default(null),
+    /** What it went back from, so that careful tuning is not lost to an unplugged switch. */
+    wentBackFrom: accessOptionsSchema.nullable().default(null),
   })
   .superRefine((options, context) => {
     const problem = scanProblemOf(options);

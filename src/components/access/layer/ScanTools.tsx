@@ -25,7 +25,11 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
     notices.done(ms ? seconds(ms) : percent(changes.previewRate ?? changes.previewVolume ?? 1));
   }
 
-  const tool = { shape: 'stacked', disabled: mode !== 'all', style: styles.tool } as const;
+  const tool = {
+    shape: 'stacked',
+    disabled: mode !== 'all',
+    style: short ? styles.low : styles.narrow,
+  } as const;
   const firstSide = (
     <>
       {listening && (
@@ -82,5 +86,7 @@ const ICONS = { slower: 'wait', faster: 'speed', quieter: 'sample', louder: 'spe
 const styles = StyleSheet.create({
   tools: { flex: 1, gap: space.xs },
   level: { flexDirection: 'row' },
-  tool: { minWidth: 0 },
+  // Six tools and the supporter's corner must still fit the smallest phone.
+  narrow: { minWidth: 0 },
+  low: { minHeight: 0 },
 });

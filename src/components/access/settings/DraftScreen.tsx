@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, goBack, Screen } from '@/components/ui';
+import { Button, Callout, goBack, Screen } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 
 import { ApplyButton } from './ApplyButton';
@@ -17,7 +17,14 @@ interface Props extends DraftProps {
 
 export function TurnedDown({ draft }: DraftProps) {
   const { t } = useTranslation();
-  return draft.wasTurnedDown && <Callout icon="restore" text={t('access.trial.wentBack')} />;
+  const { turnedDown, change } = draft;
+  return (
+    turnedDown && (
+      <Callout icon="restore" text={t('access.trial.wentBack')}>
+        <Button label={t('common.tryAgain')} onSelect={() => change(turnedDown)} />
+      </Callout>
+    )
+  );
 }
 
 /** A screen that edits a draft, and asks before it drops one. */

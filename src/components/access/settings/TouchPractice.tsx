@@ -26,7 +26,7 @@ export function TouchPractice({ draft: { options, keys } }: DraftProps) {
       <Text preset="caption" tone="softInk" aria-live="polite">
         {chosen.length > 0
           ? t('access.touch.selected', { items: chosen.join(' ') })
-          : t('access.practice.noPress')}
+          : t('access.touch.nothingYet')}
       </Text>
     </Card>
   );

@@ -48,7 +48,7 @@ export function useAccessDraft() {
     onDevice: access !== undefined,
     isScanning: inForce?.options.scanEnabled ?? false,
     changed: !shallow(method.options, saved.options) || !shallow(method.keys, saved.keys),
-    wasTurnedDown: wentBack(record),
+    turnedDown: wentBack(record) ? record.wentBackFrom : null,
     problem: scanProblemOf(method.options) ?? (sharesAKey(method.keys) ? ('sameKey' as const) : null),
     /** The switches in use today need no test. */
     untested: (...alsoPressed: string[]) =>

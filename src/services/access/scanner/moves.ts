@@ -83,7 +83,7 @@ export function choose(state: ScanState, context: ScanContext): Outcome {
   if (!stop || state.phase === 'announcing') return arrive(state, state.levels, context);
   if (stop === BACK_STOP) return leave(state, context);
   if (stop.children) return arrive(state, [...state.levels, { group: stop, index: 0 }], context);
-  const chosen = enter({ ...state, staying: stop.stays ?? false }, 'recovering').state;
+  const chosen = enter({ ...state, staying: stop.stays ?? false, chosenAt: context.now }, 'recovering').state;
   return unchanged(chosen, { type: 'activate', ticket: chosen.ticket, target: stop });
 }
 

@@ -12,8 +12,12 @@ export const SCAN_OFF: ScanState = {
   held: false,
   waitMs: null,
   due: 0,
+  chosenAt: null,
   ticket: 0,
 };
+
+/** A screen may arrive in pieces for this long, and is still scanned from its first stop. */
+const SETTLING_MS = 1500;
 
 const AWAITED_IN = { timer: 'waiting', cued: 'cueing', drawn: 'recovering' };
 
@@ -36,8 +40,13 @@ function obey(before: ScanState, command: Command, heard: ScanContext): Outcome 
 
 function followTree(state: ScanState, context: ScanContext): Outcome {
   if (!isScanning(state)) return unchanged(state);
-  const { id, children = [] } = state.levels[0].group;
-  if (id !== context.tree.id || children.length === 0) return fromTop(state, context);
+  const [{ group, index }, ...deeper] = state.levels;
+  const first = group.children?.at(0);
+  const { chosenAt, idleSteps } = state;
+  const justOpened = chosenAt === null ? idleSteps === 0 : context.now - chosenAt < SETTLING_MS;
+  const isSettling = justOpened && index === 0 && deeper.length === 0;
+  if (group.id !== context.tree.id || !first || (isSettling && first.id !== context.tree.children?.at(0)?.id))
+    return fromTop(state, context, chosenAt === null ? 0 : undefined);
   const { levels, found } = relocate(state.levels, context.tree, context.options);
   // A press may already be on its way to the stop that went. It must not land on the neighbour.
   return found ? unchanged({ ...state, levels }) : present({ ...state, levels, lit: false }, context);

@@ -54,6 +54,8 @@ export interface ScanState {
   /** How long the lit stop has, or had left when the timer was frozen. Null is for ever. */
   waitMs: number | null;
   due: number;
+  /** Null until the first selection. */
+  chosenAt: number | null;
   /** Numbers the current timer or cue. An answer with an older number is dropped. */
   ticket: number;
 }
