@@ -1,7 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextProps, View, ViewProps } from 'react-native';
 
-export interface CaretLook {
+import type { Writer } from '@/services/talk';
+import type { Direction } from '@/types/enums';
+
+interface CaretLook {
   color: string;
   fontSize: number;
   lineHeight: number;
@@ -18,3 +21,11 @@ export interface TextGeometry {
   /** The place in the text of the last touch, once. Null if there was no touch. */
   takeTouch(): number | null;
 }
+
+/** `reveal` is given the caret's line whenever that may have changed. */
+export type UseGeometry = (
+  writer: Writer,
+  look: CaretLook,
+  direction: Direction,
+  reveal: (line: number) => void,
+) => TextGeometry;

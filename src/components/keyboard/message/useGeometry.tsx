@@ -1,19 +1,11 @@
 import { useRef } from 'react';
 import { View, type TextLayoutLine } from 'react-native';
 
-import type { Writer } from '@/services/talk';
-import type { Direction } from '@/types/enums';
-
-import type { CaretLook, TextGeometry } from './geometryTypes';
+import type { UseGeometry } from './geometryTypes';
 import { lineOf, positionIn } from './lines';
 
 /** A phone reports whole lines only. The caret is a view in the text, and counts there as one character. */
-export function useGeometry(
-  { store }: Writer,
-  look: CaretLook,
-  direction: Direction,
-  reveal: (line: number) => void,
-): TextGeometry {
+export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => {
   const area = useRef<View>(null);
   const lines = useRef<readonly TextLayoutLine[]>([]);
   const touched = useRef<number | null>(null);
@@ -53,4 +45,4 @@ export function useGeometry(
       return position;
     },
   };
-}
+};

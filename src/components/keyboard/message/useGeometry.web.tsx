@@ -1,10 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
-import type { Writer } from '@/services/talk';
-import type { Direction } from '@/types/enums';
-
-import type { CaretLook, TextGeometry } from './geometryTypes';
+import type { UseGeometry } from './geometryTypes';
 
 /** The position in an element's text that is nearest to a point: on its line first, then along it. */
 function positionAt(element: HTMLElement, x: number, y: number, lineHeight: number): number {
@@ -26,12 +23,7 @@ function positionAt(element: HTMLElement, x: number, y: number, lineHeight: numb
 }
 
 /** The caret is an empty span, which neither parts joined letters nor lets a word break. */
-export function useGeometry(
-  { store }: Writer,
-  look: CaretLook,
-  direction: Direction,
-  reveal: (line: number) => void,
-): TextGeometry {
+export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => {
   const area = useRef<View>(null);
   const mark = useRef<HTMLSpanElement>(null);
   const touched = useRef<{ x: number; y: number } | null>(null);
@@ -73,4 +65,4 @@ export function useGeometry(
       return point && positionAt(area.current as unknown as HTMLElement, point.x, point.y, look.lineHeight);
     },
   };
-}
+};
