@@ -4,7 +4,7 @@ import { registerAccount, signIn } from './support/account';
 import { expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { shortcut, turnOnShortcuts } from './support/shortcuts';
-import { pass, stopTime } from './support/switch';
+import { pass, startScanning, stopTime } from './support/switch';
 import { button, expect, test } from './support/test';
 import { spoken, spokenTexts } from './support/voices';
 
@@ -110,4 +110,13 @@ test('signed out, or with one language, each screen says what is missing and lea
   await expect(page.getByText('Sign in to use this')).toBeVisible();
   await button(page, 'Sign in').click();
   await expect(page.getByRole('heading', { name: 'Account and Sync' })).toBeVisible();
+});
+
+test('with one switch, a suggestion is asked for and spoken', async ({ page }) => {
+  await startSignedIn(page, 'aiChat');
+  await page.keyboard.type('tea');
+  const user = await startScanning(page);
+  await user.pick('AI Chat');
+  await user.pick('Speak: Stand-in suggestion 2: Tea');
+  await expect.poll(() => spokenTexts(page)).toEqual(['Stand-in suggestion 2: Tea']);
 });

@@ -70,7 +70,7 @@ const Pinboard = memo(function Pinboard({ notes, back, onOpen }: Props & { notes
         <Callout icon="search" text={t('common.nothingFound')} />
       ) : (
         <TileGrid
-          key={query}
+          listKey={query}
           items={found}
           renderTile={(note, box) => (
             <NoteTile key={note.id} note={note} box={box} onSelect={() => onOpen(note.id)} />

@@ -46,6 +46,10 @@ export function createReplies({
     return tag === READING_TAG ? reading : (await history.list()).find(({ id }) => id === tag);
   }
 
+  async function repeatPhrase(phrase: Phrase) {
+    if ((await sayPhrase(phrase)) === 'unspoken' && phrase.text !== '') talk.showLarge(phrase);
+  }
+
   return {
     async reply(type: 'yes' | 'no' | 'wait') {
       const { lang } = talk.writer.store.getState();
@@ -60,7 +64,7 @@ export function createReplies({
 
     async sayAgain() {
       const phrase = library.store.getState().phrase.get(tag ?? '');
-      if (phrase && !phrase.deleted) return sayPhrase(phrase);
+      if (phrase && !phrase.deleted) return repeatPhrase(phrase);
       const last = await lastWords();
       return last ? talk.say(last.text, last.lang, { tag }) : onNothingSaid();
     },
