@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { storageProblemOf } from '@/db/problems';
 import type { Job } from '@/services/import';
 
-export type Stoppage = 'cancelled' | 'full' | 'failed';
+export type Stoppage = 'cancelled' | { error: unknown };
 
 interface State<Result> {
   /** Null unless it is running. The total is 0 until it is known. */
@@ -37,8 +36,7 @@ export function createLongJob<Result>() {
       store.setState({ ...IDLE, result });
       return result;
     } catch (error) {
-      const failure = storageProblemOf(error) === 'full' ? 'full' : 'failed';
-      store.setState({ ...IDLE, stoppage: signal.aborted ? 'cancelled' : failure });
+      store.setState({ ...IDLE, stoppage: signal.aborted ? 'cancelled' : { error } });
       return null;
     } finally {
       running = null;

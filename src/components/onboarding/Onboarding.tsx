@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { openURL } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
@@ -79,7 +79,8 @@ export function Onboarding({ signInStep }: Props) {
             tone="quiet"
             icon="supporter"
             label={t('onboarding.manage')}
-            onSelect={() => router.push('/manage')}
+            // With a page load, so that the database does not stay open behind it.
+            onSelect={() => openURL('/manage')}
             style={styles.link}
           />
         )}

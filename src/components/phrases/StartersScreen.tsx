@@ -1,10 +1,12 @@
+import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Field, goBack, ListRow, RowCard, Screen, useAttempt } from '@/components/ui';
 import { stringsIn } from '@/i18n';
-import { useRuntime } from '@/runtime/context';
+import { useRuntime, useShell, useWorkspace } from '@/runtime/context';
 import { addingStarters, colorAt, STARTER_SETS, type StarterSet } from '@/services/phrases';
+import type { LanguageTag } from '@/types/enums';
 
 import { LanguageBox } from './editor/LanguageBox';
 import { Picture } from './tiles/pictures';
@@ -12,12 +14,14 @@ import { useBoard } from './useBoard';
 
 const PREVIEW_PHRASES = 3;
 
-export function StartersScreen() {
+/** The starter sets, offered first in `firstLang`. It needs only a workspace. */
+export function Starters({ firstLang, parent }: { firstLang: LanguageTag; parent: Href }) {
   const { t } = useTranslation();
-  const { device, i18n, languages, library } = useRuntime();
+  const { device, i18n } = useShell();
+  const { library } = useWorkspace();
   const board = useBoard();
   const { attempt, busy } = useAttempt();
-  const [lang, setLang] = useState(languages.store.getState().active);
+  const [lang, setLang] = useState(firstLang);
   const [chosen, setChosen] = useState<readonly StarterSet[]>([]);
   const toggle = (set: StarterSet) =>
     setChosen(STARTER_SETS.filter((other) => chosen.includes(other) !== (other === set)));
@@ -26,13 +30,13 @@ export function StartersScreen() {
     await library.save(
       addingStarters(board, chosen, { lang, t: await stringsIn(i18n, lang), uuid: device.crypto.uuid }),
     );
-    goBack('/phrases');
+    goBack(parent);
   }
 
   return (
     <Screen
       title={t('phrases.starters')}
-      back="/phrases"
+      back={parent}
       footer={
         <Button
           tone="primary"
@@ -65,4 +69,8 @@ export function StartersScreen() {
       </Field>
     </Screen>
   );
+}
+
+export function StartersScreen() {
+  return <Starters firstLang={useRuntime().languages.store.getState().active} parent="/phrases" />;
 }

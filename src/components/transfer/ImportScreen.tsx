@@ -19,10 +19,19 @@ interface Props {
   /** A job that outlives the screen, so that its user can go and talk meanwhile. */
   incoming?: LongJob<Outcome>;
   personal?: Personal;
+  /** The files go to the server, so the room on this device does not count. */
+  toServer?: boolean;
 }
 
 /** Choose a file, follow its progress, read the report. It needs a workspace and no runtime. */
-export function ImportScreen({ purpose = 'import', back, onShowPhrases, incoming, personal }: Props) {
+export function ImportScreen({
+  purpose = 'import',
+  back,
+  onShowPhrases,
+  incoming,
+  personal,
+  toServer,
+}: Props) {
   const { t } = useTranslation();
   const { device, dialogs, notices } = useShell();
   const { library, media } = useWorkspace();
@@ -56,7 +65,9 @@ export function ImportScreen({ purpose = 'import', back, onShowPhrases, incoming
     if (!file) return;
     await job.run(async (steps) => {
       const { bringIn } = await import('@/services/backup');
-      return bringIn(file, { library, media, device, personal }, { ...steps, wantsOlderSettings });
+      const files = toServer ? { freeSpace: async () => Infinity } : device.files;
+      const destination = { library, media, personal, device: { ...device, files } };
+      return bringIn(file, destination, { ...steps, wantsOlderSettings });
     });
     if (incoming && !watching.current) notices.done(t('transfer.report.waiting'));
   }

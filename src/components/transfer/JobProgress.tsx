@@ -1,7 +1,10 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Callout, EmptyState, ProgressBar, Text, type IconName } from '@/components/ui';
+import { AdviceContext } from '@/components/ui/useAttempt';
+import { storageProblemOf } from '@/db/problems';
 import type { LongJob, Stoppage } from '@/stores/longJob';
 
 /** How a job stands. Only `JobProgress` follows each step, so the screen is not redrawn for every clip. */
@@ -28,8 +31,9 @@ export function JobProgress<Result>({ job, icon }: { job: LongJob<Result>; icon:
 
 export function StoppageNote({ stoppage }: { stoppage: Stoppage }) {
   const { t } = useTranslation();
+  const adviceOn = use(AdviceContext);
   if (stoppage === 'cancelled') return <Callout text={t('transfer.cancelled')} />;
-  return (
-    <Callout tone="problem" text={stoppage === 'full' ? t('common.storage.full') : t('transfer.failed')} />
-  );
+  const full = storageProblemOf(stoppage.error) === 'full';
+  const text = adviceOn(stoppage.error) ?? (full ? t('common.storage.full') : t('transfer.failed'));
+  return <Callout tone="problem" text={text} />;
 }

@@ -17,6 +17,7 @@ export const GLYPHS = {
   down: 'chevron-down',
   close: 'close',
   more: 'ellipsis-horizontal',
+  menu: 'menu-outline',
   search: 'search-outline',
   add: 'add',
   subtract: 'remove',

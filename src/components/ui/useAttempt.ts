@@ -1,14 +1,18 @@
-import { useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { storageProblemOf } from '@/db/problems';
 import { useSettings, useShell, useWorkspace } from '@/runtime/context';
 import type { FieldsOf, RecordOf, SettingsKind } from '@/types/records';
 
+/** Explains the failures of a workspace that is not on this device. */
+export const AdviceContext = createContext<(error: unknown) => string | undefined>(() => undefined);
+
 /** Runs a save, and tells the user if it fails. `attempt` resolves to whether it worked. */
 export function useAttempt() {
   const { t } = useTranslation();
   const { dialogs } = useShell();
+  const adviceOn = use(AdviceContext);
   const [running, setRunning] = useState(0);
 
   async function attempt(save: () => Promise<unknown>): Promise<boolean> {
@@ -20,7 +24,7 @@ export function useAttempt() {
       const full = storageProblemOf(error) === 'full';
       void dialogs.ask({
         title: t('common.notSaved'),
-        body: full ? t('common.storage.full') : t('common.notSavedAdvice'),
+        body: adviceOn(error) ?? (full ? t('common.storage.full') : t('common.notSavedAdvice')),
       });
       return false;
     } finally {

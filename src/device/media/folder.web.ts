@@ -1,17 +1,9 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { createStore, delMany, get, keys, setMany } from 'idb-keyval';
 
 import { createQueue } from '@/lib/queue';
 
+import { addressOf, bytesOf } from './blobAddress';
 import type { MediaFolder } from './types';
-
-const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
-
-/** An SVG can hold scripts. Opened from a blob: address they would run as the app; from data: they cannot. */
-const addressOf = async (blob: Blob) =>
-  blob.type === 'image/svg+xml'
-    ? `data:${blob.type};base64,${toBase64(await bytesOf(blob))}`
-    : URL.createObjectURL(blob);
 
 export function openFolder(space: string): MediaFolder {
   const store = createStore(`${space}-media`, 'files');

@@ -24,11 +24,17 @@ export const useTileColor = ({ color, categoryId }: Phrase) =>
     ({ category }) => color ?? (category.get(categoryId) ?? UNSORTED_LOOK).color,
   );
 
-export function PhraseTile({ phrase, ...control }: TileControl & { phrase: Phrase }) {
+interface PhraseTileProps extends TileControl {
+  phrase: Phrase;
+  /** It will not be played, so its recording is not fetched. */
+  silent?: boolean;
+}
+
+export function PhraseTile({ phrase, silent, ...control }: PhraseTileProps) {
   const { t } = useTranslation();
   const { symbol, imageKey, audioKey, link, lang } = phrase;
   // Looking the recording up now also lets it start at once when the tile is selected.
-  const awaited = useMediaUri(audioKey) === null;
+  const awaited = useMediaUri(silent ? null : audioKey) === null;
   const badges: IconName[] = [];
   if (audioKey) badges.push(awaited ? 'downloading' : 'recording');
   if (link) badges.push('link');

@@ -1,0 +1,5 @@
+import { ManagePage } from '@/components/manage';
+
+export default function ManageHomeRoute() {
+  return <ManagePage name="phrases" />;
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShell } from '@/runtime/context';
+
+import { useManaging } from './context';
+
+/** The Sign out control. It asks first only if something would be lost. */
+export function useSignOut() {
+  const { t } = useTranslation();
+  const { dialogs } = useShell();
+  const { account, leaveForm, signOut } = useManaging();
+  const label = t('account.signOut');
+
+  async function onSelect() {
+    const importing = account.incoming.store.getState().progress !== null;
+    const question = { title: t('transfer.import.title'), body: t('transfer.keepOpen'), label };
+    if (!importing || (await dialogs.confirm({ ...question, tone: 'danger' }))) await leaveForm(signOut);
+  }
+
+  return { icon: 'signOut', label, onSelect } as const;
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, type ButtonProps } from '@/components/ui';
+import type { Phrase } from '@/types/records';
+
+import { ArrangeButtons } from './ArrangeButtons';
+import { CategorySheet } from './editor/CategoryPicker';
+import { useBoardEdits } from './useBoardEdits';
+
+/**
+ * Ticking phrases to reorder, move or delete them. `categoryId` is null for the results of a search,
+ * which have no order of their own.
+ */
+export function useArranging(phrases: readonly Phrase[], categoryId: string | null) {
+  const { t } = useTranslation();
+  const edits = useBoardEdits();
+  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
+  const on = ticked !== null && phrases.length > 0;
+  const [moving, setMoving] = useState(false);
+  const ids = phrases.map(({ id }) => id);
+  // Phrases that have been moved or deleted, here or elsewhere, drop out of the choice.
+  const chosen = ids.filter((id) => ticked?.has(id));
+  const index = chosen.length === 1 && categoryId !== null ? ids.indexOf(chosen[0]) : -1;
+  const all = chosen.length === ids.length;
+  const toggle = (id: string) =>
+    setTicked(new Set(ticked?.has(id) ? chosen.filter((other) => other !== id) : [...chosen, id]));
+  const bulk = { shape: 'stacked', disabled: chosen.length === 0 } as const;
+  const selectAll: ButtonProps = {
+    icon: 'chosen',
+    label: t('phrases.arrange.all'),
+    selected: all,
+    onSelect: () => setTicked(new Set(all ? [] : ids)),
+  };
+
+  return {
+    on,
+    turn: (wanted: boolean) => setTicked(wanted ? new Set() : null),
+    /** Props for the TileGrid. */
+    grid: { follow: index, toggle: on ? selectAll : undefined },
+    /** Props for a tile, or null when it does its usual thing. */
+    tick: ({ id }: Phrase) =>
+      on ? ({ role: 'checkbox', checked: ticked.has(id), onSelect: () => toggle(id) } as const) : null,
+    tools: (
+      <>
+        <Row gap="xs">
+          <ArrangeButtons siblings={phrases} index={index} />
+          <Button {...bulk} icon="move" label={t('phrases.arrange.move')} onSelect={() => setMoving(true)} />
+          <Button
+            {...bulk}
+            tone="danger"
+            icon="delete"
+            label={t('common.delete')}
+            onSelect={() => edits.deletePhrases(chosen)}
+          />
+        </Row>
+        {moving && (
+          <CategorySheet
+            title={t('phrases.arrange.moveTo')}
+            value={categoryId ?? ''}
+            onChange={(to) => to === categoryId || edits.movePhrases(chosen, to)}
+            onClose={() => setMoving(false)}
+          />
+        )}
+      </>
+    ),
+  };
+}

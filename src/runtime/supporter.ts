@@ -1,0 +1,56 @@
+import { createStore } from 'zustand/vanilla';
+
+import { languageOfLocale } from '@/lib/locales';
+import { createSignIns } from '@/services/manage';
+import type { SignInReply } from '@/types/api';
+
+import { openManagedAccount, type ManagedAccount } from './managedAccount';
+import type { Shell } from './shell';
+
+interface SupporterState {
+  /** False until the stored sign-in has been looked for. */
+  ready: boolean;
+  account: ManagedAccount | null;
+}
+
+/** What the web platform has in place of a communicator's runtime. It opens no database. */
+export function createSupporter(shell: Shell) {
+  const { api, device, i18n } = shell;
+  const signIns = createSignIns(device.secrets);
+  const store = createStore<SupporterState>(() => ({ ready: false, account: null }));
+
+  /** The account that is open already stays so, with whatever its forms hold. */
+  function show(signIn: SignInReply | null) {
+    const { account } = store.getState();
+    if (account && account.accountId === signIn?.accountId) return account.resume();
+    account?.close();
+    store.setState({
+      ready: true,
+      account: signIn && openManagedAccount(shell, signIn, { signIns, onLeftElsewhere: showStored }),
+    });
+  }
+
+  const showStored = (): Promise<void> => signIns.recall().then(show);
+
+  return {
+    store,
+    async open() {
+      await i18n.changeLanguage(device.locales().map(languageOfLocale).find(Boolean) ?? 'en');
+      await showStored();
+    },
+    close: () => show(null),
+    async signIn(reply: SignInReply) {
+      await signIns.keep(reply);
+      show(reply);
+    },
+    async signOut() {
+      const signIn = await signIns.recall();
+      await signIns.forget();
+      show(null);
+      // Offline, the token stays valid, but nobody holds it any more.
+      if (signIn) await api.logout(signIn.token).catch(() => undefined);
+    },
+  };
+}
+
+export type Supporter = ReturnType<typeof createSupporter>;

@@ -1,0 +1,7 @@
+export { clashOf } from './clash';
+export { MAX_LIST_PHRASES, readPastedList, type ListProblem } from './pastedList';
+export { createRemoteLibrary } from './remoteLibrary';
+export { createRemoteShelf } from './remoteShelf';
+export { createSession } from './session';
+export { createSignIns, type SignIns } from './signIns';
+export type * from './types';

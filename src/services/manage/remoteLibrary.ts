@@ -1,0 +1,92 @@
+import { createQueue } from '@/lib/queue';
+import { recordKey } from '@/lib/recordKey';
+import { apiError, pushBatches } from '@/services/api';
+import { createLibrary, type Library, type Publish, type Revision } from '@/services/library';
+import { everyRecord } from '@/services/sync';
+import type { PullQuery, PullReply } from '@/types/api';
+
+import { clashError } from './clash';
+import type { Connection } from './types';
+
+/** The account's records, held only in memory. A save is done when the server has it. */
+export function createRemoteLibrary(
+  { api, ask, write, clock, crypto, queries }: Connection,
+  onPulled: () => void,
+) {
+  let position: PullQuery = {};
+  /** The server's time when `clock.elapsed()` was 0. The browser's own date is never trusted. */
+  let serverEpoch = 0;
+  const unreadable = new Set<string>();
+
+  async function persist(revisions: readonly Revision[]) {
+    const records = revisions.map(({ after }) => after);
+    if (records.some((record) => unreadable.has(recordKey(record)))) throw clashError('pageTooOld');
+    for (const batch of pushBatches(records)) {
+      const reply = await write((token, options) => api.push(token, batch, options));
+      if (reply.refused.length > 0)
+        throw apiError(reply.refused[0].reason === 'tooLarge' ? 'tooLarge' : 'invalid');
+      // A copy that differs only in its use count is still our edit.
+      const ours = new Set(batch.map(({ editId }) => editId));
+      if (reply.unreadable.length > 0 || reply.records.some(({ editId }) => !ours.has(editId)))
+        throw clashError('editedElsewhere');
+    }
+  }
+
+  const held = createLibrary({
+    initial: [],
+    persist,
+    now: () => Math.round(serverEpoch + clock.elapsed()),
+    uuid: crypto.uuid,
+  });
+
+  /** Shows nothing until the last page is in, so a pull that breaks off can simply be run again. */
+  async function pull(publish: Publish) {
+    let pages: PullReply[] = [];
+    let query = position;
+    do {
+      const page = await ask((token, options) => api.pull(token, query, options));
+      serverEpoch = Date.parse(page.serverTime) - clock.elapsed();
+      pages = page.reset ? [page] : [...pages, page];
+      query = { since: page.cursor, floor: page.floor, generation: page.generation };
+    } while (pages[pages.length - 1].more);
+
+    const [{ reset }] = pages;
+    if (reset) unreadable.clear();
+    for (const page of pages) {
+      for (const record of page.records) unreadable.delete(recordKey(record));
+      for (const record of page.unreadable) unreadable.add(recordKey(record));
+    }
+
+    const records = pages.flatMap((page) => page.records);
+    const listed = new Set(records.map(recordKey));
+    const known = reset ? everyRecord(held.store.getState()) : [];
+    publish(
+      records,
+      known.filter((record) => !listed.has(recordKey(record))),
+    );
+    position = query;
+  }
+
+  const changesQuery = {
+    queryKey: ['changes'],
+    async queryFn() {
+      await held.exclusively(pull);
+      await held.load(async () => []);
+      onPulled();
+      return position;
+    },
+  };
+
+  // Each save starts from the server's copy, so it changes its own fields and undoes nobody else's.
+  const inTurn = createQueue();
+  const onLatest = (save: () => Promise<void>) => inTurn(() => queries.query(changesQuery).then(save));
+  const library: Library = {
+    ...held,
+    save: async (changes, options) => {
+      if (changes.length > 0) await onLatest(() => held.save(changes, options));
+    },
+    saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
+  };
+
+  return { library, changesQuery };
+}
