@@ -1,6 +1,6 @@
-import { SignInButtons } from '@/components/account/SignInButtons';
+import { SignInStep } from '@/components/account/SignInStep';
 import { Onboarding } from '@/components/onboarding/Onboarding';
 
 export default function OnboardingRoute() {
-  return <Onboarding signInStep={(finish) => <SignInButtons onSignedIn={finish} />} />;
+  return <Onboarding signInStep={(finish) => <SignInStep onSignedIn={finish} />} />;
 }

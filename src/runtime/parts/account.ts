@@ -5,6 +5,9 @@ import type { ChangePasswordRequest, SignInReply } from '@/types/api';
 
 import type { WithTransfer } from './transfer';
 
+/** expo-sqlite has six files in a browser. With none left for a journal, no database could be written. */
+const SPACES_IN_A_BROWSER = 4;
+
 export function withAccount(base: WithTransfer) {
   const { access, api, device, i18n } = base;
   const parts = { ...base, secrets: device.secrets, uuid: device.crypto.uuid };
@@ -13,6 +16,7 @@ export function withAccount(base: WithTransfer) {
   const spaces = createSpaces({
     ...parts,
     owner,
+    capacity: device.platform === 'browser' ? SPACES_IN_A_BROWSER : Infinity,
     openSpace: async (name) => openDatabase(await device.sqlite.open(`${name}.db`)),
     accessInForce: () => access.method.getState().options,
   });

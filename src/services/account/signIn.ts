@@ -13,7 +13,7 @@ type Place = 'here' | 'apart';
 interface PlaceQuestion {
   title: string;
   body: string;
-  choices: { id: Place; label: string; tone?: 'primary' }[];
+  choices?: { id: Place; label: string; tone?: 'primary' }[];
 }
 
 interface Dependencies {
@@ -55,8 +55,14 @@ async function choosePlace({ session, spaces, library, dialogs, t }: Dependencie
 
 /** Takes up a sign-in that the server has accepted, unless the user cancels it. */
 export async function signIn(deps: Dependencies, reply: SignInReply): Promise<void> {
+  const { session, spaces, dialogs, t } = deps;
   const place = await choosePlace(deps, reply);
-  if (place === 'here') await deps.session.begin(reply);
-  else if (place === 'apart') await deps.spaces.enterAs(reply);
-  else deps.session.revoke(reply.token);
+  if (place === 'here') return session.begin(reply);
+  if (place === 'apart' && spaces.hasRoomFor(reply.accountId)) {
+    await spaces.enterAs(reply);
+    // The app starts again on the Keyboard, which does not show whose it is.
+    return void dialogs.ask({ title: t('account.signedIn'), body: reply.email });
+  }
+  session.revoke(reply.token);
+  if (place !== null) await dialogs.ask({ title: t('account.status.signedOut'), body: t('account.noRoom') });
 }

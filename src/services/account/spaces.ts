@@ -18,6 +18,8 @@ interface Dependencies {
   secrets: Secrets;
   space: { name: string; switchTo(name: string): Promise<void> };
   owner: LocalValue<Owner | null>;
+  /** How many spaces the device can hold. */
+  capacity: number;
   openSpace(name: string): Promise<Database>;
   accessInForce(): AccessOptions;
   uuid(): string;
@@ -74,6 +76,8 @@ export function createSpaces(deps: Dependencies) {
   return {
     ownedBy,
     moveTo,
+    hasRoomFor: (accountId: string) =>
+      ownedBy(accountId) !== undefined || others().length + 1 < deps.capacity,
     /** Opens the account's own space, signed in. This runtime closes. */
     async enterAs(reply: SignInReply) {
       const name = nameFor(reply.accountId);

@@ -63,7 +63,7 @@ export function createSync(deps: Dependencies) {
     function onExchanged() {
       const at = clock.now();
       void lastSync.set({ userId, at });
-      show({ lastSyncAt: at });
+      show({ lastSyncAt: at, lastError: null });
     }
     return createSchedule({ context: { ...deps, signal, report: show, onExchanged }, wakers, show });
   }

@@ -64,6 +64,8 @@ export function createEngine(context: SyncContext) {
       const moves = [files.hasUploads() && files.upload().finally(exchange), files.download()];
       await Promise.allSettled(moves);
       await Promise.all(moves);
+      // The exchange after the uploads may have brought records with files of their own.
+      await files.download();
       return { complete: !files.isAwaiting() && !files.hasUploads() };
     },
   };

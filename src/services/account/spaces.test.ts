@@ -1,0 +1,112 @@
+import { expect, test } from 'vitest';
+
+import { DEFAULT_SETTINGS } from '@/types/records';
+import { phrase } from '@test/contract/records';
+import { photo, startWorld } from '@test/sync';
+
+async function changeTo(phone, account) {
+  await phone.app.account.signOut();
+  await phone.signIn(account, 'apart');
+}
+
+async function startScanning({ app }) {
+  const keys = { first: 'KeyA', second: 'KeyB', back: null, previous: null };
+  await app.access.propose({
+    options: { ...app.access.method.getState().options, scanEnabled: true, intervalMs: 2500 },
+    keys,
+  });
+  app.access.keep();
+  return app.access.method.getState();
+}
+
+test('another account sees none of the first one’s phrases, files or history, which wait for their owner', async () => {
+  const { server, account, signedInPhone, onServer } = await startWorld();
+  const phone = await signedInPhone();
+  const imageKey = await phone.app.media.add(photo());
+  await phone.add('Mine, unsent', { imageKey });
+  await phone.app.history.add('A private matter', 'en');
+  const holdings = async () => [
+    phone.texts(),
+    await phone.app.media.keys(),
+    (await phone.app.history.list()).length,
+  ];
+
+  const visitor = await server.signUp();
+  await server.api.push(visitor.token, [phrase({ text: 'Theirs' })]);
+  await changeTo(phone, visitor);
+  await phone.restart();
+  expect(phone.asked).toEqual(['Change to another account?', 'Signed in']);
+  expect(await holdings()).toEqual([['Theirs'], [], 0]);
+  expect(await onServer(visitor.token)).toHaveLength(1);
+
+  await changeTo(phone, account);
+  expect(await holdings()).toEqual([['Mine, unsent'], [imageKey], 1]);
+  expect(await onServer()).toMatchObject([{ text: 'Mine, unsent' }]);
+});
+
+test('cancelling the question leaves the device signed out, with nothing sent', async () => {
+  const { account, newPhone, onServer } = await startWorld();
+  const phone = await newPhone();
+  await phone.add('Guest');
+  await phone.signIn(account, null);
+  expect([phone.state().email, phone.texts(), phone.calls]).toEqual([null, ['Guest'], ['logout']]);
+  expect(await onServer()).toEqual([]);
+});
+
+test('what is kept separate is not sent, and can be opened again', async () => {
+  const { account, newPhone, onServer } = await startWorld();
+  const phone = await newPhone();
+  await phone.add('Guest');
+  expect(phone.app.account.openSeparate).toBeNull();
+  await phone.signIn(account, 'apart');
+  expect([phone.texts(), await onServer()]).toEqual([[], []]);
+
+  await phone.add('Member');
+  await phone.app.account.signOut();
+  await phone.app.account.openSeparate();
+  await phone.restart();
+  expect(phone.texts()).toEqual(['Guest']);
+  await phone.signIn(account);
+  expect(phone.texts()).toEqual(['Member']);
+});
+
+test('a switch user goes on scanning in a new space, and in an old one that was worked by touch', async () => {
+  const { server, account, signedInPhone, now } = await startWorld();
+  const phone = await signedInPhone();
+  await phone.app.onboarded.set(true);
+  await changeTo(phone, await server.signUp());
+  const method = await startScanning(phone);
+  await phone.app.library.saveSettings('appearance', { fontScale: 2 });
+
+  const third = await server.signUp();
+  await changeTo(phone, third);
+  expect([phone.app.access.method.getState(), phone.app.access.trial.getState()]).toEqual([method, null]);
+  expect([phone.app.onboarded.getState(), phone.app.library.settings('appearance').fontScale]).toEqual([
+    true,
+    2,
+  ]);
+
+  async function expectTrialToGoBack() {
+    expect(phone.app.access.trial.getState()).not.toBeNull();
+    await phone.clock.advance(30_000);
+    await phone.atRest();
+    expect(phone.app.access.method.getState()).toEqual(method);
+  }
+  await server.api.push(third.token, [{ ...DEFAULT_SETTINGS.access, updatedAt: now(), editId: 'touch' }]);
+  await phone.sync();
+  await expectTrialToGoBack();
+  await changeTo(phone, account);
+  await expectTrialToGoBack();
+});
+
+test('a browser with no room for a fifth space says so, and still opens the other four', async () => {
+  const { server, account, signedInPhone } = await startWorld();
+  const phone = await signedInPhone();
+  phone.device.platform = 'browser';
+  await phone.add('First');
+  for (let space = 2; space <= 5; space++) await changeTo(phone, await server.signUp());
+  expect(phone.asked.filter((title) => title === 'Not signed in')).toHaveLength(1);
+  expect(phone.state().status).toBe('signedOut');
+  await changeTo(phone, account);
+  expect(phone.texts()).toEqual(['First']);
+});
