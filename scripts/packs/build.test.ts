@@ -16,7 +16,17 @@ const order = {
   lang: 'sv',
   texts: new Map([
     ['own', ownSentences('sv')],
-    ['tatoeba', ['Tom ser Tom.', 'Tom bor i Lund.', 'Vi åker till Lund.', 'Hon är från Lund.', 'En tom jävla låda.']],
+    [
+      'tatoeba',
+      [
+        ...ownSentences('sv'),
+        'Tom ser Tom.',
+        'Tom bor i Lund.',
+        'Vi åker till Lund.',
+        'Hon är från Lund.',
+        'En tom jävla låda.',
+      ],
+    ],
   ]),
   stockNames: ['Tom'],
   budget: 9000,
@@ -62,7 +72,9 @@ test('any numbers are read back as they were written', () => {
   const number = fc.tuple(fc.nat(2 ** 26), fc.nat(16));
   fc.assert(
     fc.property(fc.array(number, { maxLength: 80, size: 'max' }), (numbers) => {
-      const { bits } = writeBlocks(numbers, (block, put) => block.forEach(([value, width]) => put(value, width)));
+      const { bits } = writeBlocks(numbers, (block, put) =>
+        block.forEach(([value, width]) => put(value, width)),
+      );
       const cursor = { bits, at: 0 };
       expect(numbers.map(([, width]) => [readNumber(cursor, width), width])).toEqual(numbers);
     }),

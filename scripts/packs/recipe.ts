@@ -4,16 +4,17 @@ import type { LanguageTag } from '@/types/enums';
 export const OWN = 'own';
 const AAC = 'aac-train';
 
-// prettier-ignore
-const MUCH_TEXT: LanguageTag[] = ['de', 'es', 'fr', 'he', 'hu', 'it', 'ja', 'ko', 'nl', 'pl', 'pt', 'ru', 'tr', 'uk', 'zh'];
-const LITTLE_TEXT: LanguageTag[] = ['cy', 'el', 'hr', 'ms', 'nb', 'pa', 'ro', 'sk', 'te', 'ur', 'vi'];
+/** In bytes, by how much text and how many word forms a language has. All 43 come to under 32 MB. */
+const BUDGETS: [number, LanguageTag[]][] = [
+  [3_990_000, ['en']],
+  [1_240_000, ['hu']],
+  [860_000, ['de', 'es', 'fi', 'fr', 'he', 'it', 'ja', 'nl', 'pl', 'pt', 'ru', 'tr', 'uk', 'zh']],
+  [465_000, ['ca', 'cy', 'el', 'hr', 'id', 'ms', 'nb', 'pa', 'ro', 'sk', 'te', 'ur', 'vi']],
+];
+const USUAL_BUDGET = 620_000;
 
-/** In bytes. English stays under 4 MB, and all 43 together under 32 MB. */
-export function budgetOf(lang: LanguageTag): number {
-  if (lang === 'en') return 3_990_000;
-  if (MUCH_TEXT.includes(lang)) return 860_000;
-  return LITTLE_TEXT.includes(lang) ? 465_000 : 620_000;
-}
+export const budgetOf = (lang: LanguageTag): number =>
+  BUDGETS.find(([, langs]) => langs.includes(lang))?.[0] ?? USUAL_BUDGET;
 
 /** Text that is like what our users say. Every other sentence is graded by its likeness to these. */
 export const SPOKEN_SOURCES = [OWN, AAC];

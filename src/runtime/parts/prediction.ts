@@ -9,11 +9,7 @@ export function withPrediction(base: WithSpeech) {
   const prediction = createPrediction({
     db,
     clock,
-    async readPack(lang) {
-      const file = PACK_FILES[lang];
-      if (file === undefined) throw new Error(`There is no pack for ${lang}`);
-      return device.readAsset(file);
-    },
+    readPack: (lang) => device.readAsset(PACK_FILES[lang]),
     onStorageFailure: base.reportStorageFailure,
   });
 

@@ -3,14 +3,17 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import type { NGram } from '@/types/ngram';
 
 import { seek, type Lexicon, type Span } from './lexicon';
-import { createShortlist, type Shortlist } from './shortlist';
+import type { Shortlist } from './shortlist';
+import { mostSaid, noTallies, setTally, type Tallies } from './tallies';
 
 const TRIGRAM_WEIGHT = 0.6;
 const BIGRAM_WEIGHT = 0.3;
 const UNIGRAM_WEIGHT = 0.1;
 const RECENT_FACTOR = 1.2;
 const HABIT_COUNT = 3;
-const COMMONEST_KEPT = 32;
+/** Where more words than this match, only the most said after each context are scored. */
+const MOST_SCORED = 150;
+const MOST_SAID = 12;
 
 /** Stands in a context for the start of the sentence. No word can be spelled like it. */
 export const OPENING = '^';
@@ -19,13 +22,6 @@ export const OPENING = '^';
 export function contextsAfter(lowerCaseWords: readonly string[]): string[] {
   const last = lowerCaseWords.at(-1);
   return last === undefined ? ['', OPENING] : ['', last, `${lowerCaseWords.at(-2) ?? OPENING} ${last}`];
-}
-
-export type Tally = Omit<NGram, 'lang'>;
-
-interface Followers {
-  total: number;
-  tallies: Map<string, Tally>;
 }
 
 /** What the user's own messages say about the next word. */
@@ -40,28 +36,26 @@ export interface Expectation {
 
 export interface Learned extends Lexicon {
   /** Sets a count as it is stored. A count of 0 removes it. */
-  set(tally: Tally): void;
-  add(tally: Tally): void;
+  set(ngram: NGram): void;
+  add(ngram: NGram): void;
   spellingOf(word: string): string | undefined;
   after(lowerCaseWords: readonly string[], now: number): Expectation;
 }
 
 /** One language's learned n-grams, in memory. */
 export function createLearned(keyOfWord: (word: string) => string): Learned {
-  const none: Followers = { total: 0, tallies: new Map() };
-  const unigrams: Followers = { total: 0, tallies: new Map() };
+  const none = noTallies();
+  const unigrams: Tallies = { ...noTallies(), ranked: [] };
   const contexts = new Map([['', unigrams]]);
   const keys: string[] = [];
   const words: string[] = [];
-  let commonest: string[] | null = null;
 
   const lexicon: Lexicon = {
     all: () => ({ prefix: '', start: 0, end: keys.length, weight: 1 }),
     keyAt: (index) => keys[index],
   };
 
-  function relist(word: string, listed: boolean) {
-    const key = keyOfWord(word);
+  function relist(word: string, key: string, listed: boolean) {
     const place = seek(lexicon, key, 0, keys.length);
     if (listed) {
       keys.splice(place, 0, key);
@@ -72,32 +66,18 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     }
   }
 
-  function set(tally: Tally) {
-    const { context, word, count } = tally;
-    const followers = contexts.get(context) ?? { total: 0, tallies: new Map<string, Tally>() };
-    const before = followers.tallies.get(word)?.count ?? 0;
-    contexts.set(context, followers);
-    followers.total += count - before;
-    if (count > 0) followers.tallies.set(word, tally);
-    else followers.tallies.delete(word);
-    if (followers !== unigrams) return;
-    if (count > 0 !== before > 0) relist(word, count > 0);
-    // Only a count that falls can let in a word from outside the list.
-    commonest = commonest && count >= before ? commonestOf([...commonest, word]) : null;
-  }
-
-  function commonestOf(among: readonly string[]): string[] {
-    const list = createShortlist<string>(COMMONEST_KEPT);
-    for (const word of among) {
-      const count = unigrams.tallies.get(word)?.count ?? 0;
-      if (count > list.bar) list.add(word, count, 1);
-    }
-    return list.entries.map(({ item }) => item);
+  function set({ context, word, spelling, count, lastUsed }: NGram) {
+    const known = unigrams.byWord.get(word);
+    const key = known?.key ?? keyOfWord(word);
+    const tallies = contexts.get(context) ?? noTallies();
+    contexts.set(context, tallies);
+    setTally(tallies, { word, spelling, count, lastUsed, key });
+    if (tallies === unigrams && (known ? count === 0 : count > 0)) relist(word, key, count > 0);
   }
 
   function after(previous: readonly string[], now: number): Expectation {
     const [, bigrams = none, trigrams = none] = contextsAfter(previous).map((text) => contexts.get(text));
-    const [singles, pairs, triples] = [unigrams.tallies, bigrams.tallies, trigrams.tallies];
+    const [singles, pairs, triples] = [unigrams.byWord, bigrams.byWord, trigrams.byWord];
     const recentFrom = now - millisecondsInWeek;
 
     function scoreOf(word: string): number {
@@ -126,11 +106,10 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
       },
       addBest(list, spans, weigh) {
         for (const { prefix, start, end, weight } of spans) {
-          // With nothing typed, only a word that followed here before or a very common one can win.
           const candidates =
-            prefix === ''
-              ? [...pairs.keys(), ...(commonest ??= commonestOf(words))]
-              : words.slice(start, end);
+            end - start <= MOST_SCORED
+              ? words.slice(start, end)
+              : [trigrams, bigrams, unigrams].flatMap((tallies) => mostSaid(tallies, prefix, MOST_SAID));
           for (let index = 0; index < candidates.length; index++) {
             const word = candidates[index];
             const score = scoreOf(word);
@@ -141,12 +120,12 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     };
   }
 
-  const countOf = ({ context, word }: Tally) => contexts.get(context)?.tallies.get(word)?.count ?? 0;
+  const countOf = ({ context, word }: NGram) => contexts.get(context)?.byWord.get(word)?.count ?? 0;
   return {
     ...lexicon,
     set,
-    add: (tally) => set({ ...tally, count: countOf(tally) + tally.count }),
+    add: (ngram) => set({ ...ngram, count: countOf(ngram) + ngram.count }),
     after,
-    spellingOf: (word) => unigrams.tallies.get(word)?.spelling,
+    spellingOf: (word) => unigrams.byWord.get(word)?.spelling,
   };
 }

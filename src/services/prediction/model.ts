@@ -2,7 +2,7 @@ import { lowerCase, toHiragana } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 import { createLearned, type Learned } from './learned';
-import type { Search } from './lexicon';
+import { startingWith, type Search } from './lexicon';
 import type { Pack } from './pack';
 import { addLikeliest, probabilityIn } from './pack/backOff';
 import { createShortlist } from './shortlist';
@@ -31,8 +31,6 @@ export interface Ranked {
 export interface Ranker {
   /** The best words that a search finds. `weigh` is given a word's reading, or else its spelling. */
   best(search: Search, count: number, weigh?: (written: string) => number): Ranked[];
-  /** The word that the user nearly always says here. */
-  habit: string | undefined;
 }
 
 export function createModel(lang: LanguageTag, pack: Pack | null, now: () => number): Model {
@@ -52,13 +50,21 @@ export function distinct<Item extends { word: string }>(items: readonly Item[]):
   return items.filter(({ word }) => !seen.has(word) && seen.add(word));
 }
 
-/** Ranks the words that may follow the opening words of a sentence, by both models together. */
-export function rankAfter({ lang, pack, learned, now }: Model, sentence: readonly string[]): Ranker {
-  const outlook = pack?.after(sentence) ?? [];
-  const own = learned.after(
+const expectedAfter = ({ lang, learned, now }: Model, sentence: readonly string[]) =>
+  learned.after(
     sentence.slice(-2).map((word) => lowerCase(word, lang)),
     now(),
   );
+
+/** The word that the user nearly always says next, if there is one. */
+export const habitAfter = (model: Model, sentence: readonly string[]): string | undefined =>
+  expectedAfter(model, sentence).habit() && rankAfter(model, sentence).best(startingWith(''), 1).at(0)?.word;
+
+/** Ranks the words that may follow the opening words of a sentence, by both models together. */
+export function rankAfter(model: Model, sentence: readonly string[]): Ranker {
+  const { lang, pack, learned } = model;
+  const outlook = pack?.after(sentence) ?? [];
+  const own = expectedAfter(model, sentence);
   const habit = own.habit();
   const byReading = isTypedByReading(lang);
 
@@ -84,7 +90,6 @@ export function rankAfter({ lang, pack, learned, now }: Model, sentence: readonl
   }
 
   return {
-    habit: habit && rank(habit, likeliestId(habit), 1).word,
     best(search, count, weigh = () => 1) {
       const found = new Map<string, Ranked>();
       if (pack) {

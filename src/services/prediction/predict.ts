@@ -4,7 +4,7 @@ import type { LanguageTag } from '@/types/enums';
 
 import { readCaret, wordsBefore } from './caret';
 import { startingWith } from './lexicon';
-import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
+import { byScore, distinct, habitAfter, rankAfter, type Model, type Ranked, type Ranker } from './model';
 import type { Pack } from './pack';
 import { LONGEST_SEGMENT, splitRun } from './segment';
 import { oneSlipFrom } from './slips';
@@ -49,7 +49,7 @@ function predictSpaced(model: Model, context: string[], typed: string, query: Wo
     found.push(...replacing(joined, typed));
   }
 
-  const { habit } = rankAfter(model, [...context, ...wordsOf(typed, model.lang)]);
+  const habit = habitAfter(model, [...context, ...wordsOf(typed, model.lang)]);
   if (habit) return [{ word: habit, replaces: 0 }, ...found];
   return found.length > 0 ? found : mend(ranker, typed, query);
 }

@@ -27,10 +27,11 @@ export function agreementWith(typed: string, lang: LanguageTag): (word: string) 
   const lower = lowerCase(typed, lang).replaceAll('’', "'");
   // These add a letter's mark after it, so the last letter may not be finished.
   const settled = composer === 'kana' || composer === 'vietnamese' ? lower.slice(0, -1) : lower;
+  const apostrophe = lower.indexOf("'");
   return (word) => {
     const written = lowerCase(word, lang);
     if (written.startsWith(lower)) return 1;
-    if (!fitsTyped(word, typed, lang) || (lower.includes("'") && !written.includes("'"))) return 0;
+    if (!fitsTyped(word, typed, lang) || (apostrophe >= 0 && written[apostrophe] !== "'")) return 0;
     return written.startsWith(settled) ? Math.sqrt(MARK_LEFT_OUT) : MARK_LEFT_OUT;
   };
 }

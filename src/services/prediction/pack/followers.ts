@@ -26,10 +26,11 @@ function floorsOf(costs: Uint8Array): Uint8Array {
 /** Each list comes after the number of words passed that have none, and its length in bits. */
 function readLinks(cursor: Cursor, size: number): Map<number, number> {
   const links = new Map<number, number>();
+  const { passed: passedBits, length: lengthBits } = BITS;
   for (let index = 0; index < size; index++) {
-    index += readNumber(cursor, BITS.passed);
+    index += readNumber(cursor, passedBits);
     if (index === size) break;
-    const length = readNumber(cursor, BITS.length);
+    const length = readNumber(cursor, lengthBits);
     links.set(index, cursor.at);
     cursor.at += length;
   }
@@ -73,6 +74,7 @@ export type FollowersOf = (context: readonly number[]) => Followers | undefined;
 /** Decodes a list when it is first asked for. */
 export function openFollowers({ costs, followers: { bits, blocks } }: PackData): FollowersOf {
   const everyWord: Followers = { ids: null, costs, floors: floorsOf(costs), backOff: 0, links: new Map() };
+  const blockLinks = new Array<Followers['links'] | undefined>(blocks.length);
   const decoded = new Map<number, Followers>();
 
   function listAt(at: number | undefined): Followers | undefined {
@@ -84,9 +86,9 @@ export function openFollowers({ costs, followers: { bits, blocks } }: PackData):
 
   return (context) => {
     if (context.length === 0) return everyWord;
-    const inBlock = context[0] % WORDS_PER_BLOCK;
-    const cursor = { bits, at: blocks[(context[0] - inBlock) / WORDS_PER_BLOCK] };
-    let list = listAt(readLinks(cursor, WORDS_PER_BLOCK).get(inBlock));
+    const block = Math.floor(context[0] / WORDS_PER_BLOCK);
+    const links = (blockLinks[block] ??= readLinks({ bits, at: blocks[block] }, WORDS_PER_BLOCK));
+    let list = listAt(links.get(context[0] % WORDS_PER_BLOCK));
     for (let depth = 1; list && depth < context.length; depth++) {
       list = listAt(list.links.get(indexOf(list, context[depth])));
     }

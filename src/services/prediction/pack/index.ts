@@ -71,14 +71,16 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
     return asWritten ?? ids.at(0) ?? idOfUnlisted(word);
   }
 
-  return {
-    ...vocabulary,
-    idsOf,
-    frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]],
-    after(sentence) {
-      const from = Math.max(0, sentence.length - (ORDER - 1));
-      const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
-      return outlookAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids);
-    },
-  };
+  // Every letter of a word asks about the same context.
+  let last: { text: string; outlook: Outlook } | undefined;
+  function after(sentence: readonly string[]): Outlook {
+    const text = sentence.join(' ');
+    if (last?.text === text) return last.outlook;
+    const from = Math.max(0, sentence.length - (ORDER - 1));
+    const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
+    last = { text, outlook: outlookAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids) };
+    return last.outlook;
+  }
+
+  return { ...vocabulary, idsOf, frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]], after };
 }
