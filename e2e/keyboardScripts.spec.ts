@@ -48,7 +48,9 @@ test('Arabic runs right to left under English menus, with digits and a Latin nam
 
   await typeText(page, 'اري');
   await chip(page, 'أريد').click();
-  await page.keyboard.type('25 من Sam');
+  await page.keyboard.type('25 ');
+  await typeText(page, 'من ');
+  await page.keyboard.type('Sam');
   await expectMessage(page, 'أريد 25 من Sam');
   expect(await leftToRight(page)).toBe(['Sam', 'نم', '25', 'ديرأ'].join(' '));
   await expectSpeech(page, ['أريد 25 من', 'ar'], ['Sam', 'en']);

@@ -39,7 +39,7 @@ export async function pressKeys(page: Page, ...names: string[]) {
 export const typeText = (page: Page, text: string) =>
   pressKeys(page, ...[...text].map((letter) => KEY_NAMES[letter] ?? letter.toLowerCase()));
 
-/** Types a message on a physical keyboard, which is quick, and speaks it to the end. */
+/** Types a message on Playwright's US keyboard, which is quick, and speaks it to the end. */
 export async function say(page: Page, text: string) {
   await messageBar(page).waitFor();
   await page.keyboard.type(text);
