@@ -1,4 +1,3 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { memo, useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -51,7 +50,8 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
     async toPng() {
       const growth = PICTURE_SIDE / Math.max(width, height);
       const pixels = { width: Math.round(width * growth), height: Math.round(height * growth) };
-      return fromBase64(await new Promise<string>((resolve) => svg.current!.toDataURL(resolve, pixels)));
+      const base64 = await new Promise<string>((resolve) => svg.current!.toDataURL(resolve, pixels));
+      return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
     },
   }));
 

@@ -41,6 +41,7 @@ function NoteSheet({ id, onClose }: { id: string; onClose(): void }) {
     >
       <TextField
         multiline
+        numberOfLines={note?.drawingKey ? 4 : 10}
         autoFocus
         label={t('shortcuts.notes.text')}
         lang={note?.lang}
