@@ -1,0 +1,5 @@
+import { HelpScreen } from '@/components/help';
+
+export default function HelpRoute() {
+  return <HelpScreen />;
+}

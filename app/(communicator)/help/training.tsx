@@ -1,0 +1,5 @@
+import { BookingScreen } from '@/components/help';
+
+export default function BookingRoute() {
+  return <BookingScreen />;
+}

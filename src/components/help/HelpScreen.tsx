@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Heading, ListRow, RowCard, ScanGroup, Screen, type IconName } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { TUTORIAL_NAMES, type TutorialName } from '@/services/help';
+
+import { useBookings } from './booking/useBookings';
+import { VideoTiles } from './video/VideoTiles';
+
+const ICONS: Record<TutorialName, IconName> = {
+  message: 'keyboardTab',
+  prediction: 'shortcuts',
+  recording: 'record',
+  switch: 'oneSwitch',
+  languages: 'languages',
+};
+
+function Tutorials() {
+  const { t } = useTranslation();
+  const done = useStore(useRuntime().help.tutorialsDone);
+  return (
+    <ScanGroup cue={t('help.sections.tutorials')}>
+      <RowCard>
+        {TUTORIAL_NAMES.map((name) => {
+          const title = t(`help.tutorials.${name}`);
+          return (
+            <ListRow
+              key={name}
+              icon={ICONS[name]}
+              title={title}
+              {...(done.includes(name) && { trailing: 'chosen', label: `${title}, ${t('common.done')}` })}
+              onSelect={() => router.push(`/help/tutorial/${name}`)}
+            />
+          );
+        })}
+      </RowCard>
+    </ScanGroup>
+  );
+}
+
+function Training() {
+  const { t } = useTranslation();
+  const { current } = useBookings();
+  const begun = current && (current.topic !== '' || current.preferredDate !== null);
+  return (
+    <RowCard>
+      <ListRow
+        icon={current?.status === 'failed' ? 'warning' : 'calendar'}
+        title={t('help.booking.title')}
+        detail={begun ? t(`help.statuses.${current.status}`) : t('help.booking.about')}
+        onSelect={() => router.push('/help/training')}
+      />
+    </RowCard>
+  );
+}
+
+export function HelpScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.titles.help')} back="/settings">
+      <Heading>{t('help.sections.tutorials')}</Heading>
+      <Tutorials />
+      <Heading>{t('help.sections.videos')}</Heading>
+      <VideoTiles />
+      <Training />
+    </Screen>
+  );
+}

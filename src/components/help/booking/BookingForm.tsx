@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useFailureText } from '@/components/account/useFailureText';
+import { Button, Callout, Field, Screen, TextField } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { failureOf } from '@/services/api';
+import { MAX_TRAINING_TOPIC } from '@/types/api';
+import type { Booking } from '@/types/training';
+
+import { DatePicker } from './DatePicker';
+import { SentRequests } from './SentRequests';
+
+export function BookingForm({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const { account, help, notices } = useRuntime();
+  const { store, check, change, send } = help.bookings;
+  const sending = useStore(store, (state) => state.sending);
+  const email = useStore(account.store, (state) => (state.userId === null ? null : state.email));
+  const failureText = useFailureText();
+  const [tried, setTried] = useState(false);
+  const failed = booking.status === 'failed';
+
+  const { problems } = check(booking);
+  const errors = {
+    topic:
+      problems.topic === 'tooLong' || problems.topic === 'unstorable'
+        ? t(`phrases.problems.${problems.topic}`, { max: MAX_TRAINING_TOPIC })
+        : problems.topic && t('account.invalid.required'),
+    contact: problems.contact && (booking.contact ? t('account.invalid.badEmail') : t('account.invalid.required')),
+    date: problems.preferredDate && t('help.booking.badDate'),
+  };
+  // A limit shows as soon as it is passed. The rest wait for Send, since the user may not have finished.
+  const fieldOf = (name: keyof typeof errors) => ({
+    label: t(`help.booking.${name}`),
+    error: tried || (name === 'topic' && problems.topic === 'tooLong') ? errors[name] : null,
+  });
+
+  function submit() {
+    setTried(true);
+    // The field itself may be scrolled out of view.
+    const wrong = (['topic', 'contact', 'date'] as const).find((name) => errors[name]);
+    if (wrong) notices.problem(`${fieldOf(wrong).label}\n${errors[wrong]}`);
+    else send().catch((error: unknown) => notices.problem(failureText(failureOf(error))));
+  }
+
+  return (
+    <Screen
+      title={t('help.booking.title')}
+      back="/help"
+      footer={
+        <Button
+          tone="primary"
+          icon="send"
+          label={failed ? t('help.booking.resend') : t('help.booking.send')}
+          busy={sending}
+          onSelect={submit}
+        />
+      }
+    >
+      {failed && <Callout tone="problem" text={t('help.booking.failed')} />}
+      <TextField {...fieldOf('topic')} multiline value={booking.topic} onChange={(topic) => change({ topic })} />
+      {email === null && (
+        <TextField {...fieldOf('contact')} kind="email" value={booking.contact} onChange={(contact) => change({ contact })} />
+      )}
+      <Field {...fieldOf('date')}>
+        <DatePicker
+          label={t('help.booking.date')}
+          value={booking.preferredDate}
+          onChange={(preferredDate) => change({ preferredDate })}
+        />
+      </Field>
+      {email !== null && <Callout icon="account" text={t('help.booking.reply', { email })} />}
+      <SentRequests />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { unsavedDatabase } from '@/db/database';
+import { stringsIn } from '@/i18n';
+import { languageOfLocale } from '@/lib/locales';
+import { createTutorial, watchDeeds, type TutorialName } from '@/services/help';
+import { blankPhrase } from '@/services/phrases';
+import { SETTINGS_KINDS, UNSORTED_ID, type SyncedRecord } from '@/types/records';
+
+import type { Runtime } from './createRuntime';
+import { withHistory } from './parts/history';
+import { withLanguages } from './parts/languages';
+import { withMedia } from './parts/media';
+import { withPhrases } from './parts/phrases';
+import { withPrediction } from './parts/prediction';
+import { withStorage } from './parts/storage';
+import { withTalk } from './parts/talk';
+
+const SPACE = 'practice';
+const SUN = '1F31E';
+
+/** The user's settings, and whatever else the tutorial needs, so that any of its steps can be skipped. */
+async function startingRecords(own: Runtime, name: TutorialName): Promise<SyncedRecord[]> {
+  const { device, i18n, languages, library } = own;
+  const { active, other } = languages.store.getState();
+  const likely = [other, ...device.locales().map(languageOfLocale), 'en', 'es'] as const;
+  const secondaryLang = name === 'languages' ? likely.find((lang) => lang && lang !== active) : other;
+  const records: SyncedRecord[] = [
+    ...SETTINGS_KINDS.map((kind) => library.settings(kind)),
+    ...library.store.getState().substitution.values(),
+    { ...library.settings('profile'), primaryLang: active, secondaryLang: secondaryLang ?? null },
+    { ...library.settings('typing'), clearAfterSpeaking: false },
+  ];
+  if (name !== 'recording') return records;
+  // A browser that is offline may lack the strings of a language that the interface is not in.
+  const t = await stringsIn(i18n, active).catch(() => i18n.t);
+  const phrase = blankPhrase(device.crypto.uuid(), UNSORTED_ID, active, t('phrases.starter.goodMorning'));
+  return [...records, { ...phrase, symbol: SUN }];
+}
+
+/**
+ * A runtime with its own draft, records, history, learned words and media, none of which is kept.
+ * Speech and access stay the user's: there is one voice and one scan, and they must know of each other.
+ */
+async function createPracticeRuntime(own: Runtime, records: readonly SyncedRecord[]): Promise<Runtime> {
+  // A browser may ask the user before it keeps storage, and practice has nothing to keep.
+  const device = { ...own.device, media: { ...own.device.media, keepStorage() {} } };
+  const space = { ...own.space, name: SPACE, db: unsavedDatabase(), durable: false };
+  const storage = await withStorage({ ...own, device }, space);
+  await storage.library.exclusively(async (publish) => publish(records));
+  const parts = await Promise.resolve(withMedia(withLanguages(storage)))
+    .then((base) => withPrediction({ ...base, speech: own.speech }))
+    .then(withHistory)
+    .then(withTalk)
+    .then(withPhrases);
+  await parts.keyboardType.set(own.keyboardType.getState());
+
+  // The layout draws the large message, and the scan reads back the writer in front. Both ask the user's runtime.
+  parts.onClose(parts.talk.large.subscribe(own.talk.showLarge));
+  const talk = { ...parts.talk, bringToFront: own.talk.bringToFront };
+  // "Save as phrase" opens the real editor, for words that turn out to be worth keeping.
+  return { ...own, ...parts, talk, phrases: { ...parts.phrases, offered: own.phrases.offered } };
+}
+
+/** Starts a tutorial. Closing its runtime leaves nothing of it but the tick in Help. */
+export async function startPractice(own: Runtime, name: TutorialName) {
+  const folder = own.device.media.folder(SPACE);
+  // What cannot be removed now, or is left by a crash, goes when the next tutorial closes.
+  const emptyFolder = () => void folder.keys().then(folder.remove).catch(() => undefined);
+
+  const runtime = await createPracticeRuntime(own, await startingRecords(own, name));
+  const tutorial = createTutorial(name);
+  runtime.onClose(watchDeeds(runtime, tutorial.notice));
+  runtime.onClose(() => {
+    emptyFolder();
+    // A take that is cut short by leaving arrives after this.
+    runtime.media.onAdded(emptyFolder);
+  });
+
+  const { tutorialsDone } = own.help;
+  tutorial.store.subscribe(({ step, done }) => {
+    if (step === null && done.includes(true)) void tutorialsDone.set([...new Set([...tutorialsDone.getState(), name])]);
+  });
+  return { runtime, tutorial };
+}
+
+export type Practice = Awaited<ReturnType<typeof startPractice>>;

@@ -1,0 +1,37 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Cancel } from '@/lib/clock';
+import type { Speech } from '@/services/speech';
+import type { Talk } from '@/services/talk';
+import type { Change } from '@/services/talk/writer';
+import type { LanguageTag } from '@/types/enums';
+
+import type { Deed } from './tutorials';
+
+interface Watched {
+  talk: Talk;
+  speech: Speech;
+  languages: { store: Pick<StoreApi<{ active: LanguageTag }>, 'subscribe'> };
+}
+
+function deedOf({ edit, before, after }: Change): Deed | null {
+  if (edit.type === 'undo') return 'undid';
+  if (edit.type === 'chip') return 'picked';
+  if (after.text.length > before.text.length) return 'typed';
+  return after.text === '' && before.text !== '' ? 'cleared' : null;
+}
+
+/** Follows what the user does with these services, by whatever keyboard or access method. */
+export function watchDeeds({ talk, speech, languages }: Watched, notice: (deed: Deed) => void): Cancel {
+  const stops = [
+    talk.writer.onChange((change) => {
+      const deed = deedOf(change);
+      if (deed) notice(deed);
+    }),
+    speech.store.subscribe(({ sounding }) => sounding?.kind === 'message' && notice('spoke')),
+    // With no voice for the language nothing sounds, yet the user has done their part.
+    talk.writer.store.subscribe((now, before) => now.finished && !before.finished && notice('spoke')),
+    languages.store.subscribe((now, before) => now.active !== before.active && notice('toggled')),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

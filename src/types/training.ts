@@ -1,0 +1,10 @@
+/** A request for training, as this device keeps it. */
+export interface Booking {
+  id: string;
+  /** As in 2027-03-15. */
+  preferredDate: string | null;
+  topic: string;
+  /** Once it is sent, where the reply will go. */
+  contact: string;
+  status: 'draft' | 'sent' | 'failed';
+}
