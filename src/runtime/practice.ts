@@ -31,7 +31,7 @@ async function startingRecords(own: Runtime, name: TutorialName): Promise<Synced
   ];
   if (name !== 'recording') return records;
   // A browser that is offline may lack the strings of a language that the interface is not in.
-  const t = await stringsIn(i18n, active).catch(() => i18n.t);
+  const t = await stringsIn(i18n, active).catch(() => i18n.getFixedT(active));
   const phrase = blankPhrase(device.crypto.uuid(), UNSORTED_ID, active, t('phrases.starter.goodMorning'));
   return [...records, { ...phrase, symbol: SUN }];
 }
@@ -64,7 +64,11 @@ async function createPracticeRuntime(own: Runtime, records: readonly SyncedRecor
 export async function startPractice(own: Runtime, name: TutorialName) {
   const folder = own.device.media.folder(SPACE);
   // What cannot be removed now, or is left by a crash, goes when the next tutorial closes.
-  const emptyFolder = () => void folder.keys().then(folder.remove).catch(() => undefined);
+  const emptyFolder = () =>
+    void folder
+      .keys()
+      .then(folder.remove)
+      .catch(() => undefined);
 
   const runtime = await createPracticeRuntime(own, await startingRecords(own, name));
   const tutorial = createTutorial(name);
@@ -77,7 +81,8 @@ export async function startPractice(own: Runtime, name: TutorialName) {
 
   const { tutorialsDone } = own.help;
   tutorial.store.subscribe(({ step, done }) => {
-    if (step === null && done.includes(true)) void tutorialsDone.set([...new Set([...tutorialsDone.getState(), name])]);
+    if (step === null && done.includes(true))
+      void tutorialsDone.set([...new Set([...tutorialsDone.getState(), name])]);
   });
   return { runtime, tutorial };
 }
