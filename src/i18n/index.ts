@@ -1,10 +1,11 @@
 import 'intl-pluralrules';
 
-import { createInstance, type i18n, type TFunction } from 'i18next';
+import { createInstance, type BackendModule, type i18n, type TFunction } from 'i18next';
 
 import type { LanguageTag } from '@/types/enums';
 
 import en from './en';
+import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,12 +13,24 @@ declare module 'i18next' {
   }
 }
 
+const bundled: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: (lang, _namespace, done) =>
+    void Promise.resolve()
+      .then(TRANSLATIONS[lang])
+      .then(({ default: strings }) => done(null, strings))
+      .catch((error: Error) => done(error, false)),
+};
+
 export function createI18n(): i18n {
-  const instance = createInstance();
+  const instance = createInstance().use(bundled);
   void instance.init({
     lng: 'en',
     fallbackLng: 'en',
     resources: { en: { translation: en } },
+    partialBundledLanguages: true,
+    react: { useSuspense: false },
     initAsync: false,
     // React draws strings as text, never as markup.
     interpolation: { escapeValue: false },

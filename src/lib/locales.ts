@@ -26,3 +26,7 @@ export function languageOfLocale(locale: string): LanguageTag | null {
 /** The country in a tag, in lower case. */
 export const regionOfLocale = (locale: string): string | undefined =>
   subtagsOf(locale).find((subtag, index) => index > 0 && subtag.length === 2);
+
+/** The first of a device's preferred languages that Sayleaf has. */
+export const preferredLanguage = (locales: readonly string[]): LanguageTag =>
+  locales.map(languageOfLocale).find(Boolean) ?? 'en';

@@ -1,11 +1,18 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Ground, ScanScope, Screen } from '@/components/ui';
 import { APP_NAME } from '@/lib/appName';
+import { preferredLanguage } from '@/lib/locales';
 import type { Boot, BootProblem } from '@/runtime/boot';
+import { useShell } from '@/runtime/context';
 
 export function BootProblemScreen({ problem, boot }: { problem: BootProblem; boot: Boot }) {
   const { t } = useTranslation();
+  const { device, i18n } = useShell();
+  // The user's own choice of language is in the database that will not open.
+  useEffect(() => void i18n.changeLanguage(preferredLanguage(device.locales())), [device, i18n]);
+
   const waiting = problem === 'elsewhere';
   return (
     <ScanScope>

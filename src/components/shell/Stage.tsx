@@ -19,13 +19,13 @@ import type { LanguageTag } from '@/types/enums';
 /** The window in the interface's language and direction, clear of the system's bars and keyboard. */
 export function Stage({ children }: { children: ReactNode }) {
   const { colors, dark } = useTheme();
-  const lang = useTranslation().i18n.language as LanguageTag;
+  const lang = useTranslation().i18n.resolvedLanguage as LanguageTag;
   return (
     <InterfaceLangContext value={lang}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <KeyboardAvoidingView behavior="padding" style={[flex.fill, { backgroundColor: colors.ground }]}>
         <SafeAreaView style={flex.fill}>
-          <Directional direction={LANGUAGES[lang].direction} style={flex.fill}>
+          <Directional {...{ lang }} direction={LANGUAGES[lang].direction} style={flex.fill}>
             {children}
           </Directional>
         </SafeAreaView>

@@ -16,13 +16,29 @@ export function Title({ children, centered, lang }: Props) {
   const [box, onLayout] = useBox();
   const { fontSize: largest } = useTextStyle({ preset: 'title' });
   const sizeOn = (maxLines: number) =>
-    box ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines }) : largest;
+    box
+      ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines })
+      : largest;
   const size = Math.max(sizeOn(1), Math.min(sizeOn(3), largest * 0.72));
   return (
     <View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
       <View style={styles.stroke}>
-        {!plain && <View style={[styles.marker, { backgroundColor: colors.marker, height: size * 0.36, bottom: size * 0.14 }]} />}
-        <Text role="heading" preset="title" size={size} lang={lang} align={centered ? 'center' : 'start'}>
+        {!plain && (
+          <View
+            style={[
+              styles.marker,
+              { backgroundColor: colors.marker, height: size * 0.36, bottom: size * 0.14 },
+            ]}
+          />
+        )}
+        <Text
+          role="heading"
+          {...{ 'aria-level': 1 }}
+          preset="title"
+          size={size}
+          lang={lang}
+          align={centered ? 'center' : 'start'}
+        >
           {children}
         </Text>
       </View>
