@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { toKatakana } from '@/lib/text';
 
 import { wordsBefore } from './caret';
-import { oncePerLexicon, type Lexicon } from './lexicon';
+import { oncePerLexicon } from './lexicon';
 import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
 import { AFTER_SYLLABLE } from './pack/format';
 import { walkKana, walkPinyin } from './readings';
@@ -14,6 +14,8 @@ const LONGEST_READING = 40;
 const PHRASES_KEPT = 2;
 /** A second way to read a phrase is worth a chip only if it is at least this likely beside the first. */
 const RUNNER_UP = 0.05;
+/** A phrase is given up once a next word this likely could not make it the runner-up. */
+const LIKELIEST_NEXT = 0.3;
 const MOST_COMPLETIONS = 8;
 /** How much less likely a word is when only its beginning has been typed. */
 const COMPLETION = 0.3;
@@ -24,24 +26,40 @@ interface Phrase {
   score: number;
 }
 
-type WordsBetween = (ranker: Ranker, start: number, end: number, count: number) => Ranked[];
+/** The words inside a reading, by the letters at which they start and end. */
+interface Lattice {
+  length: number;
+  endsFrom(start: number): number[];
+  wordsBetween(ranker: Ranker, start: number, end: number, count: number): Ranked[];
+}
 
 /** The likeliest runs of several words that use the whole reading. */
-function phrasesFor(model: Model, context: string[], length: number, wordsBetween: WordsBetween): Ranked[] {
+function phrasesFor(model: Model, context: string[], { length, endsFrom, wordsBetween }: Lattice): Ranked[] {
   const endingAt = Array.from({ length: length + 1 }, (): Phrase[] => []);
   const bestAt = (end: number) => endingAt[end].sort(byScore).slice(0, PHRASES_KEPT);
+  const leads: boolean[] = [];
+  const leadsToTheEnd = (at: number): boolean =>
+    (leads[at] ??= at === length || endsFrom(at).some(leadsToTheEnd));
   endingAt[0].push({ words: [], reading: '', score: 1 });
   for (let start = 0; start < length; start++) {
     for (const { words, reading, score } of bestAt(start)) {
-      const ranker = rankAfter(model, [...context, ...words]);
-      for (let end = start + 1; end <= length; end++) {
+      if (score * LIKELIEST_NEXT < RUNNER_UP * (bestAt(length).at(0)?.score ?? 0)) continue;
+      let ranker: Ranker | undefined;
+      for (const end of endsFrom(start).filter(leadsToTheEnd)) {
+        ranker ??= rankAfter(model, [...context, ...words]);
         for (const next of wordsBetween(ranker, start, end, PHRASES_KEPT)) {
-          endingAt[end].push({ words: [...words, next.word], reading: reading + next.reading, score: score * next.score });
+          endingAt[end].push({
+            words: [...words, next.word],
+            reading: reading + next.reading,
+            score: score * next.score,
+          });
         }
       }
     }
   }
-  return bestAt(length).filter(({ score }, _, [best]) => score >= RUNNER_UP * best.score).map(({ words, ...phrase }) => ({ ...phrase, word: words.join('') }));
+  return bestAt(length)
+    .filter(({ score }, _, [best]) => score >= RUNNER_UP * best.score)
+    .map(({ words, ...phrase }) => ({ ...phrase, word: words.join('') }));
 }
 
 type ReadingQuery = Query & { reading: string | Presses };
@@ -59,11 +77,19 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const kana = isKana && typeof reading === 'string' ? reading : '';
   const walk = isKana ? walkKana : walkPinyin;
   const reachFrom = steps.map((_, start) => oncePerLexicon((lexicon) => walk(lexicon, steps.slice(start))));
-  const wordsBetween: WordsBetween = (ranker, start, end, most) => {
-    const search = (lexicon: Lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [];
-    if (search(learned).length === 0 && (!pack || search(pack).length === 0)) return [];
-    return ranker.best(search, most, agreementWith(kana.slice(start, end), lang));
-  };
+  const endsFrom = (start: number) => [
+    ...new Set(
+      (pack ? [pack, learned] : [learned]).flatMap((lexicon) =>
+        reachFrom[start](lexicon).whole.flatMap((spans, used) => (spans.length > 0 ? start + used : [])),
+      ),
+    ),
+  ];
+  const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most) =>
+    ranker.best(
+      (lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [],
+      most,
+      agreementWith(kana.slice(start, end), lang),
+    );
 
   const context = wordsBefore(model, query.before);
   const ranker = rankAfter(model, context);
@@ -72,7 +98,7 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
     .map(({ word, score }) => ({ word, score: score * COMPLETION }));
   const entire = [
     ...wordsBetween(ranker, 0, length, count),
-    ...phrasesFor(model, context, length, wordsBetween),
+    ...phrasesFor(model, context, { length, endsFrom, wordsBetween }),
     ...completions,
   ].sort(byScore);
   // Any word can be written in kana, so a name that no pack knows is never out of reach.
