@@ -9,6 +9,10 @@ import { paceOf, withPace, withVolume } from '@/services/access';
 import { space } from '@/theme';
 import type { AccessOptions } from '@/types/records';
 
+const PACES = ['slower', 'faster'] as const;
+const VOLUMES = ['quieter', 'louder'] as const;
+const ICONS = { slower: 'wait', faster: 'speed', quieter: 'sample', louder: 'speak' } as const;
+
 /** What a tiring user needs at once and without a PIN. */
 export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
   const { t } = useTranslation();
@@ -30,38 +34,29 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
     disabled: mode !== 'all',
     style: short ? styles.low : styles.narrow,
   } as const;
+  const adjuster = (change: keyof typeof ICONS, changes: Partial<AccessOptions>) => (
+    <Button
+      {...tool}
+      key={change}
+      stays
+      icon={ICONS[change]}
+      label={t(`access.tools.${change}`)}
+      onSelect={() => adjust(changes)}
+    />
+  );
   const firstSide = (
     <>
       {listening && (
         <Button {...tool} icon="listen" label={t('access.tools.read')} onSelect={access.readBack} />
       )}
-      {paceOf(options) &&
-        (['slower', 'faster'] as const).map((change) => (
-          <Button
-            {...tool}
-            key={change}
-            stays
-            icon={ICONS[change]}
-            label={t(`access.tools.${change}`)}
-            onSelect={() => adjust(withPace(options, change))}
-          />
-        ))}
+      {paceOf(options) && PACES.map((change) => adjuster(change, withPace(options, change)))}
       <Button {...tool} icon="rest" label={t('access.tools.rest')} onSelect={access.selector.rest} />
     </>
   );
   const secondSide = (
     <>
       <Button {...tool} icon="text" label={t('access.tools.spell')} onSelect={access.spellWord} />
-      {(['quieter', 'louder'] as const).map((change) => (
-        <Button
-          {...tool}
-          key={change}
-          stays
-          icon={ICONS[change]}
-          label={t(`access.tools.${change}`)}
-          onSelect={() => adjust(withVolume(options, change))}
-        />
-      ))}
+      {VOLUMES.map((change) => adjuster(change, withVolume(options, change)))}
     </>
   );
   return (
@@ -80,8 +75,6 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
     </ScanGroup>
   );
 }
-
-const ICONS = { slower: 'wait', faster: 'speed', quieter: 'sample', louder: 'speak' } as const;
 
 const styles = StyleSheet.create({
   tools: { flex: 1, gap: space.xs },

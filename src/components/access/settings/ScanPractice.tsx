@@ -40,7 +40,7 @@ function LastPress({ selector }: { selector: Selector }) {
 }
 
 /** The live test. It runs by itself unless the switches, or Space and Enter, are needed to get about. */
-export function ScanPractice({ draft }: DraftProps) {
+export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }) {
   const { t } = useTranslation();
   const { clock, notices } = useShell();
   const [started, setStarted] = useState(false);
@@ -72,6 +72,7 @@ export function ScanPractice({ draft }: DraftProps) {
     if (face !== STAR) return;
     notices.done(t('access.practice.done'));
     setStarted(false);
+    onStar?.();
   }
 
   return (
