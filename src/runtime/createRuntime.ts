@@ -1,3 +1,4 @@
+import { followInterfaceLanguage } from './interfaceLanguage';
 import { withAccess } from './parts/access';
 import { withAccount } from './parts/account';
 import { withHelp } from './parts/help';
@@ -18,6 +19,7 @@ import type { Shell } from './shell';
 export const createRuntime = (shell: Shell, space: Space) =>
   withStorage(shell, space)
     .then(withLanguages)
+    .then(followInterfaceLanguage)
     .then(withMedia)
     .then(withSpeech)
     .then(withPrediction)

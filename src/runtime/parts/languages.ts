@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { preferredLanguage } from '@/lib/locales';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
@@ -15,33 +14,8 @@ interface LanguagePair {
   other: LanguageTag | null;
 }
 
-/** A fresh install starts in the device's language, so that one tap is enough to talk in it. */
-async function adoptDeviceLanguage({ device, library }: WithStorage) {
-  const primaryLang = preferredLanguage(device.locales());
-  if (library.store.getState().profile.size > 0 || primaryLang === library.settings('profile').primaryLang)
-    return;
-  await library.saveSettings('profile', { primaryLang }, { keepStamp: true });
-}
-
-/** The interface is in the primary language, unless another one has been chosen for it on this device. */
-async function followInterfaceLanguage({ i18n, library, local }: WithStorage) {
-  const chosen = local.define('interfaceLang', languageTag.nullable(), null);
-  let shown = i18n.language;
-  async function show() {
-    const lang = chosen.getState() ?? library.settings('profile').primaryLang;
-    if (lang !== shown) await i18n.changeLanguage((shown = lang));
-  }
-  chosen.subscribe(show);
-  library.store.subscribe(show);
-  await show();
-  return chosen;
-}
-
-export async function withLanguages(base: WithStorage) {
+export function withLanguages(base: WithStorage) {
   const { library, local } = base;
-  const onboarded = local.define('onboarded', z.boolean(), false);
-  if (!onboarded.getState()) await adoptDeviceLanguage(base).catch(base.reportStorageFailure);
-
   // It belongs to the device, so that toggling never overrides a supporter's edit of the profile.
   const slot = local.define('activeLang', z.enum(['primary', 'secondary']), 'primary');
 
@@ -61,9 +35,10 @@ export async function withLanguages(base: WithStorage) {
   const languages = {
     store,
     toggle: () => void slot.set(slot.getState() === 'primary' ? 'secondary' : 'primary'),
-    interfaceLang: await followInterfaceLanguage(base),
+    /** Null follows the primary language. */
+    interfaceLang: local.define('interfaceLang', languageTag.nullable(), null),
   };
-  return { ...base, languages, onboarded };
+  return { ...base, languages, onboarded: local.define('onboarded', z.boolean(), false) };
 }
 
-export type WithLanguages = Awaited<ReturnType<typeof withLanguages>>;
+export type WithLanguages = ReturnType<typeof withLanguages>;
