@@ -22,6 +22,14 @@ export function withPrediction(base: WithSpeech) {
   base.onClose(languages.store.subscribe(loadChosen));
   // A browser fetches a pack when it is first chosen, which may be while it is offline.
   base.onClose(device.online.subscribe((online) => online && loadChosen()));
+  base.onClose(
+    prediction.store.subscribe(({ packs }, before) => {
+      const { active } = languages.store.getState();
+      if (packs[active] === 'failed' && before.packs[active] !== 'failed') {
+        base.notices.problem(base.i18n.t('words.packFailed'));
+      }
+    }),
+  );
 
   return { ...base, prediction };
 }

@@ -150,13 +150,31 @@ describe('loading', () => {
     ['is cut short', async () => (await shippedPack('en')).subarray(0, 500_000)],
   ])('a pack that %s leaves the own words, and is tried again', async (_, bad) => {
     const reads = [bad, shippedPack];
-    const { store, learn, chips, use } = await testPrediction(['en'], { readPack: (lang) => reads.shift()(lang) });
+    const { store, learn, chips, use } = await testPrediction(['en'], {
+      readPack: (lang) => reads.shift()(lang),
+    });
     await learn('Ring Zorba', 'en');
     expect(store.getState().packs).toEqual({ en: 'failed' });
     expect(chips('Ring ')[0]).toBe('Zorba');
     await use(['en']);
     expect(store.getState().packs).toEqual({ en: 'ready' });
     expect(chips('')).toContain('I');
+  });
+
+  test('the user is told of a pack that failed, and it loads once there is a connection', async () => {
+    const { device, clock, close } = await startRuntime();
+    await close();
+    device.readAsset = () => Promise.reject(new Error('offline'));
+    const { prediction, notices } = await startRuntime({ device, clock });
+    expect(notices.store.getState().latest).toEqual({
+      tone: 'problem',
+      text: expect.stringContaining('suggestions'),
+    });
+    const file = await shippedPack('en');
+    device.readAsset = async () => file;
+    device.online.set(true);
+    await settle();
+    expect(prediction.store.getState().packs).toEqual({ en: 'ready' });
   });
 
   test('the app starts without waiting for a pack, and reads only the chosen one', async () => {
