@@ -9,7 +9,7 @@ import { button, expect, openSettings, test } from './support/test';
 
 const TOPIC = 'What would you like help with?';
 
-const twelfth = (page: Page) => page.getByRole('radio', { name: / 12 / });
+const twelfth = (page: Page) => page.getByRole('radio', { name: /\b12\b/ });
 const confirmation = (page: Page) => page.getByRole('heading', { name: 'Request sent' });
 const isTraining = (url: URL) => url.pathname === '/training';
 const nextAnswer = (page: Page) =>

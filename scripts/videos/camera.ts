@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Request } from '@playwright/test';
 
 import { pass } from '../../e2e/support/switch';
 import { draw, touchMark } from './marks';
@@ -15,6 +15,11 @@ const MOST_LOOKS = 200;
 /** Takes stills of a page whose time has been stopped, so that a busy machine gives the same video. */
 export function createCamera(page: Page) {
   const shots: Shot[] = [];
+  // A symbol or a font that is still on its way would be missing from the picture.
+  const loading = new Set<Request>();
+  page.on('request', (request) => loading.add(request));
+  page.on('requestfinished', (request) => loading.delete(request));
+  page.on('requestfailed', (request) => loading.delete(request));
 
   /** A picture of the page once `sign` shows and nothing changes any more. */
   async function settled(sign?: Locator) {
@@ -22,10 +27,10 @@ export function createCamera(page: Page) {
     let last: Buffer | undefined;
     for (let look = 0; look < MOST_LOOKS; look++) {
       await pass(page, 1);
-      const shown = (await sign?.isVisible()) ?? true;
+      const ready = loading.size === 0 && ((await sign?.isVisible()) ?? true);
       const picture = await page.screenshot({ animations: 'disabled' });
-      if (last?.equals(picture)) return picture;
-      last = shown ? picture : undefined;
+      if (ready && last?.equals(picture)) return picture;
+      last = ready ? picture : undefined;
     }
     throw new Error(`The page never settled on ${String(sign ?? 'a picture')}`);
   }

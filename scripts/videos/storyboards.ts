@@ -92,7 +92,7 @@ const phrases: Storyboard<'phrases'> = {
   async tiles(camera) {
     await camera.touch(button(camera.page, 'Food'), 2);
     await camera.touch(button(camera.page, 'A cup of tea, please'), 2);
-    await hear(camera, 195, 240);
+    await hear(camera, 195, 136);
   },
   add: (camera) => touchEach(camera, 'Edit', 'Add'),
   async write({ page, shoot, touch }) {
@@ -139,7 +139,7 @@ const scanning: Storyboard<'scanning'> = {
 
 const appearance: Storyboard<'appearance'> = {
   async openAppearance(camera) {
-    await camera.page.keyboard.type('Good morning');
+    await camera.page.keyboard.type('Good morning, ');
     await camera.touch(tab(camera, 'Settings'));
     await touchEach(camera, 'Appearance');
   },

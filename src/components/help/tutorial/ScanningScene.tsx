@@ -9,7 +9,6 @@ import { ScanPractice } from '@/components/access/settings/ScanPractice';
 import { SwitchMapping } from '@/components/access/settings/SwitchMapping';
 import { useAccessDraft, type AccessDraft } from '@/components/access/settings/useAccessDraft';
 import { Callout, RowCard } from '@/components/ui';
-import { useShell } from '@/runtime/context';
 import { paceOf } from '@/services/access';
 import type { Deed, StepName } from '@/services/help';
 import { size, space } from '@/theme';
@@ -20,7 +19,6 @@ import type { SceneProps } from './scenes';
 /** The scanning settings, a part at a time. Nothing here applies the draft, so the user's method stays. */
 export function ScanningScene({ tutorial }: SceneProps) {
   const { t } = useTranslation();
-  const { notices } = useShell();
   const draft = useAccessDraft();
   const scroller = useRef<ScrollView>(null);
   const { step, done } = useStore(tutorial.store);
@@ -35,15 +33,6 @@ export function ScanningScene({ tutorial }: SceneProps) {
     if (needless) tutorial.skip();
     else scroller.current?.scrollToEnd({ animated: false });
   }, [needless, step, tutorial]);
-
-  // The practice area reports the star only to the user.
-  useEffect(
-    () =>
-      notices.store.subscribe(
-        ({ latest }) => latest?.text === t('access.practice.done') && tutorial.notice('pickedStar'),
-      ),
-    [notices, t, tutorial],
-  );
 
   const noticing = (deed: Deed): AccessDraft => ({
     ...draft,
@@ -67,7 +56,7 @@ export function ScanningScene({ tutorial }: SceneProps) {
           <NumberRow draft={noticing('changedPace')} name={time} title={t(`access.numbers.${time}`)} />
         </RowCard>
       )}
-      {reached('star') && <ScanPractice draft={draft} />}
+      {reached('star') && <ScanPractice draft={draft} onStar={() => tutorial.notice('pickedStar')} />}
     </ScrollView>
   );
 }

@@ -26,6 +26,11 @@ function Picture({ player }: Pick<ReturnType<typeof usePlayback>, 'player'>) {
     <View style={styles.room} onLayout={onLayout}>
       <View style={[styles.bezel, { backgroundColor: colors.softInk, boxShadow: shadow.paper }]}>
         <View style={[styles.glass, { backgroundColor }]}>
+          {!shown && (
+            <View style={StyleSheet.absoluteFill}>
+              <Loading />
+            </View>
+          )}
           <View aria-hidden>
             <VideoView
               player={player}
@@ -38,11 +43,6 @@ function Picture({ player }: Pick<ReturnType<typeof usePlayback>, 'player'>) {
               style={{ height, width: height * SHAPE }}
             />
           </View>
-          {!shown && (
-            <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
-              <Loading />
-            </View>
-          )}
         </View>
       </View>
     </View>
@@ -93,7 +93,12 @@ export function Player({ name, onFailure }: { name: VideoName; onFailure(): void
 
 const styles = StyleSheet.create({
   room: { flex: 2, minHeight: size.target * 5, alignItems: 'center', justifyContent: 'center' },
-  bezel: { position: 'absolute', padding: BEZEL, borderRadius: corner.card + space.xs, pointerEvents: 'none' },
+  bezel: {
+    position: 'absolute',
+    padding: BEZEL,
+    borderRadius: corner.card + space.xs,
+    pointerEvents: 'none',
+  },
   glass: { borderRadius: corner.control, overflow: 'hidden' },
   sideBySide: { flexDirection: 'row' },
   beside: { flex: 2, justifyContent: 'center' },
