@@ -9,6 +9,8 @@ import { button, expect, openSettings } from './support/test';
 import { chooseFile, sampleBank } from './support/transfer';
 import { spokenTexts } from './support/voices';
 
+const REFRESH_MS = 10_000;
+
 const stored = (page: Page) =>
   page.evaluate(async () => ({
     names: [...Object.keys(localStorage), ...Object.keys(sessionStorage)],
@@ -73,6 +75,7 @@ test('remote scanning reaches the device as a trial, never starts for the suppor
   test.slow();
   const account = await accountWithFood(device);
   await device.clock.install();
+  await supporter.clock.install();
   await onboard(device);
   await signIn(device, account);
 
@@ -95,6 +98,7 @@ test('remote scanning reaches the device as a trial, never starts for the suppor
   await expect(device.getByText('Keep these settings?')).toBeHidden();
   await button(device, 'Back').click();
   await syncNow(device);
+  await supporter.clock.fastForward(REFRESH_MS);
   await expect(supporter.getByText('the old ones are back')).toBeVisible();
   await expect(supporter.getByRole('switch', { name: 'Scanning' })).not.toBeChecked();
 });
@@ -127,6 +131,7 @@ test('a failed save and a 401 both keep the form, and signing out leaves nothing
   supporter: page,
 }) => {
   const account = await accountWithFood(page);
+  await page.clock.install();
   const signedIn = page.waitForResponse(/\/auth\/login$/);
   await manage(page, account);
   const login = await signedIn;
@@ -140,11 +145,14 @@ test('a failed save and a 401 both keep the form, and signing out leaves nothing
   await expect(button(page, 'Could not sync')).toBeVisible();
   await button(page, 'Some water').click();
   await button(page, 'Keep editing').click();
+  await field(page, 'What it says').press('Escape');
+  await button(page, 'Keep editing').click();
   await expect(field(page, 'What it says')).toHaveValue('Tea with honey');
 
   const headers = { Authorization: `Bearer ${(await login.json()).token}` };
   await page.request.post(login.url().replace(/login$/, 'logout'), { headers, failOnStatusCode: true });
   await page.unrouteAll();
+  await page.clock.fastForward(REFRESH_MS);
   await expect(page.getByText('You were signed out')).toBeVisible();
   await submitCredentials(page, account);
   await expect(field(page, 'What it says')).toHaveValue('Tea with honey');

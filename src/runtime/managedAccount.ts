@@ -46,8 +46,11 @@ export function openManagedAccount(
   const { media, lookForAwaited } = createRemoteShelf(connection, ({ bytes, type }) =>
     addressOf(new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
   );
-  const { library, changesQuery } = createRemoteLibrary(connection, lookForAwaited);
+  const records = createRemoteLibrary(connection, lookForAwaited);
   const incoming = createLongJob<Outcome>();
+
+  /** Whether leaving now would cut a save or an import short. */
+  const isBusy = () => records.savesUnderWay.getState() > 0 || incoming.store.getState().progress !== null;
 
   function close() {
     incoming.cancel();
@@ -58,7 +61,7 @@ export function openManagedAccount(
     queries.clear();
   }
 
-  return { accountId, email, library, media, queries, changesQuery, incoming, expired, ask, resume, close };
+  return { ...records, accountId, email, media, queries, incoming, expired, ask, isBusy, resume, close };
 }
 
 export type ManagedAccount = ReturnType<typeof openManagedAccount>;

@@ -163,3 +163,16 @@ test('signing out revokes its own token alone, frees the files and signs the oth
   await queries.query(changesQuery).catch(() => undefined);
   expect([supporter, otherTab].map(({ store }) => store.getState().account)).toEqual([null, null]);
 });
+
+test('it opens in the first of the browser’s languages that Sayleaf has, and opens no database', async () => {
+  const clock = fakeClock();
+  const device = { ...fakeDevice(clock), locales: () => ['is-IS', 'sv-SE', 'en'] };
+  const databases = vi.spyOn(device.sqlite, 'open');
+  const shell = createShell({ clock, device, api: server.api });
+  const supporter = createSupporter(shell);
+  await supporter.open();
+  await supporter.signIn(await server.signUp());
+  await supporter.store.getState().account!.library.saveSettings('profile', { primaryLang: 'ar' });
+  expect(shell.i18n.language).toBe('sv');
+  expect(databases).not.toHaveBeenCalled();
+});

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { languageOfLocale } from '@/lib/locales';
+import { preferredLanguage } from '@/lib/locales';
 import { createSignIns } from '@/services/manage';
 import type { SignInReply } from '@/types/api';
 
@@ -35,7 +35,7 @@ export function createSupporter(shell: Shell) {
   return {
     store,
     async open() {
-      await i18n.changeLanguage(device.locales().map(languageOfLocale).find(Boolean) ?? 'en');
+      await i18n.changeLanguage(preferredLanguage(device.locales()));
       await showStored();
     },
     close: () => show(null),

@@ -81,7 +81,7 @@ function Setback({
 export function Frame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { notices } = useShell();
-  const { changesQuery, incoming } = useManaging().account;
+  const { changesQuery, isBusy } = useManaging().account;
   const { navigation: beside } = useRoom();
   const adviceOn = useAdvice();
   const pathname = usePathname();
@@ -91,10 +91,7 @@ export function Frame({ children }: { children: ReactNode }) {
     refetchOnReconnect: true,
   });
 
-  useBrowserExit(
-    () => incoming.store.getState().progress !== null,
-    () => notices.problem(t('transfer.keepOpen')),
-  );
+  useBrowserExit(isBusy, () => notices.problem(t('transfer.keepOpen')));
 
   return (
     <View style={[flex.fill, beside && styles.beside]}>

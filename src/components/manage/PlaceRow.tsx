@@ -23,7 +23,10 @@ export function PlaceRow({ leading, count, outlined, preset = 'strong', ...contr
       }
     : { backgroundColor: colors.paper, borderColor: outlined ? colors.outline : colors.paper };
   return (
-    <Selectable {...control} style={[styles.row, { borderWidth: outlineWidth }, paint]}>
+    <Selectable
+      {...control}
+      style={[styles.row, outlined && styles.close, { borderWidth: outlineWidth }, paint]}
+    >
       {leading}
       <Text preset={preset} style={flex.fill}>
         {control.label}
@@ -44,7 +47,8 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
-    gap: space.sm,
+    gap: space.md,
     borderRadius: corner.control,
   },
+  close: { gap: space.sm },
 });

@@ -12,9 +12,9 @@ export function useSignOut() {
   const label = t('account.signOut');
 
   async function onSelect() {
-    const importing = account.incoming.store.getState().progress !== null;
-    const question = { title: t('transfer.import.title'), body: t('transfer.keepOpen'), label };
-    if (!importing || (await dialogs.confirm({ ...question, tone: 'danger' }))) await leaveForm(signOut);
+    const question = { title: t('account.status.syncing'), body: t('transfer.keepOpen'), label };
+    if (!account.isBusy() || (await dialogs.confirm({ ...question, tone: 'danger' })))
+      await leaveForm(signOut);
   }
 
   return { icon: 'signOut', label, onSelect } as const;

@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useShell } from '@/runtime/context';
 
@@ -12,7 +13,7 @@ const ICONS = { idle: 'synced', syncing: 'sync', error: 'offline' } as const;
 export function useSyncStatus() {
   const { t } = useTranslation();
   const { notices } = useShell();
-  const { changesQuery, queries } = useManaging().account;
+  const { changesQuery, queries, savesUnderWay } = useManaging().account;
   const adviceOn = useAdvice();
   const { isError, isPending } = useQuery({ ...changesQuery, enabled: false });
   // The regular refresh goes unseen. One that was asked for shows, as a save does.
@@ -21,6 +22,7 @@ export function useSyncStatus() {
     retry: false,
     onError: (error) => notices.problem(adviceOn(error) ?? t('account.status.error')),
   });
-  const status = useIsMutating() > 0 || isPending ? 'syncing' : isError ? 'error' : 'idle';
+  const underWay = useIsMutating() + useStore(savesUnderWay);
+  const status = underWay > 0 || isPending ? 'syncing' : isError ? 'error' : 'idle';
   return { icon: ICONS[status], label: t(`account.status.${status}`), onSelect: () => refresh() };
 }

@@ -69,7 +69,8 @@ export function ImportScreen({
       const destination = { library, media, personal, device: { ...device, files } };
       return bringIn(file, destination, { ...steps, wantsOlderSettings });
     });
-    if (incoming && !watching.current) notices.done(t('transfer.report.waiting'));
+    const cancelled = job.store.getState().stoppage === 'cancelled';
+    if (incoming && !watching.current && !cancelled) notices.done(t('transfer.report.waiting'));
   }
 
   const categories = result?.kind === 'imported' ? result.report.categories : [];

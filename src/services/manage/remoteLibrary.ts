@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { createQueue } from '@/lib/queue';
 import { recordKey } from '@/lib/recordKey';
 import { apiError, pushBatches } from '@/services/api';
@@ -71,15 +73,24 @@ export function createRemoteLibrary(
     queryKey: ['changes'],
     async queryFn() {
       await held.exclusively(pull);
+      // The records are in already: this only marks them as loaded.
       await held.load(async () => []);
       onPulled();
       return position;
     },
   };
 
-  // Each save starts from the server's copy, so it changes its own fields and undoes nobody else's.
   const inTurn = createQueue();
-  const onLatest = (save: () => Promise<void>) => inTurn(() => queries.query(changesQuery).then(save));
+  const savesUnderWay = createStore(() => 0);
+
+  /** Each save starts from the server's copy, so it changes its own fields and undoes nobody else's. */
+  function onLatest(save: () => Promise<void>) {
+    savesUnderWay.setState((count) => count + 1);
+    return inTurn(() => queries.query(changesQuery).then(save)).finally(() =>
+      savesUnderWay.setState((count) => count - 1),
+    );
+  }
+
   const library: Library = {
     ...held,
     save: async (changes, options) => {
@@ -88,5 +99,5 @@ export function createRemoteLibrary(
     saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
   };
 
-  return { library, changesQuery };
+  return { library, changesQuery, savesUnderWay };
 }

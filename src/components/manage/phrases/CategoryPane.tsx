@@ -22,23 +22,27 @@ interface Props {
   query: string;
   onQuery(query: string): void;
   openId?: string;
+  /** A new phrase, whose page is turned to. */
+  addedId?: string;
   /** Puts a form in the panel, or empties it, without a question. */
   onOpen(subject: Subject | null): void;
 }
 
 /** The communicator's own tile size is for their screen, not this one. */
-const TILE_WIDTH = 170;
+const TILE_WIDTH = 156;
 const SEARCH_WIDTH = 200;
 /** The title, the search and a button fit on one line. */
 const ONE_LINE_WIDTH = 540;
+/** In a narrower window the category's name needs its whole line. */
+const PHONE_WIDTH = 480;
 
 /** The tiles of one category, or of a search through them all, and the tools that work on them. */
-export function CategoryPane({ section, title, query, onQuery, openId, onOpen }: Props) {
+export function CategoryPane({ section, title, query, onQuery, openId, addedId, onOpen }: Props) {
   const { t } = useTranslation();
   const { uuid } = useShell().device.crypto;
   const { leaveForm } = useManaging();
   const { primaryLang } = useSettings('profile');
-  const { short } = useWindowShape();
+  const { short, width } = useWindowShape();
   const board = useBoard();
   const [box, onLayout] = useBox();
   const [find] = useState(createPhraseSearch);
@@ -55,6 +59,9 @@ export function CategoryPane({ section, title, query, onQuery, openId, onOpen }:
     arranging.turn(true);
   }
 
+  const added = phrases.findIndex(({ id }) => id === addedId);
+  const addList = { label: t('manage.list.title'), onSelect: () => open({ kind: 'list', id: section.id }) };
+  const phone = width < PHONE_WIDTH;
   const oneLine = (box?.width ?? 0) >= ONE_LINE_WIDTH;
   const search = (
     <TextField
@@ -79,12 +86,7 @@ export function CategoryPane({ section, title, query, onQuery, openId, onOpen }:
             onSelect={() => arranging.turn(false)}
           />
         ) : (
-          <Button
-            icon="add"
-            label={t('manage.list.title')}
-            style={styles.action}
-            onSelect={() => open({ kind: 'list', id: section.id })}
-          />
+          !phone && <Button {...addList} icon="add" style={styles.action} />
         )}
       </Row>
       {!oneLine && search}
@@ -94,7 +96,8 @@ export function CategoryPane({ section, title, query, onQuery, openId, onOpen }:
             listKey={query}
             items={phrases}
             idealWidth={TILE_WIDTH}
-            {...arranging.grid}
+            start={added}
+            {...(arranging.on ? arranging.grid : { follow: added })}
             renderTile={(phrase, tile) => (
               <PhraseTile
                 key={phrase.id}
@@ -124,6 +127,7 @@ export function CategoryPane({ section, title, query, onQuery, openId, onOpen }:
             label={t('phrases.editor.newPhrase')}
             onSelect={() => open(blankPhrase(uuid(), section.id, primaryLang))}
           />
+          {phone && <Button {...addList} shape="stacked" icon="list" />}
           <Button
             shape="stacked"
             icon="swipes"

@@ -14,8 +14,14 @@ import { MAX_PHRASE_TEXT } from '@/types/records';
 
 const LINES_IN_VIEW = 10;
 
+interface Props extends EditorHost {
+  /** The category to offer first. */
+  into: string;
+  onAdded(categoryId: string, firstId: string): void;
+}
+
 /** Adds a phrase for each line of a list. */
-export function ListEditor({ into, ...host }: EditorHost & { into: string }) {
+export function ListEditor({ into, onAdded, ...host }: Props) {
   const { t } = useTranslation();
   const { device, notices } = useShell();
   const { library } = useWorkspace();
@@ -45,7 +51,12 @@ export function ListEditor({ into, ...host }: EditorHost & { into: string }) {
       ids.set(text, id);
       return { kind: 'phrase', id, fields: { categoryId, text, lang, order: orderAt(index) } };
     });
-    return attempt(() => library.save(changes));
+    if (changes.length === 0) return true;
+    return attempt(async () => {
+      await library.save(changes);
+      notices.done(t('transfer.report.added', { count: changes.length }));
+      onAdded(categoryId, changes[0].id);
+    });
   }
 
   return (

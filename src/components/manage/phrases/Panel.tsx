@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +8,8 @@ import type { EditorHost } from '@/components/phrases/editor/EditorFrame';
 import { PhraseEditor } from '@/components/phrases/editor/PhraseEditor';
 import { useBoardEdits } from '@/components/phrases/useBoardEdits';
 import { Button, flex, Heading } from '@/components/ui';
-import { useWorkspace } from '@/runtime/context';
+import { useDismissal } from '@/components/ui/useDismissal';
+import { useShell, useWorkspace } from '@/runtime/context';
 import { space } from '@/theme';
 import type { Category, Phrase } from '@/types/records';
 
@@ -21,12 +23,14 @@ interface Props {
   subject: Subject;
   /** Beside the tiles, and not in their place. */
   beside: boolean;
-  onCategorySaved(id: string): void;
+  /** Brings what has been saved into view. */
+  onShow(categoryId: string, phraseId?: string): void;
   onClose(): void;
 }
 
-export function Panel({ subject, beside, onCategorySaved, onClose }: Props) {
+export function Panel({ subject, beside, onShow, onClose }: Props) {
   const { t } = useTranslation();
+  const { notices } = useShell();
   const edits = useBoardEdits();
   const { openForm, leaveForm } = useManaging();
   const stored = useStore(
@@ -40,14 +44,25 @@ export function Panel({ subject, beside, onCategorySaved, onClose }: Props) {
   }[subject.kind];
   const host: EditorHost = { title: beside ? undefined : title, ref: openForm, onClose };
 
+  const panel = useRef<View>(null);
+  const close = () => leaveForm(onClose);
+  useDismissal(panel, close);
+
+  async function savePhrase(original: Phrase, edited: Phrase) {
+    const saved = await edits.savePhrase(original, edited);
+    if (saved) notices.done(t('common.saved'));
+    if (saved && !stored) onShow(edited.categoryId, edited.id);
+    return saved;
+  }
+
   const saveCategory: typeof edits.saveCategory = async (...edit) => {
     const saved = await edits.saveCategory(...edit);
-    if (saved) onCategorySaved(subject.id);
+    if (saved) onShow(subject.id);
     return saved;
   };
 
   return (
-    <>
+    <View ref={panel} role="form" aria-label={title} tabIndex={-1} style={styles.panel}>
       {beside && (
         <View style={styles.header}>
           <View style={flex.fill}>
@@ -55,20 +70,14 @@ export function Panel({ subject, beside, onCategorySaved, onClose }: Props) {
               {title}
             </Heading>
           </View>
-          <Button
-            shape="icon"
-            tone="quiet"
-            icon="close"
-            label={t('common.close')}
-            onSelect={() => leaveForm(onClose)}
-          />
+          <Button shape="icon" tone="quiet" icon="close" label={t('common.close')} onSelect={close} />
         </View>
       )}
       {subject.kind === 'phrase' && (
         <PhraseEditor
           {...host}
           phrase={subject}
-          onSave={edits.savePhrase}
+          onSave={savePhrase}
           onDelete={stored ? () => edits.deletePhrases([subject.id]) : undefined}
         />
       )}
@@ -80,12 +89,13 @@ export function Panel({ subject, beside, onCategorySaved, onClose }: Props) {
           onDelete={stored ? () => edits.deleteCategory(subject) : undefined}
         />
       )}
-      {subject.kind === 'list' && <ListEditor {...host} into={subject.id} />}
-    </>
+      {subject.kind === 'list' && <ListEditor {...host} into={subject.id} onAdded={onShow} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   // It takes the place of the form's own margin, so it lies over that.
   header: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { lookOf, useBoard } from '@/components/phrases/useBoard';
-import { Button, EmptyState, flex, Screen, Title } from '@/components/ui';
+import { Button, EmptyState, Screen, Title } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import { blankCategory, categoriesOf, colorAt } from '@/services/phrases';
 import { useTheme } from '@/theme';
@@ -40,13 +40,19 @@ export function PhrasesPage() {
   const { category } = useLocalSearchParams<{ category?: string }>();
   const [query, setQuery] = useState('');
   const [form, setForm] = useState<{ key: string; subject: Subject } | null>(null);
+  const [addedId, setAddedId] = useState<string>();
+  const covered = form !== null && !room.panel;
   const section = board.find(({ id }) => id === category) ?? board.at(0);
   const searching = query.trim() !== '';
 
-  const open = (subject: Subject | null) => setForm(subject && { key: uuid(), subject });
+  function open(subject: Subject | null) {
+    setAddedId(undefined);
+    setForm(subject && { key: uuid(), subject });
+  }
   const addCategory = () => leaveForm(() => open(blankCategory(uuid(), colorAt(categoriesOf(board).length))));
 
-  function show(categoryId: string) {
+  function show(categoryId: string, phraseId?: string) {
+    setAddedId(phraseId);
     setQuery('');
     router.setParams({ category: categoryId });
   }
@@ -68,7 +74,7 @@ export function PhrasesPage() {
 
   return (
     <View style={styles.columns}>
-      <View style={[styles.columns, form && !room.panel && styles.away]}>
+      <View aria-hidden={covered} {...{ inert: covered }} style={[styles.columns, covered && styles.unseen]}>
         {section && room.categories && <CategoryColumn {...choice} current={searching ? null : section} />}
         {section ? (
           <CategoryPane
@@ -84,6 +90,7 @@ export function PhrasesPage() {
             query={query}
             onQuery={setQuery}
             openId={form?.subject.id}
+            addedId={addedId}
             onOpen={open}
           />
         ) : (
@@ -92,13 +99,13 @@ export function PhrasesPage() {
       </View>
       {/* An empty panel keeps its room, so that choosing a tile moves no other. */}
       {(form || (room.panel && section)) && (
-        <View style={room.panel ? beside : flex.fill}>
+        <View style={room.panel ? beside : StyleSheet.absoluteFill}>
           {form ? (
             <Panel
               key={form.key}
               subject={form.subject}
               beside={room.panel}
-              onCategorySaved={show}
+              onShow={show}
               // A slow save may end after another form has been opened.
               onClose={() => setForm((current) => (current === form ? null : current))}
             />
@@ -111,4 +118,8 @@ export function PhrasesPage() {
   );
 }
 
-const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row' }, away: { display: 'none' } });
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  // It stays laid out, so the tiles are where they were when the editor closes.
+  unseen: { opacity: 0 },
+});

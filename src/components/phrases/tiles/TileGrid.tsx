@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, flex, Pager, ScanGroup, useBox, type Box, type ButtonProps } from '@/components/ui';
-import { useSettings, useShell } from '@/runtime/context';
+import { RuntimeContext, useSettings, useShell } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
 import { useCramped } from '../useCramped';
@@ -38,8 +38,10 @@ export function TileGrid<Item>(props: Props<Item>) {
   const { fontScale } = useTheme();
   const cramped = useCramped();
   const scanning = useStore(useShell().fieldEntry.store, ({ required }) => required);
+  const { releaseSelect } = useSettings('access');
+  const forCommunicator = use(RuntimeContext) !== null;
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
-  const still = useSettings('access').releaseSelect || scanning;
+  const still = (forCommunicator && releaseSelect) || scanning;
 
   const room = box ?? { width: size.target, height: size.target };
   const { columns, rows, rowHeight, tile } = gridIn(
@@ -72,6 +74,12 @@ export function TileGrid<Item>(props: Props<Item>) {
   const onRearranged = useEffectEvent(() => scrollTo(page));
   useEffect(() => onRearranged(), [follow, listKey, pageHeight, perPage, still]);
 
+  function noteScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
+    // A list that has just been replaced may still report, with no size.
+    if (layoutMeasurement.height === 0) return;
+    setFirstShown(Math.max(0, Math.round(contentOffset.y / pageHeight)) * perPage);
+  }
+
   function turnTo(next: number) {
     setFirstShown(next * perPage);
     scrollTo(next);
@@ -83,7 +91,8 @@ export function TileGrid<Item>(props: Props<Item>) {
         {box && (
           <FlashList
             // A list that has scrolled has reused its views, and the scan would meet its rows out of order.
-            key={still ? rows : 'scrolling'}
+            // It also remembers the height of each row that it has passed.
+            key={still ? rows : `scrolling ${rowHeight}`}
             ref={list}
             data={data}
             keyExtractor={(_, index) => String(index)}
@@ -99,10 +108,7 @@ export function TileGrid<Item>(props: Props<Item>) {
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
-            onScroll={({ nativeEvent }) =>
-              still ||
-              setFirstShown(Math.max(0, Math.round(nativeEvent.contentOffset.y / pageHeight)) * perPage)
-            }
+            onScroll={({ nativeEvent }) => still || noteScroll(nativeEvent)}
           />
         )}
       </View>
