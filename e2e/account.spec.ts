@@ -112,7 +112,9 @@ test('deleting the lit phrase by sync never activates its neighbour', async ({ p
   await pick(page.getByRole('tab', { name: 'Phrases' }));
   await pick('Drinks');
   for (let names = await litNames(page); names.join() !== 'Tea'; names = await litNames(page)) {
-    await (names.includes('Tea') ? select() : move());
+    // The scan may have run its rounds while the category was loading.
+    const paused = await page.getByRole('status').filter({ hasText: 'Paused.' }).count();
+    await (paused || names.includes('Tea') ? select() : move());
   }
   await wait(400);
 
