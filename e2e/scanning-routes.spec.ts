@@ -19,7 +19,7 @@ const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .filter((route) => !route.startsWith('/manage'));
 
 const PARTS = 4;
-const WAYS_BACK = ['Back to Keyboard', 'Keyboard', 'Back', 'Cancel', 'Close'];
+const WAYS_BACK = ['Back to Keyboard', 'Keyboard', 'Back', 'Done', 'Cancel', 'Close'];
 
 /** Whatever a finger could work. The covered part of the page is inert, and so left out. */
 const CONTROLS =

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { fingersOn, middleOf } from './support/fingers';
 import { chips, expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { addStarters, openBoard } from './support/phrases';
-import { pass, stopTime } from './support/switch';
+import { addStarters } from './support/phrases';
+import { pass, passUntil, stopTime } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { spoken, spokenTexts } from './support/voices';
 
@@ -32,6 +32,7 @@ test('acceptance check 6: with a repeat guard of 1000 ms, two taps on "a" within
   await setUp(page, () => raise(page, 'Ignore repeats', 10));
   await stopTime(page);
   async function twice(control: ReturnType<typeof key>) {
+    await passUntil(page, control);
     const { x, y } = await middleOf(control);
     await page.touchscreen.tap(x, y);
     await pass(page, 400);
@@ -87,10 +88,11 @@ test('touches of 50 to 3000 ms on a category each act once, and the next touch w
     await fingers.land(await middleOf(button(page, 'Greetings')));
     await pass(page, ms);
     await fingers.lift();
-    await pass(page, 200);
+    await passUntil(page, button(page, 'Good morning'));
     await button(page, 'Good morning').tap();
-    await openBoard(page);
+    await openTab(page, 'Phrases');
     await pass(page, 200);
+    await passUntil(page, button(page, 'Greetings'));
   }
   expect(await spokenTexts(page)).toEqual(Array(4).fill('Good morning'));
 });

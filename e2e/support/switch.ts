@@ -121,7 +121,12 @@ export async function startScanning(page: Page, sources: Sources = {}, adjust?: 
   await expect(button(page, 'Keep')).toBeVisible();
 
   const user = switchUser(page, sources);
-  for (const name of ['Keep', 'Back', 'Back']) await user.pick(name);
+  await user.pick('Keep');
+  for (const parent of ['/settings/access', '/settings']) {
+    await user.pick('Back');
+    // The browser's history moves in real time.
+    await expect(page).toHaveURL(parent);
+  }
   await user.pick(page.getByRole('tab', { name: 'Keyboard' }));
   return user;
 }
