@@ -1,11 +1,13 @@
 import { Slot } from 'expo-router';
 
-import { ShellProvider } from '@/components/shell/ShellProvider';
+import { AppProvider } from '@/components/shell/AppProvider';
 import { createDevice } from '@/device';
 import { systemClock } from '@/lib/clock';
+import { createApp } from '@/runtime/app';
 import { createApi } from '@/services/api';
 
-const surroundings = () => ({
+// Made outside React: the router mounts this layout afresh when the browser goes back past a reload.
+const app = createApp({
   device: createDevice(),
   clock: systemClock,
   api: createApi(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
@@ -13,8 +15,8 @@ const surroundings = () => ({
 
 export default function RootLayout() {
   return (
-    <ShellProvider surroundings={surroundings}>
+    <AppProvider app={app}>
       <Slot />
-    </ShellProvider>
+    </AppProvider>
   );
 }

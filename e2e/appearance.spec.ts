@@ -8,7 +8,7 @@ test('Appearance changes the Keyboard, which stays whole at the largest text siz
   await openSettings(page, 'Appearance');
   await page.getByRole('radio', { name: 'High contrast' }).click();
   await page.getByRole('radiogroup', { name: 'Key colour' }).getByRole('radio', { name: 'Yellow' }).click();
-  await button(page, 'Word suggestions: More').click({ clickCount: 2 });
+  for (let press = 0; press < 2; press++) await button(page, 'Word suggestions: More').click();
   for (let press = 0; press < 10; press++) await button(page, 'Text size: More').click();
   await button(page, 'Back').click();
   await expect(button(page, 'Appearance')).toContainText('High contrast · 300%');

@@ -1,6 +1,6 @@
 import { expectMessage, say, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { button, expect, openTab, test } from './support/test';
+import { button, expect, openSettings, openTab, test } from './support/test';
 import { installVoices, spokenTexts } from './support/voices';
 
 test('a second tab waits, and takes over with the draft when the first closes', async ({ page, context }) => {
@@ -60,4 +60,15 @@ test('with the storage full, speech goes on, the user is told and nothing older 
   await expect(warning).toBeHidden();
   await page.goto('/history');
   await expect(page.getByText('First words')).toBeVisible();
+});
+
+test('going back past a reload keeps the app open, with the draft', async ({ page }) => {
+  await onboard(page);
+  await typeText(page, 'hello');
+  await openSettings(page, 'Access');
+  await page.reload();
+  await button(page, 'Scanning').waitFor();
+  await page.goBack();
+  await openTab(page, 'Keyboard');
+  await expectMessage(page, 'Hello');
 });

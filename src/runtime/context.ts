@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { living, settingsIn, type RecordTables } from '@/services/library';
 import type { RecordKind, RecordOf, SettingsKind } from '@/types/records';
 
+import type { App } from './app';
 import type { Runtime } from './createRuntime';
-import type { Shell } from './shell';
 import type { Workspace } from './workspace';
 
-export const ShellContext = createContext<Shell | null>(null);
+export const AppContext = createContext<App | null>(null);
 export const WorkspaceContext = createContext<Workspace | null>(null);
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -18,8 +18,10 @@ function useProvided<Value>(context: Context<Value | null>, name: string): Value
   return value;
 }
 
+export const useApp = () => useProvided(AppContext, 'app');
+
 /** Available everywhere. */
-export const useShell = () => useProvided(ShellContext, 'shell');
+export const useShell = () => useApp().shell;
 
 /** Available to a communicator and on the web platform. */
 export const useWorkspace = () => useProvided(WorkspaceContext, 'workspace');

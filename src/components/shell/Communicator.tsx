@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AccessLayer } from '@/components/access/AccessLayer';
 import { Themed } from '@/components/appearance/Themed';
 import { KeyboardLayers } from '@/components/keyboard/KeyboardLayers';
 import { Ground } from '@/components/ui';
-import { createBoot } from '@/runtime/boot';
-import { RuntimeContext, useShell, WorkspaceContext } from '@/runtime/context';
+import { RuntimeContext, useApp, WorkspaceContext } from '@/runtime/context';
 
 import { BootProblemScreen } from './BootProblemScreen';
 import { Layers, Stage } from './Stage';
@@ -14,8 +13,7 @@ import { StorageWarning } from './StorageWarning';
 
 /** Opens the communicator's data, and then shows its screens. */
 export function Communicator({ children }: { children: ReactNode }) {
-  const shell = useShell();
-  const [boot] = useState(() => createBoot(shell));
+  const boot = useApp().boot();
   const state = useStore(boot.store);
 
   if (state.phase === 'opening') return <Ground />;

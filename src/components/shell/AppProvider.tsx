@@ -1,18 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { ShellContext } from '@/runtime/context';
-import { createShell, type Surroundings } from '@/runtime/shell';
+import type { App } from '@/runtime/app';
+import { AppContext } from '@/runtime/context';
 import { FONT_FILES } from '@/theme/fonts';
 
-interface Props {
-  surroundings(): Surroundings;
-  children: ReactNode;
-}
-
-/** Builds the shell from the device, clock and server that it is handed. */
-export function ShellProvider({ surroundings, children }: Props) {
-  const [shell] = useState(() => createShell(surroundings()));
+export function AppProvider({ app, children }: { app: App; children: ReactNode }) {
+  const { shell } = app;
   // A phone does not redraw text when its font arrives, so it waits. A browser does.
   const [fontsSettled, setFontsSettled] = useState(shell.device.platform === 'browser');
 
@@ -22,8 +16,8 @@ export function ShellProvider({ surroundings, children }: Props) {
   }, [shell]);
 
   return (
-    <ShellContext value={shell}>
+    <AppContext value={app}>
       <I18nextProvider i18n={shell.i18n}>{fontsSettled && children}</I18nextProvider>
-    </ShellContext>
+    </AppContext>
   );
 }
