@@ -23,7 +23,7 @@ interface Props {
 }
 
 const PEN_WIDTH = 6;
-/** The longer side of the picture. iOS multiplies it by the screen's scale. */
+/** The longer side of the picture. */
 const PICTURE_SIDE = 1024;
 
 const Line = memo(function Line({ color, path }: Stroke) {
@@ -48,7 +48,8 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
 
   useImperativeHandle(ref, () => ({
     async toPng() {
-      const growth = PICTURE_SIDE / Math.max(width, height);
+      // iOS draws at the size on screen, in the screen's own pixels, and would leave any more room blank.
+      const growth = Platform.OS === 'ios' ? scale : PICTURE_SIDE / Math.max(width, height);
       const pixels = { width: Math.round(width * growth), height: Math.round(height * growth) };
       const base64 = await new Promise<string>((resolve) => svg.current!.toDataURL(resolve, pixels));
       return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));

@@ -14,7 +14,7 @@ async function copyToChosenFolder(file: File) {
   const folder = await Directory.pickDirectoryAsync().catch(() => null);
   if (!folder) return;
   const taken = new Set(folder.list().map(({ name }) => name));
-  const stem = unusedName(Paths.basename(file, '.zip'), (candidate) => taken.has(`${candidate}.zip`));
+  const stem = unusedName(Paths.parse(file).name, (candidate) => taken.has(`${candidate}.zip`));
   if (taken.has(file.name)) await file.move(fileIn(file.parentDirectory, `${stem}.zip`));
   await file.copy(folder);
 }
