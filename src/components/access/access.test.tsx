@@ -19,7 +19,7 @@ const startWith = (options: Partial<AccessOptions>) =>
 const control = (name: string) => screen.getAllByLabelText(name, { exact: true })[0];
 const isLit = (name: string) => control(name).props['aria-current'] === true;
 
-function touch(name: string, type: 'touchStart' | 'touchEnd') {
+function touch(name: string, type: 'responderGrant' | 'touchEnd') {
   const finger = { identifier: 0, pageX: 10, pageY: 10 };
   const event = { stopPropagation() {}, nativeEvent: { changedTouches: [finger], touches: [finger] } };
   fireEvent(control(name), type, event);
@@ -32,7 +32,7 @@ test('a hold filters raw touches, a scroll cancels one, and a screen reader need
     ['z', 600, true],
     ['h', 600, false],
   ] as const) {
-    touch(letter, 'touchStart');
+    touch(letter, 'responderGrant');
     if (scrolls) fireEvent(control(letter), 'responderTerminate');
     await advance(ms);
     touch(letter, 'touchEnd');

@@ -23,13 +23,13 @@ export function Stage({ children }: { children: ReactNode }) {
   return (
     <InterfaceLangContext value={lang}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <KeyboardAvoidingView behavior="padding" style={[flex.fill, { backgroundColor: colors.ground }]}>
-        <SafeAreaView style={flex.fill}>
+      <SafeAreaView style={[flex.fill, { backgroundColor: colors.ground }]}>
+        <KeyboardAvoidingView behavior="padding" style={flex.fill}>
           <Directional {...{ lang }} direction={LANGUAGES[lang].direction} style={flex.fill}>
             {children}
           </Directional>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
     </InterfaceLangContext>
   );
 }

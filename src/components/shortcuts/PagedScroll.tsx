@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
-import { Pager, useBox, useTextStyle } from '@/components/ui';
+import { Pager, Scroller, useBox, useTextStyle } from '@/components/ui';
 import { space } from '@/theme';
 
 /** Fills its parent with content that scrolls, and adds page buttons for those who cannot drag it. */
@@ -23,7 +23,7 @@ export function PagedScroll({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <ScrollView
+      <Scroller
         ref={scroller}
         tabIndex={turns > 0 ? 0 : undefined}
         style={styles.scroller}
@@ -34,7 +34,7 @@ export function PagedScroll({ children }: { children: ReactNode }) {
         scrollEventThrottle={100}
       >
         {children}
-      </ScrollView>
+      </Scroller>
       <Pager page={Math.max(0, Math.min(page, turns))} pages={turns + 1} onPage={turnTo} />
     </>
   );

@@ -1,12 +1,13 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/theme';
 
 import { Button } from './Button';
 import { flex, Row, useWindowShape } from './layout';
+import { Scroller } from './Scroller';
 import { useSpoken } from './select';
 import { Title } from './Title';
 
@@ -58,13 +59,9 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
         </View>
       )}
       {scroll ? (
-        <ScrollView
-          style={flex.fill}
-          contentContainerStyle={[content, flex.grow]}
-          keyboardShouldPersistTaps="handled"
-        >
+        <Scroller style={flex.fill} contentContainerStyle={[content, flex.grow]}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[content, flex.fill]}>{children}</View>
       )}

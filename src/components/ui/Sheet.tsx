@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, space, useTheme } from '@/theme';
 
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Cover } from './Cover';
 import { Column, flex } from './layout';
+import { Scroller } from './Scroller';
 import { Heading } from './Title';
 
 interface Props {
@@ -42,11 +43,11 @@ export function Sheet({ title, onClose, shape = 'form', footer, children }: Prop
         {shape === 'full' ? (
           <Column style={flex.fill}>{children}</Column>
         ) : (
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
             {asking && heading}
             {children}
             {asking && actions}
-          </ScrollView>
+          </Scroller>
         )}
         {!asking && actions}
       </Card>

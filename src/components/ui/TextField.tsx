@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useShell } from '@/runtime/context';
@@ -14,6 +14,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { flex, Row } from './layout';
 import { Selectable } from './select';
+import { reveal } from './select/reveal';
 import { Text, useTextStyle } from './Text';
 
 interface Props
@@ -44,11 +45,18 @@ const HIDDEN_LETTER = '•';
 function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, ...input }: Props) {
   const { colors, outlineWidth } = useTheme();
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  useEffect(() => {
+    if (!focused) return;
+    // iOS leaves a field where it was when the keyboard takes the lower part of the form.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => box.current && reveal(box.current));
+    return () => subscription.remove();
+  }, [focused]);
   // A field aligns by the direction of what is written in it.
   const { textAlign, ...text } = useTextStyle({ preset: kind === 'search' ? 'body' : 'input', lang });
   const focusRing = { borderColor: colors.accent, boxShadow: `0 0 0 ${outlineWidth}px ${colors.accent}` };
   return (
-    <View style={[styles.box, useRaised(), focused && focusRing]}>
+    <View ref={box} style={[styles.box, useRaised(), focused && focusRing]}>
       {kind === 'search' && <Icon name="search" />}
       <TextInput
         {...SYSTEM_KEYBOARDS[kind]}

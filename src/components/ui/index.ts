@@ -16,6 +16,7 @@ export { OverlayHost, useCovered } from './Overlay';
 export { PagedRows, Pager, usePages, type Paging } from './Pager';
 export { Divider, Ground, Tape } from './paper';
 export { goBack, Screen } from './Screen';
+export { Scroller } from './Scroller';
 export * from './select';
 export { Sheet } from './Sheet';
 export { Callout, EmptyState, Loading, ProgressBar } from './states';

@@ -43,7 +43,8 @@ export function AccessFrame({ session, onFirstPress, cover, tools, children }: P
   return (
     <SelectorView selector={selector} style={[styles.frame, short && styles.barAtSide]}>
       <Keys />
-      <View style={flex.fill}>
+      {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
+      <View collapsable={false} style={flex.fill}>
         <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
           {children}
         </View>

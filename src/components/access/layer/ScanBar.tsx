@@ -48,6 +48,7 @@ export function ScanBar({ roomForCorner, children }: Props) {
   const { short } = useWindowShape();
   return (
     <View
+      collapsable={false}
       role="complementary"
       aria-label={t('access.builder.title')}
       style={[styles.bar, short ? styles.upright : styles.level, { backgroundColor: colors.functionKey }]}

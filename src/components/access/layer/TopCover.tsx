@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Heading, Remark, ScanScope } from '@/components/ui';
+import { Card, Heading, Remark, ScanScope, Scroller } from '@/components/ui';
 import { useDismissal } from '@/components/ui/useDismissal';
 import { size, space, useTheme } from '@/theme';
 
@@ -27,13 +27,13 @@ export function TopCover({ title, body, onClose, children }: Props) {
     >
       <ScanScope unfiltered={false} cue={title}>
         <Card taped style={[styles.card, { backgroundColor: colors.paper }]}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <Scroller contentContainerStyle={styles.content}>
             <Heading preset="heading" tone="ink">
               {title}
             </Heading>
             <Remark>{body}</Remark>
             {children}
-          </ScrollView>
+          </Scroller>
         </Card>
       </ScanScope>
     </View>

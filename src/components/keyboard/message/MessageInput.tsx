@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 
 import { useTextStyle } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
+import { useRuntime } from '@/runtime/context';
 import { editFromField, type Writer } from '@/services/talk';
 import type { Message } from '@/services/typing';
 import { space, useTheme } from '@/theme';
@@ -30,6 +31,7 @@ interface Props extends Ruling {
 /** The message as a real text field, for the system keyboard and a Bluetooth one. */
 export function MessageInput({ writer, label, hardware, active, onEnter, fontSize, lineHeight }: Props) {
   const { colors } = useTheme();
+  const { speech } = useRuntime();
   const { message, lang, finished } = useStore(writer.store);
   const { direction } = LANGUAGES[lang];
   const look = useTextStyle({ preset: 'message', lang, size: fontSize });
@@ -75,6 +77,12 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
     setOwnMessage(writer.store.getState().message);
   }
 
+  function submit() {
+    // Android reports a real Enter key again as it repeats and as it comes up, which would restart the voice.
+    const saying = writer.store.getState().finished && speech.store.getState().sounding?.kind === 'message';
+    if (Platform.OS !== 'android' || !saying) onEnter?.();
+  }
+
   return (
     <TextInput
       ref={field}
@@ -87,7 +95,7 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
       onSelectionChange={select}
       submitBehavior={onEnter ? 'submit' : 'newline'}
       enterKeyHint={onEnter ? 'send' : 'enter'}
-      onSubmitEditing={() => onEnter?.()}
+      onSubmitEditing={submit}
       disableFullscreenUI
       allowFontScaling={false}
       cursorColor={colors.accent}

@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as Span, ScrollView, StyleSheet, View } from 'react-native';
+import { Text as Span, StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Selectable, Text } from '@/components/ui';
+import { flex, Scroller, Selectable, Text } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
@@ -82,7 +82,7 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
   }
 
   return (
-    <ScrollView
+    <Scroller
       ref={scroller}
       nestedScrollEnabled
       showsVerticalScrollIndicator={false}
@@ -101,7 +101,7 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
           <Ink writer={writer} geometry={geometry} fontSize={fontSize} lineHeight={lineHeight} />
         </View>
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -105,6 +105,7 @@ export function TileGrid<Item>(props: Props<Item>) {
             onLoad={() => scrollTo(page)}
             drawDistance={0}
             scrollEnabled={!still}
+            alwaysBounceVertical={false}
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}

@@ -24,7 +24,8 @@ export function ScanGroup(props: ScanGroupProps) {
   const group = useMemo((): Group => ({ ...props, ...stop, kind: 'group' }), [props, stop]);
   useEntry(useSelector(), group);
   return (
-    <View ref={ref} {...view} style={[style, mark && { zIndex: 1 }]}>
+    // Left to itself, a phone would move all the controls to a new parent each time the group is lit.
+    <View ref={ref} collapsable={false} {...view} style={[style, mark && { zIndex: 1 }]}>
       <ParentContext value={stop.id}>{children}</ParentContext>
       {mark && <ScanOutline mark={mark} on={style} />}
     </View>

@@ -1,10 +1,17 @@
-import { View, type GestureResponderEvent, type NativeTouchEvent, type ViewProps } from 'react-native';
+import {
+  Platform,
+  View,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  type ViewProps,
+} from 'react-native';
 
-import type { Control, Point, Selector } from '@/services/access';
+import type { Point, Selector } from '@/services/access';
 
 import type { TouchAreaProps } from './types';
 
-const ACTIONS = [{ name: 'activate' }];
+/** TalkBack's double tap. VoiceOver has an event of its own, and would offer this as an extra action. */
+const ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 const eachFinger =
   (handle: (id: string, at: Point, all: NativeTouchEvent[]) => void) => (event: GestureResponderEvent) => {
@@ -19,9 +26,9 @@ const eachFinger =
  * every finger to the view under the first, so a later finger finds its control by position, and
  * the view round all the controls listens too, for when the first is a palm on bare paper.
  */
-export const touchHandlers = ({ touches, registry }: Selector, own?: Control): ViewProps => ({
+export const touchHandlers = ({ touches, registry }: Selector): ViewProps => ({
   onTouchStart: eachFinger((id, at, all) => {
-    const control = all.length > 1 ? registry.controlAt(at) : own;
+    const control = all.length > 1 && registry.controlAt(at);
     if (control && !control.disabled) touches.down(id, control, at);
   }),
   onTouchMove: eachFinger(touches.move),
@@ -33,13 +40,17 @@ export function TouchArea({ selector, control, onPress, ...view }: TouchAreaProp
   return (
     <View
       {...view}
-      {...touchHandlers(selector, control)}
+      {...touchHandlers(selector)}
       accessible
       accessibilityActions={ACTIONS}
       onAccessibilityAction={onPress}
+      onAccessibilityTap={onPress}
       {...{ onClick: onPress }}
-      // A ScrollView that starts to scroll takes the responder away.
+      // A gliding list keeps the first finger for itself, so the tap that stops it chooses nothing.
       onStartShouldSetResponder={() => !control.disabled}
+      onResponderGrant={eachFinger(
+        (id, at, all) => all.length === 1 && selector.touches.down(id, control, at),
+      )}
       onResponderTerminate={selector.touches.cancelAll}
     />
   );
