@@ -2,6 +2,7 @@ import { Slot } from 'expo-router';
 
 import { AppProvider } from '@/components/shell/AppProvider';
 import { createDevice } from '@/device';
+import { useSpeechRevival } from '@/device/sound/useSpeechRevival';
 import { systemClock } from '@/lib/clock';
 import { createApp } from '@/runtime/app';
 import { createApi } from '@/services/api';
@@ -14,6 +15,7 @@ const app = createApp({
 });
 
 export default function RootLayout() {
+  useSpeechRevival();
   return (
     <AppProvider app={app}>
       <Slot />
