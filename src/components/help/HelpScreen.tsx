@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Heading, ListRow, RowCard, ScanGroup, Screen, type IconName } from '@/components/ui';
+import { Heading, ListRow, RowCard, ScanGroup, Screen, Text, type IconName } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { TUTORIAL_NAMES, type TutorialName } from '@/services/help';
+import { space } from '@/theme';
 
 import { useBookings } from './booking/useBookings';
 import { VideoTiles } from './video/VideoTiles';
@@ -60,7 +62,12 @@ export function HelpScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.titles.help')} back="/settings">
-      <Heading>{t('help.sections.tutorials')}</Heading>
+      <View style={styles.headed}>
+        <Heading>{t('help.sections.tutorials')}</Heading>
+        <Text preset="small" face="regular" tone="softInk">
+          {t('help.onlyPractice')}
+        </Text>
+      </View>
       <Tutorials />
       <Heading>{t('help.sections.videos')}</Heading>
       <VideoTiles />
@@ -68,3 +75,13 @@ export function HelpScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Remark, Tape, Text, useWindowShape } from '@/components/ui';
-import { corner, space, useTheme } from '@/theme';
+import { Remark, Tape, Text, useBox, useTextStyle, useWindowShape } from '@/components/ui';
+import { corner, fittedSize, space, useTheme } from '@/theme';
 
 interface Props {
   /** All that the note will ever say. */
@@ -16,16 +16,29 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Large text on a small phone shrinks, or it would leave no room for what it is about. */
+const MOST_OF_WINDOW = 0.3;
+
 /** A sticky note that says one thing at a time. It is as tall as its longest text, so nothing near it moves. */
 export function StepNote({ texts, place, steps, bare, style }: Props) {
   const { t } = useTranslation();
   const { colors, plain, shadow, outlineWidth } = useTheme();
-  const { tablet } = useWindowShape();
+  const { tablet, height } = useWindowShape();
+  const [box, onLayout] = useBox();
+  const preset = tablet ? 'heading' : bare ? 'label' : 'strong';
+  const { fontSize: largest, lineHeight } = useTextStyle({ preset });
+  const room = {
+    width: box?.width ?? Infinity,
+    height: height * MOST_OF_WINDOW,
+    largest,
+    leading: lineHeight / largest,
+    maxLines: Infinity,
+  };
   const paint = plain
     ? { borderColor: colors.outline, borderWidth: outlineWidth, borderRadius: corner.control }
     : { backgroundColor: colors.chip, boxShadow: shadow.paper, borderBottomEndRadius: corner.curl };
   const color = plain ? colors.ink : colors.onChip;
-  const look = { preset: tablet ? 'heading' : bare ? 'label' : 'strong', color } as const;
+  const look = { preset, color, size: Math.min(...texts.map((text) => fittedSize(text, room))) } as const;
   return (
     <View style={[styles.note, bare && styles.bare, paint, style]}>
       {!bare && (
@@ -49,7 +62,7 @@ export function StepNote({ texts, place, steps, bare, style }: Props) {
           </View>
         </>
       )}
-      <View style={styles.pile}>
+      <View style={styles.pile} onLayout={onLayout}>
         {texts.map((text, at) => (
           <View key={at} aria-hidden style={[styles.leaf, styles.unseen]}>
             <Text {...look}>{text}</Text>

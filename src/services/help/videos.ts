@@ -1,9 +1,9 @@
 /** Each video's captions, with the seconds that each stays for. The videos are cut to these times. */
 export const VIDEOS = {
-  talking: { keys: 6, chips: 7, speak: 4, large: 5, history: 6 },
-  phrases: { starters: 7, tiles: 6, add: 5, write: 7, saved: 6 },
-  scanning: { openScanning: 6, preset: 6, keep: 6, rows: 10, everything: 12 },
-  appearance: { openAppearance: 5, theme: 7, size: 5, everywhere: 6 },
+  talking: { keys: 6, chips: 9, speak: 6, large: 6, history: 6 },
+  phrases: { starters: 10, tiles: 7, add: 5, write: 7, saved: 9 },
+  scanning: { openScanning: 7, preset: 7, keep: 6, rows: 12, everything: 24 },
+  appearance: { openAppearance: 5, theme: 9, size: 6, everywhere: 7 },
 } as const;
 
 export type VideoName = keyof typeof VIDEOS;

@@ -28,7 +28,8 @@ export function BookingForm({ booking }: { booking: Booking }) {
       problems.topic === 'tooLong' || problems.topic === 'unstorable'
         ? t(`phrases.problems.${problems.topic}`, { max: MAX_TRAINING_TOPIC })
         : problems.topic && t('account.invalid.required'),
-    contact: problems.contact && (booking.contact ? t('account.invalid.badEmail') : t('account.invalid.required')),
+    contact:
+      problems.contact && (booking.contact ? t('account.invalid.badEmail') : t('account.invalid.required')),
     date: problems.preferredDate && t('help.booking.badDate'),
   };
   // A limit shows as soon as it is passed. The rest wait for Send, since the user may not have finished.
@@ -37,12 +38,18 @@ export function BookingForm({ booking }: { booking: Booking }) {
     error: tried || (name === 'topic' && problems.topic === 'tooLong') ? errors[name] : null,
   });
 
-  function submit() {
+  async function submit() {
     setTried(true);
     // The field itself may be scrolled out of view.
     const wrong = (['topic', 'contact', 'date'] as const).find((name) => errors[name]);
-    if (wrong) notices.problem(`${fieldOf(wrong).label}\n${errors[wrong]}`);
-    else send().catch((error: unknown) => notices.problem(failureText(failureOf(error))));
+    if (wrong) return notices.problem(`${fieldOf(wrong).label}\n${errors[wrong]}`);
+    try {
+      await send();
+      // The reason that it failed before may still be on show.
+      if (failed) notices.done(t('help.statuses.sent'));
+    } catch (error) {
+      notices.problem(failureText(failureOf(error)));
+    }
   }
 
   return (
@@ -60,9 +67,19 @@ export function BookingForm({ booking }: { booking: Booking }) {
       }
     >
       {failed && <Callout tone="problem" text={t('help.booking.failed')} />}
-      <TextField {...fieldOf('topic')} multiline value={booking.topic} onChange={(topic) => change({ topic })} />
+      <TextField
+        {...fieldOf('topic')}
+        multiline
+        value={booking.topic}
+        onChange={(topic) => change({ topic })}
+      />
       {email === null && (
-        <TextField {...fieldOf('contact')} kind="email" value={booking.contact} onChange={(contact) => change({ contact })} />
+        <TextField
+          {...fieldOf('contact')}
+          kind="email"
+          value={booking.contact}
+          onChange={(contact) => change({ contact })}
+        />
       )}
       <Field {...fieldOf('date')}>
         <DatePicker

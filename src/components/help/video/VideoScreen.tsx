@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, Screen, useWindowShape } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import type { VideoName } from '@/services/help';
 
@@ -15,7 +15,7 @@ export function VideoScreen({ name }: { name: VideoName }) {
   useEffect(() => online.subscribe((connected) => connected && setReachable(true)), [online]);
 
   return (
-    <Screen title={t(`help.videos.${name}`)} back="/help">
+    <Screen title={t(`help.videos.${name}`)} back="/help" wide={useWindowShape().landscape}>
       {reachable ? (
         <Player name={name} onFailure={() => setReachable(false)} />
       ) : (

@@ -23,7 +23,10 @@ export function usePlayback(address: string, onFailure: () => void) {
   const [seconds, setSeconds] = useState(0);
   const started = useRef(false);
   const ended = useRef(false);
-  useEventListener(player, 'playToEnd', () => (ended.current = true));
+  useEventListener(player, 'playToEnd', () => {
+    ended.current = true;
+    setSeconds(player.duration);
+  });
 
   function goTo(time: number) {
     ended.current = false;
@@ -37,9 +40,10 @@ export function usePlayback(address: string, onFailure: () => void) {
     player.play();
   }
 
+  // The player is asked afresh, since a phone's may have settled before anything listened to it.
   const onStatus = useEffectEvent(() => {
-    if (status === 'error') onFailure();
-    if (status === 'readyToPlay' && !started.current) play();
+    if (player.status === 'error') onFailure();
+    if (player.status === 'readyToPlay' && !started.current) play();
   });
   useEffect(() => onStatus(), [status]);
 
