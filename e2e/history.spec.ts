@@ -52,7 +52,7 @@ test('history is searched, and deleting from it offers to forget what it taught'
   await expect(button(page, 'Good morning')).toBeHidden();
   await button(page, 'More: Ask Zorblat').click();
   await button(page, 'Delete').click();
-  await button(page, 'Delete and forget what it taught').click();
+  await button(page, 'Delete and forget its words').click();
   await expect(page.getByText('Nothing found')).toBeVisible();
 
   await button(page, 'Clear all').click();

@@ -1,10 +1,10 @@
-import type names from '@/i18n/en/keys.json';
+import type en from '@/i18n/locales/en.json';
 import type { LetterOrder } from '@/types/enums';
 
 import type { Edit } from '../message/types';
 
 export type Arrangement = LetterOrder | 'tenKey';
-export type KeyName = keyof typeof names;
+export type KeyName = keyof typeof en.keys;
 
 /** The layers on which whole words are typed. The others are visits, which end where they began. */
 export const HOME_LAYERS = ['letters', 'latin', 'romaji', 'spell'] as const;
