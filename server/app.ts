@@ -16,7 +16,7 @@ import { authRoutes } from './routes/auth';
 import { engineRoutes } from './routes/engines';
 import { healthRoutes } from './routes/health';
 import { MEDIA_QUOTA_BYTES, mediaRoutes } from './routes/media';
-import { syncRoutes } from './routes/sync';
+import { RECORD_QUOTA_BYTES, syncRoutes } from './routes/sync';
 import { trainingRoutes } from './routes/training';
 import { videoRoutes, webRoutes } from './routes/web';
 import type { Store } from './store/types';
@@ -28,6 +28,7 @@ export interface AppParts {
   clock?: Clock;
   rateLimits?: RateLimits;
   mediaQuota?: number;
+  recordQuota?: number;
   /** The web build. Without it only the API and the videos are served. */
   webFolder?: string;
   videoFolder?: string;
@@ -42,6 +43,7 @@ export function createApp({
   clock = systemClock,
   rateLimits = RATE_LIMITS,
   mediaQuota = MEDIA_QUOTA_BYTES,
+  recordQuota = RECORD_QUOTA_BYTES,
   webFolder,
   videoFolder = VIDEO_FOLDER,
   proxies = 0,
@@ -53,7 +55,7 @@ export function createApp({
   app.set('etag', false);
 
   app.use(logRequests(log), securityHeaders(), keepPrivate, compression());
-  app.use(syncRoutes(context), mediaRoutes(context, mediaQuota), authRoutes(context));
+  app.use(syncRoutes(context, recordQuota), mediaRoutes(context, mediaQuota), authRoutes(context));
   app.use(engineRoutes(context, engines), trainingRoutes(context), healthRoutes(context));
   app.use('/videos', videoRoutes(videoFolder));
   if (webFolder) app.use(webRoutes(webFolder));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { recordKey } from '@/lib/recordKey';
 
+import { sizeOfAll } from '../../server/store/size';
 import type { RecordStore } from '../../server/store/types';
 import { holdingOf, type Holdings } from './holdings';
 
@@ -18,7 +19,8 @@ export const recordStore = (holdings: Holdings): RecordStore => ({
 
   async update(accountId, keys, now, decide) {
     const { account, records } = holdingOf(holdings, accountId);
-    const changed = decide([...new Set(keys)].flatMap((key) => records.get(key)?.record ?? []));
+    const held = [...new Set(keys)].flatMap((key) => records.get(key)?.record ?? []);
+    const changed = decide(held, sizeOfAll([...records.values()]));
     account.sync.clock = Math.max(account.sync.clock, now) + keys.length;
     changed.forEach((record, index) => {
       const changedAt = account.sync.clock - changed.length + 1 + index;

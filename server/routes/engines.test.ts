@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { outcome, serve } from '@test/contract/support';
 
+import { createMemoryStore } from '../../dev/memoryStore';
 import { SPEECH_GATE } from './engines';
 
 const askAll = ({ api, token }, text) =>
@@ -42,4 +43,17 @@ test('only a few voices speak at once, and a crowd is turned away', async () => 
   expect(started).toBe(SPEECH_GATE.running);
   finish(Buffer.from('RIFF'));
   expect((await Promise.all(calls)).filter((result) => result === 'ok')).toHaveLength(room);
+});
+
+test.each([
+  ['refuses', () => Promise.reject(Object.assign(new Error(), { code: 'ECONNREFUSED' }))],
+  ['never answers', () => new Promise(() => {})],
+])('online voices go on speaking while the database %s', async (_how, fail) => {
+  const store = createMemoryStore();
+  const { api, clock } = await serve({ store });
+  store.rates.count = () => {
+    void clock.advance(1000);
+    return fail();
+  };
+  expect(await outcome(api.tts({ text: 'tea', voiceId: 'stand-in:en' }))).toBe('ok');
 });

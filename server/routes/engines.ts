@@ -1,5 +1,6 @@
-import { Router, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
 
+import { waitAtMost } from '@/lib/clock';
 import {
   assistRequestSchema,
   ENGINE_TIMEOUT_MS,
@@ -14,9 +15,12 @@ import { createGate } from '../http/gate';
 import { networkOf } from '../http/rateLimits';
 import { accountOf, signedIn } from '../http/signedIn';
 import { isRefusal, refusal } from '../refusal';
+import { isOutage } from '../store/outage';
 
 /** Inside the app's own timeout, so that it hears why. */
 const DEADLINE_MS = ENGINE_TIMEOUT_MS - 2000;
+/** The longest that a voice waits for the database to count its use. */
+const COUNTING_MS = 500;
 export const SPEECH_GATE = { running: 4, waiting: 32 };
 
 export function engineRoutes({ store, clock, limit }: Context, { assist, translate, speech }: Engines) {
@@ -36,6 +40,16 @@ export function engineRoutes({ store, clock, limit }: Context, { assist, transla
       cancel();
     }
   }
+
+  /** Someone's voice must not depend on the database. Without it, the gate alone bounds the load. */
+  const limitSpeech = (request: Request, response: Response) =>
+    waitAtMost(
+      clock,
+      COUNTING_MS,
+      limit(response, 'speechByNetwork', networkOf(request)).catch((fault) => {
+        if (!isOutage(fault)) throw fault;
+      }),
+    );
 
   const inTurn = createGate(SPEECH_GATE);
   const router = Router();
@@ -63,7 +77,7 @@ export function engineRoutes({ store, clock, limit }: Context, { assist, transla
   router.post('/tts', json(), async (request, response) => {
     const utterance = checked(ttsRequestSchema, request.body);
     if (!speech) throw refusal('noEngine');
-    await limit(response, 'speechByNetwork', networkOf(request));
+    await limitSpeech(request, response);
     const audio = await inTime(response, (signal) => inTurn(signal, () => speech.speak(utterance, signal)));
     response.type('audio/wav').send(audio);
   });

@@ -8,7 +8,10 @@ import { accountOf, signedIn } from '../http/signedIn';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 
-export function syncRoutes({ store, clock }: Context) {
+/** Room for about 200,000 phrases, which is ten of the largest imports. */
+export const RECORD_QUOTA_BYTES = 100 * 1024 ** 2;
+
+export function syncRoutes({ store, clock }: Context, quota: number) {
   /** Records are stored as JSON, and go out without being parsed. */
   function serialise({ records, ...rest }: { records: string[] }) {
     const fields = JSON.stringify({ ...rest, serverTime: new Date(clock.now()) });
@@ -24,9 +27,8 @@ export function syncRoutes({ store, clock }: Context) {
 
   router.post('/sync', signedIn(store), json(MAX_SYNC_BYTES), async (request, response) => {
     const { records } = checked(pushRequestSchema, request.body);
-    response
-      .type('json')
-      .send(serialise(await push(store.records, accountOf(response).id, records, clock.now())));
+    const reply = await push(store.records, accountOf(response).id, records, { now: clock.now(), quota });
+    response.type('json').send(serialise(reply));
   });
 
   return router;

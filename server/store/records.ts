@@ -7,9 +7,12 @@ import { refusal } from '../refusal';
 import { lockAccount, SYNC_POSITION } from './accounts';
 import { inTransaction, type Database } from './database';
 import { accounts, records } from './schema';
+import { sizeOfAll } from './size';
 import type { RecordStore } from './types';
 
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
+const bytesPlus = (growth: number) => sql`${accounts.recordBytes} + ${growth}`;
 
 export const recordStore = (db: Database): RecordStore => ({
   read: (accountId, after, limit) =>
@@ -39,14 +42,17 @@ export const recordStore = (db: Database): RecordStore => ({
           syncClock: sql`greatest(${accounts.syncClock}, ${new Date(now)}) + ${keys.length} * interval '1 ms'`,
         })
         .where(eq(accounts.id, accountId))
-        .returning({ clock: accounts.syncClock });
+        .returning({ clock: accounts.syncClock, bytes: accounts.recordBytes });
       if (!account) throw refusal('signedOut');
 
       const held = await tx
-        .select({ json: records.json })
+        .select({ key: records.key, json: records.json })
         .from(records)
         .where(and(eq(records.accountId, accountId), inArray(records.key, keys)));
-      const changed = decide(held.map(({ json }) => JSON.parse(json)));
+      const changed = decide(
+        held.map(({ json }) => JSON.parse(json)),
+        account.bytes,
+      );
       if (changed.length === 0) return;
 
       const rows = changed.map((record, index) => ({
@@ -69,6 +75,13 @@ export const recordStore = (db: Database): RecordStore => ({
             changedAt: sql`excluded.changed_at`,
           },
         });
+
+      const written = new Set(rows.map(({ key }) => key));
+      const growth = sizeOfAll(rows) - sizeOfAll(held.filter(({ key }) => written.has(key)));
+      await tx
+        .update(accounts)
+        .set({ recordBytes: bytesPlus(growth) })
+        .where(eq(accounts.id, accountId));
     }),
 
   async renewGeneration(accountId) {
@@ -87,11 +100,14 @@ export const recordStore = (db: Database): RecordStore => ({
         const purged = await tx
           .delete(records)
           .where(and(eq(records.accountId, id), expired))
-          .returning({ changedAt: records.changedAt });
+          .returning({ json: records.json, changedAt: records.changedAt });
         const newest = purged.reduce((latest, { changedAt }) => Math.max(latest, changedAt), 0);
         await tx
           .update(accounts)
-          .set({ syncFloor: sql`greatest(${accounts.syncFloor}, ${new Date(newest)})` })
+          .set({
+            syncFloor: sql`greatest(${accounts.syncFloor}, ${new Date(newest)})`,
+            recordBytes: bytesPlus(-sizeOfAll(purged)),
+          })
           .where(eq(accounts.id, id));
       });
     }

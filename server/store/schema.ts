@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   customType,
   index,
@@ -30,6 +31,8 @@ export const accounts = pgTable('accounts', {
   syncClock: instant('sync_clock').notNull().default(EPOCH),
   syncFloor: instant('sync_floor').notNull().default(EPOCH),
   generation: uuid('generation').notNull().defaultRandom(),
+  /** The size of the JSON of all its records, kept here so that no push has to add it up. */
+  recordBytes: bigint('record_bytes', { mode: 'number' }).notNull().default(0),
   createdAt: instant('created_at')
     .notNull()
     .default(sql`now()`),

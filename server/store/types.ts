@@ -51,12 +51,13 @@ export interface RecordStore {
   /**
    * Shows `decide` the records held under `keys` and stores those that it returns, at most one for
    * each key. An account's writers take turns, so stamps rise in the order that they become visible.
+   * `heldBytes` is the size of the JSON of all the account's records.
    */
   update(
     accountId: string,
     keys: string[],
     now: number,
-    decide: (held: SyncedRecord[]) => SyncedRecord[],
+    decide: (held: SyncedRecord[], heldBytes: number) => SyncedRecord[],
   ): Promise<void>;
   /** Of one account, or of all. */
   renewGeneration(accountId?: string): Promise<void>;

@@ -13,34 +13,57 @@ const isDeeperThan = (depth: number, value: unknown): boolean =>
   value !== null &&
   (depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner)));
 
+const sizeOf = (record: SyncedRecord) => Buffer.byteLength(JSON.stringify(record));
+
 function admit(candidate: unknown, now: number): SyncedRecord | RefusedRecord['reason'] {
   const { data: record } = recordSchema.safeParse(candidate);
   if (!record || isDeeperThan(MAX_DEPTH, record)) return 'invalid';
-  if (Buffer.byteLength(JSON.stringify(record)) > MAX_RECORD_BYTES) return 'tooLarge';
+  if (sizeOf(record) > MAX_RECORD_BYTES) return 'tooLarge';
   return record.updatedAt > now + MAX_CLOCK_LEAD_MS ? 'future' : record;
 }
 
+/** A deletion may go over the quota, since it is the way to make room. */
+const quotaFor = (before: SyncedRecord | undefined, after: SyncedRecord, quota: number) =>
+  after.deleted && before?.deleted === false ? quota * 2 : quota;
+
 /** Stores each record that wins. Answers with the refusals, and the JSON of each copy that the sender now lacks. */
-export async function push(store: RecordStore, accountId: string, candidates: unknown[], now: number) {
+export async function push(
+  store: RecordStore,
+  accountId: string,
+  candidates: unknown[],
+  { now, quota }: { now: number; quota: number },
+) {
   const refused: RefusedRecord[] = [];
-  const sent: SyncedRecord[] = [];
+  /** By their place in the push. */
+  const sent = new Map<number, SyncedRecord>();
   candidates.forEach((candidate, index) => {
     const verdict = admit(candidate, now);
     if (typeof verdict === 'string') refused.push({ index, reason: verdict });
-    else sent.push(verdict);
+    else sent.set(index, verdict);
   });
-  if (sent.length === 0) return { records: [], refused };
+  if (sent.size === 0) return { records: [], refused };
 
   const latest = new Map<string, SyncedRecord>();
-  await store.update(accountId, sent.map(recordKey), now, (held) => {
-    for (const record of [...held, ...sent]) {
-      latest.set(recordKey(record), mergeRecords(latest.get(recordKey(record)), record));
+  await store.update(accountId, [...sent.values()].map(recordKey), now, (held, heldBytes) => {
+    let total = heldBytes;
+    for (const record of held) latest.set(recordKey(record), record);
+    for (const [index, record] of sent) {
+      const before = latest.get(recordKey(record));
+      const after = mergeRecords(before, record);
+      const growth = sizeOf(after) - (before ? sizeOf(before) : 0);
+      if (growth > 0 && total + growth > quotaFor(before, after, quota)) {
+        refused.push({ index, reason: 'quotaExceeded' });
+        sent.delete(index);
+      } else {
+        total += growth;
+        latest.set(recordKey(record), after);
+      }
     }
     const unchanged = new Set(held);
     return [...latest.values()].filter((record) => !unchanged.has(record));
   });
 
-  const lacking = sent.flatMap((record) => {
+  const lacking = [...sent.values()].flatMap((record) => {
     const copy = latest.get(recordKey(record));
     if (copy === record) return [];
     const json = JSON.stringify(copy);

@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
 
+import { scratchFile } from '@test/scratchFile';
 import { connect } from '@test/sqlite';
 
 import { openDatabase } from './database';
@@ -43,4 +46,13 @@ test('a full disk fails that write alone, and is named', async () => {
   ]);
   expect(problem).toBe('full');
   expect(await wordsIn(db)).toEqual(['tea', 'milk']);
+});
+
+test('deleted words cannot be read out of the file', async () => {
+  const path = scratchFile('words.db');
+  const db = await openDatabase(connect(path), [FIRST]);
+  await add(db, 'a private matter');
+  await db.write((sql) => sql.runAsync('DELETE FROM words', []));
+  await db.close();
+  expect(readFileSync(path).includes('private')).toBe(false);
 });

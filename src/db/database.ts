@@ -38,6 +38,8 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
     [],
   );
   if (version > migrations.length) throw newerDatabaseError();
+  // Otherwise cleared history and forgotten words stay readable in the file's free pages.
+  await connection.execAsync('PRAGMA secure_delete = ON');
   if (version < migrations.length) {
     const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length};`];
     await db.write((sql) => sql.execAsync(script.join('\n')));

@@ -3,7 +3,11 @@ export type StorageProblem = 'full' | 'newer' | 'broken';
 const NEWER = 'The database was written by a newer release';
 const FULL = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|out of space/i;
 
+/** What an import or a download leaves free, so that the user can go on saving what they write. */
+export const SPARE_BYTES = 32 * 1024 * 1024;
+
 export const newerDatabaseError = () => new Error(NEWER);
+export const fullDiskError = () => new Error('The disk is full');
 
 /** What to tell the user about an error from the database or the media folder. */
 export function storageProblemOf(error: unknown): StorageProblem {

@@ -16,3 +16,9 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+/** Waits for the job, but goes on without it after `ms`. The job itself is not stopped. */
+export const waitAtMost = (clock: Clock, ms: number, job: Promise<void>) =>
+  new Promise<void>((resolve, reject) => {
+    job.then(resolve, reject).finally(clock.after(ms, resolve));
+  });

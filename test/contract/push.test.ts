@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { pushBatches } from '@/services/api';
 import { DEFAULT_SETTINGS, MAX_NOTE_TEXT, noteSchema } from '@/types/records';
 
-import { NOW, onBothStores, outcome, phrase, pullAll } from './support';
+import { DAY, NOW, onBothStores, outcome, phrase, pullAll } from './support';
 
 onBothStores('pushing', (serve) => {
   test('a record comes back whole, with fields that the server does not know', async () => {
@@ -119,6 +119,25 @@ onBothStores('pushing', (serve) => {
     const { pages, records } = await pullAll(api, token);
     expect(pages).toHaveLength(3);
     expect(records).toEqual(notes);
+  });
+
+  test('a full account refuses what would add to it, and has room again once deletions are purged', async () => {
+    const [first, second, third] = [phrase(), phrase(), phrase()];
+    const recordQuota = 2 * JSON.stringify(first).length;
+    const { api, token, signUp, purge } = await serve({ recordQuota });
+    const refusedOf = async (...records) => (await api.push(token, records)).refused;
+    expect(await refusedOf(first, second, third)).toEqual([{ index: 2, reason: 'quotaExceeded' }]);
+    expect((await pullAll(api, token)).records).toEqual([first, second]);
+    expect((await api.push((await signUp()).token, [third])).refused).toEqual([]);
+
+    const longer = { ...first, updatedAt: NOW, text: 'I want tea with milk' };
+    expect(await refusedOf(longer, { ...second, updatedAt: NOW, text: 'I want ale' })).toEqual([
+      { index: 0, reason: 'quotaExceeded' },
+    ]);
+    expect(await refusedOf({ ...first, updatedAt: NOW, useCount: 1000, deleted: true })).toEqual([]);
+    expect(await refusedOf({ ...third, deleted: true })).toHaveLength(1);
+    await purge(NOW + 31 * DAY);
+    expect(await refusedOf(third)).toEqual([]);
   });
 
   test('a reader that polls while eight devices write misses no record, and the last edit of a shared one wins', async () => {

@@ -6,6 +6,7 @@ CREATE TABLE "accounts" (
 	"sync_clock" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	"sync_floor" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	"generation" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"record_bytes" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );

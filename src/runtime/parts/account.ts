@@ -21,7 +21,8 @@ export function withAccount(base: WithTransfer) {
     accessInForce: () => access.method.getState().options,
   });
   const wakers = [device.online, device.foreground];
-  const { store, syncNow, close } = createSync({ ...parts, owner, withToken, wakers });
+  const { freeSpace } = device.files;
+  const { store, syncNow, close } = createSync({ ...parts, owner, withToken, wakers, freeSpace });
   base.onClose(close);
   const unowned = spaces.ownedBy(null);
 

@@ -23,12 +23,18 @@ export interface Space {
 }
 
 const WARNING_MS = 2 * 60_000;
+/** Well within the warning's time, so that it stays up for as long as anything is unsaved or unread. */
+const RETRY_MS = 15_000;
 
 export async function withStorage(shell: Shell, { db: opened, ...space }: Space) {
   const { clock, device } = shell;
   const storageProblem = createStore<StorageProblem | null>(() => null);
   let failedAt = -Infinity;
+  let cancelRetry: Cancel | undefined;
+  let closed = false;
   function reportStorageFailure(error: unknown) {
+    if (closed) return;
+    cancelRetry ??= clock.after(RETRY_MS, retry);
     failedAt = clock.elapsed();
     storageProblem.setState(storageProblemOf(error));
   }
@@ -62,7 +68,15 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
     now: () => clock.now() + serverTimeOffset.getState(),
     uuid: device.crypto.uuid,
   });
-  library.load(() => listRecords(db, ['category', 'phrase', 'note'])).catch(reportStorageFailure);
+  const loadTheRest = () =>
+    void library.load(() => listRecords(db, ['category', 'phrase', 'note'])).catch(reportStorageFailure);
+  loadTheRest();
+
+  function retry() {
+    cancelRetry = undefined;
+    local.retry();
+    if (!library.store.getState().loaded) loadTheRest();
+  }
 
   const cleanUps: Cancel[] = [];
   return {
@@ -78,7 +92,11 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
     onClose: (cleanUp: Cancel) => void cleanUps.push(cleanUp),
     async close() {
       for (const cleanUp of cleanUps.splice(0).reverse()) cleanUp();
-      await db.close();
+      closed = true;
+      cancelRetry?.();
+      local.retry();
+      // Every write has been committed by then, so a file that will not close has lost nothing.
+      await library.exclusively(db.close).catch(() => undefined);
     },
   };
 }

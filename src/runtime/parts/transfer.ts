@@ -21,7 +21,9 @@ export function withTransfer(base: WithLock) {
     trySwitchKeys: access.trySwitchKeys,
   };
   base.onClose(clock.after(TIDY_AFTER_MS, () => void device.files.tidy().catch(() => undefined)));
-  return { ...base, transfer: { personal, incoming: createLongJob<Outcome>() } };
+  const incoming = createLongJob<Outcome>();
+  base.onClose(incoming.cancel);
+  return { ...base, transfer: { personal, incoming } };
 }
 
 export type WithTransfer = Awaited<ReturnType<typeof withTransfer>>;

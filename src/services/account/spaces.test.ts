@@ -110,3 +110,13 @@ test('a browser with no room for a fifth space says so, and still opens the othe
   await changeTo(phone, account);
   expect(phone.texts()).toEqual(['First']);
 });
+
+test('a database that will not close does not keep the next account from opening', async () => {
+  const { server, signedInPhone } = await startWorld();
+  const phone = await signedInPhone();
+  const file = await phone.device.sqlite.open('sayleaf.db');
+  file.closeAsync = () => Promise.reject(new Error('unable to close due to unfinalized statements'));
+  const other = await server.signUp();
+  await changeTo(phone, other);
+  expect(phone.state()).toMatchObject({ email: other.email, status: 'idle' });
+});

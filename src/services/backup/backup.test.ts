@@ -193,3 +193,12 @@ test('a backup of format version 1 restores whole', async () => {
   expect(app.library.settings('typing').clearAfterSpeaking).toBe(true);
   expect(app.library.settings('access').repeatGuardMs).toBe(500);
 });
+
+test('a pasted NUL costs a message no words, and does not spoil the backup', async () => {
+  const app = await startRuntime();
+  await app.history.add('\0Call\0 the nurse', 'en');
+  await app.history.add('\0', 'en');
+  const fresh = await startRuntime();
+  expect(await bring(fresh, await backUp(app))).toMatchObject({ kind: 'restored' });
+  expect(await fresh.history.list()).toMatchObject([{ text: 'Call the nurse' }]);
+});

@@ -14,7 +14,7 @@ import {
 import { mediaKeysOf } from '@/types/records';
 import { BACKUP_DATA, BACKUP_VERSION, backupSchema, type Backup } from '@/types/transfer';
 
-import { isSetting, mergeRecords } from './mergeRecords';
+import { isSetting, planRestore } from './planRestore';
 import type { Personal, RestoreReport } from './types';
 
 export interface RestoreJob extends Job {
@@ -43,7 +43,7 @@ export function restoreBackup(
   const files = new Set(source.entries.filter(({ path }) => needed.has(baseName(path).split('.')[0])));
 
   return withMediaSink(destination, job, async (sink) => {
-    const merge = () => mergeRecords(backup.records, library.store.getState());
+    const merge = () => planRestore(backup.records, library.store.getState());
     // Asked first, so that nobody has to watch a long restore for a question at its end.
     const withSettings = merge().olderSettings.length === 0 || (await job.wantsOlderSettings());
 

@@ -19,6 +19,7 @@ import type { Library } from '@/services/library';
 import type { Prediction } from '@/services/prediction/types';
 import type { LanguageTag } from '@/types/enums';
 import type { HistoryEntry } from '@/types/history';
+import { storable } from '@/types/records/fields';
 
 import { readPage, type PageQuery } from './pages';
 import { createSuggester } from './suggestions';
@@ -90,7 +91,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
 
     /** Never rejects. Pass `taught: false` for a message that prediction does not learn from. */
     async add(text: string, lang: LanguageTag, { taught = true } = {}) {
-      const entry = { id: uuid(), text: text.trim(), lang, spokenAt: clock.now(), taught };
+      const entry = { id: uuid(), text: storable(text).trim(), lang, spokenAt: clock.now(), taught };
       if (entry.text === '') return;
       added++;
       store.setState({ last: entry });

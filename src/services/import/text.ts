@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { MAX_CATEGORY_NAME } from '@/types/records';
+import { storable } from '@/types/records/fields';
 
 /** UTF-8, or UTF-16 by its mark. Bytes that are neither come back as U+FFFD. */
 export const decodeText = (bytes: Uint8Array) => legacyHookDecode(bytes, 'utf-8');
@@ -17,8 +18,7 @@ export function parseJson(text: string): unknown {
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-/** Without padding, and without the NULs and half emoji that no record may hold. */
-export const tidyText = (text: string) => text.replace(/[\0\p{Cs}]/gu, '').trim();
+export const tidyText = (text: string) => storable(text).trim();
 
 /** The first `max` code points. */
 export const cut = (text: string, max: number) =>

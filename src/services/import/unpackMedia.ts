@@ -1,13 +1,10 @@
+import { SPARE_BYTES } from '@/db/problems';
 import type { MediaFile } from '@/device/media/types';
 import { isAudio, isImage, isUnplayableAudio, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType';
 
-import { MB } from './limits';
 import { sizeOf } from './package';
 import { refuse } from './refusal';
 import type { Destination, Entry, Job, MediaProblem, Package } from './types';
-
-/** Left free for the records, and so that the user can go on saving what they write. */
-const SPARE_BYTES = 32 * MB;
 
 export interface MediaSink extends Job {
   /** Stores a file and gives its key. */

@@ -40,7 +40,8 @@ export function createLock({ local, clock, crypto, secrets, secretName }: Depend
 
   async function remove() {
     await status.set(NO_PIN);
-    await secrets.remove(secretName);
+    // A hash that could not be removed is never read again.
+    await secrets.remove(secretName).catch(() => undefined);
   }
 
   let waits: Cancel[] = [];
@@ -81,10 +82,12 @@ export function createLock({ local, clock, crypto, secrets, secretName }: Depend
 
     async tryPin(pin: string): Promise<boolean> {
       if (status.getState().pausedUntil !== null) return false;
-      const stored = await secrets.get(secretName);
+      const stored = await secrets.get(secretName).catch(() => undefined);
       // A phone restored from a backup has the database but not the keychain. No PIN could open it.
       if (stored === null) return remove().then(() => true);
-      if (stored === (await hashOf(stored.split(':')[0], pin))) return admit().then(() => true);
+      // Nor could any while the keychain is failing, though that may pass.
+      if (stored === undefined || stored === (await hashOf(stored.split(':')[0], pin)))
+        return admit().then(() => true);
       const failures = status.getState().failures + 1;
       await change(failures < ATTEMPTS ? { failures } : { failures: 0, pausedUntil: clock.now() + PAUSE_MS });
       return false;

@@ -87,3 +87,12 @@ test('it stays open while a guarded screen shows, and shuts a minute after', asy
   await clock.advance(60_000);
   expect(lock.opened.getState()).toBe(false);
 });
+
+test('a keychain that has stopped working does not keep anyone out of Settings, nor remove the PIN', async () => {
+  const { lock, device } = await locked();
+  device.secrets.get = device.secrets.remove = () => Promise.reject(new Error('Could not decrypt'));
+  expect(await lock.tryPin('2468')).toBe(true);
+  expect([lock.opened.getState(), lock.status.getState().enabled]).toEqual([true, true]);
+  await lock.remove();
+  expect(lock.status.getState().enabled).toBe(false);
+});

@@ -47,3 +47,12 @@ test('a saved phrase is offered as the sentence suggestion', async () => {
   await app.addPhrase(UNSORTED_ID, { text: 'Please open the window' });
   expect(app.history.suggest('Please op', 'en')).toBe('Please open the window');
 });
+
+test('Stop silences a recording that is still being looked up', async () => {
+  const app = await startBoard();
+  const phrase = await app.addPhrase(UNSORTED_ID, { text: '', audioKey: await app.media.add(clip('no')) });
+  const outcome = tap(app, phrase);
+  app.speech.stop();
+  expect(await outcome).toBe('stopped');
+  expect(app.device.sound.played).toEqual([]);
+});

@@ -22,12 +22,10 @@ export function createPhraseSpeaker({
 }: Dependencies) {
   const counting = createQueue();
 
-  async function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<Outcome> {
+  function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<Outcome> {
     if (audioKey === null) return speech.speak(text, lang, { tag });
-    const uri = await media.uri(audioKey).catch(() => null);
-    if (uri !== null) return speech.play({ uri, text, lang }, { tag });
-    onNotDownloaded();
-    return text === '' ? 'unspoken' : speech.speak(text, lang, { tag });
+    // The clip takes its turn before it is found, so that Stop or a later tile overrules it.
+    return speech.play({ uri: media.uri(audioKey), text, lang, onMissing: onNotDownloaded }, { tag });
   }
 
   async function countUse(id: string) {

@@ -4,6 +4,7 @@ import type { Cancel, Clock } from '@/lib/clock';
 import { createQueue } from '@/lib/queue';
 import type { Library, RecordChange } from '@/services/library';
 import { noteSchema, type Note } from '@/types/records';
+import { storable } from '@/types/records/fields';
 
 import { livingNote } from './notes';
 
@@ -70,8 +71,7 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
     flush,
     isUnsaved: () => unsaved !== null,
     write({ text, ...rest }: Words) {
-      // A pasted NUL or half an emoji cannot be stored, and is no reason to refuse the rest.
-      unsaved = { ...rest, text: text.replace(/[\0\p{Cs}]/gu, '') };
+      unsaved = { ...rest, text: storable(text) };
       cancelPause?.();
       cancelPause = clock.after(pauseMs, flush);
     },

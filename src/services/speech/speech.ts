@@ -65,14 +65,19 @@ export function createSpeech(deps: SpeechDeps) {
   }
 
   /** Plays a recording, or speaks its text if it cannot be played. */
-  async function play({ uri, text, lang }: Recording, { tag }: SpeakOptions = {}): Promise<Outcome> {
+  async function play(
+    { uri, text, lang, onMissing }: Recording,
+    { tag }: SpeakOptions = {},
+  ): Promise<Outcome> {
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
       const address = uri === null || typeof uri === 'string' ? uri : await uri.catch(() => null);
       if (signal.aborted) return 'stopped';
-      return address === null ? 'failed' : output.play({ uri: address }, ALOUD, signal);
+      return address === null ? 'missing' : output.play({ uri: address }, ALOUD, signal);
     });
-    if (ending !== 'failed') return ending === 'ended' ? 'spoken' : ending;
-    notices.problem(i18n.t('speech.cannotPlay'));
+    if (ending === 'ended') return 'spoken';
+    if (ending === 'stopped') return ending;
+    if (ending === 'missing' && onMissing) onMissing();
+    else notices.problem(i18n.t('speech.cannotPlay'));
     return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag });
   }
 

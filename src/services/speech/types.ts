@@ -40,6 +40,8 @@ export interface Passage {
 export interface Recording extends Passage {
   /** Null if the file is not on this device. */
   uri: string | null | Promise<string | null>;
+  /** Tells the user so, in place of the notice that it cannot be played. */
+  onMissing?(): void;
 }
 
 /** How cues sound. The practice area passes settings that are not saved yet. */

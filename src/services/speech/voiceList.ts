@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Sound } from '@/device/sound/types';
-import type { Clock } from '@/lib/clock';
+import { waitAtMost, type Clock } from '@/lib/clock';
 import { languageOfLocale } from '@/lib/locales';
 import type { LocalValues } from '@/services/localValues';
 import { voicesReplySchema, type OnlineVoice } from '@/types/api';
@@ -51,10 +51,11 @@ export function createVoiceList({ clock, sound, server, local, locales }: VoiceL
 
   /** A listing that fails or hangs leaves the voices as they were. A late answer still counts. */
   const briefly = (listing: () => Promise<void>) => () =>
-    new Promise<void>((resolve) => {
-      const cancel = clock.after(LISTING_MS, resolve);
-      void listing().then(cancel, cancel).then(resolve);
-    });
+    waitAtMost(
+      clock,
+      LISTING_MS,
+      listing().catch(() => undefined),
+    );
 
   const refresh = briefly(async () => {
     installed = rankVoices(await sound.listVoices(), locales());

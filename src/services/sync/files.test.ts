@@ -132,3 +132,17 @@ test('a file that the server has purged is sent again when it comes back into us
   expect(first.calls.filter((route) => route === 'putMedia')).toHaveLength(2);
   expect(await second.app.media.keys()).toEqual([imageKey]);
 });
+
+test('downloads stop short of filling the device, and go on when there is room', async () => {
+  const { first, second } = await twoPhones();
+  const { imageKey } = await addWithPhoto(first, 'Tea');
+  await first.sync();
+  second.device.files.disk.free = 1_000_000;
+  await second.sync();
+  expect([second.texts(), await second.app.media.keys()]).toEqual([['Tea'], []]);
+  expect(second.state()).toMatchObject({ status: 'error', lastError: 'full' });
+
+  second.device.files.disk.free = Infinity;
+  await second.sync();
+  expect(await second.app.media.keys()).toEqual([imageKey]);
+});

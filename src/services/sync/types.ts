@@ -48,6 +48,8 @@ export interface SyncParts {
   serverTimeOffset: LocalValue<number>;
   withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
   uuid(): string;
+  /** In bytes. */
+  freeSpace(): Promise<number>;
 }
 
 /** What the engine works with for the length of one sign-in. */

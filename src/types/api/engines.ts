@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { languageTag, text } from '../records/fields';
+import { languageTag, storable, text } from '../records/fields';
 
 /** In characters, for a prompt, a text to translate and a text to speak. */
 export const MAX_ENGINE_TEXT = 1000;
@@ -9,7 +9,7 @@ export const ENGINE_TIMEOUT_MS = 20_000;
 /** Nothing here is stored, so a pasted NUL or half an emoji is no reason to leave someone unheard. */
 const message = z
   .string()
-  .overwrite((value) => value.replace(/[\0\p{Cs}]/gu, ' '))
+  .overwrite((value) => storable(value, ' '))
   .pipe(text(MAX_ENGINE_TEXT).trim().min(1, 'required'));
 
 export const assistRequestSchema = z.object({

@@ -59,7 +59,7 @@ export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MA
 const refusedRecordSchema = z.object({
   /** Its place in the push. */
   index: z.int(),
-  reason: z.enum(['invalid', 'tooLarge', 'future']),
+  reason: z.enum(['invalid', 'tooLarge', 'future', 'quotaExceeded']),
 });
 export type RefusedRecord = z.infer<typeof refusedRecordSchema>;
 

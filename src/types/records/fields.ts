@@ -6,14 +6,17 @@ import { LANGUAGE_TAGS } from '../enums';
 z.config({ jitless: true });
 
 /** A NUL or half an emoji: PostgreSQL stores neither. */
-const UNSTORABLE = /[\0\p{Cs}]/u;
+const UNSTORABLE = /[\0\p{Cs}]/gu;
+
+/** For pasted or imported text, where such a character is no reason to refuse the rest. */
+export const storable = (value: string, standIn = '') => value.replace(UNSTORABLE, standIn);
 
 /** Text of at most `max` code points. */
 export const text = (max: number) =>
   z
     .string()
     .refine((value) => value.length <= max || [...value].length <= max, 'tooLong')
-    .refine((value) => !UNSTORABLE.test(value), 'unstorable');
+    .refine((value) => value.search(UNSTORABLE) < 0, 'unstorable');
 
 export const languageTag = z.enum(LANGUAGE_TAGS);
 export const hexColor = z.string().regex(/^#[0-9a-f]{6}$/i);

@@ -1,3 +1,4 @@
+import { fullDiskError, SPARE_BYTES } from '@/db/problems';
 import { forgetUploaded, listUploaded, markUploaded } from '@/db/repos/sync';
 import { apiError, failureOf, type ApiFailure } from '@/services/api';
 import { mediaKeysOf, type SyncedRecord } from '@/types/records';
@@ -35,6 +36,7 @@ export function createFiles(context: SyncContext) {
   }
 
   async function download(key: string) {
+    if ((await context.freeSpace()) < SPARE_BYTES) throw fullDiskError();
     const stored = await media.add(await ask(context, (token, options) => api.getMedia(token, key, options)));
     if (stored === key) return noteOnServer(key);
     await media.discard([stored]);

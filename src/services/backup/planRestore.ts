@@ -23,12 +23,18 @@ const asItWas = (record: SyncedRecord): RecordChange => ({
   stamp: { updatedAt: record.updatedAt, editId: record.editId },
 });
 
+/** Two sets of onboarding choices are equally old. The backup's were asked for, so they must win on the server too. */
+const justAfter = (here: SyncedRecord, saved: SyncedRecord): SyncedRecord => ({
+  ...saved,
+  updatedAt: Math.max(saved.updatedAt, here.updatedAt + 1),
+});
+
 /**
  * What restoring changes. It adds what is missing, revives what was deleted, takes the newer of two
  * versions and the larger of two counts, and deletes nothing. Settings that were changed here after
  * the backup was made are set apart as `olderSettings`, for the user to decide.
  */
-export function mergeRecords(records: readonly SyncedRecord[], tables: RecordTables) {
+export function planRestore(records: readonly SyncedRecord[], tables: RecordTables) {
   const changes: RecordChange[] = [];
   const olderSettings: RecordChange[] = [];
 
@@ -39,8 +45,8 @@ export function mergeRecords(records: readonly SyncedRecord[], tables: RecordTab
 
     if (!here) changes.push(asItWas(saved));
     else if (here.deleted) changes.push(asEdit(counted(saved)));
-    // Two sets of onboarding choices are equally old, and the backup's are the ones asked for.
-    else if (saved.updatedAt >= here.updatedAt && differs(saved, here)) changes.push(asItWas(counted(saved)));
+    else if (saved.updatedAt >= here.updatedAt && differs(saved, here))
+      changes.push(asItWas(justAfter(here, counted(saved))));
     else if (isSetting(saved) && differs(saved, here)) olderSettings.push(asEdit(saved));
     else if (usesOf(saved) > usesOf(here)) changes.push(asItWas(counted(here)));
   }
