@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui';
+import { Button, useSelector } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { canUndo } from '@/services/typing';
@@ -18,6 +18,13 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
   const { t } = useTranslation();
   const empty = useStore(writer.store, ({ message }) => message.text === '');
   const undoable = useStore(writer.store, ({ message }) => canUndo(message));
+  const { announce } = useSelector();
+
+  function toggleTo(lang: LanguageTag) {
+    onToggle(lang);
+    announce({ text: LANGUAGES[lang].ownName, lang });
+  }
+
   return (
     <>
       {otherLang && (
@@ -26,7 +33,7 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
           icon="swap"
           label={LANGUAGES[otherLang].ownName}
           lang={otherLang}
-          onSelect={() => onToggle(otherLang)}
+          onSelect={() => toggleTo(otherLang)}
         />
       )}
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
-import { Button, type IconName } from '@/components/ui';
+import { Button, useSpoken, type IconName } from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
 
@@ -40,6 +40,7 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
   const { talk, speech, languages } = useRuntime();
   const { suggestSentences } = useSettings('typing');
   const saveAsPhrase = useSaveAsPhrase();
+  useSpoken(t('common.tabs.keyboard'));
   return (
     <Desk
       writer={talk.writer}

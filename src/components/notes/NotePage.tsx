@@ -6,7 +6,7 @@ import { PagedScroll } from '@/components/shortcuts/PagedScroll';
 import { PassageText } from '@/components/shortcuts/PassageText';
 import { ReadOutButton } from '@/components/shortcuts/ReadOutButton';
 import { WithTools } from '@/components/shortcuts/WithTools';
-import { Button, Card, flex, Row, Screen, Text, useFormat, useWindowShape } from '@/components/ui';
+import { Button, Card, flex, Row, Screen, Text, useFormat, useSpoken, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import type { Note } from '@/types/records';
 
@@ -29,6 +29,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
   const { id, drawingKey } = note;
   const text = note.text.trim();
   const written = text !== '';
+  useSpoken(text, lang);
 
   async function shareDrawing(key: string) {
     const file = await media.read(key).catch(() => null);

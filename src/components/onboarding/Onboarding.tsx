@@ -5,7 +5,18 @@ import { BackHandler, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SwitchHint } from '@/components/access/SwitchHint';
-import { Button, Column, flex, LeafMark, Row, Screen, Text, Title, useWindowShape } from '@/components/ui';
+import {
+  Button,
+  Column,
+  flex,
+  LeafMark,
+  Remark,
+  Row,
+  Screen,
+  Text,
+  Title,
+  useWindowShape,
+} from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
 import { size } from '@/theme';
 
@@ -88,7 +99,7 @@ export function Onboarding({ signInStep }: Props) {
       <Column gap="xs" style={styles.greeting}>
         {first && !short && <LeafMark size={MARK_SIZE} />}
         <Title centered>{t(`onboarding.titles.${name}`)}</Title>
-        <Text align="center">{t(`onboarding.prompts.${name}`)}</Text>
+        <Remark align="center">{t(`onboarding.prompts.${name}`)}</Remark>
       </Column>
       {content}
       {first && <SwitchHint />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { KeyboardTypeChoice } from '@/components/keyboard/KeyboardTypeChoice';
-import { Column, Heading, useAttempt, useRowsThatFit } from '@/components/ui';
+import { Column, Heading, useAttempt, useRowsThatFit, useSpoken } from '@/components/ui';
 import { LanguagePicker } from '@/components/voices/LanguagePicker';
 import { useVoiceChoice, VoicePicker } from '@/components/voices/VoicePicker';
 import { useLanguageNames } from '@/components/voices/useLanguageNames';
@@ -58,6 +58,7 @@ function VoiceStep({ lang }: { lang: LanguageTag }) {
   const { t } = useTranslation();
   const nameOf = useLanguageNames();
   const title = t('speech.voiceFor', { language: nameOf(lang) });
+  useSpoken(title);
   return (
     <Column gap="xs">
       <Heading>{title}</Heading>

@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Icon, Text } from '@/components/ui';
+import { flex, Icon, Text, useSelector } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
@@ -12,12 +13,17 @@ export function StorageWarning() {
   const { colors } = useTheme();
   const runtime = useRuntime();
   const problem = useStore(runtime.storageProblem);
-  if (runtime.space.durable && problem === null) return null;
+  const { announce } = useSelector();
+  const shown = !runtime.space.durable || problem !== null;
+  const text = [t('common.storage.notSaving'), problem && t('common.storage.full')].filter(Boolean).join(' ');
+  // The strip is outside every screen's scope, so it cannot be a Remark.
+  useEffect(() => void (shown && announce({ text })), [announce, shown, text]);
+  if (!shown) return null;
   return (
     <View role="alert" style={[styles.strip, { backgroundColor: colors.ink }]}>
       <Icon name="warning" size={size.smallIcon} color={colors.raised} />
       <Text preset="small" color={colors.raised} style={flex.shrink}>
-        {t('common.storage.notSaving')} {problem !== null && t('common.storage.full')}
+        {text}
       </Text>
     </View>
   );

@@ -62,13 +62,7 @@ export function ChoiceRow<Value>({ icon, ...choice }: ChoiceProps<Value> & { ico
   const current = choice.options.find(({ value }) => value === choice.value);
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={choice.title}
-        detail={current?.title}
-        cue={current && `${choice.title}, ${current.title}`}
-        onSelect={() => setOpen(true)}
-      />
+      <ListRow icon={icon} title={choice.title} setting={current?.title} onSelect={() => setOpen(true)} />
       {open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
     </>
   );

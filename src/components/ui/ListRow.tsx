@@ -36,6 +36,8 @@ export function RowWording({ title, detail, lang, color }: Wording & { color?: s
 export interface ListRowProps extends Wording, Omit<SelectableProps, 'label' | 'children'> {
   /** The accessible name, if not the title. */
   label?: string;
+  /** What the row is set to. It is shown as the detail, and said after the title. */
+  setting?: string;
   icon?: IconName;
   /** A picture in place of the icon. */
   leading?: ReactNode;
@@ -46,7 +48,8 @@ export interface ListRowProps extends Wording, Omit<SelectableProps, 'label' | '
 /** A row of a RowCard: a way to another screen, or, by its `role`, a radio, checkbox or switch. */
 export function ListRow({
   title,
-  detail,
+  setting,
+  detail = setting,
   lang,
   icon,
   leading,
@@ -72,7 +75,13 @@ export function ListRow({
   }
 
   return (
-    <Selectable cueLang={lang} {...control} label={control.label ?? title} style={[rowStyles.row, style]}>
+    <Selectable
+      cue={setting && `${title}, ${setting}`}
+      cueLang={lang}
+      {...control}
+      label={control.label ?? title}
+      style={[rowStyles.row, style]}
+    >
       {({ lit }) => {
         const color = lit ? colors.onScanFill : undefined;
         return (

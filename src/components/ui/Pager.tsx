@@ -7,7 +7,7 @@ import { space } from '@/theme';
 import { Button } from './Button';
 import { RowCard } from './Card';
 import { Column, flex, Row } from './layout';
-import { useSpokenChange } from './select';
+import { useSelector } from './select';
 import { Text } from './Text';
 
 export interface Paging {
@@ -29,27 +29,22 @@ export function usePages<Item>(items: readonly Item[], pageSize: number, listKey
 /** Page buttons, for people who cannot scroll. They go round, so the last page is one step from the first. */
 export function Pager({ page, pages, onPage }: Paging) {
   const { t } = useTranslation();
-  const place = t('common.pageOf', { page: page + 1, pages });
-  useSpokenChange(place);
+  const { announce } = useSelector();
   if (pages <= 1) return null;
+  const placeOf = (index: number) => t('common.pageOf', { page: index + 1, pages });
+  const turnBy = (step: number) => () => {
+    const next = (page + pages + step) % pages;
+    onPage(next);
+    announce({ text: placeOf(next) });
+  };
   const button = { shape: 'icon', stays: true, style: flex.fill } as const;
   return (
     <Row cue={t('common.pages')} style={styles.pager}>
-      <Button
-        {...button}
-        icon="previous"
-        label={t('common.previousPage')}
-        onSelect={() => onPage((page + pages - 1) % pages)}
-      />
+      <Button {...button} icon="previous" label={t('common.previousPage')} onSelect={turnBy(-1)} />
       <Text preset="caption" tone="softInk" align="center" aria-live="polite" style={styles.place}>
-        {place}
+        {placeOf(page)}
       </Text>
-      <Button
-        {...button}
-        icon="next"
-        label={t('common.nextPage')}
-        onSelect={() => onPage((page + 1) % pages)}
-      />
+      <Button {...button} icon="next" label={t('common.nextPage')} onSelect={turnBy(1)} />
     </Row>
   );
 }

@@ -8,7 +8,6 @@ import { size, space } from '@/theme';
 import { Button } from './Button';
 import { flex, Row, useWindowShape } from './layout';
 import { Scroller } from './Scroller';
-import { useSpoken } from './select';
 import { Title } from './Title';
 
 /** Leaves the screen. After a deep link or a reload there is nothing behind it, so it goes to `parent`. */
@@ -34,7 +33,6 @@ interface Props {
 
 export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
   const { t } = useTranslation();
-  useSpoken(title);
   const edge = useWindowShape().short ? space.xs : space.md;
   const column = [styles.column, !wide && styles.readable];
   const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];

@@ -79,10 +79,14 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, ..
 function ScannedInput({ label, value, onChange, kind = 'text', lang, multiline, placeholder }: Props) {
   const { colors } = useTheme();
   const { fieldEntry } = useShell();
+  const { i18n } = useTranslation();
+  // One cue has one voice. Text in another language is heard with Read back, once the field is open.
+  const readOut = value !== '' && kind !== 'password' && (lang ?? i18n.language) === i18n.language;
   const shown = kind === 'password' ? HIDDEN_LETTER.repeat(value.length) : value;
   return (
     <Selectable
       label={label}
+      cue={readOut ? `${label}, ${value}` : undefined}
       onSelect={() => fieldEntry.open({ label, value, kind, lang, multiline, onChange })}
       style={[styles.box, useRaised()]}
     >

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { fittedSize, space, useTheme } from '@/theme';
 
+import { useSpoken } from './select';
 import { Text, useTextStyle, type TextLook } from './Text';
 import { useBox } from './useBox';
 
@@ -14,6 +15,7 @@ interface Props extends Pick<TextLook, 'lang'> {
 export function Title({ children, centered, lang }: Props) {
   const { colors, plain } = useTheme();
   const [box, onLayout] = useBox();
+  useSpoken(children, lang);
   const { fontSize: largest } = useTextStyle({ preset: 'title' });
   const sizeOn = (maxLines: number) =>
     box

@@ -100,10 +100,17 @@ export function LanguageSheet({ onClose, onChange, none, ...picker }: Props & { 
 /** A row of a form that shows a language and opens the picker. */
 export function LanguageRow({ icon, ...picker }: Props & { icon?: IconName }) {
   const [open, setOpen] = useState(false);
-  const detail = picker.value ? LANGUAGES[picker.value].ownName : picker.none?.title;
+  const nameOf = useLanguageNames();
+  const { title, value, none } = picker;
   return (
     <>
-      <ListRow icon={icon} title={picker.title} detail={detail} onSelect={() => setOpen(true)} />
+      <ListRow
+        icon={icon}
+        title={title}
+        setting={value ? nameOf(value) : none?.title}
+        detail={value ? LANGUAGES[value].ownName : undefined}
+        onSelect={() => setOpen(true)}
+      />
       {open && <LanguageSheet {...picker} onClose={() => setOpen(false)} />}
     </>
   );

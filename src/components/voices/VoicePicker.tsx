@@ -8,8 +8,8 @@ import {
   ListRow,
   Loading,
   PagedRows,
+  Remark,
   Sheet,
-  Text,
   useAttempt,
   type IconName,
 } from '@/components/ui';
@@ -67,9 +67,9 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
     <Column gap="sm">
       {!own.some(({ source }) => source === 'device') && (
         <Callout text={t('speech.noVoice', { language: nameOf(lang) })}>
-          <Text preset="caption" tone="softInk">
-            {t(`speech.advice.${device.platform}`)} {t('speech.stillUsable')}
-          </Text>
+          <Remark preset="caption" tone="softInk">
+            {`${t(`speech.advice.${device.platform}`)} ${t('speech.stillUsable')}`}
+          </Remark>
         </Callout>
       )}
       <PagedRows
@@ -103,7 +103,7 @@ export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
   const voice = voices.find(({ id }) => id === picker.value);
   const close = () => setOpen(false);
 
-  function detail() {
+  function setting() {
     if (voice) return voice.source === 'device' ? voice.name : `${voice.name} · ${t('speech.online')}`;
     if (!listed) return t('common.loading');
     return voices.some(({ lang, source }) => lang === picker.lang && source === 'device')
@@ -113,7 +113,7 @@ export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
 
   return (
     <>
-      <ListRow icon={icon} title={picker.title} detail={detail()} onSelect={() => setOpen(true)} />
+      <ListRow icon={icon} title={picker.title} setting={setting()} onSelect={() => setOpen(true)} />
       {open && (
         <Sheet
           title={picker.title}

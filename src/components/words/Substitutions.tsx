@@ -19,14 +19,23 @@ export function Substitutions({ use }: { use: SubstitutionUse }) {
     .filter((entry) => entry.use === use && entry.lang === lang)
     .sort((a, b) => a.from.localeCompare(b.from));
   const add = (
-    <Button tone="primary" icon="add" label={t('common.add')} onSelect={() => setEditing({ id: device.crypto.uuid(), use, lang, from: '', to: '' })} />
+    <Button
+      tone="primary"
+      icon="add"
+      label={t('common.add')}
+      onSelect={() => setEditing({ id: device.crypto.uuid(), use, lang, from: '', to: '' })}
+    />
   );
 
   return (
     <>
       {tabs}
       {entries.length === 0 ? (
-        <EmptyState icon={use === 'abbreviation' ? 'text' : 'listen'} title={t(`words.empty.${use}`)} body={t(`words.about.${use}`)}>
+        <EmptyState
+          icon={use === 'abbreviation' ? 'text' : 'listen'}
+          title={t(`words.empty.${use}`)}
+          body={t(`words.about.${use}`)}
+        >
           {add}
         </EmptyState>
       ) : (
@@ -35,7 +44,16 @@ export function Substitutions({ use }: { use: SubstitutionUse }) {
           <PagedRows
             items={entries}
             listKey={lang}
-            renderItem={(entry) => <ListRow key={entry.id} title={entry.from} detail={entry.to} lang={lang} trailing="edit" onSelect={() => setEditing(entry)} />}
+            renderItem={(entry) => (
+              <ListRow
+                key={entry.id}
+                title={entry.from}
+                setting={entry.to}
+                lang={lang}
+                trailing="edit"
+                onSelect={() => setEditing(entry)}
+              />
+            )}
           />
           {add}
         </>

@@ -102,6 +102,22 @@ test('each edit is confirmed, and the draft is read only on request and never al
   expect(await after(app.access.readBack)).toEqual(['More tea']);
 });
 
+test('a switch in a form says what it has become, but only when the user has changed it', async () => {
+  const app = await listen(PRESETS.twoSwitches, [['Notes'], ['Share']]);
+  const show = (checked: boolean) =>
+    app.selector.registry.put({ ...app.controls.Notes, checked, onSelect: () => show(!checked) });
+  show(false);
+  for (const state of ['On', 'Off']) {
+    await app.wait(5000);
+    app.heard();
+    await app.press('Enter', 0, 5000);
+    expect(app.heard().slice(0, -1)).toEqual(['Notes', state]);
+  }
+  show(true);
+  await app.wait(5000);
+  expect(app.heard()).not.toContain('On');
+});
+
 test('a press that cuts an announcement short selects nothing unheard', async () => {
   const app = await listen({ scanPattern: 'linear' });
   app.heard();

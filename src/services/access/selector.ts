@@ -36,6 +36,8 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   let running = false;
   let surveyDue = false;
   let remarked: ReadonlyMap<string, Cue> = new Map();
+  /** The last choice, while it is a radio, checkbox or switch whose new state has not been said. */
+  let toggled: Control | null = null;
 
   function cueOf({ cue, label, cueLang, checked }: Control): Cue {
     const name = cue ?? label;
@@ -46,6 +48,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   function choose(control: Control) {
     haptics.selected();
     choices.setState((count) => count + 1);
+    toggled = control.checked === undefined ? null : control;
     control.onSelect();
   }
 
@@ -53,8 +56,16 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     if (running && options().auditoryPreview) preview.announce(cues);
   }
 
+  function confirmToggle({ id, checked }: Control) {
+    const now = [...registry.reach().entries.values()].find((entry) => entry.id === id);
+    if (now?.kind !== 'control' || now.checked === checked) return;
+    toggled = null;
+    announce(cueOf({ ...now, checked: false }), { text: now.checked ? t('common.on') : t('common.off') });
+  }
+
   function survey() {
     surveyDue = false;
+    if (toggled) confirmToggle(toggled);
     const { remarks } = registry.reach();
     const fresh = [...remarks].filter(([key]) => !remarked.has(key));
     remarked = remarks;

@@ -69,9 +69,9 @@ export function SwitchMapping({ draft }: DraftProps) {
       <RowCard>
         {names.map((name) => {
           const code = draft.keys[name];
-          const detail = code ? keyName(code) : t('common.none');
+          const key = code ? keyName(code) : t('common.none');
           return (
-            <ListRow key={name} title={titleOf(name)} detail={detail} onSelect={() => setLearning(name)} />
+            <ListRow key={name} title={titleOf(name)} setting={key} onSelect={() => setLearning(name)} />
           );
         })}
       </RowCard>
