@@ -1,7 +1,8 @@
 import { Slot } from 'expo-router';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
-import { ShellProvider } from '@/components/shell/ShellProvider';
+import { AppProvider } from '@/components/shell/AppProvider';
+import { createApp } from '@/runtime/app';
 
 import { startRuntime } from './runtime';
 
@@ -24,14 +25,22 @@ export async function renderApp({ url = '/', onboarded = true, screens, prepare 
   await earlier.close();
 
   const { device, clock, api } = earlier;
+  const app = createApp({ device, clock, api });
   const Root = () => (
-    <ShellProvider surroundings={() => ({ device, clock, api })}>
+    <AppProvider app={app}>
       <Slot />
-    </ShellProvider>
+    </AppProvider>
   );
   renderRouter({ appDir: './app', overrides: { ...screens, _layout: Root } }, { initialUrl: url });
   const advance = (ms = 0) => act(() => clock.advance(ms));
   await advance();
   await advance();
   return { device, clock, advance };
+}
+
+/** Nothing is measured under Jest, and grids and sheets wait to know their room. */
+export function layOut() {
+  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 560 } } };
+  const waiting = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
+  act(() => waiting.forEach(({ props }) => props.onLayout(event)));
 }

@@ -1,4 +1,4 @@
-import { renderApp } from '@test/renderApp';
+import { layOut, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { UNSORTED_ID } from '@/types/records';
@@ -12,13 +12,7 @@ async function start(url: string) {
     prepare: ({ library }) => library.save([{ kind: 'phrase', id: ID, fields }]),
   });
   async function press(name: string, role = 'button') {
-    // Nothing is laid out in a test, and a grid waits for its size.
-    for (const view of screen.root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout)) {
-      fireEvent(view, 'layout', {
-        persist() {},
-        nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 560 } },
-      });
-    }
+    layOut();
     fireEvent.press(screen.getByRole(role, { name }));
     await app.advance();
   }

@@ -1,22 +1,10 @@
 import { fireEvent, screen, testRouter } from 'expo-router/testing-library';
 
 import type { ShortcutType } from '@/types/records';
-import { renderApp } from '@test/renderApp';
+import { layOut, renderApp } from '@test/renderApp';
 
 const button = (name: string) => screen.getByRole('button', { name });
 const press = (...names: string[]) => names.forEach((name) => fireEvent.press(button(name)));
-
-/** Nothing is measured under Jest, and the tiles and the paper wait to know their room. */
-function layOut() {
-  for (const view of screen.UNSAFE_root.findAll(
-    ({ type, props }) => String(type) === 'View' && props.onLayout,
-  )) {
-    fireEvent(view, 'layout', {
-      persist() {},
-      nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 500 } },
-    });
-  }
-}
 
 const renderWith = (...types: ShortcutType[]) =>
   renderApp({

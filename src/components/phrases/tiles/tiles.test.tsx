@@ -5,7 +5,8 @@ import { Image } from 'expo-image';
 import { readFileSync } from 'node:fs';
 import { Path } from 'react-native-svg';
 
-import { ShellContext, WorkspaceContext } from '@/runtime/context';
+import { createApp } from '@/runtime/app';
+import { AppContext, WorkspaceContext } from '@/runtime/context';
 import { svgOf } from '@/services/symbols/packs';
 
 import { Drawing } from './Drawing';
@@ -16,11 +17,11 @@ test('a photo shows as soon as its file arrives', async () => {
   const file = { bytes: Uint8Array.of(1, 2, 3), type: 'image/png' };
   const imageKey = await app.device.crypto.sha256(file.bytes);
   render(
-    <ShellContext value={app}>
+    <AppContext value={createApp(app)}>
       <WorkspaceContext value={app}>
         <Picture symbol={null} imageKey={imageKey} />
       </WorkspaceContext>
-    </ShellContext>,
+    </AppContext>,
   );
   await act(() => app.clock.advance(0));
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
