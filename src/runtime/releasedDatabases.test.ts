@@ -1,0 +1,109 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { listUnreadable, listUploaded, readPosition } from '@/db/repos/sync';
+import { living } from '@/services/library';
+import { everyRecord } from '@/services/sync';
+import { recordSchema } from '@/types/records';
+import { fakeClock } from '@test/fakes/clock';
+import { fakeDevice } from '@test/fakes/device';
+import { clip, FIXTURES, picture } from '@test/packages';
+import { startBoard } from '@test/phrases';
+import { scratchFile } from '@test/scratchFile';
+import { connect } from '@test/sqlite';
+
+const WORDS = `It's "tea" 🍵 أريد شاي`;
+
+/** The whole app on a copy of the file, which is never to be rewritten. */
+async function startOn(release: string) {
+  const copy = scratchFile('sayleaf.db');
+  copyFileSync(join(FIXTURES, 'databases', `${release}.db`), copy);
+  const clock = fakeClock();
+  const device = fakeDevice(clock);
+  device.sqlite.open = async () => connect(copy);
+  const app = await startBoard({ clock, device });
+  onTestFinished(app.close);
+  expect(app.storageProblem.getState()).toBeNull();
+  return app;
+}
+
+describe('the database that release 1.0.0 wrote', () => {
+  test('gives back every kind of record, in the shape that the schemas now give', async () => {
+    const { library, board } = await startOn('1.0.0');
+    const tables = library.store.getState();
+    expect(board()).toMatchObject([
+      {
+        category: { name: WORDS, icon: null },
+        phrases: [
+          { text: WORDS, label: null, audioKey: null, link: null, useCount: 3 },
+          { text: '', label: WORDS, lang: 'ar', symbol: '1F375', color: '#C4DFF0', waveform: { ms: 1200 } },
+        ],
+      },
+    ]);
+    expect(living(tables.note)).toMatchObject([
+      { text: `${WORDS}\n\\ second line`, drawingKey: null },
+      { text: `Unsent: ${WORDS}`, lang: 'ar' },
+    ]);
+    expect(living(tables.substitution)).toMatchObject([{ from: 'tt', to: WORDS }]);
+    expect(living(tables.shortcut)).toMatchObject([{ id: 'notes', enabled: true }]);
+    expect(library.settings('profile')).toMatchObject({ secondaryLang: 'ar', primaryVoiceId: null, speechRate: 0.8 });
+    expect(library.settings('appearance')).toMatchObject({ theme: 'dark', fontScale: 2, keyColor: null });
+    expect(library.settings('typing')).toMatchObject({ speakAsTyped: 'sentence' });
+    // Phrases and notes are not parsed as they load, so a new field of theirs needs a migration.
+    for (const record of everyRecord(tables)) expect(record).toEqual(recordSchema.parse(record));
+  });
+
+  test('is worked as its user left it, with the message that they were writing', async () => {
+    const app = await startOn('1.0.0');
+    expect(app.talk.current()).toEqual({ text: WORDS, lang: 'ar' });
+    expect(app.access.method.getState()).toMatchObject({
+      options: { scanEnabled: true, intervalMs: 2500 },
+      keys: { first: 'KeyA', back: null },
+    });
+    expect(app.access.trial.getState()).toBeNull();
+    expect(app.onboarded.getState()).toBe(true);
+    expect(app.languages.interfaceLang.getState()).toBe('en');
+    expect(app.keyboardType.getState()).toBe('bluetooth');
+    expect(app.speech.voices.choices.getState()).toEqual({ ar: 'ar-voice' });
+    expect(app.lock.status.getState()).toMatchObject({ enabled: true, pausedUntil: null });
+    expect(app.shortcuts.sketch.getState().sheet?.strokes).toHaveLength(1);
+    expect(app.help.tutorialsDone.getState()).toEqual(['recording']);
+  });
+
+  test('gives back history, learned words and a request for training', async () => {
+    const { history, prediction, help } = await startOn('1.0.0');
+    expect(await history.list({ search: 'شاي' })).toMatchObject([
+      { text: 'أريد شاي', lang: 'ar', taught: false },
+      { text: WORDS, lang: 'en', taught: true },
+    ]);
+    const learned = (await prediction.listWords('en')).map(({ word }) => word);
+    expect(learned.sort()).toEqual(['"🍵"', "It's", 'tea', 'أريد', 'شاي']);
+    await help.bookings.load();
+    expect(help.bookings.store.getState().current).toMatchObject({ topic: WORDS, preferredDate: null });
+  });
+
+  test('knows its account, and how it stands with the server', async () => {
+    const { account, db } = await startOn('1.0.0');
+    expect(account.store.getState()).toMatchObject({ email: "o'brien.أمل@example.com", status: 'idle', unsent: 1 });
+    expect((await readPosition(db))?.query.since).toMatch(/^2027-01-15/);
+    expect(await listUnreadable(db)).toMatchObject([{ text: WORDS, label: null }]);
+    expect(await listUploaded(db)).toHaveLength(2);
+  });
+
+  test('keeps what was recently deleted, and every file that it needs, through the sweep', async () => {
+    const { clock, device, media, phrases } = await startOn('1.0.0');
+    const keys = [];
+    for (const bytes of [clip('unused'), clip('tea'), clip('first take'), picture('cup')]) {
+      keys.push(await device.crypto.sha256(bytes));
+      await device.media.folder('sayleaf').write(keys.at(-1), { bytes, type: '' });
+    }
+    await clock.advance(2 * 60_000);
+    expect(await media.keys()).toEqual(keys.slice(1));
+    expect(await phrases.recentlyDeleted.list()).toMatchObject([
+      { lost: 'recording', record: { label: WORDS, audioKey: keys[2] } },
+      { lost: 'record', record: { text: `Deleted: ${WORDS}`, label: null } },
+    ]);
+  });
+});
