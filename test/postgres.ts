@@ -32,9 +32,13 @@ export async function createDatabase() {
     await query(serverUrl, `create database ${name} template template0 encoding 'UTF8' locale 'C'`);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
+    const tried = process.env.DATABASE_URL
+      ? 'The PostgreSQL at DATABASE_URL'
+      : 'DATABASE_URL is not set, and the local PostgreSQL';
     throw new Error(
-      `PostgreSQL cannot be reached, or will not create a test database (${message || code}). ` +
-        'Start it, and set DATABASE_URL to a role that may create databases.',
+      `${tried} cannot be reached, or will not create a test database (${message || code}). ` +
+        'Start it, and set DATABASE_URL to a role that may create databases, ' +
+        'as in postgres://user:password@localhost/postgres.',
     );
   }
   const url = new URL(serverUrl);

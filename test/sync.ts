@@ -105,8 +105,6 @@ async function install(serverApi: Api, trueTime: () => number, skew = 0) {
   return phone;
 }
 
-export type Phone = Awaited<ReturnType<typeof install>>;
-
 /** A server with one account, the true time, and any number of devices. It lasts as long as the test. */
 export async function startWorld(options: TestServerOptions = {}) {
   let time = NOW;

@@ -20,7 +20,7 @@ export interface Example {
   weight: number;
 }
 
-export function weightOf(gate: Gate, features: Float64Array, offset = 0): number {
+function weightOf(gate: Gate, features: Float64Array, offset = 0): number {
   let sum = 0;
   for (let feature = 0; feature < FEATURES; feature++) sum += gate[feature] * features[offset + feature];
   return Math.exp(sum);

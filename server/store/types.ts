@@ -2,7 +2,7 @@ import type { SyncedRecord } from '@/types/records';
 
 // Times are UTC milliseconds. A change to an account that has just been deleted is refused as `signedOut`.
 
-export interface Secrets {
+interface Secrets {
   passwordHash: string;
   recoveryHash: string;
 }

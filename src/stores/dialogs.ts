@@ -44,5 +44,3 @@ export function createDialogs() {
 
   return { store, ask, confirm };
 }
-
-export type Dialogs = ReturnType<typeof createDialogs>;

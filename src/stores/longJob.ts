@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Job } from '@/services/import';
+import type { Progress } from '@/types/progress';
 
 export type Stoppage = 'cancelled' | { error: unknown };
 
 interface State<Result> {
   /** Null unless it is running. The total is 0 until it is known. */
-  progress: { done: number; total: number } | null;
+  progress: Progress | null;
   result: Result | null;
   stoppage: Stoppage | null;
 }
@@ -21,7 +22,7 @@ export function createLongJob<Result>() {
   const store = createStore<State<Result>>(() => IDLE);
   let running: AbortController | null = null;
 
-  function onProgress({ done, total }: { done: number; total: number }) {
+  function onProgress({ done, total }: Progress) {
     if (done === total || done % Math.ceil(total / MOST_UPDATES) === 0)
       store.setState({ progress: { done, total } });
   }

@@ -14,5 +14,3 @@ export function createNotices() {
     problem: (text: string) => store.setState({ latest: { text, tone: 'problem' } }),
   };
 }
-
-export type Notices = ReturnType<typeof createNotices>;

@@ -29,5 +29,3 @@ export function fakeClock(start = Date.UTC(2027, 0, 15, 12)) {
     },
   };
 }
-
-export type FakeClock = ReturnType<typeof fakeClock>;

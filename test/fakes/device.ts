@@ -13,7 +13,7 @@ export const fakeDevice = (clock: Clock) => ({
   sqlite: memorySqlite(),
   sound: fakeSound(clock),
   media: fakeMedia(clock),
-  input: fakeInput(clock),
-  files: fakeFiles(clock),
-  sharing: fakeSharing(clock),
+  input: fakeInput(),
+  files: fakeFiles(),
+  sharing: fakeSharing(),
 });

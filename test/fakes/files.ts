@@ -2,7 +2,7 @@ import { pickedBlob } from '@/device/files/pickedBlob';
 import type { AddToZip } from '@/device/files/types';
 
 /** The browser's zip code on files in memory. A test sets `disk.chosen` and reads `disk.saved`. */
-export function fakeFiles(_clock?: unknown) {
+export function fakeFiles() {
   const disk = { chosen: null as File | null, saved: [] as File[], free: Infinity };
   return {
     disk,

@@ -1,6 +1,6 @@
 import { createKeyListeners } from '@/device/input/keyListeners';
 
-export function fakeInput(_clock: unknown) {
+export function fakeInput() {
   const { add, offer } = createKeyListeners();
   let wakeLocks = 0;
   const down = (code: string, repeat = false) => offer({ code, down: true, repeat, aimed: false });

@@ -1,7 +1,7 @@
 import type { ShareOutcome } from '@/device/sharing/types';
 
 /** A share sheet and a clipboard. A test sets how the sheet ends, and reads what it was given. */
-export function fakeSharing(_clock?: unknown) {
+export function fakeSharing() {
   async function open(content: string | Uint8Array) {
     sharing.offered.push(content);
     return sharing.ending();

@@ -1,5 +1,6 @@
 import type { Clip, Delivery, DeviceVoice, Progress, Utterance } from '@/device/sound/types';
 import type { Clock } from '@/lib/clock';
+import { createListeners } from '@/lib/listeners';
 import { LANGUAGE_TAGS } from '@/types/enums';
 
 export const deviceVoice = (id: string, locale: string, more: Partial<DeviceVoice> = {}): DeviceVoice => ({
@@ -19,7 +20,7 @@ export function fakeSound(clock: Clock) {
   let voices = LANGUAGE_TAGS.map((tag) => deviceVoice(`${tag}-voice`, tag));
   let busy = false;
   let cancelEnd = () => {};
-  const listeners = new Set<() => void>();
+  const listeners = createListeners<void>();
 
   function begin(what: Utterance | Clip, progress: Progress) {
     sound.stop();
@@ -44,14 +45,11 @@ export function fakeSound(clock: Clock) {
     behaviourOf: (_what: Utterance | Clip): Behaviour => 'works',
     setVoices(next: DeviceVoice[], { announce = true } = {}) {
       voices = next;
-      if (announce) for (const listener of listeners) listener();
+      if (announce) listeners.tell();
     },
 
     listVoices: async () => voices,
-    onVoicesChanged(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onVoicesChanged: listeners.add,
     say(utterance: Utterance, progress: Progress) {
       sound.said.push({ ...utterance, at: clock.elapsed() });
       begin(utterance, progress);

@@ -1,18 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { createListeners } from '@/lib/listeners';
+
 function fakeSignal() {
   let value = true;
-  const listeners = new Set<(value: boolean) => void>();
+  const listeners = createListeners<boolean>();
   return {
     get: () => value,
-    subscribe(listener: (value: boolean) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: listeners.add,
     set(next: boolean) {
       value = next;
-      for (const listener of listeners) listener(next);
+      listeners.tell(next);
     },
   };
 }

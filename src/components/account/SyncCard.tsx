@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { Callout, Card, Column, flex, Icon, ProgressBar, Remark, Text, type IconName } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import type { Progress } from '@/services/sync';
 import { corner, size, space, useTheme } from '@/theme';
+import type { Progress } from '@/types/progress';
 
 import { useFailureText } from './useFailureText';
 import { useLastSync } from './useSyncSummary';

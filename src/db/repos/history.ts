@@ -1,4 +1,4 @@
-import { searchFold } from '@/lib/text';
+import { searchFold, searchTermsOf } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { HistoryEntry } from '@/types/history';
 
@@ -7,6 +7,8 @@ import type { SqlReader, SqlWriter } from '../database';
 export interface HistoryQuery {
   /** Every word of it must occur, whatever the capitals and accents. */
   search?: string;
+  /** That entry alone. */
+  id?: string;
   /** All of them, if left out. */
   limit?: number;
   offset?: number;
@@ -21,15 +23,15 @@ const CACHE_KILOBYTES = 24_000;
 const ROWS_PER_INSERT = 1000;
 
 function matching(search = '') {
-  const words = searchFold(search).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+  const words = searchTermsOf(search).slice(0, MAX_SEARCH_WORDS);
   return { words, where: words.map(() => 'instr(folded, ?)').join(' AND ') || 'TRUE' };
 }
 
 export async function listHistory(
   db: SqlReader,
-  { search, limit = -1, offset = 0 }: HistoryQuery = {},
+  { search, id, limit = -1, offset = 0 }: HistoryQuery = {},
 ): Promise<HistoryEntry[]> {
-  const { words, where } = matching(search);
+  const { words, where } = id === undefined ? matching(search) : { words: [id], where: 'id = ?' };
   const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
     `SELECT id, text, lang, spoken_at AS spokenAt, taught FROM history
      WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,

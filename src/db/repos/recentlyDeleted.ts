@@ -1,3 +1,4 @@
+import { recordKey } from '@/lib/recordKey';
 import type { Category, Phrase, RecordOf, SyncedRecord } from '@/types/records';
 
 import type { SqlReader, SqlWriter } from '../database';
@@ -20,7 +21,7 @@ export async function keepLosses(db: SqlWriter, losses: readonly Loss[], now: nu
   if (losses.length === 0) return;
   // Each recording has an entry of its own, so that a third take does not push out the first.
   const rows = losses.map(({ lost, record }) => [
-    lost === 'record' ? `${record.kind}/${record.id}` : `${record.audioKey}/${record.id}`,
+    lost === 'record' ? recordKey(record) : `${record.audioKey}/${record.id}`,
     lost,
     record,
   ]);

@@ -1,1 +1,1 @@
-export { LANGUAGES, type Composer, type Language } from './table';
+export { LANGUAGES } from './table';

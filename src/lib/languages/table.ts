@@ -1,7 +1,7 @@
 import type { Direction, LanguageTag, Script } from '@/types/enums';
 
 /** What turns key presses into text, where a key is not simply its letter. */
-export type Composer = 'pinyin' | 'kana' | 'hangul' | 'vietnamese' | 'greek' | 'indic' | 'thai';
+type Composer = 'pinyin' | 'kana' | 'hangul' | 'vietnamese' | 'greek' | 'indic' | 'thai';
 
 export interface Language {
   tag: LanguageTag;

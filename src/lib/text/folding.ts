@@ -56,6 +56,9 @@ export function fold(text: string, lang: LanguageTag): string {
 /** For searching text of any language: a query matches when its fold occurs in the text's fold. */
 export const searchFold = (text: string): string => fold(text, 'en').replace(/\s+/g, ' ');
 
+/** The words of a query, each of which must occur. */
+export const searchTermsOf = (query: string) => searchFold(query).split(' ').filter(Boolean);
+
 /**
  * Whether a word whose fold matches also has each accent that was typed:
  * "e" may become "été", but "é" may not become "et".

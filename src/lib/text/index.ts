@@ -1,7 +1,7 @@
 export { capitalise, isCapitalised, lowerCase, upperCase } from './casing';
-export { fitsTyped, fold, searchFold, toHiragana, toKatakana } from './folding';
+export { fitsTyped, fold, searchFold, searchTermsOf, toHiragana, toKatakana } from './folding';
 export { graphemeAfter, graphemeBefore, graphemes, snapToGrapheme } from './graphemes';
-export { runsByScript, type ScriptRun } from './scriptRuns';
+export { runsByScript } from './scriptRuns';
 export {
   endsSentence,
   isLearnable,
@@ -12,5 +12,4 @@ export {
   wordSpans,
   wordsOf,
   type Segmenter,
-  type WordSpan,
 } from './words';

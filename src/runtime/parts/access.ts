@@ -1,4 +1,5 @@
 import type { Cancel } from '@/lib/clock';
+import { cancelAll } from '@/lib/listeners';
 import {
   askAboutSwitches,
   createSelector,
@@ -59,7 +60,7 @@ export function withAccess(base: WithPhrases) {
       }),
       notices.store.subscribe(({ latest }) => latest && selector.announce(latest)),
     ];
-    return () => stops.forEach((stop) => stop());
+    return cancelAll(stops);
   }
 
   /** Lets someone who has only a switch set up scanning with it. */
@@ -98,4 +99,4 @@ export function withAccess(base: WithPhrases) {
   };
 }
 
-export type WithAccess = Awaited<ReturnType<typeof withAccess>>;
+export type WithAccess = ReturnType<typeof withAccess>;

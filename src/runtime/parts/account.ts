@@ -41,4 +41,4 @@ export function withAccount(base: WithTransfer) {
   return { ...base, account };
 }
 
-export type WithAccount = Awaited<ReturnType<typeof withAccount>>;
+export type WithAccount = ReturnType<typeof withAccount>;

@@ -13,11 +13,14 @@ export function withHelp(base: WithShortcuts) {
   }
 
   const help = {
-    bookings: createBookings({ ...base, uuid: device.crypto.uuid, accountEmail, withToken: account.withToken }),
+    bookings: createBookings({
+      ...base,
+      uuid: device.crypto.uuid,
+      accountEmail,
+      withToken: account.withToken,
+    }),
     /** The names of the tutorials that the user has been through. */
     tutorialsDone: local.define('tutorialsDone', z.array(z.string()), []),
   };
   return { ...base, help };
 }
-
-export type WithHelp = Awaited<ReturnType<typeof withHelp>>;

@@ -21,4 +21,4 @@ export function withMedia(base: WithLanguages) {
   return { ...base, media };
 }
 
-export type WithMedia = Awaited<ReturnType<typeof withMedia>>;
+export type WithMedia = ReturnType<typeof withMedia>;

@@ -48,4 +48,4 @@ export function withPhrases(base: WithTalk) {
   return { ...base, phrases };
 }
 
-export type WithPhrases = Awaited<ReturnType<typeof withPhrases>>;
+export type WithPhrases = ReturnType<typeof withPhrases>;

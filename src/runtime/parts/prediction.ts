@@ -34,4 +34,4 @@ export function withPrediction(base: WithSpeech) {
   return { ...base, prediction };
 }
 
-export type WithPrediction = Awaited<ReturnType<typeof withPrediction>>;
+export type WithPrediction = ReturnType<typeof withPrediction>;

@@ -31,4 +31,4 @@ export function withShortcuts(base: WithAccount) {
   return { ...base, shortcuts };
 }
 
-export type WithShortcuts = Awaited<ReturnType<typeof withShortcuts>>;
+export type WithShortcuts = ReturnType<typeof withShortcuts>;

@@ -18,4 +18,4 @@ export function withTalk(base: WithHistory) {
   return { ...base, talk, keyboardType: createKeyboardType(base) };
 }
 
-export type WithTalk = Awaited<ReturnType<typeof withTalk>>;
+export type WithTalk = ReturnType<typeof withTalk>;

@@ -26,4 +26,4 @@ export function withTransfer(base: WithLock) {
   return { ...base, transfer: { personal, incoming } };
 }
 
-export type WithTransfer = Awaited<ReturnType<typeof withTransfer>>;
+export type WithTransfer = ReturnType<typeof withTransfer>;

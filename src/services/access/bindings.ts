@@ -53,7 +53,7 @@ export function swipeCommand(options: AccessOptions, direction: SwipeDirection):
   return direction === OPPOSITE[options.swipeSelect] ? 'back' : null;
 }
 
-export const SWITCH_NAMES = ['first', 'second', 'back', 'previous'] as const satisfies SwitchName[];
+const SWITCH_NAMES = ['first', 'second', 'back', 'previous'] as const satisfies SwitchName[];
 
 export const switchOf = (keys: SwitchKeys, code: string) => SWITCH_NAMES.find((name) => keys[name] === code);
 

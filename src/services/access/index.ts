@@ -1,5 +1,5 @@
-export { needsTwo, screenIsSwitch, sharesAKey, switchOf, untestedKeys } from './bindings';
-export { isCommand, type PressReport } from './inputFilter';
+export { needsTwo, screenIsSwitch, sharesAKey, untestedKeys } from './bindings';
+export { isCommand } from './inputFilter';
 export { paceOf, withPace, withVolume } from './pace';
 export * from './presets';
 export { SILENT_VOICE, type PreviewVoice } from './preview';

@@ -16,7 +16,7 @@ export const PRESETS = {
 } as const satisfies Record<string, Partial<AccessOptions>>;
 
 export type PresetName = keyof typeof PRESETS;
-export const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
+const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
 
 export const presetOf = (options: AccessOptions): PresetName | undefined =>
   PRESET_NAMES.find((name) => {

@@ -90,5 +90,3 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
     },
   };
 }
-
-export type Registry = ReturnType<typeof createRegistry>;

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Library } from '@/services/library';
-import { everyRecord } from '@/services/sync';
+import { everyRecord, type Library } from '@/services/library';
 import type { SignInReply } from '@/types/api';
 
 import type { AccountSession } from './session';

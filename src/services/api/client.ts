@@ -30,7 +30,10 @@ export interface CallOptions {
   signal?: AbortSignal;
 }
 
-export interface Download {
+/** Makes a call with the token of the account that is signed in. */
+export type WithToken = <Reply>(call: (token: string) => Promise<Reply>) => Promise<Reply>;
+
+interface Download {
   bytes: Uint8Array<ArrayBuffer>;
   /** The MIME type. */
   type: string;

@@ -1,3 +1,3 @@
-export { createApi, type Api, type CallOptions, type Download } from './client';
+export { createApi, type Api, type CallOptions, type WithToken } from './client';
 export { apiError, failureOf, isApiError, type ApiFailure } from './failure';
 export { pushBatches } from './pushBatches';

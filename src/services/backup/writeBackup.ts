@@ -2,8 +2,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Clock } from '@/lib/clock';
 import type { Job } from '@/services/import';
-import { living, type Library } from '@/services/library';
-import { mediaKeysOf, type SyncedRecord } from '@/types/records';
+import { everyRecord, type Library } from '@/services/library';
+import { mediaKeysOf } from '@/types/records';
 import { BACKUP_DATA, BACKUP_VERSION, type Backup } from '@/types/transfer';
 
 import { loadedTables } from './loadedTables';
@@ -26,7 +26,7 @@ export async function writeBackup(
     format: 'sayleaf-backup',
     version: BACKUP_VERSION,
     createdAt: new Date(clock.now()).toISOString(),
-    records: Object.values(tables).flatMap((table) => living<SyncedRecord>(table)),
+    records: everyRecord(tables).filter(({ deleted }) => !deleted),
     ...(await personal.collect()),
   };
   const stems = new Map(backup.records.flatMap(mediaKeysOf).map((key) => [key, `media/${key}`]));

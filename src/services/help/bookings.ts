@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
 import { listBookings, putBooking } from '@/db/repos/training';
 import type { Clock } from '@/lib/clock';
-import type { Api } from '@/services/api';
+import { fieldProblems } from '@/lib/fieldProblems';
+import type { Api, WithToken } from '@/services/api';
 import { trainingRequestSchema } from '@/types/api';
 import type { Booking } from '@/types/training';
 
@@ -16,7 +17,7 @@ interface Dependencies {
   uuid(): string;
   /** Null when signed out. */
   accountEmail(): string | null;
-  withToken(call: (token: string) => Promise<void>): Promise<void>;
+  withToken: WithToken;
   reportStorageFailure(error: unknown): void;
 }
 
@@ -50,8 +51,7 @@ export function createBookings({ api, db, clock, uuid, accountEmail, withToken, 
       topic,
       contact: accountEmail() === null ? contact : undefined,
     });
-    const issues = error?.issues.map(({ path, message }) => [path[0], message]) ?? [];
-    return { request, problems: Object.fromEntries(issues) as Partial<Record<keyof BookingFields, string>> };
+    return { request, problems: fieldProblems<BookingFields>(error) };
   }
 
   async function load() {

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Cancel } from '@/lib/clock';
+import { cancelAll } from '@/lib/listeners';
 import type { Speech } from '@/services/speech';
 import type { Talk } from '@/services/talk';
 import type { Change } from '@/services/talk/writer';
@@ -33,5 +34,5 @@ export function watchDeeds({ talk, speech, languages }: Watched, notice: (deed: 
     talk.writer.store.subscribe((now, before) => now.finished && !before.finished && notice('spoke')),
     languages.store.subscribe((now, before) => now.active !== before.active && notice('toggled')),
   ];
-  return () => stops.forEach((stop) => stop());
+  return cancelAll(stops);
 }

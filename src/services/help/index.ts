@@ -1,4 +1,3 @@
-export { createBookings, type BookingFields } from './bookings';
 export * from './calendar';
 export { watchDeeds } from './deeds';
 export * from './tutorials';

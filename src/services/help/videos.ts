@@ -1,5 +1,5 @@
 /** Each video's captions, with the seconds that each stays for. The videos are cut to these times. */
-export const VIDEOS = {
+const VIDEOS = {
   talking: { keys: 6, chips: 9, speak: 6, large: 6, history: 6 },
   phrases: { starters: 10, tiles: 7, add: 5, write: 7, saved: 9 },
   scanning: { openScanning: 7, preset: 7, keep: 6, rows: 12, everything: 24 },

@@ -2,6 +2,7 @@ import type { Files } from '@/device/files/types';
 import type { Crypto } from '@/device/system/types';
 import type { Library } from '@/services/library';
 import type { MediaShelf } from '@/services/media';
+import type { Progress } from '@/types/progress';
 import type { FieldsOf } from '@/types/records';
 
 /** Why a whole package was turned down. */
@@ -95,7 +96,7 @@ export interface UnpackedPhrase extends DraftPhrase {
 
 export interface Job {
   signal?: AbortSignal;
-  onProgress?(progress: { done: number; total: number }): void;
+  onProgress?(progress: Progress): void;
 }
 
 /** Where a package goes: a communicator's device, or an account on the web platform. */

@@ -1,3 +1,3 @@
 export { createLibrary } from './library';
-export { living, settingsIn } from './tables';
+export { everyRecord, living, recordAt, settingsIn } from './tables';
 export type * from './types';

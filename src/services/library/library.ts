@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createListeners } from '@/lib/listeners';
 import { createQueue } from '@/lib/queue';
 import { recordSchema, type SyncedRecord } from '@/types/records';
 
@@ -17,7 +18,7 @@ interface Dependencies {
 
 export function createLibrary({ initial, persist, now, uuid }: Dependencies): Library {
   const store = createStore<LibraryState>(() => ({ ...withRecords(emptyTables(), initial), loaded: false }));
-  const listeners = new Set<(revisions: readonly Revision[]) => void>();
+  const listeners = createListeners<readonly Revision[]>();
   const queue = createQueue();
   const publish: Publish = (records, gone) => store.setState((state) => withRecords(state, records, gone));
 
@@ -37,7 +38,7 @@ export function createLibrary({ initial, persist, now, uuid }: Dependencies): Li
       const revisions = changes.map((change) => revise(change, options));
       await persist(revisions);
       publish(revisions.map(({ after }) => after));
-      for (const listener of listeners) listener(revisions);
+      listeners.tell(revisions);
     });
 
   return {
@@ -45,10 +46,7 @@ export function createLibrary({ initial, persist, now, uuid }: Dependencies): Li
     save,
     settings: (kind) => settingsIn(store.getState(), kind),
     saveSettings: (kind, fields, options) => save([{ kind, id: kind, fields } as RecordChange], options),
-    onSaved(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onSaved: listeners.add,
     exclusively: (job) => queue(() => job(publish)),
     load: (read) =>
       queue(async () => {

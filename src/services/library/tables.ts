@@ -7,7 +7,7 @@ import {
   type SyncedRecord,
 } from '@/types/records';
 
-import type { RecordTables } from './types';
+import type { LibraryState, RecordTables } from './types';
 
 export const emptyTables = (): RecordTables => ({
   profile: new Map(),
@@ -40,3 +40,10 @@ export const settingsIn = <Kind extends SettingsKind>(tables: RecordTables, kind
 /** A table without its tombstones. */
 export const living = <Item extends SyncedRecord>(table: ReadonlyMap<string, Item>): Item[] =>
   [...table.values()].filter((record) => !record.deleted);
+
+/** Tombstones included. */
+export const everyRecord = ({ loaded, ...tables }: LibraryState): SyncedRecord[] =>
+  Object.values(tables).flatMap((table): SyncedRecord[] => [...table.values()]);
+
+export const recordAt = (tables: RecordTables, { kind, id }: RecordRef): SyncedRecord | undefined =>
+  tables[kind].get(id);

@@ -1,5 +1,5 @@
 export { clashOf } from './clash';
-export { MAX_LIST_PHRASES, readPastedList, type ListProblem } from './pastedList';
+export { MAX_LIST_PHRASES, readPastedList } from './pastedList';
 export { createRemoteLibrary } from './remoteLibrary';
 export { createRemoteShelf } from './remoteShelf';
 export { createSession } from './session';

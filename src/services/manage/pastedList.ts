@@ -4,7 +4,7 @@ import { phraseSchema } from '@/types/records';
 /** What one request holds, so that a list is added whole or not at all. */
 export const MAX_LIST_PHRASES = MAX_SYNC_RECORDS;
 
-export interface ListProblem {
+interface ListProblem {
   reason: 'tooLong' | 'unstorable' | 'columns' | 'tooMany';
   /** Counted from 1, blank lines included. */
   line: number;

@@ -3,8 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createQueue } from '@/lib/queue';
 import { recordKey } from '@/lib/recordKey';
 import { apiError, pushBatches } from '@/services/api';
-import { createLibrary, type Library, type Publish, type Revision } from '@/services/library';
-import { everyRecord } from '@/services/sync';
+import { everyRecord, createLibrary, type Library, type Publish, type Revision } from '@/services/library';
 import type { PullQuery, PullReply } from '@/types/api';
 
 import { clashError } from './clash';
@@ -25,8 +24,8 @@ export function createRemoteLibrary(
     if (records.some((record) => unreadable.has(recordKey(record)))) throw clashError('pageTooOld');
     for (const batch of pushBatches(records)) {
       const reply = await write((token, options) => api.push(token, batch, options));
-      if (reply.refused.length > 0)
-        throw apiError(reply.refused[0].reason === 'tooLarge' ? 'tooLarge' : 'invalid');
+      const reason = reply.refused.at(0)?.reason;
+      if (reason) throw apiError(reason === 'future' ? 'invalid' : reason);
       // A copy that differs only in its use count is still our edit.
       const ours = new Set(batch.map(({ editId }) => editId));
       if (reply.unreadable.length > 0 || reply.records.some(({ editId }) => !ours.has(editId)))

@@ -1,4 +1,5 @@
 import type { MediaFile } from '@/device/media/types';
+import { createListeners } from '@/lib/listeners';
 import { failureOf } from '@/services/api';
 import type { MediaShelf } from '@/services/media';
 
@@ -9,7 +10,7 @@ export function createRemoteShelf(
   { api, ask, write, crypto, queries }: Connection,
   addressOf: (file: MediaFile) => Promise<string>,
 ) {
-  const listeners = new Set<(key: string) => void>();
+  const listeners = createListeners<string>();
   /** Lets an import that broke off start again without sending everything twice. */
   const sent = new Set<string>();
   /** Asked for in vain: the device has not uploaded them yet, or the connection was down. */
@@ -19,7 +20,7 @@ export function createRemoteShelf(
 
   function announce(key: string) {
     awaited.delete(key);
-    for (const listener of listeners) listener(key);
+    listeners.tell(key);
   }
 
   const media: MediaShelf = {
@@ -45,10 +46,7 @@ export function createRemoteShelf(
     },
     // The server removes the files that no record needs.
     discard: async () => undefined,
-    onAdded(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onAdded: listeners.add,
   };
 
   async function lookForAwaited() {

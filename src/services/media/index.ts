@@ -1,4 +1,4 @@
-export { createRecorder, MAX_RECORDING_MS, type Clip, type Recorder } from './recorder';
+export { createRecorder, MAX_RECORDING_MS, type Recorder } from './recorder';
 export { createDeviceShelf } from './shelf';
 export type * from './types';
 export { WAVEFORM_BARS, waveformOf } from './waveform';

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Denied, Media, MediaFile, Take } from '@/device/media/types';
 import type { Signal } from '@/device/system/types';
 import type { Cancel, Clock } from '@/lib/clock';
+import { nextState } from '@/lib/listeners';
 import type { Waveform } from '@/types/records';
 
 import { barsOf, levelOf } from './waveform';
@@ -12,7 +13,7 @@ const METER_MS = 100;
 /** Less is a double tap, which must not replace a real recording. */
 const SHORTEST_MS = 300;
 
-export interface RecorderState {
+interface RecorderState {
   phase: 'idle' | 'starting' | 'recording' | 'finishing';
   ms: number;
   /** The meter's readings so far, from 0 to 100. */
@@ -37,14 +38,7 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
   const store = createStore(() => IDLE);
   const stop = () => store.setState(({ phase }) => ({ phase: phase === 'idle' ? phase : 'finishing' }));
 
-  const stopped = () =>
-    new Promise<null>((resolve) => {
-      const unsubscribe = store.subscribe(({ phase }) => {
-        if (phase === 'recording') return;
-        unsubscribe();
-        resolve(null);
-      });
-    });
+  const stopped = () => nextState(store, ({ phase }) => phase !== 'recording');
 
   function meter(take: Take): Cancel {
     const start = clock.elapsed();

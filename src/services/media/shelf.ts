@@ -1,4 +1,5 @@
 import type { MediaFolder } from '@/device/media/types';
+import { createListeners } from '@/lib/listeners';
 
 import type { DeviceShelf } from './types';
 
@@ -10,7 +11,7 @@ interface Dependencies {
 }
 
 export function createDeviceShelf({ folder, sha256, withKeysInUse }: Dependencies): DeviceShelf {
-  const listeners = new Set<(key: string) => void>();
+  const listeners = createListeners<string>();
   // An editor, an import or a sync adds a file before it saves the record that needs it. Each
   // `add` therefore claims its file until the app closes, and none of them has a lock to forget.
   const claims = new Map<string, number>();
@@ -34,13 +35,10 @@ export function createDeviceShelf({ folder, sha256, withKeysInUse }: Dependencie
       // A removal that began before the claim may be taking this very file.
       await removing;
       await folder.write(key, file);
-      for (const listener of listeners) listener(key);
+      listeners.tell(key);
       return key;
     },
-    onAdded(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onAdded: listeners.add,
     discard(keys) {
       for (const key of keys) claims.set(key, Math.max(0, claimsOn(key) - 1));
       return removeUnused(keys);

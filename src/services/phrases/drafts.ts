@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { fieldProblems } from '@/lib/fieldProblems';
 import type { RecordChange } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 import { categorySchema, phraseSchema, type Category, type FieldsOf, type Phrase } from '@/types/records';
@@ -10,7 +11,7 @@ import { parseLink } from './link';
 import { ordersAfter, placeAt } from './order';
 
 export type Problem = 'required' | 'textOrRecording' | 'tooLong' | 'unstorable' | 'badLink';
-export type Problems<Draft> = Partial<Record<keyof Draft, Problem>>;
+type Problems<Draft> = Partial<Record<keyof Draft, Problem>>;
 export type Checked<Draft> =
   { record: Draft; problems?: undefined } | { record?: undefined; problems: Problems<Draft> };
 
@@ -43,13 +44,7 @@ export const blankCategory = (id: string, color: string): Category => ({
 
 function check<Draft>(schema: z.ZodType<Draft>, draft: Draft): Checked<Draft> {
   const { data, error } = schema.safeParse(draft);
-  return error
-    ? {
-        problems: Object.fromEntries(
-          error.issues.map(({ path, message }) => [path[0], message]),
-        ) as Problems<Draft>,
-      }
-    : { record: data };
+  return error ? { problems: fieldProblems<Draft, Problem>(error) } : { record: data };
 }
 
 /** Tidies what was typed and holds it to the record's schema. */

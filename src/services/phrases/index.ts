@@ -9,12 +9,11 @@ export {
   savingPhrase,
   type Checked,
   type Problem,
-  type Problems,
 } from './drafts';
 export { deletingCategory, deletingPhrases, movingPhrases, ordersIn, reordering } from './edits';
-export { hostOf, parseLink } from './link';
-export { byOrder, ordersAfter, placeAt } from './order';
-export { createRecentlyDeleted, KEPT_DAYS, type DeletedEntry } from './recentlyDeleted';
-export { createPhraseSearch, searchTermsOf } from './search';
+export { hostOf } from './link';
+export { byOrder, ordersAfter } from './order';
+export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';
+export { createPhraseSearch } from './search';
 export { createPhraseSpeaker } from './speaker';
 export { addingStarters, STARTER_SETS, type StarterSet } from './starters';

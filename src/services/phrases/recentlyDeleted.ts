@@ -15,7 +15,7 @@ import { checkPhrase } from './drafts';
 
 export type { DeletedEntry };
 
-export const KEPT_DAYS = 30;
+const KEPT_DAYS = 30;
 
 /** A category and its phrases can arrive from the server a few pages apart. */
 const TOGETHER_MS = 5000;

@@ -1,9 +1,7 @@
-import { searchFold } from '@/lib/text';
+import { searchFold, searchTermsOf } from '@/lib/text';
 import type { Phrase } from '@/types/records';
 
 import type { Section } from './board';
-
-export const searchTermsOf = (query: string) => searchFold(query).split(/\s+/).filter(Boolean);
 
 /** Finds the phrases that hold every word of a query, in board order, so results do not jump about. */
 export function createPhraseSearch() {

@@ -25,7 +25,7 @@ export function contextsAfter(lowerCaseWords: readonly string[]): string[] {
 }
 
 /** What the user's own messages say about the next word. */
-export interface Expectation {
+interface Expectation {
   scoreOf(word: string): number;
   /** The capitals that the user gave the word after these words, if any. */
   capitalsOf(word: string): string | undefined;

@@ -8,7 +8,7 @@ const UNFINISHED = 0.2;
 const ENDS_IN_AN_INITIAL = /(?:^| )(?:[^aeiouv ]|[zcs]h)$/;
 
 /** The words that a reading may begin with. */
-export interface Reach {
+interface Reach {
   /** At each index, the words that use exactly that many letters. */
   whole: Span[][];
   /** The words that use every letter and go on. */

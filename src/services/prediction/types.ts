@@ -40,7 +40,7 @@ export interface Candidate {
   consumes: number;
 }
 
-export interface LearnedWord {
+interface LearnedWord {
   word: string;
   count: number;
   lastUsed: number;

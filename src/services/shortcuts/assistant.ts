@@ -1,5 +1,5 @@
 import type { Clock } from '@/lib/clock';
-import { apiError, type Api, type CallOptions } from '@/services/api';
+import { apiError, type Api, type CallOptions, type WithToken } from '@/services/api';
 import type { Passage } from '@/services/speech/types';
 import { assistRequestSchema, ENGINE_TIMEOUT_MS } from '@/types/api';
 import type { LanguageTag } from '@/types/enums';
@@ -18,7 +18,7 @@ type Answer = string | string[];
 interface Dependencies {
   api: Pick<Api, 'assist' | 'translate'>;
   clock: Clock;
-  withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
+  withToken: WithToken;
 }
 
 /** An empty answer would leave the screen blank, with no way to ask again. */

@@ -1,7 +1,6 @@
-import { graphemes, searchFold } from '@/lib/text';
+import { graphemes, searchFold, searchTermsOf } from '@/lib/text';
 import type { Library } from '@/services/library';
 import type { MediaShelf } from '@/services/media';
-import { searchTermsOf } from '@/services/phrases';
 import type { FieldsOf, Note } from '@/types/records';
 
 const OPENING_LETTERS = 60;

@@ -43,7 +43,7 @@ export function createReplies({
 
   async function lastWords() {
     if (tag === undefined) return history.store.getState().last;
-    return tag === READING_TAG ? reading : (await history.list()).find(({ id }) => id === tag);
+    return tag === READING_TAG ? reading : (await history.list({ id: tag })).at(0);
   }
 
   async function repeatPhrase(phrase: Phrase) {

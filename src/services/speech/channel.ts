@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Sound } from '@/device/sound/types';
+import { nextState } from '@/lib/listeners';
 
 import type { Sounding } from './types';
 
@@ -38,15 +39,7 @@ export function createChannel(sound: Sound) {
 
   const isSounding = () => store.getState().sounding !== null;
 
-  const quiet = () =>
-    new Promise<void>((resolve) => {
-      if (!isSounding()) return resolve();
-      const unsubscribe = store.subscribe(() => {
-        if (isSounding()) return;
-        unsubscribe();
-        resolve();
-      });
-    });
+  const quiet = () => (isSounding() ? nextState(store, () => !isSounding()) : Promise.resolve());
 
   return { store, run, stop, isSounding, quiet };
 }

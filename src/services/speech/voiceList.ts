@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Sound } from '@/device/sound/types';
 import { waitAtMost, type Clock } from '@/lib/clock';
+import { cancelAll, nextState } from '@/lib/listeners';
 import { languageOfLocale } from '@/lib/locales';
 import type { LocalValues } from '@/services/localValues';
 import { voicesReplySchema, type OnlineVoice } from '@/types/api';
@@ -67,7 +68,7 @@ export function createVoiceList({ clock, sound, server, local, locales }: VoiceL
     store.setState({ voices: all() });
   });
 
-  const listed = new Promise<void>((resolve) => store.subscribe((state) => state.listed && resolve()));
+  const listed = nextState(store, (state) => state.listed);
   const cleanUps = [
     sound.onVoicesChanged(refresh),
     clock.after(LISTING_MS, () => store.getState().listed || store.setState({ listed: true })),
@@ -75,5 +76,5 @@ export function createVoiceList({ clock, sound, server, local, locales }: VoiceL
   ];
   void refresh();
 
-  return { store, listed, refresh, refreshOnline, close: () => cleanUps.forEach((cleanUp) => cleanUp()) };
+  return { store, listed, refresh, refreshOnline, close: cancelAll(cleanUps) };
 }

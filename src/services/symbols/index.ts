@@ -1,3 +1,3 @@
 export { SYMBOL_GROUPS, type SymbolGroup } from './packs';
-export { searchSymbols, type SymbolEntry } from './search';
-export { createSymbols, type Symbols } from './symbols';
+export { searchSymbols } from './search';
+export { createSymbols } from './symbols';

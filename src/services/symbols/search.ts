@@ -1,5 +1,4 @@
-import { searchFold } from '@/lib/text';
-import { searchTermsOf } from '@/services/phrases';
+import { searchFold, searchTermsOf } from '@/lib/text';
 
 import { SYMBOL_GROUPS, type CataloguePack, type KeywordPack, type SymbolGroup } from './packs';
 

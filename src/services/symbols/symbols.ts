@@ -46,5 +46,3 @@ export function createSymbols(readAsset: System['readAsset']) {
     prefetch: async (lang: LanguageTag) => void (await read((await assets()).KEYWORDS[lang])),
   };
 }
-
-export type Symbols = ReturnType<typeof createSymbols>;

@@ -1,4 +1,3 @@
 export { whatFailed } from './failure';
-export { everyRecord } from './records';
 export { createSync } from './sync';
-export type { Failure, Progress, SyncState } from './types';
+export type { Failure } from './types';

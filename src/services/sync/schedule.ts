@@ -1,5 +1,6 @@
 import type { Signal } from '@/device/system/types';
 import type { Cancel } from '@/lib/clock';
+import { cancelAll } from '@/lib/listeners';
 import { apiError } from '@/services/api';
 
 import type { Engine } from './engine';
@@ -64,7 +65,7 @@ export function createSchedule({ context, wakers, show }: Dependencies) {
   }
 
   const stops = [cancelTimers, ...wakers.map((waker) => onRise(waker, run))];
-  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  signal.addEventListener('abort', cancelAll(stops));
 
   return {
     run,

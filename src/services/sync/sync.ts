@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { countUnsentEdits } from '@/db/repos/sync';
 import type { Signal } from '@/device/system/types';
+import { cancelAll } from '@/lib/listeners';
 import type { AccountSession } from '@/services/account';
 import type { LocalValues } from '@/services/localValues';
 
@@ -96,6 +97,6 @@ export function createSync(deps: Dependencies) {
     store,
     /** Never rejects: the store says how it went. */
     syncNow: async () => schedule?.run({ afresh: true }),
-    close: () => stops.forEach((stop) => stop()),
+    close: cancelAll(stops),
   };
 }

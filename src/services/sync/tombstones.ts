@@ -3,9 +3,9 @@ import { subDays } from 'date-fns/subDays';
 import { eraseRecords } from '@/db/repos/records';
 import { listUnsent } from '@/db/repos/sync';
 import { recordKey } from '@/lib/recordKey';
+import { everyRecord } from '@/services/library';
 import { TOMBSTONE_DAYS } from '@/types/api';
 
-import { everyRecord } from './records';
 import type { SyncParts } from './types';
 
 /** Erases old tombstones, which frees their files. A deletion that an account has yet to hear of stays. */

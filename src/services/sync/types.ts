@@ -1,21 +1,17 @@
 import type { Database } from '@/db/database';
 import type { StorageProblem } from '@/db/problems';
 import type { Clock } from '@/lib/clock';
-import type { Api, ApiFailure } from '@/services/api';
+import type { Api, ApiFailure, WithToken } from '@/services/api';
 import type { Library } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
 import type { DeviceShelf } from '@/services/media';
+import type { Progress } from '@/types/progress';
 
 /** What went wrong, on the way to the server or on the device. */
 export type Failure = ApiFailure | StorageProblem;
 
-export interface Progress {
-  done: number;
-  total: number;
-}
-
 /** How much is not yet the same here and on the server. */
-export interface Backlog {
+interface Backlog {
   /** Edits that the server lacks. A use count is no edit. */
   unsent: number;
   /** Those of them that it would not take. */
@@ -46,7 +42,7 @@ export interface SyncParts {
   library: Library;
   media: DeviceShelf;
   serverTimeOffset: LocalValue<number>;
-  withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
+  withToken: WithToken;
   uuid(): string;
   /** In bytes. */
   freeSpace(): Promise<number>;

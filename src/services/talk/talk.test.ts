@@ -201,3 +201,18 @@ test.each([
   expect(await app.timesLearned('know')).toBe(0);
   expect(await app.history.count()).toBe(0);
 });
+
+test('once history is cleared, Undo brings back no earlier message, even after a restart', async () => {
+  const app = await startTalking();
+  app.type('a private matter');
+  await app.speak();
+  app.type('tea');
+  await app.history.clear();
+  await app.close();
+
+  const { writer, text } = await startTalking(app);
+  expect(text()).toBe('Tea');
+  expect(JSON.stringify(writer.store.getState().message)).not.toContain('private');
+  writer.edit({ type: 'undo' });
+  expect(text()).toBe('Tea');
+});

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Cancel } from '@/lib/clock';
 import { LANGUAGES } from '@/lib/languages';
+import { createListeners } from '@/lib/listeners';
 import {
   afterChip,
   applyEdit,
@@ -85,7 +85,7 @@ export function createWriter({
   message = EMPTY_MESSAGE,
   finished = false,
 }: WriterSetup) {
-  const listeners = new Set<(change: Change) => void>();
+  const listeners = createListeners<Change>();
   let chipCount = PHONE_CHIPS;
   let neighbours: ((letter: string) => string) | undefined;
 
@@ -122,7 +122,7 @@ export function createWriter({
     // One Undo brings back the message that a new one has taken the place of.
     const after = before === state.message ? edited : remember(state.message, edited);
     update({ message: after, keys, finished: false });
-    for (const listener of listeners) listener({ edit, before, after });
+    listeners.tell({ edit, before, after });
   }
 
   return {
@@ -174,10 +174,7 @@ export function createWriter({
     /** Asks for the chips again, because their sources have changed. */
     refresh: () => update(),
 
-    onChange(listener: (change: Change) => void): Cancel {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onChange: listeners.add,
   };
 }
 

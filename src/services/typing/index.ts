@@ -3,7 +3,7 @@ export { layoutFor } from './layouts/layoutFor';
 export { keyNeighbours } from './layouts/neighbours';
 export { afterChip, keyFace, pressKey, START_KEYS, typesCapital } from './layouts/pressKey';
 export { tenKeyGroups } from './layouts/tenKey';
-export type { Arrangement, Key, KeyName, KeyState, Layer, LayerId, Layout } from './layouts/types';
+export type { Arrangement, Key, KeyState, Layout } from './layouts/types';
 export { applyEdit } from './message/applyEdit';
 export { chipFace } from './message/chips';
 export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { text } from '../records/fields';
 
-export const PASSWORD_LENGTH = { min: 8, max: 200 };
+const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 /** Keyboards add capitals and a trailing space by themselves, so neither counts. */
 export const emailSchema = text(254)

@@ -71,4 +71,3 @@ export const pushReplySchema = z
     serverTime: stamp,
   })
   .transform((reply) => ({ ...reply, ...sortOut(reply.records) }));
-export type PushReply = z.infer<typeof pushReplySchema>;

@@ -6,7 +6,7 @@ export const SCAN_PATTERNS = ['rowColumn', 'linear'] as const;
 export const ADVANCE_SOURCES = ['timer', 'tap', 'switch', 'gesture'] as const;
 export const SELECT_SOURCES = ['tap', 'switch', 'gesture', 'dwell'] as const;
 export const SWIPE_DIRECTIONS = ['right', 'left', 'down', 'up'] as const;
-export const LONG_PRESS_USES = ['off', 'select', 'back'] as const;
+const LONG_PRESS_USES = ['off', 'select', 'back'] as const;
 
 export type ScanPattern = (typeof SCAN_PATTERNS)[number];
 export type SwipeDirection = (typeof SWIPE_DIRECTIONS)[number];

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { languageTag, synced, text } from './fields';
 
-export const SUBSTITUTION_USES = ['abbreviation', 'pronunciation'] as const;
+const SUBSTITUTION_USES = ['abbreviation', 'pronunciation'] as const;
 export type SubstitutionUse = (typeof SUBSTITUTION_USES)[number];
 
 const filled = (max: number) => text(max).refine((value) => value.trim() !== '', 'required');

@@ -14,4 +14,3 @@ export const typingSchema = settings('typing').extend({
   /** Nothing goes to history or is learned. */
   learningPaused: z.boolean().default(false),
 });
-export type TypingSettings = z.infer<typeof typingSchema>;

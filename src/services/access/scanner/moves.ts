@@ -39,7 +39,7 @@ export function present(place: ScanState, context: ScanContext, extraMs = 0): Ou
 }
 
 /** Arrives at a level. Where stillness selects, it opens with nothing lit. */
-export function arrive(
+function arrive(
   state: ScanState,
   levels: ScanState['levels'],
   context: ScanContext,

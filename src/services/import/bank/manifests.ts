@@ -8,7 +8,7 @@ import type { FindFile } from '../fileFinder';
 import { jsonRows } from './jsonRows';
 import { tableRows } from './tableRows';
 
-export interface MatchedRow extends Row {
+interface MatchedRow extends Row {
   match: Entry | FileProblem;
 }
 

@@ -4,11 +4,10 @@ import { putRecords } from '@/db/repos/records';
 import { eraseUnreadable, listUnsent, putUnreadable } from '@/db/repos/sync';
 import { mergeRecords } from '@/lib/mergeRecords';
 import { recordKey } from '@/lib/recordKey';
-import type { LibraryState, Revision } from '@/services/library';
+import { recordAt, type LibraryState, type Revision } from '@/services/library';
 import type { PullReply } from '@/types/api';
 import type { SyncedRecord } from '@/types/records';
 
-import { recordAt } from '../records';
 import type { SyncContext } from '../types';
 import type { Changes } from './steps';
 

@@ -1,9 +1,9 @@
 import { fullDiskError, SPARE_BYTES } from '@/db/problems';
 import { forgetUploaded, listUploaded, markUploaded } from '@/db/repos/sync';
 import { apiError, failureOf, type ApiFailure } from '@/services/api';
+import { everyRecord } from '@/services/library';
 import { mediaKeysOf, type SyncedRecord } from '@/types/records';
 
-import { everyRecord } from '../records';
 import type { SyncContext } from '../types';
 import { ask, commit } from './steps';
 import { createTransfers } from './transfers';

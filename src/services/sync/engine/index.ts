@@ -1,8 +1,8 @@
 import { countUnsentEdits, listUnreadable, listUnsent } from '@/db/repos/sync';
 import { createQueue } from '@/lib/queue';
+import { recordAt } from '@/services/library';
 import { sortOut } from '@/types/api';
 
-import { recordAt } from '../records';
 import type { SyncContext } from '../types';
 import { absorb } from './absorb';
 import { createFiles } from './files';

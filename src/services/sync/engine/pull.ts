@@ -12,10 +12,9 @@ import {
   readPosition,
 } from '@/db/repos/sync';
 import { recordKey } from '@/lib/recordKey';
-import type { LibraryState } from '@/services/library';
+import { recordAt, type LibraryState } from '@/services/library';
 import { DEFAULT_SETTINGS } from '@/types/records';
 
-import { recordAt } from '../records';
 import type { SyncContext } from '../types';
 import { absorb } from './absorb';
 import { askAndSetClock } from './serverClock';

@@ -2,9 +2,9 @@ import { putRecords } from '@/db/repos/records';
 import { eraseUnreadable } from '@/db/repos/sync';
 import { recordKey } from '@/lib/recordKey';
 import { pushBatches } from '@/services/api';
+import { recordAt } from '@/services/library';
 import type { SyncedRecord } from '@/types/records';
 
-import { recordAt } from '../records';
 import type { SyncContext } from '../types';
 import { absorb } from './absorb';
 import { askAndSetClock } from './serverClock';

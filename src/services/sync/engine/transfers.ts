@@ -1,4 +1,4 @@
-import type { Progress } from '../types';
+import type { Progress } from '@/types/progress';
 
 /** Each way. A browser opens six connections to a server, and records and voices need theirs. */
 const AT_ONCE = 2;

@@ -104,7 +104,7 @@ export function moreKeys(lang: LanguageTag, width = 1): Key[] {
 }
 
 /** Cuts keys into rows of at most `columns`, as even in length as they can be. */
-export function evenRows(keys: Key[], columns: number): Layer {
+function evenRows(keys: Key[], columns: number): Layer {
   const count = Math.ceil(keys.length / columns);
   const cut = (row: number) => Math.ceil((row * keys.length) / count);
   return Array.from({ length: count }, (_, row) => keys.slice(cut(row), cut(row + 1)));

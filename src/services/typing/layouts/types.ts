@@ -10,7 +10,7 @@ export type KeyName = keyof typeof en.keys;
 export const HOME_LAYERS = ['letters', 'latin', 'romaji', 'spell'] as const;
 type HomeLayer = (typeof HOME_LAYERS)[number];
 
-export type LayerId =
+type LayerId =
   HomeLayer | 'more' | 'numbers' | 'symbols' | 'accents' | 'punctuation' | 'digits' | `spell${number}`;
 
 export interface Key {
