@@ -10,6 +10,7 @@ export function withTalk(base: WithHistory) {
   );
   const { writer } = talk;
   base.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
+  base.onClose(history.onCleared(writer.forgetPast));
   base.onClose(prediction.store.subscribe(writer.refresh));
   base.onClose(
     library.store.subscribe((now, before) => now.substitution !== before.substitution && writer.refresh()),

@@ -13,6 +13,7 @@ import {
   type SentenceRow,
 } from '@/db/repos/history';
 import type { Clock } from '@/lib/clock';
+import { createListeners } from '@/lib/listeners';
 import { createQueue } from '@/lib/queue';
 import { searchFold } from '@/lib/text';
 import type { Library } from '@/services/library';
@@ -50,6 +51,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
   const pick = createSuggester();
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = createQueue();
+  const cleared = createListeners<void>();
   let sentences: SentenceRow[] = [];
   let suggesting = false;
   let added = 0;
@@ -116,7 +118,9 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
     async clear({ forget = false } = {}) {
       if (forget) await prediction.forgetAll();
       await revise(clearHistory);
+      cleared.tell();
     },
+    onCleared: cleared.add,
 
     /** Oldest first. */
     exportAll: () => inTurn(async () => (await listHistory(db)).reverse()),

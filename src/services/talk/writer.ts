@@ -173,6 +173,8 @@ export function createWriter({
       update({ finished: value, keys: afterChip(store.getState().keys), cursorKeys: false }),
     /** Asks for the chips again, because their sources have changed. */
     refresh: () => update(),
+    /** Empties Undo, which could bring back earlier messages. */
+    forgetPast: () => update({ message: { ...store.getState().message, past: [] } }),
 
     onChange: listeners.add,
   };
