@@ -145,8 +145,11 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     /** Saves options as any form would, and tries new switch keys along with them. */
     async propose({ options, keys }: Partial<AccessMethod>, how?: SaveOptions) {
       proposedKeys = keys;
+      // Stored ahead of the record, so that a restart goes back however soon it comes.
+      void unfinished.set(true);
       await library.saveSettings('access', { ...options, wentBackTo: null }, how).finally(() => {
         proposedKeys = undefined;
+        void unfinished.set(trial.getState() !== null);
       });
     },
     /** Takes a method that needs no trial: the user has just used it, or confirmed it before. */
