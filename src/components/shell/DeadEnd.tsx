@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
@@ -13,8 +13,11 @@ interface Props {
 /** Stands in for a screen that cannot be shown, and leads back to the Keyboard. */
 export function DeadEnd({ title, body, onLeave }: Props) {
   const { t } = useTranslation();
+  const onTab = useSegments().some((segment) => segment === '(tabs)');
   const leave = () => {
-    router.dismissTo('/');
+    // Only a stack can dismiss.
+    if (onTab) router.navigate('/');
+    else router.dismissTo('/');
     onLeave?.();
   };
   return (
