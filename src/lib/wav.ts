@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 const HEADER_BYTES = 44;
 
 /** A mono 16-bit WAV file of samples between -1 and 1. */
@@ -11,7 +13,7 @@ export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array
   view.setUint32(28, sampleRate * 2, true);
   view.setUint32(40, samples.length * 2, true);
   samples.forEach((sample, index) => {
-    view.setInt16(HEADER_BYTES + index * 2, Math.round(Math.max(-1, Math.min(1, sample)) * 0x7fff), true);
+    view.setInt16(HEADER_BYTES + index * 2, Math.round(clamp(sample, -1, 1) * 0x7fff), true);
   });
   return bytes;
 }

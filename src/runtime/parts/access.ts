@@ -47,7 +47,11 @@ export function withAccess(base: WithPhrases) {
     if (kept && space.durable) rememberMethod(device.secrets, kept).catch(base.reportStorageFailure);
   });
 
-  const isSecret = () => fieldEntry.store.getState().request?.kind === 'password';
+  /** The name of the password field that is open, if any. It is said in place of what the field holds. */
+  function secretCue() {
+    const { request } = fieldEntry.store.getState();
+    return request?.kind === 'password' ? [{ text: request.label }] : null;
+  }
 
   function run(): Cancel {
     const offerOwnKeyboard = () => fieldEntry.setRequired(method.getState().options.scanEnabled);
@@ -56,7 +60,7 @@ export function withAccess(base: WithPhrases) {
       session.run(),
       method.subscribe(offerOwnKeyboard),
       draft.onEdit((echo) => {
-        if (method.getState().options.auditoryPreview && !isSecret()) selector.announce(...echo());
+        if (method.getState().options.auditoryPreview && !secretCue()) selector.announce(...echo());
       }),
       notices.store.subscribe(({ latest }) => latest && selector.announce(latest)),
     ];
@@ -93,8 +97,8 @@ export function withAccess(base: WithPhrases) {
       run,
       startBySwitch,
       mayOpenSystemUi,
-      readBack: () => selector.announce(draft.reading()),
-      spellWord: () => selector.announce(...draft.spelling()),
+      readBack: () => selector.announce(...(secretCue() ?? [draft.reading()])),
+      spellWord: () => selector.announce(...(secretCue() ?? draft.spelling())),
     },
   };
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { ACCESS_RANGES, type AccessOptions } from '@/types/records';
 
 type Pace = 'intervalMs' | 'dwellMs' | 'previewRate';
@@ -9,7 +10,7 @@ function nudge(options: AccessOptions, name: Pace | 'previewVolume', by: 1 | -1)
   const { min, max, step } = ACCESS_RANGES[name];
   const scaled = options[name] * (1 + SHARE_PER_CHANGE) ** by;
   const steps = Math.max(1, Math.round(Math.abs(scaled - options[name]) / step));
-  return { [name]: Math.min(max, Math.max(min, Number((options[name] + by * steps * step).toFixed(2)))) };
+  return { [name]: clamp(Number((options[name] + by * steps * step).toFixed(2)), min, max) };
 }
 
 /** The setting that Slower and Faster change. Silent step scanning has none. */

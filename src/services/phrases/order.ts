@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 export interface Ordered {
   id: string;
   order: number;
@@ -21,7 +23,7 @@ export function ordersAfter(siblings: readonly Pick<Ordered, 'order'>[]) {
  */
 export function placeAt(siblings: readonly Ordered[], id: string, index: number): Ordered[] {
   const others = siblings.filter((sibling) => sibling.id !== id);
-  const at = Math.max(0, Math.min(index, others.length));
+  const at = clamp(index, 0, others.length);
   if (siblings[at]?.id === id) return [];
   if (at === 0) return [{ id, order: (others.at(0)?.order ?? 0) - GAP }];
 

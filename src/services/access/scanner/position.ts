@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import type { AccessOptions } from '@/types/records';
 
 import { leadsTo } from './tree';
@@ -52,7 +53,7 @@ export function relocate(levels: readonly Level[], tree: ScanNode, options: Acce
     const stops = stopsIn(group, depth, options);
     const index = stops.findIndex(({ id }) => id === wanted);
     if (index < 0) {
-      kept.push({ group, index: Math.max(0, Math.min(level.index, stops.length - 1)) });
+      kept.push({ group, index: clamp(level.index, 0, stops.length - 1) });
       return { levels: kept, found: false };
     }
     kept.push({ group, index });

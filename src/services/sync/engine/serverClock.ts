@@ -1,5 +1,6 @@
 import { putRecords } from '@/db/repos/records';
 import { listUnsent, readPosition } from '@/db/repos/sync';
+import { clamp } from '@/lib/clamp';
 import { recordKey } from '@/lib/recordKey';
 import type { CallOptions } from '@/services/api';
 import { everyRecord } from '@/services/library';
@@ -7,8 +8,6 @@ import { MAX_CLOCK_LEAD_MS } from '@/types/api';
 
 import type { SyncContext } from '../types';
 import { ask, commit } from './steps';
-
-const within = (value: number, lowest: number, highest: number) => Math.max(lowest, Math.min(value, highest));
 
 /** Moves unsent edits from the future back to when they were made, so that they beat no later edit. */
 async function restamp(context: SyncContext, serverTime: number, correction: number) {
@@ -24,7 +23,7 @@ async function restamp(context: SyncContext, serverTime: number, correction: num
       .filter((record) => isAhead(record) && unsent.has(recordKey(record)))
       .map((record) => ({
         ...record,
-        updatedAt: within(record.updatedAt + correction, earliest, serverTime),
+        updatedAt: clamp(record.updatedAt + correction, earliest, serverTime),
       }));
     await putRecords(sql, changed, { unsent: true });
     return { changed };
@@ -43,7 +42,7 @@ export async function askAndSetClock<Reply extends { serverTime: string }>(
 
   // The server read its clock at some point during the call, so a slow reply proves no offset wrong.
   const before = serverTimeOffset.getState();
-  const offset = Math.round(within(before, serverTime - clock.now(), serverTime - sentAt));
+  const offset = Math.round(clamp(before, serverTime - clock.now(), serverTime - sentAt));
   if (offset !== before) await serverTimeOffset.set(offset);
   await restamp(context, serverTime, offset - before);
   return reply;

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
@@ -30,7 +31,7 @@ function sideLayer(lang: LanguageTag, rows: Layer, ways: Key[] = []): Layer {
 /** A layer of letters, which is left as soon as one has been chosen. */
 function pickOne(lang: LanguageTag, letters: Iterable<string>): Layer {
   const keys = textKeys(letters, lang, 'home');
-  const columns = Math.min(8, Math.max(3, Math.ceil(keys.length / 3)));
+  const columns = clamp(Math.ceil(keys.length / 3), 3, 8);
   return sideLayer(lang, grid(keys, columns, MOST_ROWS - 1), LANGUAGES[lang].cased ? [shiftKey(1.5)] : []);
 }
 

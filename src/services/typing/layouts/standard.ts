@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
@@ -31,7 +32,7 @@ function bottomRow(lang: LanguageTag, lead: Key[], end: Key[] = [], markWidth = 
 function withCorners(rows: Layer, corner?: Key): Layer {
   const last = rows[rows.length - 1];
   const spare = Math.max(...rows.map((row) => row.length)) - last.length;
-  const width = Math.min(2, Math.max(last.length < 10 ? 1.2 : 1, spare / (corner ? 2 : 1)));
+  const width = clamp(spare / (corner ? 2 : 1), last.length < 10 ? 1.2 : 1, 2);
   return [...rows.slice(0, -1), [...(corner ? [{ ...corner, width }] : []), ...last, backspaceKey(width)]];
 }
 
