@@ -40,6 +40,9 @@ export function createI18n(): i18n {
 
 /** The strings of another language than the interface's, for what a voice of that language says. */
 export async function stringsIn(instance: i18n, lang: LanguageTag): Promise<TFunction> {
-  await instance.loadLanguages(lang);
+  const loaded = () => instance.hasResourceBundle(lang, 'translation');
+  if (!loaded()) await instance.reloadResources(lang);
+  // English in its place would be read out by the other language's voice.
+  if (!loaded()) throw new Error(`The strings for ${lang} could not be loaded`);
   return instance.getFixedT(lang);
 }

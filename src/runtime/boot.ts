@@ -9,16 +9,15 @@ import type { Shell } from './shell';
 export type BootProblem = StorageProblem | 'elsewhere';
 
 export type BootState =
-  | { phase: 'opening' }
-  | { phase: 'stuck'; problem: BootProblem }
-  | { phase: 'ready'; runtime: Runtime };
+  { phase: 'opening' } | { phase: 'stuck'; problem: BootProblem } | { phase: 'ready'; runtime: Runtime };
 
 const CURRENT_SPACE = 'sayleaf.space';
 const FIRST_SPACE = 'sayleaf';
+const UNSAVED_SPACE = 'unsaved';
 
 /** Opens the communicator's data. When that fails it says why, and never resets anything. */
 export function createBoot(shell: Shell) {
-  const { secrets, sqlite } = shell.device;
+  const { media, secrets, sqlite } = shell.device;
   const store = createStore<BootState>(() => ({ phase: 'opening' }));
   const show = (state: BootState) => store.setState(state, true);
 
@@ -48,7 +47,18 @@ export function createBoot(shell: Shell) {
   }
 
   async function talkWithoutSaving() {
-    const runtime = await createRuntime(shell, { name: 'unsaved', db: unsavedDatabase(), durable: false, switchTo });
+    // Recordings from the last time are of no use, and storage that is failing must not stop the talking.
+    const folder = media.folder(UNSAVED_SPACE);
+    folder
+      .keys()
+      .then(folder.remove)
+      .catch(() => undefined);
+    const runtime = await createRuntime(shell, {
+      name: UNSAVED_SPACE,
+      db: unsavedDatabase(),
+      durable: false,
+      switchTo,
+    });
     show({ phase: 'ready', runtime });
   }
 

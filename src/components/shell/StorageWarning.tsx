@@ -15,7 +15,9 @@ export function StorageWarning() {
   const problem = useStore(runtime.storageProblem);
   const { announce } = useSelector();
   const shown = !runtime.space.durable || problem !== null;
-  const text = [t('common.storage.notSaving'), problem && t('common.storage.full')].filter(Boolean).join(' ');
+  const text = [t('common.storage.notSaving'), problem === 'full' && t('common.storage.full')]
+    .filter(Boolean)
+    .join(' ');
   // The strip is outside every screen's scope, so it cannot be a Remark.
   useEffect(() => void (shown && announce({ text })), [announce, shown, text]);
   if (!shown) return null;
