@@ -164,7 +164,7 @@ test('in a right-to-left language, phrases are scanned from the right, row by ro
   await openSettings(page, 'Languages and Voices');
   await button(page, 'Primary language').click();
   await page.getByRole('radio', { name: 'العربية' }).click();
-  await page.getByRole('main').getByText('العربية').first().waitFor();
+  await page.locator('[dir=rtl]').getByRole('main').waitFor();
   await page.goto(greetings);
   await passUntil(page, button(page, 'Hello'));
 
