@@ -55,6 +55,28 @@ test('the builder explains what it refuses, maps a switch by its press, and show
   await expect(button(page, 'Rest')).toBeEnabled();
 });
 
+test('a switch that sends an unexpected key is noticed when it is tested, and mapped there', async ({
+  page,
+}) => {
+  await onboard(page);
+  await openBuilder(page);
+  await stopTime(page);
+  for (const name of ['One switch', 'Use these settings']) await button(page, name).click();
+  const check = page.getByRole('dialog', { name: 'Test your switches first' });
+  await check.waitFor();
+  await page.keyboard.press('Digit1');
+  await expect(check).toContainText('this key is not set as a switch');
+
+  await check.getByRole('button', { name: 'Switch', exact: true }).click();
+  await page.getByText('Press the switch now.').waitFor();
+  await page.keyboard.press('Digit1');
+  await button(page, 'Continue').click();
+  await passUntil(page, lit(page).and(button(page, 'Keep')));
+  await page.keyboard.press('Digit1');
+  await pass(page, 31_000);
+  await expect(button(page, 'Rest')).toBeEnabled();
+});
+
 test('a method that is not confirmed with that method goes back, by the clock and on a restart', async ({
   page,
 }) => {

@@ -28,11 +28,13 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
   const { t } = useTranslation();
   const { fontSize } = useTextStyle({ preset: 'strong' });
   useSpokenChange(format(value));
+  // The buttons say it too: their group is not named by touch, in a linear scan or with one of them disabled.
+  const reading = `${title}, ${format(value)}`;
   const moveBy = (change: number) => () =>
     onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
   const button = { shape: 'icon', stays: true, style: styles.round } as const;
   return (
-    <ScanGroup cue={`${title}, ${format(value)}`} style={[rowStyles.row, styles.row]}>
+    <ScanGroup cue={reading} style={[rowStyles.row, styles.row]}>
       <View style={[styles.wording, { flexBasis: fontSize * WORDING_EMS }]}>
         <RowWording title={title} detail={detail} />
       </View>
@@ -41,7 +43,7 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
           {...button}
           icon="subtract"
           label={`${title}: ${t('common.less')}`}
-          cue={t('common.less')}
+          cue={`${t('common.less')}: ${reading}`}
           disabled={value <= min}
           onSelect={moveBy(-step)}
         />
@@ -52,7 +54,7 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
           {...button}
           icon="add"
           label={`${title}: ${t('common.more')}`}
-          cue={t('common.more')}
+          cue={`${t('common.more')}: ${reading}`}
           disabled={value >= max}
           onSelect={moveBy(step)}
         />

@@ -1,4 +1,4 @@
-export { needsTwo, screenIsSwitch, sharesAKey, untestedKeys } from './bindings';
+export { needsTwo, screenIsSwitch, sharesAKey, switchOf, untestedKeys } from './bindings';
 export { isCommand } from './inputFilter';
 export { paceOf, withPace, withVolume } from './pace';
 export * from './presets';

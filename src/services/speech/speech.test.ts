@@ -233,6 +233,13 @@ describe('cues, tones and recordings', () => {
     expect(speech.store.getState().sounding).toBeNull();
   });
 
+  it('cues in another offline voice, rather than not at all, when a language has none', async () => {
+    const { speech, clock, heard } = await start([anna]);
+    void speech.cue('Haa', 'so');
+    await clock.advance(1000);
+    expect(heard()).toEqual(['Anna: Haa']);
+  });
+
   it('keeps cues and tones off the message', async () => {
     const { speech, sound, clock, heard } = await start();
     const outcome = speech.speak('Listen', 'en');

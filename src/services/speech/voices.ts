@@ -37,8 +37,15 @@ export function createVoices({ library, ...deps }: VoiceListDeps & { library: Li
 
   /** Cues spell out what the user has not yet decided to say, so they never leave the device. */
   function cueVoiceFor(lang: LanguageTag, previewVoiceId: string | null) {
-    const preview = find((voice) => voice.id === previewVoiceId && voice.lang === lang);
-    return [preview, voiceFor(lang)].find((voice) => voice?.source === 'device') ?? bestOffline(lang);
+    const preview = find(({ id }) => id === previewVoiceId);
+    const own = [preview?.lang === lang ? preview : null, voiceFor(lang), bestOffline(lang)];
+    // A foreign accent is better than silence to someone who has only the cues to go by.
+    const foreign = [
+      preview,
+      voiceFor(library.settings('profile').primaryLang),
+      ...list.store.getState().voices,
+    ];
+    return [...own, ...foreign].find((voice) => voice?.source === 'device') ?? null;
   }
 
   const { primaryVoiceId, secondaryVoiceId } = library.settings('profile');

@@ -3,25 +3,32 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Callout, Sheet } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import { PRESETS } from '@/services/access';
+import { PRESETS, switchOf } from '@/services/access';
 
 import { keyName } from '../describe';
+import { SwitchMapping } from './SwitchMapping';
 import type { DraftProps } from './useAccessDraft';
 import { useKeyListener } from './useKeyListener';
+
+/** Someone at a keyboard gets about the sheet with these. */
+const NAVIGATION_KEY = /^(Tab|Escape|Shift)/;
 
 /** A switch may be unplugged or flat, so settings that need one are saved only once it has been heard. */
 function SwitchCheck({ draft, onClose }: DraftProps & { onClose(): void }) {
   const { t } = useTranslation();
+  const [strangerHeard, setStrangerHeard] = useState(false);
+  const untested = draft.untested();
   const finish = (lastChanges?: typeof PRESETS.screenTap) => {
     onClose();
     void draft.apply(lastChanges);
   };
 
   useKeyListener(({ code, down }) => {
+    if (!switchOf(draft.keys, code) && !NAVIGATION_KEY.test(code)) setStrangerHeard(true);
     const remaining = draft.untested(code);
-    if (remaining.length === draft.untested().length) return false;
+    if (remaining.length === untested.length) return false;
     if (!down) draft.notePress(code);
-    if (!down && remaining.length === 0) finish();
+    if (!down && remaining.length === 0 && !draft.problem) finish();
     return true;
   });
 
@@ -30,17 +37,29 @@ function SwitchCheck({ draft, onClose }: DraftProps & { onClose(): void }) {
       title={t('access.switches.testFirst')}
       onClose={onClose}
       footer={
-        <Button
-          icon="screenTap"
-          label={t('access.switches.useScreen')}
-          onSelect={() => finish(PRESETS.screenTap)}
-        />
+        untested.length > 0 || draft.problem ? (
+          <Button
+            icon="screenTap"
+            disabled={draft.problem !== null}
+            label={t('access.switches.useScreen')}
+            onSelect={() => finish(PRESETS.screenTap)}
+          />
+        ) : (
+          <Button tone="primary" label={t('common.continue')} onSelect={() => finish()} />
+        )
       }
     >
-      <Callout
-        icon="oneSwitch"
-        text={t('access.switches.notHeard', { keys: draft.untested().map(keyName).join(', ') })}
-      />
+      {draft.problem && <Callout tone="problem" text={t(`access.problems.${draft.problem}`)} />}
+      {untested.length > 0 && (
+        <>
+          <Callout
+            icon="oneSwitch"
+            text={t('access.switches.notHeard', { keys: untested.map(keyName).join(', ') })}
+          />
+          {strangerHeard && <Callout tone="problem" text={t('access.ignored.notASwitch')} />}
+        </>
+      )}
+      {strangerHeard && <SwitchMapping draft={draft} />}
     </Sheet>
   );
 }
