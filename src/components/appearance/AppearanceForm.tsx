@@ -14,6 +14,7 @@ export function AppearanceForm() {
   const { t } = useTranslation();
   const format = useFormat();
   const [appearance, change] = useEditableSettings('appearance');
+  const chips = useChipGrid();
   const { colors } = buildTheme({ ...appearance, ...THEME_COLORS });
   return (
     <>
@@ -38,7 +39,7 @@ export function AppearanceForm() {
         <StepperRow
           title={t('settings.appearance.predictions')}
           {...PREDICTION_COUNT}
-          value={useChipGrid().count}
+          value={appearance.predictionCount ?? chips.count}
           format={format.number}
           onChange={(predictionCount) => change({ predictionCount })}
         />
