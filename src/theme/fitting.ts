@@ -12,8 +12,14 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[سشصض]/, 1],
   [/\p{Script=Arabic}/u, 0.6],
   [/[\p{Script=Hebrew}\p{Script=Thai}]/u, 0.64],
-  [/[ணஹஸஷஊஔொோௌ]/, 1.7],
-  [/\p{Script=Tamil}/u, 1.02],
+  [/[ிுூ]/, 0.34],
+  [/[ரடா]/, 0.72],
+  [/[சஈபஎஏநதகமழே]/, 0.87],
+  [/[றஃயெ]/, 0.98],
+  [/[ஞனஸஆஷ]/, 1.38],
+  [/[ணஹஊொோ]/, 1.78],
+  [/[ஔௌ]/, 2.3],
+  [/\p{Script=Tamil}/u, 1.16],
   [/\p{Mc}/u, 0.42],
   [/[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Gurmukhi}]/u, 0.72],
   [/\p{Script=Telugu}/u, 0.86],
@@ -24,6 +30,9 @@ const OTHER_WIDTH = 0.66;
 /** Most Arabic letters grow a tail at the end of a word. */
 const ARABIC_TAIL = /(?![اأإآدذرزوؤژڑڈةه])\p{Script=Arabic}(?!\p{Script=Arabic})/gu;
 const TAIL_WIDTH = 0.42;
+/** A vowel sign with no letter before it, as on a key, is drawn on a dotted circle. */
+const LONE_SIGN = /^\p{M}/u;
+const CIRCLE_WIDTH = 0.6;
 const SMALLEST = 8;
 
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
@@ -32,6 +41,7 @@ const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
 /** About how wide the text is drawn, in ems. */
 export function widthInEms(text: string): number {
   let width = (text.match(ARABIC_TAIL)?.length ?? 0) * TAIL_WIDTH;
+  if (LONE_SIGN.test(text)) width += CIRCLE_WIDTH;
   for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
   return width;
 }
@@ -41,16 +51,25 @@ interface Run {
   withSpace: number;
 }
 
-function linesNeeded(runs: readonly Run[], lineWidth: number): number {
+const runsOf = (text: string): Run[] =>
+  (text.match(UNBREAKABLE_RUN) ?? []).map((run) => ({ visible: widthInEms(run.trimEnd()), withSpace: widthInEms(run) }));
+
+export const longestWordInEms = (text: string) =>
+  runsOf(text).reduce((longest, { visible }) => Math.max(longest, visible), 0);
+
+/** How many lines the runs take, and how much of the last one they use. */
+function wrap(runs: readonly Run[], lineWidth: number) {
   let lines = 1;
   let used = 0;
   for (const { visible, withSpace } of runs) {
-    if (visible > lineWidth) return Infinity;
+    if (visible > lineWidth) return { lines: Infinity, used: lineWidth };
     if (used + visible > lineWidth) [lines, used] = [lines + 1, 0];
     used += withSpace;
   }
-  return lines;
+  return { lines, used };
 }
+
+export const lastLineInEms = (text: string, lineWidth: number) => wrap(runsOf(text), lineWidth).used;
 
 export interface FitBox {
   width: number;
@@ -65,12 +84,9 @@ export interface FitBox {
  * measured, so that a chip is drawn once, at its final size, on every platform.
  */
 export function fittedSize(text: string, { width, height, largest, leading, maxLines }: FitBox): number {
-  const runs = (text.match(UNBREAKABLE_RUN) ?? []).map((run) => ({
-    visible: widthInEms(run.trimEnd()),
-    withSpace: widthInEms(run),
-  }));
+  const runs = runsOf(text);
   for (let size = Math.floor(largest); size > SMALLEST; size -= Math.ceil(size / 24)) {
-    const lines = linesNeeded(runs, width / size);
+    const { lines } = wrap(runs, width / size);
     if (lines <= maxLines && lines * size * leading <= height) return size;
   }
   return SMALLEST;

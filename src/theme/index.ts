@@ -1,5 +1,5 @@
 export { ThemeContext, useTheme } from './context';
-export { fittedSize, widthInEms } from './fitting';
+export { fittedSize, lastLineInEms, longestWordInEms, widthInEms } from './fitting';
 export { buildTheme, type Surface, type Theme, type ThemeChoices } from './theme';
 export * from './tokens';
 export * from './typography';

@@ -17,7 +17,7 @@ export function ThemeChoice({ value, onChange }: Props) {
   const { lineHeight } = useTextStyle({ preset: 'label' });
   const label = t('settings.appearance.theme');
   return (
-    <Row gap="xs" role="radiogroup" aria-label={label} cue={label}>
+    <Row style={styles.row} role="radiogroup" aria-label={label} cue={label}>
       {THEME_NAMES.map((theme) => {
         const { colors, outlineWidth } = buildTheme({ theme, fontScale: 1, keyColor: null, bgColor: null });
         const name = t(`settings.appearance.themes.${theme}`);
@@ -54,7 +54,9 @@ export function ThemeChoice({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: {
+  // Each option has room round it for its ring, which is gap enough.
+ row: { gap: 0 },
+ option: {
     flex: 1,
     padding: space.xs / 2,
     borderWidth: space.xs / 2,
@@ -65,8 +67,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: size.target,
     alignItems: 'center',
-    padding: space.xs,
-    paddingTop: space.sm,
+    padding: space.xs / 2,
+ paddingTop: space.sm,
     borderRadius: corner.control,
   },
   name: { alignSelf: 'stretch' },

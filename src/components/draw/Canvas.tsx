@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { Icon, Tape, Text, useBox } from '@/components/ui';
+import { FitText, Icon, Tape, useBox } from '@/components/ui';
 import type { Sheet, Stroke } from '@/services/shortcuts';
 import { size, space, useTheme } from '@/theme';
 import { DRAWING_PAPER, INKS } from '@/theme/inks';
@@ -77,9 +77,7 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
       {strokes.length === 0 && pen.path === null && (
         <View style={[styles.hint, styles.untouchable]}>
           <Icon name="draw" size={size.target} color={ink} />
-          <Text align="center" color={INKS.black}>
-            {t('shortcuts.draw.hint')}
-          </Text>
+          <FitText color={INKS.black} style={styles.hintText}>{t('shortcuts.draw.hint')}</FitText>
         </View>
       )}
     </View>
@@ -115,7 +113,7 @@ const styles = StyleSheet.create({
     inset: space.xl,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     overflow: 'hidden',
-  },
+ },
+ hintText: { alignSelf: 'stretch', height: size.target * 2, flexShrink: 1 },
 });

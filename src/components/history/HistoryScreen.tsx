@@ -2,17 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Callout,
-  EmptyState,
-  Loading,
-  Pager,
-  Screen,
-  TextField,
-  useRowsThatFit,
-  useWindowShape,
-} from '@/components/ui';
+import { Button, Callout, EmptyState, Loading, Pager, Screen, TextField, TitleButton, useRowsThatFit, useWindowShape } from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 import type { HistoryEntry } from '@/types/history';
 
@@ -61,7 +51,7 @@ export function HistoryScreen() {
       title={t('common.tabs.history')}
       actions={
         found &&
-        !found.empty && <Button icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
+        !found.empty && <TitleButton icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
       }
       footer={!short && pager}
     >

@@ -29,7 +29,7 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
     <>
       {otherLang && (
         <Button
-          shape="stacked"
+          shape="stacked" even
           icon="swap"
           label={LANGUAGES[otherLang].ownName}
           lang={otherLang}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Directional, Text, useBox, useInterfaceLang, useTextStyle } from '@/components/ui';
 import { keysFor } from '@/services/talk';
-import { size, space } from '@/theme';
+import { size, space, widthInEms } from '@/theme';
 
 import { Slip } from './chips/Slip';
 import { useChipGrid } from './chips/useChipGrid';
@@ -26,7 +26,8 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
     .letters.slice(0, keyRows)
     .map((row) => row.map((key) => capOf(key, state, t)));
   const roomOf = useKeyRoom(rows, { width, height: keyRows * size.row });
-  const words = t('keyboard.preview.words').split('|').slice(0, count);
+  const message = t('keyboard.preview.message');
+ const words = t('keyboard.preview.words').split('|').slice(0, count);
 
   return (
     <View
@@ -41,11 +42,11 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
           {(ruling) => (
             <Text
               preset="message"
-              size={ruling.fontSize}
+              size={Math.min(ruling.fontSize, (width - size.target) / widthInEms(message))}
               numberOfLines={1}
               style={{ lineHeight: ruling.lineHeight }}
             >
-              {t('keyboard.preview.message')}
+              {message}
             </Text>
           )}
         </RuledPaper>

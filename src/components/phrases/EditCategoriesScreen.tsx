@@ -64,4 +64,4 @@ export function EditCategoriesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ longLabel: { flex: 1.5 } });
+const styles = StyleSheet.create({ longLabel: { flexGrow: 1.2 } });

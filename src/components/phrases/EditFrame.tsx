@@ -2,9 +2,9 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, goBack, Row, Screen } from '@/components/ui';
+import { Button, goBack, Row, Screen, TitleButton } from '@/components/ui';
 
-import { useCramped } from './useCramped';
+
 
 interface Props {
   title: string;
@@ -64,8 +64,7 @@ export function EditFrame({
       title={title}
       back={arranging ? () => onArranging(false) : undefined}
       actions={
-        <Button
-          shape={useCramped() ? 'icon' : 'row'}
+        <TitleButton
           icon="check"
           label={t('common.done')}
           onSelect={() => goBack(parent)}

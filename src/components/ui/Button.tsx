@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, size, space, useTheme, type TextPreset, type Theme } from '@/theme';
+import { corner, longestWordInEms, size, space, useTheme, type TextPreset, type Theme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { FitText } from './FitText';
@@ -19,13 +19,20 @@ export interface ButtonProps extends Omit<SelectableProps, 'children'> {
   preset?: TextPreset;
   /** One `primary` on a screen: its main action. */
   tone?: ButtonTone;
-  /** `stacked` puts a small label under the icon and shares a row equally. `icon` draws no label. */
+  /** `stacked` puts a small label under the icon and shares a row. `icon` draws no label. */
   shape?: 'row' | 'stacked' | 'icon';
-  /** Shows that the action is under way, and takes no selection meanwhile. */
+  /** Keeps a `stacked` button to an equal share, as in a grid. Otherwise a long word widens it. */
+ even?: boolean;
+ /** Shows that the action is under way, and takes no selection meanwhile. */
   busy?: boolean;
   /** The label's language, if not the interface's. */
   lang?: LanguageTag;
 }
+
+const LEGIBLE_SIZE = 9;
+
+/** What a stacked button needs beyond the least width for its longest word to be read. */
+const extraWidthFor = (text: string) => Math.max(0, longestWordInEms(text) * LEGIBLE_SIZE + space.md - size.target);
 
 function paintOf(tone: ButtonTone, on: boolean, { colors, outlineWidth }: Theme) {
   const paint = (backgroundColor: string, borderColor: string, ink: string, borderWidth = outlineWidth) => ({
@@ -44,13 +51,15 @@ export function Button({
   preset,
   tone = 'secondary',
   shape = 'row',
-  busy,
-  lang,
+  even, busy, lang,
   style,
   ...control
 }: ButtonProps) {
   const theme = useTheme();
-  const { lineHeight } = useTextStyle({ preset: 'small' });
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'small' });
+  const text = caption ?? control.label;
+  const share = shape === 'stacked' && !even && { flexBasis: extraWidthFor(text) };
+  const labelHeight = Math.max(lineHeight + space.sm, (2 * LEGIBLE_SIZE * lineHeight) / fontSize);
   const { box, ink } = paintOf(tone, Boolean(control.selected ?? control.checked), theme);
   const main = tone === 'primary' && shape === 'row';
   return (
@@ -58,7 +67,7 @@ export function Button({
       cueLang={lang}
       {...control}
       disabled={control.disabled || busy}
-      style={[styles.button, styles[shape], main && styles.main, box, style]}
+      style={[styles.button, styles[shape], main && styles.main, share, box, style]}
     >
       {({ lit }) => {
         const color = lit ? theme.colors.onScanFill : ink;
@@ -77,7 +86,7 @@ export function Button({
                 lang={lang}
                 style={styles.label}
               >
-                {caption ?? control.label}
+                {text}
               </Text>
             )}
             {shape === 'stacked' && (
@@ -85,9 +94,9 @@ export function Button({
                 preset="small"
                 color={color}
                 lang={lang}
-                style={[styles.smallLabel, { height: lineHeight + space.sm }]}
+                style={[styles.smallLabel, { height: labelHeight }]}
               >
-                {caption ?? control.label}
+                {text}
               </FitText>
             )}
           </>

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { size, space } from '@/theme';
+import { size, space, widthInEms } from '@/theme';
 
 import { useRaised } from './Card';
 import type { IconName } from './icons';
 import { ListRow, type ListRowProps } from './ListRow';
 import { PagedRows } from './Pager';
 import { Sheet } from './Sheet';
+import { useTextStyle } from './Text';
 
 export interface Option<Value> extends Pick<
   ListRowProps,
@@ -75,15 +76,22 @@ interface PickerBoxProps extends Pick<ListRowProps, 'title' | 'lang' | 'onSelect
   style?: StyleProp<ViewStyle>;
 }
 
+/** What the arrow and the margins take. */
+const BOX_FRAME = 56;
+/** Over half of a phone's line, and within the narrowest form. */
+const LONG_BOX = 240;
+
 /** A form's drop-down box. The caller opens the choices. */
 export function PickerBox({ label, style, ...row }: PickerBoxProps) {
+  // A wrapping row then gives a long choice a line of its own.
+  const wanted = widthInEms(row.title) * useTextStyle({ preset: 'strong' }).fontSize + BOX_FRAME + (row.leading ? size.target : 0);
   return (
     <ListRow
       {...row}
       label={`${label}: ${row.title}`}
       cueLang={undefined}
       trailing="down"
-      style={[styles.box, useRaised(), style]}
+      style={[styles.box, { minWidth: Math.min(wanted, LONG_BOX) }, useRaised(), style]}
     />
   );
 }

@@ -10,6 +10,7 @@ import { flex } from './layout';
 import { Selectable, type SelectableProps } from './select';
 import { Text } from './Text';
 import { ToggleTrack } from './Toggle';
+import { useWholeWords } from './useWholeWords';
 
 interface Wording {
   title: string;
@@ -18,14 +19,17 @@ interface Wording {
   lang?: LanguageTag;
 }
 
+/** The most that margins, a picture and a switch take from a row's line. */
+const ROW_FRAME = 168;
+
 export function RowWording({ title, detail, lang, color }: Wording & { color?: string }) {
-  return (
-    <>
-      <Text preset="strong" color={color} lang={lang}>
+  const titleSize = useWholeWords(title, 'strong', ROW_FRAME);
+  const detailSize = useWholeWords(detail ?? '', 'caption', ROW_FRAME);
+  return (<><Text preset="strong" size={titleSize} color={color} lang={lang}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text preset="caption" tone="softInk" color={color}>
+        <Text preset="caption" size={Math.min(detailSize, titleSize)} tone="softInk" color={color}>
           {detail}
         </Text>
       )}

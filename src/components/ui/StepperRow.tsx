@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, size, space } from '@/theme';
+import { corner, longestWordInEms, size, space } from '@/theme';
 
 import { Button } from './Button';
 import { rowStyles, RowWording } from './ListRow';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** The wording keeps at least this many ems, and below that the buttons take a line of their own. */
-const WORDING_EMS = 8;
+const WORDING_EMS = 7;
 
 /** A number with minus and plus, in place of a slider, which a switch cannot move. */
 export function StepperRow({ title, detail, value, min, max, step = 1, format = String, onChange }: Props) {
@@ -32,10 +32,11 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
   const reading = `${title}, ${format(value)}`;
   const moveBy = (change: number) => () =>
     onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
-  const button = { shape: 'icon', stays: true, style: styles.round } as const;
+  const wordingEms = Math.max(WORDING_EMS, longestWordInEms(`${title} ${detail ?? ''}`));
+ const button = { shape: 'icon', stays: true, style: styles.round } as const;
   return (
     <ScanGroup cue={reading} style={[rowStyles.row, styles.row]}>
-      <View style={[styles.wording, { flexBasis: fontSize * WORDING_EMS }]}>
+      <View style={[styles.wording, { flexBasis: fontSize * wordingEms }]}>
         <RowWording title={title} detail={detail} />
       </View>
       <View style={styles.controls}>
@@ -65,7 +66,7 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.xs },
-  wording: { flexGrow: 1, flexShrink: 1 },
+  wording: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   round: { borderRadius: corner.round },
   value: { minWidth: size.row, flexShrink: 1 },

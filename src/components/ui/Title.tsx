@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { fittedSize, space, useTheme } from '@/theme';
+import { fittedSize, lastLineInEms, space, useTheme } from '@/theme';
 
 import { useSpoken } from './select';
 import { Text, useTextStyle, type TextLook } from './Text';
@@ -22,14 +22,16 @@ export function Title({ children, centered, lang }: Props) {
       ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines })
       : largest;
   const size = Math.max(sizeOn(1), Math.min(sizeOn(3), largest * 0.72));
-  return (
-    <View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
+  // Wrapped text is as wide as its room, and the stroke should end with the last line.
+  const wrapped = box && size > sizeOn(1);
+  const width = wrapped ? lastLineInEms(children, (box.width - space.sm) / size) * size + space.sm : '100%';
+  return (<View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
       <View style={styles.stroke}>
         {!plain && (
           <View
             style={[
-              styles.marker,
-              { backgroundColor: colors.marker, height: size * 0.36, bottom: size * 0.14 },
+              styles.marker, centered ? styles.middle : styles.start,
+              { backgroundColor: colors.marker, width, height: size * 0.36, bottom: size * 0.14 },
             ]}
           />
         )}
@@ -61,5 +63,7 @@ const styles = StyleSheet.create({
   leading: { alignItems: 'flex-start' },
   centered: { alignItems: 'center', alignSelf: 'stretch' },
   stroke: { maxWidth: '100%', paddingHorizontal: space.xs },
-  marker: { position: 'absolute', start: 0, end: 0 },
+  marker: { position: 'absolute', maxWidth: '100%' },
+ start: { start: 0 },
+ middle: { alignSelf: 'center' },
 });

@@ -13,6 +13,7 @@ import { Remark } from './Remark';
 import { useSpoken } from './select';
 import { Text } from './Text';
 import { Heading } from './Title';
+import { useWholeWords } from './useWholeWords';
 
 const PRINT = { width: 132, height: 108, icon: 64 };
 
@@ -41,11 +42,12 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   const { short } = useWindowShape();
-  useSpoken(body === undefined ? title : `${title}. ${body}`);
+  const titleSize = useWholeWords(title, 'heading', size.target);
+ useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>
       {!short && <Illustration icon={icon} />}
-      <Heading preset="heading" face="hand" tone="ink" align="center">
+      <Heading preset="heading" size={titleSize} face="hand" tone="ink" align="center">
         {title}
       </Heading>
       <Column style={styles.advice}>
@@ -93,7 +95,7 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
     <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
       <View style={styles.remark}>
         <Icon name={icon ?? (problem ? 'warning' : 'info')} />
-        <Remark role={problem ? 'alert' : undefined} style={flex.fill}>
+        <Remark role={problem ? 'alert' : undefined} style={styles.remarkText}>
           {text}
         </Remark>
       </View>
@@ -134,5 +136,6 @@ const styles = StyleSheet.create({
   callout: { padding: space.md, borderRadius: corner.control },
   dashed: { borderStyle: 'dashed' },
   remark: { flexDirection: 'row', gap: space.sm },
-  track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
+  remarkText: { flex: 1, minWidth: 0 },
+ track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
 });

@@ -141,7 +141,7 @@ test('search ignores case and accents, and the last written comes first', async 
 });
 
 test('the opening of a note is short, and is never cut inside a word or a letter', () => {
-  expect(openingOf('Milk\n\n eggs ')).toBe('Milk eggs');
+  expect(openingOf('Milk\n\n eggs ')).toBe('Milk · eggs');
   expect(openingOf('medicine '.repeat(20))).toBe(`${'medicine '.repeat(6).trim()}…`);
   expect(graphemes(openingOf('👩‍👩‍👧'.repeat(500)))).toEqual([...Array(60).fill('👩‍👩‍👧'), '…']);
 });

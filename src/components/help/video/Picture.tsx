@@ -1,8 +1,9 @@
 import { VideoView, type VideoPlayer } from 'expo-video';
 import { useLayoutEffect, useReducer, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Loading, useBox } from '@/components/ui';
+import { flex, useBox } from '@/components/ui';
 import { VIDEO_SIZE } from '@/services/help';
 import { corner, size, space, useTheme } from '@/theme';
 
@@ -10,7 +11,8 @@ const SHAPE = VIDEO_SIZE.width / VIDEO_SIZE.height;
 const BEZEL = space.sm;
 
 function Film({ player, height }: { player: VideoPlayer; height: number }) {
-  const { colors } = useTheme();
+  const { t } = useTranslation();
+ const { colors } = useTheme();
   const [shown, setShown] = useState(false);
   // In a browser the view starts to listen in an effect, and would miss a quick load or failure.
   // Mounting it from a layout effect makes React run that effect before any event can come.
@@ -20,7 +22,7 @@ function Film({ player, height }: { player: VideoPlayer; height: number }) {
   const box = { height, width: Math.floor(height * SHAPE) };
   return (
     <View style={[styles.glass, box, { backgroundColor: colors.raised }]}>
-      {!shown && <Loading />}
+      {!shown && <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} style={flex.fill} />}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {mounted && (
           <VideoView

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, flex, Row, Swatches, TextField, useTextStyle } from '@/components/ui';
+import { Field, flex, Row, Swatches, TextField } from '@/components/ui';
 import { checkPhrase } from '@/services/phrases';
 import { TILE_COLORS } from '@/theme';
 import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
@@ -24,8 +24,7 @@ interface Props extends EditorHost {
   player?: ClipPlayer;
 }
 
-/** Below this many ems each, the two drop-down boxes take a line of their own. */
-const BOX_EMS = 10;
+
 const LINK_EXAMPLE = 'example.com';
 
 export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props) {
@@ -39,7 +38,7 @@ export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props)
     const withTake = change(recorded);
     onTake?.(withTake);
   });
-  const half = [flex.grow, flex.shrink, { flexBasis: useTextStyle({ preset: 'strong' }).fontSize * BOX_EMS }];
+  const half = [flex.grow, flex.shrink];
   const bound = (name: 'text' | 'label' | 'link') => ({
     label: t(`phrases.editor.${name}`),
     value: draft[name] ?? '',
