@@ -1,22 +1,14 @@
-import { readdirSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
 
 import { onboard } from './support/onboarding';
 import { addStarters } from './support/phrases';
+import { COMMUNICATOR_ROUTES } from './support/routes';
 import { passUntil, startScanning, type switchUser } from './support/switch';
 import { button, expect, test } from './support/test';
 
 type User = ReturnType<typeof switchUser>;
 
-/** Every route file but the web platform's, as an address. */
-const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
-  .map((file) => file.replaceAll('\\', '/'))
-  .filter((file) => file.endsWith('.tsx') && !/(^|\/)(_|\+html|\+native)/.test(file))
-  .map((file) =>
-    `/${file.replace(/\(\w+\)\//g, '').replace(/\/?index\.tsx$|\.tsx$/, '')}`.replace(/[[\]+]/g, ''),
-  )
-  .filter((route) => !route.startsWith('/manage'));
+const ROUTES = COMMUNICATOR_ROUTES.map((route) => route.replace(/[[\]+]/g, ''));
 
 const PARTS = 4;
 const WAYS_BACK = ['Back to Keyboard', 'Keyboard', 'Back', 'Done', 'Cancel', 'Close'];

@@ -46,3 +46,10 @@ export async function say(page: Page, text: string) {
   await button(page, 'Speak').click();
   await button(page, 'Speak').waitFor();
 }
+
+/** Types as a physical keyboard would, also letters that Playwright's US keyboard lacks. */
+export const typeAnyScript = (page: Page, text: string) =>
+  page.evaluate((letters) => {
+    for (const key of letters)
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+  }, text);

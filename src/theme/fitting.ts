@@ -52,7 +52,10 @@ interface Run {
 }
 
 const runsOf = (text: string): Run[] =>
-  (text.match(UNBREAKABLE_RUN) ?? []).map((run) => ({ visible: widthInEms(run.trimEnd()), withSpace: widthInEms(run) }));
+  (text.match(UNBREAKABLE_RUN) ?? []).map((run) => ({
+    visible: widthInEms(run.trimEnd()),
+    withSpace: widthInEms(run),
+  }));
 
 export const longestWordInEms = (text: string) =>
   runsOf(text).reduce((longest, { visible }) => Math.max(longest, visible), 0);

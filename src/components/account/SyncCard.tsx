@@ -3,7 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Callout, Card, Column, flex, Icon, ProgressBar, Remark, Text, useWholeWords, type IconName } from '@/components/ui';
+import {
+  Callout,
+  Card,
+  Column,
+  flex,
+  Icon,
+  ProgressBar,
+  Remark,
+  Text,
+  useWholeWords,
+  type IconName,
+} from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { corner, size, space, useTheme } from '@/theme';
 import type { Progress } from '@/types/progress';
@@ -43,7 +54,7 @@ export function SyncCard({ children }: { children: ReactNode }) {
   const lastSync = useLastSync();
   const state = useStore(useRuntime().account.store);
   const { status, email, unsent, lastError } = state;
- const emailSize = useWholeWords(email ?? '', 'strong', space.xl * 3);
+  const emailSize = useWholeWords(email ?? '', 'strong', space.xl * 3);
   const leftOver = LEFT_OVER.filter((name) => state[name] > 0);
   const standing = status === 'idle' && unsent + leftOver.length > 0 ? 'waiting' : status;
 
@@ -65,7 +76,11 @@ export function SyncCard({ children }: { children: ReactNode }) {
           )}
         </View>
       </View>
-      {email !== null && <Text preset="strong" size={emailSize}>{email}</Text>}
+      {email !== null && (
+        <Text preset="strong" size={emailSize}>
+          {email}
+        </Text>
+      )}
       {status === 'signedOut' && (
         <Text>{email === null ? t('account.invitation') : t('account.signInAgain')}</Text>
       )}

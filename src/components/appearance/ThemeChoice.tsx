@@ -55,8 +55,8 @@ export function ThemeChoice({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   // Each option has room round it for its ring, which is gap enough.
- row: { gap: 0 },
- option: {
+  row: { gap: 0 },
+  option: {
     flex: 1,
     padding: space.xs / 2,
     borderWidth: space.xs / 2,
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     alignItems: 'center',
     padding: space.xs / 2,
- paddingTop: space.sm,
+    paddingTop: space.sm,
     borderRadius: corner.control,
   },
   name: { alignSelf: 'stretch' },

@@ -77,7 +77,9 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
       {strokes.length === 0 && pen.path === null && (
         <View style={[styles.hint, styles.untouchable]}>
           <Icon name="draw" size={size.target} color={ink} />
-          <FitText color={INKS.black} style={styles.hintText}>{t('shortcuts.draw.hint')}</FitText>
+          <FitText color={INKS.black} style={styles.hintText}>
+            {t('shortcuts.draw.hint')}
+          </FitText>
         </View>
       )}
     </View>
@@ -114,6 +116,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
- },
- hintText: { alignSelf: 'stretch', height: size.target * 2, flexShrink: 1 },
+  },
+  hintText: { alignSelf: 'stretch', height: size.target * 2, flexShrink: 1 },
 });

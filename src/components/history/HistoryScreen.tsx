@@ -2,7 +2,18 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, EmptyState, Loading, Pager, Screen, TextField, TitleButton, useRowsThatFit, useWindowShape } from '@/components/ui';
+import {
+  Button,
+  Callout,
+  EmptyState,
+  Loading,
+  Pager,
+  Screen,
+  TextField,
+  TitleButton,
+  useRowsThatFit,
+  useWindowShape,
+} from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 import type { HistoryEntry } from '@/types/history';
 
@@ -51,7 +62,9 @@ export function HistoryScreen() {
       title={t('common.tabs.history')}
       actions={
         found &&
-        !found.empty && <TitleButton icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
+        !found.empty && (
+          <TitleButton icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
+        )
       }
       footer={!short && pager}
     >

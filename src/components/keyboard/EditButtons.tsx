@@ -29,7 +29,8 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
     <>
       {otherLang && (
         <Button
-          shape="stacked" even
+          shape="stacked"
+          even
           icon="swap"
           label={LANGUAGES[otherLang].ownName}
           lang={otherLang}

@@ -27,7 +27,7 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
     .map((row) => row.map((key) => capOf(key, state, t)));
   const roomOf = useKeyRoom(rows, { width, height: keyRows * size.row });
   const message = t('keyboard.preview.message');
- const words = t('keyboard.preview.words').split('|').slice(0, count);
+  const words = t('keyboard.preview.words').split('|').slice(0, count);
 
   return (
     <View

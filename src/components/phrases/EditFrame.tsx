@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, goBack, Row, Screen, TitleButton } from '@/components/ui';
 
-
-
 interface Props {
   title: string;
   parent: Href;
@@ -63,13 +61,7 @@ export function EditFrame({
       scroll={empty}
       title={title}
       back={arranging ? () => onArranging(false) : undefined}
-      actions={
-        <TitleButton
-          icon="check"
-          label={t('common.done')}
-          onSelect={() => goBack(parent)}
-        />
-      }
+      actions={<TitleButton icon="check" label={t('common.done')} onSelect={() => goBack(parent)} />}
       footer={arranging ? arrangeTools : tools}
     >
       {children}

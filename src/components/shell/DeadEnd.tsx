@@ -23,7 +23,7 @@ export function DeadEnd({ title, body, onLeave }: Props) {
   return (
     <Screen title={APP_NAME}>
       <EmptyState icon="warning" title={title} body={body}>
-        <Button tone="primary"  label={t('common.toKeyboard')} onSelect={leave} />
+        <Button tone="primary" label={t('common.toKeyboard')} onSelect={leave} />
       </EmptyState>
     </Screen>
   );

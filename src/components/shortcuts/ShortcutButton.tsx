@@ -8,7 +8,8 @@ export function ShortcutButton({ type, ...button }: Omit<ButtonProps, 'label'> &
   return (
     <Button
       {...button}
-      shape="stacked" even
+      shape="stacked"
+      even
       icon={type}
       label={t(`shortcuts.names.${type}`)}
       caption={type === 'wait' ? t('shortcuts.waitShort') : undefined}

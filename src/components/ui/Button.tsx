@@ -22,8 +22,8 @@ export interface ButtonProps extends Omit<SelectableProps, 'children'> {
   /** `stacked` puts a small label under the icon and shares a row. `icon` draws no label. */
   shape?: 'row' | 'stacked' | 'icon';
   /** Keeps a `stacked` button to an equal share, as in a grid. Otherwise a long word widens it. */
- even?: boolean;
- /** Shows that the action is under way, and takes no selection meanwhile. */
+  even?: boolean;
+  /** Shows that the action is under way, and takes no selection meanwhile. */
   busy?: boolean;
   /** The label's language, if not the interface's. */
   lang?: LanguageTag;
@@ -32,7 +32,8 @@ export interface ButtonProps extends Omit<SelectableProps, 'children'> {
 const LEGIBLE_SIZE = 9;
 
 /** What a stacked button needs beyond the least width for its longest word to be read. */
-const extraWidthFor = (text: string) => Math.max(0, longestWordInEms(text) * LEGIBLE_SIZE + space.md - size.target);
+const extraWidthFor = (text: string) =>
+  Math.max(0, longestWordInEms(text) * LEGIBLE_SIZE + space.md - size.target);
 
 function paintOf(tone: ButtonTone, on: boolean, { colors, outlineWidth }: Theme) {
   const paint = (backgroundColor: string, borderColor: string, ink: string, borderWidth = outlineWidth) => ({
@@ -51,7 +52,9 @@ export function Button({
   preset,
   tone = 'secondary',
   shape = 'row',
-  even, busy, lang,
+  even,
+  busy,
+  lang,
   style,
   ...control
 }: ButtonProps) {

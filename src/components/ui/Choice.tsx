@@ -84,7 +84,10 @@ const LONG_BOX = 240;
 /** A form's drop-down box. The caller opens the choices. */
 export function PickerBox({ label, style, ...row }: PickerBoxProps) {
   // A wrapping row then gives a long choice a line of its own.
-  const wanted = widthInEms(row.title) * useTextStyle({ preset: 'strong' }).fontSize + BOX_FRAME + (row.leading ? size.target : 0);
+  const wanted =
+    widthInEms(row.title) * useTextStyle({ preset: 'strong' }).fontSize +
+    BOX_FRAME +
+    (row.leading ? size.target : 0);
   return (
     <ListRow
       {...row}

@@ -25,7 +25,9 @@ const ROW_FRAME = 168;
 export function RowWording({ title, detail, lang, color }: Wording & { color?: string }) {
   const titleSize = useWholeWords(title, 'strong', ROW_FRAME);
   const detailSize = useWholeWords(detail ?? '', 'caption', ROW_FRAME);
-  return (<><Text preset="strong" size={titleSize} color={color} lang={lang}>
+  return (
+    <>
+      <Text preset="strong" size={titleSize} color={color} lang={lang}>
         {title}
       </Text>
       {detail !== undefined && (

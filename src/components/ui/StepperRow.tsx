@@ -33,7 +33,7 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
   const moveBy = (change: number) => () =>
     onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
   const wordingEms = Math.max(WORDING_EMS, longestWordInEms(`${title} ${detail ?? ''}`));
- const button = { shape: 'icon', stays: true, style: styles.round } as const;
+  const button = { shape: 'icon', stays: true, style: styles.round } as const;
   return (
     <ScanGroup cue={reading} style={[rowStyles.row, styles.row]}>
       <View style={[styles.wording, { flexBasis: fontSize * wordingEms }]}>

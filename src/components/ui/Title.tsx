@@ -25,12 +25,14 @@ export function Title({ children, centered, lang }: Props) {
   // Wrapped text is as wide as its room, and the stroke should end with the last line.
   const wrapped = box && size > sizeOn(1);
   const width = wrapped ? lastLineInEms(children, (box.width - space.sm) / size) * size + space.sm : '100%';
-  return (<View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
+  return (
+    <View onLayout={onLayout} style={centered ? styles.centered : styles.leading}>
       <View style={styles.stroke}>
         {!plain && (
           <View
             style={[
-              styles.marker, centered ? styles.middle : styles.start,
+              styles.marker,
+              centered ? styles.middle : styles.start,
               { backgroundColor: colors.marker, width, height: size * 0.36, bottom: size * 0.14 },
             ]}
           />
@@ -64,6 +66,6 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', alignSelf: 'stretch' },
   stroke: { maxWidth: '100%', paddingHorizontal: space.xs },
   marker: { position: 'absolute', maxWidth: '100%' },
- start: { start: 0 },
- middle: { alignSelf: 'center' },
+  start: { start: 0 },
+  middle: { alignSelf: 'center' },
 });

@@ -43,7 +43,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   const { short } = useWindowShape();
   const titleSize = useWholeWords(title, 'heading', size.target);
- useSpoken(body === undefined ? title : `${title}. ${body}`);
+  useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>
       {!short && <Illustration icon={icon} />}
@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
   dashed: { borderStyle: 'dashed' },
   remark: { flexDirection: 'row', gap: space.sm },
   remarkText: { flex: 1, minWidth: 0 },
- track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
+  track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
 });

@@ -9,7 +9,12 @@ const OPENING_UNITS = OPENING_LETTERS * 16;
 
 /** The start of a note on one line, ending at a word where there is one to end at. */
 export function openingOf(text: string): string {
-  const letters = graphemes(text.trim().replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' ')).slice(0, OPENING_UNITS));
+  const letters = graphemes(
+    text
+      .trim()
+      .replace(/\s+/g, (gap) => (gap.includes('\n') ? ' · ' : ' '))
+      .slice(0, OPENING_UNITS),
+  );
   const start = letters.slice(0, OPENING_LETTERS).join('');
   return letters.length > OPENING_LETTERS ? `${start.replace(/ \S{0,20}$/, '')}…` : start;
 }

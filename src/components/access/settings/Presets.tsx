@@ -28,7 +28,8 @@ export function Presets({ draft: { options, change } }: DraftProps) {
           {row.map(([name, icon]) => (
             <Button
               key={name}
-              shape="stacked" even
+              shape="stacked"
+              even
               icon={icon}
               label={t(`access.presets.${name}`)}
               selected={name === current}

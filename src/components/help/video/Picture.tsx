@@ -12,7 +12,7 @@ const BEZEL = space.sm;
 
 function Film({ player, height }: { player: VideoPlayer; height: number }) {
   const { t } = useTranslation();
- const { colors } = useTheme();
+  const { colors } = useTheme();
   const [shown, setShown] = useState(false);
   // In a browser the view starts to listen in an effect, and would miss a quick load or failure.
   // Mounting it from a layout effect makes React run that effect before any event can come.
@@ -22,7 +22,14 @@ function Film({ player, height }: { player: VideoPlayer; height: number }) {
   const box = { height, width: Math.floor(height * SHAPE) };
   return (
     <View style={[styles.glass, box, { backgroundColor: colors.raised }]}>
-      {!shown && <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} style={flex.fill} />}
+      {!shown && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.accent}
+          style={flex.fill}
+        />
+      )}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {mounted && (
           <VideoView

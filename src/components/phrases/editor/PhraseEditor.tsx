@@ -24,7 +24,6 @@ interface Props extends EditorHost {
   player?: ClipPlayer;
 }
 
-
 const LINK_EXAMPLE = 'example.com';
 
 export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props) {
