@@ -15,8 +15,6 @@ export function AccessEditor({ draft }: DraftProps) {
   return (
     <Column>
       <TurnedDown draft={draft} />
-      <TouchForm draft={draft} />
-      <PreviewForm draft={draft} />
       <RowCard>
         <ToggleRow
           icon="scanning"
@@ -26,6 +24,8 @@ export function AccessEditor({ draft }: DraftProps) {
         />
       </RowCard>
       {(scanEnabled || draft.problem !== null) && <ScanningForm draft={draft} />}
+      <PreviewForm draft={draft} />
+      <TouchForm draft={draft} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { flex, Selectable, Text, type SelectableProps, type TextLook } from '@/components/ui';
+import { Selectable, Text, type SelectableProps, type TextLook } from '@/components/ui';
 import { corner, size, space, useTheme } from '@/theme';
 
 interface Props extends Pick<SelectableProps, 'label' | 'selected' | 'onSelect'>, Pick<TextLook, 'preset'> {
@@ -28,7 +28,7 @@ export function PlaceRow({ leading, count, outlined, preset = 'strong', ...contr
       style={[styles.row, outlined && styles.close, { borderWidth: outlineWidth }, paint]}
     >
       {leading}
-      <Text preset={preset} style={flex.fill}>
+      <Text preset={preset} style={styles.words}>
         {control.label}
       </Text>
       {count !== undefined && (
@@ -50,5 +50,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     borderRadius: corner.control,
   },
+  // An email address has nowhere to wrap, and would otherwise widen the row.
+  words: { flex: 1, minWidth: 0 },
   close: { gap: space.sm },
 });

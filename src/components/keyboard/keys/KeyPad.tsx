@@ -10,7 +10,7 @@ import type { Writer } from '@/services/talk';
 import type { Layout } from '@/services/typing';
 import { corner, size } from '@/theme';
 
-import { cursorCaps, layerCaps, type Cap } from './caps';
+import { cursorCaps, layerCaps, startsAtRight, type Cap } from './caps';
 import { KeyFace, type KeyRoom } from './KeyFace';
 import { useKeyRoom } from './useKeyRoom';
 
@@ -52,6 +52,7 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
     () => (state.cursorKeys ? cursorCaps(t) : layerCaps(layout, state, t)),
     [layout, state, t],
   );
+  const reversed = !state.cursorKeys && startsAtRight(state);
   const roomOf = useKeyRoom(rows, box ?? { width, height: rows.length * size.row });
 
   return (
@@ -64,7 +65,7 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
       onLayout={onLayout}
     >
       {rows.map((row, index) => (
-        <ScanGroup key={index} style={styles.row}>
+        <ScanGroup key={index} style={[styles.row, reversed && styles.reversed]}>
           {row.map((cap, column) => (
             // Known by their place, the same views serve every layer and both languages.
             <KeyCap key={column} writer={writer} {...cap} {...roomOf(cap, row)} />
@@ -77,5 +78,6 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', borderRadius: corner.control },
+  reversed: { flexDirection: 'row-reverse' },
   cell: { borderRadius: corner.key },
 });

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
 import type { Writer, WriterState } from '@/services/talk';
 import { keyFace, type Edit, type Key, type Layout } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
@@ -46,6 +47,11 @@ export function capOf(key: Key, { lang, capital, shift }: PadState, t: TFunction
 
 const toCursorKeys = (writer: Writer) => writer.showCursorKeys(true);
 
+/** Letters are scanned the way that they are read, like the chips above them. Digits run from the left. */
+export const startsAtRight = ({ lang, layer }: PadState) =>
+  layer === 'letters' && LANGUAGES[lang].direction === 'rtl';
+
+/** Rows from the top, each in the order in which it is scanned. */
 export function layerCaps(layout: Layout, state: PadState, t: TFunction): Cap[][] {
   const rows = (layout[state.layer] ?? layout.letters).map((row) => row.map((key) => capOf(key, state, t)));
   if (state.layer === 'numbers') {
@@ -54,7 +60,7 @@ export function layerCaps(layout: Layout, state: PadState, t: TFunction): Cap[][
       .at(-1)
       ?.splice(-1, 0, { id: 'cursor', label, icon: 'cursor', control: true, share: 1.5, does: toCursorKeys });
   }
-  return rows;
+  return startsAtRight(state) ? rows.map((row) => row.reverse()) : rows;
 }
 
 /** Keys that move the caret, for people who cannot point at a place in the text. */

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
 import { lettersOf, punctuationOf } from '../alphabets';
@@ -39,5 +40,6 @@ export function frequencyLayout(lang: LanguageTag, order: readonly string[]): La
       row[column] = text === ' ' ? spaceKey() : textKey(text, lang);
     });
   }
+  if (LANGUAGES[lang].direction === 'rtl') rows.forEach((row) => row.reverse());
   return { ...sideLayers(lang, true), letters: rows };
 }
