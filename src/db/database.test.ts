@@ -56,3 +56,14 @@ test('deleted words cannot be read out of the file', async () => {
   await db.close();
   expect(readFileSync(path).includes('private')).toBe(false);
 });
+
+test.each(['disk I/O error', 'Error finalizing statement'])(
+  'a browser’s "%s" means a full disk in a write, and not in a read',
+  async (message) => {
+    const file = connect();
+    const db = await openDatabase(file, [FIRST]);
+    file.runAsync = file.getAllAsync = () => Promise.reject(new Error(message));
+    expect(await add(db, 'tea').catch(storageProblemOf)).toBe('full');
+    expect(await wordsIn(db).catch(storageProblemOf)).toBe('broken');
+  },
+);

@@ -2,7 +2,7 @@ import type { SqlConnection, SqlReader, SqlWriter } from '@/device/sqlite/types'
 import { createQueue } from '@/lib/queue';
 
 import { MIGRATIONS } from './migrations';
-import { newerDatabaseError } from './problems';
+import { newerDatabaseError, writeError } from './problems';
 
 export type { SqlReader, SqlWriter };
 
@@ -21,7 +21,7 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
   } catch (error) {
     // After a full disk SQLite has rolled back already, and the first error is the one to report.
     await sql.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
+    throw writeError(error);
   }
 }
 

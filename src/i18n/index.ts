@@ -46,3 +46,13 @@ export async function stringsIn(instance: i18n, lang: LanguageTag): Promise<TFun
   if (!loaded()) throw new Error(`The strings for ${lang} could not be loaded`);
   return instance.getFixedT(lang);
 }
+
+/** For words that must be said whatever happens: in English if need be, and then `lang` says so. */
+export const stringsToSay = (
+  instance: i18n,
+  lang: LanguageTag,
+): Promise<{ t: TFunction; lang: LanguageTag }> =>
+  stringsIn(instance, lang).then(
+    (t) => ({ t, lang }),
+    () => ({ t: instance.getFixedT('en'), lang: 'en' }),
+  );

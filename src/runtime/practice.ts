@@ -1,5 +1,5 @@
 import { unsavedDatabase } from '@/db/database';
-import { stringsIn } from '@/i18n';
+import { stringsToSay } from '@/i18n';
 import { languageOfLocale } from '@/lib/locales';
 import { createTutorial, watchDeeds, type TutorialName } from '@/services/help';
 import { blankPhrase } from '@/services/phrases';
@@ -30,9 +30,8 @@ async function startingRecords(own: Runtime, name: TutorialName): Promise<Synced
     { ...library.settings('typing'), clearAfterSpeaking: false },
   ];
   if (name !== 'recording') return records;
-  // A browser that is offline may lack the strings of a language that the interface is not in.
-  const t = await stringsIn(i18n, active).catch(() => i18n.getFixedT(active));
-  const phrase = blankPhrase(device.crypto.uuid(), UNSORTED_ID, active, t('phrases.starter.goodMorning'));
+  const { t, lang } = await stringsToSay(i18n, active);
+  const phrase = blankPhrase(device.crypto.uuid(), UNSORTED_ID, lang, t('phrases.starter.goodMorning'));
   return [...records, { ...phrase, symbol: SUN }];
 }
 

@@ -1,4 +1,4 @@
-export interface ZipEntry {
+interface ZipEntry {
   /** As the zip spells it, with either kind of slash. */
   name: string;
   /** In bytes, unpacked. */

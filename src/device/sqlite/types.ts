@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqlReader {
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;

@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 
-import { stringsIn } from '@/i18n';
+import { stringsToSay } from '@/i18n';
 import type { History } from '@/services/history';
 import type { Library } from '@/services/library';
 import type { Speech } from '@/services/speech';
@@ -52,8 +52,7 @@ export function createReplies({
 
   return {
     async reply(type: 'yes' | 'no' | 'wait') {
-      const { lang } = talk.writer.store.getState();
-      const t = await stringsIn(i18n, lang);
+      const { t, lang } = await stringsToSay(i18n, talk.writer.store.getState().lang);
       await talk.say(t(`shortcuts.names.${type}`), lang, { tag: REPLY_TAG });
     },
 

@@ -127,3 +127,15 @@ test('an empty answer counts as a failure, so that it can be asked for again', a
   const { suggest } = createAssistant({ clock: fakeClock(), api, withToken: (call) => call('token') });
   expect(await suggest({ text: 'Tea', lang: 'en' }).catch(failureOf)).toBe('engineFailed');
 });
+
+test('without a language’s strings, Yes is said by the English voice, and a voice’s sample is the language’s name', async () => {
+  const app = await startTalking({ langs: ['en', 'sv'] });
+  vi.spyOn(app.i18n, 'reloadResources').mockResolvedValue();
+  app.languages.toggle();
+  await hear(app, app.shortcuts.reply('yes'));
+  await hear(app, app.speech.sample(app.speech.voices.voiceFor('sv'), 'sv'));
+  expect(app.device.sound.said).toMatchObject([
+    { text: 'Yes', voice: { id: 'en-voice' } },
+    { text: 'Svenska', voice: { id: 'sv-voice' } },
+  ]);
+});

@@ -4,6 +4,7 @@ import pause from '@assets/sounds/pause.wav';
 import wrap from '@assets/sounds/wrap.wav';
 
 import { stringsIn } from '@/i18n';
+import { LANGUAGES } from '@/lib/languages';
 import { createQueue } from '@/lib/queue';
 import { living, type Library } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
@@ -126,9 +127,12 @@ export function createSpeech(deps: SpeechDeps) {
       if (ending === 'failed') notices.problem(i18n.t('speech.cannotPlay'));
     },
 
-    /** Lets a voice say a sentence of ours. Its id is the tag of what is sounding. */
+    /** Lets a voice say a sentence of ours, or else its language's name. Its id is the tag of what is sounding. */
     async sample(voice: Voice, lang: LanguageTag) {
-      const text = (await stringsIn(i18n, lang))('speech.sample');
+      const text = await stringsIn(i18n, lang).then(
+        (t) => t('speech.sample'),
+        () => LANGUAGES[lang].ownName,
+      );
       return deliver([{ text, lang }], { kind: 'sample', tag: voice.id }, { [lang]: voice });
     },
 
