@@ -1,6 +1,6 @@
 export { ThemeContext, useTheme } from './context';
 export { fittedSize, lastLineInEms, longestWordInEms, widthInEms } from './fitting';
-export { buildTheme, type Surface, type Theme, type ThemeChoices } from './theme';
+export { buildTheme, type Theme } from './theme';
 export * from './tokens';
 export * from './typography';
 export { MARK } from './mark';

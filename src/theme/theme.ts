@@ -4,7 +4,7 @@ import type { Appearance } from '@/types/records';
 import { isLight, readableShade } from './contrast';
 import { PALETTES, type Palette } from './palettes';
 
-export interface Surface {
+interface Surface {
   fill: string;
   ink: string;
 }
@@ -23,7 +23,7 @@ export interface Theme {
   surface(color: string): Surface;
 }
 
-export type ThemeChoices = Pick<Appearance, 'theme' | 'fontScale' | 'keyColor' | 'bgColor'>;
+type ThemeChoices = Pick<Appearance, 'theme' | 'fontScale' | 'keyColor' | 'bgColor'>;
 
 const OUTLINE_WIDTH = { light: 1, dark: 1, highContrast: 2, lowVision: 3 };
 const LOW_VISION_BOOST = 0.25;

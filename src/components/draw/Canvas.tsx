@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { FitText, Icon, Tape, useBox } from '@/components/ui';
+import { FitText, Icon, StickyStrip, useBox } from '@/components/ui';
 import type { Sheet, Stroke } from '@/services/shortcuts';
 import { size, space, useTheme } from '@/theme';
 import { DRAWING_PAPER, INKS } from '@/theme/inks';
@@ -41,7 +41,7 @@ const Line = memo(function Line({ color, path }: Stroke) {
 
 function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; scale: number }) {
   const { t } = useTranslation();
-  const { colors, outlineWidth, shadow } = useTheme();
+  const { colors, outlineWidth, shadow, fontScale } = useTheme();
   const svg = useRef<Svg>(null);
   const pen = usePen(scale, (path) => onStroke(sheet, { color: ink, path }));
   const { width, height, strokes } = sheet;
@@ -64,7 +64,7 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
       {...pen.handlers}
       style={[styles.paper, { boxShadow: shadow.paper ?? `0 0 0 ${outlineWidth}px ${colors.outline}` }]}
     >
-      <Tape />
+      <StickyStrip />
       <View style={styles.untouchable}>
         <Svg ref={svg} width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
           <Rect width={width} height={height} fill={DRAWING_PAPER} />
@@ -77,7 +77,7 @@ function Paper({ sheet, scale, ink, onStroke, ref }: Props & { sheet: Sheet; sca
       {strokes.length === 0 && pen.path === null && (
         <View style={[styles.hint, styles.untouchable]}>
           <Icon name="draw" size={size.target} color={ink} />
-          <FitText color={INKS.black} style={styles.hintText}>
+          <FitText color={INKS.black} style={[styles.hintText, { height: size.target * (1 + fontScale) }]}>
             {t('shortcuts.draw.hint')}
           </FitText>
         </View>
@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  hintText: { alignSelf: 'stretch', height: size.target * 2, flexShrink: 1 },
+  hintText: { alignSelf: 'stretch', flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Remark, Tape, Text, useBox, useTextStyle, useWindowShape } from '@/components/ui';
+import { Remark, StickyStrip, Text, useBox, useTextStyle, useWindowShape } from '@/components/ui';
 import { corner, fittedSize, space, useTheme } from '@/theme';
 
 interface Props {
@@ -43,7 +43,7 @@ export function StepNote({ texts, place, steps, bare, style }: Props) {
     <View style={[styles.note, bare && styles.bare, paint, style]}>
       {!bare && (
         <>
-          <Tape />
+          <StickyStrip />
           <View style={styles.count}>
             <Text preset="small" color={color} style={styles.words}>
               {place < steps ? t('onboarding.step', { step: place + 1, steps }) : t('common.done')}

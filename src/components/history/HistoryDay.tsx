@@ -35,7 +35,9 @@ export function EntryText({ entry, ...look }: TextLook & { entry: HistoryEntry; 
 
 function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  // Larger text gets more lines, to show about as many words.
+  const lines = Math.round(1 + fontScale);
   const { time } = useFormat();
   const { speech, talk, history } = useRuntime();
   const { id, text, lang } = entry;
@@ -67,7 +69,7 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
             <>
               <Icon name={playing ? 'stop' : 'sample'} color={color} />
               <View style={flex.fill}>
-                <EntryText entry={entry} preset="strong" color={color} numberOfLines={2} />
+                <EntryText entry={entry} preset="strong" color={color} numberOfLines={lines} />
                 <Text preset="caption" tone="softInk" color={color}>
                   {time(entry.spokenAt)}
                 </Text>

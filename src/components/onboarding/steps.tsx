@@ -12,7 +12,7 @@ import type { LanguageTag } from '@/types/enums';
 import type { FieldsOf, Profile } from '@/types/records';
 
 /** What is chosen here never replaces the settings of an account that is signed in to later. */
-export const PROVISIONAL = { keepStamp: true };
+const PROVISIONAL = { keepStamp: true };
 
 /** The height that each step needs besides its list. */
 const FRAME = { primary: 535, secondary: 350, voices: 480 };

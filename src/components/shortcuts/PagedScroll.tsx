@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Pager, Scroller, useBox, useTextStyle } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
 import { space } from '@/theme';
 
 /** Fills its parent with content that scrolls, and adds page buttons for those who cannot drag it. */
@@ -35,7 +36,7 @@ export function PagedScroll({ children }: { children: ReactNode }) {
       >
         {children}
       </Scroller>
-      <Pager page={Math.max(0, Math.min(page, turns))} pages={turns + 1} onPage={turnTo} />
+      <Pager page={clamp(page, 0, turns)} pages={turns + 1} onPage={turnTo} />
     </>
   );
 }

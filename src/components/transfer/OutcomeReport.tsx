@@ -5,7 +5,7 @@ import type { Outcome, RestoreReport } from '@/services/backup';
 import type { Refusal, Remark, Report } from '@/services/import';
 import { GB, LIMITS } from '@/services/import/limits';
 
-import { Receipt, ReceiptLine } from './Receipt';
+import { TotalLine, Totals } from './Totals';
 import { describePlace, Remarks } from './Remarks';
 
 export function LimitsNote() {
@@ -34,13 +34,13 @@ function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted 
   const toCheck = [...warnings, ...unlisted.map((file) => ({ file, reason: 'unlisted' as const }))];
   return (
     <>
-      <Receipt
+      <Totals
         title={added > 0 ? t('transfer.report.added', { count: added }) : t('transfer.report.nothingNew')}
         subject={only?.name}
       >
-        <ReceiptLine label={t('transfer.report.categories')} value={!only && categories.length} />
-        <ReceiptLine label={t('transfer.report.alreadyHere')} value={alreadyHere} />
-      </Receipt>
+        <TotalLine label={t('transfer.report.categories')} value={!only && categories.length} />
+        <TotalLine label={t('transfer.report.alreadyHere')} value={alreadyHere} />
+      </Totals>
       <Skipped remarks={skipped} />
       <Remarks
         heading={t('transfer.report.toCheck', { total: toCheck.length })}
@@ -55,12 +55,12 @@ function Restored({ phrases, notes, settings, personal, missingMedia }: RestoreR
   const { t } = useTranslation();
   return (
     <>
-      <Receipt title={t('transfer.restore.done')}>
-        <ReceiptLine label={t('common.tabs.phrases')} value={phrases} />
-        <ReceiptLine label={t('transfer.report.notes')} value={notes} />
-        <ReceiptLine label={t('common.tabs.settings')} value={settings} />
-        <ReceiptLine label={t('transfer.report.personal')} value={personal} />
-      </Receipt>
+      <Totals title={t('transfer.restore.done')}>
+        <TotalLine label={t('common.tabs.phrases')} value={phrases} />
+        <TotalLine label={t('transfer.report.notes')} value={notes} />
+        <TotalLine label={t('common.tabs.settings')} value={settings} />
+        <TotalLine label={t('transfer.report.personal')} value={personal} />
+      </Totals>
       {missingMedia > 0 && (
         <Callout tone="problem" text={t('transfer.missingMedia', { total: missingMedia })} />
       )}
@@ -73,14 +73,14 @@ function Refused({ reason, skipped = [], ...place }: Refusal) {
   const advice = reason === 'damaged' && place.file ? 'damagedPart' : reason;
   return (
     <>
-      <Receipt
+      <Totals
         problem
         title={t('transfer.refused.title')}
         subject={describePlace(place, t)}
         advice={t(`transfer.refused.${advice}`)}
       >
         {reason === 'too_large' && <LimitsNote />}
-      </Receipt>
+      </Totals>
       <Skipped remarks={skipped} />
     </>
   );

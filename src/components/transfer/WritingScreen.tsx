@@ -8,7 +8,7 @@ import type { Job } from '@/services/import';
 import { createLongJob } from '@/stores/longJob';
 
 import { JobProgress, StoppageNote, useJobState } from './JobProgress';
-import { Receipt } from './Receipt';
+import { Totals } from './Totals';
 
 /** Writes a file and hands it over. Leaving cancels it, so that no share sheet opens over the Keyboard. */
 export function useWriting() {
@@ -80,7 +80,7 @@ export function WritingScreen({ title, icon, writing: { job, handOver, busy }, c
   );
   return (
     <Screen {...screen} footer={ways}>
-      <Receipt title={t('transfer.written.title')} subject={name} advice={t('transfer.written.body')} />
+      <Totals title={t('transfer.written.title')} subject={name} advice={t('transfer.written.body')} />
       {result.missingMedia > 0 && (
         <Callout tone="problem" text={t('transfer.missingMedia', { total: result.missingMedia })} />
       )}

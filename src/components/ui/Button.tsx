@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   stacked: { flex: 1, paddingHorizontal: space.xs / 2, paddingTop: space.xs },
   icon: {},
   main: { minHeight: size.action },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   smallLabel: { alignSelf: 'stretch', marginTop: -space.xs / 2 },
 });

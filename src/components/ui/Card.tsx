@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { corner, space, useTheme } from '@/theme';
 
-import { Divider, Tape } from './paper';
+import { Divider, StickyStrip } from './paper';
 
 /** The fill and outline of raised paper. */
 export function useRaised() {
@@ -16,7 +16,7 @@ export function Card({ taped, style, children, ...view }: ViewProps & { taped?: 
   const { shadow } = useTheme();
   return (
     <View {...view} style={[styles.card, useRaised(), { boxShadow: shadow.key }, style]}>
-      {taped && <Tape />}
+      {taped && <StickyStrip />}
       {children}
     </View>
   );

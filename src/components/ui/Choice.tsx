@@ -10,7 +10,7 @@ import { PagedRows } from './Pager';
 import { Sheet } from './Sheet';
 import { useTextStyle } from './Text';
 
-export interface Option<Value> extends Pick<
+interface Option<Value> extends Pick<
   ListRowProps,
   'title' | 'detail' | 'lang' | 'icon' | 'leading' | 'disabled'
 > {

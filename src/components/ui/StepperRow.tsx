@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { corner, longestWordInEms, size, space } from '@/theme';
 
 import { Button } from './Button';
@@ -30,8 +31,7 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
   useSpokenChange(format(value));
   // The buttons say it too: their group is not named by touch, in a linear scan or with one of them disabled.
   const reading = `${title}, ${format(value)}`;
-  const moveBy = (change: number) => () =>
-    onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(3)))));
+  const moveBy = (change: number) => () => onChange(clamp(Number((value + change).toFixed(3)), min, max));
   const wordingEms = Math.max(WORDING_EMS, longestWordInEms(`${title} ${detail ?? ''}`));
   const button = { shape: 'icon', stays: true, style: styles.round } as const;
   return (

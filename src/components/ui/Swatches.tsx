@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { corner, size, space, useTheme, type ColorName } from '@/theme';
 
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { Row } from './layout';
+import { Row, useWindowShape } from './layout';
 import { Selectable } from './select';
 
 interface SwatchProps {
@@ -22,7 +23,12 @@ export function Swatch({ color, automatic, ...control }: SwatchProps) {
   const icon = control.checked ? 'check' : automatic && 'restore';
   return (
     <Selectable role="radio" {...control} style={styles.swatch}>
-      <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.outline, borderWidth: outlineWidth }]}>
+      <View
+        style={[
+          styles.swatch,
+          { backgroundColor: color, borderColor: colors.outline, borderWidth: outlineWidth },
+        ]}
+      >
         {icon && <Icon name={icon} color={surface(color).ink} />}
       </View>
     </Selectable>
@@ -38,14 +44,27 @@ interface Props {
   automatic?: { color: string; onSelect(): void };
 }
 
+/** The gaps close up on a narrow phone, so that this many still share a line. */
+const ON_A_LINE = 6;
+
 export function Swatches({ label, colors, value, onChange, automatic }: Props) {
   const { t } = useTranslation();
+  const spare = useWindowShape().width - 2 * space.lg - ON_A_LINE * size.target;
+  const gap = clamp(Math.floor(spare / (ON_A_LINE - 1)), 0, space.sm);
   return (
     <Field label={label}>
-      <Row wrap role="radiogroup" aria-label={label} cue={label} style={styles.row}>
-        {automatic && <Swatch automatic label={t('common.automatic')} checked={value === null} {...automatic} />}
+      <Row wrap role="radiogroup" aria-label={label} cue={label} style={{ gap }}>
+        {automatic && (
+          <Swatch automatic label={t('common.automatic')} checked={value === null} {...automatic} />
+        )}
         {Object.entries(colors).map(([name, color]) => (
-          <Swatch key={name} label={t(`common.colors.${name as ColorName}`)} color={color} checked={color === value?.toUpperCase()} onSelect={() => onChange(color)} />
+          <Swatch
+            key={name}
+            label={t(`common.colors.${name as ColorName}`)}
+            color={color}
+            checked={color === value?.toUpperCase()}
+            onSelect={() => onChange(color)}
+          />
         ))}
       </Row>
     </Field>
@@ -53,6 +72,11 @@ export function Swatches({ label, colors, value, onChange, automatic }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: space.md },
-  swatch: { width: size.target, height: size.target, borderRadius: corner.round, alignItems: 'center', justifyContent: 'center' },
+  swatch: {
+    width: size.target,
+    height: size.target,
+    borderRadius: corner.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { fittedSize, lastLineInEms, space, useTheme } from '@/theme';
 
 import { useSpoken } from './select';
@@ -21,7 +22,7 @@ export function Title({ children, centered, lang }: Props) {
     box
       ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines })
       : largest;
-  const size = Math.max(sizeOn(1), Math.min(sizeOn(3), largest * 0.72));
+  const size = clamp(largest * 0.72, sizeOn(1), sizeOn(3));
   // Wrapped text is as wide as its room, and the stroke should end with the last line.
   const wrapped = box && size > sizeOn(1);
   const width = wrapped ? lastLineInEms(children, (box.width - space.sm) / size) * size + space.sm : '100%';

@@ -31,7 +31,7 @@ export const Ground = memo(function Ground() {
 });
 
 /** A strip of tape across the middle of its parent's top edge. */
-export function Tape({ width = 68 }: { width?: number }) {
+export function StickyStrip({ width = 68 }: { width?: number }) {
   const { colors, plain } = useTheme();
   if (plain) return null;
   return (

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { corner, size, space, useTheme } from '@/theme';
 
 import { useRaised } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, flex, useWindowShape } from './layout';
-import { Tape } from './paper';
+import { StickyStrip } from './paper';
 import { Remark } from './Remark';
 import { useSpoken } from './select';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ function Illustration({ icon }: { icon: IconName }) {
   if (plain) return <Icon name={icon} size={PRINT.icon} />;
   return (
     <View style={[styles.photograph, { backgroundColor: colors.raised, boxShadow: shadow.paper }]}>
-      <Tape width={size.target} />
+      <StickyStrip width={size.target} />
       <View style={[styles.print, { backgroundColor: colors.chip }]}>
         <Icon name={icon} size={PRINT.icon} color={colors.onChip} />
       </View>
@@ -107,7 +108,7 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
 /** `value` is from 0 to 1. */
 export function ProgressBar({ label, value }: { label: string; value: number }) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
     <View
       role="progressbar"

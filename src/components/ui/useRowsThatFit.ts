@@ -1,5 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '@/lib/clamp';
 import { size, space } from '@/theme';
 
 import { useWindowShape } from './layout';
@@ -11,7 +12,8 @@ const ROWS = { least: 3, most: 10 };
 export function useRowsThatFit(frameHeight: number): number {
   const { top, bottom } = useSafeAreaInsets();
   const room = useWindowShape().height - top - bottom - frameHeight;
-  const wording = useTextStyle({ preset: 'strong' }).lineHeight + useTextStyle({ preset: 'caption' }).lineHeight;
+  const wording =
+    useTextStyle({ preset: 'strong' }).lineHeight + useTextStyle({ preset: 'caption' }).lineHeight;
   const rows = Math.floor(room / (Math.max(size.row, wording + space.lg) + 1));
-  return Math.min(ROWS.most, Math.max(ROWS.least, rows));
+  return clamp(rows, ROWS.least, ROWS.most);
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { longestWordInEms, size, TEXT_PRESETS, type TextPreset } from '@/theme';
 
 import { useWindowShape } from './layout';
@@ -7,5 +8,5 @@ import { useTextStyle } from './Text';
 export function useWholeWords(text: string, preset: TextPreset, taken: number): number {
   const { fontSize } = useTextStyle({ preset });
   const room = Math.min(useWindowShape().width, size.readable) - taken;
-  return Math.min(fontSize, Math.max(TEXT_PRESETS.small.size, Math.floor(room / longestWordInEms(text))));
+  return clamp(Math.floor(room / longestWordInEms(text)), TEXT_PRESETS.small.size, fontSize);
 }

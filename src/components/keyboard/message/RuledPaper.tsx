@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flex, Tape, useBox, useRaised, useTextStyle, useWindowShape } from '@/components/ui';
+import { flex, StickyStrip, useBox, useRaised, useTextStyle, useWindowShape } from '@/components/ui';
 import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -56,7 +56,7 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
 
   return (
     <View style={[styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>
-      <Tape />
+      <StickyStrip />
       <View style={[flex.fill, styles.text, tools.length === 0 && styles.alone]}>
         {children({ fontSize, lineHeight, room })}
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Icon,
   Selectable,
-  Tape,
+  StickyStrip,
   Text,
   useTextStyle,
   type Box,
@@ -126,7 +126,7 @@ export function Tile({
                 ]}
               />
             )}
-            {framed && <Tape width={size.target} />}
+            {framed && <StickyStrip width={size.target} />}
             {(sign || badges.length > 0) && (
               <View style={[styles.badges, framed && styles.onPrint]}>
                 <View style={styles.sign}>{sign && <Badge icon={sign} accent={sign !== 'unchosen'} />}</View>

@@ -10,7 +10,7 @@ import { ScanOutline, TouchOutline } from './marks';
 import { TouchArea } from './TouchArea';
 import { useEntry, useStop } from './useEntry';
 
-export interface SelectableState {
+interface SelectableState {
   pressed: boolean;
   /** Under the scan highlight, which sets the fill: draw content in `colors.onScanFill`. */
   lit: boolean;

@@ -1,7 +1,7 @@
 export { useSelector } from './context';
 export { ScanGroup, type ScanGroupProps } from './ScanGroup';
 export { ScanScope } from './ScanScope';
-export { Selectable, type SelectableProps, type SelectableState } from './Selectable';
+export { Selectable, type SelectableProps } from './Selectable';
 export { InEveryScope, SelectorView } from './SelectorView';
 export { useSpoken, useSpokenChange } from './useSpoken';
 export { useSystemUiWarning } from './useSystemUiWarning';

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The taped slip that says how a job ended. */
-export function Receipt({ title, subject, advice, problem, children }: Props) {
+export function Totals({ title, subject, advice, problem, children }: Props) {
   const { colors } = useTheme();
   useSpoken([title, advice].join('\n'));
   return (
@@ -39,7 +39,7 @@ export function Receipt({ title, subject, advice, problem, children }: Props) {
 }
 
 /** A count, or a tick for `true`. A line with nothing to tell is left off. */
-export function ReceiptLine({ label, value }: { label: string; value: number | boolean }) {
+export function TotalLine({ label, value }: { label: string; value: number | boolean }) {
   const format = useFormat();
   if (!value) return null;
   return (
