@@ -144,7 +144,9 @@ test('with release-to-select the key under the lift is typed, and scrolling sele
   await expect(page).toHaveURL('/settings');
 });
 
-test('with auditory preview a touched key is spoken quietly before it is typed', async ({ page }) => {
+test('with auditory preview a touched key is spoken quietly before it is typed, and so is the message', async ({
+  page,
+}) => {
   await onboard(page);
   await setUp(page, () => page.getByRole('switch', { name: 'Auditory preview' }).tap(), {
     delay: 0,
@@ -155,4 +157,6 @@ test('with auditory preview a touched key is spoken quietly before it is typed',
   await expectMessage(page, '');
   await key(page, 'w').tap();
   await expectMessage(page, 'W');
+  await button(page, 'Move cursor').tap();
+  await expect.poll(async () => (await spoken(page)).at(-1)).toMatchObject({ text: 'W', volume: 0.6 });
 });

@@ -68,7 +68,11 @@ export function HistoryScreen() {
       }
       footer={!short && pager}
     >
-      {learningPaused && <Callout icon="pause" text={t('history.paused')} />}
+      {learningPaused && (
+        <Callout icon="pause" text={t('history.paused')}>
+          <Button label={t('words.title.learned')} onSelect={() => router.push('/settings/words')} />
+        </Callout>
+      )}
       {content()}
       {opened && <EntrySheet entry={opened} actions={actions} onClose={() => setOpened(null)} />}
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Scroller, Selectable, Text } from '@/components/ui';
+import { flex, Scroller, Selectable, Text, useSelector } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
@@ -60,6 +60,14 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
   const { colors, outlineWidth } = useTheme();
   const lang = useStore(writer.store, (state) => state.lang);
   const empty = useStore(writer.store, ({ message }) => message.text === '');
+  // Without the scan's bar there is no Read back, so a touch on the message reads it.
+  const readByTouch = useStore(
+    useSelector().method,
+    ({ options }) => options.auditoryPreview && !options.scanEnabled,
+  );
+  const reading = useStore(writer.store, ({ message }) =>
+    readByTouch && !writer.secret ? message.text : '',
+  );
   const { direction } = LANGUAGES[lang];
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
@@ -93,7 +101,12 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
     >
       <View {...geometry.area} aria-label={label} style={flex.grow}>
         {!empty && (
-          <Selectable label={t('keyboard.cursor.move')} onSelect={moveCaret} style={styles.target}>
+          <Selectable
+            label={t('keyboard.cursor.move')}
+            {...(reading !== '' && { cue: reading, cueLang: lang })}
+            onSelect={moveCaret}
+            style={styles.target}
+          >
             <View style={[flex.fill, { backgroundColor: colors.raised }]} />
           </Selectable>
         )}
