@@ -17,6 +17,11 @@ async function chooseVoice(page, name) {
   await openTab(page, 'Keyboard');
 }
 
+// The server has no voices, unless a test gives it some.
+test.beforeEach(({ context }) =>
+  context.route('**/tts/voices', (route) => route.fulfill({ json: { voices: [] } })),
+);
+
 test('the languages, the voices and the rate can be changed', async ({ page }) => {
   await installVoices(page, { voices: [anna, { name: 'Zuri', lang: 'sw-KE' }] });
   await onboard(page);

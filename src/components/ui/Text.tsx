@@ -1,4 +1,9 @@
-import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { fontSizeOf, TEXT_PRESETS, typefaceOf, useTheme, type Face, type TextPreset } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
@@ -21,13 +26,24 @@ export interface TextLook {
 
 export type ResolvedText = TextStyle & { fontSize: number; lineHeight: number };
 
-export function useTextStyle({ preset = 'body', face, size, tone = 'ink', color, align = 'start', lang }: TextLook): ResolvedText {
+export function useTextStyle({
+  preset = 'body',
+  face,
+  size,
+  tone = 'ink',
+  color,
+  align = 'start',
+  lang,
+}: TextLook): ResolvedText {
   const { colors, fontScale, plain } = useTheme();
   const interfaceLang = useInterfaceLang();
   // Phones swap left and right in a mirrored layout by themselves.
   const swapped = useDirection() === 'rtl' && Platform.OS === 'web';
   const wanted = face ?? TEXT_PRESETS[preset].face;
-  const { leading, ...typeface } = typefaceOf(lang ?? interfaceLang, plain && wanted === 'hand' ? 'bold' : wanted);
+  const { leading, ...typeface } = typefaceOf(
+    lang ?? interfaceLang,
+    plain && wanted === 'hand' ? 'bold' : wanted,
+  );
   const fontSize = size ?? fontSizeOf(preset, fontScale);
   return {
     ...typeface,
@@ -40,8 +56,18 @@ export function useTextStyle({ preset = 'body', face, size, tone = 'ink', color,
 
 export type TextProps = TextLook & NativeTextProps;
 
+const LATIN_THEN_RTL = /^[^a-z\u0590-\u08ff]*[a-z][^\u0590-\u08ff]*[\u0590-\u08ff]/i;
+const RTL_MARK = '\u200f';
+
 /** All text is drawn with this. Its size follows Sayleaf's own font scale, on every platform alike. */
-export function Text({ preset, face, size, tone, color, align, lang, style, ...text }: TextProps) {
+export function Text({ preset, face, size, tone, color, align, lang, style, children, ...text }: TextProps) {
   const look = useTextStyle({ preset, face, size, tone, color, align, lang });
-  return <NativeText allowFontScaling={false} {...{ lang }} {...text} style={[look, style]} />;
+  // Text takes its direction from its first letter, which is wrong for Urdu that opens with "Sayleaf".
+  const misleading =
+    useDirection() === 'rtl' && typeof children === 'string' && LATIN_THEN_RTL.test(children);
+  return (
+    <NativeText allowFontScaling={false} {...{ lang }} {...text} style={[look, style]}>
+      {misleading ? RTL_MARK + children : children}
+    </NativeText>
+  );
 }

@@ -41,14 +41,15 @@ const EMS_ACROSS = 10;
 
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
   const { colors } = useTheme();
+  const [fill, ink] =
+    icon === 'unchosen'
+      ? [colors.raised, colors.ink]
+      : accent
+        ? [colors.accent, colors.onAccent]
+        : [colors.ink, colors.raised];
   return (
-    <View
-      style={[
-        styles.badge,
-        { backgroundColor: accent ? colors.accent : colors.ink, borderColor: colors.raised },
-      ]}
-    >
-      <Icon name={icon} size={size.smallIcon} color={accent ? colors.onAccent : colors.raised} />
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: ink }]}>
+      {icon !== 'unchosen' && <Icon name={icon} size={size.smallIcon} color={ink} />}
     </View>
   );
 }
@@ -129,7 +130,7 @@ export function Tile({
             {framed && <StickyStrip width={size.target} />}
             {(sign || badges.length > 0) && (
               <View style={[styles.badges, framed && styles.onPrint]}>
-                <View style={styles.sign}>{sign && <Badge icon={sign} accent={sign !== 'unchosen'} />}</View>
+                <View style={styles.sign}>{sign && <Badge icon={sign} accent />}</View>
                 {badges.map((icon) => (
                   <Badge key={icon} icon={icon} />
                 ))}
