@@ -67,7 +67,13 @@ export function StepperRow({ title, detail, value, min, max, step = 1, format = 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.xs },
   wording: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingVertical: space.xs / 2,
+  },
   round: { borderRadius: corner.round },
   value: { minWidth: size.row, flexShrink: 1 },
 });

@@ -26,6 +26,7 @@ export function Swatch({ color, automatic, ...control }: SwatchProps) {
       <View
         style={[
           styles.swatch,
+          styles.disc,
           { backgroundColor: color, borderColor: colors.outline, borderWidth: outlineWidth },
         ]}
       >
@@ -72,6 +73,8 @@ export function Swatches({ label, colors, value, onChange, automatic }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Smaller than its target, so that neighbours never touch.
+  disc: { width: size.target - space.xs, height: size.target - space.xs },
   swatch: {
     width: size.target,
     height: size.target,

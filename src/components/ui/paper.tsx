@@ -62,9 +62,10 @@ export function Divider() {
 
 const styles = StyleSheet.create({
   ground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // Its raised corner stays within `space.sm` of the paper, which is the room that lists leave for it.
   topEdge: {
     position: 'absolute',
-    top: -space.sm,
+    top: -space.sm + space.xs / 2,
     start: 0,
     end: 0,
     alignItems: 'center',
