@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './e2e/support/chromium';
 
 /** Set APP_URL to test an app that is already running. Otherwise dist/ is served on PostgreSQL. */
-const { APP_URL } = process.env;
+const APP_URL = process.env.APP_URL;
 const PORT = '4783';
 
 export default defineConfig({
@@ -18,7 +18,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
