@@ -12,8 +12,8 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[سشصض]/, 1],
   [/\p{Script=Arabic}/u, 0.6],
   [/[\p{Script=Hebrew}\p{Script=Thai}]/u, 0.64],
-  [/[ிுூ]/, 0.34],
-  [/[ரடா]/, 0.72],
+  [/[ிு]/, 0.34],
+  [/[ரடாூ]/, 0.72],
   [/[சஈபஎஏநதகமழே]/, 0.87],
   [/[றஃயெ]/, 0.98],
   [/[ஞனஸஆஷ]/, 1.38],
@@ -30,9 +30,6 @@ const OTHER_WIDTH = 0.66;
 /** Most Arabic letters grow a tail at the end of a word. */
 const ARABIC_TAIL = /(?![اأإآدذرزوؤژڑڈةه])\p{Script=Arabic}(?!\p{Script=Arabic})/gu;
 const TAIL_WIDTH = 0.42;
-/** A vowel sign with no letter before it, as on a key, is drawn on a dotted circle. */
-const LONE_SIGN = /^\p{M}/u;
-const CIRCLE_WIDTH = 0.6;
 const SMALLEST = 8;
 
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
@@ -41,7 +38,6 @@ const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
 /** About how wide the text is drawn, in ems. */
 export function widthInEms(text: string): number {
   let width = (text.match(ARABIC_TAIL)?.length ?? 0) * TAIL_WIDTH;
-  if (LONE_SIGN.test(text)) width += CIRCLE_WIDTH;
   for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
   return width;
 }
