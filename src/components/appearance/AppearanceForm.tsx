@@ -38,6 +38,7 @@ export function AppearanceForm() {
         />
         <StepperRow
           title={t('settings.appearance.predictions')}
+          detail={appearance.predictionCount === null ? t('common.automatic') : undefined}
           {...PREDICTION_COUNT}
           value={appearance.predictionCount ?? chips.count}
           format={format.number}
