@@ -33,6 +33,7 @@ test('once set up, the web app starts, predicts and speaks with no connection', 
   await button(page, 'Svenska').click();
   await typeText(page, 'ja');
   await expect(chip(page, 'Jag')).toBeVisible();
+  await button(page, 'English').click();
 
   await addStarters(page, ['Greetings']);
   await openCategory(page, 'Greetings');

@@ -83,6 +83,7 @@ test.describe('on a Swedish device', () => {
     await expect(page.getByRole('radio').first()).toHaveAccessibleName(/Svenska/);
     await expect(page.getByRole('radio').first()).toBeChecked();
     await page.getByRole('button').last().click();
-    await expect(key(page, 'å')).toBeVisible();
+    await expect(button(page, 'å')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Inställningar' })).toBeVisible();
   });
 });

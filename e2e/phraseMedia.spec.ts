@@ -104,7 +104,7 @@ test('a photo is stored upright, scaled down and without its metadata, and a fil
     await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
   await choose(Buffer.from('not a picture'));
-  await expect(page.getByText('No picture came through')).toBeVisible();
+  await expect(page.getByText('The picture could not be added')).toBeVisible();
 
   const drawn = await page.evaluate(() =>
     Object.assign(document.createElement('canvas'), { width: 2000, height: 1500 }).toDataURL('image/jpeg'),
