@@ -62,11 +62,13 @@ const RTL_MARK = '\u200f';
 /** All text is drawn with this. Its size follows Sayleaf's own font scale, on every platform alike. */
 export function Text({ preset, face, size, tone, color, align, lang, style, children, ...text }: TextProps) {
   const look = useTextStyle({ preset, face, size, tone, color, align, lang });
+  // The page has the interface's language already, and a tag is costly to draw in a browser.
+  const tagged = lang !== useInterfaceLang() && { lang };
   // Text takes its direction from its first letter, which is wrong for Urdu that opens with "Sayleaf".
   const misleading =
     useDirection() === 'rtl' && typeof children === 'string' && LATIN_THEN_RTL.test(children);
   return (
-    <NativeText allowFontScaling={false} {...{ lang }} {...text} style={[look, style]}>
+    <NativeText allowFontScaling={false} {...tagged} {...text} style={[look, style]}>
       {misleading ? RTL_MARK + children : children}
     </NativeText>
   );

@@ -1,4 +1,11 @@
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { space } from '@/theme';
 
@@ -33,6 +40,16 @@ export function useWindowShape() {
 }
 
 /** `fill` takes an equal share of the room. `grow` starts from its own size, so a wrapping row can break. */
-export const flex = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 }, shrink: { flexShrink: 1 } });
+export const flex = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+});
+
+/** For a view whose size never depends on its content: a browser can then lay out a change in it alone. */
+export const selfContained: ViewStyle = Platform.select({
+  web: { contain: 'size layout style' } as ViewStyle,
+  default: {},
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -46,10 +46,10 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   }
 
   function choose(control: Control) {
-    haptics.selected();
     choices.setState((count) => count + 1);
     toggled = control.checked === undefined ? null : control;
     control.onSelect();
+    haptics.selected();
   }
 
   function announce(...cues: Cue[]) {

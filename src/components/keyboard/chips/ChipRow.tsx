@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Directional, ScanGroup, Selectable, useBox, useWindowShape } from '@/components/ui';
+import { Directional, ScanGroup, Selectable, useBox, useWindowShape, type Box } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { hasCandidates, type Writer } from '@/services/talk';
 import { corner, opacity, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
 
 import { SCAN_ORDER } from '../scanOrder';
 import { MoreCandidates } from './MoreCandidates';
@@ -19,51 +20,59 @@ interface Props {
   hints: readonly string[];
 }
 
+interface ChipProps extends Box {
+  writer: Writer;
+  slot: number;
+  columns: number;
+  lang: LanguageTag;
+  hint?: string;
+}
+
+/** One slot, which follows its own word, so that a letter does not redraw the row. */
+function Chip({ writer, slot, columns, ...slip }: ChipProps) {
+  const { colors } = useTheme();
+  const offer = useStore(writer.store, ({ offers }) => offers.at(slot));
+  const cell = [
+    styles.cell,
+    { width: `${Math.floor(10_000 / columns) / 100}%` as const, height: slip.height },
+  ];
+  if (!offer) {
+    return (
+      <View style={cell}>
+        <View style={[slipStyles.slip, styles.empty, { backgroundColor: colors.chip }]} />
+      </View>
+    );
+  }
+  return (
+    <Selectable
+      label={offer.face}
+      cueLang={slip.lang}
+      guardKey={`chip ${slot}`}
+      onSelect={() => writer.pick(offer)}
+      style={cell}
+    >
+      {({ lit }) => <Slip {...slip} word={offer.face} lit={lit} />}
+    </Selectable>
+  );
+}
+
 export const ChipRow = memo(function ChipRow({ writer, hints }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const window = useWindowShape();
   const [box, onLayout] = useBox();
   const { count, columns, height } = useChipGrid();
   const lang = useStore(writer.store, (state) => state.lang);
-  const offers = useStore(writer.store, (state) => state.offers);
   useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
 
   const width = (box ?? window).width / columns;
-  const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` as const, height }];
   const name = t('keyboard.suggestions');
   return (
     <Directional direction={LANGUAGES[lang].direction}>
       <ScanGroup cue={name} order={SCAN_ORDER.chips} style={styles.row}>
         <View role="group" aria-label={name} style={styles.chips} onLayout={onLayout}>
-          {Array.from({ length: count }, (_, slot) => {
-            const offer = offers.at(slot);
-            return offer ? (
-              <Selectable
-                key={slot}
-                label={offer.face}
-                cueLang={lang}
-                guardKey={`chip ${slot}`}
-                onSelect={() => writer.pick(offer)}
-                style={cell}
-              >
-                {({ lit }) => (
-                  <Slip
-                    word={offer.face}
-                    lang={lang}
-                    hint={hints[slot]}
-                    lit={lit}
-                    width={width}
-                    height={height}
-                  />
-                )}
-              </Selectable>
-            ) : (
-              <View key={slot} style={cell}>
-                <View style={[slipStyles.slip, styles.empty, { backgroundColor: colors.chip }]} />
-              </View>
-            );
-          })}
+          {Array.from({ length: count }, (_, slot) => (
+            <Chip key={slot} {...{ writer, slot, lang, columns, width, height }} hint={hints[slot]} />
+          ))}
         </View>
         {hasCandidates(lang) && <MoreCandidates writer={writer} />}
       </ScanGroup>

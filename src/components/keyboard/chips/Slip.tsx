@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, useTextStyle, type Box } from '@/components/ui';
+import { selfContained, Text, useTextStyle, type Box } from '@/components/ui';
 import { graphemes } from '@/lib/text';
 import { hasCandidates } from '@/services/talk';
 import { corner, fittedSize, space, useTheme } from '@/theme';
@@ -62,6 +62,12 @@ export const Slip = memo(function Slip({ word, lang, hint, lit, width, height }:
 });
 
 export const slipStyles = StyleSheet.create({
-  slip: { position: 'absolute', inset: space.xs / 2, justifyContent: 'center', borderRadius: corner.slip },
+  slip: {
+    ...selfContained,
+    position: 'absolute',
+    inset: space.xs / 2,
+    justifyContent: 'center',
+    borderRadius: corner.slip,
+  },
   hint: { lineHeight: space.md },
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, useTextStyle, type IconName } from '@/components/ui';
+import { Icon, selfContained, Text, useTextStyle, type IconName } from '@/components/ui';
 import { corner, fittedSize, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -80,6 +80,7 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
 
 const styles = StyleSheet.create({
   face: {
+    ...selfContained,
     position: 'absolute',
     inset: 0,
     alignItems: 'center',

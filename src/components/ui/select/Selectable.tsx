@@ -11,7 +11,6 @@ import { TouchArea } from './TouchArea';
 import { useEntry, useStop } from './useEntry';
 
 interface SelectableState {
-  pressed: boolean;
   /** Under the scan highlight, which sets the fill: draw content in `colors.onScanFill`. */
   lit: boolean;
 }
@@ -56,6 +55,11 @@ export function Selectable(props: SelectableProps) {
   const pressed = touch?.look === 'pressed';
   const lit = mark?.look === 'lit' || mark?.look === 'member';
   const outlined = mark && mark.look !== 'member';
+  // A press only dims the control, so it does not draw the content again.
+  const content = useMemo(
+    () => (typeof children === 'function' ? children({ lit }) : children),
+    [children, lit],
+  );
   return (
     <TouchArea
       ref={ref}
@@ -79,7 +83,7 @@ export function Selectable(props: SelectableProps) {
         disabled && { opacity: opacity.disabled },
       ]}
     >
-      {typeof children === 'function' ? children({ pressed, lit }) : children}
+      {content}
       {outlined && <ScanOutline mark={mark} on={style} />}
       {touch && (!pressed || touch.countdownMs !== undefined) && <TouchOutline mark={touch} on={style} />}
     </TouchArea>
