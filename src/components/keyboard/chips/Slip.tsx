@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selfContained, Text, useTextStyle, type Box } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
 import { graphemes } from '@/lib/text';
 import { hasCandidates } from '@/services/talk';
 import { corner, fittedSize, space, useTheme } from '@/theme';
@@ -36,8 +37,7 @@ export const Slip = memo(function Slip({ word, lang, hint, lit, width, height }:
   const size = fittedSize(shown, {
     width: width - space.sm,
     height: height - space.xs - (hint ? space.md : 0),
-    largest:
-      fontSize * (hasCandidates(lang) ? MOST_GROWTH : Math.min(MOST_GROWTH, Math.max(1, width / ROOMY_SLIP))),
+    largest: fontSize * (hasCandidates(lang) ? MOST_GROWTH : clamp(width / ROOMY_SLIP, 1, MOST_GROWTH)),
     leading: lineHeight / fontSize,
     maxLines: Infinity,
   });

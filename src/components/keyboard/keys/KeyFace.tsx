@@ -5,6 +5,8 @@ import { Icon, selfContained, Text, useTextStyle, type IconName } from '@/compon
 import { corner, fittedSize, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
+import type { KeyPaints } from './useKeyPaints';
+
 export interface KeyLook {
   face?: string;
   icon?: IconName;
@@ -25,6 +27,7 @@ export interface KeyRoom {
   gap: number;
   /** The size of a letter, where there is room. */
   largest: number;
+  paints: KeyPaints;
 }
 
 const CONTROL_SHARE = 0.68;
@@ -32,20 +35,17 @@ const HINT_SHARE = 0.6;
 
 /** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
 export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
-  const { face, icon, hint, lang, control, on, locked, lit, width, height, gap } = props;
-  const { colors, outlineWidth, shadow } = useTheme();
+  const { face, icon, hint, lang, control, on, locked, lit, width, height, gap, paints } = props;
+  const { outlineWidth } = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'key', lang });
 
   function paint() {
-    if (lit) return [colors.scanFill, colors.onScanFill];
-    if (locked) return [colors.accent, colors.onAccent];
-    if (on) return [colors.accentWash, colors.ink];
-    return control ? [colors.functionKey, colors.ink] : [colors.key, colors.onKey];
+    if (lit) return paints.lit;
+    if (locked) return paints.locked;
+    if (on) return paints.on;
+    return control ? paints.control : paints.letter;
   }
-  const [backgroundColor, color] = paint();
-  const edge = on
-    ? { borderColor: colors.accent, borderWidth: outlineWidth * 2 }
-    : { borderColor: colors.outline, borderWidth: outlineWidth };
+  const { box, ink: color } = paint();
 
   const inset = gap + outlineWidth * 2;
   const hintSize = hint ? Math.min(props.largest * HINT_SHARE, height / 4) : 0;
@@ -61,7 +61,7 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
   });
 
   return (
-    <View style={[styles.face, edge, { margin: gap / 2, backgroundColor, boxShadow: shadow.key }]}>
+    <View style={[styles.face, box]}>
       {hint !== undefined && (
         <Text preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 2 }}>
           {hint}

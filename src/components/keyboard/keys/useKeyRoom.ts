@@ -1,8 +1,10 @@
 import { useTextStyle, type Box } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
 import { useSettings } from '@/runtime/context';
 
 import type { Cap } from './caps';
 import type { KeyRoom } from './KeyFace';
+import { useKeyPaints } from './useKeyPaints';
 
 /** Letters on keys wider than this grow with them, by up to half. */
 const ROOMY_KEY = 64;
@@ -19,8 +21,15 @@ export function useKeyRoom(rows: readonly Cap[][], box: Box): (cap: Cap, row: re
   const height = Math.floor(box.height / rows.length);
   const side = Math.min(height, box.width / Math.max(...rows.map(sharesOf)));
   const gap = Math.min(keySpacing, Math.floor(side * WIDEST_GAP));
-  const wanted = fontSize * Math.min(MOST_GROWTH, Math.max(1, side / ROOMY_KEY));
+  const paints = useKeyPaints(gap);
+  const wanted = fontSize * clamp(side / ROOMY_KEY, 1, MOST_GROWTH);
   // The widest letter sets the size for all, so that a row reads evenly.
   const largest = Math.floor(Math.min(wanted, (side - gap) * 0.92));
-  return (cap, row) => ({ width: Math.floor((box.width * cap.share) / sharesOf(row)), height, gap, largest });
+  return (cap, row) => ({
+    width: Math.floor((box.width * cap.share) / sharesOf(row)),
+    height,
+    gap,
+    largest,
+    paints,
+  });
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Control, TouchMark } from '@/services/access';
 import { opacity, useTheme } from '@/theme';
@@ -78,9 +78,9 @@ export function Selectable(props: SelectableProps) {
       style={[
         style,
         lit && { backgroundColor: colors.scanFill },
-        outlined && { zIndex: 1 },
-        pressed && !touch.countdownMs && { opacity: opacity.pressed },
-        disabled && { opacity: opacity.disabled },
+        outlined && styles.outlined,
+        pressed && !touch.countdownMs && styles.pressed,
+        disabled && styles.disabled,
       ]}
     >
       {content}
@@ -89,3 +89,9 @@ export function Selectable(props: SelectableProps) {
     </TouchArea>
   );
 }
+
+const styles = StyleSheet.create({
+  outlined: { zIndex: 1 },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});
