@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,30 +14,12 @@ export interface LanguageToggle {
   onToggle(lang: LanguageTag): void;
 }
 
-/** The language toggle, Undo, Delete word and Clear, for a row to hold. */
-export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { writer: Writer }) {
+const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
   const { t } = useTranslation();
   const empty = useStore(writer.store, ({ message }) => message.text === '');
   const undoable = useStore(writer.store, ({ message }) => canUndo(message));
-  const { announce } = useSelector();
-
-  function toggleTo(lang: LanguageTag) {
-    onToggle(lang);
-    announce({ text: LANGUAGES[lang].ownName, lang });
-  }
-
   return (
     <>
-      {otherLang && (
-        <Button
-          shape="stacked"
-          even
-          icon="swap"
-          label={LANGUAGES[otherLang].ownName}
-          lang={otherLang}
-          onSelect={() => toggleTo(otherLang)}
-        />
-      )}
       <Button
         shape="stacked"
         icon="undo"
@@ -61,6 +44,32 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
         disabled={empty}
         onSelect={() => writer.edit({ type: 'clear' })}
       />
+    </>
+  );
+});
+
+/** The language toggle, Undo, Delete word and Clear, for a row to hold. */
+export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { writer: Writer }) {
+  const { announce } = useSelector();
+
+  function toggleTo(lang: LanguageTag) {
+    onToggle(lang);
+    announce({ text: LANGUAGES[lang].ownName, lang });
+  }
+
+  return (
+    <>
+      {otherLang && (
+        <Button
+          shape="stacked"
+          even
+          icon="swap"
+          label={LANGUAGES[otherLang].ownName}
+          lang={otherLang}
+          onSelect={() => toggleTo(otherLang)}
+        />
+      )}
+      <Corrections writer={writer} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -34,22 +34,26 @@ function MessageTool({ onUse, ...button }: { icon: IconName; label: string; onUs
   );
 }
 
+/** Follows the language by itself, so that a toggle does not redraw the parts that it is handed. */
+function DeskWithToggle(props: Omit<ComponentProps<typeof Desk>, 'otherLang' | 'onToggle'>) {
+  const { store, toggle } = useRuntime().languages;
+  return <Desk {...props} otherLang={useStore(store, ({ other }) => other)} onToggle={toggle} />;
+}
+
 /** The home screen. `shortcuts` is the bar of shortcuts: leave it out when there are none. */
 export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
   const { t } = useTranslation();
-  const { talk, speech, languages } = useRuntime();
+  const { talk, speech } = useRuntime();
   const { suggestSentences } = useSettings('typing');
   const saveAsPhrase = useSaveAsPhrase();
   useSpoken(t('common.tabs.keyboard'));
   return (
-    <Desk
+    <DeskWithToggle
       writer={talk.writer}
       label={t('keyboard.message')}
       focused={useIsFocused()}
       main={<SpeakButton />}
       actionsCue={t('keyboard.actions')}
-      otherLang={useStore(languages.store, ({ other }) => other)}
-      onToggle={languages.toggle}
       tools={[
         <MessageTool key="large" icon="showLarge" label={t('keyboard.showLarge')} onUse={talk.showLarge} />,
         <MessageTool

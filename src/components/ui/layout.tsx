@@ -1,11 +1,4 @@
-import {
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -44,12 +37,6 @@ export const flex = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-});
-
-/** For a view whose size never depends on its content: a browser can then lay out a change in it alone. */
-export const selfContained: ViewStyle = Platform.select({
-  web: { contain: 'size layout style' } as ViewStyle,
-  default: {},
 });
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -6,12 +6,12 @@ import { useStore } from 'zustand';
 import { Directional, ScanGroup, Selectable, useBox, useWindowShape, type Box } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { hasCandidates, type Writer } from '@/services/talk';
-import { corner, opacity, useTheme } from '@/theme';
+import { corner } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { SCAN_ORDER } from '../scanOrder';
 import { MoreCandidates } from './MoreCandidates';
-import { Slip, slipStyles } from './Slip';
+import { BlankSlip, Slip } from './Slip';
 import { useChipGrid } from './useChipGrid';
 
 interface Props {
@@ -30,7 +30,6 @@ interface ChipProps extends Box {
 
 /** One slot, which follows its own word, so that a letter does not redraw the row. */
 function Chip({ writer, slot, columns, ...slip }: ChipProps) {
-  const { colors } = useTheme();
   const offer = useStore(writer.store, ({ offers }) => offers.at(slot));
   const cell = [
     styles.cell,
@@ -39,7 +38,7 @@ function Chip({ writer, slot, columns, ...slip }: ChipProps) {
   if (!offer) {
     return (
       <View style={cell}>
-        <View style={[slipStyles.slip, styles.empty, { backgroundColor: colors.chip }]} />
+        <BlankSlip />
       </View>
     );
   }
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: corner.key },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { borderRadius: corner.slip },
-  empty: { opacity: opacity.disabled / 2 },
 });

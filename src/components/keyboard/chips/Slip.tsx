@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { selfContained, Text, useTextStyle, type Box } from '@/components/ui';
+import { useTextStyle, type Box } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { graphemes } from '@/lib/text';
 import { hasCandidates } from '@/services/talk';
-import { corner, fittedSize, space, useTheme } from '@/theme';
+import { corner, fittedSize, opacity, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
+
+import { Lettering, Plate } from '../plate';
 
 interface Props extends Box {
   word: string;
@@ -16,6 +17,7 @@ interface Props extends Box {
   lit?: boolean;
 }
 
+const SHAPE = { inset: space.xs / 2, borderRadius: corner.slip };
 /** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
 const LONGEST = 48;
 /** Words on slips wider than this grow with them, by up to a third. Han characters always need it. */
@@ -42,32 +44,24 @@ export const Slip = memo(function Slip({ word, lang, hint, lit, width, height }:
     maxLines: Infinity,
   });
   return (
-    <View
-      style={[
-        slipStyles.slip,
-        { backgroundColor: colors.chip, boxShadow: shadow.key },
-        lit && { backgroundColor: colors.scanFill, boxShadow: `0 0 0 1px ${colors.onScanFill}` },
-      ]}
+    <Plate
+      {...SHAPE}
+      backgroundColor={lit ? colors.scanFill : colors.chip}
+      boxShadow={lit ? `0 0 0 1px ${colors.onScanFill}` : shadow.key}
     >
       {hint !== undefined && (
-        <Text preset="small" size={space.md} color={color} align="center" style={slipStyles.hint}>
+        <Lettering preset="small" size={space.md} color={color} style={{ lineHeight: space.md }}>
           {hint}
-        </Text>
+        </Lettering>
       )}
-      <Text preset="tile" size={size} color={color} lang={lang} align="center">
+      <Lettering preset="tile" size={size} color={color} lang={lang}>
         {shown}
-      </Text>
-    </View>
+      </Lettering>
+    </Plate>
   );
 });
 
-export const slipStyles = StyleSheet.create({
-  slip: {
-    ...selfContained,
-    position: 'absolute',
-    inset: space.xs / 2,
-    justifyContent: 'center',
-    borderRadius: corner.slip,
-  },
-  hint: { lineHeight: space.md },
-});
+/** Keeps the place of a slot that has no word. */
+export function BlankSlip() {
+  return <Plate {...SHAPE} backgroundColor={useTheme().colors.chip} opacity={opacity.disabled / 2} />;
+}

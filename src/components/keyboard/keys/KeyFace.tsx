@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon, selfContained, Text, useTextStyle, type IconName } from '@/components/ui';
+import { Icon, useTextStyle, type IconName } from '@/components/ui';
 import { corner, fittedSize, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
-import type { KeyPaints } from './useKeyPaints';
+import { Lettering, Plate } from '../plate';
 
 export interface KeyLook {
   face?: string;
@@ -27,7 +26,6 @@ export interface KeyRoom {
   gap: number;
   /** The size of a letter, where there is room. */
   largest: number;
-  paints: KeyPaints;
 }
 
 const CONTROL_SHARE = 0.68;
@@ -35,24 +33,27 @@ const HINT_SHARE = 0.6;
 
 /** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
 export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
-  const { face, icon, hint, lang, control, on, locked, lit, width, height, gap, paints } = props;
-  const { outlineWidth } = useTheme();
+  const { face = '', icon, hint, lang, control, on, locked, lit, width, height, gap } = props;
+  const { colors, outlineWidth, shadow } = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'key', lang });
 
   function paint() {
-    if (lit) return paints.lit;
-    if (locked) return paints.locked;
-    if (on) return paints.on;
-    return control ? paints.control : paints.letter;
+    if (lit) return [colors.scanFill, colors.onScanFill];
+    if (locked) return [colors.accent, colors.onAccent];
+    if (on) return [colors.accentWash, colors.ink];
+    return control ? [colors.functionKey, colors.ink] : [colors.key, colors.onKey];
   }
-  const { box, ink: color } = paint();
+  const [backgroundColor, color] = paint();
+  const edge = on
+    ? { borderColor: colors.accent, borderWidth: outlineWidth * 2 }
+    : { borderColor: colors.outline, borderWidth: outlineWidth };
 
   const inset = gap + outlineWidth * 2;
   const hintSize = hint ? Math.min(props.largest * HINT_SHARE, height / 4) : 0;
   const iconSize = icon
     ? Math.min(Math.max(size.icon, props.largest * (face ? CONTROL_SHARE : 1)), width - inset, height / 2)
     : 0;
-  const faceSize = fittedSize(face ?? '', {
+  const faceSize = fittedSize(face, {
     width: width - inset - (control ? space.xs : 0),
     height: height - inset - hintSize - iconSize,
     largest: props.largest * (control ? CONTROL_SHARE : 1),
@@ -61,30 +62,25 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
   });
 
   return (
-    <View style={[styles.face, box]}>
+    <Plate
+      {...edge}
+      inset={gap / 2}
+      borderRadius={corner.key}
+      backgroundColor={backgroundColor}
+      boxShadow={shadow.key}
+    >
       {hint !== undefined && (
-        <Text preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 2 }}>
+        <Lettering preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 2 }}>
           {hint}
-        </Text>
+        </Lettering>
       )}
       {icon && <Icon name={icon} size={iconSize} color={color} />}
-      {Boolean(face) && (
+      {face !== '' && (
         // As wide as the cell, so that a broad letter overhangs rather than wraps.
-        <Text preset="key" size={faceSize} color={color} lang={lang} align="center" style={{ width }}>
+        <Lettering preset="key" size={faceSize} color={color} lang={lang} style={{ width }}>
           {face}
-        </Text>
+        </Lettering>
       )}
-    </View>
+    </Plate>
   );
-});
-
-const styles = StyleSheet.create({
-  face: {
-    ...selfContained,
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.key,
-  },
 });

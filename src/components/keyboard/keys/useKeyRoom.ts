@@ -4,7 +4,6 @@ import { useSettings } from '@/runtime/context';
 
 import type { Cap } from './caps';
 import type { KeyRoom } from './KeyFace';
-import { useKeyPaints } from './useKeyPaints';
 
 /** Letters on keys wider than this grow with them, by up to half. */
 const ROOMY_KEY = 64;
@@ -21,7 +20,6 @@ export function useKeyRoom(rows: readonly Cap[][], box: Box): (cap: Cap, row: re
   const height = Math.floor(box.height / rows.length);
   const side = Math.min(height, box.width / Math.max(...rows.map(sharesOf)));
   const gap = Math.min(keySpacing, Math.floor(side * WIDEST_GAP));
-  const paints = useKeyPaints(gap);
   const wanted = fontSize * clamp(side / ROOMY_KEY, 1, MOST_GROWTH);
   // The widest letter sets the size for all, so that a row reads evenly.
   const largest = Math.floor(Math.min(wanted, (side - gap) * 0.92));
@@ -30,6 +28,5 @@ export function useKeyRoom(rows: readonly Cap[][], box: Box): (cap: Cap, row: re
     height,
     gap,
     largest,
-    paints,
   });
 }

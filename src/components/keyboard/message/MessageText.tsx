@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Scroller, Selectable, selfContained, Text, useSelector } from '@/components/ui';
+import { flex, Scroller, Selectable, Text, useSelector } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
@@ -92,7 +92,6 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
   return (
     <Scroller
       ref={scroller}
-      style={selfContained}
       nestedScrollEnabled
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={16}
