@@ -11,7 +11,9 @@ export const COMMIT: Edit = { type: 'commit' };
 export function write(setting: LanguageTag | EditOptions, ...steps: (string | Edit)[]): Message {
   const options = typeof setting === 'string' ? { lang: setting } : setting;
   return steps
-    .flatMap((step) => (typeof step === 'string' ? Array.from(step, (text): Edit => ({ type: 'key', text })) : step))
+    .flatMap((step) =>
+      typeof step === 'string' ? Array.from(step, (text): Edit => ({ type: 'key', text })) : step,
+    )
     .reduce((message, edit) => applyEdit(message, edit, options), EMPTY_MESSAGE);
 }
 

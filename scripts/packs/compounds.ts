@@ -29,7 +29,8 @@ export function withCompounds(corpus: Corpus): Corpus {
     const votes = votesOf(corpus, sentence);
     for (let position = starts[sentence] + 1; position < starts[sentence + 1]; position++) {
       counts[tokens[position]] += votes;
-      if (tokens[position + 1] >= FIRST_WORD) together.set(pairAt(position), (together.get(pairAt(position)) ?? 0) + votes);
+      if (tokens[position + 1] >= FIRST_WORD)
+        together.set(pairAt(position), (together.get(pairAt(position)) ?? 0) + votes);
     }
   }
 

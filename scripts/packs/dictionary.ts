@@ -9,13 +9,17 @@ export interface Dictionary {
 }
 
 /** In the dictionary, but nearly always a contraction that lost its apostrophe, or a stray letter. */
-const ENGLISH_SLIPS = /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|ive|dont|alot|ur|da|pu|[b-hj-z])$/i;
+const ENGLISH_SLIPS =
+  /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|ive|dont|alot|ur|da|pu|[b-hj-z])$/i;
 
 /** Only English has one, American and British together, because most of its text is unedited chat. */
 export async function dictionaryFor(lang: LanguageTag): Promise<Dictionary | undefined> {
   if (lang !== 'en') return undefined;
   const modules = await Promise.all([import('dictionary-en'), import('dictionary-en-gb')]);
-  const files = modules.map(({ default: { aff, dic } }) => ({ aff: Buffer.from(aff), dic: Buffer.from(dic) }));
+  const files = modules.map(({ default: { aff, dic } }) => ({
+    aff: Buffer.from(aff),
+    dic: Buffer.from(dic),
+  }));
   const checkers = files.map(({ aff, dic }) => nspell(aff, dic));
   const headwords = new Set(files.flatMap(({ dic }) => dic.toString().match(/^[^/\n]+/gm) ?? []));
   return {

@@ -71,7 +71,8 @@ export function spellingsOf(usage: Usage, lang: LanguageTag, dictionary?: Dictio
   let options = [...new Set([...seen, lower])];
   if (dictionary) {
     // A typing slip is not let in as the abbreviation that it happens to spell.
-    const isUsual = (spelling: string) => spelling === lower || timesOf(spelling) >= VARIANT_SHARE * timesOf(seen[0]);
+    const isUsual = (spelling: string) =>
+      spelling === lower || timesOf(spelling) >= VARIANT_SHARE * timesOf(seen[0]);
     const accepted = options.filter((spelling) => dictionary.accepts(spelling) && isUsual(spelling));
     const headword = accepted.find((spelling) => spelling === lower || dictionary.lists(spelling));
     if (accepted.length === 0) return isOwn ? options.slice(0, 1) : [];

@@ -26,7 +26,8 @@ export interface WordRules {
   essentials?: string[];
 }
 
-const isStockName = (word: string, names: Set<string>) => names.has(word) || names.has(word.replace(/'.*/, ''));
+const isStockName = (word: string, names: Set<string>) =>
+  names.has(word) || names.has(word.replace(/'.*/, ''));
 
 /** Elsewhere the same letters may be a real word, as "tom" is in Swedish. */
 function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
@@ -41,7 +42,11 @@ function maskStockNames(corpus: Corpus, stockNames: Set<string>): Corpus {
   return masked;
 }
 
-function isWanted(entry: string, usage: Usage, { lang, stockNames, isHeldBack, dictionary }: WordRules): boolean {
+function isWanted(
+  entry: string,
+  usage: Usage,
+  { lang, stockNames, isHeldBack, dictionary }: WordRules,
+): boolean {
   const word = spellingIn(entry);
   const { script, cased } = LANGUAGES[lang];
   if (entry.length > LONGEST_ENTRY || !/^\p{L}\P{N}*$/u.test(word) || isHeldBack(word)) return false;

@@ -20,4 +20,25 @@ import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { PlaypenSans_700Bold } from '@expo-google-fonts/playpen-sans/700Bold';
 
 /** The bundled faces by family name. Chinese, Japanese and Korean use the system's. */
-export const FONT_FILES = {  NotoSansArabic_400Regular, NotoSansArabic_600SemiBold, NotoSansBengali_400Regular, NotoSansBengali_600SemiBold, NotoSansDevanagari_400Regular, NotoSansDevanagari_600SemiBold, NotoSansGurmukhi_400Regular, NotoSansGurmukhi_600SemiBold, NotoSansHebrew_400Regular, NotoSansHebrew_600SemiBold, NotoSansTamil_400Regular, NotoSansTamil_600SemiBold, NotoSansTelugu_400Regular, NotoSansTelugu_600SemiBold, NotoSansThai_400Regular, NotoSansThai_600SemiBold, NotoSans_400Regular, NotoSans_600SemiBold, NotoNastaliqUrdu_400Regular, PlaypenSans_700Bold };
+export const FONT_FILES = {
+  NotoSansArabic_400Regular,
+  NotoSansArabic_600SemiBold,
+  NotoSansBengali_400Regular,
+  NotoSansBengali_600SemiBold,
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_600SemiBold,
+  NotoSansGurmukhi_400Regular,
+  NotoSansGurmukhi_600SemiBold,
+  NotoSansHebrew_400Regular,
+  NotoSansHebrew_600SemiBold,
+  NotoSansTamil_400Regular,
+  NotoSansTamil_600SemiBold,
+  NotoSansTelugu_400Regular,
+  NotoSansTelugu_600SemiBold,
+  NotoSansThai_400Regular,
+  NotoSansThai_600SemiBold,
+  NotoSans_400Regular,
+  NotoSans_600SemiBold,
+  NotoNastaliqUrdu_400Regular,
+  PlaypenSans_700Bold,
+};

@@ -56,14 +56,19 @@ export interface Typeface extends Pick<TextStyle, 'fontFamily' | 'fontWeight'> {
 }
 
 /** A phone finds the glyphs that a face lacks by itself. A browser has to be told where to look. */
-const withFallback = (family: string) => (Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family);
+const withFallback = (family: string) =>
+  Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family;
 
 export function typefaceOf(lang: LanguageTag, face: Face): Typeface {
   const { family, leading } = SCRIPTS[LANGUAGES[lang].script];
   if (family === null) return { fontWeight: face === 'regular' ? '400' : '600', leading };
-  if (face === 'hand' && family === 'NotoSans') return { fontFamily: withFallback('PlaypenSans_700Bold'), leading };
+  if (face === 'hand' && family === 'NotoSans')
+    return { fontFamily: withFallback('PlaypenSans_700Bold'), leading };
   if (face === 'message' && lang === 'ur') {
     return { fontFamily: withFallback('NotoNastaliqUrdu_400Regular'), leading: NASTALIQ_LEADING };
   }
-  return { fontFamily: withFallback(`${family}_${face === 'regular' ? '400Regular' : '600SemiBold'}`), leading };
+  return {
+    fontFamily: withFallback(`${family}_${face === 'regular' ? '400Regular' : '600SemiBold'}`),
+    leading,
+  };
 }

@@ -18,9 +18,13 @@ export function useHistoryActions(onDeleted: () => void) {
     const choice = await dialogs.ask({
       title: t('history.deleteQuestion'),
       body: entry.taught ? t('history.stillSuggested') : undefined,
-      choices: [{ id: 'delete', label: t('common.delete'), tone: 'danger' }, ...(entry.taught ? [forget] : [])],
+      choices: [
+        { id: 'delete', label: t('common.delete'), tone: 'danger' },
+        ...(entry.taught ? [forget] : []),
+      ],
     });
-    if (choice) await attempt(() => history.remove(entry, { forget: choice === 'forget' }).finally(onDeleted));
+    if (choice)
+      await attempt(() => history.remove(entry, { forget: choice === 'forget' }).finally(onDeleted));
   }
 
   async function clearAll() {

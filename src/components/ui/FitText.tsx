@@ -16,7 +16,9 @@ interface Props extends TextLook {
 export function FitText({ children, maxLines = Infinity, style, align = 'center', ...look }: Props) {
   const [box, onLayout] = useBox();
   const { fontSize: largest, lineHeight } = useTextStyle(look);
-  const size = box ? fittedSize(children, { ...box, largest, leading: lineHeight / largest, maxLines }) : largest;
+  const size = box
+    ? fittedSize(children, { ...box, largest, leading: lineHeight / largest, maxLines })
+    : largest;
   return (
     <View style={style ?? styles.remainingRoom} onLayout={onLayout}>
       <View style={[styles.content, !box && styles.unmeasured]}>

@@ -36,7 +36,10 @@ export function NoticeHost() {
     () =>
       notices.store.subscribe(({ latest }) => {
         if (!latest) return;
-        Toast.show({ props: latest, visibilityTime: SHOWN_MS[latest.tone] + latest.text.length * MS_PER_CHARACTER });
+        Toast.show({
+          props: latest,
+          visibilityTime: SHOWN_MS[latest.tone] + latest.text.length * MS_PER_CHARACTER,
+        });
         AccessibilityInfo.announceForAccessibility(latest.text);
       }),
     [notices],

@@ -28,15 +28,32 @@ interface Props {
 /** A switch on its own, as in a title row. */
 export function Toggle({ label, value, onChange }: Props) {
   return (
-    <Selectable role="switch" label={label} checked={value} onSelect={() => onChange(!value)} style={styles.target}>
+    <Selectable
+      role="switch"
+      label={label}
+      checked={value}
+      onSelect={() => onChange(!value)}
+      style={styles.target}
+    >
       <ToggleTrack on={value} />
     </Selectable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: corner.control },
-  track: { width: size.action, height: space.xxl, borderRadius: corner.round, justifyContent: 'center', alignItems: 'flex-start' },
+  target: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.control,
+  },
+  track: {
+    width: size.action,
+    height: space.xxl,
+    borderRadius: corner.round,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+  },
   on: { alignItems: 'flex-end' },
   thumb: { width: space.xl, height: space.xl, borderRadius: corner.round },
 });

@@ -12,7 +12,8 @@ export function useBox(): [Box | null, (event: LayoutChangeEvent) => void] {
   const onLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     const { width, height } = nativeEvent.layout;
     // A screen under another one measures as nothing, and keeps its last size.
-    if (width > 0) setBox((last) => (last?.width === width && last.height === height ? last : { width, height }));
+    if (width > 0)
+      setBox((last) => (last?.width === width && last.height === height ? last : { width, height }));
   }, []);
   return [box, onLayout];
 }

@@ -24,7 +24,12 @@ export function LanguagesForm({ voiceRow, sampleRow }: Props) {
   return (
     <>
       <RowCard>
-        <LanguageRow icon="languages" title={t('speech.primary')} value={primaryLang} onChange={(lang) => change(withPrimary(profile, lang))} />
+        <LanguageRow
+          icon="languages"
+          title={t('speech.primary')}
+          value={primaryLang}
+          onChange={(lang) => change(withPrimary(profile, lang))}
+        />
         {voiceRow?.(primaryLang)}
       </RowCard>
       <RowCard>
@@ -39,7 +44,14 @@ export function LanguagesForm({ voiceRow, sampleRow }: Props) {
         {secondaryLang && voiceRow?.(secondaryLang)}
       </RowCard>
       <RowCard>
-        <StepperRow title={t('speech.rate')} value={profile.speechRate} {...SPEECH_RATE} step={0.1} format={percent} onChange={(speechRate) => change({ speechRate })} />
+        <StepperRow
+          title={t('speech.rate')}
+          value={profile.speechRate}
+          {...SPEECH_RATE}
+          step={0.1}
+          format={percent}
+          onChange={(speechRate) => change({ speechRate })}
+        />
         {sampleRow}
       </RowCard>
     </>

@@ -12,7 +12,12 @@ export function MyWordsScreen() {
   return (
     <Screen title={t('words.title.learned')} back="/settings/keyboard">
       <RowCard>
-        <ToggleRow title={t('words.pause')} detail={t('words.pauseDetail')} value={typing.learningPaused} onChange={(learningPaused) => change({ learningPaused })} />
+        <ToggleRow
+          title={t('words.pause')}
+          detail={t('words.pauseDetail')}
+          value={typing.learningPaused}
+          onChange={(learningPaused) => change({ learningPaused })}
+        />
       </RowCard>
       {tabs}
       <LearnedWords key={lang} lang={lang} />

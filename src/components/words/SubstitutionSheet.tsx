@@ -27,7 +27,8 @@ export function SubstitutionSheet({ draft, saved, onClose }: Props) {
   const { id, use, lang } = draft;
   const fields = { use, lang, from: from.trim(), to: to.trim() };
   const problems = problemsOf({ id, ...fields }, saved);
-  const errorOf = (field: 'from' | 'to') => (submitted && problems[field] ? t(`words.problems.${problems[field]}`) : null);
+  const errorOf = (field: 'from' | 'to') =>
+    submitted && problems[field] ? t(`words.problems.${problems[field]}`) : null;
 
   async function store(changes: Partial<FieldsOf<'substitution'>>) {
     if (await attempt(() => library.save([{ kind: 'substitution', id, fields: changes }]))) onClose();
@@ -40,27 +41,55 @@ export function SubstitutionSheet({ draft, saved, onClose }: Props) {
 
   async function remove() {
     const title = t('words.deleteQuestion', { word: draft.from });
-    if (await dialogs.confirm({ title, label: t('common.delete'), tone: 'danger' })) await store({ deleted: true });
+    if (await dialogs.confirm({ title, label: t('common.delete'), tone: 'danger' }))
+      await store({ deleted: true });
   }
 
   async function leave() {
     const untouched = from === draft.from && to === draft.to;
-    const question = { title: t('words.discardQuestion'), label: t('words.discard'), tone: 'danger' } as const;
+    const question = {
+      title: t('words.discardQuestion'),
+      label: t('words.discard'),
+      tone: 'danger',
+    } as const;
     if (untouched || (await dialogs.confirm(question))) onClose();
   }
 
   const footer = (
     <Row>
-      {saved.some((entry) => entry.id === id) && <Button tone="danger" label={t('common.delete')} onSelect={remove} />}
+      {saved.some((entry) => entry.id === id) && (
+        <Button tone="danger" label={t('common.delete')} onSelect={remove} />
+      )}
       <Button tone="primary" label={t('common.save')} busy={busy} onSelect={save} style={flex.fill} />
     </Row>
   );
   return (
     <Sheet title={t(`words.title.${use}`)} onClose={leave} footer={footer}>
-      <TextField kind="exact" label={t(`words.from.${use}`)} lang={lang} value={from} onChange={setFrom} error={errorOf('from')} />
-      <TextField kind={use === 'abbreviation' ? 'text' : 'exact'} label={t(`words.to.${use}`)} lang={lang} value={to} onChange={setTo} onSubmit={save} error={errorOf('to')} />
+      <TextField
+        kind="exact"
+        label={t(`words.from.${use}`)}
+        lang={lang}
+        value={from}
+        onChange={setFrom}
+        error={errorOf('from')}
+      />
+      <TextField
+        kind={use === 'abbreviation' ? 'text' : 'exact'}
+        label={t(`words.to.${use}`)}
+        lang={lang}
+        value={to}
+        onChange={setTo}
+        onSubmit={save}
+        error={errorOf('to')}
+      />
       {use === 'pronunciation' && speech && (
-        <Button icon="sample" label={t('speech.hearSample')} disabled={fields.to === ''} stays onSelect={() => speech.speak(fields.to, lang)} />
+        <Button
+          icon="sample"
+          label={t('speech.hearSample')}
+          disabled={fields.to === ''}
+          stays
+          onSelect={() => speech.speak(fields.to, lang)}
+        />
       )}
     </Sheet>
   );

@@ -13,7 +13,14 @@ export function useLanguageTabs() {
   const tabs = langs.length > 1 && (
     <Row wrap>
       {langs.map((tag) => (
-        <Button key={tag} label={LANGUAGES[tag].ownName} lang={tag} selected={tag === lang} onSelect={() => setPicked(tag)} style={flex.grow} />
+        <Button
+          key={tag}
+          label={LANGUAGES[tag].ownName}
+          lang={tag}
+          selected={tag === lang}
+          onSelect={() => setPicked(tag)}
+          style={flex.grow}
+        />
       ))}
     </Row>
   );

@@ -5,15 +5,31 @@ import { loadLanguageNames } from '@/lib/languages/names';
 import { LANGUAGE_TAGS } from '@/types/enums';
 
 import {
-  capitalise, endsSentence, fitsTyped, fold, graphemeAfter, graphemeBefore, graphemes, isLearnable, lowerCase,
-  runsByScript, searchFold, snapToGrapheme, splitSentences, tokenise, upperCase, wordAtCaret, wordSpans, wordsOf,
+  capitalise,
+  endsSentence,
+  fitsTyped,
+  fold,
+  graphemeAfter,
+  graphemeBefore,
+  graphemes,
+  isLearnable,
+  lowerCase,
+  runsByScript,
+  searchFold,
+  snapToGrapheme,
+  splitSentences,
+  tokenise,
+  upperCase,
+  wordAtCaret,
+  wordSpans,
+  wordsOf,
 } from '.';
 
 const anyText = fc.string({ unit: fc.constantFrom(...'ab .!?\n3अ्ि水。مЖ', '👨‍👩‍👧', '🇸🇪', 'g\u0306') });
 
 describe('words', () => {
   test.each([
-    ['en', 'It’s 3.5 ml at 10:30, isn\'t it?', "It's|3.5|ml|at|10:30|isn't|it"],
+    ['en', "It’s 3.5 ml at 10:30, isn't it?", "It's|3.5|ml|at|10:30|isn't|it"],
     ['en', "She said 'no' - well-meant 🙂", 'She|said|no|well|meant'],
     ['ca', "Col·loca'm bé", "Col·loca'm|bé"],
     ['uk', 'мʼязи', "м'язи"],
@@ -36,7 +52,14 @@ describe('words', () => {
   ])('sentences in %s: %s', (lang, text, count) => expect(tokenise(text, lang)).toHaveLength(count));
 
   test('a sentence has ended once its mark is there', () => {
-    expect(['Hi.', 'Hi. ', '好。', 'Hi', 'Hi, ', ''].map((text) => endsSentence(text, 'en'))).toEqual([true, true, true, false, false, false]);
+    expect(['Hi.', 'Hi. ', '好。', 'Hi', 'Hi, ', ''].map((text) => endsSentence(text, 'en'))).toEqual([
+      true,
+      true,
+      true,
+      false,
+      false,
+      false,
+    ]);
   });
 
   test.each([
@@ -46,7 +69,9 @@ describe('words', () => {
     ["Hello. I don'", ['I'], "don'"],
     ["say 'no'", ['say', 'no'], ''],
     ['Hello. ', [], ''],
-  ])('at the end of "%s"', (before, context, prefix) => expect(wordAtCaret(before, 'en')).toEqual({ context, prefix }));
+  ])('at the end of "%s"', (before, context, prefix) =>
+    expect(wordAtCaret(before, 'en')).toEqual({ context, prefix }),
+  );
 
   test('a segmenter cuts only the scripts that have no spaces', () => {
     expect(wordAtCaret('ok 我想', 'zh', graphemes)).toEqual({ context: ['ok', '我'], prefix: '想' });
@@ -61,7 +86,8 @@ describe('words', () => {
     fc.assert(
       fc.property(anyText, (text) => {
         expect(splitSentences(text, 'en').join('')).toBe(text);
-        for (const word of wordSpans(text, graphemes)) expect(text.slice(word.start, word.end)).toBe(word.text);
+        for (const word of wordSpans(text, graphemes))
+          expect(text.slice(word.start, word.end)).toBe(word.text);
       }),
     );
   });
@@ -70,24 +96,53 @@ describe('words', () => {
 test('capitals follow the language', () => {
   expect(lowerCase('IŞIK İyi', 'tr')).toBe('ışık iyi');
   expect(lowerCase('İstanbul I', 'en')).toBe('istanbul i');
-  expect([capitalise('iyi', 'tr'), capitalise('ijs', 'nl'), capitalise("'s", 'nl')]).toEqual(['İyi', 'IJs', "'s"]);
+  expect([capitalise('iyi', 'tr'), capitalise('ijs', 'nl'), capitalise("'s", 'nl')]).toEqual([
+    'İyi',
+    'IJs',
+    "'s",
+  ]);
   expect(upperCase('ß', 'de')).toBe('ẞ');
 });
 
 describe('folding', () => {
   test.each([
-    ['fr', 'ete', 'Été'], ['fr', 'soeu', 'sœur'], ['pl', 'lozk', 'łóżko'], ['vi', 'duo', 'đường'],
-    ['tr', 'isik', 'Işık'], ['de', 'heiss', 'heiß'], ['ru', 'еще', 'ещё'], ['el', 'πωσ', 'πώς'],
-    ['ar', 'اري', 'أُرِيد'], ['fa', 'میخو', 'می\u200cخواهم'], ['he', 'שלומ', 'שלום'], ['hi', 'जरा', 'ज़रा'],
-    ['ko', '괜ㅊ', '괜찮아'], ['ko', '앞', '아파요'], ['ja', 'てれひ', 'テレビ'], ['zh', "nv'er", 'nǚér'],
-  ])('%s: %s finds %s', (lang, typed, word) => expect(fold(word, lang).startsWith(fold(typed, lang))).toBe(true));
+    ['fr', 'ete', 'Été'],
+    ['fr', 'soeu', 'sœur'],
+    ['pl', 'lozk', 'łóżko'],
+    ['vi', 'duo', 'đường'],
+    ['tr', 'isik', 'Işık'],
+    ['de', 'heiss', 'heiß'],
+    ['ru', 'еще', 'ещё'],
+    ['el', 'πωσ', 'πώς'],
+    ['ar', 'اري', 'أُرِيد'],
+    ['fa', 'میخو', 'می\u200cخواهم'],
+    ['he', 'שלומ', 'שלום'],
+    ['hi', 'जरा', 'ज़रा'],
+    ['ko', '괜ㅊ', '괜찮아'],
+    ['ko', '앞', '아파요'],
+    ['ja', 'てれひ', 'テレビ'],
+    ['zh', "nv'er", 'nǚér'],
+  ])('%s: %s finds %s', (lang, typed, word) =>
+    expect(fold(word, lang).startsWith(fold(typed, lang))).toBe(true),
+  );
 
   test.each([
-    ['sv', 'har', 'här'], ['ru', 'мои', 'мой'], ['hi', 'कम', 'काम'], ['th', 'ไม่', 'ไม้'], ['ur', 'بہ', 'بھ'], ['ta', 'கெ', 'கொ'],
-  ])('%s: %s does not find %s', (lang, typed, word) => expect(fold(word, lang).startsWith(fold(typed, lang))).toBe(false));
+    ['sv', 'har', 'här'],
+    ['ru', 'мои', 'мой'],
+    ['hi', 'कम', 'काम'],
+    ['th', 'ไม่', 'ไม้'],
+    ['ur', 'بہ', 'بھ'],
+    ['ta', 'கெ', 'கொ'],
+  ])('%s: %s does not find %s', (lang, typed, word) =>
+    expect(fold(word, lang).startsWith(fold(typed, lang))).toBe(false),
+  );
 
   test('an accent that was typed must be in the word', () => {
-    expect([fitsTyped('été', 'e', 'fr'), fitsTyped('été', 'É', 'fr'), fitsTyped('et', 'é', 'fr')]).toEqual([true, true, false]);
+    expect([fitsTyped('été', 'e', 'fr'), fitsTyped('été', 'É', 'fr'), fitsTyped('et', 'é', 'fr')]).toEqual([
+      true,
+      true,
+      false,
+    ]);
   });
 
   test('a search ignores case and accents in any language', () => {
@@ -101,7 +156,11 @@ test('a position snaps to the characters that a reader sees', () => {
       let start = 0;
       for (const character of graphemes(text)) {
         const end = start + character.length;
-        expect([snapToGrapheme(text, end - 1), graphemeAfter(text, start), graphemeBefore(text, end)]).toEqual([start, character, character]);
+        expect([
+          snapToGrapheme(text, end - 1),
+          graphemeAfter(text, start),
+          graphemeBefore(text, end),
+        ]).toEqual([start, character, character]);
         start = end;
       }
     }),
@@ -134,7 +193,11 @@ describe('runs by script', () => {
     const tag = fc.constantFrom(...LANGUAGE_TAGS);
     fc.assert(
       fc.property(anyText, tag, fc.option(tag), (text, main, other) => {
-        expect(runsByScript(text, main, other).map((run) => run.text).join('')).toBe(text);
+        expect(
+          runsByScript(text, main, other)
+            .map((run) => run.text)
+            .join(''),
+        ).toBe(text);
       }),
     );
   });

@@ -33,7 +33,7 @@ export function resolve(model: Model, { before, presses, count }: Query & { pres
   // The words that fit no press, one press and so on, for as long as there are any.
   const trailIn = oncePerLexicon((lexicon) => {
     const trail: Span[][] = [];
-    for (let spans = [lexicon.all()]; spans.length > 0; ) {
+    for (let spans = [lexicon.all()]; spans.length > 0;) {
       spans = narrowEach(lexicon, spans, alternatives[trail.push(spans) - 1] ?? []);
     }
     return trail;

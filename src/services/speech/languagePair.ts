@@ -7,14 +7,20 @@ function paired(profile: Profile, primaryLang: LanguageTag, secondaryLang: Langu
     if (lang === profile.primaryLang) return profile.primaryVoiceId;
     return lang === profile.secondaryLang ? profile.secondaryVoiceId : null;
   }
-  return { primaryLang, secondaryLang, primaryVoiceId: voiceOf(primaryLang), secondaryVoiceId: voiceOf(secondaryLang) };
+  return {
+    primaryLang,
+    secondaryLang,
+    primaryVoiceId: voiceOf(primaryLang),
+    secondaryVoiceId: voiceOf(secondaryLang),
+  };
 }
 
 /** Making the secondary language the primary one swaps the two. */
 export const withPrimary = (profile: Profile, lang: LanguageTag) =>
   paired(profile, lang, lang === profile.secondaryLang ? profile.primaryLang : profile.secondaryLang);
 
-export const withSecondary = (profile: Profile, lang: LanguageTag | null) => paired(profile, profile.primaryLang, lang);
+export const withSecondary = (profile: Profile, lang: LanguageTag | null) =>
+  paired(profile, profile.primaryLang, lang);
 
 export const languagesOf = ({ primaryLang, secondaryLang }: Profile): LanguageTag[] =>
   secondaryLang && secondaryLang !== primaryLang ? [primaryLang, secondaryLang] : [primaryLang];

@@ -20,7 +20,11 @@ export function BookingScreen() {
       footer={current && <Button tone="primary" label={t('common.done')} onSelect={() => goBack('/help')} />}
     >
       {current ? (
-        <EmptyState icon="send" title={t('help.statuses.sent')} body={t('help.booking.reply', { email: current.contact })}>
+        <EmptyState
+          icon="send"
+          title={t('help.statuses.sent')}
+          body={t('help.booking.reply', { email: current.contact })}
+        >
           <Button icon="add" label={t('help.booking.another')} onSelect={bookings.startAnother} />
         </EmptyState>
       ) : (

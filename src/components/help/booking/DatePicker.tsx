@@ -5,7 +5,19 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, FitText, flex, Row, ScanGroup, Text, useBox, useInterfaceLang, useSpokenChange, useTextStyle } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FitText,
+  flex,
+  Row,
+  ScanGroup,
+  Text,
+  useBox,
+  useInterfaceLang,
+  useSpokenChange,
+  useTextStyle,
+} from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import { dayOf, DAYS_IN_WEEK, daysOfMonth, inRows, timeOn, weeksOf } from '@/services/help';
 import { corner, size, space } from '@/theme';
@@ -64,7 +76,9 @@ export function DatePicker({ label, value, onChange }: Props) {
   const today = dayOf(now);
   const isOpen = (date: Date | null): date is Date => date !== null && dayOf(date) >= today;
   const inWeeks = box === null || box.width >= DAYS_IN_WEEK * size.target;
-  const rows = inWeeks ? weeksOf(month, firstWeekday) : inRows(daysOfMonth(month).filter(isOpen), NARROW_COLUMNS);
+  const rows = inWeeks
+    ? weeksOf(month, firstWeekday)
+    : inRows(daysOfMonth(month).filter(isOpen), NARROW_COLUMNS);
 
   /** A row is named aloud by its first and last day. */
   function cueOf(row: (Date | null)[]) {
@@ -76,11 +90,22 @@ export function DatePicker({ label, value, onChange }: Props) {
   return (
     <Card taped style={styles.calendar}>
       <Row cue={names.month(month)} style={styles.header}>
-        <Button {...turn} icon="previous" label={t('help.booking.previousMonth')} disabled={ahead === 0} onSelect={() => setAhead(ahead - 1)} />
+        <Button
+          {...turn}
+          icon="previous"
+          label={t('help.booking.previousMonth')}
+          disabled={ahead === 0}
+          onSelect={() => setAhead(ahead - 1)}
+        />
         <Text preset="heading" face="hand" align="center" aria-live="polite" style={flex.fill}>
           {names.month(month)}
         </Text>
-        <Button {...turn} icon="next" label={t('help.booking.nextMonth')} onSelect={() => setAhead(ahead + 1)} />
+        <Button
+          {...turn}
+          icon="next"
+          label={t('help.booking.nextMonth')}
+          onSelect={() => setAhead(ahead + 1)}
+        />
       </Row>
       {inWeeks && (
         <View aria-hidden style={styles.week}>

@@ -19,14 +19,24 @@ export function Day({ number, weekday, today, ...control }: Props) {
     ? { borderColor: colors.accent, borderWidth: outlineWidth * 2 }
     : today && ({ borderColor: colors.outline, borderWidth: outlineWidth, borderStyle: 'dashed' } as const);
   return (
-    <Selectable {...control} role="radio" style={[styles.day, control.checked && { backgroundColor: colors.accentWash }]}>
+    <Selectable
+      {...control}
+      role="radio"
+      style={[styles.day, control.checked && { backgroundColor: colors.accentWash }]}
+    >
       {({ lit }) => {
         const color = lit ? colors.onScanFill : undefined;
         return (
           <>
             {ring && <View style={[styles.ring, ring]} />}
             {weekday !== undefined && (
-              <FitText preset="small" face="regular" tone="softInk" color={color} style={{ height: lineHeight }}>
+              <FitText
+                preset="small"
+                face="regular"
+                tone="softInk"
+                color={color}
+                style={{ height: lineHeight }}
+              >
                 {weekday}
               </FitText>
             )}

@@ -83,7 +83,12 @@ export function LanguageScene({ tutorial }: SceneProps) {
 
   return (
     <Screen>
-      <LanguagePicker title={t('speech.secondary')} value={secondaryLang} except={primaryLang} onChange={choose} />
+      <LanguagePicker
+        title={t('speech.secondary')}
+        value={secondaryLang}
+        except={primaryLang}
+        onChange={choose}
+      />
     </Screen>
   );
 }

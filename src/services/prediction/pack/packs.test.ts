@@ -29,6 +29,7 @@ test.each(LANGUAGE_TAGS)('the %s pack agrees with the code', async (lang) => {
 test.each(LANGUAGE_TAGS)('an empty %s message offers words that open everyday sentences', async (lang) => {
   const { chips } = await testPrediction([lang]);
   const sentences = ownSentences(lang).map((sentence) => lowerCase(sentence, lang));
-  const opens = (word) => sentences.some((sentence) => sentence.replace(/^[¿¡]/, '').startsWith(lowerCase(word, lang)));
+  const opens = (word) =>
+    sentences.some((sentence) => sentence.replace(/^[¿¡]/, '').startsWith(lowerCase(word, lang)));
   expect(chips('', lang, 4).filter(opens)).toHaveLength(4);
 });

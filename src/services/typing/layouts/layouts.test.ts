@@ -21,14 +21,19 @@ function choose(lang, arrangement, ids) {
 
 test('English has the usual phone keyboard', () => {
   expect(idsOf(layoutFor('en', 'standard').letters)).toEqual([
-    'q w e r t y u i o p', "a s d f g h j k l '", 'shift z x c v b n m backspace', 'to-numbers , space . ?',
+    'q w e r t y u i o p',
+    "a s d f g h j k l '",
+    'shift z x c v b n m backspace',
+    'to-numbers , space . ?',
   ]);
 });
 
 test('under scanning, a letter that is typed more never costs more steps', () => {
   const order = [..."taiowshcedlmnrbpygfu vkjxqz'"];
   const { letters } = layoutFor('en', 'frequency', ['é', ...order]);
-  const steps = new Map(letters.flatMap((keys, row) => keys.map((key, column) => [key.edit?.text, row + column])));
+  const steps = new Map(
+    letters.flatMap((keys, row) => keys.map((key, column) => [key.edit?.text, row + column])),
+  );
   const costs = order.map((letter) => steps.get(letter));
   expect(costs).toEqual([...costs].sort((a, b) => a - b));
   expect(letters.map((row) => row.length)).toEqual([6, 6, 6, 6, 6]);
@@ -66,13 +71,18 @@ describe.each([...LETTER_ORDERS, 'tenKey'])('%s, in every language', (arrangemen
     );
 
   test('fits a small phone', () => {
-    const tooNarrow = (row) => Math.min(...row.map((key) => key.width)) / row.reduce((sum, key) => sum + key.width, 0) < 26 / 320;
+    const tooNarrow = (row) =>
+      Math.min(...row.map((key) => key.width)) / row.reduce((sum, key) => sum + key.width, 0) < 26 / 320;
     expect(layersWhere((rows) => rows.length > 6 || rows.some(tooNarrow))).toEqual([]);
   });
 
   test('has no key twice, and none that leads nowhere', () => {
-    expect(layersWhere((rows) => new Set(rows.flat().map((key) => key.id)).size < rows.flat().length)).toEqual([]);
-    expect(layersWhere((rows, layout) => rows.flat().some(({ to }) => to && to !== 'home' && !layout[to]))).toEqual([]);
+    expect(
+      layersWhere((rows) => new Set(rows.flat().map((key) => key.id)).size < rows.flat().length),
+    ).toEqual([]);
+    expect(
+      layersWhere((rows, layout) => rows.flat().some(({ to }) => to && to !== 'home' && !layout[to])),
+    ).toEqual([]);
   });
 
   test('lets every layer be left without typing', () => {

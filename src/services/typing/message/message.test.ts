@@ -57,8 +57,16 @@ describe('chips', () => {
     ['takes an apostrophe', [chip('mum'), "'s"], "Mum's|"],
     ['keeps a typed capital', ['to Ro', chip('rose')], 'To Rose |'],
     ['keeps shouting', ['to NO', chip('now')], 'To NOW |'],
-    ['mends the whole word that the caret was put in', [set('a wndow now'), moveTo(3), chip('window')], 'a window |now'],
-    ['keeps the word that it was typed in front of', [set('a tea'), moveTo(2), 'ho', chip('hot')], 'a hot |tea'],
+    [
+      'mends the whole word that the caret was put in',
+      [set('a wndow now'), moveTo(3), chip('window')],
+      'a window |now',
+    ],
+    [
+      'keeps the word that it was typed in front of',
+      [set('a tea'), moveTo(2), 'ho', chip('hot')],
+      'a hot |tea',
+    ],
     ['leaves no space before punctuation', [set('a te.'), moveTo(4), chip('tea')], 'a tea|.'],
   ])('a chip %s', (_, steps, result) => expect(shown(write('en', ...steps))).toBe(result));
 
@@ -68,25 +76,42 @@ describe('chips', () => {
   });
 
   test('Thai gets no spaces', () => {
-    expect(write('th', 'ขอน', chip('น้ำ', { replaces: 1 }), chip('หน่อย', { replaces: 0 })).text).toBe('ขอน้ำหน่อย');
+    expect(write('th', 'ขอน', chip('น้ำ', { replaces: 1 }), chip('หน่อย', { replaces: 0 })).text).toBe(
+      'ขอน้ำหน่อย',
+    );
   });
 
   test('a whole text goes in between words, or in place of the message', () => {
-    expect(shown(write('en', set('one two'), moveTo(1), { type: 'insert', text: 'and' }))).toBe('one and |two');
+    expect(shown(write('en', set('one two'), moveTo(1), { type: 'insert', text: 'and' }))).toBe(
+      'one and |two',
+    );
     expect(write('en', 'cold', { type: 'replace', text: 'I am cold.' }, 's').text).toBe('I am cold. S');
   });
 });
 
 describe('deleting', () => {
   test.each([
-    ['dağ', 'da'], ['dag\u0306', 'da'], ['a👨‍👩‍👧', 'a'], ['🇸🇪🇸🇴', '🇸🇪'], ['त्रि', 'त्र'], ['น้ำ', 'น้'], ['می\u200c', 'می'], ['물', ''],
+    ['dağ', 'da'],
+    ['dag\u0306', 'da'],
+    ['a👨‍👩‍👧', 'a'],
+    ['🇸🇪🇸🇴', '🇸🇪'],
+    ['त्रि', 'त्र'],
+    ['น้ำ', 'น้'],
+    ['می\u200c', 'می'],
+    ['물', ''],
   ])('Backspace makes %s into "%s", whatever the keyboard', (text, rest) => {
     expect(write('en', set(text), BACKSPACE).text).toBe(rest);
   });
 
   test.each([
-    ['I want tea. ', 'I want '], ["I don't", 'I '], ['tea 🙂 ', 'tea '], ['...', ''], ['我想喝水', '我想喝'],
-  ])('Delete word makes "%s" into "%s"', (text, rest) => expect(write('en', set(text), DELETE_WORD).text).toBe(rest));
+    ['I want tea. ', 'I want '],
+    ["I don't", 'I '],
+    ['tea 🙂 ', 'tea '],
+    ['...', ''],
+    ['我想喝水', '我想喝'],
+  ])('Delete word makes "%s" into "%s"', (text, rest) =>
+    expect(write('en', set(text), DELETE_WORD).text).toBe(rest),
+  );
 
   test('Delete word takes the whole word around the caret, and knows Chinese words from the vocabulary', () => {
     expect(shown(write('en', set('a wndow now'), moveTo(4), DELETE_WORD))).toBe('a | now');
@@ -128,7 +153,11 @@ describe('ten-key presses', () => {
 
   test('are taken back one by one, and come back after Clear', () => {
     expect(shown(write(options, ...presses, BACKSPACE, BACKSPACE))).toBe('[In|');
-    expect(inputOf(write(options, 'a ', ...presses, CLEAR, UNDO))).toEqual({ before: 'A ', composing: '', presses: ['ghi', 'mno', 'mno', 'def'] });
+    expect(inputOf(write(options, 'a ', ...presses, CLEAR, UNDO))).toEqual({
+      before: 'A ',
+      composing: '',
+      presses: ['ghi', 'mno', 'mno', 'def'],
+    });
   });
 
   test('do not take the place of kana that were spelled', () => {

@@ -15,7 +15,9 @@ function anyEdit(lang) {
   const small = fc.nat(12);
   const optional = fc.option(small, { nil: undefined });
   const edit = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
-  const keys = layoutFor(lang, 'standard').letters.flat().flatMap((key) => key.edit ?? []);
+  const keys = layoutFor(lang, 'standard')
+    .letters.flat()
+    .flatMap((key) => key.edit ?? []);
   return fc.oneof(
     { weight: 8, arbitrary: fc.constantFrom(...keys) },
     { weight: 4, arbitrary: fc.constantFrom(BACKSPACE, BACKSPACE, DELETE_WORD, CLEAR, COMMIT) },
