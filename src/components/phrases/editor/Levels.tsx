@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { flex, Text, useLoaded, useRaised } from '@/components/ui';
+import { minutesAndSeconds } from '@/lib/minutesAndSeconds';
 import { useWorkspace } from '@/runtime/context';
 import { MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } from '@/services/media';
 import { corner, size, space, useTheme } from '@/theme';
 import type { Waveform } from '@/types/records';
-
-const clockTime = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 function Levels({ levels, text, role }: { levels?: readonly number[]; text: string; role?: 'timer' }) {
   const { colors } = useTheme();
@@ -37,7 +36,7 @@ export function LiveLevels({ recorder }: { recorder: Recorder }) {
   const { t } = useTranslation();
   const { ms, levels } = useStore(recorder.store);
   const latest = Array.from({ length: WAVEFORM_BARS }, (_, bar) => levels.at(bar - WAVEFORM_BARS) ?? 0);
-  const time = clockTime(Math.ceil((MAX_RECORDING_MS - ms) / 1000));
+  const time = minutesAndSeconds(Math.ceil((MAX_RECORDING_MS - ms) / 1000));
   return <Levels role="timer" levels={latest} text={t('phrases.recorder.left', { time })} />;
 }
 
@@ -60,7 +59,7 @@ export function ClipLevels({ audioKey, waveform, awaited }: ClipProps) {
   const shape = waveform ?? measured;
   if (awaited) return <Levels text={t('phrases.notDownloaded')} />;
   if (!shape) return <Levels text={t('phrases.recording')} />;
-  return <Levels levels={shape.levels} text={clockTime(Math.max(1, Math.round(shape.ms / 1000)))} />;
+  return <Levels levels={shape.levels} text={minutesAndSeconds(Math.max(1, Math.round(shape.ms / 1000)))} />;
 }
 
 const styles = StyleSheet.create({
