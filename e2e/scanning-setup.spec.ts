@@ -116,6 +116,19 @@ test('a newcomer with nothing but a switch sets up scanning and starts talking',
   expect(await spokenTexts(page)).toContain('How many switches do you use?');
 });
 
+test('someone who types while talking without saving is not taken for a switch user', async ({
+  page,
+  context,
+}) => {
+  await onboard(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  for (const name of ['Talk without saving', 'Start talking now']) await button(second, name).click();
+  await messageBar(second).waitFor();
+  await second.keyboard.type('room 12');
+  await expectMessage(second, 'Room 12');
+});
+
 test('Slower, Rest and Call need no PIN, and the PIN pad and a text field can be scanned', async ({
   page,
 }) => {

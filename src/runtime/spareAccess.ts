@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { unsavedDatabase } from '@/db/database';
-import { createSelector, createSession, DEFAULT_METHOD, FIRST_SCAN, recallMethod } from '@/services/access';
+import { createSelector, createSession, DEFAULT_METHOD, firstMethod, recallMethod } from '@/services/access';
 
 import { withLanguages } from './parts/languages';
 import { withMedia } from './parts/media';
@@ -20,7 +20,7 @@ export async function createSpareAccess(shell: Shell) {
   const voice = previewVoiceOf(base);
   return {
     ...createSession(createSelector({ clock, haptics: device.haptics, t: i18n.t, method, voice }), device),
-    startBySwitch: () => method.setState({ options: FIRST_SCAN }),
+    startBySwitch: (code: string) => method.setState(firstMethod(code)),
     close: base.close,
   };
 }

@@ -14,10 +14,10 @@ interface Props {
 }
 
 function WithRuntime({ children }: Props) {
-  const { access, onboarded, space } = useRuntime();
+  const { access, onboarded } = useRuntime();
   const trial = useStore(access.trial);
   const resting = useStore(access.selector.scan, (scan) => scan.resting);
-  const isNewcomer = !useStore(onboarded) || !space.durable;
+  const isNewcomer = !useStore(onboarded);
   return (
     <AccessFrame
       session={access}

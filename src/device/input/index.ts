@@ -9,8 +9,8 @@ export function createInput(): Input {
   let wakeLocks = 0;
   return {
     onKey: listeners.add,
-    KeySource({ place }) {
-      useKeys(listeners, place);
+    KeySource(props) {
+      useKeys(listeners, props);
       return null;
     },
     keepAwake() {

@@ -16,10 +16,17 @@ export interface KeyEdge {
 /** Returns true to take the key, so that nothing else sees it. */
 export type KeyListener = (edge: KeyEdge) => boolean;
 
+export interface KeySourceProps {
+  /** Names the screen on show. */
+  place: string;
+  /** Someone depends on the keys, so not even one that nobody takes may move the focus away. */
+  keepsFocus: boolean;
+}
+
 export interface Input {
   /** The latest listener is asked first. */
   onKey(listener: KeyListener): Cancel;
-  /** Draws nothing. Keys arrive while one is mounted. `place` names the screen on show. */
-  KeySource: ComponentType<{ place: string }>;
+  /** Draws nothing. Keys arrive while one is mounted. */
+  KeySource: ComponentType<KeySourceProps>;
   keepAwake(): Cancel;
 }

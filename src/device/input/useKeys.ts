@@ -4,6 +4,7 @@ import { AppState, Keyboard, Platform, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { KeyListeners } from './keyListeners';
+import type { KeySourceProps } from './types';
 
 /** Android moves the focus on these, away from the hidden view that hears keys. */
 const MOVES_FOCUS = /^(Tab|Arrow)/;
@@ -11,15 +12,20 @@ const MOVES_FOCUS = /^(Tab|Arrow)/;
 const OPTIONS = { listenOnMount: false, listenToRelease: true, captureModifiers: true, preventReload: true };
 
 /** A hidden view hears keys only while it has the focus, and never takes it back by itself. */
-export function useKeys({ store, offer }: KeyListeners, place: string) {
+export function useKeys({ store, offer }: KeyListeners, { place, keepsFocus }: KeySourceProps) {
   const wanted = useStore(store, (listeners) => listeners.length > 0);
   const [focusLosses, noteFocusLoss] = useReducer((count: number) => count + 1, 0);
 
   const { startListening, stopListening } = useKeyEventListener(({ key, eventType, repeat }) => {
     const android = Platform.OS === 'android';
     // iOS never repeats a key. Its flag means that the last key-up was lost, so this press is new.
-    offer({ code: key, down: eventType === 'press', repeat: android && repeat === true, aimed: false });
-    if (android && MOVES_FOCUS.test(key)) noteFocusLoss();
+    const taken = offer({
+      code: key,
+      down: eventType === 'press',
+      repeat: android && repeat === true,
+      aimed: false,
+    });
+    if (android && MOVES_FOCUS.test(key) && (taken || keepsFocus)) noteFocusLoss();
   }, OPTIONS);
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import {
   createSelector,
   createSession,
   createTrials,
-  FIRST_SCAN,
+  firstMethod,
   followDraft,
   recallMethod,
   rememberMethod,
@@ -67,13 +67,13 @@ export function withAccess(base: WithPhrases) {
     return cancelAll(stops);
   }
 
-  /** Lets someone who has only a switch set up scanning with it. */
-  async function startBySwitch() {
+  /** Lets someone who has only a switch set up scanning with it. `code` is the key that it sends. */
+  async function startBySwitch(code: string) {
     const before = method.getState();
-    method.setState({ options: FIRST_SCAN });
-    const options = await askAboutSwitches(dialogs.ask, t);
+    method.setState(firstMethod(code));
+    const wanted = await askAboutSwitches({ t, dialogs, input: device.input }, code);
     method.setState(before);
-    if (options) await trials.propose({ options }, { keepStamp: true }).catch(base.reportStorageFailure);
+    if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(base.reportStorageFailure);
   }
 
   /** Resolves to whether to open something of the system's, where our switches do not reach. */

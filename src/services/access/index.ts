@@ -9,7 +9,7 @@ export * from './scanner';
 export { createSelector, SCREEN_INPUT, type Selector } from './selector';
 export { createSession, type Session } from './session';
 export { recallMethod, rememberMethod } from './spareCopy';
-export { askAboutSwitches, FIRST_SCAN, onFirstPress } from './switchStart';
+export { askAboutSwitches, firstMethod, onFirstPress } from './switchStart';
 export { takesTwoTouches } from './touchFilter';
 export { createTrials, trialLengthMs, wentBack } from './trial';
 export type * from './types';

@@ -14,16 +14,16 @@ import { SupporterCorner } from './SupporterCorner';
 interface Props {
   session: Session;
   /** What a switch does while scanning is off. */
-  onFirstPress?(): void;
+  onFirstPress?(code: string): void;
   /** Lies over every screen and dialog. */
   cover?: ReactNode;
   tools?: ReactNode;
   children: ReactNode;
 }
 
-function Keys() {
+function Keys({ scanning }: { scanning: boolean }) {
   const { KeySource } = useShell().device.input;
-  return <KeySource place={usePathname()} />;
+  return <KeySource place={usePathname()} keepsFocus={scanning} />;
 }
 
 export function AccessFrame({ session, onFirstPress, cover, tools, children }: Props) {
@@ -42,7 +42,7 @@ export function AccessFrame({ session, onFirstPress, cover, tools, children }: P
 
   return (
     <SelectorView selector={selector} style={[styles.frame, short && styles.barAtSide]}>
-      <Keys />
+      <Keys scanning={scanEnabled} />
       {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
       <View collapsable={false} style={flex.fill}>
         <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
