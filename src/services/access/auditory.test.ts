@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { createI18n } from '@/i18n';
 import { layoutFor, START_KEYS } from '@/services/typing';
 import { LANGUAGE_TAGS } from '@/types/enums';
-import { startScanning } from '@test/scanning';
+import { mountRows, startAccess, startScanning } from '@test/scanning';
 
 import { PRESETS } from './presets';
+import { EVERY_SCOPE } from './registry';
 import { cuesOf } from './scanner';
 
 async function listen(options = {}, rows?: string[][]) {
@@ -125,6 +126,63 @@ test('a press that cuts an announcement short selects nothing unheard', async ()
   await app.wait(100);
   await app.press();
   expect([app.heard(), app.chosen]).toEqual([['A long explanation', 'a'], []]);
+});
+
+/** Lays a silent scope over the screen, which its one control closes. */
+function openMicrophone({ selector }) {
+  const { registry } = selector;
+  const { chosen, controls } = mountRows(selector, [['Stop']], 'take');
+  registry.put({ kind: 'scope', id: 'take', parentId: null, silent: true, view: () => null });
+  const stop = { ...controls.Stop, onSelect: () => [chosen.push('Stop'), registry.remove('take')] };
+  registry.put(stop);
+  return { chosen, stop };
+}
+
+test.each([
+  ['one switch', PRESETS.oneSwitch],
+  ['one that acts on release', { actOnRelease: true }],
+  ['the switch that moves', PRESETS.twoSwitches],
+  ['step and wait', PRESETS.stepAndWait],
+])('with %s, nothing sounds into a recording, and one press ends it', async (_, options) => {
+  const app = await listen(options);
+  const take = openMicrophone(app);
+  app.heard();
+  app.notices.done('Saved');
+  await app.wait(59_000);
+  expect([app.heard(), app.sound.played, take.chosen]).toEqual([[], [], []]);
+  await app.press('Space', 0, 10_000);
+  expect([take.chosen, app.chosen, app.heard()[0]]).toEqual([['Stop'], [], 'Saved']);
+  expect(app.selector.scan.getState().held).toBe(false);
+});
+
+test('by touch, a recording ends at the first touch, which is not spoken', async () => {
+  const app = await startAccess({ auditoryPreview: true });
+  const take = openMicrophone(app);
+  app.selector.touches.down('finger', take.stop, { x: 1, y: 1 });
+  app.selector.touches.up('finger', { x: 1, y: 1 });
+  await app.wait(1000);
+  expect([take.chosen, app.device.sound.said]).toEqual([['Stop'], []]);
+});
+
+test('a screen that loads slowly is announced from its title on, and scanned from its start', async () => {
+  const app = await listen(PRESETS.twoSwitches, []);
+  const { registry } = app.selector;
+  registry.put({
+    kind: 'control',
+    id: 'call',
+    parentId: EVERY_SCOPE,
+    label: 'Call',
+    showScan() {},
+    onSelect() {},
+  });
+  await app.wait(0);
+  await app.press('Enter', 0, 5000);
+  app.heard();
+  mountRows(app.selector, [['Back']]);
+  registry.put({ kind: 'remark', id: 'title', parentId: '[Back]', text: 'AI Chat' });
+  registry.put({ kind: 'remark', id: 'state', parentId: 'screen', text: 'Waiting' });
+  await app.wait(5000);
+  expect(app.heard()).toEqual(['AI Chat', 'Waiting', 'Back']);
 });
 
 test.each(LANGUAGE_TAGS)('every row of the %s scanning keyboard names all its keys', (lang) => {

@@ -14,12 +14,18 @@ function byPlace(a: Control | Group | Scope, b: Control | Group | Scope) {
   return viewA.compareDocumentPosition(viewB) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
 }
 
+const isStop = (entry: Entry): entry is Control | Group =>
+  entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled);
+
 /** What can be reached right now. */
 export interface Reach {
   tree: ScanNode;
   /** By the id of their node. */
   entries: ReadonlyMap<string, Control | Group>;
+  /** In the order in which they appeared, which puts a title first. */
   remarks: ReadonlyMap<string, Cue>;
+  /** Whether the topmost scope is a silent one. */
+  silent: boolean;
 }
 
 /** Every mounted control, group and scope. Nothing is worked out until somebody asks. */
@@ -38,7 +44,6 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
       else children.set(entry.parentId, [entry]);
     }
     const entries = new Map<string, Control | Group>();
-    const remarks = new Map<string, Cue>();
 
     function nodeOf(entry: Control | Group): ScanNode {
       // A list reuses its views, so a control that takes another label has become another target.
@@ -50,18 +55,24 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
     }
 
     function nodesIn(parentId: string): ScanNode[] {
-      const stops: (Control | Group)[] = [];
-      for (const entry of children.get(parentId) ?? []) {
-        if (entry.kind === 'remark') remarks.set(`${entry.id} ${entry.text}`, entry);
-        else if (entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled)) stops.push(entry);
-      }
-      return stops.sort(byPlace).map(nodeOf);
+      return (children.get(parentId) ?? []).filter(isStop).sort(byPlace).map(nodeOf);
     }
 
     const top = scopes().at(-1);
+    const own = top ? nodesIn(top.id) : [];
+    // A screen that is still loading is not yet itself, so it is scanned from its start once it is there.
+    const tree = {
+      id: top && own.length > 0 ? top.id : EVERY_SCOPE,
+      children: [...own, ...nodesIn(EVERY_SCOPE)],
+    };
+
+    const remarks = new Map<string, Cue>();
     if (top?.cue) remarks.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
-    const nodes = [...(top ? nodesIn(top.id) : []), ...nodesIn(EVERY_SCOPE)];
-    return { tree: { id: top?.id ?? EVERY_SCOPE, children: nodes }, entries, remarks };
+    for (const entry of all.values()) {
+      if (entry.kind === 'remark' && (entry.parentId === top?.id || entries.has(entry.parentId ?? '')))
+        remarks.set(`${entry.id} ${entry.text}`, entry);
+    }
+    return { tree, entries, remarks, silent: top?.silent ?? false };
   }
 
   function changed() {

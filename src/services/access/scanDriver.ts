@@ -12,10 +12,12 @@ import {
   cuesOf,
   scan,
   SCAN_OFF,
+  targetsOf,
   type Command,
   type Cue,
   type ScanEffect,
   type ScanEvent,
+  type ScanNode,
 } from './scanner';
 import type { Control } from './types';
 
@@ -38,6 +40,11 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
   const highlight = createHighlight(reach);
   let cancelTimer: Cancel | undefined;
 
+  function activate({ id }: ScanNode) {
+    const entry = reach().entries.get(id);
+    if (entry?.kind === 'control') choose(entry);
+  }
+
   function perform(effects: readonly ScanEffect[], now: number) {
     let tone: Promise<void> | undefined;
     for (const effect of effects) {
@@ -52,8 +59,7 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
       } else {
         // The timer is set first, so that a control which throws cannot stop the scan.
         cancelTimer = clock.after(DRAWN_AFTER_MS, () => send({ type: 'drawn', ticket: effect.ticket }));
-        const entry = reach().entries.get(effect.target.id);
-        if (entry?.kind === 'control') choose(entry);
+        activate(effect.target);
       }
     }
   }
@@ -75,6 +81,10 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
 
   /** A command from the user, who waits neither for the screen nor for an announcement. */
   function command(type: Command) {
+    if (reach().silent) {
+      send({ type: 'release' });
+      return activate(targetsOf(reach().tree)[0]);
+    }
     const { phase, ticket } = store.getState();
     if (phase === 'recovering') send({ type: 'drawn', ticket });
     preview.interrupt();

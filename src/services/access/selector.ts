@@ -5,6 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { KeyEdge } from '@/device/input/types';
 import type { Haptics } from '@/device/system/types';
 import type { Cancel, Clock } from '@/lib/clock';
+import type { AccessOptions } from '@/types/records';
 
 import { bindingOf, switchOf } from './bindings';
 import { createInputFilter, type PressReport } from './inputFilter';
@@ -28,9 +29,20 @@ export const SCREEN_INPUT = 'screen';
 /** What the user can adjust in mid-scan without losing their place. */
 const PACE = { intervalMs: 0, dwellMs: 0, previewRate: 0, previewVolume: 0 };
 
+/** In a silent scope there is no cue or tone, and nothing happens by the clock. */
+const STILL = {
+  auditoryPreview: false,
+  advanceSource: 'switch',
+  selectSource: 'switch',
+  pauseAfterSelect: false,
+} as const;
+
 /** Everything between a person's touches and switches and the controls on screen. */
 export function createSelector({ clock, haptics, t, method, voice }: Dependencies) {
   const options = () => method.getState().options;
+  const isSurveyed = () => options().scanEnabled || options().auditoryPreview;
+  const optionsInScope = (): AccessOptions =>
+    isSurveyed() && registry.reach().silent ? { ...options(), ...STILL } : options();
   const lastPress = createStore<PressReport | null>(() => null);
   const choices = createStore(() => 0);
   let running = false;
@@ -38,8 +50,10 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   let remarked: ReadonlyMap<string, Cue> = new Map();
   /** The last choice, while it is a radio, checkbox or switch whose new state has not been said. */
   let toggled: Control | null = null;
+  /** Announcements that wait for a silent scope to close. */
+  const unsaid: Cue[] = [];
 
-  function cueOf({ cue, label, cueLang, checked }: Control): Cue {
+  function cueOf({ cue, label, cueLang, selected, checked = selected }: Control): Cue {
     const name = cue ?? label;
     // The state is in the interface's language, which another language's voice could not say.
     return { text: checked && !cueLang ? t('access.cues.chosen', { name }) : name, lang: cueLang };
@@ -53,7 +67,10 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   }
 
   function announce(...cues: Cue[]) {
-    if (running && options().auditoryPreview) preview.announce(cues);
+    if (!running || !options().auditoryPreview) return;
+    unsaid.push(...cues);
+    if (registry.reach().silent) preview.interrupt();
+    else preview.announce(unsaid.splice(0));
   }
 
   function confirmToggle({ id, checked }: Control) {
@@ -75,13 +92,21 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
 
   // One survey follows a whole render, and plain touch needs none.
   const registry = createRegistry(cueOf, () => {
-    if (surveyDue || !(options().scanEnabled || options().auditoryPreview)) return;
+    if (surveyDue || !isSurveyed()) return;
     surveyDue = true;
     void Promise.resolve().then(survey);
   });
   const preview = createPreview(voice, options, () => driver.send({ type: 'soundChanged' }));
   const backCue = () => ({ text: t('access.cues.leaveGroup') });
-  const driver = createScanDriver({ clock, options, reach: registry.reach, voice, preview, backCue, choose });
+  const driver = createScanDriver({
+    clock,
+    options: optionsInScope,
+    reach: registry.reach,
+    voice,
+    preview,
+    backCue,
+    choose,
+  });
   const input = createInputFilter({
     clock,
     options,
@@ -90,13 +115,13 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   });
   const touches = createTouchFilter({
     clock,
-    options,
+    options: optionsInScope,
     choose,
     isFiltered: registry.isFiltered,
     controlAt: registry.controlAt,
     refuse: haptics.refused,
     preview(control) {
-      if (!options().auditoryPreview) return;
+      if (!optionsInScope().auditoryPreview) return;
       preview.interrupt();
       announce(cueOf(control));
     },

@@ -56,6 +56,7 @@ export interface Control extends Registered {
   kind: 'control';
   label: string;
   checked?: boolean;
+  selected?: boolean;
   disabled?: boolean;
   stays?: boolean;
   /** A hold that this control needs, in place of the user's own touch filters. */
@@ -77,6 +78,8 @@ export interface Scope extends Registered {
   kind: 'scope';
   /** Touches are taken as they come. A scope that does not say follows the one beneath it. */
   unfiltered?: boolean;
+  /** A microphone is open: nothing sounds, and any press chooses the scope's one control. */
+  silent?: boolean;
 }
 
 /** Text that a sighted user would notice: a title, an error, an empty state. */

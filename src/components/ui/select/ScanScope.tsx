@@ -14,14 +14,19 @@ interface Props {
   unfiltered?: boolean;
   /** Said by auditory preview when the scope comes to the top. */
   cue?: string;
+  /** For an open microphone. Nothing sounds or moves, and any press chooses the one control inside. */
+  silent?: boolean;
   children: ReactNode;
 }
 
 /** A screen or a dialog. Only the topmost active scope is scanned. */
-export function ScanScope({ active = true, unfiltered, cue, children }: Props) {
+export function ScanScope({ active = true, unfiltered, cue, silent, children }: Props) {
   const isActive = use(ActiveContext) && active;
   const { ref, stop } = useStop();
-  const scope = useMemo((): Scope => ({ ...stop, kind: 'scope', unfiltered, cue }), [stop, unfiltered, cue]);
+  const scope = useMemo(
+    (): Scope => ({ ...stop, kind: 'scope', unfiltered, cue, silent }),
+    [stop, unfiltered, cue, silent],
+  );
   useEntry(useSelector(), isActive ? scope : null);
   return (
     <ActiveContext value={isActive}>
