@@ -4,7 +4,7 @@ import { registerAccount, signIn } from './support/account';
 import { expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { shortcut, turnOnShortcuts } from './support/shortcuts';
-import { pass, startScanning, stopTime } from './support/switch';
+import { pass, startListening, startScanning, stopTime } from './support/switch';
 import { button, expect, test } from './support/test';
 import { spoken, spokenTexts } from './support/voices';
 
@@ -119,4 +119,19 @@ test('with one switch, a suggestion is asked for and spoken', async ({ page }) =
   await user.pick('AI Chat');
   await user.pick('Speak: Stand-in suggestion 2: Tea');
   await expect.poll(() => spokenTexts(page)).toEqual(['Stand-in suggestion 2: Tea']);
+});
+
+test('by the cues alone, a failure is heard, tried again, and its answer spoken', async ({ page }) => {
+  test.slow();
+  await startSignedIn(page, 'aiChat');
+  await page.keyboard.type('tea');
+  const { find, hear } = await startListening(page);
+  await page.route('**/assist', (route) => route.abort(), { times: 1 });
+  await find('AI Chat');
+  await hear('Assistant unavailable');
+  await find('Try again');
+  await hear('Choose one for your message');
+  await find('Speak', 'Stand-in suggestion 2: Tea');
+  const aloud = (await spoken(page)).filter(({ volume }) => volume === 1);
+  expect(aloud).toMatchObject([{ text: 'Stand-in suggestion 2: Tea' }]);
 });

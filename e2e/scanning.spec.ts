@@ -8,6 +8,7 @@ import {
   lit,
   litNames,
   passUntil,
+  startListening,
   startScanning,
   type Chooser,
   type Mover,
@@ -77,30 +78,9 @@ test('someone with two switches and no sight holds the same conversation by the 
   test.slow();
   await furnish(page);
   const sounds = await listenForSounds(page);
-  const user = await startScanning(page, { moves: 'Switch' });
-  await openSettings(page, 'Access');
-  await page.getByRole('switch', { name: 'Auditory preview' }).click();
-  await button(page, 'Use these settings').click();
-
-  /** Steps until a cue names the thing, or the group that the user knows it to be in. */
-  async function find(name: string, group?: string) {
-    let heardSoFar = 0;
-    for (let turn = 0; turn < 40; turn++) {
-      await user.wait(1500);
-      const said = await spokenTexts(page);
-      // After a selection, only what follows its confirmation is a cue.
-      const names = said.slice(turn === 0 ? -1 : heardSoFar).flatMap((piece) => piece.split(', '));
-      heardSoFar = said.length;
-      await (names.includes(name) || names[0] === group ? user.select() : user.move());
-      if (names.join() === name) return user.wait(1500);
-    }
-    throw new Error(`No cue led to ${name}: ${(await spokenTexts(page)).slice(-20).join(' | ')}`);
-  }
+  const { find, ...user } = await startListening(page);
   const aloud = async () => (await spoken(page)).filter(({ volume }) => volume === 1).map(({ text }) => text);
 
-  await button(page, 'Keep').waitFor();
-  for (const name of ['Keep', 'Back']) await find(name);
-  await find('Keyboard', 'Screens');
   const beforeTyping = (await spokenTexts(page)).length;
   for (const name of ['h', 'a', 'Backspace', 'i']) await find(name);
   expect(await spokenTexts(page)).toEqual(expect.arrayContaining(['Keep these settings?', 'Deleted']));

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { button, expect, openSettings } from './test';
+import { spokenTexts } from './voices';
 
 export type Mover = 'Timer' | 'Screen tap' | 'Switch' | 'Swipe';
 export type Chooser = 'Screen tap' | 'Switch' | 'Swipe' | 'Waiting (dwell)';
@@ -129,4 +130,39 @@ export async function startScanning(page: Page, sources: Sources = {}, adjust?: 
   }
   await user.pick(page.getByRole('tab', { name: 'Keyboard' }));
   return user;
+}
+
+/** As `startScanning`, for someone with two switches who goes by the spoken cues alone. */
+export async function startListening(page: Page) {
+  const user = await startScanning(page, { moves: 'Switch' });
+
+  /** Steps until a cue names the thing, or the group that the user knows it to be in. */
+  async function find(name: string, group?: string) {
+    let heardSoFar = 0;
+    for (let turn = 0; turn < 40; turn++) {
+      await user.wait(1500);
+      const said = await spokenTexts(page);
+      // After a selection, only what follows its confirmation is a cue.
+      const names = said.slice(turn === 0 ? -1 : heardSoFar).flatMap((piece) => piece.split(', '));
+      heardSoFar = said.length;
+      await (names.includes(name) || (group && names[0] === group) ? user.select() : user.move());
+      if (names.join() === name) return user.wait(1500);
+    }
+    throw new Error(`No cue led to ${name}: ${(await spokenTexts(page)).slice(-20).join(' | ')}`);
+  }
+
+  /** Waits until something has been said. */
+  const hear = (text: string) =>
+    expect
+      .poll(() => user.wait(100).then(() => spokenTexts(page)))
+      .toContainEqual(expect.stringContaining(text));
+
+  await openSettings(page, 'Access');
+  await page.getByRole('switch', { name: 'Auditory preview' }).click();
+  await button(page, 'Use these settings').click();
+  await button(page, 'Keep').waitFor();
+  for (const name of ['Keep', 'Back']) await find(name);
+  await hear('Settings');
+  await find('Keyboard', 'Screens');
+  return { ...user, find, hear };
 }

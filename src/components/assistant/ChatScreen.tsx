@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { goBack, Heading, Screen } from '@/components/ui';
+import { goBack, Heading, Screen, useSpoken } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 import { MessageSlip } from './MessageSlip';
@@ -16,6 +16,7 @@ export function ChatScreen() {
     text: message.text,
     ask: (signal) => shortcuts.suggest(message, signal),
   });
+  useSpoken(answer && t('shortcuts.assistant.choose'));
 
   function choose(text: string) {
     talk.writer.edit({ type: 'replace', text });

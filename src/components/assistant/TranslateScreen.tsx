@@ -18,12 +18,13 @@ import { Unanswered } from './Unanswered';
 import { useAnswer, useOpeningMessage } from './useAnswer';
 
 function Translation({ text, lang }: Passage) {
-  useSpoken(text, lang);
+  const { ownName } = LANGUAGES[lang];
+  useSpoken(`${ownName}\n${text}`, lang);
   // As large as the message, but slower to grow, so that long words stay whole.
   const size = Math.max(TEXT_PRESETS.message.size, fontSizeOf('tile', useTheme().fontScale));
   return (
     <Card taped style={styles.translation}>
-      <Heading lang={lang}>{LANGUAGES[lang].ownName}</Heading>
+      <Heading lang={lang}>{ownName}</Heading>
       <PassageText text={text} lang={lang} preset="message" size={size} />
     </Card>
   );

@@ -89,9 +89,9 @@ function Blocked({ obstacle, example }: { obstacle: Obstacle; example?: string }
 }
 
 /** Says why there is no answer to show, and what to do next. `example` is for an empty message. */
-export function Unanswered({ obstacle, failure, retry, example }: Progress & { example?: string }) {
+export function Unanswered({ obstacle, failure, failures, retry, example }: Progress & { example?: string }) {
   if (obstacle) return <Blocked obstacle={obstacle} example={example} />;
-  return failure ? <Failed failure={failure} retry={retry} /> : <Waiting />;
+  return failure ? <Failed key={failures} failure={failure} retry={retry} /> : <Waiting />;
 }
 
 const styles = StyleSheet.create({

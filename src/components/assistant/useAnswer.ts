@@ -11,6 +11,8 @@ import type { Passage } from '@/services/speech/types';
 export interface Progress {
   obstacle: Obstacle | null;
   failure: ApiFailure | null;
+  /** Tells one failure from the next, however quickly it follows. */
+  failures: number;
   retry(): void;
 }
 
@@ -34,7 +36,7 @@ export function useAnswer<Answer>({ text, variant, ask }: Question<Answer>): Pro
   const obstacle = ask ? obstacleTo(text, signedIn) : 'oneLanguage';
   // A client of the screen's own, so that no message outlives it in a cache.
   const [client] = useState(() => new QueryClient());
-  const { data, error, isFetching, refetch } = useQuery(
+  const { data, error, errorUpdateCount, isFetching, refetch } = useQuery(
     {
       queryKey: [text, variant],
       queryFn: ({ signal }) => ask?.(signal),
@@ -50,6 +52,7 @@ export function useAnswer<Answer>({ text, variant, ask }: Question<Answer>): Pro
     answer: data,
     obstacle,
     failure: error && !isFetching ? failureOf(error) : null,
+    failures: errorUpdateCount,
     retry: () => void refetch(),
   };
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { WithTools } from '@/components/shortcuts/WithTools';
-import { Button, Column, goBack, Row, Screen, Swatch, useAttempt } from '@/components/ui';
+import { Button, Column, goBack, Row, Screen, Swatch, useAttempt, useSpoken } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { afterClear, afterUndo, saveDrawing, withStroke, type Sketch } from '@/services/shortcuts';
 import { size } from '@/theme';
@@ -18,12 +18,13 @@ type Ink = keyof typeof INKS;
 /** With `noteId`, Save attaches the drawing to that note. Otherwise it becomes a note of its own. */
 export function DrawScreen({ noteId }: { noteId?: string }) {
   const { t } = useTranslation();
-  const { device, library, media, shortcuts } = useRuntime();
+  const { device, library, media, notices, shortcuts } = useRuntime();
   const { attempt, busy } = useAttempt();
   const { sheet, cleared } = useStore(shortcuts.sketch);
   const [ink, setInk] = useState<Ink>('black');
   const canvas = useRef<CanvasHandle>(null);
   const blank = sheet === null;
+  useSpoken(blank ? t('access.cues.empty') : t('shortcuts.draw.drawing'));
 
   const change = (edit: (sketch: Sketch) => Sketch) =>
     void shortcuts.sketch.set(edit(shortcuts.sketch.getState()));
@@ -31,6 +32,7 @@ export function DrawScreen({ noteId }: { noteId?: string }) {
 
   async function save() {
     const id = await saveDrawing({ library, media, uuid: device.crypto.uuid }, await toPng(), noteId);
+    notices.done(t('common.saved'));
     change(afterClear);
     const note = { pathname: '/notes/[id]', params: { id } } as const;
     if (id === noteId) goBack(note);

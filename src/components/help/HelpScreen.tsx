@@ -46,12 +46,14 @@ function Training() {
   const { t } = useTranslation();
   const { current } = useBookings();
   const begun = current && (current.topic !== '' || current.preferredDate !== null);
+  const status = begun ? t(`help.statuses.${current.status}`) : undefined;
   return (
     <RowCard>
       <ListRow
         icon={current?.status === 'failed' ? 'warning' : 'calendar'}
         title={t('help.booking.title')}
-        detail={begun ? t(`help.statuses.${current.status}`) : t('help.booking.about')}
+        setting={status}
+        detail={status ?? t('help.booking.about')}
         onSelect={() => router.push('/help/training')}
       />
     </RowCard>

@@ -70,7 +70,13 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
       />
       {listening && turned ? secondSide : firstSide}
       {listening && (
-        <Button {...tool} stays icon="more" label={t('common.more')} onSelect={() => setTurned(!turned)} />
+        <Button
+          {...tool}
+          stays
+          icon="more"
+          label={t('common.moreOptions')}
+          onSelect={() => setTurned(!turned)}
+        />
       )}
     </ScanGroup>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useFailureText } from '@/components/account/useFailureText';
-import { Button, Callout, Field, Screen, TextField } from '@/components/ui';
+import { Button, Callout, Field, Screen, TextField, useSpoken } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { failureOf } from '@/services/api';
 import { MAX_TRAINING_TOPIC } from '@/types/api';
@@ -21,6 +21,7 @@ export function BookingForm({ booking }: { booking: Booking }) {
   const failureText = useFailureText();
   const [tried, setTried] = useState(false);
   const failed = booking.status === 'failed';
+  useSpoken(sending ? t('shortcuts.assistant.waiting') : null);
 
   const { problems } = check(booking);
   const errors = {

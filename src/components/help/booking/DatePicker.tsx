@@ -88,61 +88,64 @@ export function DatePicker({ label, value, onChange }: Props) {
 
   const turn = { shape: 'icon', stays: true } as const;
   return (
-    <Card taped style={styles.calendar}>
-      <Row cue={names.month(month)} style={styles.header}>
-        <Button
-          {...turn}
-          icon="previous"
-          label={t('help.booking.previousMonth')}
-          disabled={ahead === 0}
-          onSelect={() => setAhead(ahead - 1)}
-        />
-        <Text preset="heading" face="hand" align="center" aria-live="polite" style={flex.fill}>
-          {names.month(month)}
-        </Text>
-        <Button
-          {...turn}
-          icon="next"
-          label={t('help.booking.nextMonth')}
-          onSelect={() => setAhead(ahead + 1)}
-        />
-      </Row>
-      {inWeeks && (
-        <View aria-hidden style={styles.week}>
-          {/* The second week of a month is always whole. */}
-          {rows[1].map((date, column) => (
-            <FitText key={column} preset="small" tone="softInk" style={[flex.fill, { height: lineHeight }]}>
-              {date ? names.weekday(date) : ''}
-            </FitText>
+    <ScanGroup cue={value ? `${label}, ${names.day(new Date(timeOn(value)))}` : label} style={styles.whole}>
+      <Card taped style={styles.calendar}>
+        <Row cue={names.month(month)} style={styles.header}>
+          <Button
+            {...turn}
+            icon="previous"
+            label={t('help.booking.previousMonth')}
+            disabled={ahead === 0}
+            onSelect={() => setAhead(ahead - 1)}
+          />
+          <Text preset="heading" face="hand" align="center" aria-live="polite" style={flex.fill}>
+            {names.month(month)}
+          </Text>
+          <Button
+            {...turn}
+            icon="next"
+            label={t('help.booking.nextMonth')}
+            onSelect={() => setAhead(ahead + 1)}
+          />
+        </Row>
+        {inWeeks && (
+          <View aria-hidden style={styles.week}>
+            {/* The second week of a month is always whole. */}
+            {rows[1].map((date, column) => (
+              <FitText key={column} preset="small" tone="softInk" style={[flex.fill, { height: lineHeight }]}>
+                {date ? names.weekday(date) : ''}
+              </FitText>
+            ))}
+          </View>
+        )}
+        <View role="radiogroup" aria-label={label} onLayout={onLayout}>
+          {rows.map((row, place) => (
+            <ScanGroup key={`${ahead}.${place}`} cue={cueOf(row)} style={styles.week}>
+              {row.map((date, column) => (
+                <View key={column} style={flex.fill}>
+                  {date && (
+                    <Day
+                      label={names.day(date)}
+                      number={date.getDate()}
+                      weekday={inWeeks ? undefined : names.weekday(date)}
+                      today={dayOf(date) === today}
+                      checked={dayOf(date) === value}
+                      disabled={dayOf(date) < today}
+                      onSelect={() => onChange(dayOf(date))}
+                    />
+                  )}
+                </View>
+              ))}
+            </ScanGroup>
           ))}
         </View>
-      )}
-      <View role="radiogroup" aria-label={label} onLayout={onLayout}>
-        {rows.map((row, place) => (
-          <ScanGroup key={`${ahead}.${place}`} cue={cueOf(row)} style={styles.week}>
-            {row.map((date, column) => (
-              <View key={column} style={flex.fill}>
-                {date && (
-                  <Day
-                    label={names.day(date)}
-                    number={date.getDate()}
-                    weekday={inWeeks ? undefined : names.weekday(date)}
-                    today={dayOf(date) === today}
-                    checked={dayOf(date) === value}
-                    disabled={dayOf(date) < today}
-                    onSelect={() => onChange(dayOf(date))}
-                  />
-                )}
-              </View>
-            ))}
-          </ScanGroup>
-        ))}
-      </View>
-    </Card>
+      </Card>
+    </ScanGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  whole: { borderRadius: corner.card },
   // So little at the sides that a week of whole targets fits a phone 375 points wide.
   calendar: { gap: space.xs, paddingHorizontal: space.xs / 2, paddingTop: space.md, paddingBottom: space.xs },
   header: { alignItems: 'center', marginHorizontal: space.sm, borderRadius: corner.control },

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Heading, Icon, PagedRows, rowStyles, RowWording, useFormat } from '@/components/ui';
+import { Column, Heading, ListRow, PagedRows, ScanGroup, useFormat } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { timeOn } from '@/services/help';
 
@@ -11,23 +10,32 @@ const PAGE_SIZE = 3;
 export function SentRequests() {
   const { t } = useTranslation();
   const { date } = useFormat();
-  const sent = useStore(useRuntime().help.bookings.store, (state) => state.sent);
+  const { dialogs, help } = useRuntime();
+  const sent = useStore(help.bookings.store, (state) => state.sent);
   if (sent.length === 0) return null;
   return (
-    <>
-      <Heading>{t('help.booking.earlier')}</Heading>
-      <PagedRows
-        items={sent}
-        pageSize={PAGE_SIZE}
-        renderItem={({ id, preferredDate, topic }) => (
-          <View key={id} style={rowStyles.row}>
-            <Icon name="calendar" />
-            <View style={flex.fill}>
-              <RowWording title={preferredDate ? date(timeOn(preferredDate)) : ''} detail={topic} />
-            </View>
-          </View>
-        )}
-      />
-    </>
+    <ScanGroup cue={t('help.booking.earlier')} order={1}>
+      <Column>
+        <Heading>{t('help.booking.earlier')}</Heading>
+        <PagedRows
+          items={sent}
+          pageSize={PAGE_SIZE}
+          renderItem={({ id, preferredDate, topic, contact }) => {
+            const title = preferredDate ? date(timeOn(preferredDate)) : '';
+            const body = `${topic}\n\n${t('help.booking.reply', { email: contact })}`;
+            return (
+              <ListRow
+                key={id}
+                icon="calendar"
+                title={title}
+                detail={topic}
+                label={`${t('help.statuses.sent')}: ${title}, ${topic}`}
+                onSelect={() => dialogs.ask({ title, body })}
+              />
+            );
+          }}
+        />
+      </Column>
+    </ScanGroup>
   );
 }
