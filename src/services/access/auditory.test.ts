@@ -185,6 +185,30 @@ test('a screen that loads slowly is announced from its title on, and scanned fro
   expect(app.heard()).toEqual(['AI Chat', 'Waiting', 'Back']);
 });
 
+test('a countdown is said once, so that the scan can go on beside it', async () => {
+  const app = await listen({ scanPattern: 'linear' });
+  for (let left = 59; left > 45; left--) {
+    app.selector.registry.put({ kind: 'remark', id: 'wait', parentId: 'screen', text: `Wait 0:${left}` });
+    await app.wait(1000);
+  }
+  expect(app.heard().slice(1, 5)).toEqual(['Wait 0:59', 'a', 'b', 'c']);
+});
+
+test('what has left the screen is not read to the end, though a notice behind it is', async () => {
+  const app = await listen(PRESETS.twoSwitches);
+  const { registry } = app.selector;
+  const texts = ['Working on it', 'Keep it open'];
+  app.heard();
+  for (const text of texts) registry.put({ kind: 'remark', id: text, parentId: 'screen', text });
+  await app.wait(10);
+  app.notices.done('Saved');
+  texts.forEach(registry.remove);
+  await app.wait(10);
+  expect(app.heard()).toEqual(['Working on it', 'Saved']);
+  await app.wait(5000);
+  expect(app.heard()).toEqual(['a, b, c']);
+});
+
 test.each(LANGUAGE_TAGS)('every row of the %s scanning keyboard names all its keys', (lang) => {
   const { t } = createI18n();
   for (const keys of layoutFor(lang, 'frequency')[START_KEYS.layer]!) {

@@ -33,6 +33,8 @@ export function createPreview(voice: PreviewVoice, options: () => AccessOptions,
   let turn = 0;
   let talking = false;
   let announcements: Cue[] = [];
+  /** How many of them have been begun. */
+  let read = 0;
 
   /** Speaks pieces until they run out or something else takes the voice. */
   async function speak(next: () => Cue | undefined, after?: Promise<void>): Promise<boolean> {
@@ -45,7 +47,7 @@ export function createPreview(voice: PreviewVoice, options: () => AccessOptions,
   }
 
   async function readAnnouncements() {
-    let read = 0;
+    read = 0;
     if (!(await speak(() => announcements[read++]))) return;
     announcements = [];
     onSoundChange();
@@ -75,6 +77,13 @@ export function createPreview(voice: PreviewVoice, options: () => AccessOptions,
       if (!wasQuiet || pieces.length === 0) return;
       void readAnnouncements();
       onSoundChange();
+    },
+    /** Takes back what is no longer on the screen, even in mid-sentence. */
+    withdraw(gone: readonly Cue[]) {
+      const isGone = (cue?: Cue) => gone.some(({ text }) => text === cue?.text);
+      const begun = sound() === 'announcement' ? read : 0;
+      if (isGone(announcements[begun - 1])) voice.stopCue();
+      announcements = announcements.filter((cue, place) => place < begun || !isGone(cue));
     },
     /** Cuts an announcement short, and drops those behind it. */
     interrupt() {

@@ -1,6 +1,6 @@
 import { distanceTo } from './geometry';
 import type { Cue, ScanNode } from './scanner';
-import type { Control, Entry, Group, Point, Scope } from './types';
+import type { Control, Entry, Group, Point, Remark, Scope } from './types';
 
 /** The parent of groups that are scanned after the topmost scope, whichever that is. */
 export const EVERY_SCOPE = 'everyScope';
@@ -16,6 +16,9 @@ function byPlace(a: Control | Group | Scope, b: Control | Group | Scope) {
 
 const isStop = (entry: Entry): entry is Control | Group =>
   entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled);
+
+/** A number that ticks is not news. Said afresh each second, a countdown would hold the scan still. */
+const keyOf = ({ id, text }: Remark) => `${id} ${text.replace(/\p{N}/gu, '')}`;
 
 /** What can be reached right now. */
 export interface Reach {
@@ -70,7 +73,7 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
     if (top?.cue) remarks.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
     for (const entry of all.values()) {
       if (entry.kind === 'remark' && (entry.parentId === top?.id || entries.has(entry.parentId ?? '')))
-        remarks.set(`${entry.id} ${entry.text}`, entry);
+        remarks.set(keyOf(entry), entry);
     }
     return { tree, entries, remarks, silent: top?.silent ?? false };
   }

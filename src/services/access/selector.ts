@@ -10,7 +10,7 @@ import type { AccessOptions } from '@/types/records';
 import { bindingOf, switchOf } from './bindings';
 import { createInputFilter, type PressReport } from './inputFilter';
 import { createPreview, type PreviewVoice } from './preview';
-import { createRegistry } from './registry';
+import { createRegistry, type Reach } from './registry';
 import { createScanDriver } from './scanDriver';
 import type { Cue, ScanState } from './scanner';
 import { createTouchFilter } from './touchFilter';
@@ -36,6 +36,9 @@ const STILL = {
   selectSource: 'switch',
   pauseAfterSelect: false,
 } as const;
+
+const onlyIn = (these: Reach['remarks'], those: Reach['remarks']) =>
+  [...these].filter(([key]) => !those.has(key)).map(([, cue]) => cue);
 
 /** Everything between a person's touches and switches and the controls on screen. */
 export function createSelector({ clock, haptics, t, method, voice }: Dependencies) {
@@ -84,9 +87,9 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     surveyDue = false;
     if (toggled) confirmToggle(toggled);
     const { remarks } = registry.reach();
-    const fresh = [...remarks].filter(([key]) => !remarked.has(key));
+    preview.withdraw(onlyIn(remarked, remarks));
+    announce(...onlyIn(remarks, remarked));
     remarked = remarks;
-    announce(...fresh.map(([, cue]) => cue));
     driver.send({ type: 'treeChanged' });
   }
 

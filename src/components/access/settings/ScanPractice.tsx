@@ -92,6 +92,7 @@ export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }
         <Button
           icon="play"
           label={t('access.practice.start')}
+          cue={`${t('access.practice.title')}. ${t('access.practice.hint')}`}
           disabled={draft.problem !== null}
           onSelect={start}
         />

@@ -8,7 +8,7 @@ import { useEntry } from './useEntry';
 
 /**
  * Has auditory preview say text that is not a control, such as a title or an error: when its screen
- * comes to the top, and whenever it appears or changes there.
+ * comes to the top, and whenever it appears there or changes in more than its numbers.
  */
 export function useSpoken(text: string | null | undefined, lang?: LanguageTag) {
   const id = useId();
