@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { readWav } from '../src/lib/samples';
+import { readWav, type Wav } from '../src/lib/samples';
 import { onboard } from './support/onboarding';
 import { addCategory, field, finishAdding, openCategory, record, startAdding } from './support/phrases';
 import { button, expect, test } from './support/test';
-import { spokenTexts } from './support/voices';
+import { installVoices, spokenTexts } from './support/voices';
 
 /** The files in the browser's own storage, each replaced with rubbish if `damage` is set. */
 async function storedFiles(page: Page, damage = false) {
@@ -19,6 +19,23 @@ async function storedFiles(page: Page, damage = false) {
     return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer()).join()));
   }, damage);
   return files.map((numbers) => Buffer.from(numbers.split(',').map(Number)));
+}
+
+const hasBeep = (wav: Wav) =>
+  Array.from(wav, (_, index) => wav.sampleAt(index)).some((sample) => sample > 0.05);
+
+/** Counts from the page's next load. */
+async function countClipsEnded(page: Page) {
+  let playedToTheEnd = 0;
+  await page.exposeFunction('clipEnded', () => playedToTheEnd++);
+  await page.addInitScript(`{
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.addEventListener('ended', () => clipEnded(), { once: true });
+      return play.call(this);
+    };
+  }`);
+  return () => playedToTheEnd;
 }
 
 test.beforeEach(async ({ page }) => {
@@ -48,22 +65,14 @@ test('acceptance check 4: a tile plays its recording, after a reload and five ti
   const [clip] = await storedFiles(page);
   const wav = readWav(clip)!;
   expect(clip.length).toBe(44 + 2 * wav.length);
-  expect(Array.from(wav, (_, index) => wav.sampleAt(index)).some((sample) => sample > 0.05)).toBe(true);
+  expect(hasBeep(wav)).toBe(true);
 
-  let playedToTheEnd = 0;
-  await page.exposeFunction('clipEnded', () => playedToTheEnd++);
-  await page.addInitScript(`{
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      this.addEventListener('ended', () => clipEnded(), { once: true });
-      return play.call(this);
-    };
-  }`);
+  const playedToTheEnd = await countClipsEnded(page);
   await page.reload();
   const tile = button(page, 'A cup of tea');
   for (const times of [1, 2, 3, 4, 5]) {
     await tile.click();
-    await expect.poll(() => playedToTheEnd).toBe(times);
+    await expect.poll(playedToTheEnd).toBe(times);
     await expect(tile).toHaveAttribute('aria-pressed', 'false');
   }
   expect(await spokenTexts(page)).toEqual([]);
@@ -72,6 +81,51 @@ test('acceptance check 4: a tile plays its recording, after a reload and five ti
   await page.reload();
   await tile.click();
   await expect.poll(() => spokenTexts(page)).toEqual(['A cup of tea']);
+});
+
+/** How many pieces of takes the browser holds. */
+const storedPieces = (page: Page) =>
+  page.evaluate(async () => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'sayleaf-takes')) return 0;
+    return done(
+      (await done(indexedDB.open('sayleaf-takes'))).transaction('pieces').objectStore('pieces').count(),
+    );
+  });
+
+test('a tab that is killed in mid-take loses neither the take nor the text', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await button(page, 'Record').click();
+  await expect.poll(() => storedPieces(page), { timeout: 50_000 }).toBeGreaterThanOrEqual(8);
+  const crashed = page.waitForEvent('crash');
+  // Ends the page's process, so no unload handler runs.
+  await page.goto('chrome://kill').catch(() => undefined);
+  await crashed;
+  await page.close();
+
+  const next = await context.newPage();
+  await installVoices(next);
+  await next.goto('/');
+  await expect(next.getByRole('dialog')).toContainText('Your interrupted recording was kept');
+  await expect(next.getByRole('dialog')).toContainText('Phrases › Edit › Restore');
+  await button(next, 'OK').click();
+  await openCategory(next, 'Food');
+  for (const name of ['Edit', 'Restore', 'A cup of tea']) await button(next, name).click();
+  await expect(field(next, 'What it says')).toHaveValue('A cup of tea');
+  await button(next, 'Save').click();
+  await expect(next.getByText('Nothing to restore')).toBeVisible();
+  expect(await storedPieces(next)).toBe(0);
+
+  const wav = readWav((await storedFiles(next))[0])!;
+  expect(wav.length).toBeGreaterThan(wav.sampleRate);
+  expect(hasBeep(wav)).toBe(true);
+  const playedToTheEnd = await countClipsEnded(next);
+  await next.goto('/');
+  await openCategory(next, 'Food');
+  await button(next, 'A cup of tea').click();
+  await expect.poll(playedToTheEnd).toBe(1);
+  expect(await spokenTexts(next)).toEqual([]);
 });
 
 test('acceptance check 5: a denied microphone is explained with a settings link, and the phrase is saved with its text', async ({

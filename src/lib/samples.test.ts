@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { mediaTypeOf } from './mediaType';
-import { readWav } from './samples';
+import { finishWav, readWav } from './samples';
 import { encodeWav } from './wav';
 
 test('samples come back as they went in, and overloud ones are clipped rather than wrapped', () => {
@@ -27,4 +27,14 @@ test('a damaged or cut file is read as far as it goes, or not at all', () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test('a WAV file that was never closed gets its lengths, and a closed one is left alone', () => {
+  const closed = encodeWav(new Float32Array([0.5, -0.5, 0.25]), 8000);
+  const unclosed = Uint8Array.from([...closed, 7])
+    .fill(0, 4, 8)
+    .fill(0, 40, 44);
+  expect(finishWav(unclosed)).toEqual(closed);
+  expect(finishWav(closed)).toBe(closed);
+  for (const length of [0, 20, 44, 45]) expect(finishWav(unclosed.subarray(0, length))).toBeNull();
 });

@@ -44,3 +44,18 @@ export function readWav(bytes: Uint8Array): Wav | null {
         : data.getInt16(index * stride + width - 2, true) / 0x7fff,
   };
 }
+
+/** Fills in the two lengths that a recorder only writes when it stops. Null if there are no samples. */
+export function finishWav(bytes: Uint8Array): Uint8Array | null {
+  const data = chunk(bytes, 'data');
+  if (!data) return null;
+  const start = data.byteOffset - bytes.byteOffset;
+  // The last sample may be half written.
+  const finished = bytes.slice(0, bytes.length - (bytes.length % 2));
+  if (finished.length === start) return null;
+  const view = new DataView(finished.buffer);
+  if (view.getUint32(4, true) === bytes.length - 8) return bytes;
+  view.setUint32(4, finished.length - 8, true);
+  view.setUint32(start - 4, finished.length - start, true);
+  return finished;
+}

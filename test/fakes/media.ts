@@ -11,26 +11,43 @@ export function fakeMedia(clock: Clock) {
     picture: null as MediaFile | null,
     listening: false,
     takes: 0,
+    /** What each rescuable take has stored: all that the meter has heard. */
+    remnants: new Map<string, () => MediaFile | null>(),
+    diskFull: false,
     opened: [] as string[],
     storageKept: false,
   };
   return {
     world,
-    async startRecording() {
+    async startRecording(rescuable = false) {
       if (!world.permitted) return 'denied' as const;
       const start = clock.elapsed();
       world.listening = true;
+      // One sample a millisecond, and no two takes alike.
+      const level = 1 / ++world.takes;
+      const remnant = rescuable ? `take-${world.takes}` : null;
+      function hear() {
+        const ms = clock.elapsed() - start;
+        const clip = () => ({ bytes: encodeWav(new Float32Array(ms).fill(level), 1000), type: 'audio/wav' });
+        if (remnant) world.remnants.set(remnant, clip);
+        return clip;
+      }
       return {
-        decibels: () => -30,
+        remnant,
+        decibels() {
+          hear();
+          return -30;
+        },
         async stop() {
           world.listening = false;
           if (world.microphoneFails) throw new Error('The microphone was unplugged');
-          // One sample a millisecond, and no two takes alike.
-          const samples = new Float32Array(clock.elapsed() - start).fill(1 / ++world.takes);
-          return { bytes: encodeWav(samples, 1000), type: 'audio/wav' };
+          const clip = hear();
+          return clip();
         },
       };
     },
+    readRemnant: async (remnant: string) => world.remnants.get(remnant)?.() ?? null,
+    removeRemnant: async (remnant: string) => void world.remnants.delete(remnant),
     pickPicture: async () => (world.permitted ? world.picture : ('denied' as const)),
     openWebcam: null,
     openSystemSettings: async () => void world.opened.push('settings'),
@@ -40,7 +57,10 @@ export function fakeMedia(clock: Clock) {
       const files = spaces.get(space) ?? new Map<string, MediaFile>();
       spaces.set(space, files);
       return {
-        write: async (key: string, file: MediaFile) => void files.set(key, file),
+        async write(key: string, file: MediaFile) {
+          if (world.diskFull) throw new Error('The disk is full');
+          files.set(key, file);
+        },
         read: async (key: string) => files.get(key) ?? null,
         uri: async (key: string) => (files.has(key) ? `media:${key}` : null),
         keys: async () => [...files.keys()],

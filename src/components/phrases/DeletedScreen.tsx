@@ -1,4 +1,6 @@
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import {
   EmptyState,
@@ -13,26 +15,37 @@ import {
 } from '@/components/ui';
 import { graphemes } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
-import { captionOf, type DeletedEntry } from '@/services/phrases';
+import { captionOf, type DeletedEntry, type KeptDraft } from '@/services/phrases';
 
 const ICONS = { phrase: 'thought', category: 'phrases', note: 'notes', recording: 'record' } as const;
 const TITLE_LETTERS = 80;
 
 const kindOf = ({ lost, record }: DeletedEntry) => (lost === 'recording' ? lost : record.kind);
 
+/** The list is read afresh after a visit to the editor, which may have saved a recording or set one aside. */
 export function DeletedScreen() {
+  return useIsFocused() && <DeletedList />;
+}
+
+function DeletedList() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { dialogs, media, notices, phrases, speech } = useRuntime();
+  const { dialogs, keptDrafts, media, notices, phrases, speech } = useRuntime();
   const { attempt } = useAttempt();
   const { value: entries, failed, reload } = useLoaded(phrases.recentlyDeleted.list);
+  const drafts = useStore(keptDrafts.store);
+  const isInDraft = ({ lost, record }: DeletedEntry) =>
+    lost === 'recording' &&
+    drafts.some(
+      ({ original, edited }) => edited.audioKey === record.audioKey && original.audioKey !== record.audioKey,
+    );
 
-  function titleOf({ record }: DeletedEntry) {
+  function titleOf(record: DeletedEntry['record']) {
     if (record.kind === 'category') return record.name;
     const words =
       record.kind === 'note'
         ? record.text || t('phrases.deleted.drawing')
-        : captionOf(record) || t('phrases.recording');
+        : captionOf(record) || (record.audioKey ? t('phrases.recording') : t('phrases.editor.newPhrase'));
     const letters = graphemes(words.replace(/\s+/g, ' '));
     return letters.slice(0, TITLE_LETTERS).join('') + (letters.length > TITLE_LETTERS ? '…' : '');
   }
@@ -42,7 +55,7 @@ export function DeletedScreen() {
     const recorded = record.kind === 'phrase' &&
       record.audioKey !== null && { key: record.audioKey, lang: record.lang };
     const choice = await dialogs.ask({
-      title: titleOf(entry),
+      title: titleOf(record),
       body: entry.lost === 'recording' ? t('phrases.deleted.swap') : undefined,
       choices: [
         ...(recorded ? [{ id: 'play', label: t('phrases.recorder.play') }] : []),
@@ -59,32 +72,43 @@ export function DeletedScreen() {
     }
   }
 
+  const draftRow = ({ edited, keptAt }: KeptDraft) => (
+    <ListRow
+      key={edited.id}
+      icon="edit"
+      title={titleOf(edited)}
+      lang={edited.lang}
+      detail={t('phrases.unsaved.entry', { date: format.dateTime(keptAt) })}
+      onSelect={() => router.push(`/edit/phrase?id=${edited.id}`)}
+    />
+  );
+
+  const entryRow = (entry: DeletedEntry) => (
+    <ListRow
+      key={entry.id}
+      icon={ICONS[kindOf(entry)]}
+      title={titleOf(entry.record)}
+      lang={entry.record.kind === 'phrase' ? entry.record.lang : undefined}
+      detail={t(`phrases.deleted.kinds.${kindOf(entry)}`, { date: format.dateTime(entry.removedAt) })}
+      trailing="restore"
+      onSelect={() => offer(entry)}
+    />
+  );
+
   return (
     <Screen title={t('phrases.deleted.title')} back="/phrases">
       {failed ? (
         <EmptyState icon="warning" title={t('common.storage.title')} body={t('common.storage.broken')} />
       ) : entries === undefined ? (
         <Loading />
-      ) : entries.length === 0 ? (
+      ) : entries.length + drafts.length === 0 ? (
         <EmptyState icon="delete" title={t('phrases.deleted.empty')} body={t('phrases.deleted.kept')} />
       ) : (
         <>
           <Text tone="softInk">{t('phrases.deleted.kept')}</Text>
           <PagedRows
-            items={entries}
-            renderItem={(entry) => (
-              <ListRow
-                key={entry.id}
-                icon={ICONS[kindOf(entry)]}
-                title={titleOf(entry)}
-                lang={entry.record.kind === 'phrase' ? entry.record.lang : undefined}
-                detail={t(`phrases.deleted.kinds.${kindOf(entry)}`, {
-                  date: format.dateTime(entry.removedAt),
-                })}
-                trailing="restore"
-                onSelect={() => offer(entry)}
-              />
-            )}
+            items={[...drafts, ...entries.filter((entry) => !isInDraft(entry))]}
+            renderItem={(item) => ('edited' in item ? draftRow(item) : entryRow(item))}
           />
         </>
       )}

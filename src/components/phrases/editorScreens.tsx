@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { goBack } from '@/components/ui';
+import { goBack, Loading, Screen } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { blankCategory, blankPhrase, categoriesOf, colorAt } from '@/services/phrases';
+import { blankCategory, blankPhrase, categoriesOf, colorAt, hasChanged } from '@/services/phrases';
 import { UNSORTED_ID } from '@/types/records';
 
 import { CategoryEditor } from './editor/CategoryEditor';
@@ -16,20 +17,37 @@ const leave = () => goBack('/phrases');
 export type PhraseAddress = Partial<Record<'id' | 'category' | 'offered', string>>;
 
 /** Edits the phrase with that id, or makes one in that category, or one from the words on offer. */
-export function PhraseEditorScreen({ id = '', category = '', offered }: PhraseAddress) {
+export function PhraseEditorScreen(address: PhraseAddress) {
   const { t } = useTranslation();
-  const { device, languages, library, notices, phrases, reportStorageFailure, speech } = useRuntime();
+  // The editor reads its draft once, so it waits for a take that may belong in it.
+  return useStore(useRuntime().phrases.takes.rescuing) ? (
+    <Screen title={t('common.tabs.phrases')} back={leave}>
+      <Loading />
+    </Screen>
+  ) : (
+    <KeptPhraseEditor {...address} />
+  );
+}
+
+function KeptPhraseEditor({ id = '', category = '', offered }: PhraseAddress) {
+  const { t } = useTranslation();
+  const { device, keptDrafts, languages, library, notices, phrases, speech } = useRuntime();
   const edits = useBoardEdits();
   const [phrase] = useState(() => {
     const tables = library.store.getState();
-    const { text, lang } = (offered && phrases.offered.getState()) || {
-      text: '',
-      lang: languages.store.getState().active,
-    };
+    const words = offered ? phrases.offered.getState() : null;
+    const lang = words?.lang ?? languages.store.getState().active;
     const categoryId = tables.category.has(category) ? category : UNSORTED_ID;
-    return tables.phrase.get(id) ?? blankPhrase(device.crypto.uuid(), categoryId, lang, text);
+    const begun = keptDrafts
+      .begun()
+      .find((other) => (id ? other.id === id : !words && other.categoryId === categoryId));
+    return tables.phrase.get(id) ?? begun ?? blankPhrase(device.crypto.uuid(), categoryId, lang, words?.text);
   });
-  const stored = phrase.id === id;
+  const [stored] = useState(() => library.store.getState().phrase.has(id));
+  const [keeper] = useState(() => keptDrafts.open(phrase));
+  useEffect(() => {
+    if (hasChanged(phrase, keeper.resumed)) notices.done(t('phrases.unsaved.kept'));
+  }, [keeper, notices, phrase, t]);
 
   return (
     <PhraseEditor
@@ -43,7 +61,8 @@ export function PhraseEditorScreen({ id = '', category = '', offered }: PhraseAd
       }}
       onDelete={stored ? () => edits.deletePhrases([id]) : undefined}
       onClose={leave}
-      onTake={(draft) => phrases.recentlyDeleted.keepTake(draft).catch(reportStorageFailure)}
+      keeper={keeper}
+      startTake={phrases.takes.start}
       player={{ play: (uri) => speech.play({ uri, text: '', lang: phrase.lang }), stop: speech.stop }}
     />
   );

@@ -5,11 +5,15 @@ import { UNSORTED_ID } from '@/types/records';
 
 const ID = '0b0f6f3e-5d0c-4c56-9a59-0d5f1f6f0001';
 
-async function start(url: string) {
+async function start(url: string, unsavedText?: string) {
   const fields = { categoryId: UNSORTED_ID, text: 'Tack', lang: 'sv', symbol: '2615', order: 1 } as const;
   const app = await renderApp({
     url,
-    prepare: ({ library }) => library.save([{ kind: 'phrase', id: ID, fields }]),
+    async prepare({ keptDrafts, library }) {
+      await library.save([{ kind: 'phrase', id: ID, fields }]);
+      const phrase = library.store.getState().phrase.get(ID)!;
+      if (unsavedText) keptDrafts.open(phrase).keep({ ...phrase, text: unsavedText });
+    },
   });
   async function press(name: string, role = 'button') {
     layOut();
@@ -69,3 +73,23 @@ test.each(['Record', 'Camera', 'Gallery'])(
     expect(device.media.world.opened).toEqual(['settings']);
   },
 );
+
+test.each([[['Save']], [['Back', 'Discard']]])(
+  'the editor comes back with a kept draft, which %s clears',
+  async (names) => {
+    const { press } = await start('/edit/deleted', 'Tack så mycket');
+    await press('Tack så mycket');
+    expect(screen.getByDisplayValue('Tack så mycket')).toBeTruthy();
+    for (const name of names) await press(name);
+    expect(screen.getByText('Nothing to restore')).toBeTruthy();
+  },
+);
+
+test('a double tap on Record leaves nothing to rescue', async () => {
+  const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);
+  await press('Record');
+  await advance(150);
+  expect(device.media.world.remnants.size).toBe(1);
+  await press('Stop');
+  expect(device.media.world.remnants.size).toBe(0);
+});

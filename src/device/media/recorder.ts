@@ -1,23 +1,51 @@
 import {
   AudioModule,
+  IOSOutputFormat,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  type RecordingOptions,
 } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
-import type { Denied, Take } from './types';
+import { mediaTypeOf } from '@/lib/mediaType';
+import { finishWav } from '@/lib/samples';
 
-export async function startRecording(): Promise<Take | Denied> {
+import type { Denied, MediaFile, Take } from './types';
+
+const { HIGH_QUALITY } = RecordingPresets;
+
+/**
+ * An MP4 file has no index until it is closed, so a crash would leave nothing that plays. WAV and
+ * ADTS need none. Streaming the samples instead would silence an iPhone's scan cues during the take.
+ */
+const OPTIONS: RecordingOptions = {
+  ...HIGH_QUALITY,
+  numberOfChannels: 1,
+  isMeteringEnabled: true,
+  ios: { ...HIGH_QUALITY.ios, extension: '.wav', outputFormat: IOSOutputFormat.LINEARPCM },
+  android: { extension: '.aac', outputFormat: 'aac_adts', audioEncoder: 'aac' },
+};
+
+async function clipIn(file: File): Promise<MediaFile | null> {
+  if (!file.exists) return null;
+  const written = await file.bytes();
+  const type = mediaTypeOf(written);
+  const bytes = type === 'audio/wav' ? finishWav(written) : written;
+  return type && bytes && { bytes, type };
+}
+
+export async function startRecording(rescuable = false): Promise<Take | Denied> {
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 
-  // AAC on both platforms.
-  const options = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, isMeteringEnabled: true };
-  const recorder = new AudioModule.AudioRecorder(options);
+  const recorder = new AudioModule.AudioRecorder(OPTIONS);
+  let file: File;
   try {
     // Only this call applies the options' `ios` and `android` parts, which name the codec.
-    await recorder.prepareToRecordAsync(options);
+    await recorder.prepareToRecordAsync({ ...OPTIONS, directory: rescuable ? 'document' : 'cache' });
+    if (!recorder.uri) throw new Error('The recorder has no file');
+    file = new File(recorder.uri);
     recorder.record();
   } catch (error) {
     recorder.release();
@@ -25,18 +53,26 @@ export async function startRecording(): Promise<Take | Denied> {
   }
 
   return {
+    // Not the whole path, because an update can move the app's documents.
+    remnant: rescuable ? `${file.parentDirectory.name}/${file.name}` : null,
     decibels: () => recorder.getStatus().metering ?? -Infinity,
     async stop() {
       try {
         await recorder.stop();
-        if (!recorder.uri) throw new Error('The recorder wrote no file');
-        const temporary = new File(recorder.uri);
-        const bytes = await temporary.bytes();
-        temporary.delete();
-        return { bytes, type: 'audio/mp4' };
+        const clip = await clipIn(file);
+        if (!clip) throw new Error('The recorder wrote no sound');
+        return clip;
       } finally {
         recorder.release();
+        if (!rescuable && file.exists) file.delete();
       }
     },
   };
+}
+
+export const readRemnant = (remnant: string) => clipIn(new File(Paths.document, remnant));
+
+export async function removeRemnant(remnant: string) {
+  const file = new File(Paths.document, remnant);
+  if (file.exists) file.delete();
 }

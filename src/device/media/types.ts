@@ -20,6 +20,8 @@ export type Denied = 'denied';
 
 /** A microphone that is recording. */
 export interface Take {
+  /** Names what a rescuable take has stored so far. That stays, even after `stop`, until it is removed. */
+  remnant: string | null;
   /** How loud it is now: 0 at full scale, and negative below. */
   decibels(): number;
   /** Frees the microphone and gives the clip, in a form that every platform plays. */
@@ -50,7 +52,10 @@ export interface Media extends Outside {
   /** The folder of the space with this name. */
   folder(space: string): MediaFolder;
   /** The caller restores the audio mode afterwards, however the take ends. */
-  startRecording(): Promise<Take | Denied>;
+  startRecording(rescuable?: boolean): Promise<Take | Denied>;
+  /** The clip in a take's remnant, or null if it holds none. Rejects if storage cannot be read. */
+  readRemnant(remnant: string): Promise<MediaFile | null>;
+  removeRemnant(remnant: string): Promise<void>;
   /** A picture scaled down and without its metadata, or null if the user chose none. */
   pickPicture(source: PictureSource): Promise<MediaFile | Denied | null>;
   /** Null where `pickPicture` can use the camera. */

@@ -1,16 +1,38 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createPhraseSearch, createPhraseSpeaker, createRecentlyDeleted } from '@/services/phrases';
+import {
+  createPhraseSearch,
+  createPhraseSpeaker,
+  createRecentlyDeleted,
+  createTakes,
+} from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
 
 import type { WithTalk } from './talk';
 
+/** The Keyboard is up by then. */
+const RECOVER_AFTER_MS = 1000;
 /** Well clear of start-up and of the first message. */
 const TIDY_AFTER_MS = 60_000;
 
 export function withPhrases(base: WithTalk) {
-  const { clock, db, device, i18n, library, media, notices } = base;
+  const { clock, db, device, dialogs, i18n, keptDrafts, library, media, notices } = base;
   const recentlyDeleted = createRecentlyDeleted({ db, library, now: clock.now, uuid: device.crypto.uuid });
+  const takes = createTakes({ ...base, keepTake: recentlyDeleted.keepTake });
+
+  /** Tells the user of whatever the Phrase Editor held when the app was last ended. */
+  async function recover() {
+    const outcomes = await takes.rescue();
+    const { t } = i18n;
+    if (outcomes.includes('lost')) void dialogs.ask({ title: t('phrases.unsaved.takeLost') });
+    if (!keptDrafts.takeNews()) return;
+    const path = [t('common.tabs.phrases'), t('common.edit'), t('phrases.deleted.restore')].join('\u00a0› ');
+    void dialogs.ask({
+      title: outcomes.includes('kept') ? t('phrases.unsaved.takeKept') : t('phrases.unsaved.kept'),
+      body: t('phrases.unsaved.where', { path }),
+    });
+  }
+  base.onClose(clock.after(RECOVER_AFTER_MS, recover));
 
   function prefetchSymbolKeywords() {
     const { active, other } = base.languages.store.getState();
@@ -21,7 +43,11 @@ export function withPhrases(base: WithTalk) {
   }
 
   function tidy() {
-    recentlyDeleted.forgetExpired().then(media.sweep).catch(base.reportStorageFailure);
+    recentlyDeleted
+      .forgetExpired()
+      .then(keptDrafts.forgetExpired)
+      .then(media.sweep)
+      .catch(base.reportStorageFailure);
     if (device.platform !== 'browser') return;
     prefetchSymbolKeywords();
     base.languages.store.subscribe(prefetchSymbolKeywords);
@@ -42,6 +68,7 @@ export function withPhrases(base: WithTalk) {
     }),
     search: createPhraseSearch(),
     recentlyDeleted,
+    takes,
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
     offered: createStore<{ text: string; lang: LanguageTag } | null>(() => null),
   };

@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Denied, Media, MediaFile, Take } from '@/device/media/types';
+import type { Denied, MediaFile, Take } from '@/device/media/types';
 import type { Signal } from '@/device/system/types';
 import type { Cancel, Clock } from '@/lib/clock';
 import { nextState } from '@/lib/listeners';
 import type { Waveform } from '@/types/records';
 
+import type { GuardedTake } from './types';
 import { barsOf, levelOf } from './waveform';
 
 export const MAX_RECORDING_MS = 60_000;
@@ -20,12 +21,13 @@ interface RecorderState {
   levels: readonly number[];
 }
 
-export interface Clip {
+export interface Clip extends Pick<GuardedTake, 'close'> {
   file: MediaFile;
   waveform: Waveform;
 }
 
-interface Dependencies extends Pick<Media, 'startRecording'> {
+interface Dependencies {
+  startRecording(): Promise<GuardedTake | Denied>;
   /** An iPhone left in recording mode speaks faintly, through its earpiece. */
   restoreAudioMode(): unknown;
   foreground: Signal;
@@ -51,9 +53,9 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
     return () => cancelTick();
   }
 
-  async function abandon(opening: Promise<Take | Denied>) {
+  async function abandon(opening: Promise<GuardedTake | Denied>) {
     const take = await opening;
-    if (take !== 'denied') await take.stop();
+    if (take !== 'denied') await take.stop().finally(() => void take.close?.(null));
   }
 
   /** Resolves when `stop` is called or the time is up. Null if nothing was recorded. */
@@ -73,7 +75,8 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
         await ending;
         for (const cancel of watches) cancel();
         const { ms, levels } = store.getState();
-        if (ms >= SHORTEST_MS) return { file: await take.stop(), waveform: { ms, levels: barsOf(levels) } };
+        const waveform = { ms, levels: barsOf(levels) };
+        if (ms >= SHORTEST_MS) return { file: await take.stop(), waveform, close: take.close };
       }
       released = abandon(opening);
       return null;

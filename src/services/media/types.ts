@@ -1,5 +1,14 @@
-import type { MediaFile } from '@/device/media/types';
+import type { MediaFile, Take } from '@/device/media/types';
 import type { Cancel } from '@/lib/clock';
+import type { Phrase } from '@/types/records';
+
+export type Recorded = Pick<Phrase, 'audioKey' | 'waveform'>;
+
+/** A take that may be guarded against a crash. */
+export interface GuardedTake extends Take {
+  /** Ends the guard, given the clip once it is on the shelf, or null if it is not wanted. */
+  close?(recorded: Recorded | null): Promise<void>;
+}
 
 /** Pictures and recordings by key: on the device for a communicator, on the server for a supporter. */
 export interface MediaShelf {

@@ -59,11 +59,18 @@ export const checkPhrase = (draft: Phrase) =>
 export const checkCategory = (draft: Category) =>
   check(categorySchema, { ...draft, name: draft.name.trim() });
 
+const contentOf = (value: unknown) => JSON.stringify(value ?? '');
+
 /** A field that was emptied again has not changed. */
 export const changedFields = <Draft extends object>(original: Draft, edited: Draft) =>
   Object.fromEntries(
-    Object.entries(edited).filter(([name, value]) => (value ?? '') !== (original[name as keyof Draft] ?? '')),
+    Object.entries(edited).filter(
+      ([name, value]) => contentOf(value) !== contentOf(original[name as keyof Draft]),
+    ),
   ) as Partial<Draft>;
+
+export const hasChanged = <Draft extends object>(original: Draft, edited: Draft) =>
+  Object.keys(changedFields(original, edited)).length > 0;
 
 /**
  * Saves only the fields that the editor changed, so a form left open does not undo an edit made

@@ -2,18 +2,20 @@ export { boardOf, captionOf, categoriesOf, colorAt, type Section } from './board
 export {
   blankCategory,
   blankPhrase,
-  changedFields,
   checkCategory,
   checkPhrase,
+  hasChanged,
   savingCategory,
   savingPhrase,
   type Checked,
   type Problem,
 } from './drafts';
 export { deletingCategory, deletingPhrases, movingPhrases, ordersIn, reordering } from './edits';
+export { createKeptDrafts, type DraftKeeper, type KeptDraft } from './keptDrafts';
 export { hostOf } from './link';
 export { byOrder, ordersAfter } from './order';
 export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';
 export { createPhraseSearch } from './search';
 export { createPhraseSpeaker } from './speaker';
 export { addingStarters, STARTER_SETS, type StarterSet } from './starters';
+export { createTakes } from './takes';

@@ -17,6 +17,8 @@ export type { DeletedEntry };
 
 const KEPT_DAYS = 30;
 
+export const oldestKeptAt = (now: number) => subDays(now, KEPT_DAYS).getTime();
+
 /** A category and its phrases can arrive from the server a few pages apart. */
 const TOGETHER_MS = 5000;
 
@@ -31,7 +33,6 @@ const reviving = (record: DeletedEntry['record'], id = record.id) =>
   ({ kind: record.kind, id, fields: { ...record, deleted: false } }) as RecordChange;
 
 export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) {
-  const oldestKept = () => subDays(now(), KEPT_DAYS).getTime();
   const isLiving = ({ kind, id }: DeletedEntry['record']) =>
     library.store.getState()[kind].get(id)?.deleted === false;
 
@@ -43,7 +44,7 @@ export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) 
   /** Newest first. */
   const list = () =>
     library.exclusively(async () => {
-      const since = oldestKept();
+      const since = oldestKeptAt(now());
       return (await listDeleted(db)).filter((entry) => entry.removedAt >= since && isStillLost(entry));
     });
 
@@ -78,6 +79,6 @@ export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) 
       const record = checkPhrase(draft).record ?? { ...draft, text: '', label: null, link: null };
       return db.write((sql) => keepLosses(sql, [{ lost: 'recording', record }], now()));
     },
-    forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKept())),
+    forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKeptAt(now()))),
   };
 }

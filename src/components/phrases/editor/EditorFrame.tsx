@@ -29,36 +29,42 @@ interface Props extends EditorHost {
   unsaved: boolean;
   /** Resolves to whether the record was saved. */
   onSave(): Promise<boolean>;
+  /** The changes have been saved or given up. The editor waits for this before it closes. */
+  onSettled?(): Promise<void>;
   children: ReactNode;
 }
 
-export function EditorFrame({ title, unsaved, onSave, onDelete, onClose, ref, children }: Props) {
+export function EditorFrame({ title, unsaved, onSave, onSettled, onDelete, onClose, ref, children }: Props) {
   const { t } = useTranslation();
   const { dialogs } = useShell();
   const navigation = useNavigation();
   const [saving, setSaving] = useState(false);
   const settled = useRef(false);
 
-  async function mayLeave() {
-    settled.current ||=
-      !unsaved ||
-      (await dialogs.confirm({
-        title: t('phrases.editor.discard'),
-        dismissLabel: t('phrases.editor.keepEditing'),
-        label: t('phrases.editor.discardChoice'),
-        tone: 'danger',
-      }));
+  async function settleBy(job: () => Promise<boolean>) {
+    settled.current = await job();
+    if (settled.current) await onSettled?.();
     return settled.current;
   }
+
+  const mayDiscard = async () =>
+    settled.current ||
+    !unsaved ||
+    dialogs.confirm({
+      title: t('phrases.editor.discard'),
+      dismissLabel: t('phrases.editor.keepEditing'),
+      label: t('phrases.editor.discardChoice'),
+      tone: 'danger',
+    });
+  const mayLeave = () => settleBy(mayDiscard);
   useImperativeHandle(ref, () => ({ mayLeave }));
   usePreventRemove(unsaved, async ({ data }) => (await mayLeave()) && navigation.dispatch(data.action));
 
   async function closeAfter(job: () => Promise<boolean>) {
-    settled.current = await job();
-    if (settled.current) onClose();
+    if (await settleBy(job)) onClose();
   }
 
-  const back = () => void closeAfter(mayLeave);
+  const back = () => void closeAfter(mayDiscard);
   useBrowserExit(() => unsaved && !settled.current, back);
 
   function save() {

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Field, flex, Row, Swatches, TextField } from '@/components/ui';
-import { checkPhrase } from '@/services/phrases';
+import type { Denied } from '@/device/media/types';
+import type { GuardedTake } from '@/services/media';
+import { checkPhrase, type DraftKeeper } from '@/services/phrases';
 import { TILE_COLORS } from '@/theme';
 import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
 
@@ -19,24 +21,31 @@ interface Props extends EditorHost {
   phrase: Phrase;
   /** Resolves to whether it was saved. */
   onSave(original: Phrase, edited: Phrase): Promise<boolean>;
-  /** Gets the draft each time a recording is made, before anything is saved. */
-  onTake?(draft: Phrase): void;
+  /** Without these two, nothing that is unsaved outlives the editor. */
+  keeper?: DraftKeeper;
+  startTake?(draft: () => Phrase): Promise<GuardedTake | Denied>;
+  /** Called each time a recording is made. */
+  onTake?(): void;
   player?: ClipPlayer;
 }
 
 const LINK_EXAMPLE = 'example.com';
 
-export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props) {
+export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player, ...host }: Props) {
   const { t } = useTranslation();
-  const { original, draft, changed, change, errorOf, submit } = useDraft(
+  const { original, draft, changed, latest, change, errorOf, submit } = useDraft(
     phrase,
     checkPhrase,
     MAX_PHRASE_TEXT,
+    keeper,
   );
-  const recording = useRecording((recorded) => {
-    const withTake = change(recorded);
-    onTake?.(withTake);
-  });
+  const recording = useRecording(
+    (recorded) => {
+      change(recorded);
+      onTake?.();
+    },
+    startTake && (() => startTake(latest)),
+  );
   const half = [flex.grow, flex.shrink];
   const bound = (name: 'text' | 'label' | 'link') => ({
     label: t(`phrases.editor.${name}`),
@@ -52,7 +61,12 @@ export function PhraseEditor({ phrase, onSave, onTake, player, ...host }: Props)
   }
 
   return (
-    <EditorFrame {...host} unsaved={changed || recording.state === 'busy'} onSave={save}>
+    <EditorFrame
+      {...host}
+      unsaved={changed || recording.state === 'busy'}
+      onSave={save}
+      onSettled={keeper?.forget}
+    >
       <TextField {...bound('text')} multiline lang={draft.lang} />
       <Row wrap>
         <Field label={t('phrases.editor.category')} style={half}>

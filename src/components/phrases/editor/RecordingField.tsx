@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Field, flex, Row, ScanScope } from '@/components/ui';
 import { useShell } from '@/runtime/context';
+import type { Recorded } from '@/services/media';
 import { size } from '@/theme';
 
 import { useMediaUri } from '../tiles/pictures';
 import { ClipLevels, LiveLevels } from './Levels';
 import { PermissionHelp } from './PermissionHelp';
-import type { Recorded, Recording } from './useRecording';
+import type { Recording } from './useRecording';
 
 export interface ClipPlayer {
   /** Settles when the clip has ended, for whatever reason. */

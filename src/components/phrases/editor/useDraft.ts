@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
 
 import { useShell } from '@/runtime/context';
-import { changedFields, type Checked, type Problem } from '@/services/phrases';
+import { hasChanged, type Checked, type Problem } from '@/services/phrases';
 
 /** A record being edited. Later versions of it do not disturb the form. */
 export function useDraft<Draft extends object>(
   record: Draft,
   check: (draft: Draft) => Checked<Draft>,
   max: number,
+  keeper?: { resumed: Draft; keep(draft: Draft): void },
 ) {
   const { t } = useTranslation();
   const { notices } = useShell();
-  const [store] = useState(() => createStore(() => record));
+  const [original] = useState(record);
+  const [store] = useState(() => createStore(() => keeper?.resumed ?? record));
   const [submitted, setSubmitted] = useState(false);
-  const original = store.getInitialState();
   const draft = useStore(store);
   const { problems } = check(draft);
   const explain = (problem: Problem) => t(`phrases.problems.${problem}`, { max });
@@ -23,10 +24,11 @@ export function useDraft<Draft extends object>(
   return {
     original,
     draft,
-    changed: Object.keys(changedFields(original, draft)).length > 0,
+    changed: hasChanged(original, draft),
+    latest: store.getState,
     change(fields: Partial<Draft>) {
       store.setState(fields);
-      return store.getState();
+      keeper?.keep(store.getState());
     },
     /** A limit shows as soon as it is passed. The rest wait for Save, since the user may not have finished. */
     errorOf(field: keyof Draft) {

@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MediaFile } from '@/device/media/types';
+import type { Denied, MediaFile } from '@/device/media/types';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { createRecorder } from '@/services/media';
-import type { Phrase } from '@/types/records';
-
-export type Recorded = Pick<Phrase, 'audioKey' | 'waveform'>;
+import { createRecorder, type GuardedTake, type Recorded } from '@/services/media';
 
 /** Makes takes and puts them on the shelf. One that is cut short by leaving the editor still gets there. */
-export function useRecording(onRecorded: (fields: Recorded) => void) {
+export function useRecording(
+  onRecorded: (fields: Recorded) => void,
+  startTake?: () => Promise<GuardedTake | Denied>,
+) {
   const { t } = useTranslation();
   const { clock, device, dialogs } = useShell();
   const { media } = useWorkspace();
@@ -17,7 +17,7 @@ export function useRecording(onRecorded: (fields: Recorded) => void) {
     createRecorder({
       clock,
       foreground: device.foreground,
-      startRecording: device.media.startRecording,
+      startRecording: startTake ?? device.media.startRecording,
       restoreAudioMode: () => device.sound.restoreAudioMode().catch(() => undefined),
     }),
   );
@@ -46,7 +46,9 @@ export function useRecording(onRecorded: (fields: Recorded) => void) {
     const clip = await recorder.record().catch(() => 'failed' as const);
     if (typeof clip === 'string') return setState(clip);
     const audioKey = clip && (await store(clip.file));
-    if (audioKey) onRecorded({ audioKey, waveform: clip.waveform });
+    const recorded = audioKey ? { audioKey, waveform: clip.waveform } : null;
+    if (recorded) onRecorded(recorded);
+    await clip?.close?.(recorded);
     setState('ready');
   }
 
