@@ -10,7 +10,7 @@ export function AccountActions() {
   const { t } = useTranslation();
   const { account, dialogs } = useRuntime();
   const [sheet, setSheet] = useState<'password' | 'delete' | null>(null);
-  const close = () => setSheet(null);
+  const shared = { email: account.store.getState().email, onClose: () => setSheet(null) };
 
   async function signOut() {
     const label = t('account.signOut');
@@ -25,8 +25,8 @@ export function AccountActions() {
         <ListRow icon="password" title={t('account.changePassword')} onSelect={() => setSheet('password')} />
         <ListRow icon="delete" title={t('account.delete')} onSelect={() => setSheet('delete')} />
       </RowCard>
-      {sheet === 'password' && <ChangePasswordSheet onSubmit={account.changePassword} onClose={close} />}
-      {sheet === 'delete' && <DeleteAccountSheet onSubmit={account.deleteAccount} onClose={close} />}
+      {sheet === 'password' && <ChangePasswordSheet {...shared} onSubmit={account.changePassword} />}
+      {sheet === 'delete' && <DeleteAccountSheet {...shared} onSubmit={account.deleteAccount} />}
     </>
   );
 }

@@ -5,12 +5,13 @@ import type * as z from 'zod';
 import { Button, Callout, Column, TextField, ToggleRow, type ButtonProps } from '@/components/ui';
 import { whatFailed, type Failure } from '@/services/sync';
 
+import { PasswordForm, type PasswordFormProps } from './PasswordForm';
 import { useFailureText } from './useFailureText';
 
 type FieldName = 'email' | 'password' | 'newPassword' | 'recoveryCode';
 export type Typed = Partial<Record<FieldName, string>>;
 
-interface Props<Schema extends z.ZodObject> {
+interface Props<Schema extends z.ZodObject> extends Pick<PasswordFormProps, 'username'> {
   /** The request's schema. Its keys are the form's fields. */
   schema: Schema;
   /** The field in which a password is being chosen. */
@@ -25,7 +26,7 @@ interface Props<Schema extends z.ZodObject> {
 const COMPLAINTS = ['required', 'tooShort', 'tooLong'] as const;
 
 export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
-  const { schema, choosing = 'newPassword', typed, onType, action, onSubmit } = props;
+  const { schema, choosing = 'newPassword', typed, onType, action, onSubmit, username } = props;
   const { t } = useTranslation();
   const failureText = useFailureText();
   const [revealed, setRevealed] = useState(false);
@@ -54,7 +55,7 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
   }
 
   function inputFor(name: FieldName) {
-    if (name === 'email') return { kind: 'email' } as const;
+    if (name === 'email') return { kind: 'email', autoComplete: 'username' } as const;
     if (name === 'recoveryCode') return { kind: 'exact', autoComplete: 'off' } as const;
     const kind = revealed ? 'exact' : 'password';
     return name === choosing
@@ -63,21 +64,23 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
   }
 
   return (
-    <Column>
-      {names.map((name) => (
-        <TextField
-          key={name}
-          label={t(`account.fields.${name}`)}
-          value={typed[name] ?? ''}
-          onChange={(value) => onType({ ...typed, [name]: value })}
-          onSubmit={submit}
-          error={complaintAbout(name)}
-          {...inputFor(name)}
-        />
-      ))}
-      <ToggleRow title={t('account.showPassword')} value={revealed} onChange={setRevealed} />
-      {failure && <Callout tone="problem" text={failureText(failure)} />}
-      <Button tone="primary" {...action} busy={busy} onSelect={submit} />
-    </Column>
+    <PasswordForm username={username}>
+      <Column>
+        {names.map((name) => (
+          <TextField
+            key={name}
+            label={t(`account.fields.${name}`)}
+            value={typed[name] ?? ''}
+            onChange={(value) => onType({ ...typed, [name]: value })}
+            onSubmit={submit}
+            error={complaintAbout(name)}
+            {...inputFor(name)}
+          />
+        ))}
+        <ToggleRow title={t('account.showPassword')} value={revealed} onChange={setRevealed} />
+        {failure && <Callout tone="problem" text={failureText(failure)} />}
+        <Button tone="primary" {...action} busy={busy} onSelect={submit} />
+      </Column>
+    </PasswordForm>
   );
 }

@@ -13,15 +13,17 @@ import {
 import { AccountForm, type Typed } from './AccountForm';
 
 interface Props<Request> {
+  email: string | null;
   /** Makes the call. A rejection is shown in the form. */
   onSubmit(request: Request): Promise<unknown>;
   onClose(): void;
 }
 
-function useClosingForm<Request>({ onSubmit, onClose }: Props<Request>, doneNotice: string) {
+function useClosingForm<Request>({ email, onSubmit, onClose }: Props<Request>, doneNotice: string) {
   const { notices } = useShell();
   const [typed, onType] = useState<Typed>({});
   return {
+    username: email,
     typed,
     onType,
     async onSubmit(request: Request) {

@@ -33,8 +33,20 @@ export function AccountPage() {
         <ListRow icon="password" title={t('account.changePassword')} onSelect={() => setChanging(true)} />
         <ListRow icon="delete" title={t('account.delete')} onSelect={() => setDeleting(true)} />
       </RowCard>
-      {changing && <ChangePasswordSheet onSubmit={changePassword} onClose={() => setChanging(false)} />}
-      {deleting && <DeleteAccountSheet onSubmit={deleteAccount} onClose={() => setDeleting(false)} />}
+      {changing && (
+        <ChangePasswordSheet
+          email={account.email}
+          onSubmit={changePassword}
+          onClose={() => setChanging(false)}
+        />
+      )}
+      {deleting && (
+        <DeleteAccountSheet
+          email={account.email}
+          onSubmit={deleteAccount}
+          onClose={() => setDeleting(false)}
+        />
+      )}
     </Screen>
   );
 }
