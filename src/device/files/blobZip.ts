@@ -11,7 +11,7 @@ import {
 import { fromCodePage850 } from './codePage850';
 import type { AddToZip, Zip } from './types';
 
-const MAX_READ_AHEAD = 32 * 1024 * 1024;
+const MAX_READ_AHEAD = 8 * 1024 * 1024;
 
 /** An entry's header, with its name, stands before its data. */
 const HEADER_ALLOWANCE = 1024;
@@ -20,7 +20,8 @@ const HEADER_ALLOWANCE = 1024;
 function createReadAhead(blob: Blob) {
   const slice = async (start: number, end: number) =>
     new Uint8Array(await blob.slice(start, end).arrayBuffer());
-  let held = { start: 0, bytes: new Uint8Array() };
+  const nothing = { start: 0, bytes: new Uint8Array() };
+  let held = nothing;
 
   async function readUint8Array(offset: number, length: number) {
     const at = offset - held.start;
@@ -29,8 +30,9 @@ function createReadAhead(blob: Blob) {
   }
   return {
     source: Object.assign(new Reader(blob), { size: blob.size, readUint8Array }),
-    async fetch(start: number, end: number) {
+    async holding<Result>(start: number, end: number, read: () => Promise<Result>) {
       if (end - start <= MAX_READ_AHEAD) held = { start, bytes: await slice(start, end) };
+      return read().finally(() => (held = nothing));
     },
   };
 }
@@ -54,11 +56,11 @@ export async function openBlobZip(blob: Blob): Promise<Zip | null> {
     })),
     async read(positions) {
       const wanted = positions.map((at) => files[at]);
-      await readAhead.fetch(
+      return readAhead.holding(
         Math.min(...wanted.map(({ offset }) => offset)),
         Math.max(...wanted.map(({ offset, compressedSize }) => offset + HEADER_ALLOWANCE + compressedSize)),
+        () => Promise.all(wanted.map((file) => file.getData(new Uint8ArrayWriter()))),
       );
-      return Promise.all(wanted.map((file) => file.getData(new Uint8ArrayWriter())));
     },
   };
 }

@@ -12,18 +12,28 @@ function indexBy(entries: readonly Entry[], keyOf: (path: string) => string) {
   return (path: string) => index.get(keyOf(path));
 }
 
+/** Windows hides extensions, so people add a second. Excel saves 007 as 7. */
+const loosestName = (path: string) =>
+  recordingName(recordingName(path))
+    .toLowerCase()
+    .replace(/^0+(?=\d+$)/, '');
+
 /** Finds what a manifest means by a file name, from the strictest reading to the loosest. */
 export function createFileFinder(entries: readonly Entry[]): FindFile {
   const recordings = entries.filter(({ path }) => isRecording(path));
   const steps = [
     indexBy(entries, (path) => path),
     indexBy(entries, (path) => path.toLowerCase()),
+    // A full path from someone's computer. A recorder starts its numbers again in each folder.
+    indexBy(entries, (path) => path.toLowerCase().split('/').slice(-2).join('/')),
     indexBy(entries, (path) => baseName(path).toLowerCase()),
     indexBy(recordings, (path) => recordingName(path).toLowerCase()),
+    indexBy(recordings, loosestName),
   ];
   return (written, folder) => {
     if (written === '') return 'missing_file';
-    const path = tidyPath(folder + written);
+    // Windows' "Copy as path" adds quotation marks.
+    const path = tidyPath(folder + written.replace(/^"(.+)"$/, '$1'));
     return steps.map((find) => find(path)).find((found) => found !== undefined) ?? 'missing_file';
   };
 }

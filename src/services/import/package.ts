@@ -6,12 +6,12 @@ import { refuse, stopIfCancelled } from './refusal';
 import { decodeText } from './text';
 import type { Entry, Package } from './types';
 
-/** What a Mac adds to every zip that it makes. */
-const CLUTTER = /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$)/;
+/** What a Mac adds to every zip that it makes, and Excel beside a file that is open. */
+const CLUTTER = /(^|\/)(__MACOSX\/|(\._|~\$)[^/]*$|\.DS_Store$)/;
 const LEAVES_ITS_FOLDER = /(^|[\\/])\.\.[\\/]/;
 
-/** Enough to keep the disk busy, and all of a package that is ever in memory. */
-const BATCH = { entries: 32, bytes: 8 * MB };
+/** All of a package that is ever in memory. Unpacking and storing it make several copies. */
+const BATCH = { entries: 32, bytes: 3 * MB };
 
 export const sizeOf = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 

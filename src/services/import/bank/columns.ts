@@ -16,7 +16,22 @@ const NAMES = {
 };
 
 export function columnsOf(headings: readonly string[]): Columns {
-  const plain = headings.map((heading) => heading.toLowerCase().replace(/[\s_-]/g, ''));
+  const plain = headings.map((heading) => heading.toLowerCase().replace(/\([^()]*\)|[\s_:*-]/g, ''));
   const find = (names: string[]) => names.map((name) => plain.indexOf(name)).find((at) => at >= 0) ?? -1;
   return { file: find(NAMES.file), text: find(NAMES.text), label: find(NAMES.label) };
+}
+
+/** The text column, or else the only one with a heading such as "Spoken text". */
+export function likelyTextColumn(headings: readonly string[]): number {
+  const { text } = columnsOf(headings);
+  if (text >= 0) return text;
+  const fits = headings.map((heading) =>
+    NAMES.text.includes(
+      heading
+        .trim()
+        .toLowerCase()
+        .replace(/^\p{L}+[\s_-]/u, ''),
+    ),
+  );
+  return fits.indexOf(true) === fits.lastIndexOf(true) ? fits.indexOf(true) : -1;
 }

@@ -57,14 +57,21 @@ function choose(manifests: readonly Manifest[]): Manifest[] {
 export async function readManifests(source: Package, find: FindFile) {
   const candidates = source.entries.filter(({ path }) => /\.(json|csv|tsv|txt)$/i.test(path));
   const readable = candidates.filter(({ size }) => size <= LIMITS.manifestBytes);
-  const found = await parseEach(source, readable, (text, entry) => parseManifest(text, entry, find));
+  // Tabs tell Excel's "Unicode Text" from a read-me.
+  const tabbed = new Set<string>();
+  const found = await parseEach(source, readable, (text, entry) => {
+    if (/\S\t\S/.test(text)) tabbed.add(entry.path);
+    return parseManifest(text, entry, find);
+  });
   if (found.length === 0 && readable.length < candidates.length) refuse('too_large');
 
   const chosen = choose(found);
   const passedOver =
     found.length > 0
       ? found.filter((manifest) => !chosen.includes(manifest)).map(({ entry }) => entry)
-      : source.entries.filter(({ path }) => /\.(json|csv|tsv|xlsx?|ods|numbers)$/i.test(path));
+      : source.entries.filter(
+          ({ path }) => tabbed.has(path) || /\.(json|csv|tsv|xlsx?|ods|numbers)$/i.test(path),
+        );
   const warnings = [
     ...chosen
       .filter(({ guessed }) => guessed)

@@ -62,6 +62,8 @@ describe('manifests as people write them', () => {
     ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ["Excel's separator line", `sep=;\n${CLEAN.replaceAll(',', ';')}`],
     ['a space after each comma', 'text, file\n"Hello there", "a.wav"\nThank you, b.wav'],
+    ['decorated headings', 'File name (.wav),Phrase:\na,Hello there\nb,Thank you'],
+    ['paths copied from Explorer', 'text,file\nHello there,"""C:\\Jo\\a.wav"""\nThank you,C:\\Jo\\b.wav'],
     ['many blank rows first', `${',,\n'.repeat(30)}${CLEAN}`],
     [
       'the earliest listed column name',
@@ -76,6 +78,9 @@ describe('manifests as people write them', () => {
   test.each([
     'Hi,Hello there,a.wav\nTa,Thank you,b.wav',
     'a.wav\tHello there\t2.5\nb.wav\tThank you\t1.0',
+    'Filnamn;Etikett;Text\na.wav;Hi;Hello there\nb.wav;Ta;Thank you',
+    'Message text,Topic,WAV file\nHello there,Family,a.wav\nThank you,Family,b.wav',
+    'Label,Spoken text,File\nHi,Hello there,a.wav\nTa,Thank you,b.wav',
     'Fil;Meddelande\na.wav;Hello there\nb.wav;Thank you',
   ])('a clear table with no known header is read, with a warning: %j', async (list) => {
     const result = await read({ 'list.csv': list });
@@ -87,11 +92,21 @@ describe('manifests as people write them', () => {
     ['list.csv', 'a.wav,Hi,Hello there\nb.wav,Ta,Thank you'],
     ['list.csv', 'file,speaker\na.wav,Me\nb.wav,Me'],
     ['list.xlsx', 'PK'],
+    ['list.txt', 'Datei\tKurz\tSatz\na.wav\tHallo\tHallo du'],
     ['recorder.json', '[{"path": "cover.png"}]'],
   ])('an unclear %s is named in the report, and file names are used', async (file, list) => {
     const result = await read({ [file]: list });
     expect(spoken(result)).toEqual(['a.wav: a', 'b.wav: b']);
     expect(result.warnings).toEqual([{ file, reason: 'list_not_used' }]);
+  });
+
+  test.each([
+    ['7', '007.wav'],
+    ['tea.wav', 'tea.wav.wav'],
+    ['C:\\Jo\\Tuesday\\a.wav', 'Tuesday/a.wav'],
+  ])('a row that says %s finds %s', async (written, file) => {
+    const result = await read({ 'l.csv': `file,text\n${written},Tea`, [file]: clip('c') });
+    expect(spoken(result)).toEqual([`${file}: Tea`]);
   });
 
   test('commas typed into a last column of text stay in it', async () => {

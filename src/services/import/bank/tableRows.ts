@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { isRecording } from '../paths';
 import { refuse } from '../refusal';
 import { tidyText } from '../text';
-import { columnsOf, type Columns, type Row } from './columns';
+import { columnsOf, likelyTextColumn, type Columns, type Row } from './columns';
 
 const DELIMITERS = [',', ';', '\t'];
 
@@ -46,17 +46,18 @@ function linesOf(text: string, delimiter: string, count: number): Line[] {
 
 function headedLayout(top: readonly Line[], delimiter: string): Layout | null {
   for (const [at, { cells }] of top.entries()) {
-    const columns = columnsOf(cells);
+    const named = columnsOf(cells);
+    const columns = { ...named, text: likelyTextColumn(cells) };
     if (columns.file >= 0 && (columns.text >= 0 || columns.label >= 0)) {
-      return { delimiter, columns, start: at + 1, pattern: cells, guessed: false };
+      return { delimiter, columns, start: at + 1, pattern: cells, guessed: columns.text !== named.text };
     }
   }
   return null;
 }
 
 /**
- * With no header, or one in another language, two layouts leave no doubt: a column of words beside
- * the file names, and label, text, file in that order.
+ * With no header, or one in another language, three layouts leave no doubt: a column headed as text,
+ * one column of words beside the file names, and label, text, file in that order.
  */
 function bareLayout(top: readonly Line[], delimiter: string): Layout | null {
   const namesRecording = (cell: string) => isRecording(cell.trim());
@@ -67,7 +68,11 @@ function bareLayout(top: readonly Line[], delimiter: string): Layout | null {
   const { cells } = top[start];
   const file = cells.findIndex(namesRecording);
   const hasWords = (at: number) => top.slice(start).some((line) => /\p{L}{2}/u.test(line.cells[at] ?? ''));
-  const worded = cells.map((_, at) => at).filter((at) => at !== file && hasWords(at));
+  const others = cells.map((_, at) => at).filter((at) => at !== file && hasWords(at));
+  const headed = likelyTextColumn(top[start - 1]?.cells ?? []);
+  // "Etikett;Text;Fil" keeps its labels.
+  const inUsualOrder = headed === 1 && file === 2 && others.length === 2;
+  const worded = others.includes(headed) && !inUsualOrder ? [headed] : others;
   const clear = worded.length === 1 || (worded.length === 2 && worded[1] < file);
   if (!clear || /[;\t]/.test(cells[file])) return null;
   const columns = { file, text: worded.at(-1) ?? -1, label: worded.at(-2) ?? -1 };
