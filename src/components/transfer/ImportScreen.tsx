@@ -76,7 +76,7 @@ export function ImportScreen({
   const categories = result?.kind === 'imported' ? result.report.categories : [];
   const succeeded = result !== null && result.kind !== 'refused';
   const footer = running ? (
-    <Button key="cancel" label={t('common.cancel')} onSelect={job.cancel} />
+    <Button label={t('common.cancel')} onSelect={job.cancel} />
   ) : (
     <Row wrap>
       {succeeded && (
@@ -98,6 +98,8 @@ export function ImportScreen({
 
   return (
     <Screen
+      // Progress and each report open at their top, however far the last one was scrolled.
+      key={String(running)}
       title={purpose === 'import' ? t('transfer.import.title') : t('transfer.restore.title')}
       back={back}
       footer={footer}

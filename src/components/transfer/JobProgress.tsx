@@ -2,7 +2,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Callout, EmptyState, ProgressBar, Text, type IconName } from '@/components/ui';
+import { Callout, EmptyState, ProgressBar, Remark, Text, type IconName } from '@/components/ui';
 import { AdviceContext } from '@/components/ui/useAttempt';
 import { storageProblemOf } from '@/db/problems';
 import type { LongJob, Stoppage } from '@/stores/longJob';
@@ -20,11 +20,14 @@ export function JobProgress<Result>({ job, icon }: { job: LongJob<Result>; icon:
   const { t } = useTranslation();
   const { done = 0, total = 0 } = useStore(job.store, ({ progress }) => progress) ?? {};
   return (
-    <EmptyState icon={icon} title={t('transfer.working')} body={t('transfer.keepOpen')}>
+    <EmptyState icon={icon} title={t('transfer.working')}>
       <ProgressBar label={t('transfer.working')} value={total > 0 ? done / total : 0} />
       <Text preset="strong" align="center">
         {total > 0 ? t('common.pageOf', { page: done, pages: total }) : t('common.loading')}
       </Text>
+      <Remark tone="softInk" align="center">
+        {t('transfer.keepOpen')}
+      </Remark>
     </EmptyState>
   );
 }

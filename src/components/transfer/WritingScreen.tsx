@@ -50,7 +50,7 @@ export function WritingScreen({ title, icon, writing: { job, handOver, busy }, c
 
   if (running) {
     return (
-      <Screen {...screen} footer={<Button key="cancel" label={t('common.cancel')} onSelect={job.cancel} />}>
+      <Screen key="running" {...screen} footer={<Button label={t('common.cancel')} onSelect={job.cancel} />}>
         <JobProgress job={job} icon={icon} />
       </Screen>
     );
