@@ -206,6 +206,24 @@ test('on a phone, from onboarding: paste a list, arrange it, and import a messag
   expect(new Set(downloads).size).toBe(1);
 });
 
+test('Enter keeps the category editor open, and a deleted category comes back after a reload', async ({
+  supporter: page,
+}) => {
+  const account = await accountWithFood(page);
+  await manage(page, account);
+  await button(page, 'Edit category').click();
+  await field(page, 'Name').press('Enter');
+  await button(page, 'Delete').click();
+  await button(page, 'Delete its phrases too').click();
+  await expect(page.getByText('No categories yet')).toBeVisible();
+
+  await page.goto('/manage/deleted');
+  await button(page, 'Food').click();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+  expect(await account.texts()).toEqual(['A cup of tea', 'Some water']);
+});
+
 test('a supporter changes the password, and deletes the account with the new one', async ({
   supporter: page,
 }) => {
@@ -214,6 +232,7 @@ test('a supporter changes the password, and deletes the account with the new one
   await button(page, 'Change password').click();
   await page.getByLabel('Password', { exact: true }).fill(account.password);
   await page.getByLabel('New password').fill('a different password');
+  await expect(page.locator('form:has([type=password]) [autocomplete=username]')).toHaveValue(account.email);
   await page.keyboard.press('Enter');
   await button(page, 'Delete account').click();
   await page.getByLabel('Password', { exact: true }).fill('a different password');

@@ -6,10 +6,11 @@ import { TOMBSTONE_DAYS } from '@/types/api';
 import type { Log } from './log';
 import type { Store } from './store/types';
 
-/** Removes old tombstones, media that nothing has needed for as long, and spent rate limits. */
+/** Removes old tombstones, media that nothing has needed for as long, the batches of past saves, and spent rate limits. */
 export async function purge(store: Store, now: number) {
   const cutOff = now - TOMBSTONE_DAYS * millisecondsInDay;
   await store.records.purgeTombstones(cutOff);
+  await store.records.purgeSetAside(now - millisecondsInHour);
   await store.media.purgeUnused(cutOff, now);
   await store.rates.purge(now);
 }

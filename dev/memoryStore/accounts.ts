@@ -24,7 +24,13 @@ export function accountStore(holdings: Holdings): AccountStore {
       while (removed.has(id)) id = idFor(id);
       if (holdings.has(id)) return undefined;
       const account = { id, email, ...secrets, sync: { clock: 0, floor: 0, generation: randomUUID() } };
-      holdings.set(id, { account, tokens: new Set(), records: new Map(), media: new Map() });
+      holdings.set(id, {
+        account,
+        tokens: new Set(),
+        records: new Map(),
+        setAside: new Map(),
+        media: new Map(),
+      });
       return structuredClone(account);
     },
     byEmail: async (email) => find(({ account }) => account.email === email),

@@ -9,6 +9,8 @@ export interface Holding {
   tokens: Set<string>;
   /** In the order of their stamps. */
   records: Map<string, Change & { record: SyncedRecord }>;
+  /** By the save's id and the part's number. */
+  setAside: Map<string, { json: string; receivedAt: number }>;
   media: Map<string, { file: MediaFile; unusedSince?: number }>;
 }
 

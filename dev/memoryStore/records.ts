@@ -1,10 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
 import { recordKey } from '@/lib/recordKey';
+import { MAX_SYNC_BYTES } from '@/types/api';
+import type { SyncedRecord } from '@/types/records';
 
+import { refusal } from '../../server/refusal';
 import { sizeOfAll } from '../../server/store/size';
-import type { RecordStore } from '../../server/store/types';
-import { holdingOf, type Holdings } from './holdings';
+import type { Decide, RecordStore } from '../../server/store/types';
+import { holdingOf, type Holding, type Holdings } from './holdings';
+
+function update(
+  { account, records }: Pick<Holding, 'account' | 'records'>,
+  keys: string[],
+  now: number,
+  decide: Decide,
+) {
+  const held = [...new Set(keys)].flatMap((key) => records.get(key) ?? []);
+  if (sizeOfAll(held) > MAX_SYNC_BYTES) throw refusal('tooLarge');
+  const changed = decide(
+    held.map(({ record }) => record),
+    sizeOfAll([...records.values()]),
+  );
+  account.sync.clock = Math.max(account.sync.clock, now) + keys.length;
+  changed.forEach((record, index) => {
+    const changedAt = account.sync.clock - changed.length + 1 + index;
+    records.delete(recordKey(record));
+    records.set(recordKey(record), { record, json: JSON.stringify(record), changedAt });
+  });
+}
 
 export const recordStore = (holdings: Holdings): RecordStore => ({
   async read(accountId, after, limit) {
@@ -17,16 +40,32 @@ export const recordStore = (holdings: Holdings): RecordStore => ({
     };
   },
 
-  async update(accountId, keys, now, decide) {
-    const { account, records } = holdingOf(holdings, accountId);
-    const held = [...new Set(keys)].flatMap((key) => records.get(key)?.record ?? []);
-    const changed = decide(held, sizeOfAll([...records.values()]));
-    account.sync.clock = Math.max(account.sync.clock, now) + keys.length;
-    changed.forEach((record, index) => {
-      const changedAt = account.sync.clock - changed.length + 1 + index;
-      records.delete(recordKey(record));
-      records.set(recordKey(record), { record, json: JSON.stringify(record), changedAt });
-    });
+  update: async (accountId, ...change) => update(holdingOf(holdings, accountId), ...change),
+
+  async setAside(accountId, { id, part, records }, receivedAt, quota) {
+    const { setAside } = holdingOf(holdings, accountId);
+    if (sizeOfAll([...setAside.values()]) >= quota) return false;
+    setAside.set(`${id}/${part}`, { json: JSON.stringify(records), receivedAt });
+    return true;
+  },
+
+  async updateWhole(accountId, last, now, decideOn) {
+    const holding = holdingOf(holdings, accountId);
+    const draft = { account: structuredClone(holding.account), records: new Map(holding.records) };
+    for (let part = 0; part <= last.part; part++) {
+      const found = holding.setAside.get(`${last.id}/${part}`);
+      const sent: SyncedRecord[] | undefined =
+        part === last.part ? last.records : found && JSON.parse(found.json);
+      if (!sent) throw refusal('notFound');
+      update(draft, sent.map(recordKey), now, decideOn(sent));
+    }
+    Object.assign(holding, draft);
+  },
+
+  async purgeSetAside(receivedBefore) {
+    for (const { setAside } of holdings.values()) {
+      for (const [key, { receivedAt }] of setAside) if (receivedAt < receivedBefore) setAside.delete(key);
+    }
   },
 
   async renewGeneration(accountId) {

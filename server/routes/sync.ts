@@ -1,12 +1,13 @@
 import { Router } from 'express';
 
-import { MAX_SYNC_BYTES, pullQuerySchema, pushRequestSchema } from '@/types/api';
+import { MAX_PUSH_BYTES, pullQuerySchema, pushRequestSchema, saveRequestSchema } from '@/types/api';
 
 import { checked, json } from '../http/body';
 import type { Context } from '../http/context';
 import { accountOf, signedIn } from '../http/signedIn';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
+import { save } from '../sync/save';
 
 /** Room for about 200,000 phrases, which is ten of the largest imports. */
 export const RECORD_QUOTA_BYTES = 100 * 1024 ** 2;
@@ -25,10 +26,16 @@ export function syncRoutes({ store, clock }: Context, quota: number) {
     response.type('json').send(serialise(await pull(store.records, accountOf(response), query)));
   });
 
-  router.post('/sync', signedIn(store), json(MAX_SYNC_BYTES), async (request, response) => {
+  router.post('/sync', signedIn(store), json(MAX_PUSH_BYTES), async (request, response) => {
     const { records } = checked(pushRequestSchema, request.body);
     const reply = await push(store.records, accountOf(response).id, records, { now: clock.now(), quota });
     response.type('json').send(serialise(reply));
+  });
+
+  router.post('/sync/save', signedIn(store), json(MAX_PUSH_BYTES), async (request, response) => {
+    const batch = checked(saveRequestSchema, request.body);
+    await save(store.records, accountOf(response).id, batch, { now: clock.now(), quota });
+    response.sendStatus(204);
   });
 
   return router;

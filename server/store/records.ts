@@ -1,18 +1,21 @@
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
 import { recordKey } from '@/lib/recordKey';
-import { mediaKeysOf } from '@/types/records';
+import { MAX_SYNC_BYTES } from '@/types/api';
+import type { SyncedRecord } from '@/types/records';
 
 import { refusal } from '../refusal';
 import { lockAccount, SYNC_POSITION } from './accounts';
 import { inTransaction, type Database } from './database';
-import { accounts, records } from './schema';
+import { accounts, records, saveParts } from './schema';
 import { sizeOfAll } from './size';
 import type { RecordStore } from './types';
+import { bytesPlus, updateRecords } from './updateRecords';
 
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
-const bytesPlus = (growth: number) => sql`${accounts.recordBytes} + ${growth}`;
+const BYTES = sql`octet_length(${records.json})`;
+const BYTES_BEFORE = sql`sum(${BYTES}) over (order by ${records.changedAt}) - ${BYTES}`;
 
 export const recordStore = (db: Database): RecordStore => ({
   read: (accountId, after, limit) =>
@@ -21,68 +24,58 @@ export const recordStore = (db: Database): RecordStore => ({
       async (tx) => {
         const [position] = await tx.select(SYNC_POSITION).from(accounts).where(eq(accounts.id, accountId));
         if (!position) throw refusal('signedOut');
-        const changes = await tx
-          .select({ json: records.json, changedAt: records.changedAt })
+        const oldest = tx
+          .select({ json: records.json, changedAt: records.changedAt, before: BYTES_BEFORE.as('before') })
           .from(records)
           .where(and(eq(records.accountId, accountId), gt(records.changedAt, after(position))))
           .orderBy(records.changedAt)
-          .limit(limit);
+          .limit(limit)
+          .as('oldest');
+        const changes = await tx
+          .select({ json: oldest.json, changedAt: oldest.changedAt })
+          .from(oldest)
+          .where(lte(oldest.before, MAX_SYNC_BYTES))
+          .orderBy(oldest.changedAt);
         return { position, changes };
       },
       ONE_SNAPSHOT,
     ),
 
-  update: (accountId, keys, now, decide) =>
+  update: (...change) => inTransaction(db, (tx) => updateRecords(tx, ...change)),
+
+  setAside: (accountId, { id, part, records: sent }, receivedAt, quota) =>
     inTransaction(db, async (tx) => {
-      // Reserves a millisecond for each record. The row stays locked until the commit, so no reader
-      // can pass a stamp that is still to appear, as it could with a sequence or the time of day.
-      const [account] = await tx
-        .update(accounts)
-        .set({
-          syncClock: sql`greatest(${accounts.syncClock}, ${new Date(now)}) + ${keys.length} * interval '1 ms'`,
-        })
-        .where(eq(accounts.id, accountId))
-        .returning({ clock: accounts.syncClock, bytes: accounts.recordBytes });
-      if (!account) throw refusal('signedOut');
-
-      const held = await tx
-        .select({ key: records.key, json: records.json })
-        .from(records)
-        .where(and(eq(records.accountId, accountId), inArray(records.key, keys)));
-      const changed = decide(
-        held.map(({ json }) => JSON.parse(json)),
-        account.bytes,
-      );
-      if (changed.length === 0) return;
-
-      const rows = changed.map((record, index) => ({
-        accountId,
-        key: recordKey(record),
-        json: JSON.stringify(record),
-        deleted: record.deleted,
-        mediaKeys: mediaKeysOf(record),
-        changedAt: account.clock - changed.length + 1 + index,
-      }));
-      await tx
-        .insert(records)
-        .values(rows)
-        .onConflictDoUpdate({
-          target: [records.accountId, records.key],
-          set: {
-            json: sql`excluded.json`,
-            deleted: sql`excluded.deleted`,
-            mediaKeys: sql`excluded.media_keys`,
-            changedAt: sql`excluded.changed_at`,
-          },
-        });
-
-      const written = new Set(rows.map(({ key }) => key));
-      const growth = sizeOfAll(rows) - sizeOfAll(held.filter(({ key }) => written.has(key)));
-      await tx
-        .update(accounts)
-        .set({ recordBytes: bytesPlus(growth) })
-        .where(eq(accounts.id, accountId));
+      if (!(await lockAccount(tx, accountId))) throw refusal('signedOut');
+      const [{ waiting }] = await tx
+        .select({ waiting: sql`coalesce(sum(octet_length(${saveParts.json})), 0)`.mapWith(Number) })
+        .from(saveParts)
+        .where(eq(saveParts.accountId, accountId));
+      if (waiting >= quota) return false;
+      const json = JSON.stringify(sent);
+      await tx.insert(saveParts).values({ accountId, id, part, json, receivedAt }).onConflictDoNothing();
+      return true;
     }),
+
+  updateWhole: (accountId, last, now, decideOn) =>
+    inTransaction(db, async (tx) => {
+      const update = (sent: SyncedRecord[]) =>
+        updateRecords(tx, accountId, sent.map(recordKey), now, decideOn(sent));
+      for (let part = 0; part < last.part; part++) {
+        const [found] = await tx
+          .select({ json: saveParts.json })
+          .from(saveParts)
+          .where(
+            and(eq(saveParts.accountId, accountId), eq(saveParts.id, last.id), eq(saveParts.part, part)),
+          );
+        if (!found) throw refusal('notFound');
+        await update(JSON.parse(found.json));
+      }
+      await update(last.records);
+    }),
+
+  async purgeSetAside(receivedBefore) {
+    await db.delete(saveParts).where(lt(saveParts.receivedAt, receivedBefore));
+  },
 
   async renewGeneration(accountId) {
     await db

@@ -72,6 +72,19 @@ export const records = pgTable(
   ],
 );
 
+/** The earlier batches of a save that is to be taken whole. */
+export const saveParts = pgTable(
+  'save_parts',
+  {
+    accountId: owner().notNull(),
+    id: uuid('id').notNull(),
+    part: integer('part').notNull(),
+    json: text('json').notNull(),
+    receivedAt: instant('received_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.id, table.part] })],
+);
+
 export const media = pgTable(
   'media',
   {

@@ -1,3 +1,4 @@
+import type { SavePart } from '@/types/api';
 import type { SyncedRecord } from '@/types/records';
 
 // Times are UTC milliseconds. A change to an account that has just been deleted is refused as `signedOut`.
@@ -41,24 +42,39 @@ export interface Change {
   changedAt: number;
 }
 
+/** Gives the records to store, at most one for each key. `heldBytes` is the size of all the account's records. */
+export type Decide = (held: SyncedRecord[], heldBytes: number) => SyncedRecord[];
+
+type Batch = SavePart & { records: SyncedRecord[] };
+
 export interface RecordStore {
-  /** The position, and the oldest changes after the stamp chosen from it, in one snapshot. */
+  /**
+   * The position, and the oldest changes after the stamp chosen from it, in one snapshot. They may end
+   * with the first that takes them past `MAX_SYNC_BYTES`.
+   */
   read(
     accountId: string,
     after: (position: SyncPosition) => number,
     limit: number,
   ): Promise<{ position: SyncPosition; changes: Change[] }>;
   /**
-   * Shows `decide` the records held under `keys` and stores those that it returns, at most one for
-   * each key. An account's writers take turns, so stamps rise in the order that they become visible.
-   * `heldBytes` is the size of the JSON of all the account's records.
+   * Shows `decide` the records held under `keys`, or refuses as `tooLarge` if they pass `MAX_SYNC_BYTES`.
+   * An account's writers take turns, so stamps rise in the order that they become visible.
    */
-  update(
+  update(accountId: string, keys: string[], now: number, decide: Decide): Promise<void>;
+  /** Keeps a batch out of sight. False if those that are waiting have reached the quota. */
+  setAside(accountId: string, batch: Batch, now: number, quota: number): Promise<boolean>;
+  /**
+   * An `update` for each earlier batch of the save and then for this one, all or none.
+   * Refuses as `notFound` if one is missing.
+   */
+  updateWhole(
     accountId: string,
-    keys: string[],
+    last: Batch,
     now: number,
-    decide: (held: SyncedRecord[], heldBytes: number) => SyncedRecord[],
+    decideOn: (sent: SyncedRecord[]) => Decide,
   ): Promise<void>;
+  purgeSetAside(receivedBefore: number): Promise<void>;
   /** Of one account, or of all. */
   renewGeneration(accountId?: string): Promise<void>;
   /** Also raises each account's floor. */

@@ -15,7 +15,7 @@ const isDeeperThan = (depth: number, value: unknown): boolean =>
 
 const sizeOf = (record: SyncedRecord) => Buffer.byteLength(JSON.stringify(record));
 
-function admit(candidate: unknown, now: number): SyncedRecord | RefusedRecord['reason'] {
+export function admit(candidate: unknown, now: number): SyncedRecord | RefusedRecord['reason'] {
   const { data: record } = recordSchema.safeParse(candidate);
   if (!record || isDeeperThan(MAX_DEPTH, record)) return 'invalid';
   if (sizeOf(record) > MAX_RECORD_BYTES) return 'tooLarge';
@@ -25,6 +25,29 @@ function admit(candidate: unknown, now: number): SyncedRecord | RefusedRecord['r
 /** A deletion may go over the quota, since it is the way to make room. */
 const quotaFor = (before: SyncedRecord | undefined, after: SyncedRecord, quota: number) =>
   after.deleted && before?.deleted === false ? quota * 2 : quota;
+
+/** Lays what was sent over what is held, as far as the quota allows. */
+export function merge(
+  sent: readonly SyncedRecord[],
+  held: readonly SyncedRecord[],
+  { heldBytes, quota }: { heldBytes: number; quota: number },
+) {
+  const latest = new Map(held.map((record) => [recordKey(record), record]));
+  const overQuota = new Set<SyncedRecord>();
+  let total = heldBytes;
+  for (const record of sent) {
+    const before = latest.get(recordKey(record));
+    const after = mergeRecords(before, record);
+    const growth = sizeOf(after) - (before ? sizeOf(before) : 0);
+    if (growth > 0 && total + growth > quotaFor(before, after, quota)) overQuota.add(record);
+    else {
+      total += growth;
+      latest.set(recordKey(record), after);
+    }
+  }
+  const unchanged = new Set(held);
+  return { latest, overQuota, changed: [...latest.values()].filter((record) => !unchanged.has(record)) };
+}
 
 /** Stores each record that wins. Answers with the refusals, and the JSON of each copy that the sender now lacks. */
 export async function push(
@@ -43,24 +66,16 @@ export async function push(
   });
   if (sent.size === 0) return { records: [], refused };
 
-  const latest = new Map<string, SyncedRecord>();
+  let latest = new Map<string, SyncedRecord>();
   await store.update(accountId, [...sent.values()].map(recordKey), now, (held, heldBytes) => {
-    let total = heldBytes;
-    for (const record of held) latest.set(recordKey(record), record);
+    const merged = merge([...sent.values()], held, { heldBytes, quota });
+    latest = merged.latest;
     for (const [index, record] of sent) {
-      const before = latest.get(recordKey(record));
-      const after = mergeRecords(before, record);
-      const growth = sizeOf(after) - (before ? sizeOf(before) : 0);
-      if (growth > 0 && total + growth > quotaFor(before, after, quota)) {
-        refused.push({ index, reason: 'quotaExceeded' });
-        sent.delete(index);
-      } else {
-        total += growth;
-        latest.set(recordKey(record), after);
-      }
+      if (!merged.overQuota.has(record)) continue;
+      refused.push({ index, reason: 'recordsFull' });
+      sent.delete(index);
     }
-    const unchanged = new Set(held);
-    return [...latest.values()].filter((record) => !unchanged.has(record));
+    return merged.changed;
   });
 
   const lacking = [...sent.values()].flatMap((record) => {

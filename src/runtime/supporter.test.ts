@@ -5,8 +5,10 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { apiError } from '@/services/api';
 import { living } from '@/services/library';
-import { blankPhrase } from '@/services/phrases';
+import { deletionsIn, undoing } from '@/services/manage';
+import { blankPhrase, boardOf, deletingCategory } from '@/services/phrases';
 import { UNSORTED_ID } from '@/types/records';
+import { pullAll } from '@test/contract/records';
 import { fakeClock } from '@test/fakes/clock';
 import { fakeDevice } from '@test/fakes/device';
 import { clip } from '@test/packages';
@@ -55,7 +57,7 @@ async function startManaging() {
     ...{ shell, api, supporter, account, tea, token, ownToken, signIn, refresh, onDevice },
     edit: (text: string) => account.library.save([{ kind: 'phrase', id: tea.id, fields: { text } }]),
     shown: () => living(account.library.store.getState().phrase),
-    onServer: async () => (await server.api.pull(token, {})).records,
+    onServer: async () => (await pullAll(server.api, token)).records,
   };
 }
 
@@ -68,11 +70,11 @@ test('a save keeps what the device has changed meanwhile, and is stamped by the 
 
 test('a save that loses to an edit of the same moment says so, and wins when it is made again', async () => {
   const { api, tea, onDevice, edit, shown, onServer } = await startManaging();
-  vi.spyOn(api, 'push').mockImplementationOnce(async (...call) => {
+  vi.spyOn(api, 'save').mockImplementationOnce(async (...call) => {
     await onDevice({ ...tea, updatedAt: Date.now() + 60_000, text: 'Coffee' });
-    return server.api.push(...call);
+    return server.api.save(...call);
   });
-  await expect(edit('Green tea')).rejects.toMatchObject({ clash: 'editedElsewhere' });
+  await expect(edit('Green tea')).rejects.toThrow('editedElsewhere');
   expect(shown()[0].text).not.toBe('Green tea');
   await edit('Green tea');
   expect(await onServer()).toMatchObject([{ text: 'Green tea' }]);
@@ -80,14 +82,49 @@ test('a save that loses to an edit of the same moment says so, and wins when it 
 
 test('a lost reply is asked for again, and a save that fails changes nothing', async () => {
   const { api, edit, shown } = await startManaging();
-  vi.spyOn(api, 'push').mockImplementationOnce(async (...call) => {
-    await server.api.push(...call);
+  vi.spyOn(api, 'save').mockImplementationOnce(async (...call) => {
+    await server.api.save(...call);
     throw apiError('noConnection');
   });
   await edit('Green tea');
   await server.setFault('500');
   await expect(edit('Coffee')).rejects.toThrow('serverError');
   expect(shown()).toMatchObject([{ text: 'Green tea' }]);
+});
+
+const adding = (length: number, categoryId = UNSORTED_ID) =>
+  Array.from({ length }, () => ({ kind: 'phrase', id: randomUUID(), fields: phrase({ categoryId }) }));
+
+test('a save of 1,200 phrases that loses the connection half way leaves none, and can be made again', async () => {
+  const { api, account, refresh, shown, onServer } = await startManaging();
+  const line = vi
+    .spyOn(api, 'save')
+    .mockImplementationOnce(server.api.save)
+    .mockRejectedValue(apiError('timeout'));
+  const changes = adding(1200);
+  await expect(account.library.save(changes)).rejects.toThrow('timeout');
+  expect(await onServer()).toHaveLength(1);
+  line.mockRestore();
+  await account.library.save(changes);
+  await refresh();
+  expect([shown().length, (await onServer()).length]).toEqual([1201, 1201]);
+});
+
+test('a deleted category comes back with its phrases, and what the device deleted is not listed', async () => {
+  const { account, tea, onDevice, onServer } = await startManaging();
+  const { save, store } = account.library;
+  await onDevice({ ...tea, updatedAt: tea.updatedAt + 1, deleted: true });
+  const id = randomUUID();
+  await save([
+    { kind: 'category', id, fields: { name: 'Food', color: '#F8E9A0', order: 0 } },
+    ...adding(2, id),
+  ]);
+  await save(deletingCategory(boardOf(store.getState())[0], 'delete'));
+
+  const deletions = deletionsIn(store.getState());
+  expect(deletions).toMatchObject([[{ name: 'Food' }, { categoryId: id }, { categoryId: id }]]);
+  await save(undoing(deletions[0]));
+  expect((await onServer()).filter(({ deleted }) => deleted)).toMatchObject([{ id: tea.id }]);
 });
 
 test('a record that only a newer page can read is never saved over', async () => {

@@ -13,6 +13,7 @@ const credentials = { email: 'someone@example.com', password: PASSWORD };
 const TOKEN_ROUTES = [
   ['GET', '/sync'],
   ['POST', '/sync', { records: [] }],
+  ['POST', '/sync/save', { id: crypto.randomUUID(), part: 0, last: true, records: [phrase()] }],
   ['PUT', `/media/${file.key}`, file.bytes],
   ['GET', `/media/${file.key}`],
   ['POST', '/media/missing', { keys: [] }],
@@ -89,7 +90,9 @@ onBothStores('guards', (serve) => {
           body,
         })),
         ...Object.keys(valid).flatMap((field) =>
-          [null, true, {}].map((wrong) => ({ body: { ...valid, [field]: wrong } })),
+          [null, typeof valid[field] === 'boolean' ? 'yes' : true, {}].map((wrong) => ({
+            body: { ...valid, [field]: wrong },
+          })),
         ),
         ...['text/plain', 'application/json; charset=latin1', ';;'].map((type) => ({
           body: valid,

@@ -119,6 +119,9 @@ onBothStores('pushing', (serve) => {
     const { pages, records } = await pullAll(api, token);
     expect(pages).toHaveLength(3);
     expect(records).toEqual(notes);
+
+    const stale = notes.map((note) => ({ ...note, text: 'Tea', updatedAt: 1 }));
+    expect(await outcome(api.push(token, stale))).toBe('tooLarge');
   });
 
   test('a full account refuses what would add to it, and has room again once deletions are purged', async () => {
@@ -126,13 +129,13 @@ onBothStores('pushing', (serve) => {
     const recordQuota = 2 * JSON.stringify(first).length;
     const { api, token, signUp, purge } = await serve({ recordQuota });
     const refusedOf = async (...records) => (await api.push(token, records)).refused;
-    expect(await refusedOf(first, second, third)).toEqual([{ index: 2, reason: 'quotaExceeded' }]);
+    expect(await refusedOf(first, second, third)).toEqual([{ index: 2, reason: 'recordsFull' }]);
     expect((await pullAll(api, token)).records).toEqual([first, second]);
     expect((await api.push((await signUp()).token, [third])).refused).toEqual([]);
 
     const longer = { ...first, updatedAt: NOW, text: 'I want tea with milk' };
     expect(await refusedOf(longer, { ...second, updatedAt: NOW, text: 'I want ale' })).toEqual([
-      { index: 0, reason: 'quotaExceeded' },
+      { index: 0, reason: 'recordsFull' },
     ]);
     expect(await refusedOf({ ...first, updatedAt: NOW, useCount: 1000, deleted: true })).toEqual([]);
     expect(await refusedOf({ ...third, deleted: true })).toHaveLength(1);

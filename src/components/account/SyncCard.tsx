@@ -94,7 +94,11 @@ export function SyncCard({ children }: { children: ReactNode }) {
         </Callout>
       )}
       {leftOver.map((name) => (
-        <Callout key={name} text={t(`account.leftOver.${name}`, { number: state[name] })} />
+        <Callout key={name} text={t(`account.leftOver.${name}`, { number: state[name] })}>
+          {name === 'refused' && state.recordsFull && (
+            <Text preset="caption">{failureText('recordsFull')}</Text>
+          )}
+        </Callout>
       ))}
     </Card>
   );

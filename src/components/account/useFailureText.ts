@@ -17,8 +17,12 @@ export function useFailureText() {
       case 'rateLimited':
       case 'tooLarge':
       case 'quotaExceeded':
+      case 'recordsFull':
       case 'unsupportedMedia':
         return t(`account.failures.${failure}`);
+      case 'editedElsewhere':
+      case 'pageTooOld':
+        return t(`manage.clashes.${failure}`);
       case 'full':
         return t('common.storage.full');
       case 'newer':

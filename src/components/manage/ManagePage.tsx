@@ -10,6 +10,7 @@ import { useSettings } from '@/runtime/context';
 import { AccessPage } from './AccessPage';
 import { AccountPage } from './AccountPage';
 import { useManaging } from './context';
+import { DeletedPage } from './DeletedPage';
 import type { PageName } from './pages';
 import { PhrasesPage } from './phrases/PhrasesPage';
 import { KeyboardPage, LanguagesPage, ShortcutsPage } from './settingsPages';
@@ -38,6 +39,7 @@ const SCREENS: Record<PageName, ComponentType> = {
   shortcuts: ShortcutsPage,
   import: ImportPage,
   keyboard: KeyboardPage,
+  deleted: DeletedPage,
   account: AccountPage,
 };
 

@@ -10,6 +10,7 @@ export const PAGES = [
   { name: 'shortcuts', icon: 'shortcuts', label: 'settings.titles.shortcuts' },
   { name: 'import', icon: 'import', label: 'manage.pages.import' },
   { name: 'keyboard', icon: 'keyboardTab', label: 'common.tabs.keyboard' },
+  { name: 'deleted', icon: 'delete', label: 'phrases.deleted.title' },
 ] as const;
 
 export type PageName = (typeof PAGES)[number]['name'] | 'account' | 'starters';

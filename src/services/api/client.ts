@@ -17,6 +17,7 @@ import {
   type DeleteAccountRequest,
   type PullQuery,
   type RecoverRequest,
+  type SaveRequest,
   type TrainingRequest,
   type TranslateRequest,
   type TtsRequest,
@@ -92,6 +93,9 @@ export function createApi(serverUrl: string) {
     /** One batch from `pushBatches`. */
     push: (token: string, records: readonly SyncedRecord[], options?: CallOptions) =>
       ask(pushReplySchema, post('/sync', { records }, { token, ...SYNC, ...options })),
+    /** One batch of a save. Nothing shows until the last is in, and then all of it does. */
+    save: (token: string, body: SaveRequest, options?: CallOptions) =>
+      tell(post('/sync/save', body, { token, ...SYNC, ...options })),
 
     /** Those of any number of keys that the account has not uploaded. */
     async missingMedia(token: string, keys: readonly string[], options?: CallOptions) {

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@/types/api';
 
 /** Why a call failed: the server's own code, or what kept it from giving one. */
-export type ApiFailure = ErrorCode | 'noConnection' | 'timeout' | 'cancelled' | 'unexpected';
+export type ApiFailure = ErrorCode | 'noConnection' | 'timeout' | 'cancelled' | 'pageTooOld' | 'unexpected';
 
 /** Holds the reason alone. An axios error also holds the request, with its words or password. */
 export const apiError = (failure: ApiFailure) => Object.assign(new Error(failure), { name: 'ApiError' });

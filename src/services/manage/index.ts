@@ -1,4 +1,4 @@
-export { clashOf } from './clash';
+export { deletionsIn, undoing, type Deletion } from './deletions';
 export { MAX_LIST_PHRASES, readPastedList } from './pastedList';
 export { createRemoteLibrary } from './remoteLibrary';
 export { createRemoteShelf } from './remoteShelf';

@@ -6,7 +6,7 @@ import { apiError, pushBatches } from '@/services/api';
 import { everyRecord, createLibrary, type Library, type Publish, type Revision } from '@/services/library';
 import type { PullQuery, PullReply } from '@/types/api';
 
-import { clashError } from './clash';
+import { SUPPORTER_EDIT } from './deletions';
 import type { Connection } from './types';
 
 /** The account's records, held only in memory. A save is done when the server has it. */
@@ -18,18 +18,17 @@ export function createRemoteLibrary(
   /** The server's time when `clock.elapsed()` was 0. The browser's own date is never trusted. */
   let serverEpoch = 0;
   const unreadable = new Set<string>();
+  /** Of every record in the save that is under way. */
+  let editId = '';
 
   async function persist(revisions: readonly Revision[]) {
     const records = revisions.map(({ after }) => after);
-    if (records.some((record) => unreadable.has(recordKey(record)))) throw clashError('pageTooOld');
-    for (const batch of pushBatches(records)) {
-      const reply = await write((token, options) => api.push(token, batch, options));
-      const reason = reply.refused.at(0)?.reason;
-      if (reason) throw apiError(reason === 'future' ? 'invalid' : reason);
-      // A copy that differs only in its use count is still our edit.
-      const ours = new Set(batch.map(({ editId }) => editId));
-      if (reply.unreadable.length > 0 || reply.records.some(({ editId }) => !ours.has(editId)))
-        throw clashError('editedElsewhere');
+    if (records.some((record) => unreadable.has(recordKey(record)))) throw apiError('pageTooOld');
+    const id = crypto.uuid();
+    const batches = pushBatches(records);
+    for (const [part, batch] of batches.entries()) {
+      const request = { id, part, last: part === batches.length - 1, records: batch };
+      await write((token, options) => api.save(token, request, options));
     }
   }
 
@@ -37,7 +36,7 @@ export function createRemoteLibrary(
     initial: [],
     persist,
     now: () => Math.round(serverEpoch + clock.elapsed()),
-    uuid: crypto.uuid,
+    uuid: () => editId,
   });
 
   /** Shows nothing until the last page is in, so a pull that breaks off can simply be run again. */
@@ -85,9 +84,10 @@ export function createRemoteLibrary(
   /** Each save starts from the server's copy, so it changes its own fields and undoes nobody else's. */
   function onLatest(save: () => Promise<void>) {
     savesUnderWay.setState((count) => count + 1);
-    return inTurn(() => queries.query(changesQuery).then(save)).finally(() =>
-      savesUnderWay.setState((count) => count - 1),
-    );
+    return inTurn(() => {
+      editId = SUPPORTER_EDIT + crypto.uuid();
+      return queries.query(changesQuery).then(save);
+    }).finally(() => savesUnderWay.setState((count) => count - 1));
   }
 
   const library: Library = {

@@ -166,14 +166,33 @@ test('a server restored from a backup gets back what it lost, even from the very
   expect([phone.texts(), await phone.deletedTexts()]).toEqual([['Coffee', 'Water'], []]);
 });
 
-test('a record that the server refuses stays on the device, is shown, and blocks no other', async () => {
-  const { first, second } = await twoPhones();
-  await first.add('Huge', { extra: 'x'.repeat(200_000) });
-  await first.add('Milk');
-  await syncInTurn(first, second);
-  expect(first.state()).toMatchObject({ status: 'idle', unsent: 1, refused: 1 });
-  expect(first.texts()).toContain('Huge');
-  expect(second.texts()).toEqual(['Milk', 'Tea', 'Water']);
+test.each([200_000, 600_000])(
+  'a refused record of %i bytes stays here, is shown, and blocks no other',
+  async (size) => {
+    const { first, second } = await twoPhones();
+    await first.add('Huge', { extra: 'x'.repeat(size) });
+    await first.add('Milk');
+    await syncInTurn(first, second);
+    expect(first.state()).toMatchObject({ status: 'idle', unsent: 1, refused: 1, recordsFull: false });
+    expect(first.texts()).toContain('Huge');
+    expect(second.texts()).toEqual(['Milk', 'Tea', 'Water']);
+  },
+);
+
+test('short edits of records that are too large to be read together still arrive', async () => {
+  const { first, onServer } = await twoPhones();
+  for (let count = 0; count < 20; count++) await first.add('Long', { extra: 'x'.repeat(120_000) });
+  await first.sync();
+  for (const { id } of first.phrases()) await first.edit(id, { extra: '' });
+  await first.sync();
+  expect((await onServer()).filter(({ extra }) => extra === '')).toHaveLength(22);
+});
+
+test('a full account is named as the reason for a refusal', async () => {
+  const phone = await (await startWorld({ recordQuota: 100 })).signedInPhone();
+  await phone.add('Tea');
+  await phone.sync();
+  expect(phone.state()).toMatchObject({ status: 'idle', unsent: 1, recordsFull: true });
 });
 
 describe('from a newer app', () => {

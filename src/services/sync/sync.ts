@@ -41,6 +41,7 @@ export function createSync(deps: Dependencies) {
       lastSyncAt: last?.userId === id ? last.at : null,
       lastError: null,
       refused: 0,
+      recordsFull: false,
       unreadable: 0,
       refusedFiles: 0,
       awaitedFiles: 0,

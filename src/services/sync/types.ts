@@ -16,6 +16,8 @@ interface Backlog {
   unsent: number;
   /** Those of them that it would not take. */
   refused: number;
+  /** Whether that was for want of room in the account. */
+  recordsFull: boolean;
   /** Records that only a newer app can read. */
   unreadable: number;
   refusedFiles: number;

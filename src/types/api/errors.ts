@@ -11,8 +11,12 @@ export const ERROR_STATUS = {
   wrongRecoveryCode: 403,
   notFound: 404,
   emailTaken: 409,
+  /** A record of a whole save lost to another edit. */
+  editedElsewhere: 409,
   tooLarge: 413,
+  /** The account has no room for more media. */
   quotaExceeded: 413,
+  recordsFull: 413,
   unsupportedMedia: 415,
   hashMismatch: 422,
   unsupportedVoice: 422,

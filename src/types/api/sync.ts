@@ -4,6 +4,9 @@ import { recordSchema, type SyncedRecord } from '../records';
 
 /** The most that one push or one page of a pull holds. */
 export const MAX_SYNC_RECORDS = 500;
+/** 500 ordinary phrases take about 200 KB. */
+export const MAX_PUSH_BYTES = 512 * 1024;
+/** The most stored records that the server reads at once, for a pull or a push. */
 export const MAX_SYNC_BYTES = 2 * 1024 * 1024;
 export const MAX_RECORD_BYTES = 128 * 1024;
 /** An edit stamped further ahead of the server's clock is refused, or it would win for ever. */
@@ -56,10 +59,19 @@ export type PullReply = z.infer<typeof pullReplySchema>;
 /** Records are checked one by one, so that a bad one blocks no other. */
 export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_SYNC_RECORDS) });
 
+/** A save that is taken whole or not at all. `part` counts its batches from 0. */
+const savePartSchema = z.object({ id: z.uuid(), part: z.int32().nonnegative() });
+export type SavePart = z.infer<typeof savePartSchema>;
+export const saveRequestSchema = savePartSchema.extend({
+  last: z.boolean(),
+  records: pushRequestSchema.shape.records.min(1),
+});
+export type SaveRequest = z.infer<typeof saveRequestSchema>;
+
 const refusedRecordSchema = z.object({
   /** Its place in the push. */
   index: z.int(),
-  reason: z.enum(['invalid', 'tooLarge', 'future', 'quotaExceeded']),
+  reason: z.enum(['invalid', 'tooLarge', 'future', 'recordsFull']),
 });
 export type RefusedRecord = z.infer<typeof refusedRecordSchema>;
 

@@ -61,8 +61,9 @@ export function Panel({ subject, beside, onShow, onClose }: Props) {
     return saved;
   };
 
+  // As a form, it would reload the page on Enter in a lone field.
   return (
-    <View ref={panel} role="form" aria-label={title} tabIndex={-1} style={styles.panel}>
+    <View ref={panel} role="region" aria-label={title} tabIndex={-1} style={styles.panel}>
       {beside && (
         <View style={styles.header}>
           <View style={flex.fill}>

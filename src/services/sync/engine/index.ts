@@ -34,10 +34,10 @@ export function createEngine(context: SyncContext) {
     const unsent = await unsentRecords();
     await files.plan(unsent);
     const ready = unsent.filter((record) => !files.holdsUp(record));
-    const refused = await push(context, ready);
-    report({ refused });
+    const refusals = await push(context, ready);
+    report({ refused: refusals.length, recordsFull: refusals.includes('recordsFull') });
     // Only a cursor that is past our own writes shows it if the server ever loses them.
-    if (ready.length > refused) await pull(context);
+    if (ready.length > refusals.length) await pull(context);
     if (!signal.aborted) context.onExchanged();
   }
 

@@ -1,8 +1,9 @@
 import { putRecords } from '@/db/repos/records';
 import { eraseUnreadable } from '@/db/repos/sync';
 import { recordKey } from '@/lib/recordKey';
-import { pushBatches } from '@/services/api';
+import { failureOf, pushBatches } from '@/services/api';
 import { recordAt } from '@/services/library';
+import type { RefusedRecord } from '@/types/api';
 import type { SyncedRecord } from '@/types/records';
 
 import type { SyncContext } from '../types';
@@ -10,15 +11,25 @@ import { absorb } from './absorb';
 import { askAndSetClock } from './serverClock';
 import { commit } from './steps';
 
-/** Sends the records, and resolves to how many the server refused. Those stay unsent. */
-export async function push(context: SyncContext, records: readonly SyncedRecord[]): Promise<number> {
-  let refusals = 0;
-  for (const batch of pushBatches(records)) {
-    const reply = await askAndSetClock(context, (token, options) => context.api.push(token, batch, options));
+/** Sends the records, and resolves to the reason for each that the server refused. Those stay unsent. */
+export async function push(context: SyncContext, records: readonly SyncedRecord[]) {
+  const refusals: RefusedRecord['reason'][] = [];
+  const batches = pushBatches(records);
+  for (let batch = batches.shift(); batch; batch = batches.shift()) {
+    const reply = await askAndSetClock(context, (token, options) =>
+      context.api.push(token, batch, options),
+    ).catch((error: unknown) => (failureOf(error) === 'tooLarge' ? null : Promise.reject(error)));
+    if (!reply) {
+      // The server's copies count too, and only it knows their size.
+      const half = Math.floor(batch.length / 2);
+      if (half > 0) batches.unshift(batch.slice(0, half), batch.slice(half));
+      else refusals.push('tooLarge');
+      continue;
+    }
     const refused = new Set(reply.refused.map(({ index }) => index));
     const answered = new Set(reply.records.map(recordKey));
     const taken = batch.filter((record, index) => !refused.has(index) && !answered.has(recordKey(record)));
-    refusals += refused.size;
+    refusals.push(...reply.refused.map(({ reason }) => reason));
 
     await commit(context, async (sql, tables) => {
       const changedSince = taken.flatMap((sent) => {
