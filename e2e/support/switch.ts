@@ -139,13 +139,16 @@ export async function startListening(page: Page) {
   /** Steps until a cue names the thing, or the group that the user knows it to be in. */
   async function find(name: string, group?: string) {
     let heardSoFar = 0;
+    let entered = false;
     for (let turn = 0; turn < 40; turn++) {
       await user.wait(1500);
       const said = await spokenTexts(page);
       // After a selection, only what follows its confirmation is a cue.
       const names = said.slice(turn === 0 ? -1 : heardSoFar).flatMap((piece) => piece.split(', '));
       heardSoFar = said.length;
-      await (names.includes(name) || (group && names[0] === group) ? user.select() : user.move());
+      const enters: boolean = !entered && group !== undefined && names[0] === group;
+      entered ||= enters;
+      await (enters || names.includes(name) ? user.select() : user.move());
       if (names.join() === name) return user.wait(1500);
     }
     throw new Error(`No cue led to ${name}: ${(await spokenTexts(page)).slice(-20).join(' | ')}`);
