@@ -1,3 +1,5 @@
+import { size as sizes } from './tokens';
+
 /** Advance widths of the bold faces in ems, rounded up. The first match counts. */
 const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[ ilj'’.,:;!|ıíì]/, 0.3],
@@ -7,16 +9,17 @@ const WIDTHS: readonly (readonly [RegExp, number])[] = [
   [/[mwMW@%æœжмфшщыюЖМФШЩЫЮωψφ]/, 0.96],
   [/\p{Lu}/u, 0.74],
   [/[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]/u, 0.65],
+  [/[ాం]/, 0.5],
   [/[\p{Mn}\p{Cf}]/u, 0.02],
   [/[اأإآلدذرزوؤژڑڈ]/, 0.42],
   [/[سشصض]/, 1],
   [/\p{Script=Arabic}/u, 0.6],
   [/[\p{Script=Hebrew}\p{Script=Thai}]/u, 0.64],
   [/[ிு]/, 0.34],
-  [/[ரடாூ]/, 0.72],
+  [/[ரடாூూ]/, 0.72],
   [/[சஈபஎஏநதகமழே]/, 0.87],
   [/[றஃயெ]/, 0.98],
-  [/[ஞனஸஆஷ]/, 1.38],
+  [/[அஞனஸஆஷ]/, 1.38],
   [/[ணஹஊொோ]/, 1.78],
   [/[ஔௌ]/, 2.3],
   [/\p{Script=Tamil}/u, 1.16],
@@ -31,6 +34,8 @@ const OTHER_WIDTH = 0.66;
 const ARABIC_TAIL = /(?![اأإآدذرزوؤژڑڈةه])\p{Script=Arabic}(?!\p{Script=Arabic})/gu;
 const TAIL_WIDTH = 0.42;
 const SMALLEST = 8;
+/** A word that has to break is at least easy to read. */
+const BROKEN_SIZE = 12;
 
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
 const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
@@ -53,8 +58,11 @@ const runsOf = (text: string): Run[] =>
     withSpace: widthInEms(run),
   }));
 
+/** Thai has no spaces, and breaks between the words of so long a run. */
+const THAI_WORDS = /\p{Script=Thai}{12}/gu;
+
 export const longestWordInEms = (text: string) =>
-  runsOf(text).reduce((longest, { visible }) => Math.max(longest, visible), 0);
+  runsOf(text.replace(THAI_WORDS, '$& ')).reduce((longest, { visible }) => Math.max(longest, visible), 0);
 
 /** How many lines the runs take, and how much of the last one they use. */
 function wrap(runs: readonly Run[], lineWidth: number) {
@@ -89,4 +97,18 @@ export function fittedSize(text: string, { width, height, largest, leading, maxL
     if (lines <= maxLines && lines * size * leading <= height) return size;
   }
   return SMALLEST;
+}
+
+/** As `fittedSize`, but a word that would be too small to read goes over several lines, if the box has them. */
+export function legibleSize(text: string, box: FitBox): number {
+  const whole = fittedSize(text, box);
+  if (whole >= sizes.legible) return whole;
+  const runs = runsOf(text);
+  for (let size = BROKEN_SIZE; size >= sizes.legible; size--) {
+    // Each line may end a letter short.
+    const lineWidth = Math.max(1, box.width / size - OTHER_WIDTH);
+    const lines = runs.reduce((sum, { visible }) => sum + Math.ceil(visible / lineWidth), 0);
+    if (lines <= box.maxLines && lines * size * box.leading <= box.height) return size;
+  }
+  return whole;
 }

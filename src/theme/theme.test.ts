@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { THEME_NAMES } from '@/types/enums';
 
 import { contrast } from './contrast';
-import { fittedSize, widthInEms } from './fitting';
+import { fittedSize, legibleSize, longestWordInEms, widthInEms } from './fitting';
 import { buildTheme } from './theme';
 
 const color = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
@@ -55,6 +55,17 @@ test('a word is shrunk until it fits its box, and no further than it has to be',
       },
     ),
   );
+});
+
+test('a suggestion too long to be read on one line takes two, if its slip has the height', () => {
+  const slip = { width: 68, height: 52, largest: 18, leading: 1.36, maxLines: Infinity };
+  expect(legibleSize('Medikamentenabhängig', slip)).toBe(12);
+  expect(legibleSize('Medikamentenabhängig', { ...slip, height: 20 })).toBe(8);
+  expect(legibleSize('Schmerzen', slip)).toBe(fittedSize('Schmerzen', slip));
+});
+
+test('a Thai sentence, which has no spaces, is not taken for one long word', () => {
+  expect(longestWordInEms('การสแกนจะเลื่อนกรอบไปตามหน้าจอ')).toBeLessThan(8);
 });
 
 test('a sentence wraps before it shrinks', () => {

@@ -10,6 +10,8 @@ export const size = {
   row: 60,
   icon: 22,
   smallIcon: 18,
+  /** The smallest font size that a label is laid out for. */
+  legible: 10,
   /** Forms keep to this width. */
   readable: 640,
   dialog: 440,

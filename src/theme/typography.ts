@@ -49,6 +49,8 @@ const SCRIPTS: Record<Script, { family: string | null; leading: number }> = {
   Jpan: { family: null, leading: 1.4 },
   Kore: { family: null, leading: 1.4 },
 };
+/** Nastaliq's Latin letters are a serif, and its spaces thin. A browser can take those from another face. */
+const NASTALIQ = `${Platform.OS === 'web' ? 'NotoSans_400Regular, ' : ''}NotoNastaliqUrdu_400Regular`;
 const NASTALIQ_LEADING = 2.4;
 
 export interface Typeface extends Pick<TextStyle, 'fontFamily' | 'fontWeight'> {
@@ -65,7 +67,7 @@ export function typefaceOf(lang: LanguageTag, face: Face): Typeface {
   if (face === 'hand' && family === 'NotoSans')
     return { fontFamily: withFallback('PlaypenSans_700Bold'), leading };
   if (face === 'message' && lang === 'ur') {
-    return { fontFamily: withFallback('NotoNastaliqUrdu_400Regular'), leading: NASTALIQ_LEADING };
+    return { fontFamily: withFallback(NASTALIQ), leading: NASTALIQ_LEADING };
   }
   return {
     fontFamily: withFallback(`${family}_${face === 'regular' ? '400Regular' : '600SemiBold'}`),

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Heading, LeafMark, Remark, Screen, Text } from '@/components/ui';
+import { Card, Column, Heading, LeafMark, Prose, Remark, Screen, Text } from '@/components/ui';
 import { APP_NAME } from '@/lib/appName';
 import { size } from '@/theme';
 
@@ -17,7 +17,7 @@ export function AboutScreen() {
         <Heading preset="heading" face="hand" tone="ink" lang="en">
           {APP_NAME}
         </Heading>
-        <Text align="center">{t('settings.about.tagline')}</Text>
+        <Prose align="center">{t('settings.about.tagline')}</Prose>
         <Text preset="caption" tone="softInk">
           {t('settings.about.version', { version: Constants.expoConfig?.version })}
         </Text>
@@ -29,7 +29,7 @@ export function AboutScreen() {
         <Remark>{t('settings.about.translationsBody')}</Remark>
       </Card>
       <Heading>{t('settings.about.credits')}</Heading>
-      <Text preset="caption">{t('settings.about.corpora')}</Text>
+      <Prose preset="caption">{t('settings.about.corpora')}</Prose>
       <Credits />
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FitText, Icon, Row, Selectable, useTextStyle } from '@/components/ui';
-import { buildTheme, corner, size, space, useTheme } from '@/theme';
+import { FitText, Icon, Row, Selectable, useTextStyle, useWindowShape } from '@/components/ui';
+import { buildTheme, corner, longestWordInEms, size, space, TEXT_PRESETS, useTheme } from '@/theme';
 import { THEME_NAMES, type ThemeName } from '@/types/enums';
 
 interface Props {
@@ -10,17 +10,23 @@ interface Props {
   onChange(theme: ThemeName): void;
 }
 
+/** What the ring, the thickest outline and the padding take of an option's width. */
+const OPTION_FRAME = 18;
+
 /** The four themes, each drawn in its own colours. */
 export function ThemeChoice({ value, onChange }: Props) {
   const { t } = useTranslation();
   const current = useTheme();
   const { lineHeight } = useTextStyle({ preset: 'label' });
   const label = t('settings.appearance.theme');
+  const names = THEME_NAMES.map((theme) => t(`settings.appearance.themes.${theme}`));
+  const needed = longestWordInEms(names.join(' ')) * TEXT_PRESETS.small.size + OPTION_FRAME;
+  const inPairs = needed * names.length > useWindowShape().width - 2 * space.lg;
   return (
-    <Row style={styles.row} role="radiogroup" aria-label={label} cue={label}>
-      {THEME_NAMES.map((theme) => {
+    <Row wrap={inPairs} style={styles.row} role="radiogroup" aria-label={label} cue={label}>
+      {THEME_NAMES.map((theme, index) => {
         const { colors, outlineWidth } = buildTheme({ theme, fontScale: 1, keyColor: null, bgColor: null });
-        const name = t(`settings.appearance.themes.${theme}`);
+        const name = names[index];
         const checked = theme === value;
         return (
           <Selectable
@@ -29,7 +35,7 @@ export function ThemeChoice({ value, onChange }: Props) {
             label={name}
             checked={checked}
             onSelect={() => onChange(theme)}
-            style={[styles.option, checked && { borderColor: current.colors.accent }]}
+            style={[styles.option, inPairs && styles.half, checked && { borderColor: current.colors.accent }]}
           >
             <View
               style={[
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: corner.card,
   },
+  half: { flexBasis: '50%' },
   sample: {
     flex: 1,
     minHeight: size.target,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PassageText } from '@/components/shortcuts/PassageText';
 import { ListRow, RowCard, Sheet, useFormat } from '@/components/ui';
 import type { HistoryEntry } from '@/types/history';
 
-import { EntryText } from './HistoryDay';
 import type { HistoryActions } from './useHistoryActions';
 
 interface Props {
@@ -29,7 +29,7 @@ export function EntrySheet({ entry, actions, onClose }: Props) {
 
   return (
     <Sheet title={dateTime(entry.spokenAt)} onClose={onClose}>
-      <EntryText entry={entry} preset="input" />
+      <PassageText text={entry.text} lang={entry.lang} preset="input" />
       <RowCard>
         {rows.map(({ act, ...row }) => (
           <ListRow key={row.icon} {...row} trailing={null} onSelect={() => choose(act)} />

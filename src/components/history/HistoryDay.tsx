@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PassageText } from '@/components/shortcuts/PassageText';
 import {
   Column,
-  Directional,
   flex,
   Heading,
   Icon,
@@ -15,29 +15,19 @@ import {
   Selectable,
   Text,
   useFormat,
-  type TextLook,
 } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
-import { useTheme } from '@/theme';
+import { size, space, useTheme } from '@/theme';
 import type { HistoryEntry } from '@/types/history';
 
-/** A message in its own typeface and direction, whatever the interface's. */
-export function EntryText({ entry, ...look }: TextLook & { entry: HistoryEntry; numberOfLines?: number }) {
-  return (
-    <Directional direction={LANGUAGES[entry.lang].direction}>
-      <Text lang={entry.lang} {...look}>
-        {entry.text}
-      </Text>
-    </Directional>
-  );
-}
+/** The speaker and More, with their gaps. */
+const BESIDE_TEXT = size.icon + size.target + space.xl;
 
 function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   // Larger text gets more lines, to show about as many words.
-  const lines = Math.round(1 + fontScale);
+  const lines = Math.round(2 + fontScale);
   const { time } = useFormat();
   const { speech, talk, history } = useRuntime();
   const { id, text, lang } = entry;
@@ -69,7 +59,14 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
             <>
               <Icon name={playing ? 'stop' : 'sample'} color={color} />
               <View style={flex.fill}>
-                <EntryText entry={entry} preset="strong" color={color} numberOfLines={lines} />
+                <PassageText
+                  text={text}
+                  lang={lang}
+                  beside={BESIDE_TEXT}
+                  preset="strong"
+                  color={color}
+                  numberOfLines={lines}
+                />
                 <Text preset="caption" tone="softInk" color={color}>
                   {time(entry.spokenAt)}
                 </Text>

@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { flex, ScanGroup, useBox, useTextStyle, useWindowShape } from '@/components/ui';
+import { useRecords } from '@/runtime/context';
+import { barOf } from '@/services/shortcuts';
 import { corner, size, space } from '@/theme';
 
 import { useChipGrid } from './chips/useChipGrid';
@@ -22,10 +24,14 @@ interface Props extends Pick<DeskNeeds, 'keyRows' | 'fewKeys'> {
   scanning: boolean;
 }
 
+/** So many make one row that lines up with the actions beside the sheet. */
+const SHORTCUTS_UNDER_ACTIONS = 5;
+
 /** Sets the parts out as `planDesk` says. It scrolls only if they cannot all fit. */
 export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, scanning, ...parts }: Props) {
   const window = useWindowShape();
   const chipGrid = useChipGrid();
+  const shortcutCount = barOf(useRecords('shortcut')).length;
   const [box, onLayout] = useBox();
   const [shortcutsBox, onShortcutsLayout] = useBox();
   const [contentHeight, setContentHeight] = useState(0);
@@ -68,8 +74,13 @@ export function DeskLayout({ main, editButtons, actionsCue, keyRows, fewKeys, sc
     </View>
   );
   const sentence = plan.sentence && <View style={wide && flex.fill}>{parts.sentence}</View>;
+  const underActions = sentence && !window.short && shortcutCount <= SHORTCUTS_UNDER_ACTIONS;
   const shortcuts = parts.shortcuts && (
-    <ScanGroup order={SCAN_ORDER.shortcuts} onLayout={onShortcutsLayout} style={wide && flex.fill}>
+    <ScanGroup
+      order={SCAN_ORDER.shortcuts}
+      onLayout={onShortcutsLayout}
+      style={wide && (underActions ? styles.beside : flex.fill)}
+    >
       {parts.shortcuts}
     </ScanGroup>
   );
@@ -150,7 +161,7 @@ const styles = StyleSheet.create({
   beside: { width: '30%', minWidth: size.target * 6 },
   half: { width: '50%', alignSelf: 'flex-end' },
   buttons: { flexDirection: 'row', gap: space.xs },
-  main: { flex: 2.2 },
+  main: { flexGrow: 1, flexBasis: '20%', minWidth: size.row },
   sideBySide: { flexDirection: 'row', gap: space.sm },
   messagePane: { flex: 2, minWidth: size.target * 6, gap: space.xs },
   keysPane: { flex: 3, gap: space.xs },

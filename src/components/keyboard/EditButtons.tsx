@@ -2,10 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, useSelector } from '@/components/ui';
+import { Button, legibleWidthOf, useSelector, useWindowShape } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
+import { graphemes } from '@/lib/text';
 import type { Writer } from '@/services/talk';
 import { canUndo } from '@/services/typing';
+import { size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 export interface LanguageToggle {
@@ -22,6 +24,7 @@ const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
     <>
       <Button
         shape="stacked"
+        firm
         icon="undo"
         label={t('common.undo')}
         stays
@@ -30,6 +33,7 @@ const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
       />
       <Button
         shape="stacked"
+        firm
         icon="deleteWord"
         label={t('keyboard.deleteWord')}
         caption={t('keyboard.deleteWordShort')}
@@ -39,6 +43,7 @@ const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
       />
       <Button
         shape="stacked"
+        firm
         icon="clear"
         label={t('common.clear')}
         disabled={empty}
@@ -47,6 +52,34 @@ const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
     </>
   );
 });
+
+/** A row of buttons at least this wide can spare the toggle more than the least target. */
+const ROOMY_ROW = 330;
+/** The row's share of the width of a phone on its side. */
+const SIDEWAYS_SHARE = 0.4;
+
+/** "Nederlands" as NED, and "Bahasa Indonesia" as IND. */
+const shortened = (name: string) => graphemes(name.replace(/.* /, '')).slice(0, 3).join('').toUpperCase();
+
+/** As wide for both languages, so that it stays under the finger. A name too long for it is shortened. */
+function Toggle({ lang, onSelect }: { lang: LanguageTag; onSelect(): void }) {
+  const { width, short, tablet } = useWindowShape();
+  const { ownName } = LANGUAGES[lang];
+  const minWidth = size.target + (width * (short ? SIDEWAYS_SHARE : 1) < ROOMY_ROW ? 0 : space.sm);
+  const fits = legibleWidthOf(ownName, useTheme()) <= minWidth || tablet;
+  return (
+    <Button
+      shape="stacked"
+      even
+      icon="swap"
+      label={ownName}
+      caption={fits ? ownName : shortened(ownName)}
+      lang={lang}
+      style={{ minWidth }}
+      onSelect={onSelect}
+    />
+  );
+}
 
 /** The language toggle, Undo, Delete word and Clear, for a row to hold. */
 export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { writer: Writer }) {
@@ -59,16 +92,7 @@ export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { 
 
   return (
     <>
-      {otherLang && (
-        <Button
-          shape="stacked"
-          even
-          icon="swap"
-          label={LANGUAGES[otherLang].ownName}
-          lang={otherLang}
-          onSelect={() => toggleTo(otherLang)}
-        />
-      )}
+      {otherLang && <Toggle lang={otherLang} onSelect={() => toggleTo(otherLang)} />}
       <Corrections writer={writer} />
     </>
   );

@@ -29,14 +29,14 @@ export function LargeMessage({ text, lang, onClose }: Passage & { onClose(): voi
         </FitText>
       </Directional>
       <Pager {...paging} />
-      <Row>
-        <Button tone="primary" icon="close" label={t('common.close')} onSelect={onClose} style={flex.fill} />
+      <Row wrap>
+        <Button tone="primary" icon="close" label={t('common.close')} onSelect={onClose} style={flex.grow} />
         <Button
           icon="flip"
           label={t('keyboard.flip')}
           selected={flipped}
           onSelect={() => setFlipped(!flipped)}
-          style={flex.fill}
+          style={flex.grow}
         />
       </Row>
     </Cover>

@@ -33,13 +33,13 @@ export function MainButton({ label, icon, onSelect }: Props) {
     box
       ? fittedSize(label, {
           ...box,
-          width: box.width - taken - space.md,
+          width: box.width - taken - space.sm,
           largest,
           leading: lineHeight / fontSize,
           maxLines: 2,
         })
       : largest;
-  const besideIcon = fittedBeside(iconSize + space.sm);
+  const besideIcon = fittedBeside(iconSize + space.md);
   const withIcon = besideIcon >= Math.min(largest, SMALLEST_BESIDE_ICON);
 
   return (

@@ -83,6 +83,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
         <Row>
           <Button
             shape="stacked"
+            even
             icon="close"
             label={t('common.cancel')}
             onSelect={onCancel}
@@ -91,6 +92,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
           {digitKey('0')}
           <Button
             shape="stacked"
+            even
             icon="backspace"
             label={t('common.delete')}
             disabled={pin === ''}

@@ -26,6 +26,7 @@ export function ArrangeButtons({ siblings, index }: Props) {
       key={button.icon}
       {...button}
       shape="stacked"
+      firm
       stays
       disabled={index < 0 || to === index || !(to in siblings)}
       onSelect={() =>

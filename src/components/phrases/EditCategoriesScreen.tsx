@@ -36,6 +36,7 @@ export function EditCategoriesScreen() {
       moreTools={
         <Button
           shape="stacked"
+          firm
           icon="thought"
           label={t('phrases.starters')}
           style={styles.longLabel}

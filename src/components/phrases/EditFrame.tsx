@@ -31,9 +31,10 @@ export function EditFrame({
 }: Props) {
   const { t } = useTranslation();
   const tools = (
-    <Row>
+    <Row wrap gap="xs">
       <Button
         shape="stacked"
+        firm
         tone="primary"
         icon="add"
         label={t('common.add')}
@@ -41,6 +42,7 @@ export function EditFrame({
       />
       <Button
         shape="stacked"
+        firm
         icon="swipes"
         label={t('phrases.arrange.select')}
         disabled={empty}
@@ -49,6 +51,7 @@ export function EditFrame({
       {moreTools}
       <Button
         shape="stacked"
+        firm
         icon="restore"
         label={t('phrases.deleted.restore')}
         onSelect={() => router.push('/edit/deleted')}

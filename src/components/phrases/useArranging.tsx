@@ -25,7 +25,7 @@ export function useArranging(phrases: readonly Phrase[], categoryId: string | nu
   const all = chosen.length === ids.length;
   const toggle = (id: string) =>
     setTicked(new Set(ticked?.has(id) ? chosen.filter((other) => other !== id) : [...chosen, id]));
-  const bulk = { shape: 'stacked', disabled: chosen.length === 0 } as const;
+  const bulk = { shape: 'stacked', firm: true, disabled: chosen.length === 0 } as const;
   const selectAll: ButtonProps = {
     icon: 'chosen',
     label: t('phrases.arrange.all'),
@@ -43,7 +43,7 @@ export function useArranging(phrases: readonly Phrase[], categoryId: string | nu
       on ? ({ role: 'checkbox', checked: ticked.has(id), onSelect: () => toggle(id) } as const) : null,
     tools: (
       <>
-        <Row gap="xs">
+        <Row wrap gap="xs">
           <ArrangeButtons siblings={phrases} index={index} />
           <Button {...bulk} icon="move" label={t('phrases.arrange.move')} onSelect={() => setMoving(true)} />
           <Button

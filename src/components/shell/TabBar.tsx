@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FitText, Icon, ScanGroup, Selectable, Text, useTextStyle, useWindowShape } from '@/components/ui';
-import { corner, size, space, useTheme } from '@/theme';
+import { flex, Icon, ScanGroup, Selectable, Text, useTextStyle, useWindowShape } from '@/components/ui';
+import { corner, size, space, useTheme, widthInEms } from '@/theme';
 
 const TABS = [
   { name: 'keyboard', href: '/', icon: 'keyboardTab' },
@@ -15,12 +15,20 @@ const TABS = [
 /** After everything on the screen itself. */
 const SCAN_ORDER = 100;
 
+/** The labels have one size, and a long one takes room from its neighbours before they all shrink. */
+function fitLabels(labels: string[], fontSize: number, room: number): { fontSize: number; widths: number[] } {
+  const widths = labels.map((label) => Math.max(size.target, widthInEms(label) * fontSize + space.sm));
+  const fits = widths.reduce((sum, width) => sum + width) <= room;
+  return fits || fontSize <= size.legible ? { fontSize, widths } : fitLabels(labels, fontSize - 1, room);
+}
+
 /** `route` is the name of the route on show, such as `phrases/[id]`. */
 export function TabBar({ route }: { route: string }) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
-  const { short } = useWindowShape();
-  const { lineHeight } = useTextStyle({ preset: 'small' });
+  const { short, width } = useWindowShape();
+  const labels = TABS.map(({ name }) => t(`common.tabs.${name}`));
+  const { fontSize, widths } = fitLabels(labels, useTextStyle({ preset: 'small' }).fontSize, width);
   const current = TABS.find(({ name }) => route.startsWith(name)) ?? TABS[0];
   const paint = {
     backgroundColor: colors.paper,
@@ -29,8 +37,8 @@ export function TabBar({ route }: { route: string }) {
   };
   return (
     <ScanGroup role="tablist" cue={t('common.screens')} order={SCAN_ORDER} style={[styles.bar, paint]}>
-      {TABS.map((tab) => {
-        const label = t(`common.tabs.${tab.name}`);
+      {TABS.map((tab, index) => {
+        const label = labels[index];
         const selected = tab === current;
         return (
           <Selectable
@@ -39,22 +47,16 @@ export function TabBar({ route }: { route: string }) {
             label={label}
             selected={selected}
             onSelect={() => router.navigate(tab.href)}
-            style={[styles.tab, short && styles.low]}
+            style={[styles.tab, short ? styles.low : { minWidth: widths[index] }]}
           >
             {({ lit }) => {
               const color = lit ? colors.onScanFill : selected ? colors.accent : colors.softInk;
               return (
                 <>
                   <Icon name={selected ? `${tab.icon}Current` : tab.icon} size={space.xl} color={color} />
-                  {short ? (
-                    <Text preset="small" color={color} style={styles.besideIcon}>
-                      {label}
-                    </Text>
-                  ) : (
-                    <FitText preset="small" color={color} style={[styles.underIcon, { height: lineHeight }]}>
-                      {label}
-                    </FitText>
-                  )}
+                  <Text preset="small" size={fontSize} color={color} style={short && flex.shrink}>
+                    {label}
+                  </Text>
                 </>
               );
             }}
@@ -76,6 +78,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.key,
   },
   low: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
-  besideIcon: { flexShrink: 1 },
-  underIcon: { alignSelf: 'stretch' },
 });

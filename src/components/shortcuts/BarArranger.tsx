@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, flex, Heading, Row, ScanGroup, Text, useTextStyle } from '@/components/ui';
 import { corner, size, space, useTheme } from '@/theme';
-import { MAX_SHORTCUTS, type ShortcutType } from '@/types/records';
+import { MAX_SHORTCUTS, SHORTCUT_TYPES, type ShortcutType } from '@/types/records';
 
 import { BarRows } from './BarRows';
-import { ShortcutButton } from './ShortcutButton';
+import { ShortcutButton, useShortcutWidths } from './ShortcutButton';
 
 interface Props {
   bar: readonly ShortcutType[];
@@ -20,6 +20,7 @@ export function BarArranger({ bar, onMove }: Props) {
   const { colors, outlineWidth } = useTheme();
   const [chosen, setChosen] = useState<ShortcutType>();
   const index = bar.findIndex((type) => type === chosen);
+  const widest = Math.max(...useShortcutWidths(SHORTCUT_TYPES));
   const height = useTextStyle({ preset: 'small' }).lineHeight + size.icon + space.lg + 2 * outlineWidth;
 
   const places = Array.from({ length: MAX_SHORTCUTS }, (_, place) =>
@@ -48,7 +49,12 @@ export function BarArranger({ bar, onMove }: Props) {
     <Card taped style={styles.card}>
       <Heading>{t('shortcuts.manager.bar')}</Heading>
       <ScanGroup cue={t('shortcuts.manager.bar')}>
-        <BarRows role="radiogroup" aria-label={t('shortcuts.manager.bar')} cells={places} />
+        <BarRows
+          role="radiogroup"
+          aria-label={t('shortcuts.manager.bar')}
+          cells={places}
+          widths={places.map(() => widest)}
+        />
       </ScanGroup>
       <Text preset="caption" tone="softInk">
         {t('shortcuts.manager.advice', { most: MAX_SHORTCUTS })}

@@ -4,22 +4,36 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useBox, useWindowShape } from '@/components/ui';
 import { size, space } from '@/theme';
 
-/** Wide enough for a finger, and for a word under the icon. */
-const LEAST_WIDTH = size.target + space.sm;
+/** Wide enough for a finger. */
+const LEAST_WIDTH = size.target + space.xs;
+
+interface Props extends ViewProps {
+  cells: readonly ReactElement[];
+  /** The least that each cell needs. */
+  widths: readonly number[];
+}
+
+function inRows<Item>(items: readonly Item[], rows: number) {
+  const columns = Math.ceil(items.length / rows);
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+}
 
 /** Shares its width among the cells, in as few even rows as keep each one large enough to select. */
-export function BarRows({ cells, ...view }: ViewProps & { cells: readonly ReactElement[] }) {
+export function BarRows({ cells, widths, ...view }: Props) {
   const [box, onLayout] = useBox();
   const window = useWindowShape();
   const width = box?.width ?? window.width - space.lg;
   const fitting = Math.max(1, Math.floor((width + space.xs) / (LEAST_WIDTH + space.xs)));
-  const rows = Math.ceil(cells.length / fitting);
-  const columns = Math.ceil(cells.length / rows);
+  const overflows = (row: number[]) => row.reduce((sum, least) => sum + space.xs + least) > width;
+  let rows = Math.ceil(cells.length / fitting);
+  while (rows < cells.length && inRows(widths, rows).some(overflows)) rows++;
   return (
     <View {...view} style={styles.rows} onLayout={onLayout}>
-      {Array.from({ length: rows }, (_, row) => (
-        <View key={row} style={styles.row}>
-          {cells.slice(row * columns, (row + 1) * columns)}
+      {inRows(cells, rows).map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row}
         </View>
       ))}
     </View>

@@ -1,14 +1,14 @@
-import { Directional, Text, type TextLook } from '@/components/ui';
+import { Directional, Prose, type ProseProps } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Passage } from '@/services/speech/types';
 
 /** Someone's words, in the typeface and direction of their language. */
-export function PassageText({ text, lang, ...look }: Passage & TextLook & { numberOfLines?: number }) {
+export function PassageText({ text, lang, ...look }: Passage & Omit<ProseProps, 'children'>) {
   return (
     <Directional direction={LANGUAGES[lang].direction}>
-      <Text {...look} lang={lang}>
+      <Prose {...look} lang={lang}>
         {text}
-      </Text>
+      </Prose>
     </Directional>
   );
 }

@@ -5,7 +5,7 @@ import { useRuntime } from '@/runtime/context';
 import type { ShortcutType } from '@/types/records';
 
 import { BarRows } from './BarRows';
-import { ShortcutButton } from './ShortcutButton';
+import { ShortcutButton, useShortcutWidths } from './ShortcutButton';
 
 export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
   const { t } = useTranslation();
@@ -33,6 +33,7 @@ export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
     <BarRows
       role="group"
       aria-label={t('settings.titles.shortcuts')}
+      widths={useShortcutWidths(types)}
       cells={types.map((type) => (
         <ShortcutButton key={type} type={type} onSelect={actions[type]} />
       ))}

@@ -1,7 +1,19 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui';
+import { Button, legibleWidthOf, type ButtonProps } from '@/components/ui';
+import { useTheme } from '@/theme';
 import type { ShortcutType } from '@/types/records';
+
+const captionOf = (type: ShortcutType, t: TFunction) =>
+  type === 'wait' ? t('shortcuts.waitShort') : t(`shortcuts.names.${type}`);
+
+/** The least width of each one's button. */
+export function useShortcutWidths(types: readonly ShortcutType[]) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return types.map((type) => legibleWidthOf(captionOf(type, t), theme));
+}
 
 export function ShortcutButton({ type, ...button }: Omit<ButtonProps, 'label'> & { type: ShortcutType }) {
   const { t } = useTranslation();
@@ -10,9 +22,10 @@ export function ShortcutButton({ type, ...button }: Omit<ButtonProps, 'label'> &
       {...button}
       shape="stacked"
       even
+      firm
       icon={type}
       label={t(`shortcuts.names.${type}`)}
-      caption={type === 'wait' ? t('shortcuts.waitShort') : undefined}
+      caption={captionOf(type, t)}
     />
   );
 }

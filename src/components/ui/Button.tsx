@@ -6,8 +6,9 @@ import type { LanguageTag } from '@/types/enums';
 import { FitText } from './FitText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Prose } from './Prose';
 import { Selectable, type SelectableProps } from './select';
-import { Text, useTextStyle } from './Text';
+import { useTextStyle } from './Text';
 
 export type ButtonTone = 'primary' | 'secondary' | 'danger' | 'quiet';
 
@@ -23,17 +24,20 @@ export interface ButtonProps extends Omit<SelectableProps, 'children'> {
   shape?: 'row' | 'stacked' | 'icon';
   /** Keeps a `stacked` button to an equal share, as in a grid. Otherwise a long word widens it. */
   even?: boolean;
+  /** Never lets a `stacked` button be squeezed under its legible width. Its row must have the room. */
+  firm?: boolean;
   /** Shows that the action is under way, and takes no selection meanwhile. */
   busy?: boolean;
   /** The label's language, if not the interface's. */
   lang?: LanguageTag;
 }
 
-const LEGIBLE_SIZE = 9;
+/** A label shrinks to this share of its size before it widens its button. */
+const LABEL_SHARE = 0.85;
 
-/** What a stacked button needs beyond the least width for its longest word to be read. */
-const extraWidthFor = (text: string) =>
-  Math.max(0, longestWordInEms(text) * LEGIBLE_SIZE + space.md - size.target);
+/** How wide a stacked button must be for its longest word to be read. */
+export const legibleWidthOf = (text: string, { outlineWidth }: Theme, fontSize: number = size.legible) =>
+  Math.max(size.target, Math.ceil(longestWordInEms(text) * fontSize) + space.xs + 2 * outlineWidth);
 
 function paintOf(tone: ButtonTone, on: boolean, { colors, outlineWidth }: Theme) {
   const paint = (backgroundColor: string, borderColor: string, ink: string, borderWidth = outlineWidth) => ({
@@ -53,6 +57,7 @@ export function Button({
   tone = 'secondary',
   shape = 'row',
   even,
+  firm,
   busy,
   lang,
   style,
@@ -61,8 +66,11 @@ export function Button({
   const theme = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'small' });
   const text = caption ?? control.label;
-  const share = shape === 'stacked' && !even && { flexBasis: extraWidthFor(text) };
-  const labelHeight = Math.max(lineHeight + space.sm, (2 * LEGIBLE_SIZE * lineHeight) / fontSize);
+  const share = shape === 'stacked' && [
+    !even && { flexBasis: legibleWidthOf(text, theme, fontSize * LABEL_SHARE) - size.target },
+    firm && { minWidth: legibleWidthOf(text, theme) },
+  ];
+  const labelHeight = Math.max(lineHeight + space.sm, Math.ceil((2 * size.legible * lineHeight) / fontSize));
   const { box, ink } = paintOf(tone, Boolean(control.selected ?? control.checked), theme);
   const main = tone === 'primary' && shape === 'row';
   return (
@@ -82,7 +90,8 @@ export function Button({
               icon && <Icon name={icon} color={color} />
             )}
             {shape === 'row' && (
-              <Text
+              <Prose
+                beside={space.xl + (icon ? size.icon + space.sm : 0)}
                 preset={preset ?? (main ? 'action' : 'strong')}
                 align="center"
                 color={color}
@@ -90,7 +99,7 @@ export function Button({
                 style={styles.label}
               >
                 {text}
-              </Text>
+              </Prose>
             )}
             {shape === 'stacked' && (
               <FitText
@@ -123,5 +132,5 @@ const styles = StyleSheet.create({
   icon: {},
   main: { minHeight: size.action },
   label: { flexShrink: 1, minWidth: 0 },
-  smallLabel: { alignSelf: 'stretch', marginTop: -space.xs / 2 },
+  smallLabel: { alignSelf: 'stretch', marginTop: -space.xs, marginBottom: space.xs / 2 },
 });

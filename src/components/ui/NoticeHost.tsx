@@ -8,7 +8,7 @@ import { corner, size, space, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { flex } from './layout';
-import { Text } from './Text';
+import { Prose } from './Prose';
 
 const SHOWN_MS = { done: 2500, problem: 6000 };
 const MS_PER_CHARACTER = 50;
@@ -18,9 +18,9 @@ function Slip({ text, tone }: Notice) {
   return (
     <View role="alert" style={[styles.slip, { backgroundColor: colors.ink, boxShadow: shadow.paper }]}>
       <Icon name={tone === 'done' ? 'chosen' : 'warning'} color={colors.raised} />
-      <Text preset="label" color={colors.raised} style={flex.shrink}>
+      <Prose beside={size.icon} preset="label" color={colors.raised} style={flex.shrink}>
         {text}
-      </Text>
+      </Prose>
     </View>
   );
 }

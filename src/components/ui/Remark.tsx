@@ -1,8 +1,8 @@
+import { Prose, type ProseProps } from './Prose';
 import { useSpoken } from './select';
-import { Text, type TextProps } from './Text';
 
 /** Text that someone who cannot see it needs too, so auditory preview says it. */
-export function Remark(props: TextProps & { children: string }) {
+export function Remark(props: ProseProps) {
   useSpoken(props.children, props.lang);
-  return <Text {...props} />;
+  return <Prose {...props} />;
 }

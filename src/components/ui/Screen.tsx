@@ -63,7 +63,9 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
       ) : (
         <View style={[content, flex.fill]}>{children}</View>
       )}
-      {footer && <View style={[column, styles.footer, { paddingBottom: edge }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.column, styles.readable, styles.footer, { paddingBottom: edge }]}>{footer}</View>
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { size, space, useTheme } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Cover } from './Cover';
-import { Column, flex } from './layout';
+import { Column, flex, useWindowShape } from './layout';
 import { Scroller } from './Scroller';
 import { Heading } from './Title';
 
@@ -24,16 +24,20 @@ interface Props {
 export function Sheet({ title, onClose, shape = 'form', footer, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { short } = useWindowShape();
+  const asking = shape === 'question';
   const heading = (
-    <Heading preset="heading" tone="ink">
+    <Heading preset="heading" tone="ink" beside={asking ? 0 : size.target}>
       {title}
     </Heading>
   );
   const actions = footer && <Column gap="sm">{footer}</Column>;
-  const asking = shape === 'question';
   return (
     <Cover label={title} onClose={onClose} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-      <Card taped style={[styles.sheet, styles[shape], { backgroundColor: colors.paper }]}>
+      <Card
+        taped
+        style={[styles.sheet, styles[shape], short && styles.low, { backgroundColor: colors.paper }]}
+      >
         {!asking && (
           <View style={styles.header}>
             <View style={flex.fill}>{heading}</View>
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', padding: space.md },
   sheet: { width: '100%', maxHeight: '100%', maxWidth: size.readable },
   question: { maxWidth: size.dialog },
+  low: { maxWidth: size.readable },
   form: {},
   full: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

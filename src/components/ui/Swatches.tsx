@@ -45,7 +45,7 @@ interface Props {
   automatic?: { color: string; onSelect(): void };
 }
 
-/** The gaps close up on a narrow phone, so that this many still share a line. */
+/** Every line has this many, so the gaps close up on a narrow phone. */
 const ON_A_LINE = 6;
 
 export function Swatches({ label, colors, value, onChange, automatic }: Props) {
@@ -54,7 +54,13 @@ export function Swatches({ label, colors, value, onChange, automatic }: Props) {
   const gap = clamp(Math.floor(spare / (ON_A_LINE - 1)), 0, space.sm);
   return (
     <Field label={label}>
-      <Row wrap role="radiogroup" aria-label={label} cue={label} style={{ gap }}>
+      <Row
+        wrap
+        role="radiogroup"
+        aria-label={label}
+        cue={label}
+        style={{ gap, maxWidth: ON_A_LINE * (size.target + gap) }}
+      >
         {automatic && (
           <Swatch automatic label={t('common.automatic')} checked={value === null} {...automatic} />
         )}

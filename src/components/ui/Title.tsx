@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '@/lib/clamp';
 import { fittedSize, lastLineInEms, space, useTheme } from '@/theme';
 
+import { Prose, type ProseProps } from './Prose';
 import { useSpoken } from './select';
 import { Text, useTextStyle, type TextLook } from './Text';
 import { useBox } from './useBox';
@@ -11,6 +11,9 @@ interface Props extends Pick<TextLook, 'lang'> {
   children: string;
   centered?: boolean;
 }
+
+/** Of the full size. They are far enough apart that a title which is expected to wrap surely does. */
+const SHARES = { oneLine: 0.64, wrapped: 0.72 };
 
 /** A handwritten heading over a marker stroke. A long one shrinks a little before it wraps. */
 export function Title({ children, centered, lang }: Props) {
@@ -22,7 +25,8 @@ export function Title({ children, centered, lang }: Props) {
     box
       ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines })
       : largest;
-  const size = clamp(largest * 0.72, sizeOn(1), sizeOn(3));
+  const size =
+    sizeOn(1) >= largest * SHARES.oneLine ? sizeOn(1) : Math.min(largest * SHARES.wrapped, sizeOn(3));
   // Wrapped text is as wide as its room, and the stroke should end with the last line.
   const wrapped = box && size > sizeOn(1);
   const width = wrapped ? lastLineInEms(children, (box.width - space.sm) / size) * size + space.sm : '100%';
@@ -54,12 +58,8 @@ export function Title({ children, centered, lang }: Props) {
 }
 
 /** The heading of one part of a screen. */
-export function Heading({ children, ...look }: TextLook & { children: string }) {
-  return (
-    <Text role="heading" {...{ 'aria-level': 2 }} preset="label" tone="softInk" {...look}>
-      {children}
-    </Text>
-  );
+export function Heading(text: ProseProps) {
+  return <Prose role="heading" {...{ 'aria-level': 2 }} preset="label" tone="softInk" {...text} />;
 }
 
 const styles = StyleSheet.create({

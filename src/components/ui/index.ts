@@ -1,4 +1,4 @@
-export { Button, type ButtonProps } from './Button';
+export { Button, legibleWidthOf, type ButtonProps } from './Button';
 export { Card, RowCard, useRaised } from './Card';
 export { ChoiceList, ChoiceRow, ChoiceSheet, PickerBox } from './Choice';
 export { Cover } from './Cover';
@@ -30,6 +30,7 @@ export { Toggle } from './Toggle';
 export { useAttempt, useEditableSettings } from './useAttempt';
 export { useBox, type Box } from './useBox';
 export { useFormat } from './useFormat';
+export { Prose, type ProseProps } from './Prose';
 export { Remark } from './Remark';
 export { RowWithAction } from './RowWithAction';
 export { useLoaded } from './useLoaded';

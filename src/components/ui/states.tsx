@@ -10,11 +10,11 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, flex, useWindowShape } from './layout';
 import { StickyStrip } from './paper';
+import { Prose } from './Prose';
 import { Remark } from './Remark';
 import { useSpoken } from './select';
 import { Text } from './Text';
 import { Heading } from './Title';
-import { useWholeWords } from './useWholeWords';
 
 const PRINT = { width: 132, height: 108, icon: 64 };
 
@@ -43,19 +43,18 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   const { short } = useWindowShape();
-  const titleSize = useWholeWords(title, 'heading', size.target);
   useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>
       {!short && <Illustration icon={icon} />}
-      <Heading preset="heading" size={titleSize} face="hand" tone="ink" align="center">
+      <Heading preset="heading" face="hand" tone="ink" align="center">
         {title}
       </Heading>
       <Column style={styles.advice}>
         {body !== undefined && (
-          <Text tone="softInk" align="center">
+          <Prose tone="softInk" align="center">
             {body}
-          </Text>
+          </Prose>
         )}
         {children}
       </Column>
@@ -96,7 +95,7 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
     <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
       <View style={styles.remark}>
         <Icon name={icon ?? (problem ? 'warning' : 'info')} />
-        <Remark role={problem ? 'alert' : undefined} style={styles.remarkText}>
+        <Remark role={problem ? 'alert' : undefined} beside={size.icon} style={styles.remarkText}>
           {text}
         </Remark>
       </View>

@@ -1,12 +1,11 @@
-import { clamp } from '@/lib/clamp';
 import { longestWordInEms, size, TEXT_PRESETS, type TextPreset } from '@/theme';
 
 import { useWindowShape } from './layout';
 import { useTextStyle } from './Text';
 
 /** The preset's font size, or less if a word would be split on a form's line with `taken` points used up. */
-export function useWholeWords(text: string, preset: TextPreset, taken: number): number {
-  const { fontSize } = useTextStyle({ preset });
+export function useWholeWords(text: string, preset: TextPreset, taken: number, largest?: number): number {
+  const { fontSize } = useTextStyle({ preset, size: largest });
   const room = Math.min(useWindowShape().width, size.readable) - taken;
-  return clamp(Math.floor(room / longestWordInEms(text)), TEXT_PRESETS.small.size, fontSize);
+  return Math.min(fontSize, Math.max(TEXT_PRESETS.small.size, Math.floor(room / longestWordInEms(text))));
 }

@@ -4,7 +4,7 @@ import { useTextStyle, type Box } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { graphemes } from '@/lib/text';
 import { hasCandidates } from '@/services/talk';
-import { corner, fittedSize, opacity, space, useTheme } from '@/theme';
+import { corner, legibleSize, opacity, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { Lettering, Plate } from '../plate';
@@ -36,7 +36,7 @@ export const Slip = memo(function Slip({ word, lang, hint, lit, width, height }:
   const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
   const shown = word.length > LONGEST ? opening(word) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
-  const size = fittedSize(shown, {
+  const size = legibleSize(shown, {
     width: width - space.sm,
     height: height - space.xs - (hint ? space.md : 0),
     largest: fontSize * (hasCandidates(lang) ? MOST_GROWTH : clamp(width / ROOMY_SLIP, 1, MOST_GROWTH)),

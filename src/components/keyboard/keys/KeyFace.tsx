@@ -70,7 +70,7 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
       boxShadow={shadow.key}
     >
       {hint !== undefined && (
-        <Lettering preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 2 }}>
+        <Lettering preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 3 }}>
           {hint}
         </Lettering>
       )}

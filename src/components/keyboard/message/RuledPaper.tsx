@@ -20,8 +20,21 @@ interface Props {
 }
 
 const SMALLEST = 14;
+/** The text goes no smaller than this for the sake of a long word or a second line. */
+const COMFORTABLE = 18;
 const LEAST_LINE_GAP = 14;
-const NARROWEST_LINE_EMS = 4;
+/** A line holds a long word of the language, or a low sheet would show only the end of one. */
+const LINE_EMS: Partial<Record<LanguageTag, number>> = {
+  ta: 9.5,
+  de: 7.5,
+  el: 7,
+  fi: 7,
+  hu: 7,
+  ru: 7,
+  te: 7,
+  uk: 7,
+};
+const USUAL_LINE_EMS = 5.5;
 const SHARE_FOR_TWO_LINES = 2 / 3;
 const TABLET_GROWTH = 1.25;
 
@@ -46,17 +59,21 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
   const room = height - space.xs - outlineWidth * 2;
   const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));
   const leading = Math.max(1 + LEAST_LINE_GAP / text.fontSize, text.lineHeight / text.fontSize);
-  const wanted = text.fontSize * (tablet ? TABLET_GROWTH : 1);
   const oneLine = box ? room / leading : Infinity;
-  const oneWord = box ? (box.width - toolColumns * size.target) / NARROWEST_LINE_EMS : Infinity;
+  const oneWord = box
+    ? (box.width - toolColumns * size.target - space.xl) / (LINE_EMS[lang] ?? USUAL_LINE_EMS)
+    : Infinity;
+  const wanted = Math.min(Math.max(COMFORTABLE, oneWord), text.fontSize * (tablet ? TABLET_GROWTH : 1));
   // One whole line always shows, and large text gives up a little of its size for a second.
-  const byHeight = oneLine / 2 >= wanted * SHARE_FOR_TWO_LINES ? oneLine / 2 : oneLine;
-  const fontSize = Math.max(SMALLEST, Math.floor(Math.min(wanted, byHeight, oneWord)));
+  const byHeight = oneLine / 2 >= Math.max(COMFORTABLE, wanted * SHARE_FOR_TWO_LINES) ? oneLine / 2 : oneLine;
+  const fontSize = Math.max(SMALLEST, Math.floor(Math.min(wanted, byHeight)));
   const lineHeight = Math.floor(fontSize * leading);
 
   return (
     <View style={[styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>
-      <StickyStrip />
+      <View style={styles.tape}>
+        <StickyStrip />
+      </View>
       <View style={[flex.fill, styles.text, tools.length === 0 && styles.alone]}>
         {children({ fontSize, lineHeight, room })}
       </View>
@@ -68,6 +85,8 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', inset: 0, flexDirection: 'row', borderRadius: corner.key },
+  // Higher than on other paper, to be clear of the first line.
+  tape: { position: 'absolute', top: -space.xs, start: 0, end: 0 },
   text: { marginTop: space.xs, marginStart: space.md },
   alone: { marginEnd: space.md },
   rule: { position: 'absolute', start: 0, end: 0, height: 1, pointerEvents: 'none' },
