@@ -10,7 +10,7 @@ import type { Entry, Package } from './types';
 const CLUTTER = /(^|\/)(__MACOSX\/|(\._|~\$)[^/]*$|\.DS_Store$)/;
 const LEAVES_ITS_FOLDER = /(^|[\\/])\.\.[\\/]/;
 
-/** All of a package that is ever in memory. Unpacking and storing it make several copies. */
+/** One is unpacked while the last is stored, so two are all of a package that is ever in memory. */
 const BATCH = { entries: 32, bytes: 3 * MB };
 
 export const sizeOf = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
@@ -26,6 +26,10 @@ function* batchesOf(entries: readonly Entry[]) {
   }
   if (batch.length > 0) yield batch;
 }
+
+/** Every job ends before a failure is passed on, so that nothing is stored after the clean-up. */
+const allEnded = <const Jobs extends readonly Promise<unknown>[]>(jobs: Jobs) =>
+  Promise.allSettled(jobs).then(() => Promise.all(jobs));
 
 function entriesOf(zip: Zip): Entry[] {
   if (zip.entries.some(({ encrypted }) => encrypted)) refuse('encrypted');
@@ -60,13 +64,13 @@ export async function openPackage(file: PickedFile, signal?: AbortSignal): Promi
     zipped: zip !== null,
     entries: zip ? entriesOf(zip) : [await loneEntry(file)],
     async each(entries, visit) {
+      let visiting: Promise<unknown> = Promise.resolve();
       for (const batch of batchesOf(entries)) {
+        const [, contents] = await allEnded([visiting, unpack(batch)]);
         stopIfCancelled(signal);
-        const contents = await unpack(batch);
-        // Every visit ends before a failure is passed on, so that nothing is stored after the clean-up.
-        const visits = await Promise.allSettled(batch.map(async (entry, at) => visit(entry, contents[at])));
-        for (const outcome of visits) if (outcome.status === 'rejected') throw outcome.reason;
+        visiting = allEnded(batch.map(async (entry, at) => visit(entry, contents[at])));
       }
+      await visiting;
       stopIfCancelled(signal);
     },
   };

@@ -58,7 +58,7 @@ export interface Package {
   name: string;
   zipped: boolean;
   entries: readonly Entry[];
-  /** Unpacks the entries a few at a time, in order, and waits for `visit` before unpacking more. */
+  /** Unpacks the entries a few at a time, in order, and keeps at most one batch ahead of `visit`. */
   each(entries: readonly Entry[], visit: (entry: Entry, bytes: Uint8Array) => unknown): Promise<void>;
 }
 
