@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { toKatakana } from '@/lib/text';
 
 import { wordsBefore } from './caret';
-import { oncePerLexicon } from './lexicon';
+import { oncePerLexicon, type Lexicon } from './lexicon';
 import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
 import { AFTER_SYLLABLE } from './pack/format';
 import { walkKana, walkPinyin } from './readings';
@@ -29,12 +29,14 @@ interface Phrase {
 /** The words inside a reading, by the letters at which they start and end. */
 interface Lattice {
   length: number;
+  /** The farthest first, since a whole phrase rules many shorter words out. */
   endsFrom(start: number): number[];
-  wordsBetween(ranker: Ranker, start: number, end: number, count: number): Ranked[];
+  wordsBetween(ranker: Ranker, start: number, end: number, count: number, floor?: number): Ranked[];
 }
 
-/** The likeliest runs of several words that use the whole reading. */
-function phrasesFor(model: Model, context: string[], { length, endsFrom, wordsBetween }: Lattice): Ranked[] {
+/** The likeliest runs of words that use the whole reading, given the single words that do. */
+function phrasesFor(model: Model, context: string[], singles: Ranked[], lattice: Lattice): Ranked[] {
+  const { length, endsFrom, wordsBetween } = lattice;
   const endingAt = Array.from({ length: length + 1 }, (): Phrase[] => []);
   const bestAt = (end: number) => endingAt[end].sort(byScore).slice(0, PHRASES_KEPT);
   const leads: boolean[] = [];
@@ -43,11 +45,15 @@ function phrasesFor(model: Model, context: string[], { length, endsFrom, wordsBe
   endingAt[0].push({ words: [], reading: '', score: 1 });
   for (let start = 0; start < length; start++) {
     for (const { words, reading, score } of bestAt(start)) {
-      if (score * LIKELIEST_NEXT < RUNNER_UP * (bestAt(length).at(0)?.score ?? 0)) continue;
+      const needed = () => (RUNNER_UP * (bestAt(length).at(0)?.score ?? 0)) / score;
+      if (needed() > LIKELIEST_NEXT) continue;
       let ranker: Ranker | undefined;
       for (const end of endsFrom(start).filter(leadsToTheEnd)) {
         ranker ??= rankAfter(model, [...context, ...words]);
-        for (const next of wordsBetween(ranker, start, end, PHRASES_KEPT)) {
+        const floor = end === length ? needed() : needed() / LIKELIEST_NEXT;
+        const found =
+          end - start === length ? singles : wordsBetween(ranker, start, end, PHRASES_KEPT, floor);
+        for (const next of found) {
           endingAt[end].push({
             words: [...words, next.word],
             reading: reading + next.reading,
@@ -77,30 +83,27 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const kana = isKana && typeof reading === 'string' ? reading : '';
   const walk = isKana ? walkKana : walkPinyin;
   const reachFrom = steps.map((_, start) => oncePerLexicon((lexicon) => walk(lexicon, steps.slice(start))));
-  const endsFrom = (start: number) => [
-    ...new Set(
-      (pack ? [pack, learned] : [learned]).flatMap((lexicon) =>
-        reachFrom[start](lexicon).whole.flatMap((spans, used) => (spans.length > 0 ? start + used : [])),
-      ),
-    ),
-  ];
-  const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most) =>
-    ranker.best(
-      (lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [],
-      most,
-      agreementWith(kana.slice(start, end), lang),
+  const lexicons = pack ? [pack, learned] : [learned];
+  const between = (start: number, end: number) => (lexicon: Lexicon) =>
+    reachFrom[start](lexicon).whole[end - start] ?? [];
+  const endsFrom = (start: number) =>
+    Array.from({ length: length - start }, (_, back) => length - back).filter((end) =>
+      lexicons.some((lexicon) => between(start, end)(lexicon).length > 0),
     );
+  const agreement = (start: number, end: number) =>
+    kana ? agreementWith(kana.slice(start, end), lang) : undefined;
+  const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most, floor) =>
+    ranker.best(between(start, end), most, agreement(start, end), floor);
 
   const context = wordsBefore(model, query.before);
   const ranker = rankAfter(model, context);
+  const singles = wordsBetween(ranker, 0, length, count);
+  const needed = (singles.at(count - 1)?.score ?? 0) / COMPLETION;
   const completions = ranker
-    .best((lexicon) => reachFrom[0](lexicon).longer, MOST_COMPLETIONS, agreementWith(kana, lang))
+    .best((lexicon) => reachFrom[0](lexicon).longer(), MOST_COMPLETIONS, agreement(0, length), needed)
     .map(({ word, score }) => ({ word, score: score * COMPLETION }));
-  const entire = [
-    ...wordsBetween(ranker, 0, length, count),
-    ...phrasesFor(model, context, { length, endsFrom, wordsBetween }),
-    ...completions,
-  ].sort(byScore);
+  const phrases = phrasesFor(model, context, singles, { length, endsFrom, wordsBetween });
+  const entire = [...singles, ...phrases, ...completions].sort(byScore);
   // Any word can be written in kana, so a name that no pack knows is never out of reach.
   const plain = kana ? [{ word: kana }, { word: toKatakana(kana) }] : [];
 

@@ -4,7 +4,7 @@ import type { NGram } from '@/types/ngram';
 
 import { seek, type Lexicon, type Span } from './lexicon';
 import type { Shortlist } from './shortlist';
-import { mostSaid, noTallies, setTally, type Tallies } from './tallies';
+import { mostSaid, noTallies, setTally, type Tallies, type Tally } from './tallies';
 
 const TRIGRAM_WEIGHT = 0.6;
 const BIGRAM_WEIGHT = 0.3;
@@ -47,32 +47,29 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
   const none = noTallies();
   const unigrams: Tallies = { ...noTallies(), ranked: [] };
   const contexts = new Map([['', unigrams]]);
-  const keys: string[] = [];
-  const words: string[] = [];
-
+  /** The single words, in the order of their keys. */
+  const listed: Tally[] = [];
   const lexicon: Lexicon = {
-    all: () => ({ prefix: '', start: 0, end: keys.length, weight: 1 }),
-    keyAt: (index) => keys[index],
+    all: () => ({ prefix: '', start: 0, end: listed.length, weight: 1 }),
+    keyAt: (index) => listed[index].key,
+    places: new Map(),
   };
 
-  function relist(word: string, key: string, listed: boolean) {
-    const place = seek(lexicon, key, 0, keys.length);
-    if (listed) {
-      keys.splice(place, 0, key);
-      words.splice(place, 0, word);
-    } else {
-      keys.splice(place, 1);
-      words.splice(words.indexOf(word, place), 1);
-    }
+  function relist(tally: Tally, known: Tally | undefined) {
+    const first = seek(lexicon, tally.key, 0, listed.length);
+    const kept = tally.count > 0 ? [tally] : [];
+    if (known) listed.splice(listed.indexOf(known, first), 1, ...kept);
+    else listed.splice(first, 0, ...kept);
+    lexicon.places.clear();
   }
 
   function set({ context, word, spelling, count, lastUsed }: NGram) {
     const known = unigrams.byWord.get(word);
-    const key = known?.key ?? keyOfWord(word);
+    const tally = { word, spelling, count, lastUsed, key: known?.key ?? keyOfWord(word) };
     const tallies = contexts.get(context) ?? noTallies();
     contexts.set(context, tallies);
-    setTally(tallies, { word, spelling, count, lastUsed, key });
-    if (tallies === unigrams && (known ? count === 0 : count > 0)) relist(word, key, count > 0);
+    setTally(tallies, tally);
+    if (tallies === unigrams) relist(tally, known);
   }
 
   function after(previous: readonly string[], now: number): Expectation {
@@ -105,15 +102,21 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
         }
       },
       addBest(list, spans, weigh) {
+        function offer(word: string, weight: number) {
+          const score = scoreOf(word);
+          if (score * weight > list.bar) list.add(word, score, weight * weigh(word));
+        }
         for (const { prefix, start, end, weight } of spans) {
-          const candidates =
-            end - start <= MOST_SCORED
-              ? words.slice(start, end)
-              : [trigrams, bigrams, unigrams].flatMap((tallies) => mostSaid(tallies, prefix, MOST_SAID));
-          for (let index = 0; index < candidates.length; index++) {
-            const word = candidates[index];
-            const score = scoreOf(word);
-            if (score * weight > list.bar) list.add(word, score, weight * weigh(word));
+          if (end - start > MOST_SCORED) {
+            for (const tallies of [trigrams, bigrams, unigrams])
+              for (const word of mostSaid(tallies, prefix, MOST_SAID)) offer(word, weight);
+            continue;
+          }
+          // A word that never followed the last one scores by its count alone.
+          const perUse = (weight * UNIGRAM_WEIGHT * RECENT_FACTOR) / unigrams.total;
+          for (let index = start; index < end; index++) {
+            const { word, count } = listed[index];
+            if (count * perUse >= list.bar || pairs.has(word)) offer(word, weight);
           }
         }
       },

@@ -2,6 +2,8 @@
 export interface Lexicon {
   all(): Span;
   keyAt(index: number): string;
+  /** Where long searches have ended, by the key sought. It is emptied when the words change. */
+  places: Map<string, number>;
 }
 
 /** The words from `start` up to `end`, whose keys all begin with `prefix`. */
@@ -16,17 +18,23 @@ export interface Span {
 /** Finds the words that fit some input. The same search runs on the pack's words and on the user's. */
 export type Search = (lexicon: Lexicon) => Span[];
 
+const BEFORE_EVERY_LETTER = '\0';
 const AFTER_EVERY_LETTER = '\uffff';
+const LONG_SEARCH = 16;
 
 export const hasWords = (span: Span) => span.start < span.end;
 
-/** The first index from `start` whose key is not before `key`. */
+/** The first index whose key is not before `key`, which must lie from `start` to `end`. */
 export function seek(lexicon: Lexicon, key: string, start: number, end: number): number {
+  const places = end - start > LONG_SEARCH ? lexicon.places : undefined;
+  const known = places?.get(key);
+  if (known !== undefined) return known;
   while (start < end) {
     const middle = (start + end) >>> 1;
     if (lexicon.keyAt(middle) < key) start = middle + 1;
     else end = middle;
   }
+  places?.set(key, start);
   return start;
 }
 
@@ -58,9 +66,13 @@ export function narrowEach(
 
 /** The words of a span whose key is its prefix and no more. */
 export function exactly(lexicon: Lexicon, { prefix, start, end, weight }: Span): Span {
-  let last = start;
-  while (last < end && lexicon.keyAt(last) === prefix) last++;
-  return { prefix, start, end: last, weight };
+  const found = start < end && lexicon.keyAt(start) === prefix;
+  return {
+    prefix,
+    start,
+    end: found ? seek(lexicon, prefix + BEFORE_EVERY_LETTER, start + 1, end) : start,
+    weight,
+  };
 }
 
 /** Splits a span by what comes next in its keys: one letter, or all up to and including `until`. */

@@ -6,7 +6,7 @@ import { startingWith, type Search } from './lexicon';
 import type { Pack } from './pack';
 import { addLikeliest, probabilityIn } from './pack/backOff';
 import { createShortlist } from './shortlist';
-import { isTypedByReading, keyOf } from './spelling';
+import { isTypedByReading, keyOf, type Weigh } from './spelling';
 
 const LEARNED_WEIGHT = 0.35;
 const BUNDLED_WEIGHT = 0.65;
@@ -29,8 +29,11 @@ export interface Ranked {
 }
 
 export interface Ranker {
-  /** The best words that a search finds. `weigh` is given a word's reading, or else its spelling. */
-  best(search: Search, count: number, weigh?: (written: string) => number): Ranked[];
+  /**
+   * The best words that a search finds. `weigh` is given a word's reading, or else its spelling. Words
+   * that cannot score above `floor` are passed over.
+   */
+  best(search: Search, count: number, weigh?: Weigh, floor?: number): Ranked[];
 }
 
 export function createModel(lang: LanguageTag, pack: Pack | null, now: () => number): Model {
@@ -90,18 +93,18 @@ export function rankAfter(model: Model, sentence: readonly string[]): Ranker {
   }
 
   return {
-    best(search, count, weigh = () => 1) {
+    best(search, count, weigh, floor) {
       const found = new Map<string, Ranked>();
       if (pack) {
-        const bundled = createShortlist<number>(count + SPARE_CANDIDATES);
-        addLikeliest(bundled, outlook, search(pack), (id) => weigh(pack.readingAt(id)));
+        const bundled = createShortlist<number>(count + SPARE_CANDIDATES, floor);
+        addLikeliest(bundled, outlook, search(pack), (id) => weigh?.(pack.readingAt(id)) ?? 1);
         for (const { item: id, weight } of bundled.entries) {
           const lower = lowerCase(pack.spellingAt(id), lang);
           if (!found.has(lower)) found.set(lower, rank(lower, id, weight));
         }
       }
-      const used = createShortlist<string>(count + SPARE_CANDIDATES);
-      own.addBest(used, search(learned), byReading ? (word) => weigh(readingOf(word)) : weigh);
+      const used = createShortlist<string>(count + SPARE_CANDIDATES, floor);
+      own.addBest(used, search(learned), (word) => weigh?.(byReading ? readingOf(word) : word) ?? 1);
       for (const { item: word, weight } of used.entries) {
         if (!found.has(word)) found.set(word, rank(word, likeliestId(word), weight));
       }

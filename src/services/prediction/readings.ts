@@ -12,7 +12,7 @@ interface Reach {
   /** At each index, the words that use exactly that many letters. */
   whole: Span[][];
   /** The words that use every letter and go on. */
-  longer: Span[];
+  longer(): Span[];
 }
 
 /** Each step holds the letters that one press may mean. A divider, as in "xi'an", holds an empty one. */
@@ -23,9 +23,8 @@ const weighted = (spans: Span[], by: number) => spans.map((span) => ({ ...span, 
 function reachOf(lexicon: Lexicon, ends: Span[][], letters: number): Reach {
   return {
     whole: ends.map((spans) => spans.map((span) => exactly(lexicon, span)).filter(hasWords)),
-    longer: (ends[letters] ?? [])
-      .map((span) => ({ ...span, start: exactly(lexicon, span).end }))
-      .filter(hasWords),
+    longer: () =>
+      (ends[letters] ?? []).map((span) => ({ ...span, start: exactly(lexicon, span).end })).filter(hasWords),
   };
 }
 

@@ -6,12 +6,12 @@ export interface Shortlist<Item> {
   add(item: Item, score: number, weight: number): void;
 }
 
-/** Keeps the few best of many items, each once. */
-export function createShortlist<Item>(limit: number): Shortlist<Item> {
+/** Keeps the few best of many items, each once, and none that scores `floor` or less. */
+export function createShortlist<Item>(limit: number, floor = 0): Shortlist<Item> {
   const seen = new Set<Item>();
   const list: Shortlist<Item> = {
     entries: [],
-    bar: 0,
+    bar: floor,
     add(item, unweighted, weight) {
       const { entries } = list;
       const score = unweighted * weight;

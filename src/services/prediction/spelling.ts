@@ -20,8 +20,10 @@ export function isTypedByReading(lang: LanguageTag): boolean {
   return composer === 'pinyin' || composer === 'kana';
 }
 
+export type Weigh = (word: string) => number;
+
 /** Weighs a word whose key matches, from 0 to 1, by the marks that the key leaves out. */
-export function agreementWith(typed: string, lang: LanguageTag): (word: string) => number {
+export function agreementWith(typed: string, lang: LanguageTag): Weigh {
   const { composer } = LANGUAGES[lang];
   if (typed === '' || composer === 'hangul') return () => 1;
   const lower = lowerCase(typed, lang).replaceAll('’', "'");

@@ -42,6 +42,7 @@ export function addLikeliest(
     const { ids, costs, floors } = followers;
     for (const span of spans) {
       const scale = share * span.weight;
+      if (scale <= list.bar) continue;
       const first = placeOf(followers, span.start);
       const last = placeOf(followers, span.end);
       let needed = list.bar / scale;

@@ -38,6 +38,7 @@ export function openVocabulary({ alphabet, spellings, costs }: PackData, lang: L
   return {
     all: () => ({ prefix: '', start: FIRST_WORD, end: costs.length, weight: 1 }),
     keyAt: (id) => (keys[id] ??= keyOf(readingIn(entryAt(id)), lang)),
+    places: new Map(),
     spellingAt: (id) => spellingIn(entryAt(id)),
     readingAt: (id) => readingIn(entryAt(id)),
   };
