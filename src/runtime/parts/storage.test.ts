@@ -21,6 +21,26 @@ test('a message written while the disk was full is stored once there is room, wi
   expect(talk.current().text).toBe('Ten minutes of work');
 });
 
+test('what was said while the disk was full joins the history once there is room, unless it was cleared', async () => {
+  const app = await startBoard();
+  const said = async () => (await app.history.list()).map(({ text }) => text).sort();
+  async function sayWhileFull(...texts) {
+    const writes = vi.spyOn(await fileOf(app), 'runAsync').mockRejectedValue(new Error('disk is full'));
+    for (const text of texts) await app.history.add(text, 'en');
+    writes.mockRestore();
+  }
+
+  await sayWhileFull('One', 'Two');
+  expect(await said()).toEqual([]);
+  await app.clock.advance(MINUTE);
+  expect(await said()).toEqual(['One', 'Two']);
+
+  await sayWhileFull('Private');
+  await app.history.clear();
+  await app.clock.advance(MINUTE);
+  expect(await said()).toEqual([]);
+});
+
 test('phrases that could not be read keep their warning and their recordings, and come when they can', async () => {
   const earlier = await startBoard();
   const audioKey = await earlier.media.add(clip('tea'));

@@ -6,6 +6,7 @@ import { storageProblemOf, type StorageProblem } from '@/db/problems';
 import { listRecords, putRecords } from '@/db/repos/records';
 import { keepReplaced } from '@/db/repos/recentlyDeleted';
 import type { Cancel } from '@/lib/clock';
+import { createListeners } from '@/lib/listeners';
 import { createLibrary } from '@/services/library';
 import { loadLocalValues } from '@/services/localValues';
 import { recordSchema, SETTINGS_KINDS } from '@/types/records';
@@ -72,9 +73,11 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
     void library.load(() => listRecords(db, ['category', 'phrase', 'note'])).catch(reportStorageFailure);
   loadTheRest();
 
+  const retries = createListeners<void>();
+  retries.add(local.retry);
   function retry() {
     cancelRetry = undefined;
-    local.retry();
+    retries.tell();
     if (!library.store.getState().loaded) loadTheRest();
   }
 
@@ -89,12 +92,14 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
     storageProblem,
     /** For a write that no form is waiting for. The user is told, and can go on talking. */
     reportStorageFailure,
+    /** Called a while after a failure, and on closing, to write again what is still unsaved. */
+    onRetry: retries.add,
     onClose: (cleanUp: Cancel) => void cleanUps.push(cleanUp),
     async close() {
       for (const cleanUp of cleanUps.splice(0).reverse()) cleanUp();
       closed = true;
       cancelRetry?.();
-      local.retry();
+      retries.tell();
       // Every write has been committed by then, so a file that will not close has lost nothing.
       await library.exclusively(db.close).catch(() => undefined);
     },

@@ -32,6 +32,7 @@ interface HistoryDeps {
   prediction: Pick<Prediction, 'unlearn' | 'forgetAll'>;
   uuid(): string;
   reportStorageFailure(error: unknown): void;
+  onRetry(retry: () => void): unknown;
 }
 
 interface HistoryState {
@@ -44,7 +45,8 @@ interface HistoryState {
 /** Suggestions come from this many of the latest messages, so that years of history slow nothing. */
 const RECENT_MESSAGES = 5000;
 
-export function createHistory({ db, clock, library, prediction, uuid, reportStorageFailure }: HistoryDeps) {
+export function createHistory(deps: HistoryDeps) {
+  const { db, clock, library, prediction, uuid, reportStorageFailure } = deps;
   const store = createStore<HistoryState>(() => ({ last: null, revision: 0 }));
   const publish = (state?: Partial<HistoryState>) =>
     store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
@@ -53,6 +55,7 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
   const inTurn = createQueue();
   const cleared = createListeners<void>();
   let sentences: SentenceRow[] = [];
+  let unstored: HistoryEntry[] = [];
   let suggesting = false;
   let added = 0;
 
@@ -86,7 +89,14 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
     sentences.unshift([text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt]);
   }
 
+  async function storeUnstored() {
+    if (unstored.length === 0) return;
+    await db.write((sql) => addHistory(sql, unstored)).then(() => (unstored = []), reportStorageFailure);
+    publish();
+  }
+
   revise().catch(reportStorageFailure);
+  deps.onRetry(() => void inTurn(storeUnstored));
 
   return {
     store,
@@ -98,10 +108,10 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
       added++;
       store.setState({ last: entry });
       if (library.settings('typing').learningPaused) return;
-      await inTurn(async () => {
+      await inTurn(() => {
         remember(entry);
-        await db.write((sql) => addHistory(sql, [entry])).catch(reportStorageFailure);
-        publish();
+        unstored.push(entry);
+        return storeUnstored();
       });
     },
 
@@ -117,7 +127,10 @@ export function createHistory({ db, clock, library, prediction, uuid, reportStor
 
     async clear({ forget = false } = {}) {
       if (forget) await prediction.forgetAll();
-      await revise(clearHistory);
+      await revise((sql) => {
+        unstored = [];
+        return clearHistory(sql);
+      });
       cleared.tell();
     },
     onCleared: cleared.add,
