@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { Button, Callout, Column, TextField, ToggleRow, type ButtonProps } from '@/components/ui';
+import { Button, Callout, Column, TextField, ToggleRow, useSpoken, type ButtonProps } from '@/components/ui';
 import { whatFailed, type Failure } from '@/services/sync';
 
 import { PasswordForm, type PasswordFormProps } from './PasswordForm';
@@ -34,6 +34,7 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
+  useSpoken(busy ? t('common.loading') : null);
   const names = Object.keys(schema.shape) as FieldName[];
   const checked = schema.safeParse(Object.fromEntries(names.map((name) => [name, typed[name] ?? ''])));
 

@@ -1,10 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Remark, Sheet } from '@/components/ui';
+import { Button, Card, Remark, Sheet, Text, useSpoken } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 
 /** The code is never shown again, so a stray Escape or Back must not take it away. */
 const stayOpen = () => undefined;
+
+/** Spelled out, since a voice would read each group as a word. */
+function Code({ code }: { code: string }) {
+  useSpoken([...code.replaceAll('-', '')].join(', '), 'en');
+  return (
+    <Text selectable preset="heading" align="center" lang="en">
+      {code}
+    </Text>
+  );
+}
 
 export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): void }) {
   const { t } = useTranslation();
@@ -24,9 +34,7 @@ export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): vo
     >
       <Remark>{t('account.code.body')}</Remark>
       <Card>
-        <Remark selectable preset="heading" align="center" lang="en">
-          {code}
-        </Remark>
+        <Code code={code} />
         <Button icon="copy" label={t('shortcuts.names.copy')} onSelect={copy} />
       </Card>
     </Sheet>

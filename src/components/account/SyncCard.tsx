@@ -66,7 +66,7 @@ export function SyncCard({ children }: { children: ReactNode }) {
           <Icon name={ICONS[standing]} color={colors.onChip} />
         </View>
         <View style={flex.fill}>
-          <Remark role="status" preset="heading">
+          <Remark role="status" preset="heading" beside={size.row}>
             {t(`account.status.${standing}`)}
           </Remark>
           {email !== null && (

@@ -28,6 +28,7 @@ export function Suggestion({ text, lang, onChoose, onSpeak }: Props) {
             text={text}
             lang={lang}
             preset="heading"
+            beside={size.action}
             color={lit ? colors.onScanFill : colors.onChip}
           />
         )}

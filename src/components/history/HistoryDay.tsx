@@ -42,8 +42,8 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
     <RowWithAction
       action={{
         icon: 'more',
-        label: `${t('common.more')}: ${text}`,
-        cue: t('common.more'),
+        label: `${t('common.moreOptions')}: ${text}`,
+        cue: t('common.moreOptions'),
         onSelect: onMore,
       }}
     >

@@ -9,9 +9,10 @@ import {
   Heading,
   ListRow,
   PagedRows,
+  Remark,
   rowStyles,
   Sheet,
-  Text,
+  useSpoken,
   type IconName,
 } from '@/components/ui';
 import type { Place, RemarkReason } from '@/services/import';
@@ -35,6 +36,7 @@ interface Props {
 export function Remarks({ heading, icon, remarks }: Props) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<Reason | null>(null);
+  useSpoken(remarks.length > 0 ? heading : null);
   if (remarks.length === 0) return null;
 
   const lines = remarks.map((remark, key) => ({ ...remark, key, folded: 0 }));
@@ -74,7 +76,7 @@ export function Remarks({ heading, icon, remarks }: Props) {
             items={withReason(opened)}
             renderItem={(line) => (
               <View key={line.key} style={rowStyles.row}>
-                <Text style={flex.fill}>{describePlace(line, t)}</Text>
+                <Remark style={flex.fill}>{describePlace(line, t)}</Remark>
               </View>
             )}
           />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, flex, Heading, Icon, Text, useFormat, useSpoken } from '@/components/ui';
+import { Card, Divider, flex, Icon, Remark, Text, useFormat, useSpoken } from '@/components/ui';
 import { space, useTheme } from '@/theme';
 
 const MARK_SIZE = 40;
@@ -18,21 +18,20 @@ interface Props {
 /** The taped slip that says how a job ended. */
 export function Totals({ title, subject, advice, problem, children }: Props) {
   const { colors } = useTheme();
-  useSpoken([title, advice].join('\n'));
   return (
     <Card taped role={problem ? 'alert' : 'status'} style={styles.slip}>
       <View style={styles.mark}>
         <Icon name={problem ? 'warning' : 'chosen'} size={MARK_SIZE} color={colors.accent} />
       </View>
-      <Heading preset="heading" face="hand" tone="ink" align="center">
+      <Remark role="heading" {...{ 'aria-level': 2 }} preset="heading" face="hand" align="center">
         {title}
-      </Heading>
-      {Boolean(subject) && (
-        <Text preset="strong" align="center">
+      </Remark>
+      {subject ? (
+        <Remark preset="strong" align="center">
           {subject}
-        </Text>
-      )}
-      {advice !== undefined && <Text align="center">{advice}</Text>}
+        </Remark>
+      ) : null}
+      {advice !== undefined && <Remark align="center">{advice}</Remark>}
       {children}
     </Card>
   );
@@ -41,6 +40,7 @@ export function Totals({ title, subject, advice, problem, children }: Props) {
 /** A count, or a tick for `true`. A line with nothing to tell is left off. */
 export function TotalLine({ label, value }: { label: string; value: number | boolean }) {
   const format = useFormat();
+  useSpoken(value === true ? label : value ? `${label}: ${format.number(value)}` : null);
   if (!value) return null;
   return (
     <>

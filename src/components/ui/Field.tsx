@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Column } from './layout';
-import { Remark } from './Remark';
+import { useSpoken } from './select';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -14,6 +14,7 @@ export interface FieldProps {
 
 /** A part of a form: its label above, and its hint or error below. */
 export function Field({ label, hint, error, style, children }: FieldProps & { children: ReactNode }) {
+  useSpoken(error && [label, error].filter(Boolean).join('. '));
   return (
     <Column gap="xs" style={style}>
       {label !== undefined && (
@@ -23,9 +24,9 @@ export function Field({ label, hint, error, style, children }: FieldProps & { ch
       )}
       {children}
       {error ? (
-        <Remark role="alert" preset="label" tone="accent">
+        <Text role="alert" preset="label" tone="accent">
           {error}
-        </Remark>
+        </Text>
       ) : (
         hint !== undefined && (
           <Text preset="caption" tone="softInk">

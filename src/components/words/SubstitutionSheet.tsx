@@ -27,8 +27,11 @@ export function SubstitutionSheet({ draft, saved, onClose }: Props) {
   const { id, use, lang } = draft;
   const fields = { use, lang, from: from.trim(), to: to.trim() };
   const problems = problemsOf({ id, ...fields }, saved);
-  const errorOf = (field: 'from' | 'to') =>
-    submitted && problems[field] ? t(`words.problems.${problems[field]}`) : null;
+
+  function errorOf(field: 'from' | 'to') {
+    const problem = submitted ? problems[field] : null;
+    return problem === 'required' ? t('account.invalid.required') : problem && t(`words.problems.${problem}`);
+  }
 
   async function store(changes: Partial<FieldsOf<'substitution'>>) {
     if (await attempt(() => library.save([{ kind: 'substitution', id, fields: changes }]))) onClose();
@@ -48,8 +51,8 @@ export function SubstitutionSheet({ draft, saved, onClose }: Props) {
   async function leave() {
     const untouched = from === draft.from && to === draft.to;
     const question = {
-      title: t('words.discardQuestion'),
-      label: t('words.discard'),
+      title: t('phrases.editor.discard'),
+      label: t('phrases.editor.discardChoice'),
       tone: 'danger',
     } as const;
     if (untouched || (await dialogs.confirm(question))) onClose();

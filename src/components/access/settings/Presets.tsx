@@ -30,6 +30,7 @@ export function Presets({ draft: { options, change } }: DraftProps) {
               key={name}
               shape="stacked"
               even
+              firm
               icon={icon}
               label={t(`access.presets.${name}`)}
               selected={name === current}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, RowWording, SelectorView, Text } from '@/components/ui';
+import { Card, Prose, RowWording, SelectorView } from '@/components/ui';
 
 import { PracticeKeys } from './PracticeKeys';
 import type { DraftProps } from './useAccessDraft';
@@ -23,11 +23,11 @@ export function TouchPractice({ draft: { options, keys } }: DraftProps) {
       <SelectorView selector={selector}>
         <PracticeKeys onSelect={(face) => setChosen((earlier) => [...earlier, face].slice(-REMEMBERED))} />
       </SelectorView>
-      <Text preset="caption" tone="softInk" aria-live="polite">
+      <Prose preset="caption" tone="softInk" aria-live="polite">
         {chosen.length > 0
           ? t('access.touch.selected', { items: chosen.join(' ') })
           : t('access.touch.nothingYet')}
-      </Text>
+      </Prose>
     </Card>
   );
 }

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   roomy: { width: '100%', maxWidth: size.readable, alignSelf: 'center', gap: space.md, paddingTop: space.sm },
   bar: { alignItems: 'center', borderRadius: corner.control },
   between: { flex: 1, alignSelf: 'stretch' },
-  onward: { flexDirection: 'row', width: size.target + space.xl },
+  onward: { flexDirection: 'row', width: size.target + space.xxl },
 });

@@ -11,11 +11,13 @@ import { useControlNames } from '../useControlNames';
 import { Picture } from './Picture';
 import { usePlayback } from './usePlayback';
 
+const ROOM_FOR_A_LABEL = 360;
+
 /** A video with its captions, under controls that can be scanned. */
 export function Player({ name, onFailure }: { name: VideoName; onFailure(): void }) {
   const { t } = useTranslation();
   const names = useControlNames();
-  const { landscape } = useWindowShape();
+  const { landscape, width } = useWindowShape();
   const address = useShell().api.videoUrl(videoFile(name));
   const { player, seconds, isPlaying, play, pause, goTo } = usePlayback(address, onFailure);
   const captions = captionsOf(name);
@@ -40,6 +42,7 @@ export function Player({ name, onFailure }: { name: VideoName; onFailure(): void
           <Button {...stepBy(-1)} icon="toStart" label={t('help.player.previous')} />
           <Button
             tone="primary"
+            shape={width < ROOM_FOR_A_LABEL ? 'icon' : 'row'}
             order={-1}
             style={flex.fill}
             {...(isPlaying

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, flex, Icon, Row, Selectable } from '@/components/ui';
+import { Button, flex, Icon, Row, Selectable, useSpokenChange } from '@/components/ui';
 import { corner, size, space, useTheme } from '@/theme';
 
 import { Picture } from '../tiles/pictures';
@@ -23,9 +23,11 @@ export function PictureRow({ onSymbol, children, ...picture }: Props) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const [picking, setPicking] = useState(false);
+  const chosen = picture.symbol ?? picture.imageKey;
+  useSpokenChange(`${t('phrases.editor.picture')}. ${chosen ? t('common.on') : t('common.off')}`);
   return (
     <Row cue={t('phrases.editor.picture')} style={styles.row}>
-      {(picture.symbol ?? picture.imageKey) && (
+      {chosen && (
         <Selectable
           label={t('phrases.editor.removePicture')}
           onSelect={() => onSymbol(null)}

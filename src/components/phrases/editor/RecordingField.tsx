@@ -69,9 +69,9 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
     >
       <Row cue={t('phrases.recording')}>
         {recording.state === 'busy' ? (
-          // Stop is then all that is scanned, so one press of a switch ends the take.
+          // No cue gets into the take, and one press of any switch ends it.
           // It stands where Play will be, so a second tap does no harm.
-          <ScanScope>
+          <ScanScope silent>
             <Button
               tone="primary"
               icon="stop"
@@ -85,6 +85,7 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
           <Button
             icon="record"
             label={t('phrases.recorder.record')}
+            cue={t('access.cues.pressToStop', { name: t('phrases.recorder.record') })}
             style={flex.fill}
             onSelect={recording.start}
           />
@@ -102,6 +103,7 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
               shape="icon"
               icon="record"
               label={t('phrases.recorder.again')}
+              cue={t('access.cues.pressToStop', { name: t('phrases.recorder.again') })}
               onSelect={silently(recording.start)}
             />
             <Button

@@ -46,7 +46,7 @@ export function TileGrid<Item>(props: Props<Item>) {
   const room = box ?? { width: size.target, height: size.target };
   const { columns, rows, rowHeight, tile } = gridIn(
     room,
-    idealWidth ?? idealWidthOf(tileSize, fontScale),
+    idealWidth ?? idealWidthOf(forCommunicator ? tileSize : 'medium', fontScale),
     GAP,
   );
   const perPage = rows * columns;
