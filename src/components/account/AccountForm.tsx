@@ -34,7 +34,7 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
-  useSpoken(busy ? t('common.loading') : null);
+  useSpoken(busy ? t('shortcuts.assistant.waiting') : null);
   const names = Object.keys(schema.shape) as FieldName[];
   const checked = schema.safeParse(Object.fromEntries(names.map((name) => [name, typed[name] ?? ''])));
 
