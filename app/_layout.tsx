@@ -14,6 +14,9 @@ const app = createApp({
   api: createApi(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 });
 
+// The database opens while the router starts. The web platform must leave it to the communicator's tab.
+if (!globalThis.location?.pathname.startsWith('/manage')) app.boot();
+
 export default function RootLayout() {
   useSpeechRevival();
   return (

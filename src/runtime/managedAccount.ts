@@ -10,6 +10,7 @@ import {
   type Ask,
   type SignIns,
 } from '@/services/manage';
+import { keepingBoard } from '@/services/phrases';
 import { createLongJob } from '@/stores/longJob';
 import type { SignInReply } from '@/types/api';
 
@@ -61,7 +62,8 @@ export function openManagedAccount(
     queries.clear();
   }
 
-  return { ...records, accountId, email, media, queries, incoming, expired, ask, isBusy, resume, close };
+  const workspace = { ...records, media, boardOf: keepingBoard() };
+  return { ...workspace, accountId, email, queries, incoming, expired, ask, isBusy, resume, close };
 }
 
 export type ManagedAccount = ReturnType<typeof openManagedAccount>;

@@ -1,18 +1,14 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '@/runtime/context';
-import { boardOf } from '@/services/phrases';
 import { TILE_COLORS } from '@/theme';
 import type { Category } from '@/types/records';
 
 /** The categories in order, each with its phrases. */
 export function useBoard() {
-  const { store } = useWorkspace().library;
-  const category = useStore(store, (tables) => tables.category);
-  const phrase = useStore(store, (tables) => tables.phrase);
-  return useMemo(() => boardOf({ category, phrase }), [category, phrase]);
+  const { library, boardOf } = useWorkspace();
+  return useStore(library.store, boardOf);
 }
 
 export const UNSORTED_LOOK = { icon: '1F5C2', color: TILE_COLORS.yellow };

@@ -1,19 +1,18 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { EmptyState, ListRow, Loading, PagedRows, Text } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { boardOf, colorAt } from '@/services/phrases';
+import { colorAt } from '@/services/phrases';
 
 import { useWriting, WritingScreen } from './WritingScreen';
 
 export function ExportScreen() {
   const { t } = useTranslation();
   const { device } = useShell();
-  const { library, media } = useWorkspace();
+  const { library, media, boardOf } = useWorkspace();
   const tables = useStore(library.store);
-  const sections = useMemo(() => boardOf(tables).filter(({ phrases }) => phrases.length > 0), [tables]);
+  const sections = boardOf(tables).filter(({ phrases }) => phrases.length > 0);
   const writing = useWriting();
 
   return (

@@ -8,7 +8,7 @@ export { Field } from './Field';
 export { FitText } from './FitText';
 export { Icon } from './Icon';
 export type { IconName } from './icons';
-export { Column, flex, Row, useWindowShape } from './layout';
+export { Column, flex, Row, sealedFill, useWindowShape } from './layout';
 export { ListRow, rowStyles, RowWording, ToggleRow } from './ListRow';
 export { LeafMark } from './LeafMark';
 export { NoticeHost } from './NoticeHost';

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -37,6 +37,15 @@ export const flex = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
+});
+
+/** Fills its parent. A browser then lays out a change inside it alone, and not the whole page. */
+export const { sealedFill } = StyleSheet.create({
+  sealedFill: {
+    position: 'absolute',
+    inset: 0,
+    ...Platform.select({ web: { contain: 'size layout style' } }),
+  },
 });
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

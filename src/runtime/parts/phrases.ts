@@ -5,6 +5,7 @@ import {
   createPhraseSpeaker,
   createRecentlyDeleted,
   createTakes,
+  keepingBoard,
 } from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
 
@@ -72,7 +73,7 @@ export function withPhrases(base: WithTalk) {
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
     offered: createStore<{ text: string; lang: LanguageTag } | null>(() => null),
   };
-  return { ...base, phrases };
+  return { ...base, phrases, boardOf: keepingBoard() };
 }
 
 export type WithPhrases = ReturnType<typeof withPhrases>;

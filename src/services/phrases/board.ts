@@ -29,6 +29,16 @@ export function boardOf(tables: BoardTables): Section[] {
   return sections;
 }
 
+/** A `boardOf` that gives the same board until a table changes, so that opening a screen sorts nothing. */
+export function keepingBoard(): typeof boardOf {
+  let last: (BoardTables & { board: Section[] }) | undefined;
+  return ({ category, phrase }) => {
+    if (last?.category !== category || last.phrase !== phrase)
+      last = { category, phrase, board: boardOf({ category, phrase }) };
+    return last.board;
+  };
+}
+
 export const categoriesOf = (board: readonly Section[]) => board.flatMap(({ category }) => category ?? []);
 
 /** What a tile shows. Empty for a recording that has no words. */

@@ -1,4 +1,12 @@
-export { boardOf, captionOf, categoriesOf, colorAt, type Section } from './board';
+export {
+  boardOf,
+  captionOf,
+  categoriesOf,
+  colorAt,
+  keepingBoard,
+  type BoardTables,
+  type Section,
+} from './board';
 export {
   blankCategory,
   blankPhrase,

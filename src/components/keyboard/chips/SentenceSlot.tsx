@@ -2,7 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Directional, flex, Icon, ScanGroup, Selectable, Text, useBox, useTextStyle } from '@/components/ui';
+import {
+  Directional,
+  flex,
+  Icon,
+  ScanGroup,
+  sealedFill,
+  Selectable,
+  Text,
+  useBox,
+  useTextStyle,
+} from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { snapToGrapheme } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
@@ -54,7 +64,7 @@ export function SentenceSlot() {
         role="group"
         aria-label={t('keyboard.sentence')}
         order={SCAN_ORDER.sentence}
-        style={StyleSheet.absoluteFill}
+        style={sealedFill}
       >
         {sentence === null ? (
           <View style={[styles.box, styles.empty, edge]}>

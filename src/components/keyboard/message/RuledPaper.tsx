@@ -1,7 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flex, StickyStrip, useBox, useRaised, useTextStyle, useWindowShape } from '@/components/ui';
+import {
+  flex,
+  sealedFill,
+  StickyStrip,
+  useBox,
+  useRaised,
+  useTextStyle,
+  useWindowShape,
+} from '@/components/ui';
 import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -70,7 +78,7 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
   const lineHeight = Math.floor(fontSize * leading);
 
   return (
-    <View style={[styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>
+    <View style={[sealedFill, styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>
       <View style={styles.tape}>
         <StickyStrip />
       </View>
@@ -84,7 +92,7 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', inset: 0, flexDirection: 'row', borderRadius: corner.key },
+  sheet: { flexDirection: 'row', borderRadius: corner.key },
   // Higher than on other paper, to be clear of the first line.
   tape: { position: 'absolute', top: -space.xs, start: 0, end: 0 },
   text: { marginTop: space.xs, marginStart: space.md },

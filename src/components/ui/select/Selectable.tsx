@@ -8,6 +8,7 @@ import type { LanguageTag } from '@/types/enums';
 import { useSelector } from './context';
 import { ScanOutline, TouchOutline } from './marks';
 import { TouchArea } from './TouchArea';
+import { useDimming } from './useDimming';
 import { useEntry, useStop } from './useEntry';
 
 interface SelectableState {
@@ -48,11 +49,18 @@ export function Selectable(props: SelectableProps) {
   const { colors } = useTheme();
   const selector = useSelector();
   const { ref, mark, stop } = useStop();
-  const [touch, showTouch] = useState<TouchMark | null>(null);
-  const control = useMemo((): Control => ({ ...props, ...stop, kind: 'control', showTouch }), [props, stop]);
+  const [dimmed, dim] = useDimming(ref);
+  const [touch, outline] = useState<TouchMark | null>(null);
+  const control = useMemo((): Control => {
+    function showTouch(next: TouchMark | null) {
+      const plain = next?.look === 'pressed' && next.countdownMs === undefined;
+      dim(plain);
+      outline(plain ? null : next);
+    }
+    return { ...props, ...stop, kind: 'control', showTouch };
+  }, [props, stop, dim]);
   useEntry(selector, control);
 
-  const pressed = touch?.look === 'pressed';
   const lit = mark?.look === 'lit' || mark?.look === 'member';
   const outlined = mark && mark.look !== 'member';
   // A press only dims the control, so it does not draw the content again.
@@ -79,13 +87,13 @@ export function Selectable(props: SelectableProps) {
         style,
         lit && { backgroundColor: colors.scanFill },
         outlined && styles.outlined,
-        pressed && !touch.countdownMs && styles.pressed,
+        dimmed && styles.pressed,
         disabled && styles.disabled,
       ]}
     >
       {content}
       {outlined && <ScanOutline mark={mark} on={style} />}
-      {touch && (!pressed || touch.countdownMs !== undefined) && <TouchOutline mark={touch} on={style} />}
+      {touch && <TouchOutline mark={touch} on={style} />}
     </TouchArea>
   );
 }

@@ -1,9 +1,9 @@
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { EVERY_SCOPE, type Selector } from '@/services/access';
 
 import { ParentContext, RevealContext, SelectorContext } from './context';
-import { touchHandlers } from './TouchArea';
+import { TouchGround } from './TouchArea';
 
 interface Props extends ViewProps {
   selector: Selector;
@@ -17,7 +17,7 @@ export function SelectorView({ selector, reveals = true, ...view }: Props) {
     <SelectorContext value={selector}>
       <RevealContext value={reveals}>
         <ParentContext value={null}>
-          <View {...view} {...touchHandlers(selector)} />
+          <TouchGround {...view} selector={selector} />
         </ParentContext>
       </RevealContext>
     </SelectorContext>

@@ -8,7 +8,7 @@ import {
 
 import type { Point, Selector } from '@/services/access';
 
-import type { TouchAreaProps } from './types';
+import type { TouchAreaProps, TouchGroundProps } from './types';
 
 /** TalkBack's double tap. VoiceOver has an event of its own, and would offer this as an extra action. */
 const ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
@@ -26,7 +26,7 @@ const eachFinger =
  * every finger to the view under the first, so a later finger finds its control by position, and
  * the view round all the controls listens too, for when the first is a palm on bare paper.
  */
-export const touchHandlers = ({ touches, registry }: Selector): ViewProps => ({
+const touchHandlers = ({ touches, registry }: Selector): ViewProps => ({
   onTouchStart: eachFinger((id, at, all) => {
     const control = all.length > 1 && registry.controlAt(at);
     if (control && !control.disabled) touches.down(id, control, at);
@@ -35,6 +35,11 @@ export const touchHandlers = ({ touches, registry }: Selector): ViewProps => ({
   onTouchEnd: eachFinger(touches.up),
   onTouchCancel: eachFinger(touches.cancel),
 });
+
+/** The view round all the controls. */
+export function TouchGround({ selector, ...view }: TouchGroundProps) {
+  return <View {...view} {...touchHandlers(selector)} />;
+}
 
 export function TouchArea({ selector, control, onPress, ...view }: TouchAreaProps) {
   return (

@@ -1,14 +1,26 @@
-import { useRef, type DOMAttributes, type SyntheticEvent } from 'react';
+import { useEffect, useRef, type DOMAttributes, type SyntheticEvent } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Control, Selector } from '@/services/access';
 
-import type { TouchAreaProps } from './types';
+import type { TouchAreaProps, TouchGroundProps } from './types';
 
 const pointOf = ({ clientX, clientY }: Touch | PointerEvent) => ({ x: clientX, y: clientY });
 
-/** A browser sends each finger to its own control, so the view round them need not listen. */
-export const touchHandlers = (): ViewProps => ({});
+/** A finger sends these too. Nothing uses them, and React would walk the whole tree for each. */
+const UNUSED_EVENTS = ['pointerover', 'pointerout', 'gotpointercapture', 'lostpointercapture'] as const;
+
+/** The view round all the controls. A browser sends each finger to its own, so it need not follow them. */
+export function TouchGround({ selector: _selector, ...view }: TouchGroundProps) {
+  useEffect(() => {
+    const listening = new AbortController();
+    const drop = (event: PointerEvent) => event.pointerType === 'touch' && event.stopPropagation();
+    for (const type of UNUSED_EVENTS)
+      window.addEventListener(type, drop, { capture: true, signal: listening.signal });
+    return () => listening.abort();
+  }, []);
+  return <View {...view} />;
+}
 
 /**
  * Fingers are followed by touch events, because pointer events are cancelled by any slide or second
