@@ -16,6 +16,8 @@ const PHRASES_KEPT = 2;
 const RUNNER_UP = 0.05;
 /** A phrase is given up once a next word this likely could not make it the runner-up. */
 const LIKELIEST_NEXT = 0.3;
+/** It is also given up when it is only this likely beside one that has read as far or further. */
+const LEFT_BEHIND = 0.01;
 const MOST_COMPLETIONS = 8;
 /** How much less likely a word is when only its beginning has been typed. */
 const COMPLETION = 0.3;
@@ -42,17 +44,24 @@ function phrasesFor(model: Model, context: string[], singles: Ranked[], lattice:
   const leads: boolean[] = [];
   const leadsToTheEnd = (at: number): boolean =>
     (leads[at] ??= at === length || endsFrom(at).some(leadsToTheEnd));
+  /** At each letter, the best score of any phrase that has read that far. */
+  const leading = new Array<number>(length + 1).fill(0);
+  const neededAt = (end: number) =>
+    end === length
+      ? RUNNER_UP * leading[length]
+      : Math.max((RUNNER_UP * leading[length]) / LIKELIEST_NEXT, LEFT_BEHIND * leading[end]);
+
   endingAt[0].push({ words: [], reading: '', score: 1 });
   for (let start = 0; start < length; start++) {
     for (const { words, reading, score } of bestAt(start)) {
-      const needed = () => (RUNNER_UP * (bestAt(length).at(0)?.score ?? 0)) / score;
-      if (needed() > LIKELIEST_NEXT) continue;
-      let ranker: Ranker | undefined;
-      for (const end of endsFrom(start).filter(leadsToTheEnd)) {
-        ranker ??= rankAfter(model, [...context, ...words]);
-        const floor = end === length ? needed() : needed() / LIKELIEST_NEXT;
+      if (score < neededAt(start)) continue;
+      const ranker = rankAfter(model, [...context, ...words]);
+      for (const end of endsFrom(start)) {
+        const floor = neededAt(end) / score;
         const found =
           end - start === length ? singles : wordsBetween(ranker, start, end, PHRASES_KEPT, floor);
+        if (found.length === 0 || !leadsToTheEnd(end)) continue;
+        for (let at = start + 1; at <= end; at++) leading[at] = Math.max(leading[at], score * found[0].score);
         for (const next of found) {
           endingAt[end].push({
             words: [...words, next.word],
@@ -83,13 +92,14 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const kana = isKana && typeof reading === 'string' ? reading : '';
   const walk = isKana ? walkKana : walkPinyin;
   const reachFrom = steps.map((_, start) => oncePerLexicon((lexicon) => walk(lexicon, steps.slice(start))));
-  const lexicons = pack ? [pack, learned] : [learned];
   const between = (start: number, end: number) => (lexicon: Lexicon) =>
     reachFrom[start](lexicon).whole[end - start] ?? [];
-  const endsFrom = (start: number) =>
-    Array.from({ length: length - start }, (_, back) => length - back).filter((end) =>
-      lexicons.some((lexicon) => between(start, end)(lexicon).length > 0),
-    );
+  function endsFrom(start: number) {
+    const ends = new Set<number>();
+    for (const lexicon of pack ? [pack, learned] : [learned])
+      reachFrom[start](lexicon).whole.forEach((spans, used) => spans.length > 0 && ends.add(start + used));
+    return [...ends].sort((a, b) => b - a);
+  }
   const agreement = (start: number, end: number) =>
     kana ? agreementWith(kana.slice(start, end), lang) : undefined;
   const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most, floor) =>

@@ -107,6 +107,7 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
           if (score * weight > list.bar) list.add(word, score, weight * weigh(word));
         }
         for (const { prefix, start, end, weight } of spans) {
+          if (weight * RECENT_FACTOR <= list.bar) continue;
           if (end - start > MOST_SCORED) {
             for (const tallies of [trigrams, bigrams, unigrams])
               for (const word of mostSaid(tallies, prefix, MOST_SAID)) offer(word, weight);

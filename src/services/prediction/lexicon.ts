@@ -79,13 +79,14 @@ export function exactly(lexicon: Lexicon, { prefix, start, end, weight }: Span):
 export function branches(lexicon: Lexicon, span: Span, until?: string): Span[] {
   const found: Span[] = [];
   const depth = span.prefix.length;
-  const rest = { ...span, start: exactly(lexicon, span).end };
-  while (hasWords(rest)) {
-    const key = lexicon.keyAt(rest.start);
+  let start = exactly(lexicon, span).end;
+  while (start < span.end) {
+    const key = lexicon.keyAt(start);
     const last = until ? key.indexOf(until, depth) : depth;
-    const branch = narrow(lexicon, rest, key.slice(depth, last < 0 ? undefined : last + 1));
-    found.push(branch);
-    rest.start = branch.end;
+    const prefix = last < 0 ? key : key.slice(0, last + 1);
+    const end = seek(lexicon, prefix + AFTER_EVERY_LETTER, start + 1, span.end);
+    found.push({ prefix, start, end, weight: span.weight });
+    start = end;
   }
   return found;
 }

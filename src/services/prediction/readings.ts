@@ -18,7 +18,15 @@ interface Reach {
 /** Each step holds the letters that one press may mean. A divider, as in "xi'an", holds an empty one. */
 export type Walk = (lexicon: Lexicon, steps: readonly string[][]) => Reach;
 
-const weighted = (spans: Span[], by: number) => spans.map((span) => ({ ...span, weight: span.weight * by }));
+/** Each way to finish the syllables that these spans have begun, made less likely by `factor`. */
+function finished(lexicon: Lexicon, spans: Span[], factor: number): Span[] {
+  return spans.flatMap((span) => {
+    const asTyped = span.prefix + AFTER_SYLLABLE;
+    return branches(lexicon, { ...span, weight: span.weight * factor }, AFTER_SYLLABLE).filter(
+      ({ prefix }) => prefix !== asTyped,
+    );
+  });
+}
 
 function reachOf(lexicon: Lexicon, ends: Span[][], letters: number): Reach {
   return {
@@ -39,11 +47,6 @@ export const walkKana: Walk = (lexicon, steps) => {
 };
 
 export const walkPinyin: Walk = (lexicon, steps) => {
-  const finish = (spans: Span[]) =>
-    spans.flatMap((span) =>
-      branches(lexicon, span, AFTER_SYLLABLE).filter(({ prefix }) => prefix !== span.prefix + AFTER_SYLLABLE),
-    );
-
   const ends: Span[][] = [[]];
   let inside: Span[] = [];
   let between = [lexicon.all()];
@@ -53,11 +56,11 @@ export const walkPinyin: Walk = (lexicon, steps) => {
       inside = narrowEach(lexicon, [...inside, ...between], steps[at]);
       between = narrowEach(lexicon, inside, [AFTER_SYLLABLE]);
       const next = steps.at(at + 1);
-      if (!next) between.push(...weighted(finish(inside), UNFINISHED));
+      if (!next) between.push(...finished(lexicon, inside, UNFINISHED));
       // On a ten-key pad nearly every press could be a shortened syllable, so none is taken for one.
       else if (next.length === 1 && !/[aeiouv]/.test(next[0])) {
         const initials = inside.filter(({ prefix }) => ENDS_IN_AN_INITIAL.test(prefix));
-        between.push(...weighted(finish(initials), SHORTENED));
+        between.push(...finished(lexicon, initials, SHORTENED));
       }
     }
     ends.push(between);

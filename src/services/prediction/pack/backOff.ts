@@ -44,6 +44,7 @@ export function addLikeliest(
       const scale = share * span.weight;
       if (scale <= list.bar) continue;
       const first = placeOf(followers, span.start);
+      if (ids && !(ids[first] < span.end)) continue;
       const last = placeOf(followers, span.end);
       let needed = list.bar / scale;
       for (let block = Math.floor(first / blockSize); block * blockSize < last; block++) {
