@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Database } from '@/db/database';
 import { pageOfNGrams } from '@/db/repos/ngrams';
@@ -33,10 +34,8 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
   const slots = new Map<LanguageTag, Slot>();
   const store = createStore<PredictionState>(() => ({ packs: {}, revision: 0 }));
 
-  function announce() {
-    const packs = Object.fromEntries(Array.from(slots, ([lang, { status }]) => [lang, status]));
-    store.setState(({ revision }) => ({ packs, revision: revision + 1 }));
-  }
+  const statuses = () => Object.fromEntries(Array.from(slots, ([lang, { status }]) => [lang, status]));
+  const announce = () => store.setState(({ revision }) => ({ packs: statuses(), revision: revision + 1 }));
 
   async function loadPack(lang: LanguageTag): Promise<Pack> {
     const file = await readPack(lang);
@@ -101,7 +100,7 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
     async use(langs: readonly LanguageTag[]) {
       for (const lang of slots.keys()) if (!langs.includes(lang)) slots.delete(lang);
       const loads = langs.map(load);
-      announce();
+      if (!shallow(statuses(), store.getState().packs)) announce();
       await Promise.all(loads);
     },
     /** A model that can tell where words end, which in some scripts takes the pack. */

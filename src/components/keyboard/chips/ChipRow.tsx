@@ -44,6 +44,7 @@ function Chip({ writer, slot, columns, ...slip }: ChipProps) {
   }
   return (
     <Selectable
+      bare
       label={offer.face}
       cueLang={slip.lang}
       guardKey={`chip ${slot}`}

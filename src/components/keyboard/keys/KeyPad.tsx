@@ -18,6 +18,7 @@ const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
   const { id, label, cue, cueLang, share, stays, does, writer, ...look } = props;
   return (
     <Selectable
+      bare
       label={label}
       cue={cue}
       cueLang={cueLang}

@@ -39,13 +39,15 @@ export interface SelectableProps {
   holdMs?: number;
   /** Offered only while no touch filter, preview or scanning is on. */
   onLongPress?(): void;
+  /** For what typing redraws: a browser draws it as a plain element, so its style must be valid CSS as it is. */
+  bare?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((state: SelectableState) => ReactNode);
 }
 
 /** The one control. Every key, chip, tile, tab, row and dialog button is built on it. */
 export function Selectable(props: SelectableProps) {
-  const { label, role = 'button', checked, selected, disabled, style, children } = props;
+  const { label, role = 'button', checked, selected, disabled, bare, style, children } = props;
   const { colors } = useTheme();
   const selector = useSelector();
   const { ref, mark, stop } = useStop();
@@ -73,6 +75,7 @@ export function Selectable(props: SelectableProps) {
       ref={ref}
       selector={selector}
       control={control}
+      bare={bare}
       onPress={() => disabled || selector.choose(control)}
       role={role}
       tabIndex={disabled ? -1 : 0}

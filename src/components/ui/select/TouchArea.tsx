@@ -41,7 +41,7 @@ export function TouchGround({ selector, ...view }: TouchGroundProps) {
   return <View {...view} {...touchHandlers(selector)} />;
 }
 
-export function TouchArea({ selector, control, onPress, ...view }: TouchAreaProps) {
+export function TouchArea({ selector, control, onPress, bare: _bare, ...view }: TouchAreaProps) {
   return (
     <View
       {...view}

@@ -1,4 +1,11 @@
-import { useEffect, useRef, type DOMAttributes, type SyntheticEvent } from 'react';
+import {
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type CSSProperties,
+  type DOMAttributes,
+  type SyntheticEvent,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Control, Selector } from '@/services/access';
@@ -75,7 +82,7 @@ const isInnermost = ({ target, currentTarget }: SyntheticEvent) =>
 
 const prevent = (event: SyntheticEvent) => event.preventDefault();
 
-export function TouchArea({ selector, control, onPress, style, ...view }: TouchAreaProps) {
+export function TouchArea({ selector, control, onPress, bare, style, ...view }: TouchAreaProps) {
   const virtual = useRef(false);
   const handlers: DOMAttributes<HTMLElement> = {
     onTouchStart(event) {
@@ -103,9 +110,23 @@ export function TouchArea({ selector, control, onPress, style, ...view }: TouchA
     onMouseDown: prevent,
     onContextMenu: prevent,
   };
-  const active = control.disabled ? {} : (handlers as ViewProps);
-  return <View {...view} {...active} style={[styles.area, !control.disabled && styles.active, style]} />;
+  if (control.disabled) return <View {...view} style={[styles.area, style]} />;
+  const look = [styles.area, styles.active, style];
+  if (!bare) return <View {...view} {...(handlers as ViewProps)} style={look} />;
+  const css = { ...LIKE_A_VIEW, ...(StyleSheet.flatten(look) as CSSProperties) };
+  return <button type="button" {...(view as ComponentProps<'button'>)} {...handlers} style={css} />;
 }
+
+const LIKE_A_VIEW: CSSProperties = {
+  position: 'relative',
+  zIndex: 0,
+  minWidth: 0,
+  margin: 0,
+  padding: 0,
+  borderWidth: 0,
+  backgroundColor: 'transparent',
+  WebkitUserSelect: 'none',
+};
 
 const styles = StyleSheet.create({
   area: { userSelect: 'none', touchAction: 'manipulation' },

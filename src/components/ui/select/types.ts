@@ -10,6 +10,7 @@ export interface TouchGroundProps extends ViewProps {
 export interface TouchAreaProps extends TouchGroundProps {
   ref: Ref<View>;
   control: Control;
+  bare?: boolean;
   /** A keyboard or a screen reader has pressed it, which no touch filter should judge. */
   onPress(): void;
 }
