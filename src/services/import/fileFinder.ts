@@ -28,12 +28,19 @@ export function createFileFinder(entries: readonly Entry[]): FindFile {
     indexBy(entries, (path) => path.toLowerCase().split('/').slice(-2).join('/')),
     indexBy(entries, (path) => baseName(path).toLowerCase()),
     indexBy(recordings, (path) => recordingName(path).toLowerCase()),
-    indexBy(recordings, loosestName),
   ];
+  const inItsFolder = indexBy(
+    recordings,
+    (path) => `${path.toLowerCase().split('/').at(-2)}/${loosestName(path)}`,
+  );
+  const anywhere = indexBy(recordings, loosestName);
   return (written, folder) => {
     if (written === '') return 'missing_file';
     // Windows' "Copy as path" adds quotation marks.
     const path = tidyPath(folder + written.replace(/^"(.+)"$/, '$1'));
-    return steps.map((find) => find(path)).find((found) => found !== undefined) ?? 'missing_file';
+    const loosest = /[/\\]/.test(written) ? inItsFolder : anywhere;
+    return (
+      [...steps, loosest].map((find) => find(path)).find((found) => found !== undefined) ?? 'missing_file'
+    );
   };
 }

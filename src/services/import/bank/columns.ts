@@ -16,8 +16,10 @@ const NAMES = {
 };
 
 export function columnsOf(headings: readonly string[]): Columns {
-  const plain = headings.map((heading) => heading.toLowerCase().replace(/\([^()]*\)|[\s_:*-]/g, ''));
-  const find = (names: string[]) => names.map((name) => plain.indexOf(name)).find((at) => at >= 0) ?? -1;
+  const plain = headings.map((heading) => heading.toLowerCase().replace(/[\s_:*-]/g, ''));
+  const unbracketed = plain.map((heading) => heading.replace(/\([^()]*\)/g, ''));
+  const find = (names: string[]) =>
+    [plain, unbracketed].flatMap((all) => names.map((name) => all.indexOf(name))).find((at) => at >= 0) ?? -1;
   return { file: find(NAMES.file), text: find(NAMES.text), label: find(NAMES.label) };
 }
 

@@ -63,6 +63,7 @@ describe('manifests as people write them', () => {
     ["Excel's separator line", `sep=;\n${CLEAN.replaceAll(',', ';')}`],
     ['a space after each comma', 'text, file\n"Hello there", "a.wav"\nThank you, b.wav'],
     ['decorated headings', 'File name (.wav),Phrase:\na,Hello there\nb,Thank you'],
+    ['a translation first', 'Text (Spanish),file,Text\nHola,a.wav,Hello there\nGracias,b.wav,Thank you'],
     ['paths copied from Explorer', 'text,file\nHello there,"""C:\\Jo\\a.wav"""\nThank you,C:\\Jo\\b.wav'],
     ['many blank rows first', `${',,\n'.repeat(30)}${CLEAN}`],
     [
@@ -102,11 +103,20 @@ describe('manifests as people write them', () => {
 
   test.each([
     ['7', '007.wav'],
+    ['Monday/7.wav', 'Monday/007.wav'],
     ['tea.wav', 'tea.wav.wav'],
     ['C:\\Jo\\Tuesday\\a.wav', 'Tuesday/a.wav'],
   ])('a row that says %s finds %s', async (written, file) => {
     const result = await read({ 'l.csv': `file,text\n${written},Tea`, [file]: clip('c') });
     expect(spoken(result)).toEqual([`${file}: Tea`]);
+  });
+
+  test('a row does not take the same number from another folder', async () => {
+    const result = await read({
+      'l.csv': 'file,text\na.wav,Hi\nTuesday/7.wav,Tea',
+      'Monday/007.wav': clip('c'),
+    });
+    expect(spoken(result)).toEqual(['a.wav: Hi']);
   });
 
   test('commas typed into a last column of text stay in it', async () => {
