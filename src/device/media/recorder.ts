@@ -15,10 +15,7 @@ import type { Denied, MediaFile, Take } from './types';
 
 const { HIGH_QUALITY } = RecordingPresets;
 
-/**
- * An MP4 file has no index until it is closed, so a crash would leave nothing that plays. WAV and
- * ADTS need none. Streaming the samples instead would silence an iPhone's scan cues during the take.
- */
+/** MP4 has no index until it is closed, so a crash would leave nothing that plays. WAV and ADTS need none. */
 const OPTIONS: RecordingOptions = {
   ...HIGH_QUALITY,
   numberOfChannels: 1,

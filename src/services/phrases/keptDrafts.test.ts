@@ -75,7 +75,7 @@ test('the user is told of a draft once, and not at all if its editor is open alr
   expect(told).toEqual([[], ['Your unsaved phrase was kept'], []]);
 });
 
-test('a draft and its picture go 30 days after the user was told of them', async () => {
+test('a draft and its picture go 30 days after the user was told of them, but not from under their editor', async () => {
   const before = await startBoard();
   const phrase = blank();
   before.keptDrafts.open(phrase).keep({ ...phrase, imageKey: await before.media.add(clip('picture')) });
@@ -83,7 +83,13 @@ test('a draft and its picture go 30 days after the user was told of them', async
   const told = await restart(before);
   await told.clock.advance(30 * DAY);
   expect(told.keptDrafts.begun()).toEqual([phrase]);
-  const app = await restart(told);
+
+  const editing = await restart(told);
+  editing.keptDrafts.open(phrase);
+  await editing.clock.advance(DAY);
+  expect(await editing.media.keys()).toHaveLength(1);
+
+  const app = await restart(editing);
   await app.clock.advance(DAY);
   expect([app.keptDrafts.begun(), await app.media.keys()]).toEqual([[], []]);
 });

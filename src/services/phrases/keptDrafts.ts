@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Clock } from '@/lib/clock';
 import type { Library } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
+import type { Recorded } from '@/services/media';
 import { phraseSchema, type Phrase } from '@/types/records';
 
 import { changedFields, hasChanged } from './drafts';
@@ -77,11 +78,12 @@ export function createKeptDrafts({ local, library, clock }: Dependencies) {
       };
     },
 
-    /** Changes a phrase's draft while it has no editor. */
-    amend(phrase: Phrase, fields: Partial<Phrase>) {
+    /** Puts a take that was begun on `phrase` in its draft, unless another recording has been chosen since. */
+    async addTake(phrase: Phrase, take: Recorded) {
       const draft = draftOf(phrase.id);
       const original = stored(phrase.id) ?? draft?.original ?? phrase;
-      return keep(original, { ...resume(original), ...fields });
+      const latest = resume(original);
+      if (latest.audioKey === phrase.audioKey) await keep(original, { ...latest, ...take });
     },
 
     /** True, once, if an earlier run left a draft that the user has not come back to. Its days count from now. */
@@ -94,7 +96,8 @@ export function createKeptDrafts({ local, library, clock }: Dependencies) {
       return news;
     },
 
-    forgetExpired: () => forgetWhere(({ keptAt }) => keptAt < oldestKeptAt(clock.now())),
+    forgetExpired: () =>
+      forgetWhere(({ edited, keptAt }) => !opened.has(edited.id) && keptAt < oldestKeptAt(clock.now())),
   };
 }
 

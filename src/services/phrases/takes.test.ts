@@ -1,4 +1,4 @@
-import { startBoard } from '@test/phrases';
+import { clip, startBoard } from '@test/phrases';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 
@@ -56,6 +56,17 @@ test('a rescued take changes a stored phrase only once it is saved', async () =>
   const app = await restart(before);
   expect(app.phraseWith(tea.id)).toEqual(tea);
   expect(app.keptDrafts.open(tea).resumed.waveform?.ms).toBe(3000);
+});
+
+test('a take that failed does not come back over the one that replaced it', async () => {
+  const before = await startBoard();
+  const tea = await before.addPhrase(UNSORTED_ID, { text: 'Tea' });
+  await recordFor(3000, before, tea);
+  const audioKey = await before.media.add(clip('the good take'));
+  await before.library.save([{ kind: 'phrase', id: tea.id, fields: { audioKey } }]);
+  const app = await restart(before);
+  expect(app.keptDrafts.open(app.phraseWith(tea.id)).resumed.audioKey).toBe(audioKey);
+  expect(await app.phrases.recentlyDeleted.list()).toHaveLength(1);
 });
 
 test('a take that was finished leaves no remnant, and the next start does not touch the recorder', async () => {

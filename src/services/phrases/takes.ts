@@ -41,7 +41,7 @@ export function createTakes(deps: Dependencies) {
   async function rescueOne({ remnant, phrase }: OpenTake) {
     const file = await device.media.readRemnant(remnant);
     const recorded = file && { audioKey: await media.add(file), waveform: waveformOf(file) };
-    if (recorded) await keptDrafts.amend(phrase, recorded);
+    if (recorded) await keptDrafts.addTake(phrase, recorded);
     await close(remnant, phrase, recorded);
     return recorded ? 'kept' : 'lost';
   }
