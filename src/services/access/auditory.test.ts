@@ -155,10 +155,11 @@ test.each([
   expect(app.selector.scan.getState().held).toBe(false);
 });
 
-test('by touch, a recording ends at the first touch, which is not spoken', async () => {
+test('by touch, a recording ends at the first touch on any control, which is not spoken', async () => {
   const app = await startAccess({ auditoryPreview: true });
   const take = openMicrophone(app);
-  app.selector.touches.down('finger', take.stop, { x: 1, y: 1 });
+  const save = { ...take.stop, id: 'save', onSelect: () => take.chosen.push('Save') };
+  app.selector.touches.down('finger', save, { x: 1, y: 1 });
   app.selector.touches.up('finger', { x: 1, y: 1 });
   await app.wait(1000);
   expect([take.chosen, app.device.sound.said]).toEqual([['Stop'], []]);

@@ -89,7 +89,8 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     const { remarks } = registry.reach();
     preview.withdraw(onlyIn(remarked, remarks));
     announce(...onlyIn(remarks, remarked));
-    remarked = remarks;
+    // A countdown's text changes, and what waits to be said is its first.
+    remarked = new Map([...remarks].map(([key, cue]) => [key, remarked.get(key) ?? cue]));
     driver.send({ type: 'treeChanged' });
   }
 
@@ -119,7 +120,9 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   const touches = createTouchFilter({
     clock,
     options: optionsInScope,
-    choose,
+    // Someone who goes by the cues cannot tell what is under their finger in a silent scope.
+    choose: (control) =>
+      options().auditoryPreview && registry.reach().silent ? driver.command('select') : choose(control),
     isFiltered: registry.isFiltered,
     controlAt: registry.controlAt,
     refuse: haptics.refused,
