@@ -59,8 +59,10 @@ export type PullReply = z.infer<typeof pullReplySchema>;
 /** Records are checked one by one, so that a bad one blocks no other. */
 export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_SYNC_RECORDS) });
 
+const MAX_SAVE_PARTS = 1000;
+
 /** A save that is taken whole or not at all. `part` counts its batches from 0. */
-const savePartSchema = z.object({ id: z.uuid(), part: z.int32().nonnegative() });
+const savePartSchema = z.object({ id: z.uuid(), part: z.int().min(0).lt(MAX_SAVE_PARTS) });
 export type SavePart = z.infer<typeof savePartSchema>;
 export const saveRequestSchema = savePartSchema.extend({
   last: z.boolean(),
