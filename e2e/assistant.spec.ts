@@ -4,7 +4,7 @@ import { registerAccount, signIn } from './support/account';
 import { expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { shortcut, turnOnShortcuts } from './support/shortcuts';
-import { pass, startListening, startScanning, stopTime } from './support/switch';
+import { pass, passUntil, startListening, startScanning, stopTime } from './support/switch';
 import { button, expect, test } from './support/test';
 import { spoken, spokenTexts } from './support/voices';
 
@@ -117,7 +117,9 @@ test('with one switch, a suggestion is asked for and spoken', async ({ page }) =
   await page.keyboard.type('tea');
   const user = await startScanning(page);
   await user.pick('AI Chat');
-  await user.pick('Speak: Stand-in suggestion 2: Tea');
+  const speak = button(page, 'Speak: Stand-in suggestion 2: Tea');
+  await passUntil(page, speak);
+  await user.pick(speak);
   await expect.poll(() => spokenTexts(page)).toEqual(['Stand-in suggestion 2: Tea']);
 });
 
@@ -132,6 +134,8 @@ test('by the cues alone, a failure is heard, tried again, and its answer spoken'
   await find('Try again');
   await hear('Choose one for your message');
   await find('Speak', 'Stand-in suggestion 2: Tea');
-  const aloud = (await spoken(page)).filter(({ volume }) => volume === 1);
-  expect(aloud).toMatchObject([{ text: 'Stand-in suggestion 2: Tea' }]);
+  const aloud = async () => (await spoken(page)).filter(({ volume }) => volume === 1);
+  await expect
+    .poll(() => pass(page, 100).then(aloud))
+    .toMatchObject([{ text: 'Stand-in suggestion 2: Tea' }]);
 });

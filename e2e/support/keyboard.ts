@@ -26,7 +26,7 @@ export const sentenceSuggestion = (page: Page) => group(page, 'Suggested sentenc
 export const messageBar = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
 
 /** The message exactly, spaces included, on any kind of keyboard. */
-export const messageText = (page: Page) =>
+const messageText = (page: Page) =>
   messageBar(page).evaluate((bar) => (bar instanceof HTMLTextAreaElement ? bar.value : bar.textContent));
 
 export const expectMessage = (page: Page, text: string) => expect.poll(() => messageText(page)).toBe(text);

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 /** Every route file as an address, with its parameters still in brackets: `/phrases/[id]`. */
-export const ROUTE_PATTERNS = readdirSync('app', { recursive: true, encoding: 'utf8' })
+const ROUTE_PATTERNS = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .map((file) => file.replaceAll('\\', '/'))
   .filter((file) => file.endsWith('.tsx') && !/(^|\/)(_|\+html|\+native)/.test(file))
   .map((file) => `/${file.replace(/\(\w+\)\//g, '').replace(/\/?index\.tsx$|\.tsx$/, '')}`);

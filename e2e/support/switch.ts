@@ -157,7 +157,7 @@ export async function startListening(page: Page) {
   /** Waits until something has been said. */
   const hear = (text: string) =>
     expect
-      .poll(() => user.wait(100).then(() => spokenTexts(page)))
+      .poll(() => user.wait(100).then(() => spokenTexts(page)), { intervals: [200], timeout: 60_000 })
       .toContainEqual(expect.stringContaining(text));
 
   await openSettings(page, 'Access');

@@ -32,7 +32,7 @@ export interface Spoken {
 
 type FakeEngine = SpeechSynthesis & { spoken: Spoken[]; setVoices(voices: FakeVoice[]): void };
 
-export const ALL_VOICES: FakeVoice[] = LANGUAGE_TAGS.map((lang) => ({ name: `${lang}-voice`, lang }));
+const ALL_VOICES: FakeVoice[] = LANGUAGE_TAGS.map((lang) => ({ name: `${lang}-voice`, lang }));
 
 // Source text, because tsx adds helpers to a function that the page would not have.
 const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead }) => {
