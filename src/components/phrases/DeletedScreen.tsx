@@ -13,12 +13,11 @@ import {
   useFormat,
   useLoaded,
 } from '@/components/ui';
-import { graphemes } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
 import { captionOf, type DeletedEntry, type KeptDraft } from '@/services/phrases';
+import { openingOf } from '@/services/shortcuts';
 
 const ICONS = { phrase: 'thought', category: 'phrases', note: 'notes', recording: 'record' } as const;
-const TITLE_LETTERS = 80;
 
 const kindOf = ({ lost, record }: DeletedEntry) => (lost === 'recording' ? lost : record.kind);
 
@@ -46,8 +45,7 @@ function DeletedList() {
       record.kind === 'note'
         ? record.text || t('phrases.deleted.drawing')
         : captionOf(record) || (record.audioKey ? t('phrases.recording') : t('phrases.editor.newPhrase'));
-    const letters = graphemes(words.replace(/\s+/g, ' '));
-    return letters.slice(0, TITLE_LETTERS).join('') + (letters.length > TITLE_LETTERS ? '…' : '');
+    return openingOf(words);
   }
 
   async function offer(entry: DeletedEntry) {

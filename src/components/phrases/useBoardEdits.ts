@@ -4,7 +4,6 @@ import { useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { RecordChange } from '@/services/library';
 import {
-  boardOf,
   deletingCategory,
   deletingPhrases,
   movingPhrases,
@@ -17,7 +16,7 @@ import type { Category, Phrase } from '@/types/records';
 export function useBoardEdits() {
   const { t } = useTranslation();
   const { dialogs } = useShell();
-  const { library } = useWorkspace();
+  const { library, boardOf } = useWorkspace();
   const { attempt } = useAttempt();
   const tables = library.store.getState;
   const save = (changes: readonly RecordChange[]) => attempt(() => library.save(changes));

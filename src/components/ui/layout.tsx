@@ -1,4 +1,11 @@
-import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { space } from '@/theme';
 
@@ -40,7 +47,7 @@ export const flex = StyleSheet.create({
 });
 
 /** Fills its parent. A browser then lays out a change inside it alone, and not the whole page. */
-export const { sealedFill } = StyleSheet.create({
+export const { sealedFill } = StyleSheet.create<{ sealedFill: ViewStyle }>({
   sealedFill: {
     position: 'absolute',
     inset: 0,
