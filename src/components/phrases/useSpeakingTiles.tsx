@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -10,9 +10,14 @@ import type { Phrase } from '@/types/records';
 
 import { PhraseTile } from './tiles/RecordTiles';
 
-function SpeakingTile({ phrase, box, inserting }: { phrase: Phrase; box: Box; inserting: boolean }) {
-  const { t } = useTranslation();
-  const { device, dialogs, phrases, speech, talk } = useRuntime();
+interface Props {
+  phrase: Phrase;
+  box: Box;
+  inserting: boolean;
+}
+
+const SpeakingTile = memo(function SpeakingTile({ phrase, box, inserting }: Props) {
+  const { device, dialogs, i18n, phrases, speech, talk } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === phrase.id);
   const mayOpen = useSystemUiWarning();
   const words = phrase.text || captionOf(phrase);
@@ -23,6 +28,7 @@ function SpeakingTile({ phrase, box, inserting }: { phrase: Phrase; box: Box; in
   }
 
   async function offer(link: string) {
+    const { t } = i18n;
     const title = t('phrases.link.question', { site: hostOf(link) });
     const wanted = await dialogs.confirm({ title, body: link, label: t('phrases.link.open') });
     if (!wanted || !(await mayOpen())) return;
@@ -50,7 +56,7 @@ function SpeakingTile({ phrase, box, inserting }: { phrase: Phrase; box: Box; in
       onLongPress={() => router.push(`/edit/phrase?id=${phrase.id}`)}
     />
   );
-}
+});
 
 /** For a TileGrid: tiles that speak, or that go into the message once "To message" is on. */
 export function useSpeakingTiles() {

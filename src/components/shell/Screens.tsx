@@ -11,8 +11,15 @@ import { CrashGuard } from './CrashGuard';
 const GUARDED_ROUTE = /^(settings|edit)\//;
 
 function Frame({ route, children }: { route: string; children: ReactNode }) {
+  const { lock } = useRuntime();
+  const pathname = usePathname();
+  // Back on the Keyboard, the device is the communicator's again.
+  useEffect(() => {
+    if (pathname === '/') lock.shut();
+  }, [lock, pathname]);
+
   return (
-    <ScanScope active={useIsFocused()} unfiltered={usePathname().startsWith('/settings')}>
+    <ScanScope active={useIsFocused()} unfiltered={pathname.startsWith('/settings')}>
       <Ground />
       <CrashGuard>
         {GUARDED_ROUTE.test(route) ? <LockGate onCancel={() => goBack()}>{children}</LockGate> : children}
@@ -23,15 +30,7 @@ function Frame({ route, children }: { route: string; children: ReactNode }) {
 
 /** The communicator's stack. A screen on it is scanned and locked without knowing about either. */
 export function Screens() {
-  const { lock, onboarded: onboardedValue } = useRuntime();
-  const onboarded = useStore(onboardedValue);
-
-  // Back on the Keyboard, the device is the communicator's again.
-  const onKeyboard = usePathname() === '/';
-  useEffect(() => {
-    if (onKeyboard) lock.shut();
-  }, [lock, onKeyboard]);
-
+  const onboarded = useStore(useRuntime().onboarded);
   return (
     <Stack
       screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}

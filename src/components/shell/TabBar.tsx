@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,8 +23,8 @@ function fitLabels(labels: string[], fontSize: number, room: number): { fontSize
   return fits || fontSize <= size.legible ? { fontSize, widths } : fitLabels(labels, fontSize - 1, room);
 }
 
-/** `route` is the name of the route on show, such as `phrases/[id]`. */
-export function TabBar({ route }: { route: string }) {
+/** `route` is the first part of the name of the route on show, such as `phrases`. */
+export const TabBar = memo(function TabBar({ route }: { route: string }) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const { short, width } = useWindowShape();
@@ -65,7 +66,7 @@ export function TabBar({ route }: { route: string }) {
       })}
     </ScanGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },

@@ -15,7 +15,7 @@ function CurrentTab() {
           <Navigator.Slot />
         </CrashGuard>
       </View>
-      <TabBar route={state.routes[state.index].name} />
+      <TabBar route={state.routes[state.index].name.split('/')[0]} />
     </NavigationContent>
   );
 }

@@ -1,19 +1,24 @@
-import { useCallback, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useCallback, useLayoutEffect, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
 export interface Box {
   width: number;
   height: number;
 }
 
-/** A view's size, null until it has been laid out, and the `onLayout` that measures it. */
-export function useBox(): [Box | null, (event: LayoutChangeEvent) => void] {
+/**
+ * A view's size, null until it has been laid out, and the `onLayout` that measures it. Given the
+ * view's ref, it has the size before the first frame, at the cost of a layout of its own.
+ */
+export function useBox(view?: RefObject<View | null>): [Box | null, (event: LayoutChangeEvent) => void] {
   const [box, setBox] = useState<Box | null>(null);
-  const onLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
-    const { width, height } = nativeEvent.layout;
+  const note = useCallback(({ width, height }: Box) => {
     // A screen under another one measures as nothing, and keeps its last size.
     if (width > 0)
       setBox((last) => (last?.width === width && last.height === height ? last : { width, height }));
   }, []);
-  return [box, onLayout];
+  useLayoutEffect(() => {
+    if (view?.current) note({ width: view.current.offsetWidth, height: view.current.offsetHeight });
+  }, [note, view]);
+  return [box, useCallback(({ nativeEvent }) => note(nativeEvent.layout), [note])];
 }

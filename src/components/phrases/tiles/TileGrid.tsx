@@ -32,7 +32,8 @@ const GAP = space.md;
 /** Tiles that fill their room a page at a time. */
 export function TileGrid<Item>(props: Props<Item>) {
   const { items, renderTile, idealWidth, listKey, start = 0, follow = -1, onFirstShown, toggle } = props;
-  const [box, onLayout] = useBox();
+  const room = useRef<View>(null);
+  const [box, onLayout] = useBox(room);
   const list = useRef<FlashListRef<number>>(null);
   const { tileSize } = useSettings('appearance');
   const { fontScale } = useTheme();
@@ -43,11 +44,10 @@ export function TileGrid<Item>(props: Props<Item>) {
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
   const still = (forCommunicator && releaseSelect) || scanning;
 
-  const room = box ?? { width: size.target, height: size.target };
-  const { columns, rows, rowHeight, tile } = gridIn(
-    room,
-    idealWidth ?? idealWidthOf(forCommunicator ? tileSize : 'medium', fontScale),
-    GAP,
+  const tileWidth = idealWidth ?? idealWidthOf(forCommunicator ? tileSize : 'medium', fontScale);
+  const { columns, rows, rowHeight, tile } = useMemo(
+    () => gridIn(box ?? { width: size.target, height: size.target }, tileWidth, GAP),
+    [box, tileWidth],
   );
   const perPage = rows * columns;
   const pageHeight = rows * rowHeight;
@@ -87,7 +87,7 @@ export function TileGrid<Item>(props: Props<Item>) {
 
   return (
     <View style={flex.fill}>
-      <View style={styles.room} onLayout={onLayout}>
+      <View ref={room} style={styles.room} onLayout={onLayout}>
         {box && (
           <FlashList
             // A list that has scrolled has reused its views, and the scan would meet its rows out of order.
@@ -104,6 +104,7 @@ export function TileGrid<Item>(props: Props<Item>) {
             style={{ maxHeight: pageHeight }}
             onLoad={() => scrollTo(page)}
             drawDistance={0}
+            overrideProps={{ initialDrawBatchSize: rows }}
             scrollEnabled={!still}
             alwaysBounceVertical={false}
             showsVerticalScrollIndicator={false}
