@@ -87,6 +87,18 @@ describe('the database that release 1.0.0 wrote', () => {
     expect(help.bookings.store.getState().current).toMatchObject({ topic: WORDS, preferredDate: null });
   });
 
+  test('gives back an unsaved phrase, with the take that was cut short', async () => {
+    const { clock, device, keptDrafts } = await startOn('1.0.0');
+    const bytes = clip('cut short');
+    device.media.readRemnant = async () => ({ bytes, type: 'audio/wav' });
+    await clock.advance(5000);
+    expect(keptDrafts.open(keptDrafts.begun()[0]).resumed).toMatchObject({
+      text: `Unsaved: ${WORDS}`,
+      link: 'exam',
+      audioKey: await device.crypto.sha256(bytes),
+    });
+  });
+
   test('knows its account, and how it stands with the server', async () => {
     const { account, db } = await startOn('1.0.0');
     expect(account.store.getState()).toMatchObject({
