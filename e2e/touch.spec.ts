@@ -67,7 +67,9 @@ test('a slide still types, a resting palm types nothing, and a keyboard or scree
   ] as const) {
     await fingers.land(await middleOf(key(page, letter)));
     await fingers.slide(await middleOf(key(page, letter), dx, dy));
+    await expect(key(page, letter)).not.toHaveCSS('opacity', '1');
     await fingers.lift();
+    await expect(key(page, letter)).toHaveCSS('opacity', '1');
   }
   await fingers.land(await middleOf(key(page, 'm')), 1);
   await pass(page, 1000);

@@ -10,7 +10,7 @@ export interface Box {
  * A view's size, null until it has been laid out, and the `onLayout` that measures it. Given the
  * view's ref, it has the size before the first frame, at the cost of a layout of its own.
  */
-export function useBox(view?: RefObject<View | null>): [Box | null, (event: LayoutChangeEvent) => void] {
+export function useBox(viewRef?: RefObject<View | null>): [Box | null, (event: LayoutChangeEvent) => void] {
   const [box, setBox] = useState<Box | null>(null);
   const note = useCallback(({ width, height }: Box) => {
     // A screen under another one measures as nothing, and keeps its last size.
@@ -18,7 +18,8 @@ export function useBox(view?: RefObject<View | null>): [Box | null, (event: Layo
       setBox((last) => (last?.width === width && last.height === height ? last : { width, height }));
   }, []);
   useLayoutEffect(() => {
-    if (view?.current) note({ width: view.current.offsetWidth, height: view.current.offsetHeight });
-  }, [note, view]);
+    const view = viewRef?.current;
+    if (view) note({ width: view.offsetWidth, height: view.offsetHeight });
+  }, [note, viewRef]);
   return [box, useCallback(({ nativeEvent }) => note(nativeEvent.layout), [note])];
 }
