@@ -43,6 +43,8 @@ interface Download {
 /** Long enough for a full page of records, and for the largest file, on a slow mobile connection. */
 const SYNC = { timeout: 2 * 60_000 };
 const MEDIA = { timeout: 5 * 60_000 };
+/** A function, because reading the import here would build every API schema before the database opens. */
+const toEngine = (call?: Call): Call => ({ timeout: ENGINE_TIMEOUT_MS, ...call });
 
 /** The server's routes. An empty `serverUrl` is the page's own origin. Read a rejection with `failureOf`. */
 export function createApi(serverUrl: string) {
@@ -121,20 +123,13 @@ export function createApi(serverUrl: string) {
       download({ url: `/media/${key}`, token, ...MEDIA, ...options }),
 
     assist: async (token: string, body: AssistRequest, options?: CallOptions) =>
-      (await ask(assistReplySchema, post('/assist', body, { token, timeout: ENGINE_TIMEOUT_MS, ...options })))
-        .suggestions,
+      (await ask(assistReplySchema, post('/assist', body, toEngine({ token, ...options })))).suggestions,
     translate: async (token: string, body: TranslateRequest, options?: CallOptions) =>
-      (
-        await ask(
-          translateReplySchema,
-          post('/translate', body, { token, timeout: ENGINE_TIMEOUT_MS, ...options }),
-        )
-      ).text,
+      (await ask(translateReplySchema, post('/translate', body, toEngine({ token, ...options })))).text,
     voices: async (options?: CallOptions) =>
-      (await ask(voicesReplySchema, { url: '/tts/voices', timeout: ENGINE_TIMEOUT_MS, ...options })).voices,
+      (await ask(voicesReplySchema, toEngine({ url: '/tts/voices', ...options }))).voices,
     /** WAV audio of the text. */
-    tts: (body: TtsRequest, options?: CallOptions) =>
-      download(post('/tts', body, { timeout: ENGINE_TIMEOUT_MS, ...options })),
+    tts: (body: TtsRequest, options?: CallOptions) => download(post('/tts', body, toEngine(options))),
 
     /** Sending the same request again books it once. */
     bookTraining: (token: string | null, body: TrainingRequest, options?: CallOptions) =>
