@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { toKatakana } from '@/lib/text';
 
 import { wordsBefore } from './caret';
-import { oncePerLexicon, type Lexicon } from './lexicon';
+import { oncePerLexicon } from './lexicon';
 import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from './model';
 import { AFTER_SYLLABLE } from './pack/format';
 import { walkKana, walkPinyin } from './readings';
@@ -92,25 +92,26 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const kana = isKana && typeof reading === 'string' ? reading : '';
   const walk = isKana ? walkKana : walkPinyin;
   const reachFrom = steps.map((_, start) => oncePerLexicon((lexicon) => walk(lexicon, steps.slice(start))));
-  const between = (start: number, end: number) => (lexicon: Lexicon) =>
-    reachFrom[start](lexicon).whole[end - start] ?? [];
   function endsFrom(start: number) {
     const ends = new Set<number>();
     for (const lexicon of pack ? [pack, learned] : [learned])
       reachFrom[start](lexicon).whole.forEach((spans, used) => spans.length > 0 && ends.add(start + used));
     return [...ends].sort((a, b) => b - a);
   }
-  const agreement = (start: number, end: number) =>
-    kana ? agreementWith(kana.slice(start, end), lang) : undefined;
   const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most, floor) =>
-    ranker.best(between(start, end), most, agreement(start, end), floor);
+    ranker.best(
+      (lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [],
+      most,
+      agreementWith(kana.slice(start, end), lang),
+      floor,
+    );
 
   const context = wordsBefore(model, query.before);
   const ranker = rankAfter(model, context);
   const singles = wordsBetween(ranker, 0, length, count);
   const needed = (singles.at(count - 1)?.score ?? 0) / COMPLETION;
   const completions = ranker
-    .best((lexicon) => reachFrom[0](lexicon).longer(), MOST_COMPLETIONS, agreement(0, length), needed)
+    .best((lexicon) => reachFrom[0](lexicon).longer(), MOST_COMPLETIONS, agreementWith(kana, lang), needed)
     .map(({ word, score }) => ({ word, score: score * COMPLETION }));
   const phrases = phrasesFor(model, context, singles, { length, endsFrom, wordsBetween });
   const entire = [...singles, ...phrases, ...completions].sort(byScore);

@@ -23,7 +23,8 @@ const replacing = (ranked: readonly Ranked[], { length }: string) =>
 function complete(ranker: Ranker, typed: string, { lang, count }: WordQuery) {
   const agreement = agreementWith(typed, lang);
   const lower = lowerCase(typed, lang);
-  const weigh = (word: string) => (word === typed || word === lower ? ALREADY_TYPED : agreement(word));
+  const weigh = (word: string) =>
+    word === typed || word === lower ? ALREADY_TYPED : (agreement?.(word) ?? 1);
   return replacing(ranker.best(startingWith(keyOf(typed, lang)), count, weigh), typed);
 }
 

@@ -22,10 +22,10 @@ export function isTypedByReading(lang: LanguageTag): boolean {
 
 export type Weigh = (word: string) => number;
 
-/** Weighs a word whose key matches, from 0 to 1, by the marks that the key leaves out. */
-export function agreementWith(typed: string, lang: LanguageTag): Weigh {
+/** Weighs a word whose key matches, from 0 to 1, by the marks that the key leaves out. Undefined if all weigh 1. */
+export function agreementWith(typed: string, lang: LanguageTag): Weigh | undefined {
   const { composer } = LANGUAGES[lang];
-  if (typed === '' || composer === 'hangul') return () => 1;
+  if (typed === '' || composer === 'hangul') return undefined;
   const lower = lowerCase(typed, lang).replaceAll('’', "'");
   // These add a letter's mark after it, so the last letter may not be finished.
   const settled = composer === 'kana' || composer === 'vietnamese' ? lower.slice(0, -1) : lower;
