@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { readWav, type Wav } from '../src/lib/samples';
+import { readWav, type Wav } from '../src/lib/wav';
 import { onboard } from './support/onboarding';
 import { addCategory, field, finishAdding, openCategory, record, startAdding } from './support/phrases';
 import { button, expect, test } from './support/test';

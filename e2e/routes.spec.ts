@@ -2,10 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { accountInUse, addressesOf, moveIn } from './support/livedIn';
-import { DESKTOP, manage } from './support/manage';
-import { COMMUNICATOR_ROUTES, MANAGE_ROUTES, settle, visit } from './support/routes';
+import { COMMUNICATOR_ROUTES, WEB_PLATFORM_ROUTES, settle, visit } from './support/routes';
 import { button, expect, test } from './support/test';
 import { textFaults } from './support/textFaults';
+import { DESKTOP, openWebPlatform } from './support/webPlatform';
 
 async function violations(page: Page) {
   // Legacy mode works in the page itself. The usual one opens another page for every check.
@@ -59,8 +59,8 @@ test('every page of the web platform passes axe, with its text whole and the con
   await check('/manage, signed out');
 
   const home = await accountInUse(page);
-  await manage(page, home.account);
-  for (const address of MANAGE_ROUTES.flatMap((route) => addressesOf(route, home))) {
+  await openWebPlatform(page, home.account);
+  for (const address of WEB_PLATFORM_ROUTES.flatMap((route) => addressesOf(route, home))) {
     await visit(page, address);
     await expect(page).toHaveURL(address);
     await check(address);

@@ -7,7 +7,7 @@ import type { Store } from './store/types';
 const onOneLine = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}\s]+/gu, ' ');
 
 async function listTraining(store: Store) {
-  const lines = (await store.bookings.list()).map(({ receivedAt, preferredDate, contact, topic }) => {
+  const lines = (await store.trainingRequests.list()).map(({ receivedAt, preferredDate, contact, topic }) => {
     const received = new Date(receivedAt).toISOString().slice(0, 10);
     return [`received ${received}`, `for ${preferredDate}`, contact, topic].map(onOneLine).join('  ');
   });

@@ -4,13 +4,13 @@ import type { LanguageTag } from '@/types/enums';
 
 import { startPrediction } from '../bench/support/prediction';
 import { splitterFor } from '../scripts/packs/splitters';
-import type { Desk } from './typist';
+import type { Typist } from './typist';
 
 /** As many as the Keyboard's long list holds. */
 const CANDIDATES = 240;
 
 /** What the typist needs for Chinese and Japanese: a dictionary's readings, and the shipped candidates. */
-export async function conversionFor(lang: LanguageTag): Promise<Pick<Desk, 'readings' | 'candidates'>> {
+export async function conversionFor(lang: LanguageTag): Promise<Pick<Typist, 'readings' | 'candidates'>> {
   const splitter = hasCandidates(lang) && (await splitterFor(lang));
   if (!splitter) return {};
   const prediction = await startPrediction();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { createPrediction } from '@/services/prediction';
-import type { PredictionNeeds } from '@/services/prediction/models';
+import type { PredictionNeeds } from '@/services/prediction/loader';
 import type { LanguageTag } from '@/types/enums';
 
 import { fakeClock } from './fakes/clock';

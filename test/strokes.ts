@@ -19,7 +19,7 @@ export function kanaStrokes(reading: string, withModifiers: boolean): string {
 /** The keys that a writer of the language presses for the first character of `text`, or its first syllable. */
 export function strokesFor(text: string, lang: LanguageTag): string {
   const [first] = text;
-  switch (LANGUAGES[lang].composer) {
+  switch (LANGUAGES[lang].inputMethod) {
     case 'hangul':
       return disassemble(first);
     case 'kana':

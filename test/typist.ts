@@ -17,7 +17,7 @@ import {
 
 import { kanaStrokes, strokesFor } from './strokes';
 
-export interface Desk extends EditOptions {
+export interface Typist extends EditOptions {
   layout: Layout;
   /** The chips on show. The typist looks before every key, and takes one as soon as it helps. */
   chips?: (message: Message) => Chip[];
@@ -29,33 +29,33 @@ export interface Desk extends EditOptions {
 
 export type Selection = { key: Key } | { chip: Chip };
 
-interface Progress {
+interface Typed {
   message: Message;
   keys: KeyState;
   selections: Selection[];
 }
 
-function press({ message, keys, selections }: Progress, key: Key, desk: Desk): Progress {
-  const { state, edit } = pressKey(keys, key, message, desk);
+function press({ message, keys, selections }: Typed, key: Key, typist: Typist): Typed {
+  const { state, edit } = pressKey(keys, key, message, typist);
   return {
-    message: edit ? applyEdit(message, edit, desk) : message,
+    message: edit ? applyEdit(message, edit, typist) : message,
     keys: state,
     selections: [...selections, { key }],
   };
 }
 
 /** The fewest selections that end on a key, through layers and Shift. A stroke is a key's id or its capital. */
-export function routeTo(stroke: string, from: KeyState, message: Message, desk: Desk): Key[] | null {
-  const id = stroke === ' ' ? 'space' : lowerCase(stroke, desk.lang);
+export function routeTo(stroke: string, from: KeyState, message: Message, typist: Typist): Key[] | null {
+  const id = stroke === ' ' ? 'space' : lowerCase(stroke, typist.lang);
   const hasCase = /^[\p{Lu}\p{Ll}]$/u.test(stroke);
   const routes = new Map([[JSON.stringify(from), { state: from, route: [] as Key[] }]]);
   for (const { state, route } of routes.values()) {
-    const keys = desk.layout[state.layer].flat();
+    const keys = typist.layout[state.layer].flat();
     const wanted = keys.find((key) => key.id === id);
-    if (wanted && (!hasCase || typesCapital(state, message, desk) === (id !== stroke)))
+    if (wanted && (!hasCase || typesCapital(state, message, typist) === (id !== stroke)))
       return [...route, wanted];
     for (const key of keys.filter(({ edit }) => !edit)) {
-      const next = pressKey(state, key, message, desk).state;
+      const next = pressKey(state, key, message, typist).state;
       if (!routes.has(JSON.stringify(next)))
         routes.set(JSON.stringify(next), { state: next, route: [...route, key] });
     }
@@ -71,18 +71,18 @@ function reach({ text, justAdded }: Message, target: string): number {
 
 /** Takes the chip that gets furthest beyond `done`, if any finishes a word of the target. */
 function takeBest(
-  progress: Progress,
+  progress: Typed,
   chips: Chip[],
   target: string,
   done: number,
-  desk: Desk,
-): Progress | null {
-  let best: Progress | null = null;
+  typist: Typist,
+): Typed | null {
+  let best: Typed | null = null;
   let furthest = done;
   for (const chip of chips) {
-    const message = applyEdit(progress.message, { type: 'chip', ...chip }, desk);
+    const message = applyEdit(progress.message, { type: 'chip', ...chip }, typist);
     const end = reach(message, target);
-    const cutsAWord = LANGUAGES[desk.lang].spaced && /^\S[\p{L}\p{M}]/u.test(target.slice(end - 1));
+    const cutsAWord = LANGUAGES[typist.lang].spaced && /^\S[\p{L}\p{M}]/u.test(target.slice(end - 1));
     if (end <= furthest || cutsAWord) continue;
     furthest = end;
     best = { message, keys: afterChip(progress.keys), selections: [...progress.selections, { chip }] };
@@ -90,29 +90,29 @@ function takeBest(
   return best;
 }
 
-function attempt(start: Progress, strokes: string[], target: string, desk: Desk): Progress | null {
+function attempt(start: Typed, strokes: string[], target: string, typist: Typist): Typed | null {
   const done = reach(start.message, target);
   let progress = start;
   for (const stroke of strokes) {
-    const byChip = takeBest(progress, desk.chips?.(progress.message) ?? [], target, done, desk);
+    const byChip = takeBest(progress, typist.chips?.(progress.message) ?? [], target, done, typist);
     if (byChip) return byChip;
-    const route = routeTo(stroke, progress.keys, progress.message, desk);
+    const route = routeTo(stroke, progress.keys, progress.message, typist);
     if (!route) return null;
-    for (const key of route) progress = press(progress, key, desk);
+    for (const key of route) progress = press(progress, key, typist);
   }
   const { message } = progress;
   if (reach(message, target) > done) return progress;
   if (message.composing === 0) return null;
-  return takeBest(progress, desk.candidates?.(message) ?? [], target, done, desk);
+  return takeBest(progress, typist.candidates?.(message) ?? [], target, done, typist);
 }
 
-function advance(progress: Progress, target: string, desk: Desk): Progress | null {
+function advance(progress: Typed, target: string, typist: Typist): Typed | null {
   const rest = target.slice(reach(progress.message, target));
-  const withModifiers = desk.layout.letters.flat().some((key) => key.id === '゛');
-  for (const keys of [...(desk.readings?.(rest) ?? []), strokesFor(rest, desk.lang)]) {
+  const withModifiers = typist.layout.letters.flat().some((key) => key.id === '゛');
+  for (const keys of [...(typist.readings?.(rest) ?? []), strokesFor(rest, typist.lang)]) {
     // Space accepts unfinished input or an automatic space, and Backspace takes that space away.
     for (const first of [[], [' '], ['backspace']]) {
-      const next = attempt(progress, [...first, ...kanaStrokes(keys, withModifiers)], target, desk);
+      const next = attempt(progress, [...first, ...kanaStrokes(keys, withModifiers)], target, typist);
       if (next) return next;
     }
   }
@@ -123,10 +123,10 @@ function advance(progress: Progress, target: string, desk: Desk): Progress | nul
  * An ideal user, who types a text by plain selections on a real layout and through the real message model.
  * `typed` is the whole text, or as much of it as the keyboard could give.
  */
-export function typeOut(target: string, desk: Desk): { typed: string; selections: Selection[] } {
-  let progress: Progress = { message: EMPTY_MESSAGE, keys: START_KEYS, selections: [] };
+export function typeOut(target: string, typist: Typist): { typed: string; selections: Selection[] } {
+  let progress: Typed = { message: EMPTY_MESSAGE, keys: START_KEYS, selections: [] };
   while (reach(progress.message, target) < target.length) {
-    const next = advance(progress, target, desk);
+    const next = advance(progress, target, typist);
     if (!next) break;
     progress = next;
   }

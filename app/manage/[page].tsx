@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ManagePage } from '@/components/manage';
+import { WebPlatformPage } from '@/components/webPlatform';
 
-export default function ManagePageRoute() {
+export default function WebPlatformPageRoute() {
   const { page } = useLocalSearchParams<{ page: string }>();
-  return <ManagePage name={page} />;
+  return <WebPlatformPage name={page} />;
 }

@@ -1,9 +1,9 @@
 import { Redirect, Slot } from 'expo-router';
 
-import { WebPlatform } from '@/components/manage';
+import { WebPlatform } from '@/components/webPlatform';
 import { useShell } from '@/runtime/context';
 
-export default function ManageLayout() {
+export default function WebPlatformLayout() {
   if (useShell().device.platform !== 'browser') return <Redirect href="/" />;
   return (
     <WebPlatform>

@@ -1,5 +1,5 @@
-import { ManagePage } from '@/components/manage';
+import { WebPlatformPage } from '@/components/webPlatform';
 
-export default function ManageHomeRoute() {
-  return <ManagePage name="phrases" />;
+export default function WebPlatformHomeRoute() {
+  return <WebPlatformPage name="phrases" />;
 }

@@ -2,29 +2,29 @@ import { randomUUID } from 'node:crypto';
 
 import { sha256 } from '../../server/secrets';
 import type { Account, AccountStore } from '../../server/store/types';
-import type { Holding, Holdings } from './holdings';
+import type { AccountData, AccountsById } from './accountData';
 
 /** An address has the same id after a restart, so the app knows the account and sends its data again. */
 const idFor = (seed: string) =>
   sha256(seed).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 
-export function accountStore(holdings: Holdings): AccountStore {
+export function accountStore(accountsById: AccountsById): AccountStore {
   const removed = new Set<string>();
-  const find = (matches: (holding: Holding) => boolean) =>
-    structuredClone([...holdings.values()].find(matches)?.account);
+  const find = (matches: (data: AccountData) => boolean) =>
+    structuredClone([...accountsById.values()].find(matches)?.account);
 
   function ifUnchanged({ id, passwordHash }: Account) {
-    const holding = holdings.get(id);
-    return holding?.account.passwordHash === passwordHash ? holding : undefined;
+    const data = accountsById.get(id);
+    return data?.account.passwordHash === passwordHash ? data : undefined;
   }
 
   return {
     async create(email, secrets) {
       let id = idFor(email);
       while (removed.has(id)) id = idFor(id);
-      if (holdings.has(id)) return undefined;
+      if (accountsById.has(id)) return undefined;
       const account = { id, email, ...secrets, sync: { clock: 0, floor: 0, generation: randomUUID() } };
-      holdings.set(id, {
+      accountsById.set(id, {
         account,
         tokens: new Set(),
         records: new Map(),
@@ -37,17 +37,17 @@ export function accountStore(holdings: Holdings): AccountStore {
     byToken: async (hash) => find(({ tokens }) => tokens.has(hash)),
     addToken: async (account, hash) => Boolean(ifUnchanged(account)?.tokens.add(hash)),
     async removeToken(hash) {
-      for (const { tokens } of holdings.values()) tokens.delete(hash);
+      for (const { tokens } of accountsById.values()) tokens.delete(hash);
     },
     async replaceSecrets(account, secrets, keptTokenHash) {
-      const holding = ifUnchanged(account);
-      if (!holding) return false;
-      Object.assign(holding.account, secrets);
-      holding.tokens = new Set([...holding.tokens].filter((hash) => hash === keptTokenHash));
+      const data = ifUnchanged(account);
+      if (!data) return false;
+      Object.assign(data.account, secrets);
+      data.tokens = new Set([...data.tokens].filter((hash) => hash === keptTokenHash));
       return true;
     },
     async remove(accountId) {
-      holdings.delete(accountId);
+      accountsById.delete(accountId);
       removed.add(accountId);
     },
   };

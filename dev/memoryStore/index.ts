@@ -1,6 +1,6 @@
-import type { Booking, BookingStore, RateStore, Store } from '../../server/store/types';
+import type { TrainingRequest, TrainingRequestStore, RateStore, Store } from '../../server/store/types';
+import type { AccountsById } from './accountData';
 import { accountStore } from './accounts';
-import type { Holdings } from './holdings';
 import { mediaStore } from './media';
 import { recordStore } from './records';
 
@@ -22,26 +22,29 @@ function rateStore(): RateStore {
   };
 }
 
-function bookingStore(holdings: Holdings): BookingStore {
-  const bookings = new Map<string, Booking>();
+function trainingRequestStore(accountsById: AccountsById): TrainingRequestStore {
+  const trainingRequests = new Map<string, TrainingRequest>();
   return {
-    async add(booking) {
-      if (!bookings.has(booking.id)) bookings.set(booking.id, booking);
+    async add(trainingRequest) {
+      if (!trainingRequests.has(trainingRequest.id))
+        trainingRequests.set(trainingRequest.id, trainingRequest);
     },
     list: async () =>
-      [...bookings.values()].filter(({ accountId }) => accountId === null || holdings.has(accountId)),
+      [...trainingRequests.values()].filter(
+        ({ accountId }) => accountId === null || accountsById.has(accountId),
+      ),
   };
 }
 
 /** Stands in for PostgreSQL, and forgets everything when the process ends. */
 export function createMemoryStore(): Store {
-  const holdings: Holdings = new Map();
+  const accountsById: AccountsById = new Map();
   return {
-    accounts: accountStore(holdings),
-    records: recordStore(holdings),
-    media: mediaStore(holdings),
+    accounts: accountStore(accountsById),
+    records: recordStore(accountsById),
+    media: mediaStore(accountsById),
     rates: rateStore(),
-    bookings: bookingStore(holdings),
+    trainingRequests: trainingRequestStore(accountsById),
     ping: async () => {},
     close: async () => {},
   };

@@ -1,27 +1,27 @@
 import { mediaKeysOf } from '@/types/records';
 
 import type { MediaStore } from '../../server/store/types';
-import { holdingOf, type Holdings } from './holdings';
+import { dataOf, type AccountsById } from './accountData';
 
-export const mediaStore = (holdings: Holdings): MediaStore => ({
+export const mediaStore = (accountsById: AccountsById): MediaStore => ({
   async add(accountId, key, file, quota) {
-    const { media } = holdingOf(holdings, accountId);
+    const { media } = dataOf(accountsById, accountId);
     const used = [...media.values()].reduce((sum, held) => sum + held.file.bytes.length, 0);
     if (!media.has(key) && used + file.bytes.length > quota) return false;
     media.set(key, { file });
     return true;
   },
 
-  get: async (accountId, key) => holdings.get(accountId)?.media.get(key)?.file,
+  get: async (accountId, key) => accountsById.get(accountId)?.media.get(key)?.file,
 
   async keep(accountId, keys) {
-    const { media } = holdingOf(holdings, accountId);
+    const { media } = dataOf(accountsById, accountId);
     for (const key of keys) delete media.get(key)?.unusedSince;
     return keys.filter((key) => media.has(key));
   },
 
   async purgeUnused(unusedBefore, now) {
-    for (const { records, media } of holdings.values()) {
+    for (const { records, media } of accountsById.values()) {
       const needed = new Set([...records.values()].flatMap(({ record }) => mediaKeysOf(record)));
       for (const [key, held] of media) {
         if (needed.has(key)) delete held.unusedSince;

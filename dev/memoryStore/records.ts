@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { recordKey } from '@/lib/recordKey';
 import { MAX_SYNC_BYTES } from '@/types/api';
-import type { SyncedRecord } from '@/types/records';
+import { recordKey, type SyncedRecord } from '@/types/records';
 
 import { refusal } from '../../server/refusal';
 import { sizeOfAll } from '../../server/store/size';
 import type { Decide, RecordStore } from '../../server/store/types';
-import { holdingOf, type Holding, type Holdings } from './holdings';
+import { dataOf, type AccountData, type AccountsById } from './accountData';
 
 function update(
-  { account, records }: Pick<Holding, 'account' | 'records'>,
+  { account, records }: Pick<AccountData, 'account' | 'records'>,
   keys: string[],
   now: number,
   decide: Decide,
@@ -29,9 +28,9 @@ function update(
   });
 }
 
-export const recordStore = (holdings: Holdings): RecordStore => ({
+export const recordStore = (accountsById: AccountsById): RecordStore => ({
   async read(accountId, after, limit) {
-    const { account, records } = holdingOf(holdings, accountId);
+    const { account, records } = dataOf(accountsById, accountId);
     const position = { ...account.sync };
     const start = after(position);
     return {
@@ -40,42 +39,42 @@ export const recordStore = (holdings: Holdings): RecordStore => ({
     };
   },
 
-  update: async (accountId, ...change) => update(holdingOf(holdings, accountId), ...change),
+  update: async (accountId, ...change) => update(dataOf(accountsById, accountId), ...change),
 
   async setAside(accountId, { id, part, records }, receivedAt, quota) {
-    const { setAside } = holdingOf(holdings, accountId);
+    const { setAside } = dataOf(accountsById, accountId);
     if (sizeOfAll([...setAside.values()]) >= quota) return false;
     setAside.set(`${id}/${part}`, { json: JSON.stringify(records), receivedAt });
     return true;
   },
 
   async updateWhole(accountId, last, now, decideOn) {
-    const holding = holdingOf(holdings, accountId);
-    const draft = { account: structuredClone(holding.account), records: new Map(holding.records) };
+    const data = dataOf(accountsById, accountId);
+    const draft = { account: structuredClone(data.account), records: new Map(data.records) };
     for (let part = 0; part <= last.part; part++) {
-      const found = holding.setAside.get(`${last.id}/${part}`);
+      const found = data.setAside.get(`${last.id}/${part}`);
       const sent: SyncedRecord[] | undefined =
         part === last.part ? last.records : found && JSON.parse(found.json);
       if (!sent) throw refusal('notFound');
       update(draft, sent.map(recordKey), now, decideOn(sent));
     }
-    Object.assign(holding, draft);
+    Object.assign(data, draft);
   },
 
   async purgeSetAside(receivedBefore) {
-    for (const { setAside } of holdings.values()) {
+    for (const { setAside } of accountsById.values()) {
       for (const [key, { receivedAt }] of setAside) if (receivedAt < receivedBefore) setAside.delete(key);
     }
   },
 
   async renewGeneration(accountId) {
-    for (const { account } of holdings.values()) {
+    for (const { account } of accountsById.values()) {
       if (accountId === undefined || accountId === account.id) account.sync.generation = randomUUID();
     }
   },
 
   async purgeTombstones(changedBefore) {
-    for (const { account, records } of holdings.values()) {
+    for (const { account, records } of accountsById.values()) {
       for (const [key, { record, changedAt }] of records) {
         if (!record.deleted || changedAt >= changedBefore) continue;
         records.delete(key);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { PAGES } from '../../src/components/manage/pages';
+import { PAGES } from '../../src/components/webPlatform/pages';
 import { STARTER_SETS } from '../../src/services/phrases/starters';
 import { TILE_COLORS } from '../../src/theme/tokens';
 import type { LanguageTag } from '../../src/types/enums';

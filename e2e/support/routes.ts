@@ -8,8 +8,8 @@ const ROUTE_PATTERNS = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !/(^|\/)(_|\+html|\+native)/.test(file))
   .map((file) => `/${file.replace(/\(\w+\)\//g, '').replace(/\/?index\.tsx$|\.tsx$/, '')}`);
 
-export const MANAGE_ROUTES = ROUTE_PATTERNS.filter((route) => route.startsWith('/manage'));
-export const COMMUNICATOR_ROUTES = ROUTE_PATTERNS.filter((route) => !MANAGE_ROUTES.includes(route));
+export const WEB_PLATFORM_ROUTES = ROUTE_PATTERNS.filter((route) => route.startsWith('/manage'));
+export const COMMUNICATOR_ROUTES = ROUTE_PATTERNS.filter((route) => !WEB_PLATFORM_ROUTES.includes(route));
 
 // Source text, because tsx adds helpers to a function that the page would not have.
 const AT_REST = `(async () => {

@@ -4,11 +4,13 @@ import { basename, join } from 'node:path';
 import { IOSConfig, withInfoPlist, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 const LOCALES = 'src/i18n/locales';
+const ENGLISH = 'src/i18n/en/permissions.json';
 const APPLE_TAGS: Record<string, string> = { zh: 'zh-Hans' };
 
 function promptsIn(projectRoot: string, tag: string) {
-  const strings = readFileSync(join(projectRoot, LOCALES, `${tag}.json`), 'utf8');
-  const { microphone, camera, photos } = JSON.parse(strings).permissions as Record<string, string>;
+  const read = (file: string) => JSON.parse(readFileSync(join(projectRoot, file), 'utf8'));
+  const { microphone, camera, photos }: Record<string, string> =
+    tag === 'en' ? read(ENGLISH) : read(`${LOCALES}/${tag}.json`).permissions;
   return {
     NSMicrophoneUsageDescription: microphone,
     NSCameraUsageDescription: camera,
@@ -32,7 +34,7 @@ const withPermissionPrompts: ConfigPlugin = (config) => {
       .filter((file) => file.endsWith('.json'))
       .map((file) => basename(file, '.json'));
     const locales = Object.fromEntries(
-      tags.map((tag) => [APPLE_TAGS[tag] ?? tag, promptsIn(projectRoot, tag)]),
+      ['en', ...tags].map((tag) => [APPLE_TAGS[tag] ?? tag, promptsIn(projectRoot, tag)]),
     );
     mod.modResults = await IOSConfig.Locales.setLocalesAsync(
       { locales },

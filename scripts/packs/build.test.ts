@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createModel } from '@/services/prediction/model';
 import { openPack } from '@/services/prediction/pack';
 import { addLikeliest, probabilityIn } from '@/services/prediction/pack/backOff';
 import { readNumber } from '@/services/prediction/pack/bits';
-import { predict } from '@/services/prediction/predict';
-import { createShortlist } from '@/services/prediction/shortlist';
+import { createModel } from '@/services/prediction/ranking/rank';
+import { createShortlist } from '@/services/prediction/ranking/shortlist';
+import { predict } from '@/services/prediction/suggest/words';
 
 import { buildPack } from './build';
 import { ownSentences } from './corpus';
@@ -58,11 +58,11 @@ test('after any words the probabilities sum to about 1, and the search finds the
   const word = fc.constantFrom('jag', 'har', 'ont', 'kan', 'du', 'vill', 'okänt', '7');
   fc.assert(
     fc.property(fc.array(word, { maxLength: 4 }), (context) => {
-      const outlook = pack.after(context);
-      const all = everyId.map((id) => probabilityIn(outlook, id)).sort((a, b) => b - a);
+      const chain = pack.after(context);
+      const all = everyId.map((id) => probabilityIn(chain, id)).sort((a, b) => b - a);
       const list = createShortlist(6);
-      addLikeliest(list, outlook, [pack.all()], () => 1);
-      expect(list.entries.map(({ item }) => probabilityIn(outlook, item))).toEqual(all.slice(0, 6));
+      addLikeliest(list, chain, [pack.all()], () => 1);
+      expect(list.entries.map(({ item }) => probabilityIn(chain, item))).toEqual(all.slice(0, 6));
       expect(Math.abs(1 - all.reduce((sum, probability) => sum + probability))).toBeLessThan(0.2);
     }),
   );

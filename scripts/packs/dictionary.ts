@@ -9,7 +9,7 @@ export interface Dictionary {
 }
 
 /** In the dictionary, but nearly always a contraction that lost its apostrophe, or a stray letter. */
-const ENGLISH_SLIPS =
+const ENGLISH_TYPOS =
   /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|ive|dont|alot|ur|da|pu|[b-hj-z])$/i;
 
 /** Only English has one, American and British together, because most of its text is unedited chat. */
@@ -23,7 +23,7 @@ export async function dictionaryFor(lang: LanguageTag): Promise<Dictionary | und
   const checkers = files.map(({ aff, dic }) => nspell(aff, dic));
   const headwords = new Set(files.flatMap(({ dic }) => dic.toString().match(/^[^/\n]+/gm) ?? []));
   return {
-    accepts: (word) => !ENGLISH_SLIPS.test(word) && word !== 'i' && checkers.some((it) => it.correct(word)),
+    accepts: (word) => !ENGLISH_TYPOS.test(word) && word !== 'i' && checkers.some((it) => it.correct(word)),
     lists: (word) => headwords.has(word),
   };
 }

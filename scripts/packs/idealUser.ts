@@ -2,12 +2,12 @@ import { assemble, disassemble } from 'es-hangul';
 
 import { LANGUAGES } from '@/lib/languages';
 import { lowerCase, wordsOf, type Segmenter } from '@/lib/text';
-import { convert } from '@/services/prediction/convert';
-import type { Model } from '@/services/prediction/model';
 import { AFTER_SYLLABLE } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
-import { predict } from '@/services/prediction/predict';
-import { isTypedByReading } from '@/services/prediction/spelling';
+import type { Model } from '@/services/prediction/ranking/rank';
+import { isTypedByReading } from '@/services/prediction/ranking/spelling';
+import { convert } from '@/services/prediction/suggest/convert';
+import { predict } from '@/services/prediction/suggest/words';
 
 const CHIPS = 5;
 
@@ -21,7 +21,7 @@ export interface Effort {
 
 function typeSpaced(model: Model, words: string[], effort: Effort) {
   const { lang } = model;
-  const inJamo = LANGUAGES[lang].composer === 'hangul';
+  const inJamo = LANGUAGES[lang].inputMethod === 'hangul';
   let text = '';
   for (const word of words) {
     const composed = inJamo && /^[가-힣]+$/.test(word);

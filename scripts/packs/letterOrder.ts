@@ -1,6 +1,6 @@
 import { fold } from '@/lib/text';
-import { createModel } from '@/services/prediction/model';
 import type { Pack } from '@/services/prediction/pack';
+import { createModel } from '@/services/prediction/ranking/rank';
 import { scanLetters } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 

@@ -70,7 +70,7 @@ export function spellingsOf(usage: Usage, lang: LanguageTag, dictionary?: Dictio
   );
   let options = [...new Set([...seen, lower])];
   if (dictionary) {
-    // A typing slip is not let in as the abbreviation that it happens to spell.
+    // A typo is not let in as the abbreviation that it happens to spell.
     const isUsual = (spelling: string) =>
       spelling === lower || timesOf(spelling) >= VARIANT_SHARE * timesOf(seen[0]);
     const accepted = options.filter((spelling) => dictionary.accepts(spelling) && isUsual(spelling));

@@ -3,7 +3,7 @@ import { isCapitalised } from '@/lib/text';
 import { idOfUnlisted } from '@/services/prediction/pack';
 import { AFTER_READING, FIRST_WORD, UNKNOWN_WORD } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
-import { isTypedByReading, keyOf } from '@/services/prediction/spelling';
+import { isTypedByReading, keyOf } from '@/services/prediction/ranking/spelling';
 import type { LanguageTag } from '@/types/enums';
 
 import { tokensOf, type Corpus } from './corpus';

@@ -5,8 +5,8 @@ import { encodeWav } from '@/lib/wav';
 import { outcome, serve } from '@test/contract/support';
 import { engineStandIn } from '@test/engineStandIn';
 
-import { openEngines } from '.';
 import { createLog } from '../log';
+import { openEngines } from '.';
 
 const serveWith = async (settings) => serve({ engines: await openEngines(settings, createLog('silent')) });
 

@@ -19,7 +19,7 @@ export const RATE_LIMITS = {
   engineCallsByAccount: { max: 30, minutes: 1 },
   /** A voice may speak every word as it is typed. */
   speechByNetwork: { max: 240, minutes: 1 },
-  bookingsByNetwork: { max: 20, minutes: 60 },
+  trainingByNetwork: { max: 20, minutes: 60 },
 };
 export type RateLimits = typeof RATE_LIMITS;
 

@@ -14,10 +14,14 @@ export const trainingRoutes = ({ store, clock, limit }: Context) =>
     const account = request.headers.authorization ? await identify(store, request) : undefined;
     const { preferredDate, topic, contact = account?.email } = checked(trainingRequestSchema, request.body);
     if (!contact) throw refusal('invalid', { fields: ['contact'] });
-    await limit(response, 'bookingsByNetwork', networkOf(request));
+    await limit(response, 'trainingByNetwork', networkOf(request));
 
-    const booking = { accountId: account?.id ?? null, contact, preferredDate, topic };
+    const trainingRequest = { accountId: account?.id ?? null, contact, preferredDate, topic };
     // Named by its content, so that resending after a lost reply books nothing twice.
-    await store.bookings.add({ ...booking, id: sha256(JSON.stringify(booking)), receivedAt: clock.now() });
+    await store.trainingRequests.add({
+      ...trainingRequest,
+      id: sha256(JSON.stringify(trainingRequest)),
+      receivedAt: clock.now(),
+    });
     response.sendStatus(204);
   });

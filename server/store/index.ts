@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 
 import type { Log } from '../log';
 import { accountStore } from './accounts';
-import { bookingStore } from './bookings';
 import { openDatabase } from './database';
 import { mediaStore } from './media';
 import { rateStore } from './rates';
 import { recordStore } from './records';
+import { trainingRequestStore } from './trainingRequests';
 import type { Store } from './types';
 
 /** The store on the PostgreSQL at `url`, migrated. */
@@ -17,7 +17,7 @@ export async function openStore(url: string, log: Log): Promise<Store> {
     records: recordStore(db),
     media: mediaStore(db),
     rates: rateStore(db),
-    bookings: bookingStore(db),
+    trainingRequests: trainingRequestStore(db),
     ping: async () => void (await db.execute(sql`select 1`)),
     close: () => db.$client.end(),
   };

@@ -1,8 +1,7 @@
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
-import { recordKey } from '@/lib/recordKey';
 import { MAX_SYNC_BYTES } from '@/types/api';
-import type { SyncedRecord } from '@/types/records';
+import { recordKey, type SyncedRecord } from '@/types/records';
 
 import { refusal } from '../refusal';
 import { lockAccount, SYNC_POSITION } from './accounts';

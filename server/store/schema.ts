@@ -104,7 +104,7 @@ export const rateWindows = pgTable('rate_windows', {
   resetsAt: instant('resets_at').notNull(),
 });
 
-export const bookings = pgTable(
+export const trainingRequests = pgTable(
   'bookings',
   {
     id: text('id').primaryKey(),

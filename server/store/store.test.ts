@@ -22,7 +22,7 @@ test('processes that start together migrate one database', async () => {
   onTestFinished(database.drop);
   const stores = await Promise.all([1, 2, 3].map(() => openStore(database.url, createLog('silent'))));
   for (const store of stores) {
-    expect(await store.bookings.list()).toEqual([]);
+    expect(await store.trainingRequests.list()).toEqual([]);
     await store.close();
   }
 });

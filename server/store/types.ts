@@ -33,7 +33,7 @@ export interface AccountStore {
   removeToken(tokenHash: string): Promise<void>;
   /** Also revokes every token but the one kept. False if the secrets have changed since `account` was read. */
   replaceSecrets(account: Account, secrets: Secrets, keptTokenHash?: string): Promise<boolean>;
-  /** With its tokens, records, media and bookings. */
+  /** With its tokens, records, media and trainingRequests. */
   remove(accountId: string): Promise<void>;
 }
 
@@ -102,7 +102,7 @@ export interface RateStore {
   purge(now: number): Promise<void>;
 }
 
-export interface Booking {
+export interface TrainingRequest {
   id: string;
   accountId: string | null;
   contact: string;
@@ -111,11 +111,11 @@ export interface Booking {
   receivedAt: number;
 }
 
-export interface BookingStore {
+export interface TrainingRequestStore {
   /** Does nothing if the id is known. */
-  add(booking: Booking): Promise<void>;
+  add(trainingRequest: TrainingRequest): Promise<void>;
   /** Oldest first. */
-  list(): Promise<Booking[]>;
+  list(): Promise<TrainingRequest[]>;
 }
 
 /** All the state that the server has. */
@@ -124,7 +124,7 @@ export interface Store {
   records: RecordStore;
   media: MediaStore;
   rates: RateStore;
-  bookings: BookingStore;
+  trainingRequests: TrainingRequestStore;
   /** Rejects if the store cannot be reached. */
   ping(): Promise<void>;
   close(): Promise<void>;

@@ -1,8 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
-import { recordKey } from '@/lib/recordKey';
 import { MAX_SYNC_BYTES } from '@/types/api';
-import { mediaKeysOf } from '@/types/records';
+import { mediaKeysOf, recordKey } from '@/types/records';
 
 import { refusal } from '../refusal';
 import type { Transaction } from './database';

@@ -1,7 +1,6 @@
 import { mergeRecords } from '@/lib/mergeRecords';
-import { recordKey } from '@/lib/recordKey';
 import { MAX_CLOCK_LEAD_MS, MAX_RECORD_BYTES, type RefusedRecord } from '@/types/api';
-import { recordSchema, type SyncedRecord } from '@/types/records';
+import { recordKey, recordSchema, type SyncedRecord } from '@/types/records';
 
 import type { RecordStore } from '../store/types';
 

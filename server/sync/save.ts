@@ -1,5 +1,5 @@
-import { recordKey } from '@/lib/recordKey';
 import type { SaveRequest } from '@/types/api';
+import { recordKey } from '@/types/records';
 
 import { refusal } from '../refusal';
 import type { RecordStore } from '../store/types';

@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlReader, SqlWriter } from '@/device/sqlite/types';
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 
 import { MIGRATIONS } from './migrations';
 import { newerDatabaseError, writeError } from './problems';
@@ -27,7 +27,7 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
 
 /** Brings the file up to date. One from a newer release is refused and left as it is. */
 export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
-  const queue = createQueue();
+  const queue = pLimit(1);
   const db: Database = {
     getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
     write: (job) => queue(() => inTransaction(connection, job)),

@@ -6,7 +6,7 @@ const FULL = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|out of
 const UNEXPLAINED = /disk I\/O error|Error finalizing statement/;
 
 /** What an import or a download leaves free, so that the user can go on saving what they write. */
-export const SPARE_BYTES = 32 * 1024 * 1024;
+export const RESERVED_BYTES = 32 * 1024 * 1024;
 
 export const newerDatabaseError = () => new Error(NEWER);
 export const fullDiskError = () => new Error('The disk is full');

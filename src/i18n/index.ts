@@ -4,7 +4,7 @@ import { createInstance, type BackendModule, type i18n, type TFunction } from 'i
 
 import type { LanguageTag } from '@/types/enums';
 
-import en from './locales/en.json';
+import { en } from './en';
 import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {

@@ -7,7 +7,7 @@ import { LANGUAGE_TAGS } from '@/types/enums';
 import { startRuntime } from '@test/runtime';
 
 import { createI18n, stringsIn } from '.';
-import en from './locales/en.json';
+import { en } from './en';
 import { TRANSLATIONS } from './translations';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { openDatabase, unsavedDatabase } from '@/db/database';
+import { openDatabase } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
 
-import { createRuntime, type Runtime } from './createRuntime';
+import { createRuntime, unsavedSpace } from './createRuntime';
 import type { Shell } from './shell';
+import type { Runtime } from './types';
 
 export type BootProblem = StorageProblem | 'elsewhere';
 
@@ -14,12 +15,19 @@ export type BootState =
 const CURRENT_SPACE = 'sayleaf.space';
 const FIRST_SPACE = 'sayleaf';
 const UNSAVED_SPACE = 'unsaved';
+/** After the Keyboard is up, and before anyone could have picked a file. */
+const TIDY_AFTER_MS = 1000;
 
 /** Opens the communicator's data. When that fails it says why, and never resets anything. */
 export function createBoot(shell: Shell) {
-  const { media, secrets, sqlite } = shell.device;
+  const { files, media, secrets, sqlite } = shell.device;
   const store = createStore<BootState>(() => ({ phase: 'opening' }));
   const show = (state: BootState) => store.setState(state, true);
+
+  function start(runtime: Runtime) {
+    runtime.onClose(shell.clock.after(TIDY_AFTER_MS, () => void files.tidy().catch(() => undefined)));
+    show({ phase: 'ready', runtime });
+  }
 
   async function open() {
     try {
@@ -28,7 +36,7 @@ export function createBoot(shell: Shell) {
       if (store.getState().phase === 'ready') return;
       const name = (await secrets.get(CURRENT_SPACE)) ?? FIRST_SPACE;
       const db = await openDatabase(await sqlite.open(`${name}.db`));
-      show({ phase: 'ready', runtime: await createRuntime(shell, { name, db, durable: true, switchTo }) });
+      start(await createRuntime(shell, { name, db, durable: true, switchTo }));
     } catch (error) {
       show({ phase: 'stuck', problem: storageProblemOf(error) });
     }
@@ -53,13 +61,7 @@ export function createBoot(shell: Shell) {
       .keys()
       .then(folder.remove)
       .catch(() => undefined);
-    const runtime = await createRuntime(shell, {
-      name: UNSAVED_SPACE,
-      db: unsavedDatabase(),
-      durable: false,
-      switchTo,
-    });
-    show({ phase: 'ready', runtime });
+    start(await createRuntime(shell, { ...unsavedSpace(UNSAVED_SPACE), switchTo }));
   }
 
   void open();

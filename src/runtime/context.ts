@@ -5,8 +5,7 @@ import { living, settingsIn, type RecordTables } from '@/services/library';
 import type { RecordKind, RecordOf, SettingsKind } from '@/types/records';
 
 import type { App } from './app';
-import type { Runtime } from './createRuntime';
-import type { Workspace } from './workspace';
+import type { Runtime, Workspace } from './types';
 
 export const AppContext = createContext<App | null>(null);
 export const WorkspaceContext = createContext<Workspace | null>(null);

@@ -1,36 +1,82 @@
+import * as z from 'zod';
+
+import { unsavedDatabase } from '@/db/database';
+import { createAssistant } from '@/services/assistant';
+import { drawingSchema, EMPTY_DRAWING } from '@/services/drawing';
+import { createKeptDrafts, keepingBoard } from '@/services/phrases';
+import { createKeyboardType } from '@/services/talk';
+import type { SyncedRecord } from '@/types/records';
+
 import { followInterfaceLanguage } from './interfaceLanguage';
-import { withAccess } from './parts/access';
-import { withAccount } from './parts/account';
-import { withHelp } from './parts/help';
-import { withHistory } from './parts/history';
-import { withLanguages } from './parts/languages';
-import { withLock } from './parts/lock';
-import { withMedia } from './parts/media';
-import { withPhrases } from './parts/phrases';
-import { withPrediction } from './parts/prediction';
-import { withShortcuts } from './parts/shortcuts';
-import { withSpeech } from './parts/speech';
-import { withStorage, type Space } from './parts/storage';
-import { withTalk } from './parts/talk';
-import { withTransfer } from './parts/transfer';
+import { startAccess } from './parts/access';
+import { startAccount } from './parts/account';
+import { startBackup } from './parts/backup';
+import { startHelp } from './parts/help';
+import { startHistory } from './parts/history';
+import { startLanguages } from './parts/languages';
+import { startLock } from './parts/lock';
+import { startMedia } from './parts/media';
+import { startPhrases } from './parts/phrases';
+import { startPrediction } from './parts/prediction';
+import { startShortcuts } from './parts/shortcuts';
+import { startSpeech } from './parts/speech';
+import { openStorage } from './parts/storage';
+import { startTalk } from './parts/talk';
 import type { Shell } from './shell';
+import type { Needs, Runtime, Space } from './types';
 
-/** A communicator's services and stores. Each part may use those before it. */
-export const createRuntime = (shell: Shell, space: Space) =>
-  withStorage(shell, space)
-    .then(withLanguages)
-    .then(followInterfaceLanguage)
-    .then(withMedia)
-    .then(withSpeech)
-    .then(withPrediction)
-    .then(withHistory)
-    .then(withTalk)
-    .then(withPhrases)
-    .then(withAccess)
-    .then(withLock)
-    .then(withTransfer)
-    .then(withAccount)
-    .then(withShortcuts)
-    .then(withHelp);
+/** All that a tutorial's runtime takes from the user's. Any other service is its own. */
+interface Borrowed extends Needs<'speech' | 'access'> {
+  records: readonly SyncedRecord[];
+}
 
-export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
+/** A space that keeps nothing. */
+export const unsavedSpace = (name: string): Space => ({
+  name,
+  db: unsavedDatabase(),
+  durable: false,
+  switchTo: async () => undefined,
+});
+
+/** The one place where the services are put together. Each is handed the services that it may use. */
+export async function createRuntime(shell: Shell, space: Space, borrowed?: Borrowed): Promise<Runtime> {
+  const base = { ...shell, ...(await openStorage(shell, space)) };
+  const { library, local } = base;
+  const onboarded = local.define('onboarded', z.boolean(), false);
+  const languages = startLanguages(base);
+  if (borrowed) await library.exclusively(async (publish) => publish(borrowed.records));
+  else await followInterfaceLanguage({ ...base, languages, onboarded });
+
+  const keptDrafts = createKeptDrafts(base);
+  const media = startMedia({ ...base, keptDrafts });
+  const speech = borrowed?.speech ?? startSpeech(base);
+  const prediction = startPrediction({ ...base, languages });
+  const history = startHistory({ ...base, prediction });
+  const talk = startTalk({ ...base, history, languages, prediction, speech });
+  const access = borrowed?.access ?? startAccess({ ...base, speech, talk });
+  const phrases = startPhrases({ ...base, keptDrafts, languages, media, speech });
+  const account = startAccount({ ...base, access, media });
+
+  return {
+    ...base,
+    onboarded,
+    languages,
+    keptDrafts,
+    media,
+    speech,
+    prediction,
+    history,
+    talk,
+    access,
+    phrases,
+    account,
+    boardOf: keepingBoard(),
+    keyboardType: createKeyboardType(base),
+    lock: startLock(base),
+    backup: startBackup({ ...base, access, history, prediction }),
+    shortcuts: startShortcuts({ ...base, access, history, phrases, speech, talk }),
+    assistant: createAssistant({ ...base, withToken: account.withToken }),
+    drawing: local.define('sketch', drawingSchema, EMPTY_DRAWING),
+    help: startHelp({ ...base, account }),
+  };
+}

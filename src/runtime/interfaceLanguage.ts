@@ -1,9 +1,13 @@
 import { preferredLanguage } from '@/lib/locales';
 
-import type { WithLanguages } from './parts/languages';
+import type { Needs } from './types';
 
 /** A fresh install starts in the device's language, so that one tap is enough to talk in it. */
-async function adoptDeviceLanguage({ device, library, onboarded }: WithLanguages) {
+async function adoptDeviceLanguage({
+  device,
+  library,
+  onboarded,
+}: Needs<'device' | 'library' | 'onboarded'>) {
   if (onboarded.getState() || library.store.getState().profile.size > 0) return;
   const primaryLang = preferredLanguage(device.locales());
   if (primaryLang === library.settings('profile').primaryLang) return;
@@ -11,9 +15,11 @@ async function adoptDeviceLanguage({ device, library, onboarded }: WithLanguages
 }
 
 /** Keeps the interface in the primary language, unless another has been chosen for it on this device. */
-export async function followInterfaceLanguage(base: WithLanguages): Promise<WithLanguages> {
-  const { i18n, languages, library } = base;
-  await adoptDeviceLanguage(base).catch(base.reportStorageFailure);
+export async function followInterfaceLanguage(
+  needs: Needs<'device' | 'i18n' | 'languages' | 'library' | 'onboarded' | 'reportStorageFailure'>,
+) {
+  const { i18n, languages, library } = needs;
+  await adoptDeviceLanguage(needs).catch(needs.reportStorageFailure);
 
   let shown = i18n.language;
   async function show() {
@@ -25,5 +31,4 @@ export async function followInterfaceLanguage(base: WithLanguages): Promise<With
   languages.interfaceLang.subscribe(show);
   library.store.subscribe(show);
   await show();
-  return base;
 }

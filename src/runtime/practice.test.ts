@@ -78,7 +78,7 @@ test('practice has the language, voice, keyboard, look and access method that th
   expect(runtime.access).toBe(app.access);
 });
 
-test('a step waits for its own deed, even for someone whose messages clear themselves', async () => {
+test('a step waits for its own event, even for someone whose messages clear themselves', async () => {
   const app = await startRuntime();
   await app.library.saveSettings('typing', { clearAfterSpeaking: true });
   const { runtime, tutorial } = await startPractice(app, 'message');

@@ -1,18 +1,11 @@
-import { unsavedDatabase } from '@/db/database';
 import { stringsToSay } from '@/i18n';
 import { languageOfLocale } from '@/lib/locales';
-import { createTutorial, watchDeeds, type TutorialName } from '@/services/help';
+import { createTutorial, watchTutorialEvents, type TutorialName } from '@/services/help';
 import { blankPhrase } from '@/services/phrases';
 import { SETTINGS_KINDS, UNSORTED_ID, type SyncedRecord } from '@/types/records';
 
-import type { Runtime } from './createRuntime';
-import { withHistory } from './parts/history';
-import { withLanguages } from './parts/languages';
-import { withMedia } from './parts/media';
-import { withPhrases } from './parts/phrases';
-import { withPrediction } from './parts/prediction';
-import { withStorage } from './parts/storage';
-import { withTalk } from './parts/talk';
+import { createRuntime, unsavedSpace } from './createRuntime';
+import type { Runtime } from './types';
 
 const SPACE = 'practice';
 const SUN = '1F31E';
@@ -42,21 +35,16 @@ async function startingRecords(own: Runtime, name: TutorialName): Promise<Synced
 async function createPracticeRuntime(own: Runtime, records: readonly SyncedRecord[]): Promise<Runtime> {
   // A browser may ask the user before it keeps storage, and practice has nothing to keep.
   const device = { ...own.device, media: { ...own.device.media, keepStorage() {} } };
-  const space = { ...own.space, name: SPACE, db: unsavedDatabase(), durable: false };
-  const storage = await withStorage({ ...own, device }, space);
-  await storage.library.exclusively(async (publish) => publish(records));
-  const parts = await Promise.resolve(withMedia(withLanguages(storage)))
-    .then((base) => withPrediction({ ...base, speech: own.speech }))
-    .then(withHistory)
-    .then(withTalk)
-    .then(withPhrases);
-  await parts.keyboardType.set(own.keyboardType.getState());
+  const { api, clock, dialogs, fieldEntry, i18n, notices, symbols, speech, access } = own;
+  const shell = { api, clock, device, dialogs, fieldEntry, i18n, notices, symbols };
+  const runtime = await createRuntime(shell, unsavedSpace(SPACE), { speech, access, records });
+  await runtime.keyboardType.set(own.keyboardType.getState());
 
   // The layout draws the large message, and the scan reads back the writer in front. Both ask the user's runtime.
-  parts.onClose(parts.talk.large.subscribe(own.talk.showLarge));
-  const talk = { ...parts.talk, bringToFront: own.talk.bringToFront };
+  runtime.onClose(runtime.talk.large.subscribe(own.talk.showLarge));
+  const talk = { ...runtime.talk, bringToFront: own.talk.bringToFront };
   // "Save as phrase" opens the real editor, for words that turn out to be worth keeping.
-  return { ...own, ...parts, talk, phrases: { ...parts.phrases, offered: own.phrases.offered } };
+  return { ...runtime, talk, phrases: { ...runtime.phrases, offered: own.phrases.offered } };
 }
 
 /** Starts a tutorial. Closing its runtime leaves nothing of it but the tick in Help. */
@@ -71,7 +59,7 @@ export async function startPractice(own: Runtime, name: TutorialName) {
 
   const runtime = await createPracticeRuntime(own, await startingRecords(own, name));
   const tutorial = createTutorial(name);
-  runtime.onClose(watchDeeds(runtime, tutorial.notice));
+  runtime.onClose(watchTutorialEvents(runtime, tutorial.notice));
   runtime.onClose(() => {
     emptyFolder();
     // A take that is cut short by leaving arrives after this.

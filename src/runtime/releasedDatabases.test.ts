@@ -71,7 +71,7 @@ describe('the database that release 1.0.0 wrote', () => {
     expect(app.keyboardType.getState()).toBe('bluetooth');
     expect(app.speech.voices.choices.getState()).toEqual({ ar: 'ar-voice' });
     expect(app.lock.status.getState()).toMatchObject({ enabled: true, pausedUntil: null });
-    expect(app.shortcuts.sketch.getState().sheet?.strokes).toHaveLength(1);
+    expect(app.drawing.getState().sheet?.strokes).toHaveLength(1);
     expect(app.help.tutorialsDone.getState()).toEqual(['recording']);
   });
 
@@ -83,8 +83,11 @@ describe('the database that release 1.0.0 wrote', () => {
     ]);
     const learned = (await prediction.listWords('en')).map(({ word }) => word);
     expect(learned.sort()).toEqual(['"🍵"', "It's", 'tea', 'أريد', 'شاي']);
-    await help.bookings.load();
-    expect(help.bookings.store.getState().current).toMatchObject({ topic: WORDS, preferredDate: null });
+    await help.trainingRequests.load();
+    expect(help.trainingRequests.store.getState().current).toMatchObject({
+      topic: WORDS,
+      preferredDate: null,
+    });
   });
 
   test('gives back an unsaved phrase, with the take that was cut short', async () => {

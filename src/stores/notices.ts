@@ -5,7 +5,7 @@ export interface Notice {
   tone: 'done' | 'problem';
 }
 
-/** Short remarks that need no answer. Anything that does is a dialog. */
+/** Short messages that need no answer. Anything that does is a dialog. */
 export function createNotices() {
   const store = createStore<{ latest: Notice | null }>(() => ({ latest: null }));
   return {

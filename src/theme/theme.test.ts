@@ -57,11 +57,11 @@ test('a word is shrunk until it fits its box, and no further than it has to be',
   );
 });
 
-test('a suggestion too long to be read on one line takes two, if its slip has the height', () => {
-  const slip = { width: 68, height: 52, largest: 18, leading: 1.36, maxLines: Infinity };
-  expect(legibleSize('Medikamentenabhängig', slip)).toBe(12);
-  expect(legibleSize('Medikamentenabhängig', { ...slip, height: 20 })).toBe(8);
-  expect(legibleSize('Schmerzen', slip)).toBe(fittedSize('Schmerzen', slip));
+test('a suggestion too long to be read on one line takes two, if its chip has the height', () => {
+  const chip = { width: 68, height: 52, largest: 18, leading: 1.36, maxLines: Infinity };
+  expect(legibleSize('Medikamentenabhängig', chip)).toBe(12);
+  expect(legibleSize('Medikamentenabhängig', { ...chip, height: 20 })).toBe(8);
+  expect(legibleSize('Schmerzen', chip)).toBe(fittedSize('Schmerzen', chip));
 });
 
 test('a Thai sentence, which has no spaces, is not taken for one long word', () => {

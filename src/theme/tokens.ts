@@ -1,7 +1,7 @@
 /** A 4-point grid. */
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const corner = { slip: 4, key: 8, control: 12, card: 16, curl: 24, round: 999 } as const;
+export const corner = { paper: 4, key: 8, control: 12, card: 16, curl: 24, round: 999 } as const;
 
 export const size = {
   /** The smallest thing that can be selected. */

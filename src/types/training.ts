@@ -1,5 +1,5 @@
 /** A request for training, as this device keeps it. */
-export interface Booking {
+export interface TrainingRequest {
   id: string;
   /** As in 2027-03-15. */
   preferredDate: string | null;

@@ -117,7 +117,7 @@ onBothStores('accounts', (serve) => {
     await api.deleteAccount(token, { password: PASSWORD });
     expect(await outcome(api.pull(token, {}))).toBe('signedOut');
     expect(await store.media.get(accountId, key)).toBeUndefined();
-    expect(await store.bookings.list()).toEqual([]);
+    expect(await store.trainingRequests.list()).toEqual([]);
     await expect(store.records.update(accountId, [], 0, () => [])).rejects.toThrow('signedOut');
 
     const fresh = await signUp(email);

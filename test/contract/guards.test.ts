@@ -79,7 +79,7 @@ onBothStores('guards', (serve) => {
     expect((await api.pull(token, {})).records).toEqual([own]);
     expect(await outcome(api.getMedia(token, file.key))).toBe('ok');
     expect(await outcome(api.login({ email, password: PASSWORD }))).toBe('ok');
-    expect(await store.bookings.list()).toMatchObject([{ accountId }]);
+    expect(await store.trainingRequests.list()).toMatchObject([{ accountId }]);
   });
 
   test('a malformed body gets a 4xx with a code', async () => {

@@ -29,7 +29,7 @@ onBothStores('rate limits', (serve) => {
     ['engineCallsByAccount', '/assist', { prompt: 'tea' }],
     ['engineCallsByAccount', '/translate', { text: 'tea', from: 'en', to: 'sv' }],
     ['speechByNetwork', '/tts', { text: 'tea', voiceId: 'stand-in:en' }],
-    ['bookingsByNetwork', '/training', { preferredDate: '2027-03-15', topic: 'Switches' }],
+    ['trainingByNetwork', '/training', { preferredDate: '2027-03-15', topic: 'Switches' }],
   ])('%s holds %s back until its window ends', async (name, path, fields) => {
     const { raw, clock, email, token } = await serveWithTwoOf(name);
     const send = () => raw('POST', path, { token, body: { email, ...fields } });

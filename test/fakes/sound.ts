@@ -1,4 +1,4 @@
-import type { Clip, Delivery, DeviceVoice, Progress, Utterance } from '@/device/sound/types';
+import type { Clip, Delivery, DeviceVoice, PlaybackListener, Utterance } from '@/device/sound/types';
 import type { Clock } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
 import { LANGUAGE_TAGS } from '@/types/enums';
@@ -22,7 +22,7 @@ export function fakeSound(clock: Clock) {
   let cancelEnd = () => {};
   const listeners = createListeners<void>();
 
-  function begin(what: Utterance | Clip, progress: Progress) {
+  function begin(what: Utterance | Clip, progress: PlaybackListener) {
     sound.stop();
     const behaviour = sound.behaviourOf(what);
     if (behaviour === 'fails') return progress.onError();
@@ -50,12 +50,12 @@ export function fakeSound(clock: Clock) {
 
     listVoices: async () => voices,
     onVoicesChanged: listeners.add,
-    say(utterance: Utterance, progress: Progress) {
+    say(utterance: Utterance, progress: PlaybackListener) {
       sound.said.push({ ...utterance, at: clock.elapsed() });
       begin(utterance, progress);
     },
     isSpeaking: async () => busy,
-    play(clip: Clip, delivery: Delivery, progress: Progress) {
+    play(clip: Clip, delivery: Delivery, progress: PlaybackListener) {
       sound.played.push({ ...clip, ...delivery, at: clock.elapsed() });
       begin(clip, progress);
     },

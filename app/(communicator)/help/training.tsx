@@ -1,5 +1,5 @@
-import { BookingScreen } from '@/components/help';
+import { TrainingScreen } from '@/components/help';
 
-export default function BookingRoute() {
-  return <BookingScreen />;
+export default function TrainingRoute() {
+  return <TrainingScreen />;
 }

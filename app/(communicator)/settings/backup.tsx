@@ -1,1 +1,1 @@
-export { BackupScreen as default } from '@/components/transfer/BackupScreen';
+export { BackupScreen as default } from '@/components/backup/BackupScreen';

@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '@/components/transfer/ExportScreen';
+export { ExportScreen as default } from '@/components/backup/ExportScreen';

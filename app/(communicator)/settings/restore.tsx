@@ -1,4 +1,4 @@
-import { DeviceImport } from '@/components/transfer/DeviceImport';
+import { DeviceImport } from '@/components/import/DeviceImport';
 
 export default function RestoreRoute() {
   return <DeviceImport purpose="restore" />;

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Heading, LeafMark, Prose, Remark, Screen, Text } from '@/components/ui';
+import { Card, Column, Heading, LeafMark, Prose, SpokenText, Screen, Text } from '@/components/ui';
 import { APP_NAME } from '@/lib/appName';
 import { size } from '@/theme';
 
@@ -24,9 +24,9 @@ export function AboutScreen() {
       </Column>
       <Card taped>
         <Heading>{t('settings.about.privacy')}</Heading>
-        <Remark>{t('settings.about.privacyBody')}</Remark>
+        <SpokenText>{t('settings.about.privacyBody')}</SpokenText>
         <Heading>{t('settings.about.translations')}</Heading>
-        <Remark>{t('settings.about.translationsBody')}</Remark>
+        <SpokenText>{t('settings.about.translationsBody')}</SpokenText>
       </Card>
       <Heading>{t('settings.about.credits')}</Heading>
       <Prose preset="caption">{t('settings.about.corpora')}</Prose>

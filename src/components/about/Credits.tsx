@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ListRow, PagedRows, Pager, Remark, Sheet, Text, usePages } from '@/components/ui';
+import { ListRow, PagedRows, Pager, SpokenText, Sheet, Text, usePages } from '@/components/ui';
 import { CREDITS, type Credit } from '@/lib/credits';
 
 /** Licences are quoted in the language that they were written in. */
@@ -11,7 +11,7 @@ function CreditSheet({ work, onClose }: { work: Credit; onClose(): void }) {
   const { shown, paging } = usePages(work.notice?.split(/\n\s*\n/) ?? [], PARAGRAPHS_A_PAGE);
   return (
     <Sheet title={work.name} onClose={onClose} footer={<Pager {...paging} />}>
-      <Remark lang={LANG}>{work.credit}</Remark>
+      <SpokenText lang={LANG}>{work.credit}</SpokenText>
       {[work.licence, work.address, ...shown].map((paragraph, index) => (
         <Text key={index} preset="caption" tone="softInk" lang={LANG}>
           {paragraph.replace(/\s+/g, ' ')}

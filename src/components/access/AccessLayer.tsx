@@ -2,7 +2,7 @@ import { use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { RuntimeContext, useRuntime, useShell } from '@/runtime/context';
-import { createSpareAccess, type SpareAccess } from '@/runtime/spareAccess';
+import { createFallbackAccess, type FallbackAccess } from '@/runtime/fallbackAccess';
 
 import { AccessFrame } from './layer/AccessFrame';
 import { RestingCover } from './layer/RestingCover';
@@ -32,16 +32,16 @@ function WithRuntime({ children }: Props) {
 
 function WithoutRuntime({ children }: Props) {
   const shell = useShell();
-  const [spare, setSpare] = useState<SpareAccess>();
+  const [fallback, setFallback] = useState<FallbackAccess>();
   useEffect(() => {
-    const opening = createSpareAccess(shell);
-    void opening.then(setSpare);
+    const opening = createFallbackAccess(shell);
+    void opening.then(setFallback);
     return () => void opening.then(({ close }) => close());
   }, [shell]);
 
-  if (!spare) return children;
+  if (!fallback) return children;
   return (
-    <AccessFrame session={spare} onFirstPress={spare.startBySwitch}>
+    <AccessFrame session={fallback} onFirstPress={fallback.startBySwitch}>
       {children}
     </AccessFrame>
   );

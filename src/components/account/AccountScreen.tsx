@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { TransferSection } from '@/components/transfer/TransferSection';
+import { FilesSection } from '@/components/backup/FilesSection';
 import { Button, Screen, useAttempt } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
@@ -28,7 +28,7 @@ export function AccountScreen() {
       {!signedIn && openSeparate && (
         <Button icon="swap" label={t('account.openSeparate')} onSelect={() => attempt(openSeparate)} />
       )}
-      <TransferSection />
+      <FilesSection />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Remark, Sheet, Text, useSpoken } from '@/components/ui';
+import { Button, Card, SpokenText, Sheet, Text, useSpoken } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 
 /** The code is never shown again, so a stray Escape or Back must not take it away. */
@@ -32,7 +32,7 @@ export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): vo
       onClose={stayOpen}
       footer={<Button tone="primary" label={t('account.code.kept')} onSelect={onKept} />}
     >
-      <Remark>{t('account.code.body')}</Remark>
+      <SpokenText>{t('account.code.body')}</SpokenText>
       <Card>
         <Code code={code} />
         <Button icon="copy" label={t('shortcuts.names.copy')} onSelect={copy} />

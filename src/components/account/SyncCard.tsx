@@ -10,7 +10,7 @@ import {
   flex,
   Icon,
   ProgressBar,
-  Remark,
+  SpokenText,
   Text,
   useWholeWords,
   type IconName,
@@ -66,9 +66,9 @@ export function SyncCard({ children }: { children: ReactNode }) {
           <Icon name={ICONS[standing]} color={colors.onChip} />
         </View>
         <View style={flex.fill}>
-          <Remark role="status" preset="heading" beside={size.row}>
+          <SpokenText role="status" preset="heading" beside={size.row}>
             {t(`account.status.${standing}`)}
-          </Remark>
+          </SpokenText>
           {email !== null && (
             <Text preset="caption" tone="softInk">
               {lastSync}
@@ -85,7 +85,7 @@ export function SyncCard({ children }: { children: ReactNode }) {
         <Text>{email === null ? t('account.invitation') : t('account.signInAgain')}</Text>
       )}
       {children}
-      {unsent > 0 && <Remark>{t('account.unsent', { number: unsent })}</Remark>}
+      {unsent > 0 && <SpokenText>{t('account.unsent', { number: unsent })}</SpokenText>}
       <Transfer way="uploads" progress={state.uploads} />
       <Transfer way="downloads" progress={state.downloads} />
       {lastError && (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, Remark, Sheet } from '@/components/ui';
+import { Callout, SpokenText, Sheet } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import {
   changePasswordRequestSchema,
@@ -40,7 +40,7 @@ export function ChangePasswordSheet(props: Props<ChangePasswordRequest>) {
   const label = t('account.changePassword');
   return (
     <Sheet title={label} onClose={props.onClose}>
-      <Remark>{t('account.changePasswordBody')}</Remark>
+      <SpokenText>{t('account.changePasswordBody')}</SpokenText>
       <AccountForm {...form} schema={changePasswordRequestSchema} action={{ label }} />
     </Sheet>
   );

@@ -22,7 +22,7 @@ export function useFailureText() {
         return t(`account.failures.${failure}`);
       case 'editedElsewhere':
       case 'pageTooOld':
-        return t(`manage.clashes.${failure}`);
+        return t(`webPlatform.clashes.${failure}`);
       case 'full':
         return t('common.storage.full');
       case 'newer':

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { goBack, Heading, Screen, useSpoken } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
-import { MessageSlip } from './MessageSlip';
+import { PromptCard } from './PromptCard';
 import { Suggestion } from './Suggestion';
 import { Unanswered } from './Unanswered';
 import { useAnswer, useOpeningMessage } from './useAnswer';
 
 export function ChatScreen() {
   const { t } = useTranslation();
-  const { shortcuts, talk } = useRuntime();
+  const { assistant, talk } = useRuntime();
   const message = useOpeningMessage();
-  const { answer, ...progress } = useAnswer({
+  const { answer, ...status } = useAnswer({
     text: message.text,
-    ask: (signal) => shortcuts.suggest(message, signal),
+    ask: (signal) => assistant.suggest(message, signal),
   });
   useSpoken(answer && t('shortcuts.assistant.choose'));
 
@@ -30,7 +30,7 @@ export function ChatScreen() {
 
   return (
     <Screen title={t('shortcuts.names.aiChat')} back="/">
-      <MessageSlip heading={t('keyboard.message')} message={message} />
+      <PromptCard heading={t('keyboard.message')} message={message} />
       {answer ? (
         <>
           <Heading>{t('shortcuts.assistant.choose')}</Heading>
@@ -45,7 +45,7 @@ export function ChatScreen() {
           ))}
         </>
       ) : (
-        <Unanswered {...progress} example={t('shortcuts.assistant.example')} />
+        <Unanswered {...status} example={t('shortcuts.assistant.example')} />
       )}
     </Screen>
   );

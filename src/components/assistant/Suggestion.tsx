@@ -11,7 +11,7 @@ interface Props extends Passage {
   onSpeak(): void;
 }
 
-/** A whole message on a yellow slip, like a predicted word. */
+/** A whole message on a yellow chip, like a predicted word. */
 export function Suggestion({ text, lang, onChoose, onSpeak }: Props) {
   const { t } = useTranslation();
   const { colors, shadow } = useTheme();
@@ -21,7 +21,7 @@ export function Suggestion({ text, lang, onChoose, onSpeak }: Props) {
         label={text}
         cueLang={lang}
         onSelect={onChoose}
-        style={[styles.slip, { backgroundColor: colors.chip, boxShadow: shadow.paper }]}
+        style={[styles.chip, { backgroundColor: colors.chip, boxShadow: shadow.paper }]}
       >
         {({ lit }) => (
           <PassageText
@@ -46,12 +46,12 @@ export function Suggestion({ text, lang, onChoose, onSpeak }: Props) {
 }
 
 const styles = StyleSheet.create({
-  slip: {
+  chip: {
     flex: 1,
     justifyContent: 'center',
     minHeight: size.row,
     padding: space.md,
-    borderRadius: corner.slip,
+    borderRadius: corner.paper,
   },
   speak: { width: size.action },
 });

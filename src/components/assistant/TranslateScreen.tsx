@@ -13,7 +13,7 @@ import { useRuntime } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
 import { fontSizeOf, space, TEXT_PRESETS, useTheme } from '@/theme';
 
-import { MessageSlip } from './MessageSlip';
+import { PromptCard } from './PromptCard';
 import { Unanswered } from './Unanswered';
 import { useAnswer, useOpeningMessage } from './useAnswer';
 
@@ -59,7 +59,7 @@ function Uses({ translation }: { translation: Passage }) {
 
 export function TranslateScreen() {
   const { t } = useTranslation();
-  const { languages, shortcuts } = useRuntime();
+  const { assistant, languages } = useRuntime();
   const { short } = useWindowShape();
   const { active, other } = useStore(languages.store);
   const { text, lang } = useOpeningMessage();
@@ -68,10 +68,10 @@ export function TranslateScreen() {
   const [swapped, setSwapped] = useState(false);
   const [from, to] = swapped && second ? [second, lang] : [lang, second];
   const message = { text, lang: from };
-  const { answer, ...progress } = useAnswer({
+  const { answer, ...status } = useAnswer({
     text,
     variant: `${from} ${to}`,
-    ask: to && ((signal) => shortcuts.translate(message, to, signal)),
+    ask: to && ((signal) => assistant.translate(message, to, signal)),
   });
   const translation = to && answer !== undefined ? { text: answer, lang: to } : null;
 
@@ -79,8 +79,8 @@ export function TranslateScreen() {
     <Screen title={t('shortcuts.names.translate')} back="/" scroll={false} wide={short}>
       <WithTools tools={translation && <Uses translation={translation} />}>
         <PagedScroll>
-          <MessageSlip heading={LANGUAGES[from].ownName} message={message}>
-            {!progress.obstacle && (
+          <PromptCard heading={LANGUAGES[from].ownName} message={message}>
+            {!status.obstacle && (
               <Button
                 shape="icon"
                 icon="flip"
@@ -89,8 +89,8 @@ export function TranslateScreen() {
                 onSelect={() => setSwapped(!swapped)}
               />
             )}
-          </MessageSlip>
-          {translation ? <Translation {...translation} /> : <Unanswered {...progress} />}
+          </PromptCard>
+          {translation ? <Translation {...translation} /> : <Unanswered {...status} />}
         </PagedScroll>
       </WithTools>
     </Screen>

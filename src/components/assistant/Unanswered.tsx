@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, EmptyState, goBack, Loading, Text, useSpoken } from '@/components/ui';
 import type { ApiFailure } from '@/services/api';
-import type { Obstacle } from '@/services/shortcuts';
+import type { Obstacle } from '@/services/assistant';
 import { size } from '@/theme';
 import { MAX_ENGINE_TEXT } from '@/types/api';
 
-import type { Progress } from './useAnswer';
+import type { AnswerStatus } from './useAnswer';
 
 function Waiting() {
   const { t } = useTranslation();
@@ -89,7 +89,13 @@ function Blocked({ obstacle, example }: { obstacle: Obstacle; example?: string }
 }
 
 /** Says why there is no answer to show, and what to do next. `example` is for an empty message. */
-export function Unanswered({ obstacle, failure, failures, retry, example }: Progress & { example?: string }) {
+export function Unanswered({
+  obstacle,
+  failure,
+  failures,
+  retry,
+  example,
+}: AnswerStatus & { example?: string }) {
   if (obstacle) return <Blocked obstacle={obstacle} example={example} />;
   return failure ? <Failed key={failures} failure={failure} retry={retry} /> : <Waiting />;
 }

@@ -1,14 +1,14 @@
-import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useScreenQuery } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { failureOf, type ApiFailure } from '@/services/api';
-import { obstacleTo, type Obstacle } from '@/services/shortcuts';
+import { obstacleTo, type Obstacle } from '@/services/assistant';
 import type { Passage } from '@/services/speech/types';
 
 /** With neither an obstacle nor a failure, the answer is on its way. */
-export interface Progress {
+export interface AnswerStatus {
   obstacle: Obstacle | null;
   failure: ApiFailure | null;
   /** Tells one failure from the next, however quickly it follows. */
@@ -31,22 +31,17 @@ interface Question<Answer> {
 }
 
 /** Asks the server as soon as nothing stands in the way. Leaving the screen cancels the request. */
-export function useAnswer<Answer>({ text, variant, ask }: Question<Answer>): Progress & { answer?: Answer } {
+export function useAnswer<Answer>({
+  text,
+  variant,
+  ask,
+}: Question<Answer>): AnswerStatus & { answer?: Answer } {
   const signedIn = useStore(useRuntime().account.store, ({ userId }) => userId !== null);
   const obstacle = ask ? obstacleTo(text, signedIn) : 'oneLanguage';
-  // A client of the screen's own, so that no message outlives it in a cache.
-  const [client] = useState(() => new QueryClient());
-  const { data, error, errorUpdateCount, isFetching, refetch } = useQuery(
-    {
-      queryKey: [text, variant],
-      queryFn: ({ signal }) => ask?.(signal),
-      enabled: obstacle === null,
-      gcTime: 0,
-      // Someone is waiting mid-conversation: a failure is shown at once, never paused or retried unseen.
-      networkMode: 'always',
-      retry: false,
-    },
-    client,
+  const { data, error, errorUpdateCount, isFetching, refetch } = useScreenQuery(
+    [text, variant],
+    async (signal) => ask?.(signal),
+    { enabled: obstacle === null, placeholderData: undefined },
   );
   return {
     answer: data,

@@ -4,9 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { FitText, Icon, StickyStrip, useBox } from '@/components/ui';
-import type { Sheet, Stroke } from '@/services/shortcuts';
+import type { Sheet, Stroke } from '@/services/drawing';
 import { size, space, useTheme } from '@/theme';
-import { DRAWING_PAPER, INKS } from '@/theme/inks';
+import { DRAWING_PAPER, INKS } from '@/theme/palettes';
 
 import { usePen } from './usePen';
 

@@ -7,9 +7,10 @@ import { useStore } from 'zustand';
 import { WithTools } from '@/components/shortcuts/WithTools';
 import { Button, Column, goBack, Row, Screen, Swatch, useAttempt, useSpoken } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { afterClear, afterUndo, saveDrawing, withStroke, type Sketch } from '@/services/shortcuts';
+import { afterClear, afterUndo, withStroke, type Drawing } from '@/services/drawing';
+import { saveDrawing } from '@/services/notes';
 import { size } from '@/theme';
-import { INKS } from '@/theme/inks';
+import { INKS } from '@/theme/palettes';
 
 import { Canvas, type CanvasHandle } from './Canvas';
 
@@ -18,16 +19,15 @@ type Ink = keyof typeof INKS;
 /** With `noteId`, Save attaches the drawing to that note. Otherwise it becomes a note of its own. */
 export function DrawScreen({ noteId }: { noteId?: string }) {
   const { t } = useTranslation();
-  const { device, library, media, notices, shortcuts } = useRuntime();
+  const { device, drawing, library, media, notices, shortcuts } = useRuntime();
   const { attempt, busy } = useAttempt();
-  const { sheet, cleared } = useStore(shortcuts.sketch);
+  const { sheet, cleared } = useStore(drawing);
   const [ink, setInk] = useState<Ink>('black');
   const canvas = useRef<CanvasHandle>(null);
   const blank = sheet === null;
   useSpoken(blank ? t('access.cues.empty') : t('shortcuts.draw.drawing'));
 
-  const change = (edit: (sketch: Sketch) => Sketch) =>
-    void shortcuts.sketch.set(edit(shortcuts.sketch.getState()));
+  const change = (edit: (drawing: Drawing) => Drawing) => void drawing.set(edit(drawing.getState()));
   const toPng = () => canvas.current!.toPng();
 
   async function save() {
@@ -99,7 +99,7 @@ export function DrawScreen({ noteId }: { noteId?: string }) {
           ref={canvas}
           sheet={sheet}
           ink={INKS[ink]}
-          onStroke={(on, stroke) => change((sketch) => withStroke(sketch, on, stroke))}
+          onStroke={(on, stroke) => change((drawing) => withStroke(drawing, on, stroke))}
         />
       </WithTools>
     </Screen>

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 
-import { curveOn, lineTo, pathFrom, type Point } from '@/services/shortcuts';
+import { curveOn, lineTo, pathFrom, type Point } from '@/services/drawing';
 
 interface Trace {
   finger: string;

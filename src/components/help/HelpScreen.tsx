@@ -8,7 +8,7 @@ import { useRuntime } from '@/runtime/context';
 import { TUTORIAL_NAMES, type TutorialName } from '@/services/help';
 import { space } from '@/theme';
 
-import { useBookings } from './booking/useBookings';
+import { useTrainingRequests } from './training/useTrainingRequests';
 import { VideoTiles } from './video/VideoTiles';
 
 const ICONS: Record<TutorialName, IconName> = {
@@ -44,16 +44,16 @@ function Tutorials() {
 
 function Training() {
   const { t } = useTranslation();
-  const { current } = useBookings();
+  const { current } = useTrainingRequests();
   const begun = current && (current.topic !== '' || current.preferredDate !== null);
   const status = begun ? t(`help.statuses.${current.status}`) : undefined;
   return (
     <RowCard>
       <ListRow
         icon={current?.status === 'failed' ? 'warning' : 'calendar'}
-        title={t('help.booking.title')}
+        title={t('help.training.title')}
         setting={status}
-        detail={status ?? t('help.booking.about')}
+        detail={status ?? t('help.training.about')}
         onSelect={() => router.push('/help/training')}
       />
     </RowCard>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Remark, StickyStrip, Text, useBox, useTextStyle, useWindowShape } from '@/components/ui';
+import { SpokenText, StickyStrip, Text, useBox, useTextStyle, useWindowShape } from '@/components/ui';
 import { corner, fittedSize, space, useTheme } from '@/theme';
 
 interface Props {
@@ -69,7 +69,7 @@ export function StepNote({ texts, place, steps, bare, style }: Props) {
           </View>
         ))}
         <View role="status" aria-live="polite" style={styles.leaf}>
-          <Remark {...look}>{texts[place]}</Remark>
+          <SpokenText {...look}>{texts[place]}</SpokenText>
         </View>
       </View>
     </View>
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: corner.slip,
+    borderRadius: corner.paper,
   },
   bare: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

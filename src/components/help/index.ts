@@ -6,4 +6,4 @@ const screens = () => import('./screens');
 export const HelpScreen = lazy(async () => ({ default: (await screens()).HelpScreen }));
 export const TutorialScreen = lazy(async () => ({ default: (await screens()).TutorialScreen }));
 export const VideoScreen = lazy(async () => ({ default: (await screens()).VideoScreen }));
-export const BookingScreen = lazy(async () => ({ default: (await screens()).BookingScreen }));
+export const TrainingScreen = lazy(async () => ({ default: (await screens()).TrainingScreen }));

@@ -1,4 +1,4 @@
-export { BookingScreen } from './booking/BookingScreen';
+export { TrainingScreen } from './training/TrainingScreen';
 export { HelpScreen } from './HelpScreen';
 export { TutorialScreen } from './tutorial/TutorialScreen';
 export { VideoScreen } from './video/VideoScreen';

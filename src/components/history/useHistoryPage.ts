@@ -1,18 +1,21 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
-import { useLoaded, type Paging } from '@/components/ui';
+import { useScreenQuery, type Paging } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 /** One page of history. Saying a message again does not reload it, so no row moves under a finger. */
 export function useHistoryPage(pageSize: number) {
   const { history } = useRuntime();
   const [{ search, page }, setPlace] = useState({ search: '', page: 0 });
-  const { value, failed, reload } = useLoaded(
-    useCallback(() => history.page({ search, page, pageSize }), [history, search, page, pageSize]),
-  );
+  const {
+    data: value,
+    isError: failed,
+    refetch: reload,
+    dataUpdatedAt,
+  } = useScreenQuery([search, page, pageSize], () => history.page({ search, page, pageSize }));
   // Counting reads every entry, so the page does not wait for it.
-  const { value: matches = 0 } = useLoaded(
-    useCallback(async () => (value?.days.length ? history.count(value.search) : 0), [history, value]),
+  const { data: matches = 0 } = useScreenQuery([value?.search, dataUpdatedAt], async () =>
+    value?.days.length ? history.count(value.search) : 0,
   );
   const paging: Paging = {
     page: value?.page ?? 0,

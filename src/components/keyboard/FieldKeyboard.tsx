@@ -5,7 +5,7 @@ import { Cover, Ground, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import { space } from '@/theme';
 
-import { TextDesk } from './TextDesk';
+import { TextComposer } from './TextComposer';
 
 /** Answers a text field that asks for Sayleaf's own keyboard. */
 export function FieldKeyboard() {
@@ -18,7 +18,7 @@ export function FieldKeyboard() {
       <Text preset="label" tone="softInk" style={styles.label}>
         {request.label}
       </Text>
-      <TextDesk {...request} onDone={fieldEntry.close} />
+      <TextComposer {...request} onDone={fieldEntry.close} />
     </Cover>
   );
 }

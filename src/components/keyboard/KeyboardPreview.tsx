@@ -5,7 +5,7 @@ import { Directional, Text, useBox, useInterfaceLang, useTextStyle } from '@/com
 import { keysFor } from '@/services/talk';
 import { size, space, widthInEms } from '@/theme';
 
-import { Slip } from './chips/Slip';
+import { ChipFace } from './chips/ChipFace';
 import { useChipGrid } from './chips/useChipGrid';
 import { capOf } from './keys/caps';
 import { KeyFace } from './keys/KeyFace';
@@ -54,7 +54,7 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
       <View style={styles.row}>
         {words.map((word) => (
           <View key={word} style={{ flex: 1, height }}>
-            <Slip word={word} lang={lang} width={width / count} height={height} />
+            <ChipFace word={word} lang={lang} width={width / count} height={height} />
           </View>
         ))}
       </View>

@@ -9,7 +9,7 @@ import { useRuntime, useSettings } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
 
 import { SentenceSlot } from './chips/SentenceSlot';
-import { Desk } from './Desk';
+import { Composer } from './Composer';
 import { MainButton } from './MainButton';
 
 function SpeakButton() {
@@ -35,9 +35,9 @@ function MessageTool({ onUse, ...button }: { icon: IconName; label: string; onUs
 }
 
 /** Follows the language by itself, so that a toggle does not redraw the parts that it is handed. */
-function DeskWithToggle(props: Omit<ComponentProps<typeof Desk>, 'otherLang' | 'onToggle'>) {
+function ComposerWithToggle(props: Omit<ComponentProps<typeof Composer>, 'otherLang' | 'onToggle'>) {
   const { store, toggle } = useRuntime().languages;
-  return <Desk {...props} otherLang={useStore(store, ({ other }) => other)} onToggle={toggle} />;
+  return <Composer {...props} otherLang={useStore(store, ({ other }) => other)} onToggle={toggle} />;
 }
 
 /** The home screen. `shortcuts` is the bar of shortcuts: leave it out when there are none. */
@@ -48,7 +48,7 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
   const saveAsPhrase = useSaveAsPhrase();
   useSpoken(t('common.tabs.keyboard'));
   return (
-    <DeskWithToggle
+    <ComposerWithToggle
       writer={talk.writer}
       label={t('keyboard.message')}
       focused={useIsFocused()}

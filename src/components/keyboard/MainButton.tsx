@@ -21,7 +21,7 @@ interface Props {
 const TABLET_GROWTH = 1.3;
 const SMALLEST_BESIDE_ICON = 15;
 
-/** The desk's main action. Its label fits itself to the button, so that Speak turning to Stop moves nothing. */
+/** The composer's main action. Its label fits itself to the button, so that Speak turning to Stop moves nothing. */
 export function MainButton({ label, icon, onSelect }: Props) {
   const { colors } = useTheme();
   const [box, onLayout] = useBox();

@@ -22,7 +22,7 @@ interface Props {
   disabled?: boolean;
   onComplete(pin: string): void;
   onCancel(): void;
-  /** Remarks and buttons under the prompt. */
+  /** Text and buttons under the prompt. */
   children?: ReactNode;
 }
 

@@ -1,12 +1,20 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button, Callout, Screen } from '@/components/ui';
-import { useRuntime } from '@/runtime/context';
+import { minutesAndSeconds } from '@/lib/minutesAndSeconds';
+import { useRuntime, useShell } from '@/runtime/context';
 
 import { PinPad } from './PinPad';
-import { useCountdown } from './useCountdown';
+
+/** The minutes and seconds left until a moment, kept up to date. */
+export function useCountdown(until: number): string {
+  const { clock } = useShell();
+  const [now, setNow] = useState(clock.now);
+  useEffect(() => clock.after(1000, () => setNow(clock.now())), [clock, now]);
+  return minutesAndSeconds(Math.max(0, Math.round((until - now) / 1000)));
+}
 
 function Wait({
   what,

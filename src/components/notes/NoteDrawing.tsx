@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaUri } from '@/components/phrases/tiles/pictures';
 import { Callout } from '@/components/ui';
 import { corner, useTheme } from '@/theme';
-import { DRAWING_PAPER } from '@/theme/inks';
+import { DRAWING_PAPER } from '@/theme/palettes';
 
 /** Takes the height that its parent has left. */
 export function NoteDrawing({ drawingKey, minHeight }: { drawingKey: string; minHeight: number }) {

@@ -7,8 +7,8 @@ import { TileGrid } from '@/components/phrases/tiles/TileGrid';
 import { Button, Callout, EmptyState, Screen, TextField, useFormat } from '@/components/ui';
 import { useRecords, useShell } from '@/runtime/context';
 import { colorAt } from '@/services/phrases';
-import { findNotes, openingOf } from '@/services/shortcuts';
-import { DRAWING_PAPER } from '@/theme/inks';
+import { findNotes, openingOf } from '@/services/notes';
+import { DRAWING_PAPER } from '@/theme/palettes';
 import type { Note } from '@/types/records';
 
 /** So few are quicker to look through than to search. */

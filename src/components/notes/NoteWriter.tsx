@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TextDesk } from '@/components/keyboard/TextDesk';
-import { flex, Heading, Icon, Remark, Text } from '@/components/ui';
+import { TextComposer } from '@/components/keyboard/TextComposer';
+import { flex, Heading, Icon, SpokenText, Text } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
@@ -27,9 +27,9 @@ export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
             color={problem ? colors.accent : colors.softInk}
           />
           {problem ? (
-            <Remark role="alert" preset="label" tone="accent" style={flex.shrink}>
+            <SpokenText role="alert" preset="label" tone="accent" style={flex.shrink}>
               {problem}
-            </Remark>
+            </SpokenText>
           ) : (
             <Text preset="caption" tone="softInk" numberOfLines={1} style={flex.shrink}>
               {saved ? t('common.saved') : t('shortcuts.notes.savedAsWritten')}
@@ -37,7 +37,7 @@ export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
           )}
         </View>
       </View>
-      <TextDesk
+      <TextComposer
         multiline
         kind="text"
         label={name}

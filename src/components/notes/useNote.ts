@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { changeNote, livingNote } from '@/services/shortcuts';
+import { changeNote, livingNote } from '@/services/notes';
 import type { FieldsOf } from '@/types/records';
 
 /** A note, if it is there, and the edits that ask first. Each resolves to whether it was made. */

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useBrowserExit } from '@/components/phrases/editor/useBrowserExit';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { createNoteSaver } from '@/services/shortcuts';
+import { createNoteSaver } from '@/services/notes';
 import { MAX_NOTE_TEXT } from '@/types/records';
 
 /** Saves a note as it is written, and asks before words that could not be saved are left behind. */

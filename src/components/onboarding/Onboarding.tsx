@@ -10,7 +10,7 @@ import {
   Column,
   flex,
   LeafMark,
-  Remark,
+  SpokenText,
   Row,
   Screen,
   Text,
@@ -35,7 +35,7 @@ export function Onboarding({ signInStep }: Props) {
   const { short } = useWindowShape();
   const scanning = useStore(access.method, ({ options }) => options.scanEnabled);
   // The web platform has no scanning, so a switch user could not come back from it.
-  const offersManage = device.platform === 'browser' && !scanning;
+  const offersWebPlatform = device.platform === 'browser' && !scanning;
   const setUp = stepsFor(useSettings('profile'));
   const [place, goTo] = useState(0);
   // Signing in can bring a profile with fewer languages, and so fewer steps.
@@ -84,12 +84,12 @@ export function Onboarding({ signInStep }: Props) {
         <Text preset="caption" tone="softInk" style={flex.grow}>
           {t('onboarding.step', { step: index + 1, steps: steps.length })}
         </Text>
-        {first && offersManage && (
+        {first && offersWebPlatform && (
           <Button
             role="link"
             tone="quiet"
             icon="supporter"
-            label={t('onboarding.manage')}
+            label={t('onboarding.webPlatform')}
             // With a page load, so that the database does not stay open behind it.
             onSelect={() => openURL('/manage')}
             style={styles.link}
@@ -99,7 +99,7 @@ export function Onboarding({ signInStep }: Props) {
       <Column gap="xs" style={styles.greeting}>
         {first && !short && <LeafMark size={MARK_SIZE} />}
         <Title centered>{t(`onboarding.titles.${name}`)}</Title>
-        <Remark align="center">{t(`onboarding.prompts.${name}`)}</Remark>
+        <SpokenText align="center">{t(`onboarding.prompts.${name}`)}</SpokenText>
       </Column>
       {content}
       {first && <SwitchHint />}

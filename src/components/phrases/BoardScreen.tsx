@@ -8,13 +8,11 @@ import type { Section } from '@/services/phrases';
 import { size } from '@/theme';
 import type { Phrase } from '@/types/records';
 
-import { BoardActions } from './BoardActions';
-import { NoCategories } from './emptyStates';
-import { NothingFound } from './NothingFound';
+import { BoardActions, useEditLink } from './BoardActions';
+import { NoCategories, NothingFound } from './emptyStates';
 import { CategoryTile } from './tiles/RecordTiles';
 import { TileGrid } from './tiles/TileGrid';
 import { useBoard } from './useBoard';
-import { useEditLink } from './useEditLink';
 import { useSpeakingTiles } from './useSpeakingTiles';
 
 const SETTLED_MS = 400;

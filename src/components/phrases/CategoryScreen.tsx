@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui';
 
-import { BoardActions } from './BoardActions';
+import { BoardActions, useEditLink } from './BoardActions';
 import { NoPhrases } from './emptyStates';
 import { TileGrid } from './tiles/TileGrid';
 import { lookOf, useBoard } from './useBoard';
-import { useEditLink } from './useEditLink';
 import { useSpeakingTiles } from './useSpeakingTiles';
 
 export function CategoryScreen({ id }: { id: string }) {

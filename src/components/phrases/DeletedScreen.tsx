@@ -11,11 +11,11 @@ import {
   Text,
   useAttempt,
   useFormat,
-  useLoaded,
+  useScreenQuery,
 } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { captionOf, type DeletedEntry, type KeptDraft } from '@/services/phrases';
-import { openingOf } from '@/services/shortcuts';
+import { openingOf } from '@/services/notes';
 
 const ICONS = { phrase: 'thought', category: 'phrases', note: 'notes', recording: 'record' } as const;
 
@@ -31,7 +31,11 @@ function DeletedList() {
   const format = useFormat();
   const { dialogs, keptDrafts, media, notices, phrases, speech } = useRuntime();
   const { attempt } = useAttempt();
-  const { value: entries, failed, reload } = useLoaded(phrases.recentlyDeleted.list);
+  const {
+    data: entries,
+    isError: failed,
+    refetch: reload,
+  } = useScreenQuery([], phrases.recentlyDeleted.list);
   const drafts = useStore(keptDrafts.store);
   const isInDraft = ({ lost, record }: DeletedEntry) =>
     lost === 'recording' &&

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState } from '@/components/ui';
+import { Button, Callout, EmptyState } from '@/components/ui';
+
+/** Small enough to show above the keyboard. */
+export function NothingFound() {
+  const { t } = useTranslation();
+  return <Callout icon="search" text={t('phrases.nothingFound')} />;
+}
 
 export function NoCategories() {
   const { t } = useTranslation();

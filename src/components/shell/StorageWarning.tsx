@@ -18,7 +18,7 @@ export function StorageWarning() {
   const text = [t('common.storage.notSaving'), problem === 'full' && t('common.storage.full')]
     .filter(Boolean)
     .join(' ');
-  // The strip is outside every screen's scope, so it cannot be a Remark.
+  // The strip is outside every screen's scope, so it cannot be a SpokenText.
   useEffect(() => void (shown && announce({ text })), [announce, shown, text]);
   if (!shown) return null;
   return (

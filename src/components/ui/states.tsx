@@ -5,16 +5,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { clamp } from '@/lib/clamp';
 import { corner, size, space, useTheme } from '@/theme';
 
-import { useRaised } from './Card';
-import { Icon } from './Icon';
-import type { IconName } from './icons';
-import { Column, flex, useWindowShape } from './layout';
-import { StickyStrip } from './paper';
-import { Prose } from './Prose';
-import { Remark } from './Remark';
+import { Icon } from './icons/Icon';
+import type { IconName } from './icons/registry';
+import { useRaised } from './layout/Card';
+import { Column, flex, useWindowShape } from './layout/flex';
+import { StickyStrip } from './layout/paper';
 import { useSpoken } from './select';
-import { Text } from './Text';
-import { Heading } from './Title';
+import { Prose, SpokenText } from './text/Prose';
+import { Text } from './text/Text';
+import { Heading } from './text/Title';
 
 const PRINT = { width: 132, height: 108, icon: 64 };
 
@@ -82,7 +81,7 @@ interface CalloutProps {
   children?: ReactNode;
 }
 
-/** A remark that stays on the screen. */
+/** A message that stays on the screen. */
 export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
   const { colors, outlineWidth } = useTheme();
   const problem = tone === 'problem';
@@ -93,11 +92,11 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
   };
   return (
     <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
-      <View style={styles.remark}>
+      <View style={styles.message}>
         <Icon name={icon ?? (problem ? 'warning' : 'info')} />
-        <Remark role={problem ? 'alert' : undefined} beside={size.icon} style={styles.remarkText}>
+        <SpokenText role={problem ? 'alert' : undefined} beside={size.icon} style={styles.messageText}>
           {text}
-        </Remark>
+        </SpokenText>
       </View>
       {children}
     </Column>
@@ -128,14 +127,14 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingBottom: space.xxl + space.sm,
     marginBottom: space.xs,
-    borderRadius: corner.slip,
+    borderRadius: corner.paper,
     transform: [{ rotate: '-3deg' }],
   },
   print: { width: PRINT.width, height: PRINT.height, alignItems: 'center', justifyContent: 'center' },
   advice: { width: '88%', maxWidth: size.dialog },
   callout: { padding: space.md, borderRadius: corner.control },
   dashed: { borderStyle: 'dashed' },
-  remark: { flexDirection: 'row', gap: space.sm },
-  remarkText: { flex: 1, minWidth: 0 },
+  message: { flexDirection: 'row', gap: space.sm },
+  messageText: { flex: 1, minWidth: 0 },
   track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
 });

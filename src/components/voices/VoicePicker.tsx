@@ -8,7 +8,7 @@ import {
   ListRow,
   Loading,
   PagedRows,
-  Remark,
+  SpokenText,
   Sheet,
   useAttempt,
   type IconName,
@@ -67,9 +67,9 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
     <Column gap="sm">
       {!own.some(({ source }) => source === 'device') && (
         <Callout text={t('speech.noVoice', { language: nameOf(lang) })}>
-          <Remark preset="caption" tone="softInk">
+          <SpokenText preset="caption" tone="softInk">
             {`${t(`speech.advice.${device.platform}`)} ${t('speech.stillUsable')}`}
-          </Remark>
+          </SpokenText>
         </Callout>
       )}
       <PagedRows

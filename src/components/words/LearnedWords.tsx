@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadFailure } from '@/components/history/ReadFailure';
@@ -11,7 +11,7 @@ import {
   PagedRows,
   TextField,
   useAttempt,
-  useLoaded,
+  useScreenQuery,
   useRowsThatFit,
 } from '@/components/ui';
 import { useLanguageNames } from '@/components/voices/useLanguageNames';
@@ -29,15 +29,13 @@ export function LearnedWords({ lang }: { lang: LanguageTag }) {
   const pageSize = useRowsThatFit(FRAME_HEIGHT);
   const [search, setSearch] = useState('');
   const {
-    value: found,
-    failed,
-    reload,
-  } = useLoaded(
-    useCallback(
-      async () => ({ search, words: await prediction.listWords(lang, search.trim()) }),
-      [prediction, lang, search],
-    ),
-  );
+    data: found,
+    isError: failed,
+    refetch: reload,
+  } = useScreenQuery([lang, search], async () => ({
+    search,
+    words: await prediction.listWords(lang, search.trim()),
+  }));
 
   async function confirmThen(title: string, forget: () => Promise<void>) {
     if (await dialogs.confirm({ title, label: t('words.forget'), tone: 'danger' }))

@@ -1,5 +1,4 @@
-import { recordKey } from '@/lib/recordKey';
-import type { Category, Phrase, RecordOf, SyncedRecord } from '@/types/records';
+import { recordKey, type Category, type Phrase, type RecordOf, type SyncedRecord } from '@/types/records';
 
 import type { SqlReader, SqlWriter } from '../database';
 

@@ -1,6 +1,6 @@
 import { createStore, delMany, get, keys, setMany } from 'idb-keyval';
 
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 
 import { addressOf, bytesOf } from './blobAddress';
 import type { MediaFolder } from './types';
@@ -11,7 +11,7 @@ export function openFolder(space: string): MediaFolder {
   const addresses = new Map<string, string>();
 
   // Files that arrive while a write is under way share the next transaction, which halves an import's cost.
-  const queue = createQueue();
+  const queue = pLimit(1);
   const waiting: [string, Blob][] = [];
   let written = Promise.resolve();
 

@@ -1,12 +1,12 @@
 import { openFolder } from './folder';
-import { outside } from './outside';
+import { systemRequests } from './systemRequests';
 import type { Media } from './types';
 import { openWebcam } from './webcam';
 
 const recorder = () => import('./recorder');
 
 export const createMedia = (): Media => ({
-  ...outside,
+  ...systemRequests,
   folder: openFolder,
   openWebcam,
   startRecording: async (rescuable) => (await recorder()).startRecording(rescuable),

@@ -9,7 +9,7 @@ import {
 import { File, Paths } from 'expo-file-system';
 
 import { mediaTypeOf } from '@/lib/mediaType';
-import { finishWav } from '@/lib/samples';
+import { finishWav } from '@/lib/wav';
 
 import type { Denied, MediaFile, Take } from './types';
 

@@ -1,7 +1,6 @@
 import { createStore, delMany, getMany, keys, set, type UseStore } from 'idb-keyval';
 
-import { decibelsOf } from '@/lib/samples';
-import { encodeWav } from '@/lib/wav';
+import { decibelsOf, encodeWav } from '@/lib/wav';
 
 import { closeStream, openStream } from './browserStream';
 import type { Denied, MediaFile, Take } from './types';

@@ -39,7 +39,7 @@ export interface Webcam {
 export type PictureSource = 'camera' | 'gallery';
 
 /** Requests to the system around the app. */
-export interface Outside {
+export interface SystemRequests {
   /** Null in a browser, whose settings a page cannot open. */
   openSystemSettings: (() => Promise<void>) | null;
   /** Rejects if the page did not open. */
@@ -48,7 +48,7 @@ export interface Outside {
   keepStorage(): void;
 }
 
-export interface Media extends Outside {
+export interface Media extends SystemRequests {
   /** The folder of the space with this name. */
   folder(space: string): MediaFolder;
   /** The caller restores the audio mode afterwards, however the take ends. */

@@ -27,7 +27,7 @@ export interface Utterance extends Delivery {
 export type Clip = { uri: string } | { asset: number } | { wav: Uint8Array };
 
 /** Any of these may come late, twice or never. */
-export interface Progress {
+export interface PlaybackListener {
   onStart(durationMs?: number): void;
   onEnd(): void;
   onError(): void;
@@ -37,9 +37,9 @@ export interface Progress {
 export interface Sound {
   listVoices(): Promise<DeviceVoice[]>;
   onVoicesChanged(listener: () => void): Cancel;
-  say(utterance: Utterance, progress: Progress): void;
+  say(utterance: Utterance, progress: PlaybackListener): void;
   isSpeaking(): Promise<boolean>;
-  play(clip: Clip, delivery: Delivery, progress: Progress): void;
+  play(clip: Clip, delivery: Delivery, progress: PlaybackListener): void;
   stop(): void;
   /** Makes a phone sound through its loudspeaker, even when it is set to silent. */
   restoreAudioMode(): Promise<void>;

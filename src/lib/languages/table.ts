@@ -1,7 +1,7 @@
 import type { Direction, LanguageTag, Script } from '@/types/enums';
 
 /** What turns key presses into text, where a key is not simply its letter. */
-type Composer = 'pinyin' | 'kana' | 'hangul' | 'vietnamese' | 'greek' | 'indic' | 'thai';
+type InputMethod = 'pinyin' | 'kana' | 'hangul' | 'vietnamese' | 'greek' | 'indic' | 'thai';
 
 export interface Language {
   tag: LanguageTag;
@@ -12,30 +12,30 @@ export interface Language {
   spaced: boolean;
   /** It has capital letters. */
   cased: boolean;
-  composer: Composer | null;
+  inputMethod: InputMethod | null;
   /** Letters that look accented, but that no writer would type as the plain letter. */
   ownLetters: string;
 }
 
 type Rules = Omit<Language, 'tag' | 'ownName' | 'script'>;
 
-const USUAL: Rules = { direction: 'ltr', spaced: true, cased: false, composer: null, ownLetters: '' };
+const USUAL: Rules = { direction: 'ltr', spaced: true, cased: false, inputMethod: null, ownLetters: '' };
 
 const BY_SCRIPT: Record<Script, Partial<Rules>> = {
   Latn: { cased: true },
   Cyrl: { cased: true, ownLetters: 'йї' },
-  Grek: { cased: true, composer: 'greek' },
+  Grek: { cased: true, inputMethod: 'greek' },
   Arab: { direction: 'rtl' },
   Hebr: { direction: 'rtl' },
-  Deva: { composer: 'indic' },
-  Beng: { composer: 'indic' },
-  Guru: { composer: 'indic' },
-  Taml: { composer: 'indic' },
-  Telu: { composer: 'indic' },
-  Thai: { spaced: false, composer: 'thai' },
-  Hans: { spaced: false, composer: 'pinyin' },
-  Jpan: { spaced: false, composer: 'kana' },
-  Kore: { composer: 'hangul' },
+  Deva: { inputMethod: 'indic' },
+  Beng: { inputMethod: 'indic' },
+  Guru: { inputMethod: 'indic' },
+  Taml: { inputMethod: 'indic' },
+  Telu: { inputMethod: 'indic' },
+  Thai: { spaced: false, inputMethod: 'thai' },
+  Hans: { spaced: false, inputMethod: 'pinyin' },
+  Jpan: { spaced: false, inputMethod: 'kana' },
+  Kore: { inputMethod: 'hangul' },
 };
 
 function language(tag: LanguageTag, ownName: string, script: Script, rules?: Partial<Rules>): Language {
@@ -85,6 +85,6 @@ export const LANGUAGES: Record<LanguageTag, Language> = {
   tr: language('tr', 'Türkçe', 'Latn'),
   uk: language('uk', 'Українська', 'Cyrl'),
   ur: language('ur', 'اردو', 'Arab'),
-  vi: language('vi', 'Tiếng Việt', 'Latn', { composer: 'vietnamese' }),
+  vi: language('vi', 'Tiếng Việt', 'Latn', { inputMethod: 'vietnamese' }),
   zh: language('zh', '中文', 'Hans'),
 };

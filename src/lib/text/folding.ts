@@ -43,9 +43,9 @@ function plainLetter(character: string): string {
  * The fold of a prefix is always a prefix of the word's fold.
  */
 export function fold(text: string, lang: LanguageTag): string {
-  const { ownLetters, composer } = LANGUAGES[lang];
+  const { ownLetters, inputMethod } = LANGUAGES[lang];
   let lower = lowerCase(text, lang);
-  if (composer === 'pinyin') lower = lower.replace(/[üǖǘǚǜ]/g, 'v').replaceAll("'", '');
+  if (inputMethod === 'pinyin') lower = lower.replace(/[üǖǘǚǜ]/g, 'v').replaceAll("'", '');
   if (lower.search(BEYOND_ASCII) < 0) return lower;
   return lower.normalize('NFC').replace(BEYOND_ASCII, (character) => {
     if (ownLetters.includes(character)) return character;

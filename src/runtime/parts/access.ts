@@ -9,26 +9,55 @@ import {
   followDraft,
   recallMethod,
   rememberMethod,
+  type PreviewVoice,
 } from '@/services/access';
+import type { LanguageTag } from '@/types/enums';
 
-import { previewVoiceOf } from '../previewVoice';
-import type { WithPhrases } from './phrases';
+import type { Needs } from '../types';
 
-export function withAccess(base: WithPhrases) {
-  const { clock, device, dialogs, notices, fieldEntry, i18n, library, space } = base;
+function previewVoiceOf({ speech, i18n }: Needs<'i18n' | 'speech'>): PreviewVoice {
+  return {
+    cue: ({ text, lang }, options) => speech.cue(text, lang ?? (i18n.language as LanguageTag), options),
+    stopCue: speech.stopCue,
+    tone: speech.tone,
+    isSpeaking: () => speech.store.getState().sounding !== null,
+    onSpeakingChange: (listener) =>
+      speech.store.subscribe((now, before) => !now.sounding !== !before.sounding && listener()),
+    stopSpeaking: speech.stop,
+  };
+}
+
+export function startAccess(
+  needs: Needs<
+    | 'clock'
+    | 'device'
+    | 'dialogs'
+    | 'fieldEntry'
+    | 'i18n'
+    | 'library'
+    | 'local'
+    | 'notices'
+    | 'onClose'
+    | 'reportStorageFailure'
+    | 'space'
+    | 'speech'
+    | 'talk'
+  >,
+) {
+  const { clock, device, dialogs, notices, fieldEntry, i18n, library, space } = needs;
   const { t } = i18n;
-  const voice = previewVoiceOf(base);
-  const draft = followDraft(base.talk.inFront, clock, t);
-  base.onClose(draft.close);
+  const voice = previewVoiceOf(needs);
+  const draft = followDraft(needs.talk.inFront, clock, t);
+  needs.onClose(draft.close);
   let isResting = () => false;
 
   const { close, confirmed, ...trials } = createTrials({
-    ...base,
+    ...needs,
     isBusy: () => voice.isSpeaking() || draft.isBeingWritten() || isResting() || !device.foreground.get(),
     onWentBack: () => notices.problem(t('access.trial.wentBack')),
-    onFailure: base.reportStorageFailure,
+    onFailure: needs.reportStorageFailure,
   });
-  base.onClose(close);
+  needs.onClose(close);
   const { method } = trials;
   const selector = createSelector({ clock, haptics: device.haptics, t, method, voice });
   const session = createSession(selector, device);
@@ -36,15 +65,15 @@ export function withAccess(base: WithPhrases) {
 
   /** With no database, or the empty one of another account, the user still needs their own method. */
   async function carryOver() {
-    const spare = await recallMethod(device.secrets);
-    if (!spare || library.store.getState().access.size > 0) return;
-    if (space.durable) await trials.propose(spare, { keepStamp: true });
-    else trials.adopt(spare.options, spare.keys);
+    const remembered = await recallMethod(device.secrets);
+    if (!remembered || library.store.getState().access.size > 0) return;
+    if (space.durable) await trials.propose(remembered, { keepStamp: true });
+    else trials.adopt(remembered.options, remembered.keys);
   }
 
-  if (!confirmed.getState()) carryOver().catch(base.reportStorageFailure);
+  const ready = confirmed.getState() ? Promise.resolve() : carryOver().catch(needs.reportStorageFailure);
   confirmed.subscribe((kept) => {
-    if (kept && space.durable) rememberMethod(device.secrets, kept).catch(base.reportStorageFailure);
+    if (kept && space.durable) rememberMethod(device.secrets, kept).catch(needs.reportStorageFailure);
   });
 
   /** The name of the password field that is open, if any. It is said in place of what the field holds. */
@@ -73,7 +102,7 @@ export function withAccess(base: WithPhrases) {
     method.setState(firstMethod(code));
     const wanted = await askAboutSwitches({ t, dialogs, input: device.input }, code);
     method.setState(before);
-    if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(base.reportStorageFailure);
+    if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(needs.reportStorageFailure);
   }
 
   /** Resolves to whether to open something of the system's, where our switches do not reach. */
@@ -89,18 +118,15 @@ export function withAccess(base: WithPhrases) {
   }
 
   return {
-    ...base,
-    access: {
-      ...trials,
-      ...session,
-      voice,
-      run,
-      startBySwitch,
-      mayOpenSystemUi,
-      readBack: () => selector.announce(...(secretCue() ?? [draft.reading()])),
-      spellWord: () => selector.announce(...(secretCue() ?? draft.spelling())),
-    },
+    ...trials,
+    ...session,
+    /** Resolves once a method that is carried over from the keychain is in force. */
+    ready,
+    voice,
+    run,
+    startBySwitch,
+    mayOpenSystemUi,
+    readBack: () => selector.announce(...(secretCue() ?? [draft.reading()])),
+    spellWord: () => selector.announce(...(secretCue() ?? draft.spelling())),
   };
 }
-
-export type WithAccess = ReturnType<typeof withAccess>;

@@ -3,14 +3,31 @@ import { createAccountSession, createSpaces, signIn } from '@/services/account';
 import { createSync } from '@/services/sync';
 import type { ChangePasswordRequest, SignInReply } from '@/types/api';
 
-import type { WithTransfer } from './transfer';
+import type { Needs } from '../types';
 
 /** expo-sqlite has six files in a browser. With none left for a journal, no database could be written. */
 const SPACES_IN_A_BROWSER = 4;
 
-export function withAccount(base: WithTransfer) {
-  const { access, api, device, i18n } = base;
-  const parts = { ...base, secrets: device.secrets, uuid: device.crypto.uuid };
+export function startAccount(
+  needs: Needs<
+    | 'access'
+    | 'api'
+    | 'clock'
+    | 'db'
+    | 'device'
+    | 'dialogs'
+    | 'i18n'
+    | 'library'
+    | 'local'
+    | 'media'
+    | 'onClose'
+    | 'reportStorageFailure'
+    | 'serverTimeOffset'
+    | 'space'
+  >,
+) {
+  const { access, api, device, i18n } = needs;
+  const parts = { ...needs, secrets: device.secrets, uuid: device.crypto.uuid };
   const session = createAccountSession(parts);
   const { owner, withToken, signOut, deleteAccount } = session;
   const spaces = createSpaces({
@@ -23,22 +40,19 @@ export function withAccount(base: WithTransfer) {
   const wakers = [device.online, device.foreground];
   const { freeSpace } = device.files;
   const { store, syncNow, close } = createSync({ ...parts, owner, withToken, wakers, freeSpace });
-  base.onClose(close);
+  needs.onClose(close);
   const unowned = spaces.ownedBy(null);
 
-  const account = {
+  return {
     store,
     syncNow,
     withToken,
     signOut,
     deleteAccount,
-    signIn: (reply: SignInReply) => signIn({ ...base, session, spaces, t: i18n.t }, reply),
+    signIn: (reply: SignInReply) => signIn({ ...needs, session, spaces, t: i18n.t }, reply),
     changePassword: (request: ChangePasswordRequest) =>
       withToken((token) => api.changePassword(token, request)),
     /** Opens the data that was kept out of an account. Null if there is none. */
     openSeparate: unowned === undefined ? null : () => spaces.moveTo(unowned),
   };
-  return { ...base, account };
 }
-
-export type WithAccount = ReturnType<typeof withAccount>;

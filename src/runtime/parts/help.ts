@@ -1,20 +1,22 @@
 import * as z from 'zod';
 
-import { createBookings } from '@/services/help/bookings';
+import { createTrainingRequests } from '@/services/help/trainingRequests';
 
-import type { WithShortcuts } from './shortcuts';
+import type { Needs } from '../types';
 
-export function withHelp(base: WithShortcuts) {
-  const { account, device, local } = base;
+export function startHelp(
+  needs: Needs<'account' | 'api' | 'clock' | 'db' | 'device' | 'local' | 'reportStorageFailure'>,
+) {
+  const { account, device, local } = needs;
 
   function accountEmail() {
     const { userId, email } = account.store.getState();
     return userId === null ? null : email;
   }
 
-  const help = {
-    bookings: createBookings({
-      ...base,
+  return {
+    trainingRequests: createTrainingRequests({
+      ...needs,
       uuid: device.crypto.uuid,
       accountEmail,
       withToken: account.withToken,
@@ -22,5 +24,4 @@ export function withHelp(base: WithShortcuts) {
     /** The names of the tutorials that the user has been through. */
     tutorialsDone: local.define('tutorialsDone', z.array(z.string()), []),
   };
-  return { ...base, help };
 }

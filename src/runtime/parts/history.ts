@@ -1,9 +1,9 @@
 import { createHistory } from '@/services/history';
 
-import type { WithPrediction } from './prediction';
+import type { Needs } from '../types';
 
-export function withHistory(base: WithPrediction) {
-  return { ...base, history: createHistory({ ...base, uuid: base.device.crypto.uuid }) };
+export function startHistory(
+  needs: Needs<'clock' | 'db' | 'device' | 'library' | 'onRetry' | 'prediction' | 'reportStorageFailure'>,
+) {
+  return createHistory({ ...needs, uuid: needs.device.crypto.uuid });
 }
-
-export type WithHistory = ReturnType<typeof withHistory>;

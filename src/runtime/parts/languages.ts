@@ -5,7 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
-import type { WithStorage } from './storage';
+import type { Needs } from '../types';
 
 interface LanguagePair {
   /** The language of the keyboard, the predictions and the voice. */
@@ -14,8 +14,8 @@ interface LanguagePair {
   other: LanguageTag | null;
 }
 
-export function withLanguages(base: WithStorage) {
-  const { library, local } = base;
+export function startLanguages(needs: Needs<'library' | 'local'>) {
+  const { library, local } = needs;
   // It belongs to the device, so that toggling never overrides a supporter's edit of the profile.
   const slot = local.define('activeLang', z.enum(['primary', 'secondary']), 'primary');
 
@@ -32,13 +32,10 @@ export function withLanguages(base: WithStorage) {
   slot.subscribe(refresh);
   library.store.subscribe(refresh);
 
-  const languages = {
+  return {
     store,
     toggle: () => void slot.set(slot.getState() === 'primary' ? 'secondary' : 'primary'),
     /** Null follows the primary language. */
     interfaceLang: local.define('interfaceLang', languageTag.nullable(), null),
   };
-  return { ...base, languages, onboarded: local.define('onboarded', z.boolean(), false) };
 }
-
-export type WithLanguages = ReturnType<typeof withLanguages>;

@@ -1,9 +1,9 @@
 import { createLock } from '@/services/lock';
 
-import type { WithAccess } from './access';
+import type { Needs } from '../types';
 
-export function withLock(base: WithAccess) {
-  const { local, clock, device, space } = base;
+export function startLock(needs: Needs<'clock' | 'device' | 'local' | 'onClose' | 'space'>) {
+  const { local, clock, device, space } = needs;
   const lock = createLock({
     local,
     clock,
@@ -11,8 +11,6 @@ export function withLock(base: WithAccess) {
     secrets: device.secrets,
     secretName: `${space.name}.pin`,
   });
-  base.onClose(lock.dispose);
-  return { ...base, lock };
+  needs.onClose(lock.dispose);
+  return lock;
 }
-
-export type WithLock = ReturnType<typeof withLock>;

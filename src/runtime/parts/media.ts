@@ -1,14 +1,12 @@
 import { listDeleted } from '@/db/repos/recentlyDeleted';
-import { createDeviceShelf } from '@/services/media';
-import { createKeptDrafts } from '@/services/phrases';
+import { createDeviceMediaStore } from '@/services/media';
 import { mediaKeysOf } from '@/types/records';
 
-import type { WithLanguages } from './languages';
+import type { Needs } from '../types';
 
-export function withMedia(base: WithLanguages) {
-  const { db, device, library, space } = base;
-  const keptDrafts = createKeptDrafts(base);
-  const media = createDeviceShelf({
+export function startMedia(needs: Needs<'db' | 'device' | 'keptDrafts' | 'library' | 'space'>) {
+  const { db, device, keptDrafts, library, space } = needs;
+  return createDeviceMediaStore({
     folder: device.media.folder(space.name),
     sha256: device.crypto.sha256,
     withKeysInUse: (job) =>
@@ -23,7 +21,4 @@ export function withMedia(base: WithLanguages) {
         );
       }),
   });
-  return { ...base, media, keptDrafts };
 }
-
-export type WithMedia = ReturnType<typeof withMedia>;

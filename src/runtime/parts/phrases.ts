@@ -5,21 +5,39 @@ import {
   createPhraseSpeaker,
   createRecentlyDeleted,
   createTakes,
-  keepingBoard,
 } from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
 
-import type { WithTalk } from './talk';
+import type { Needs } from '../types';
 
 /** The Keyboard is up by then. */
 const RECOVER_AFTER_MS = 1000;
 /** Well clear of start-up and of the first message. */
 const TIDY_AFTER_MS = 60_000;
 
-export function withPhrases(base: WithTalk) {
-  const { clock, db, device, dialogs, i18n, keptDrafts, library, media, notices } = base;
+export function startPhrases(
+  needs: Needs<
+    | 'clock'
+    | 'db'
+    | 'device'
+    | 'dialogs'
+    | 'i18n'
+    | 'keptDrafts'
+    | 'languages'
+    | 'library'
+    | 'local'
+    | 'media'
+    | 'notices'
+    | 'onClose'
+    | 'reportStorageFailure'
+    | 'space'
+    | 'speech'
+    | 'symbols'
+  >,
+) {
+  const { clock, db, device, dialogs, i18n, keptDrafts, library, media, notices } = needs;
   const recentlyDeleted = createRecentlyDeleted({ db, library, now: clock.now, uuid: device.crypto.uuid });
-  const takes = createTakes({ ...base, keepTake: recentlyDeleted.keepTake });
+  const takes = createTakes({ ...needs, keepTake: recentlyDeleted.keepTake });
 
   /** Tells the user of whatever the Phrase Editor held when the app was last ended. */
   async function recover() {
@@ -33,13 +51,13 @@ export function withPhrases(base: WithTalk) {
       body: t('phrases.unsaved.where', { path }),
     });
   }
-  base.onClose(clock.after(RECOVER_AFTER_MS, recover));
+  needs.onClose(clock.after(RECOVER_AFTER_MS, recover));
 
   function prefetchSymbolKeywords() {
-    const { active, other } = base.languages.store.getState();
+    const { active, other } = needs.languages.store.getState();
     // If this fails, the picker fetches them itself.
     for (const lang of [active, other, i18n.language as LanguageTag]) {
-      if (lang) base.symbols.prefetch(lang).catch(() => undefined);
+      if (lang) needs.symbols.prefetch(lang).catch(() => undefined);
     }
   }
 
@@ -48,12 +66,12 @@ export function withPhrases(base: WithTalk) {
       .forgetExpired()
       .then(keptDrafts.forgetExpired)
       .then(media.sweep)
-      .catch(base.reportStorageFailure);
+      .catch(needs.reportStorageFailure);
     if (device.platform !== 'browser') return;
     prefetchSymbolKeywords();
-    base.languages.store.subscribe(prefetchSymbolKeywords);
+    needs.languages.store.subscribe(prefetchSymbolKeywords);
   }
-  base.onClose(clock.after(TIDY_AFTER_MS, tidy));
+  needs.onClose(clock.after(TIDY_AFTER_MS, tidy));
 
   // Firefox puts this question to the user, so it waits until there is something to lose.
   const stopWaiting = library.store.subscribe(({ phrase }) => {
@@ -62,9 +80,9 @@ export function withPhrases(base: WithTalk) {
     device.media.keepStorage();
   });
 
-  const phrases = {
+  return {
     say: createPhraseSpeaker({
-      ...base,
+      ...needs,
       onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
     }),
     search: createPhraseSearch(),
@@ -73,7 +91,4 @@ export function withPhrases(base: WithTalk) {
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
     offered: createStore<{ text: string; lang: LanguageTag } | null>(() => null),
   };
-  return { ...base, phrases, boardOf: keepingBoard() };
 }
-
-export type WithPhrases = ReturnType<typeof withPhrases>;

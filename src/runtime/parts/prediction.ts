@@ -2,15 +2,19 @@ import { PACK_FILES } from '@assets/packs';
 
 import { createPrediction } from '@/services/prediction';
 
-import type { WithSpeech } from './speech';
+import type { Needs } from '../types';
 
-export function withPrediction(base: WithSpeech) {
-  const { db, clock, device, languages } = base;
+export function startPrediction(
+  needs: Needs<
+    'clock' | 'db' | 'device' | 'i18n' | 'languages' | 'notices' | 'onClose' | 'reportStorageFailure'
+  >,
+) {
+  const { db, clock, device, languages } = needs;
   const prediction = createPrediction({
     db,
     clock,
     readPack: (lang) => device.readAsset(PACK_FILES[lang]),
-    onStorageFailure: base.reportStorageFailure,
+    onStorageFailure: needs.reportStorageFailure,
   });
 
   function loadChosen() {
@@ -18,20 +22,18 @@ export function withPrediction(base: WithSpeech) {
     void prediction.use(other ? [active, other] : [active]);
   }
   loadChosen();
-  base.onClose(() => void prediction.use([]));
-  base.onClose(languages.store.subscribe(loadChosen));
+  needs.onClose(() => void prediction.use([]));
+  needs.onClose(languages.store.subscribe(loadChosen));
   // A browser fetches a pack when it is first chosen, which may be while it is offline.
-  base.onClose(device.online.subscribe((online) => online && loadChosen()));
-  base.onClose(
+  needs.onClose(device.online.subscribe((online) => online && loadChosen()));
+  needs.onClose(
     prediction.store.subscribe(({ packs }, before) => {
       const { active } = languages.store.getState();
       if (packs[active] === 'failed' && before.packs[active] !== 'failed') {
-        base.notices.problem(base.i18n.t('words.packFailed'));
+        needs.notices.problem(needs.i18n.t('words.packFailed'));
       }
     }),
   );
 
-  return { ...base, prediction };
+  return prediction;
 }
-
-export type WithPrediction = ReturnType<typeof withPrediction>;

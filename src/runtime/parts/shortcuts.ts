@@ -1,18 +1,16 @@
-import {
-  createAssistant,
-  createReplies,
-  createSharer,
-  EMPTY_SKETCH,
-  sketchSchema,
-} from '@/services/shortcuts';
+import { createReplies, createSharer } from '@/services/shortcuts';
 
-import type { WithAccount } from './account';
+import type { Needs } from '../types';
 
-export function withShortcuts(base: WithAccount) {
-  const { access, account, device, i18n, local, notices, phrases, talk } = base;
-  const shortcuts = {
+export function startShortcuts(
+  needs: Needs<
+    'access' | 'device' | 'history' | 'i18n' | 'library' | 'notices' | 'phrases' | 'speech' | 'talk'
+  >,
+) {
+  const { access, device, i18n, notices, phrases, talk } = needs;
+  return {
     ...createReplies({
-      ...base,
+      ...needs,
       sayPhrase: phrases.say,
       onNothingSaid: () => notices.problem(i18n.t('history.empty')),
     }),
@@ -24,11 +22,5 @@ export function withShortcuts(base: WithAccount) {
       onFailure: () => notices.problem(i18n.t('shortcuts.sharing.failed')),
       onNoMessage: () => notices.problem(i18n.t('keyboard.refused.nothingToSay')),
     }),
-    ...createAssistant({ ...base, withToken: account.withToken }),
-    /** The drawing in progress. Like the draft, it outlasts its screen and a restart. */
-    sketch: local.define('sketch', sketchSchema, EMPTY_SKETCH),
   };
-  return { ...base, shortcuts };
 }
-
-export type WithShortcuts = ReturnType<typeof withShortcuts>;

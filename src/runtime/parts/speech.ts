@@ -1,12 +1,23 @@
 import { createSpeech } from '@/services/speech';
 
-import type { WithMedia } from './media';
+import type { Needs } from '../types';
 
-export function withSpeech(base: WithMedia) {
-  const { sound, online, platform, locales } = base.device;
-  const speech = createSpeech({ ...base, sound, online, platform, locales, server: base.api });
-  base.onClose(speech.close);
-  return { ...base, speech };
+export function startSpeech(
+  needs: Needs<
+    | 'api'
+    | 'clock'
+    | 'device'
+    | 'dialogs'
+    | 'i18n'
+    | 'library'
+    | 'local'
+    | 'notices'
+    | 'onClose'
+    | 'reportStorageFailure'
+  >,
+) {
+  const { sound, online, platform, locales } = needs.device;
+  const speech = createSpeech({ ...needs, sound, online, platform, locales, server: needs.api });
+  needs.onClose(speech.close);
+  return speech;
 }
-
-export type WithSpeech = ReturnType<typeof withSpeech>;

@@ -11,24 +11,16 @@ import { createLibrary } from '@/services/library';
 import { loadLocalValues } from '@/services/localValues';
 import { recordSchema, SETTINGS_KINDS } from '@/types/records';
 
-import type { Shell } from '../shell';
-
-/** One person's data on this device: a database and a media folder of that name. */
-export interface Space {
-  name: string;
-  db: Database;
-  /** False when the user is talking without storage. Nothing may then be judged unused. */
-  durable: boolean;
-  /** Closes this runtime and opens another space in its place, from now on. */
-  switchTo(name: string): Promise<void>;
-}
+import type { Needs, Space, Storage } from '../types';
 
 const WARNING_MS = 2 * 60_000;
 /** Well within the warning's time, so that it stays up for as long as anything is unsaved or unread. */
 const RETRY_MS = 15_000;
 
-export async function withStorage(shell: Shell, { db: opened, ...space }: Space) {
-  const { clock, device } = shell;
+export async function openStorage(
+  { clock, device }: Needs<'clock' | 'device'>,
+  { db: opened, ...space }: Space,
+): Promise<Storage> {
   const storageProblem = createStore<StorageProblem | null>(() => null);
   let failedAt = -Infinity;
   let cancelRetry: Cancel | undefined;
@@ -83,18 +75,15 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
 
   const cleanUps: Cancel[] = [];
   return {
-    ...shell,
     db,
     space,
     local,
     library,
     serverTimeOffset,
     storageProblem,
-    /** For a write that no form is waiting for. The user is told, and can go on talking. */
     reportStorageFailure,
-    /** Called a while after a failure, and on closing, to write again what is still unsaved. */
     onRetry: retries.add,
-    onClose: (cleanUp: Cancel) => void cleanUps.push(cleanUp),
+    onClose: (cleanUp) => void cleanUps.push(cleanUp),
     async close() {
       for (const cleanUp of cleanUps.splice(0).reverse()) cleanUp();
       closed = true;
@@ -105,5 +94,3 @@ export async function withStorage(shell: Shell, { db: opened, ...space }: Space)
     },
   };
 }
-
-export type WithStorage = Awaited<ReturnType<typeof withStorage>>;

@@ -1,22 +1,33 @@
-import { createKeyboardType, createTalk } from '@/services/talk';
+import { createTalk } from '@/services/talk';
 
-import type { WithHistory } from './history';
+import type { Needs } from '../types';
 
-export function withTalk(base: WithHistory) {
-  const { languages, library, prediction, history, notices, i18n } = base;
+export function startTalk(
+  needs: Needs<
+    | 'history'
+    | 'i18n'
+    | 'languages'
+    | 'library'
+    | 'local'
+    | 'notices'
+    | 'onClose'
+    | 'prediction'
+    | 'reportStorageFailure'
+    | 'speech'
+  >,
+) {
+  const { languages, library, prediction, history, notices, i18n } = needs;
   const talk = createTalk(
-    { ...base, refuse: (reason) => notices.problem(i18n.t(`keyboard.refused.${reason}`)) },
+    { ...needs, refuse: (reason) => notices.problem(i18n.t(`keyboard.refused.${reason}`)) },
     languages.store.getState().active,
   );
   const { writer } = talk;
-  base.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
-  base.onClose(history.onCleared(writer.forgetPast));
-  base.onClose(prediction.store.subscribe(writer.refresh));
-  base.onClose(
+  needs.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
+  needs.onClose(history.onCleared(writer.forgetPast));
+  needs.onClose(prediction.store.subscribe(writer.refresh));
+  needs.onClose(
     library.store.subscribe((now, before) => now.substitution !== before.substitution && writer.refresh()),
   );
-  for (const { store } of [history, library]) base.onClose(store.subscribe(talk.suggestSentence));
-  return { ...base, talk, keyboardType: createKeyboardType(base) };
+  for (const { store } of [history, library]) needs.onClose(store.subscribe(talk.suggestSentence));
+  return talk;
 }
-
-export type WithTalk = ReturnType<typeof withTalk>;

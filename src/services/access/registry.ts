@@ -1,6 +1,6 @@
 import { distanceTo } from './geometry';
-import type { Cue, ScanNode } from './scanner';
-import type { Control, Entry, Group, Point, Remark, Scope } from './types';
+import type { Cue, ScanNode } from './scanning/scanner';
+import type { Control, Entry, Group, Point, Announcement, Scope } from './types';
 
 /** The parent of groups that are scanned after the topmost scope, whichever that is. */
 export const EVERY_SCOPE = 'everyScope';
@@ -18,7 +18,7 @@ const isStop = (entry: Entry): entry is Control | Group =>
   entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled);
 
 /** A number that ticks is not news. Said afresh each second, a countdown would hold the scan still. */
-const keyOf = ({ id, text }: Remark) => `${id} ${text.replace(/\p{N}/gu, '')}`;
+const keyOf = ({ id, text }: Announcement) => `${id} ${text.replace(/\p{N}/gu, '')}`;
 
 /** What can be reached right now. */
 export interface Reach {
@@ -26,7 +26,7 @@ export interface Reach {
   /** By the id of their node. */
   entries: ReadonlyMap<string, Control | Group>;
   /** In the order in which they appeared, which puts a title first. */
-  remarks: ReadonlyMap<string, Cue>;
+  announcements: ReadonlyMap<string, Cue>;
   /** Whether the topmost scope is a silent one. */
   silent: boolean;
 }
@@ -69,13 +69,13 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
       children: [...own, ...nodesIn(EVERY_SCOPE)],
     };
 
-    const remarks = new Map<string, Cue>();
-    if (top?.cue) remarks.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
+    const announcements = new Map<string, Cue>();
+    if (top?.cue) announcements.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
     for (const entry of all.values()) {
-      if (entry.kind === 'remark' && (entry.parentId === top?.id || entries.has(entry.parentId ?? '')))
-        remarks.set(keyOf(entry), entry);
+      if (entry.kind === 'announcement' && (entry.parentId === top?.id || entries.has(entry.parentId ?? '')))
+        announcements.set(keyOf(entry), entry);
     }
-    return { tree, entries, remarks, silent: top?.silent ?? false };
+    return { tree, entries, announcements, silent: top?.silent ?? false };
   }
 
   function changed() {

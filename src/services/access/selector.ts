@@ -7,13 +7,13 @@ import type { Haptics } from '@/device/system/types';
 import type { Cancel, Clock } from '@/lib/clock';
 import type { AccessOptions } from '@/types/records';
 
-import { bindingOf, switchOf } from './bindings';
-import { createInputFilter, type PressReport } from './inputFilter';
-import { createPreview, type PreviewVoice } from './preview';
+import { createPreview, type PreviewVoice } from './auditory/preview';
 import { createRegistry, type Reach } from './registry';
-import { createScanDriver } from './scanDriver';
-import type { Cue, ScanState } from './scanner';
-import { createTouchFilter } from './touchFilter';
+import { bindingOf, switchOf } from './scanning/bindings';
+import { createInputFilter, type PressReport } from './scanning/inputFilter';
+import { createScanDriver } from './scanning/scanDriver';
+import type { Cue, ScanState } from './scanning/scanner';
+import { createTouchFilter } from './touch/touchFilter';
 import type { AccessMethod, Control, Point, Readable } from './types';
 
 interface Dependencies {
@@ -37,7 +37,7 @@ const STILL = {
   pauseAfterSelect: false,
 } as const;
 
-const onlyIn = (these: Reach['remarks'], those: Reach['remarks']) =>
+const onlyIn = (these: Reach['announcements'], those: Reach['announcements']) =>
   [...these].filter(([key]) => !those.has(key)).map(([, cue]) => cue);
 
 /** Everything between a person's touches and switches and the controls on screen. */
@@ -50,7 +50,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   const choices = createStore(() => 0);
   let running = false;
   let surveyDue = false;
-  let remarked: ReadonlyMap<string, Cue> = new Map();
+  let announced: ReadonlyMap<string, Cue> = new Map();
   /** The last choice, while it is a radio, checkbox or switch whose new state has not been said. */
   let toggled: Control | null = null;
   /** Announcements that wait for a silent scope to close. */
@@ -86,11 +86,11 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
   function survey() {
     surveyDue = false;
     if (toggled) confirmToggle(toggled);
-    const { remarks } = registry.reach();
-    preview.withdraw(onlyIn(remarked, remarks));
-    announce(...onlyIn(remarks, remarked));
+    const { announcements } = registry.reach();
+    preview.withdraw(onlyIn(announced, announcements));
+    announce(...onlyIn(announcements, announced));
     // A countdown's text changes, and what waits to be said is its first.
-    remarked = new Map([...remarks].map(([key, cue]) => [key, remarked.get(key) ?? cue]));
+    announced = new Map([...announcements].map(([key, cue]) => [key, announced.get(key) ?? cue]));
     driver.send({ type: 'treeChanged' });
   }
 

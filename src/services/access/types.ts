@@ -83,12 +83,12 @@ export interface Scope extends Registered {
 }
 
 /** Text that a sighted user would notice: a title, an error, an empty state. */
-export interface Remark {
-  kind: 'remark';
+export interface Announcement {
+  kind: 'announcement';
   id: string;
   parentId: string | null;
   text: string;
   lang?: LanguageTag;
 }
 
-export type Entry = Control | Group | Scope | Remark;
+export type Entry = Control | Group | Scope | Announcement;

@@ -18,7 +18,7 @@ import {
   type PullQuery,
   type RecoverRequest,
   type SaveRequest,
-  type TrainingRequest,
+  type TrainingRequestBody,
   type TranslateRequest,
   type TtsRequest,
 } from '@/types/api';
@@ -132,7 +132,7 @@ export function createApi(serverUrl: string) {
     tts: (body: TtsRequest, options?: CallOptions) => download(post('/tts', body, toEngine(options))),
 
     /** Sending the same request again books it once. */
-    bookTraining: (token: string | null, body: TrainingRequest, options?: CallOptions) =>
+    bookTraining: (token: string | null, body: TrainingRequestBody, options?: CallOptions) =>
       tell(post('/training', body, { token, ...options })),
   };
 }

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { FIXTURES, picture, zipOf } from '@test/packages';
-import { startRuntime } from '@test/runtime';
-import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/transfer';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { living } from '@/services/library';
 import { boardOf } from '@/services/phrases';
 import { THEME_NAMES } from '@/types/enums';
+import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/backup';
+import { FIXTURES, picture, zipOf } from '@test/packages';
+import { startRuntime } from '@test/runtime';
 
 import { writeBackup } from '.';
 
@@ -157,7 +157,7 @@ test('a backup holds no secret', async () => {
 test('a recording that has not reached the device is counted, and its phrase is kept', async () => {
   const [from, to] = [await withPhrases({ text: 'Tea' }), await startRuntime()];
   await edit(from, phrasesIn(from)[0], { audioKey: 'a'.repeat(64) });
-  expect(await writeBackup({ ...from, ...from.transfer }, {})).toMatchObject({ missingMedia: 1 });
+  expect(await writeBackup({ ...from, ...from.backup }, {})).toMatchObject({ missingMedia: 1 });
   expect(await bring(to, await backUp(from))).toMatchObject({ report: { phrases: 1, missingMedia: 1 } });
 });
 

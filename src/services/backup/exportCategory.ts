@@ -1,7 +1,7 @@
 import { safeFileName, unusedName } from '@/lib/fileName';
 import type { Job } from '@/services/import';
+import { BANK_MANIFEST, type BankManifest } from '@/types/backup';
 import type { Phrase } from '@/types/records';
-import { BANK_MANIFEST, type BankManifest } from '@/types/transfer';
 
 import { packMedia } from './packMedia';
 import type { Origin, Written } from './types';

@@ -1,4 +1,4 @@
-export { bringIn, type Outcome } from './bringIn';
+export { importOrRestore, type ImportOutcome } from './importOrRestore';
 export { exportCategory } from './exportCategory';
 export { readBackup } from './restoreBackup';
 export type * from './types';

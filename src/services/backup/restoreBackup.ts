@@ -11,8 +11,8 @@ import {
   type Job,
   type Package,
 } from '@/services/import';
+import { BACKUP_DATA, BACKUP_VERSION, backupSchema, type Backup } from '@/types/backup';
 import { mediaKeysOf } from '@/types/records';
-import { BACKUP_DATA, BACKUP_VERSION, backupSchema, type Backup } from '@/types/transfer';
 
 import { isSetting, planRestore } from './planRestore';
 import type { Personal, RestoreReport } from './types';

@@ -1,6 +1,6 @@
 import type { Files, WrittenFile } from '@/device/files/types';
-import type { MediaShelf } from '@/services/media';
-import type { PersonalData } from '@/types/transfer';
+import type { MediaStore } from '@/services/media';
+import type { PersonalData } from '@/types/backup';
 
 /** What only a communicator's device has. The web platform restores without it. */
 export interface Personal {
@@ -12,7 +12,7 @@ export interface Personal {
 }
 
 export interface Origin {
-  media: Pick<MediaShelf, 'read'>;
+  media: Pick<MediaStore, 'read'>;
   device: { files: Pick<Files, 'writeZip'> };
 }
 

@@ -3,10 +3,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { Clock } from '@/lib/clock';
 import type { Job } from '@/services/import';
 import { everyRecord, type Library } from '@/services/library';
+import { loadedTables } from '@/services/library';
+import { BACKUP_DATA, BACKUP_VERSION, type Backup } from '@/types/backup';
 import { mediaKeysOf } from '@/types/records';
-import { BACKUP_DATA, BACKUP_VERSION, type Backup } from '@/types/transfer';
 
-import { loadedTables } from './loadedTables';
 import { packMedia } from './packMedia';
 import type { Origin, Personal, Written } from './types';
 

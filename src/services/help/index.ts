@@ -1,4 +1,4 @@
 export * from './calendar';
-export { watchDeeds } from './deeds';
+export { watchTutorialEvents } from './tutorialEvents';
 export * from './tutorials';
 export * from './videos';

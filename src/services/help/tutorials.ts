@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export type Scene = 'keyboard' | 'editor' | 'tile' | 'scanning' | 'language';
 
 /** Something that the user did. None depends on particular words, so the steps suit every language. */
-export type Deed =
+export type TutorialEvent =
   | 'typed'
   | 'picked'
   | 'spoke'
@@ -21,7 +21,7 @@ export type Deed =
 
 interface Step {
   scene: Scene;
-  doneBy: readonly Deed[];
+  doneBy: readonly TutorialEvent[];
   /** Doing it ends the scene, so it counts even before its turn. */
   endsScene?: boolean;
 }
@@ -67,7 +67,7 @@ const TUTORIALS: Record<TutorialName, readonly StepName[]> = {
   languages: ['second', 'toggle', 'write', 'hear', 'toggleBack'],
 };
 
-export interface Progress {
+export interface TutorialState {
   /** For each step that is behind the user, whether they did it rather than skipped it. */
   done: readonly boolean[];
   /** Null at the end, where the last scene stays for more practice. */
@@ -78,20 +78,22 @@ export interface Progress {
 /** One run through a tutorial. */
 export function createTutorial(name: TutorialName) {
   const steps = TUTORIALS[name];
-  const progressAfter = (done: readonly boolean[]): Progress => ({
+  const stateAfter = (done: readonly boolean[]): TutorialState => ({
     done,
     step: steps[done.length] ?? null,
     scene: STEPS[steps[Math.min(done.length, steps.length - 1)]].scene,
   });
-  const store = createStore(() => progressAfter([]));
+  const store = createStore(() => stateAfter([]));
   const pass = (...results: boolean[]) =>
-    store.setState(({ done }) => progressAfter([...done, ...results].slice(0, steps.length)));
+    store.setState(({ done }) => stateAfter([...done, ...results].slice(0, steps.length)));
 
-  function notice(deed: Deed) {
+  function notice(event: TutorialEvent) {
     const ahead = steps
       .slice(store.getState().done.length)
       .map((step): Step => STEPS[step])
-      .findIndex(({ doneBy, endsScene }, distance) => doneBy.includes(deed) && (distance === 0 || endsScene));
+      .findIndex(
+        ({ doneBy, endsScene }, distance) => doneBy.includes(event) && (distance === 0 || endsScene),
+      );
     if (ahead >= 0) pass(...Array<boolean>(ahead).fill(false), true);
   }
 

@@ -14,7 +14,7 @@ import {
 } from '@/db/repos/history';
 import type { Clock } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import { searchFold } from '@/lib/text';
 import type { Library } from '@/services/library';
 import type { Prediction } from '@/services/prediction/types';
@@ -52,7 +52,7 @@ export function createHistory(deps: HistoryDeps) {
     store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
   const pick = createSuggester();
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   const cleared = createListeners<void>();
   let sentences: SentenceRow[] = [];
   let unstored: HistoryEntry[] = [];

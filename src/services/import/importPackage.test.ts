@@ -1,11 +1,11 @@
-import { clip, picture, sampleBank, zipOf } from '@test/packages';
-import { startRuntime } from '@test/runtime';
-import { addCategory, anyCategory, backUp, bring, everythingIn, savedFile } from '@test/transfer';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
 import { exportCategory } from '@/services/backup';
 import { boardOf } from '@/services/phrases';
+import { addCategory, anyCategory, backUp, bring, everythingIn, savedFile } from '@test/backup';
+import { clip, picture, sampleBank, zipOf } from '@test/packages';
+import { startRuntime } from '@test/runtime';
 
 const boardIn = (app) => boardOf(app.library.store.getState());
 const wordsIn = (app) =>

@@ -1,8 +1,7 @@
 import type { PickedFile, Zip } from '@/device/files/types';
 
-import { LIMITS, MB } from './limits';
 import { tidyPath } from './paths';
-import { refuse, stopIfCancelled } from './refusal';
+import { LIMITS, MB, refuse, stopIfCancelled } from './refusal';
 import { decodeText } from './text';
 import type { Entry, Package } from './types';
 

@@ -2,9 +2,8 @@ import { MAX_PHRASE_TEXT } from '@/types/records';
 
 import { readBank } from './bank/readBank';
 import { readBoards } from './boards/readBoards';
-import { LIMITS } from './limits';
 import { isRecording } from './paths';
-import { refuse } from './refusal';
+import { LIMITS, refuse } from './refusal';
 import { cut } from './text';
 import type { Draft, DraftPhrase, Package, UnpackedPhrase } from './types';
 import { unpackMedia, type MediaSink, type UnpackedMedia } from './unpackMedia';

@@ -26,7 +26,7 @@ function numbered(contents: readonly string[]): string[] {
 /** A browser calls a second download "bank (1)". */
 const withoutCopyNumber = (name: string) => name.replace(/\s*\(\d+\)$/, '');
 
-function shelvesOf(categories: readonly Category[], phrases: readonly Phrase[]) {
+function contentsOfEach(categories: readonly Category[], phrases: readonly Phrase[]) {
   const byCategory = new Map(categories.map(({ id }) => [id, [] as Phrase[]]));
   for (const phrase of phrases) byCategory.get(phrase.categoryId)?.push(phrase);
   return categories.map(({ id, name }) => {
@@ -53,7 +53,7 @@ export async function saveDraft(
 
   const tables = library.store.getState();
   const present = living(tables.category);
-  const unclaimed = new Set(shelvesOf(present, living(tables.phrase)));
+  const unclaimed = new Set(contentsOfEach(present, living(tables.phrase)));
   const placed: Pick<Category, 'order'>[] = [...present];
   const { primaryLang } = library.settings('profile');
   const { skipped, warnings, unlisted } = draft;
@@ -72,19 +72,19 @@ export async function saveDraft(
   for (const [at, { fields, phrases, contents }] of categories.entries()) {
     const ownId = await idOf(identities[at]);
     // A bank that has grown joins its earlier self. A name alone is not enough to go by.
-    const shelf =
+    const existing =
       [...unclaimed].find(({ id }) => id === ownId) ??
       [...unclaimed].find(
         (other) =>
           withoutCopyNumber(other.name) === withoutCopyNumber(fields.name) &&
           contents.some((content) => other.contents.has(content)),
       );
-    if (shelf) unclaimed.delete(shelf);
+    if (existing) unclaimed.delete(existing);
 
-    const { id: categoryId = ownId, name = fields.name, held = [] } = shelf ?? {};
+    const { id: categoryId = ownId, name = fields.name, held = [] } = existing ?? {};
     const ids = await Promise.all(contents.map((content) => idOf(categoryId + content)));
     const isHere = (index: number) =>
-      tables.phrase.get(ids[index])?.deleted === false || shelf?.contents.has(contents[index]);
+      tables.phrase.get(ids[index])?.deleted === false || existing?.contents.has(contents[index]);
     const orderOf = ordersAfter(held);
     const additions = phrases.flatMap(({ lang = primaryLang, ...phrase }, index): RecordChange[] =>
       isHere(index)
@@ -98,7 +98,7 @@ export async function saveDraft(
           ],
     );
 
-    if (!shelf && additions.length > 0) {
+    if (!existing && additions.length > 0) {
       const category = {
         color: colorAt(placed.length),
         ...fields,
@@ -108,7 +108,7 @@ export async function saveDraft(
       placed.push(category);
       changes.push({ kind: 'category', id: categoryId, fields: category });
     }
-    if (shelf || additions.length > 0) report.categories.push({ id: categoryId, name });
+    if (existing || additions.length > 0) report.categories.push({ id: categoryId, name });
     changes.push(...additions);
     report.added += additions.length;
     report.alreadyHere += phrases.length - additions.length;

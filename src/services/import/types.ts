@@ -1,7 +1,7 @@
 import type { Files } from '@/device/files/types';
 import type { Crypto } from '@/device/system/types';
 import type { Library } from '@/services/library';
-import type { MediaShelf } from '@/services/media';
+import type { MediaStore } from '@/services/media';
 import type { Progress } from '@/types/progress';
 import type { FieldsOf } from '@/types/records';
 
@@ -12,7 +12,7 @@ export type RefusalReason =
 export type MediaProblem = 'file_too_large' | 'unsupported_audio' | 'not_audio';
 export type FileProblem = 'missing_file' | 'ambiguous_file';
 
-export type RemarkReason =
+export type IssueReason =
   | FileProblem
   | MediaProblem
   | 'link'
@@ -36,13 +36,13 @@ export interface Place {
   label?: string;
 }
 
-export interface Remark extends Place {
-  reason: RemarkReason;
+export interface ImportIssue extends Place {
+  reason: IssueReason;
 }
 
 export interface Refusal extends Place {
   reason: RefusalReason;
-  skipped?: readonly Remark[];
+  skipped?: readonly ImportIssue[];
 }
 
 export interface Entry {
@@ -83,8 +83,8 @@ export interface DraftCategory<Phrase = DraftPhrase> {
 export interface Draft<Phrase = DraftPhrase> {
   format: 'bank' | 'boards';
   categories: DraftCategory<Phrase>[];
-  skipped: Remark[];
-  warnings: Remark[];
+  skipped: ImportIssue[];
+  warnings: ImportIssue[];
   /** Recordings that no row names. */
   unlisted: string[];
 }
@@ -102,7 +102,7 @@ export interface Job {
 /** Where a package goes: a communicator's device, or an account on the web platform. */
 export interface Destination {
   library: Library;
-  media: Pick<MediaShelf, 'add' | 'discard'>;
+  media: Pick<MediaStore, 'add' | 'discard'>;
   device: { crypto: Pick<Crypto, 'sha256'>; files: Pick<Files, 'freeSpace'> };
 }
 
@@ -111,7 +111,7 @@ export interface Report {
   categories: { id: string; name: string }[];
   added: number;
   alreadyHere: number;
-  skipped: readonly Remark[];
-  warnings: readonly Remark[];
+  skipped: readonly ImportIssue[];
+  warnings: readonly ImportIssue[];
   unlisted: readonly string[];
 }

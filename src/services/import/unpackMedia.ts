@@ -1,4 +1,4 @@
-import { SPARE_BYTES } from '@/db/problems';
+import { RESERVED_BYTES } from '@/db/problems';
 import type { MediaFile } from '@/device/media/types';
 import { isAudio, isImage, isUnplayableAudio, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType';
 
@@ -39,7 +39,7 @@ export async function unpackMedia(
   const fitting = entries
     .filter((entry) => !problems.has(entry))
     .sort((a, b) => positionOf(a) - positionOf(b));
-  if (sizeOf(fitting) + SPARE_BYTES > (await freeSpace())) refuse('no_space');
+  if (sizeOf(fitting) + RESERVED_BYTES > (await freeSpace())) refuse('no_space');
 
   let done = 0;
   onProgress?.({ done, total: fitting.length });

@@ -1,3 +1,3 @@
 export { createLibrary } from './library';
-export { everyRecord, living, recordAt, settingsIn } from './tables';
+export { everyRecord, living, loadedTables, recordAt, settingsIn } from './tables';
 export type * from './types';

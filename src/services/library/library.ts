@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import { recordSchema, type SyncedRecord } from '@/types/records';
 
 import { emptyTables, settingsIn, withRecords } from './tables';
@@ -19,7 +19,7 @@ interface Dependencies {
 export function createLibrary({ initial, persist, now, uuid }: Dependencies): Library {
   const store = createStore<LibraryState>(() => ({ ...withRecords(emptyTables(), initial), loaded: false }));
   const listeners = createListeners<readonly Revision[]>();
-  const queue = createQueue();
+  const queue = pLimit(1);
   const publish: Publish = (records, gone) => store.setState((state) => withRecords(state, records, gone));
 
   function revise({ kind, id, fields, stamp: given }: RecordChange, { keepStamp }: SaveOptions): Revision {

@@ -7,7 +7,14 @@ import {
   type SyncedRecord,
 } from '@/types/records';
 
-import type { LibraryState, RecordTables } from './types';
+import type { Library, LibraryState, RecordTables } from './types';
+
+/** Every record, once all are read. Without them a backup would be hollow and a merge would overwrite. */
+export async function loadedTables(library: Library): Promise<LibraryState> {
+  const tables = await library.exclusively(async () => library.store.getState());
+  if (!tables.loaded) throw new Error('The phrases could not be read');
+  return tables;
+}
 
 export const emptyTables = (): RecordTables => ({
   profile: new Map(),

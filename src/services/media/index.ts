@@ -1,4 +1,4 @@
 export { createRecorder, MAX_RECORDING_MS, type Recorder } from './recorder';
-export { createDeviceShelf } from './shelf';
+export { createDeviceMediaStore } from './mediaStore';
 export type * from './types';
 export { WAVEFORM_BARS, waveformOf } from './waveform';

@@ -1,9 +1,9 @@
+import { expect, test, vi } from 'vitest';
+
+import { readWav } from '@/lib/wav';
 import { fakeClock } from '@test/fakes/clock';
 import { fakeMedia } from '@test/fakes/media';
 import { fakeSystem } from '@test/fakes/system';
-import { expect, test, vi } from 'vitest';
-
-import { readWav } from '@/lib/samples';
 
 import { createRecorder, type Clip } from './recorder';
 

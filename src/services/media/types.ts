@@ -6,12 +6,12 @@ export type Recorded = Pick<Phrase, 'audioKey' | 'waveform'>;
 
 /** A take that may be guarded against a crash. */
 export interface GuardedTake extends Take {
-  /** Ends the guard, given the clip once it is on the shelf, or null if it is not wanted. */
+  /** Ends the guard, given the clip once it is in the media store, or null if it is not wanted. */
   close?(recorded: Recorded | null): Promise<void>;
 }
 
 /** Pictures and recordings by key: on the device for a communicator, on the server for a supporter. */
-export interface MediaShelf {
+export interface MediaStore {
   /** Stores the file and gives its key. */
   add(file: MediaFile): Promise<string>;
   read(key: string): Promise<MediaFile | null>;
@@ -23,8 +23,8 @@ export interface MediaShelf {
   onAdded(listener: (key: string) => void): Cancel;
 }
 
-/** The shelf on a communicator's device. */
-export interface DeviceShelf extends MediaShelf {
+/** The media store on a communicator's device. */
+export interface DeviceMediaStore extends MediaStore {
   keys(): Promise<string[]>;
   /** Removes the files that nothing needs, except those added since the app started. */
   sweep(): Promise<void>;

@@ -1,5 +1,5 @@
 import type { MediaFile } from '@/device/media/types';
-import { decibelsOf, readWav } from '@/lib/samples';
+import { decibelsOf, readWav } from '@/lib/wav';
 import type { Waveform } from '@/types/records';
 
 export const WAVEFORM_BARS = 16;

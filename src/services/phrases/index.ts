@@ -19,7 +19,7 @@ export {
   type Problem,
 } from './drafts';
 export { deletingCategory, deletingPhrases, movingPhrases, ordersIn, reordering } from './edits';
-export { createKeptDrafts, type DraftKeeper, type KeptDraft } from './keptDrafts';
+export { createKeptDrafts, type DraftKeeper, type KeptDraft, type KeptDrafts } from './keptDrafts';
 export { hostOf } from './link';
 export { byOrder, ordersAfter } from './order';
 export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';

@@ -1,12 +1,12 @@
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import type { Library } from '@/services/library';
-import type { MediaShelf } from '@/services/media';
-import type { Outcome, Speech } from '@/services/speech';
+import type { MediaStore } from '@/services/media';
+import type { SpeechOutcome, Speech } from '@/services/speech';
 import type { Phrase } from '@/types/records';
 
 interface Dependencies {
   library: Library;
-  media: MediaShelf;
+  media: MediaStore;
   speech: Speech;
   onNotDownloaded(): void;
   reportStorageFailure(error: unknown): void;
@@ -20,9 +20,9 @@ export function createPhraseSpeaker({
   onNotDownloaded,
   reportStorageFailure,
 }: Dependencies) {
-  const counting = createQueue();
+  const counting = pLimit(1);
 
-  function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<Outcome> {
+  function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<SpeechOutcome> {
     if (audioKey === null) return speech.speak(text, lang, { tag });
     // The clip takes its turn before it is found, so that Stop or a later tile overrules it.
     return speech.play({ uri: media.uri(audioKey), text, lang, onMissing: onNotDownloaded }, { tag });
@@ -36,7 +36,7 @@ export function createPhraseSpeaker({
       });
   }
 
-  return async function say(phrase: Phrase): Promise<Outcome> {
+  return async function say(phrase: Phrase): Promise<SpeechOutcome> {
     const outcome = await sound(phrase);
     counting(() => countUse(phrase.id)).catch(reportStorageFailure);
     return outcome;

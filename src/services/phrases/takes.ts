@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Denied, Media } from '@/device/media/types';
 import type { LocalValues } from '@/services/localValues';
-import { waveformOf, type GuardedTake, type MediaShelf, type Recorded } from '@/services/media';
+import { waveformOf, type GuardedTake, type MediaStore, type Recorded } from '@/services/media';
 import type { Phrase } from '@/types/records';
 
 import { unfinishedPhraseSchema, type KeptDrafts } from './keptDrafts';
@@ -15,7 +15,7 @@ interface Dependencies {
   device: { media: Media };
   space: { durable: boolean };
   local: LocalValues;
-  media: MediaShelf;
+  media: MediaStore;
   keptDrafts: KeptDrafts;
   keepTake(draft: Phrase): Promise<void>;
   reportStorageFailure(error: unknown): void;

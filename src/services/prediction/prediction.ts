@@ -11,12 +11,12 @@ import {
 import { graphemes, lowerCase, searchFold } from '@/lib/text';
 import type { NGram } from '@/types/ngram';
 
-import { convert } from './convert';
-import { ngramsOf } from './lessons';
-import { createModels, type PredictionNeeds } from './models';
-import { predict } from './predict';
+import { ngramsOf } from './learning/ngrams';
+import { createModels, type PredictionNeeds } from './loader';
 import { segmenterFor } from './segment';
-import { resolve } from './tenKey';
+import { convert } from './suggest/convert';
+import { resolve } from './suggest/tenKey';
+import { predict } from './suggest/words';
 import type { Prediction } from './types';
 
 export function createPrediction(needs: PredictionNeeds): Prediction {

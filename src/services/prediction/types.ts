@@ -11,7 +11,7 @@ export interface Query {
 }
 
 export interface WordQuery extends Query {
-  /** The letters on the keys around a letter's, for mending a slip. Without it, any letter may be meant. */
+  /** The letters on the keys around a letter's, for mending a typo. Without it, any letter may be meant. */
   neighbours?: (letter: string) => string;
 }
 

@@ -1,4 +1,4 @@
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import { living, type Library, type RecordChange } from '@/services/library';
 import { byOrder, ordersAfter, placeAt } from '@/services/phrases/order';
 import { MAX_SHORTCUTS, type Shortcut, type ShortcutType } from '@/types/records';
@@ -14,7 +14,7 @@ export const barOf = (shortcuts: readonly Shortcut[]): ShortcutType[] =>
 
 /** Each edit waits for the one before it, so quick presses add up and cannot overfill the bar. */
 export function createBarEdits(library: Library) {
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   const current = () => switchedOn(living(library.store.getState().shortcut));
 
   return {

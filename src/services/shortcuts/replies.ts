@@ -4,7 +4,7 @@ import { stringsToSay } from '@/i18n';
 import type { History } from '@/services/history';
 import type { Library } from '@/services/library';
 import type { Speech } from '@/services/speech';
-import type { Outcome, Passage } from '@/services/speech/types';
+import type { SpeechOutcome, Passage } from '@/services/speech/types';
 import type { Talk } from '@/services/talk';
 import type { Phrase } from '@/types/records';
 
@@ -18,7 +18,7 @@ interface Dependencies {
   library: Library;
   speech: Speech;
   talk: Talk;
-  sayPhrase(phrase: Phrase): Promise<Outcome>;
+  sayPhrase(phrase: Phrase): Promise<SpeechOutcome>;
   onNothingSaid(): void;
 }
 

@@ -1,11 +1,10 @@
 import { expect, test, vi } from 'vitest';
 
 import { failureOf } from '@/services/api';
+import { createAssistant, obstacleTo } from '@/services/assistant';
 import { UNSORTED_ID } from '@/types/records';
 import { fakeClock, settle } from '@test/fakes/clock';
 import { startTalking } from '@test/talk';
-
-import { createAssistant, obstacleTo } from './assistant';
 
 const notice = (app) => app.notices.store.getState().latest?.text;
 const hear = (app, saying: Promise<unknown>) => Promise.all([saying, app.clock.advance(2000)]);

@@ -2,10 +2,10 @@ import type { LanguageTag } from '@/types/enums';
 
 import type { Channel } from './channel';
 import type { Manner, Output } from './output';
-import { createRemedies, type Obstacle, type RemedyDeps } from './remedies';
-import type { Outcome, Passage, Sounding, Voice } from './types';
+import type { SpeechOutcome, Passage, Sounding, Voice } from './types';
+import { createVoiceFallbacks, type Obstacle, type VoiceFallbackDeps } from './voiceFallbacks';
 
-interface MessageDeps extends RemedyDeps {
+interface MessageDeps extends VoiceFallbackDeps {
   channel: Channel;
   output: Output;
   manner(): Manner;
@@ -14,12 +14,12 @@ interface MessageDeps extends RemedyDeps {
 /** Voices that speak this one message in place of the usual ones. */
 type StandIns = Partial<Record<LanguageTag, Voice>>;
 
-type Attempt = Outcome | (Obstacle & { rest: readonly Passage[] });
+type Attempt = SpeechOutcome | (Obstacle & { rest: readonly Passage[] });
 
 /** Says passages aloud for others to hear, or makes sure that the user knows why not. */
-export function createMessenger(deps: MessageDeps) {
+export function createMessageSpeaker(deps: MessageDeps) {
   const { channel, output, voices, online, manner } = deps;
-  const remedies = createRemedies(deps);
+  const fallbacks = createVoiceFallbacks(deps);
   const isOutOfReach = (voice: Voice) => voice.source !== 'device' && !online.get();
 
   async function attempt(
@@ -40,7 +40,7 @@ export function createMessenger(deps: MessageDeps) {
         voiceless ??= lang;
         continue;
       }
-      if (!standIns[lang]) remedies.noteStandIn(lang, voice);
+      if (!standIns[lang]) fallbacks.noteStandIn(lang, voice);
       const ending = isOutOfReach(voice) ? 'failed' : await output.say(text, voice, manner(), signal);
       if (ending === 'stopped') return 'stopped';
       if (ending === 'failed') {
@@ -54,12 +54,12 @@ export function createMessenger(deps: MessageDeps) {
     passages: readonly Passage[],
     sounding: Sounding,
     standIns: StandIns = {},
-  ): Promise<Outcome> {
+  ): Promise<SpeechOutcome> {
     const result = await channel.run(sounding, (signal) => attempt(passages, standIns, signal));
     if (typeof result === 'string') return result;
     // The channel is free again by now, so the scan runs and a switch user can answer a dialog.
     const mayRetry = sounding.kind === 'message' && !standIns[result.lang];
-    const voice = mayRetry ? await remedies.overcome(result) : remedies.mention(result);
+    const voice = mayRetry ? await fallbacks.overcome(result) : fallbacks.mention(result);
     return voice ? deliver(result.rest, sounding, { ...standIns, [result.lang]: voice }) : 'unspoken';
   };
 }

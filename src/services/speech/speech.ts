@@ -5,20 +5,20 @@ import wrap from '@assets/sounds/wrap.wav';
 
 import { stringsIn } from '@/i18n';
 import { LANGUAGES } from '@/lib/languages';
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import { living, type Library } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 
 import { createChannel } from './channel';
-import { createMessenger } from './messages';
+import { createMessageSpeaker } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
-import type { RemedyDeps } from './remedies';
-import type { Outcome, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { SpeechOutcome, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { VoiceFallbackDeps } from './voiceFallbacks';
 import type { VoiceListDeps } from './voiceList';
 import { createVoices } from './voices';
 
-type SpeechDeps = VoiceListDeps & Omit<RemedyDeps, 'voices'> & { library: Library };
+type SpeechDeps = VoiceListDeps & Omit<VoiceFallbackDeps, 'voices'> & { library: Library };
 
 const TONES: Record<Tone, number> = { wrap, leave, pause };
 
@@ -40,9 +40,9 @@ export function createSpeech(deps: SpeechDeps) {
   const channel = createChannel(sound);
   const output = createOutput(clock, sound, server);
   const manner = () => ({ ...ALOUD, rate: library.settings('profile').speechRate });
-  const deliver = createMessenger({ ...deps, voices, channel, output, manner });
+  const deliver = createMessageSpeaker({ ...deps, voices, channel, output, manner });
   /** Typed words waiting to be said. Replacing the queue drops them. */
-  let typed = createQueue();
+  let typed = pLimit(1);
 
   function prepare(text: string, lang: LanguageTag) {
     const { primaryLang, secondaryLang } = library.settings('profile');
@@ -52,10 +52,14 @@ export function createSpeech(deps: SpeechDeps) {
     return passagesOf({ text, lang }, lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
   }
 
-  function speak(text: string, lang: LanguageTag, { tag, asTyped }: SpeakOptions = {}): Promise<Outcome> {
+  function speak(
+    text: string,
+    lang: LanguageTag,
+    { tag, asTyped }: SpeakOptions = {},
+  ): Promise<SpeechOutcome> {
     const say = () => deliver(prepare(text, lang), { kind: asTyped ? 'typed' : 'message', tag: tag ?? null });
     if (!asTyped) {
-      typed = createQueue();
+      typed = pLimit(1);
       return say();
     }
     const queue = typed;
@@ -69,7 +73,7 @@ export function createSpeech(deps: SpeechDeps) {
   async function play(
     { uri, text, lang, onMissing }: Recording,
     { tag }: SpeakOptions = {},
-  ): Promise<Outcome> {
+  ): Promise<SpeechOutcome> {
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
       const address = uri === null || typeof uri === 'string' ? uri : await uri.catch(() => null);
       if (signal.aborted) return 'stopped';
@@ -88,7 +92,7 @@ export function createSpeech(deps: SpeechDeps) {
   }
 
   function stop() {
-    typed = createQueue();
+    typed = pLimit(1);
     channel.stop();
   }
 

@@ -16,7 +16,7 @@ export interface Voice {
 }
 
 /** After `unspoken` the user has been told why, and the caller shows the text instead. */
-export type Outcome = 'spoken' | 'stopped' | 'unspoken';
+export type SpeechOutcome = 'spoken' | 'stopped' | 'unspoken';
 
 /** What others can hear. Cues and tones are not part of it. */
 export interface Sounding {

@@ -1,10 +1,10 @@
-import type { Progress } from '@/device/sound/types';
+import type { PlaybackListener } from '@/device/sound/types';
 import type { Cancel, Clock } from '@/lib/clock';
 
 export type Ending = 'ended' | 'stopped' | 'failed';
 
 export interface Watch {
-  begin(progress: Progress): void;
+  begin(progress: PlaybackListener): void;
   signal: AbortSignal;
   /** How long it may take to start, and by how much it may overrun. */
   patienceMs: number;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { backUp, bring } from '@test/backup';
 import { startWorld } from '@test/sync';
-import { backUp, bring } from '@test/transfer';
 
 const onboard = (phone, primaryLang) =>
   phone.app.library.saveSettings('profile', { primaryLang }, { keepStamp: true });

@@ -2,9 +2,9 @@ import { subDays } from 'date-fns/subDays';
 
 import { eraseRecords } from '@/db/repos/records';
 import { listUnsent } from '@/db/repos/sync';
-import { recordKey } from '@/lib/recordKey';
 import { everyRecord } from '@/services/library';
 import { TOMBSTONE_DAYS } from '@/types/api';
+import { recordKey } from '@/types/records';
 
 import type { SyncParts } from './types';
 

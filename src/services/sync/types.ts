@@ -4,7 +4,7 @@ import type { Clock } from '@/lib/clock';
 import type { Api, ApiFailure, WithToken } from '@/services/api';
 import type { Library } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
-import type { DeviceShelf } from '@/services/media';
+import type { DeviceMediaStore } from '@/services/media';
 import type { Progress } from '@/types/progress';
 
 /** What went wrong, on the way to the server or on the device. */
@@ -42,7 +42,7 @@ export interface SyncParts {
   clock: Clock;
   db: Database;
   library: Library;
-  media: DeviceShelf;
+  media: DeviceMediaStore;
   serverTimeOffset: LocalValue<number>;
   withToken: WithToken;
   uuid(): string;

@@ -19,7 +19,7 @@ interface ChipQuery {
 
 /** Chinese and Japanese are typed by their sound, which the chips then turn into characters. */
 export const hasCandidates = (lang: LanguageTag) =>
-  ['pinyin', 'kana'].includes(LANGUAGES[lang].composer ?? '');
+  ['pinyin', 'kana'].includes(LANGUAGES[lang].inputMethod ?? '');
 
 /** How much of the text before the caret is this abbreviation, or 0. */
 function lengthTyped(abbreviation: string, { text, caret, composing, presses }: Message, lang: LanguageTag) {

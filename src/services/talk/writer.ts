@@ -161,7 +161,7 @@ export function createWriter({
       update();
     },
 
-    /** The keys on show, which tell what a slip of the finger may have meant. */
+    /** The keys on show, which tell what a typo may have meant. */
     setLayout(layout: Layout | null) {
       const around = layout && keyNeighbours(layout);
       neighbours = around ? (letter) => around.get(letter)?.join('') ?? '' : undefined;
@@ -184,7 +184,7 @@ export function createWriter({
 function withConversion(edit: Edit, { lang, message, offers }: WriterState): Edit {
   const space = (edit.type === 'key' || edit.type === 'physical') && edit.text === ' ';
   const converts =
-    space && message.composing > 0 && LANGUAGES[lang].composer === 'pinyin' && offers.length > 0;
+    space && message.composing > 0 && LANGUAGES[lang].inputMethod === 'pinyin' && offers.length > 0;
   return converts ? { type: 'chip', ...offers[0].chip } : edit;
 }
 

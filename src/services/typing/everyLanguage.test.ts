@@ -29,18 +29,18 @@ describe.each(LANGUAGE_TAGS)('%s', { timeout: 300_000 }, (lang) => {
   beforeAll(async () => {
     conversion = await conversionFor(lang);
   });
-  const deskFor = (arrangement) => ({ lang, layout: layoutFor(lang, arrangement), ...conversion });
+  const typistFor = (arrangement) => ({ lang, layout: layoutFor(lang, arrangement), ...conversion });
 
   test.each(ARRANGEMENTS)('sentences typed on the %s keys come back exactly', (arrangement) => {
-    const desk = deskFor(arrangement);
+    const typist = typistFor(arrangement);
     const sentences = sentencesOf(lang);
-    expect(sentences.map((sentence) => typeOut(sentence, desk).typed)).toEqual(sentences);
+    expect(sentences.map((sentence) => typeOut(sentence, typist).typed)).toEqual(sentences);
   });
 
   test.each(ARRANGEMENTS)('plain selections reach every CLDR letter on the %s keys', (arrangement) => {
-    const desk = { ...deskFor(arrangement), plain: true };
+    const typist = { ...typistFor(arrangement), plain: true };
     const reachable = (letter) =>
-      typeOut(letter, desk).typed === letter || routeTo(letter, START_KEYS, EMPTY_MESSAGE, desk);
+      typeOut(letter, typist).typed === letter || routeTo(letter, START_KEYS, EMPTY_MESSAGE, typist);
     // Han and Hangul come from a few keys. One arrangement types all their thousands, the others a sample.
     const letters = cldrLetters(lang).filter(
       (letter, index) => arrangement === 'standard' || !COMPOSED.test(letter) || index % 29 === 0,

@@ -12,4 +12,4 @@ export const trainingRequestSchema = z.object({
   /** Needed when signed out. Otherwise it defaults to the account's address. */
   contact: emailSchema.optional(),
 });
-export type TrainingRequest = z.infer<typeof trainingRequestSchema>;
+export type TrainingRequestBody = z.infer<typeof trainingRequestSchema>;

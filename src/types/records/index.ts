@@ -8,6 +8,9 @@ import { noteSchema, shortcutSchema } from './shortcuts';
 import { substitutionSchema } from './substitution';
 import { typingSchema } from './typing';
 
+/** Names a record among those of every kind, even kinds that only a newer release knows. */
+export const recordKey = ({ kind, id }: { kind: string; id: string }) => `${kind}/${id}`;
+
 export * from './access';
 export * from './appearance';
 export * from './phrases';

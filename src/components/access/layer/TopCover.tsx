@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Heading, Remark, ScanScope, Scroller } from '@/components/ui';
-import { useDismissal } from '@/components/ui/useDismissal';
+import { Card, Heading, SpokenText, ScanScope, Scroller } from '@/components/ui';
+import { useDismissal } from '@/components/ui/overlays/useDismissal';
 import { size, space, useTheme } from '@/theme';
 
 interface Props {
@@ -31,7 +31,7 @@ export function TopCover({ title, body, onClose, children }: Props) {
             <Heading preset="heading" tone="ink">
               {title}
             </Heading>
-            <Remark>{body}</Remark>
+            <SpokenText>{body}</SpokenText>
             {children}
           </Scroller>
         </Card>

@@ -8,7 +8,7 @@ import { PRESETS, switchOf } from '@/services/access';
 import { keyName } from '../describe';
 import { SwitchMapping } from './SwitchMapping';
 import type { DraftProps } from './useAccessDraft';
-import { useKeyListener } from './useKeyListener';
+import { useKeyListener } from './usePractice';
 
 /** Someone at a keyboard gets about the sheet with these. */
 const NAVIGATION_KEY = /^(Tab|Escape|Shift)/;

@@ -13,9 +13,7 @@ import { ScanStatus } from '../layer/ScanBar';
 import { ScreenSwitch } from '../layer/ScreenSwitch';
 import { PracticeKeys, STAR } from './PracticeKeys';
 import type { DraftProps } from './useAccessDraft';
-import { useBorrowedSwitches } from './useBorrowedSwitches';
-import { useKeyListener } from './useKeyListener';
-import { usePractice } from './usePractice';
+import { useBorrowedSwitches, useKeyListener, usePractice } from './usePractice';
 
 const BORROWED_MS = 45_000;
 

@@ -7,8 +7,7 @@ import type { SwitchName } from '@/types/records';
 
 import { keyName } from '../describe';
 import type { DraftProps } from './useAccessDraft';
-import { useBorrowedSwitches } from './useBorrowedSwitches';
-import { useKeyListener } from './useKeyListener';
+import { useBorrowedSwitches, useKeyListener } from './usePractice';
 
 const LISTENING_MS = 15_000;
 

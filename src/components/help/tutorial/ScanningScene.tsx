@@ -10,7 +10,7 @@ import { SwitchMapping } from '@/components/access/settings/SwitchMapping';
 import { useAccessDraft, type AccessDraft } from '@/components/access/settings/useAccessDraft';
 import { Callout, RowCard } from '@/components/ui';
 import { paceOf } from '@/services/access';
-import type { Deed, StepName } from '@/services/help';
+import type { TutorialEvent, StepName } from '@/services/help';
 import { size, space } from '@/theme';
 import { usesSource } from '@/types/records';
 
@@ -34,15 +34,15 @@ export function ScanningScene({ tutorial }: SceneProps) {
     else scroller.current?.scrollToEnd({ animated: false });
   }, [needless, step, tutorial]);
 
-  const noticing = (deed: Deed): AccessDraft => ({
+  const noticing = (event: TutorialEvent): AccessDraft => ({
     ...draft,
     change(options) {
       draft.change(options);
-      tutorial.notice(deed);
+      tutorial.notice(event);
     },
     changeKeys(keys) {
       draft.changeKeys(keys);
-      tutorial.notice(deed);
+      tutorial.notice(event);
     },
   });
 

@@ -10,8 +10,8 @@ import { corner } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { SCAN_ORDER } from '../scanOrder';
+import { BlankChip, ChipFace } from './ChipFace';
 import { MoreCandidates } from './MoreCandidates';
-import { BlankSlip, Slip } from './Slip';
 import { useChipGrid } from './useChipGrid';
 
 interface Props {
@@ -29,16 +29,16 @@ interface ChipProps extends Box {
 }
 
 /** One slot, which follows its own word, so that a letter does not redraw the row. */
-function Chip({ writer, slot, columns, ...slip }: ChipProps) {
+function Chip({ writer, slot, columns, ...face }: ChipProps) {
   const offer = useStore(writer.store, ({ offers }) => offers.at(slot));
   const cell = [
     styles.cell,
-    { width: `${Math.floor(10_000 / columns) / 100}%` as const, height: slip.height },
+    { width: `${Math.floor(10_000 / columns) / 100}%` as const, height: face.height },
   ];
   if (!offer) {
     return (
       <View style={cell}>
-        <BlankSlip />
+        <BlankChip />
       </View>
     );
   }
@@ -46,12 +46,12 @@ function Chip({ writer, slot, columns, ...slip }: ChipProps) {
     <Selectable
       bare
       label={offer.face}
-      cueLang={slip.lang}
+      cueLang={face.lang}
       guardKey={`chip ${slot}`}
       onSelect={() => writer.pick(offer)}
       style={cell}
     >
-      {({ lit }) => <Slip {...slip} word={offer.face} lit={lit} />}
+      {({ lit }) => <ChipFace {...face} word={offer.face} lit={lit} />}
     </Selectable>
   );
 }
@@ -83,5 +83,5 @@ export const ChipRow = memo(function ChipRow({ writer, hints }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: corner.key },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { borderRadius: corner.slip },
+  cell: { borderRadius: corner.paper },
 });

@@ -17,7 +17,7 @@ import type { Offer, Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
-import { Slip } from './Slip';
+import { ChipFace } from './ChipFace';
 import { useChipGrid } from './useChipGrid';
 
 const MOST_CANDIDATES = 240;
@@ -51,7 +51,7 @@ function CandidateList({ offers, lang, onPick, onClose }: ListProps) {
                   onSelect={() => onPick(offer)}
                   style={[styles.cell, cell]}
                 >
-                  {({ lit }) => <Slip word={offer.face} lang={lang} lit={lit} {...cell} />}
+                  {({ lit }) => <ChipFace word={offer.face} lang={lang} lit={lit} {...cell} />}
                 </Selectable>
               ))}
             </ScanGroup>
@@ -91,5 +91,5 @@ export function MoreCandidates({ writer }: { writer: Writer }) {
 const styles = StyleSheet.create({
   button: { margin: space.xs / 2, borderRadius: corner.key },
   row: { flexDirection: 'row', borderRadius: corner.key },
-  cell: { borderRadius: corner.slip },
+  cell: { borderRadius: corner.paper },
 });

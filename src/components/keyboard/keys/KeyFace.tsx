@@ -4,7 +4,7 @@ import { Icon, useTextStyle, type IconName } from '@/components/ui';
 import { corner, fittedSize, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
-import { Lettering, Plate } from '../plate';
+import { KeyLabel, KeyBackground } from '../keyParts';
 
 export interface KeyLook {
   face?: string;
@@ -62,7 +62,7 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
   });
 
   return (
-    <Plate
+    <KeyBackground
       {...edge}
       inset={gap / 2}
       borderRadius={corner.key}
@@ -70,17 +70,17 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
       boxShadow={shadow.key}
     >
       {hint !== undefined && (
-        <Lettering preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 3 }}>
+        <KeyLabel preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 3 }}>
           {hint}
-        </Lettering>
+        </KeyLabel>
       )}
       {icon && <Icon name={icon} size={iconSize} color={color} />}
       {face !== '' && (
         // As wide as the cell, so that a broad letter overhangs rather than wraps.
-        <Lettering preset="key" size={faceSize} color={color} lang={lang} style={{ width }}>
+        <KeyLabel preset="key" size={faceSize} color={color} lang={lang} style={{ width }}>
           {face}
-        </Lettering>
+        </KeyLabel>
       )}
-    </Plate>
+    </KeyBackground>
   );
 });

@@ -120,7 +120,7 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.xs },
-  target: { position: 'absolute', inset: 0, top: space.xs, borderRadius: corner.slip },
+  target: { position: 'absolute', inset: 0, top: space.xs, borderRadius: corner.paper },
   ink: { pointerEvents: 'none', zIndex: 2 },
   unfinished: { textDecorationLine: 'underline' },
 });

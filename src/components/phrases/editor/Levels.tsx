@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Text, useLoaded, useRaised } from '@/components/ui';
+import { flex, Text, useScreenQuery, useRaised } from '@/components/ui';
 import { minutesAndSeconds } from '@/lib/minutesAndSeconds';
 import { useWorkspace } from '@/runtime/context';
 import { MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } from '@/services/media';
@@ -50,11 +49,10 @@ interface ClipProps {
 export function ClipLevels({ audioKey, waveform, awaited }: ClipProps) {
   const { t } = useTranslation();
   const { media } = useWorkspace();
-  const measure = useCallback(async () => {
+  const { data: measured } = useScreenQuery([audioKey, awaited, waveform], async () => {
     const file = waveform || awaited ? null : await media.read(audioKey);
     return file && waveformOf(file);
-  }, [audioKey, awaited, media, waveform]);
-  const measured = useLoaded(measure).value;
+  });
 
   const shape = waveform ?? measured;
   if (awaited) return <Levels text={t('phrases.notDownloaded')} />;

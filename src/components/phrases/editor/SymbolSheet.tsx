@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,15 +15,15 @@ import {
   Text,
   TextField,
   useInterfaceLang,
-  useLoaded,
   useRaised,
+  useScreenQuery,
   useWindowShape,
 } from '@/components/ui';
 import { useSettings, useShell } from '@/runtime/context';
 import { searchSymbols, SYMBOL_GROUPS, type SymbolGroup } from '@/services/symbols';
 import { corner, size, space, useTheme } from '@/theme';
 
-import { NothingFound } from '../NothingFound';
+import { NothingFound } from '../emptyStates';
 import { idealWidthOf } from '../tiles/geometry';
 import { Picture } from '../tiles/pictures';
 import { TileGrid } from '../tiles/TileGrid';
@@ -39,12 +39,8 @@ function useSymbolEntries() {
   const { symbols } = useShell();
   const interfaceLang = useInterfaceLang();
   const { primaryLang, secondaryLang } = useSettings('profile');
-  return useLoaded(
-    useCallback(
-      () => symbols.list([interfaceLang, primaryLang, secondaryLang ?? primaryLang]),
-      [interfaceLang, primaryLang, secondaryLang, symbols],
-    ),
-  );
+  const langs = [interfaceLang, primaryLang, secondaryLang ?? primaryLang];
+  return useScreenQuery(langs, () => symbols.list(langs));
 }
 
 interface Props {
@@ -57,7 +53,7 @@ export function SymbolSheet({ onPick, onClose }: Props) {
   const { fontScale } = useTheme();
   const { short } = useWindowShape();
   const raised = useRaised();
-  const { value: entries, failed, reload } = useSymbolEntries();
+  const { data: entries, isError: failed, refetch: reload } = useSymbolEntries();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<SymbolGroup>(SYMBOL_GROUPS[0]);
   const [choosingGroup, setChoosingGroup] = useState(false);

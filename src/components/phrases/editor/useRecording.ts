@@ -5,7 +5,7 @@ import type { Denied, MediaFile } from '@/device/media/types';
 import { useShell, useWorkspace } from '@/runtime/context';
 import { createRecorder, type GuardedTake, type Recorded } from '@/services/media';
 
-/** Makes takes and puts them on the shelf. One that is cut short by leaving the editor still gets there. */
+/** Makes takes and puts them in the media store. One that is cut short by leaving the editor still gets there. */
 export function useRecording(
   onRecorded: (fields: Recorded) => void,
   startTake?: () => Promise<GuardedTake | Denied>,

@@ -146,7 +146,7 @@ export function Tile({
 const BADGE = space.xl + space.xs;
 
 const styles = StyleSheet.create({
-  tile: { padding: space.sm, borderRadius: corner.slip, alignItems: 'center', justifyContent: 'center' },
+  tile: { padding: space.sm, borderRadius: corner.paper, alignItems: 'center', justifyContent: 'center' },
   note: { borderBottomEndRadius: corner.curl },
   plain: { borderRadius: corner.control },
   print: { flex: 1, alignSelf: 'stretch' },
@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: -space.xs / 2,
     borderWidth: space.xs,
-    borderRadius: corner.slip,
+    borderRadius: corner.paper,
     pointerEvents: 'none',
   },
   // On a sticky note they ride on the edge, clear of the words.

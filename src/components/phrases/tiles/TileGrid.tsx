@@ -3,12 +3,25 @@ import { use, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactEl
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, flex, Pager, ScanGroup, useBox, type Box, type ButtonProps } from '@/components/ui';
+import {
+  Button,
+  flex,
+  Pager,
+  ScanGroup,
+  useBox,
+  useWindowShape,
+  type Box,
+  type ButtonProps,
+} from '@/components/ui';
 import { RuntimeContext, useSettings, useShell } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
-import { useCramped } from '../useCramped';
 import { gridIn, idealWidthOf } from './geometry';
+
+const ROOMY_WIDTH = 360;
+
+/** Whether a button beside the page buttons has to drop its label. */
+export const useCramped = () => useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH;
 
 interface Props<Item> {
   items: readonly Item[];

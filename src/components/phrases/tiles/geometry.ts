@@ -1,4 +1,4 @@
-import type { Box } from '@/components/ui/useBox';
+import type { Box } from '@/components/ui/layout/useBox';
 import { graphemes } from '@/lib/text';
 import { fittedSize, type FitBox } from '@/theme/fitting';
 import type { TileSize } from '@/types/enums';

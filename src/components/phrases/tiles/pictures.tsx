@@ -75,7 +75,7 @@ export function Picture({ symbol, imageKey, color = SURFACE_COLORS.white, style 
 }
 
 const styles = StyleSheet.create({
-  ground: { borderRadius: corner.slip, overflow: 'hidden', pointerEvents: 'none' },
+  ground: { borderRadius: corner.paper, overflow: 'hidden', pointerEvents: 'none' },
   thumbnail: { width: space.xxl, height: space.xxl },
   margin: { margin: space.xs / 2 },
 });

@@ -5,8 +5,8 @@ import { Animated, Easing, Platform, StyleSheet, View, type StyleProp, type View
 import type { ScanMark, TouchMark } from '@/services/access';
 import { corner, size, space, useTheme } from '@/theme';
 
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
 
 /** Fills its parent from the bottom up. It tells the time, so it runs under reduced motion too. */
 function Countdown({ ms, color }: { ms: number; color: string }) {
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     inset: 0,
     opacity: 0.4,
     transformOrigin: 'bottom',
-    borderRadius: corner.slip,
+    borderRadius: corner.paper,
   },
   back: {
     flexDirection: 'row',

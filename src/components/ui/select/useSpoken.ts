@@ -1,6 +1,6 @@
 import { use, useEffect, useId, useMemo, useRef } from 'react';
 
-import type { Remark } from '@/services/access';
+import type { Announcement } from '@/services/access';
 import type { LanguageTag } from '@/types/enums';
 
 import { ParentContext, useSelector } from './context';
@@ -13,11 +13,11 @@ import { useEntry } from './useEntry';
 export function useSpoken(text: string | null | undefined, lang?: LanguageTag) {
   const id = useId();
   const parentId = use(ParentContext);
-  const remark = useMemo(
-    (): Remark | null => (text ? { kind: 'remark', id, parentId, text, lang } : null),
+  const announcement = useMemo(
+    (): Announcement | null => (text ? { kind: 'announcement', id, parentId, text, lang } : null),
     [id, parentId, text, lang],
   );
-  useEntry(useSelector(), remark);
+  useEntry(useSelector(), announcement);
 }
 
 /** Has auditory preview say a value each time that it changes, but not when it first appears. */

@@ -1,10 +1,9 @@
-import { LIMITS } from '../limits';
+import type { FindFile } from '../fileFinder';
 import { parseEach } from '../package';
 import { folderOf } from '../paths';
-import { refuse } from '../refusal';
-import type { Entry, FileProblem, Package, Remark } from '../types';
+import { LIMITS, refuse } from '../refusal';
+import type { Entry, FileProblem, Package, ImportIssue } from '../types';
 import type { Row } from './columns';
-import type { FindFile } from '../fileFinder';
 import { jsonRows } from './jsonRows';
 import { tableRows } from './tableRows';
 
@@ -75,8 +74,8 @@ export async function readManifests(source: Package, find: FindFile) {
   const warnings = [
     ...chosen
       .filter(({ guessed }) => guessed)
-      .map(({ entry }): Remark => ({ file: entry.path, reason: 'no_header' })),
-    ...passedOver.map(({ path }): Remark => ({ file: path, reason: 'list_not_used' })),
+      .map(({ entry }): ImportIssue => ({ file: entry.path, reason: 'no_header' })),
+    ...passedOver.map(({ path }): ImportIssue => ({ file: path, reason: 'list_not_used' })),
   ];
   return { rows: chosen.flatMap(({ rows }) => rows), warnings };
 }

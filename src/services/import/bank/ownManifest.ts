@@ -1,12 +1,12 @@
 import { safeFileName } from '@/lib/fileName';
-import { BANK_MANIFEST, bankManifestSchema } from '@/types/transfer';
+import { BANK_MANIFEST, bankManifestSchema } from '@/types/backup';
 
-import { LIMITS } from '../limits';
+import type { FindFile } from '../fileFinder';
 import { parseEach } from '../package';
 import { baseName, folderOf } from '../paths';
+import { LIMITS } from '../refusal';
 import { categoryName, parseJson } from '../text';
-import type { Package, Remark } from '../types';
-import type { FindFile } from '../fileFinder';
+import type { Package, ImportIssue } from '../types';
 
 /**
  * Sayleaf's own export also carries phrases with no recording, pictures, links and colours.
@@ -24,7 +24,7 @@ export async function readOwnManifest(source: Package, find: FindFile) {
 
   const { category, messages } = manifest;
   const locate = (path: string | null) => (path === null ? undefined : find(path, folderOf(entries[0].path)));
-  const warnings: Remark[] = [];
+  const warnings: ImportIssue[] = [];
   const rows = messages.map(({ file, image: imagePath, ...fields }, index) => {
     const image = locate(imagePath);
     if (typeof image === 'string') warnings.push({ row: index + 1, reason: 'picture_left_out' });

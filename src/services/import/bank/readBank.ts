@@ -1,6 +1,6 @@
 import { isRecording, recordingName } from '../paths';
 import { categoryName, tidyText } from '../text';
-import type { Draft, DraftCategory, DraftPhrase, Entry, FileProblem, Package, Remark } from '../types';
+import type { Draft, DraftCategory, DraftPhrase, Entry, FileProblem, Package, ImportIssue } from '../types';
 import { createFileFinder } from '../fileFinder';
 import { readManifests } from './manifests';
 import { readOwnManifest } from './ownManifest';
@@ -14,7 +14,7 @@ interface BankRow extends Pick<DraftPhrase, 'fields' | 'image'> {
 interface Listing {
   category: DraftCategory['fields'];
   rows: BankRow[];
-  warnings: Remark[];
+  warnings: ImportIssue[];
 }
 
 const spokenName = (path: string) => tidyText(recordingName(path).replaceAll('_', ' '));
@@ -41,7 +41,7 @@ export async function readBank(source: Package): Promise<Draft> {
   const { category, rows, warnings } = await readListing(source, recordings);
 
   const phrases: DraftPhrase[] = [];
-  const skipped: Remark[] = [];
+  const skipped: ImportIssue[] = [];
   for (const [index, { file, match, ...phrase }] of rows.entries()) {
     const place = { row: index + 1, file };
     if (typeof match === 'string') skipped.push({ ...place, reason: match });

@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 
-import { LIMITS } from '../limits';
 import { isRecording } from '../paths';
-import { refuse } from '../refusal';
+import { LIMITS, refuse } from '../refusal';
 import { tidyText } from '../text';
 import { columnsOf, likelyTextColumn, type Columns, type Row } from './columns';
 

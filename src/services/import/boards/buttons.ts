@@ -30,7 +30,7 @@ function tileColor(css = ''): string | null {
   return colord({ r: onWhite(r), g: onWhite(g), b: onWhite(b) }).toHex();
 }
 
-/** A phrase for each visible button that speaks. The rest are added to the draft's remarks. */
+/** A phrase for each visible button that speaks. The rest are added to the draft's issues. */
 export function phrasesOf(
   board: Board,
   name: string,

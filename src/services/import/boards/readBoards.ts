@@ -1,8 +1,7 @@
 import { createFileFinder } from '../fileFinder';
-import { LIMITS } from '../limits';
 import { parseEach } from '../package';
 import { baseName, folderOf } from '../paths';
-import { refuse } from '../refusal';
+import { LIMITS, refuse } from '../refusal';
 import { categoryName, isObject, parseJson } from '../text';
 import type { Draft, Entry, Package } from '../types';
 import { createMediaFinder } from './boardMedia';

@@ -1,5 +1,5 @@
-import type { Span } from '../lexicon';
-import type { Shortlist } from '../shortlist';
+import type { Span } from '../ranking/lexicon';
+import type { Shortlist } from '../ranking/shortlist';
 import { indexOf, placeOf, type Followers, type FollowersOf } from './followers';
 import { ORDER, PROBABILITY_OF_COST, WORDS_PER_BLOCK } from './format';
 
@@ -7,22 +7,22 @@ import { ORDER, PROBABILITY_OF_COST, WORDS_PER_BLOCK } from './format';
  * The followers of the longest context that the pack knows, then of each shorter one, then all words.
  * `share` is the probability of falling back that far.
  */
-export type Outlook = { followers: Followers; share: number }[];
+export type BackOffChain = { followers: Followers; share: number }[];
 
-export function outlookAfter(followersOf: FollowersOf, ids: readonly number[]): Outlook {
-  const outlook: Outlook = [];
+export function backOffChainAfter(followersOf: FollowersOf, ids: readonly number[]): BackOffChain {
+  const chain: BackOffChain = [];
   let share = 1;
   for (let length = Math.min(ids.length, ORDER - 1); length >= 0; length--) {
     const followers = followersOf(ids.slice(ids.length - length));
     if (!followers) continue;
-    outlook.push({ followers, share });
+    chain.push({ followers, share });
     share *= followers.backOff;
   }
-  return outlook;
+  return chain;
 }
 
-export function probabilityIn(outlook: Outlook, id: number): number {
-  for (const { followers, share } of outlook) {
+export function probabilityIn(chain: BackOffChain, id: number): number {
+  for (const { followers, share } of chain) {
     const index = indexOf(followers, id);
     if (index >= 0) return share * PROBABILITY_OF_COST[followers.costs[index]];
   }
@@ -32,13 +32,13 @@ export function probabilityIn(outlook: Outlook, id: number): number {
 /** A pack lists a word only where that raises its probability, so the longest context's is the highest. */
 export function addLikeliest(
   list: Shortlist<number>,
-  outlook: Outlook,
+  chain: BackOffChain,
   spans: readonly Span[],
   weigh: (id: number) => number,
 ): void {
   // Imports are slow to read in an interpreter's inner loop.
   const [probabilities, blockSize] = [PROBABILITY_OF_COST, WORDS_PER_BLOCK];
-  for (const { followers, share } of outlook) {
+  for (const { followers, share } of chain) {
     const { ids, costs, floors } = followers;
     for (const span of spans) {
       const scale = share * span.weight;

@@ -2,9 +2,9 @@ import { LANGUAGES } from '@/lib/languages';
 import { lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
-import { exactly, seek } from '../lexicon';
-import { keyOf } from '../spelling';
-import { outlookAfter, type Outlook } from './backOff';
+import { exactly, seek } from '../ranking/lexicon';
+import { keyOf } from '../ranking/spelling';
+import { backOffChainAfter, type BackOffChain } from './backOff';
 import { openFollowers } from './followers';
 import { NUMBER, ORDER, PROBABILITY_OF_COST, readPackData, SENTENCE_START, UNKNOWN_WORD } from './format';
 import { openVocabulary, type Vocabulary } from './vocabulary';
@@ -18,7 +18,7 @@ export interface Pack extends Vocabulary {
   /** A word's probability with no context. */
   frequencyOf(id: number): number;
   /** What may follow these words, which open a sentence. */
-  after(words: readonly string[]): Outlook;
+  after(words: readonly string[]): BackOffChain;
 }
 
 export const idOfUnlisted = (word: string) => (/^\p{N}/u.test(word) ? NUMBER : UNKNOWN_WORD);
@@ -72,14 +72,14 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
   }
 
   // Every letter of a word asks about the same context.
-  let last: { text: string; outlook: Outlook } | undefined;
-  function after(sentence: readonly string[]): Outlook {
+  let last: { text: string; chain: BackOffChain } | undefined;
+  function after(sentence: readonly string[]): BackOffChain {
     const text = sentence.join(' ');
-    if (last?.text === text) return last.outlook;
+    if (last?.text === text) return last.chain;
     const from = Math.max(0, sentence.length - (ORDER - 1));
     const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
-    last = { text, outlook: outlookAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids) };
-    return last.outlook;
+    last = { text, chain: backOffChainAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids) };
+    return last.chain;
   }
 
   return { ...vocabulary, idsOf, frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]], after };

@@ -1,7 +1,7 @@
 import type { LanguageTag } from '@/types/enums';
 
-import type { Lexicon } from '../lexicon';
-import { keyOf } from '../spelling';
+import type { Lexicon } from '../ranking/lexicon';
+import { keyOf } from '../ranking/spelling';
 import { readNumber } from './bits';
 import { AFTER_READING, BITS, FIRST_WORD, WORDS_PER_BLOCK, type PackData } from './format';
 

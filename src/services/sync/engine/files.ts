@@ -1,4 +1,4 @@
-import { fullDiskError, SPARE_BYTES } from '@/db/problems';
+import { fullDiskError, RESERVED_BYTES } from '@/db/problems';
 import { forgetUploaded, listUploaded, markUploaded } from '@/db/repos/sync';
 import { apiError, failureOf, type ApiFailure } from '@/services/api';
 import { everyRecord } from '@/services/library';
@@ -36,7 +36,7 @@ export function createFiles(context: SyncContext) {
   }
 
   async function download(key: string) {
-    if ((await context.freeSpace()) < SPARE_BYTES) throw fullDiskError();
+    if ((await context.freeSpace()) < RESERVED_BYTES) throw fullDiskError();
     const stored = await media.add(await ask(context, (token, options) => api.getMedia(token, key, options)));
     if (stored === key) return noteOnServer(key);
     await media.discard([stored]);

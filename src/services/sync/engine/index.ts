@@ -1,11 +1,11 @@
 import { countUnsentEdits, listUnreadable, listUnsent } from '@/db/repos/sync';
-import { createQueue } from '@/lib/queue';
+import pLimit from 'p-limit';
 import { recordAt } from '@/services/library';
 import { sortOut } from '@/types/api';
 
 import type { SyncContext } from '../types';
-import { absorb } from './absorb';
 import { createFiles } from './files';
+import { mergePulled } from './mergePulled';
 import { pull } from './pull';
 import { push } from './push';
 import { commit } from './steps';
@@ -13,14 +13,14 @@ import { commit } from './steps';
 export function createEngine(context: SyncContext) {
   const { db, library, report, signal } = context;
   const files = createFiles(context);
-  const queue = createQueue();
+  const queue = pLimit(1);
   let waiting: Promise<void> | null = null;
 
   /** Takes in what an earlier release of the app set aside. */
   async function rereadUnreadable() {
     const { records } = sortOut(await listUnreadable(db));
     if (records.length === 0) return;
-    await commit(context, (sql, tables) => absorb(context, sql, tables, { records, unreadable: [] }));
+    await commit(context, (sql, tables) => mergePulled(context, sql, tables, { records, unreadable: [] }));
   }
 
   const unsentRecords = () =>

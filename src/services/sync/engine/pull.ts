@@ -11,12 +11,11 @@ import {
   putPosition,
   readPosition,
 } from '@/db/repos/sync';
-import { recordKey } from '@/lib/recordKey';
 import { recordAt, type LibraryState } from '@/services/library';
-import { DEFAULT_SETTINGS } from '@/types/records';
+import { DEFAULT_SETTINGS, recordKey } from '@/types/records';
 
 import type { SyncContext } from '../types';
-import { absorb } from './absorb';
+import { mergePulled } from './mergePulled';
 import { askAndSetClock } from './serverClock';
 import { commit, type Changes } from './steps';
 
@@ -66,7 +65,7 @@ export async function pull(context: SyncContext): Promise<void> {
     for (const record of [...page.records, ...page.unreadable]) fullPass?.seen.add(recordKey(record));
 
     await commit(context, async (sql, tables) => {
-      const arrived = await absorb(context, sql, tables, page);
+      const arrived = await mergePulled(context, sql, tables, page);
       // Only a whole pass shows what is missing, so one that is broken off starts again.
       if (fullPass && page.more) return arrived;
       await putPosition(sql, { query, serverTime: Date.parse(page.serverTime) });

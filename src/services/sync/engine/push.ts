@@ -1,13 +1,12 @@
 import { putRecords } from '@/db/repos/records';
 import { eraseUnreadable } from '@/db/repos/sync';
-import { recordKey } from '@/lib/recordKey';
 import { failureOf, pushBatches } from '@/services/api';
 import { recordAt } from '@/services/library';
 import type { RefusedRecord } from '@/types/api';
-import type { SyncedRecord } from '@/types/records';
+import { recordKey, type SyncedRecord } from '@/types/records';
 
 import type { SyncContext } from '../types';
-import { absorb } from './absorb';
+import { mergePulled } from './mergePulled';
 import { askAndSetClock } from './serverClock';
 import { commit } from './steps';
 
@@ -39,7 +38,7 @@ export async function push(context: SyncContext, records: readonly SyncedRecord[
       await putRecords(sql, taken, { unsent: false });
       await putRecords(sql, changedSince, { unsent: true });
       await eraseUnreadable(sql, taken);
-      return absorb(context, sql, tables, reply);
+      return mergePulled(context, sql, tables, reply);
     });
   }
   return refusals;

@@ -1,10 +1,10 @@
 import { putRecords } from '@/db/repos/records';
 import { listUnsent, readPosition } from '@/db/repos/sync';
 import { clamp } from '@/lib/clamp';
-import { recordKey } from '@/lib/recordKey';
 import type { CallOptions } from '@/services/api';
 import { everyRecord } from '@/services/library';
 import { MAX_CLOCK_LEAD_MS } from '@/types/api';
+import { recordKey } from '@/types/records';
 
 import type { SyncContext } from '../types';
 import { ask, commit } from './steps';

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
 import { ALPHABETS, lettersOf } from '../alphabets';
-import { fullVowel, isVowelSign } from '../composers/indic';
+import { fullVowel, isVowelSign } from '../inputMethods/indic';
 import type { Key, KeyName, Layer } from './types';
 
 /** Voices pass over these in silence, so each needs a name. */

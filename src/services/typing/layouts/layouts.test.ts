@@ -97,6 +97,7 @@ describe.each([...LETTER_ORDERS, 'tenKey'])('%s, in every language', (arrangemen
 
   test('can type any password', () => {
     const ascii = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
-    for (const desk of layouts) expect(typeOut(ascii, { ...desk, plain: true }).typed, desk.lang).toBe(ascii);
+    for (const typist of layouts)
+      expect(typeOut(ascii, { ...typist, plain: true }).typed, typist.lang).toBe(ascii);
   });
 });

@@ -39,12 +39,12 @@ function withCorners(rows: Layer, corner?: Key): Layer {
 /** The phone keyboard that the language's writers know. */
 export function standardLayout(lang: LanguageTag): Layout {
   const { rows, shifted } = ALPHABETS[lang];
-  const { cased, composer } = LANGUAGES[lang];
+  const { cased, inputMethod } = LANGUAGES[lang];
   const rowsOf = (letters: string, to?: Key['to']) =>
     letters.split(' ').map((row) => textKeys(row, lang, to));
   const sides = sideLayers(lang, false);
 
-  if (composer === 'kana') {
+  if (inputMethod === 'kana') {
     const lead = [{ ...layerKey('romaji', 'aあ', undefined, 1.5), spoken: 'ローマ字' }, textKey('、', lang)];
     const letters = [...rowsOf(rows), bottomRow(lang, lead, [backspaceKey(1.5)])];
     return { ...sides, letters, romaji: latinLayer(lang, 'romaji', false) };
@@ -56,7 +56,7 @@ export function standardLayout(lang: LanguageTag): Layout {
       more: [...withCorners(rowsOf(shifted, 'home'), lettersKey(lang)), bottomRow(lang, [])],
     };
   }
-  const top = withCorners(rowsOf(rows), cased || composer === 'pinyin' ? shiftKey() : undefined);
+  const top = withCorners(rowsOf(rows), cased || inputMethod === 'pinyin' ? shiftKey() : undefined);
   return { ...sides, letters: [...top, bottomRow(lang, moreKeys(lang, 1.5))] };
 }
 

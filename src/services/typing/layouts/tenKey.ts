@@ -3,7 +3,7 @@ import { fold, searchFold } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 import { ALPHABETS, distinctKeys, lettersOf, punctuationOf } from '../alphabets';
-import { isKanaModifier } from '../composers/kana';
+import { isKanaModifier } from '../inputMethods/kana';
 import {
   backspaceKey,
   grid,
@@ -36,7 +36,7 @@ const takesAPress = (letter: string) => /[\p{L}\p{M}]/u.test(searchFold(letter))
 const plainOf = (letter: string) => searchFold(letter)[0];
 
 function faceOf(listed: string[], lang: LanguageTag): string {
-  if (LANGUAGES[lang].composer === 'kana') return listed[0];
+  if (LANGUAGES[lang].inputMethod === 'kana') return listed[0];
   const plain = listed.map((letter) => fold(letter, lang));
   const printed = listed.filter(
     (letter, index) => /\p{L}/u.test(letter) && plain.indexOf(plain[index]) === index,

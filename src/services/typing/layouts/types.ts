@@ -1,4 +1,4 @@
-import type en from '@/i18n/locales/en.json';
+import type { en } from '@/i18n/en';
 import type { LetterOrder } from '@/types/enums';
 
 import type { Edit } from '../message/types';

@@ -21,7 +21,7 @@ function addPress(current: Message, letters: string, options: EditOptions): Mess
   return withPresses(message, splitUnfinished(message).settled, [...message.presses, letters], options);
 }
 
-function setFromOutside(message: Message, text: string, caret: number): Message {
+function setFromField(message: Message, text: string, caret: number): Message {
   // A field reports our own changes back, which must not end a composition.
   if (text === message.text && caret === message.caret) return message;
   const moved = moveTo({ ...message, text }, caret);
@@ -43,7 +43,7 @@ function change(message: Message, edit: Exclude<Edit, { type: 'undo' }>, options
     case 'replace':
       return insertText(rewrite(message, '', ''), edit.text, options);
     case 'set':
-      return setFromOutside(message, edit.text, edit.caret);
+      return setFromField(message, edit.text, edit.caret);
     case 'move': {
       const stop = edit.by === 'word' ? wordStop : characterStop;
       return moveTo(settle(message), stop(message, edit.step, options));

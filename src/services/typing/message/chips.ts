@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@/lib/languages';
 import { capitalise, isCapitalised, snapToGrapheme, upperCase, wordAround } from '@/lib/text';
 
-import { withoutDeadAccent } from '../composers/greek';
+import { withoutDeadAccent } from '../inputMethods/greek';
 import { finishWord, startsSentence } from './capitals';
 import { afterCaret, beforeCaret, rewrite, withAutoSpace } from './splice';
 import type { Chip, EditOptions, Message } from './types';

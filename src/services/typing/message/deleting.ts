@@ -1,6 +1,6 @@
 import { graphemeBefore, graphemes, snapToGrapheme, wordSpans } from '@/lib/text';
 
-import { removeJamo } from '../composers/hangul';
+import { removeJamo } from '../inputMethods/hangul';
 import { afterCaret, beforeCaret, rewrite } from './splice';
 import type { EditOptions, Message } from './types';
 import { splitUnfinished, withPresses, withUnfinished } from './unfinished';

@@ -1,12 +1,12 @@
 import { LANGUAGES } from '@/lib/languages';
 import { upperCase } from '@/lib/text';
 
-import { addGreek, isDeadAccent } from '../composers/greek';
-import { addJamo, isJamo, jamoOnKey } from '../composers/hangul';
-import { addIndic, isVowelSign } from '../composers/indic';
-import { addKana, addRomaji, isKanaKey, isKanaModifier } from '../composers/kana';
-import { addThai } from '../composers/thai';
-import { addVietnamese } from '../composers/vietnamese';
+import { addGreek, isDeadAccent } from '../inputMethods/greek';
+import { addJamo, isJamo, jamoOnKey } from '../inputMethods/hangul';
+import { addIndic, isVowelSign } from '../inputMethods/indic';
+import { addKana, addRomaji, isKanaKey, isKanaModifier } from '../inputMethods/kana';
+import { addThai } from '../inputMethods/thai';
+import { addVietnamese } from '../inputMethods/vietnamese';
 import { startsWithCapital } from './capitals';
 import { typeSymbol } from './punctuation';
 import { beforeAutoSpace, beforeCaret, rewrite, withAutoSpace } from './splice';
@@ -19,14 +19,14 @@ const CANNOT_START_A_WORD = /^(?:\p{M}|\u200c|\u200d)/u;
 /** Adds a key to the pinyin or kana that waits to be converted, if it is part of a reading. */
 function typeReading(message: Message, { text, capital, latin }: Keystroke, { lang }: EditOptions) {
   if (capital || latin === 'literal') return null;
-  const { composer } = LANGUAGES[lang];
+  const { inputMethod } = LANGUAGES[lang];
   const settled = message.text.slice(0, message.caret - message.composing);
   const reading = message.text.slice(settled.length, message.caret);
 
-  if (composer === 'pinyin' && (/^[a-z]$/.test(text) || (text === "'" && reading))) {
+  if (inputMethod === 'pinyin' && (/^[a-z]$/.test(text) || (text === "'" && reading))) {
     return withUnfinished(message, settled, reading + text, lang);
   }
-  if (composer !== 'kana') return null;
+  if (inputMethod !== 'kana') return null;
   if (latin === 'romaji' && /^[a-z'-]$/.test(text)) {
     return withUnfinished(message, settled, addRomaji(reading, text), lang);
   }
@@ -41,7 +41,7 @@ function typeLetter(message: Message, { text, capital }: Keystroke, options: Edi
   const attaches = CANNOT_START_A_WORD.test(letter) && !isVowelSign(letter);
   const before = attaches ? beforeAutoSpace(message) : beforeCaret(message);
 
-  switch (LANGUAGES[lang].composer) {
+  switch (LANGUAGES[lang].inputMethod) {
     case 'hangul':
       if (!isJamo(letter)) break;
       return { ...rewrite(message, addJamo(before, letter)), justAdded: 'syllable' };
@@ -76,11 +76,11 @@ const FULL_WIDTH: Record<string, string> = { '.': '。', '?': '？', '!': '！' 
 /** A hardware keyboard has Latin keys, which Chinese, Japanese and Korean writers expect to be converted. */
 export function typePhysical(message: Message, text: string, options: EditOptions): Message {
   if (options.plain) return typeKey(message, { text, latin: 'literal' }, options);
-  const { composer } = LANGUAGES[options.lang];
-  if (composer === 'hangul') return typeKey(message, { text: jamoOnKey(text) }, options);
-  if (composer !== 'pinyin' && composer !== 'kana') return typeKey(message, { text }, options);
+  const { inputMethod } = LANGUAGES[options.lang];
+  if (inputMethod === 'hangul') return typeKey(message, { text: jamoOnKey(text) }, options);
+  if (inputMethod !== 'pinyin' && inputMethod !== 'kana') return typeKey(message, { text }, options);
 
-  const comma = composer === 'kana' ? '、' : '，';
+  const comma = inputMethod === 'kana' ? '、' : '，';
   const wide = text === ',' ? comma : (FULL_WIDTH[text] ?? text);
   return typeKey(message, { text: /\d$/.test(beforeCaret(message)) ? text : wide, latin: 'romaji' }, options);
 }

@@ -1,8 +1,8 @@
 import { capitalise } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
-import { withoutDeadAccent } from '../composers/greek';
-import { finishRomaji } from '../composers/kana';
+import { withoutDeadAccent } from '../inputMethods/greek';
+import { finishRomaji } from '../inputMethods/kana';
 import { startsSentence } from './capitals';
 import { rewrite } from './splice';
 import type { EditOptions, Message } from './types';

@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/runtime/context';
+import { messageOf, type Message } from '@/services/typing';
+import type { FieldRequest } from '@/stores/fieldEntry';
+
+import { Composer } from './Composer';
+import { MainButton } from './MainButton';
+
+function valueOf({ text, caret, justAdded }: Message, multiline?: boolean): string {
+  // The space after a chip is there for a next word, which may never come.
+  const written = justAdded === 'space' && caret === text.length ? text.slice(0, -1) : text;
+  return multiline ? written : written.replaceAll('\n', ' ');
+}
+
+/** Writes any text with the user's own keyboard and predictions. `value` is read once, at the start. */
+export function TextComposer({
+  label,
+  value,
+  kind,
+  lang,
+  multiline,
+  onChange,
+  onDone,
+}: FieldRequest & { onDone(): void }) {
+  const { t } = useTranslation();
+  const { talk, prediction, languages } = useRuntime();
+  const { active, other } = useStore(languages.store);
+  const startLang = kind === 'email' || kind === 'url' ? 'en' : (lang ?? active);
+  const [writer] = useState(() =>
+    talk.newWriter({
+      message: messageOf(value),
+      lang: startLang,
+      plain: kind !== 'text',
+      secret: kind === 'password',
+    }),
+  );
+  const writingIn = useStore(writer.store, (state) => state.lang);
+
+  const report = useEffectEvent((message: Message) => onChange(valueOf(message, multiline)));
+  useEffect(
+    () => writer.onChange(({ before, after }) => after.text !== before.text && report(after)),
+    [writer],
+  );
+  useEffect(() => prediction.store.subscribe(writer.refresh), [prediction, writer]);
+  useEffect(() => talk.bringToFront(writer), [talk, writer]);
+
+  function finish() {
+    writer.edit({ type: 'commit' });
+    onDone();
+  }
+
+  return (
+    <Composer
+      writer={writer}
+      label={label}
+
+      main={<MainButton icon="check" label={t('common.done')} onSelect={finish} />}
+      actionsCue={t('keyboard.corrections')}
+      otherLang={[startLang, active, other].find((tag) => tag !== writingIn) ?? null}
+      onToggle={writer.setLang}
+      onEnter={multiline ? undefined : finish}
+    />
+  );
+}

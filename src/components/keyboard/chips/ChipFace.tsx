@@ -1,0 +1,67 @@
+import { memo } from 'react';
+
+import { useTextStyle, type Box } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
+import { graphemes } from '@/lib/text';
+import { hasCandidates } from '@/services/talk';
+import { corner, legibleSize, opacity, space, useTheme } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
+
+import { KeyLabel, KeyBackground } from '../keyParts';
+
+interface Props extends Box {
+  word: string;
+  lang: LanguageTag;
+  /** The physical key that picks it. */
+  hint?: string;
+  lit?: boolean;
+}
+
+const SHAPE = { inset: space.xs / 2, borderRadius: corner.paper };
+/** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
+const LONGEST = 48;
+/** Words on chips wider than this grow with them, by up to a third. Han characters always need it. */
+const ROOMY_CHIP = 130;
+const MOST_GROWTH = 4 / 3;
+
+const opening = (text: string) =>
+  `${graphemes(text)
+    .slice(0, LONGEST / 2)
+    .join('')
+    .replace(/\s\S*$/, '')}…`;
+
+/** A word on a yellow chip, in a cell of the given size. */
+export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, width, height }: Props) {
+  const { colors, shadow } = useTheme();
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
+  const shown = word.length > LONGEST ? opening(word) : word;
+  const color = lit ? colors.onScanFill : colors.onChip;
+  const size = legibleSize(shown, {
+    width: width - space.sm,
+    height: height - space.xs - (hint ? space.md : 0),
+    largest: fontSize * (hasCandidates(lang) ? MOST_GROWTH : clamp(width / ROOMY_CHIP, 1, MOST_GROWTH)),
+    leading: lineHeight / fontSize,
+    maxLines: Infinity,
+  });
+  return (
+    <KeyBackground
+      {...SHAPE}
+      backgroundColor={lit ? colors.scanFill : colors.chip}
+      boxShadow={lit ? `0 0 0 1px ${colors.onScanFill}` : shadow.key}
+    >
+      {hint !== undefined && (
+        <KeyLabel preset="small" size={space.md} color={color} style={{ lineHeight: space.md }}>
+          {hint}
+        </KeyLabel>
+      )}
+      <KeyLabel preset="tile" size={size} color={color} lang={lang}>
+        {shown}
+      </KeyLabel>
+    </KeyBackground>
+  );
+});
+
+/** Keeps the place of a slot that has no word. */
+export function BlankChip() {
+  return <KeyBackground {...SHAPE} backgroundColor={useTheme().colors.chip} opacity={opacity.disabled / 2} />;
+}

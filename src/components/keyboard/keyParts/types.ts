@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { TextLook } from '@/components/ui';
+
+export interface KeyBackgroundProps {
+  /** From each edge of its cell. */
+  inset: number;
+  borderRadius: number;
+  backgroundColor: string;
+  borderColor?: string;
+  borderWidth?: number;
+  boxShadow?: string;
+  opacity?: number;
+  children?: ReactNode;
+}
+
+export interface KeyLabelProps extends Omit<TextLook, 'align'> {
+  style?: { width?: number; lineHeight?: number; marginBottom?: number };
+  children: string;
+}

@@ -1,2 +1,0 @@
-export { ManagePage } from './ManagePage';
-export { WebPlatform } from './WebPlatform';

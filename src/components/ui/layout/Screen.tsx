@@ -1,0 +1,79 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space } from '@/theme';
+
+import { Button } from '../controls/Button';
+import { Title } from '../text/Title';
+import { flex, Row, useWindowShape } from './flex';
+import { Scroller } from './Scroller';
+
+/** Leaves the screen. After a deep link or a reload there is nothing behind it, so it goes to `parent`. */
+export function goBack(parent: Href = '/') {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+interface Props {
+  title?: string;
+  /** Shows Back: the screen's parent, or what leaving does. */
+  back?: Href | (() => void);
+  /** Controls at the end of the title row. */
+  actions?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** False for content that fits itself to the room, such as a paged grid. */
+  scroll?: boolean;
+  /** Uses the whole window, not a readable width. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
+  const { t } = useTranslation();
+  const edge = useWindowShape().short ? space.xs : space.md;
+  const column = [styles.column, !wide && styles.readable];
+  const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];
+  return (
+    <View style={flex.fill}>
+      {title !== undefined && (
+        <View style={[column, { paddingTop: edge }]}>
+          <Row style={styles.header}>
+            {back !== undefined && (
+              <Button
+                shape="icon"
+                icon="back"
+                label={t('common.back')}
+                onSelect={typeof back === 'function' ? back : () => goBack(back)}
+              />
+            )}
+            <View style={flex.fill}>
+              <Title>{title}</Title>
+            </View>
+            {actions}
+          </Row>
+        </View>
+      )}
+      {scroll ? (
+        <Scroller style={flex.fill} contentContainerStyle={[content, flex.grow]}>
+          {children}
+        </Scroller>
+      ) : (
+        <View style={[content, flex.fill]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.column, styles.readable, styles.footer, { paddingBottom: edge }]}>{footer}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  readable: { maxWidth: size.readable },
+  header: { alignItems: 'center', minHeight: size.target },
+  content: { gap: space.md },
+  footer: { gap: space.sm, paddingTop: space.sm },
+});

@@ -1,0 +1,58 @@
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { space } from '@/theme';
+
+import { ScanGroup, type ScanGroupProps } from '../select';
+
+interface Gap {
+  gap?: keyof typeof space;
+}
+
+/** Side by side, and scanned as one row. */
+export function Row({ gap = 'sm', wrap, style, ...group }: ScanGroupProps & Gap & { wrap?: boolean }) {
+  return <ScanGroup {...group} style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} />;
+}
+
+export function Column({ gap = 'md', style, ...view }: ViewProps & Gap) {
+  return <View {...view} style={[{ gap: space[gap] }, style]} />;
+}
+
+const TABLET_SIDE = 600;
+const SHORT_HEIGHT = 480;
+
+export function useWindowShape() {
+  const { width, height } = useWindowDimensions();
+  return {
+    width,
+    height,
+    tablet: Math.min(width, height) >= TABLET_SIDE,
+    landscape: width > height,
+    /** A phone on its side. */
+    short: height < SHORT_HEIGHT,
+  };
+}
+
+/** `fill` takes an equal share of the room. `grow` starts from its own size, so a wrapping row can break. */
+export const flex = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+});
+
+/** Fills its parent. A browser then lays out a change inside it alone, and not the whole page. */
+export const { sealedFill } = StyleSheet.create<{ sealedFill: ViewStyle }>({
+  sealedFill: {
+    position: 'absolute',
+    inset: 0,
+    ...Platform.select({ web: { contain: 'size layout style' } }),
+  },
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -1,0 +1,129 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBrowserExit } from '@/components/phrases/editor/useBrowserExit';
+import { Button, EmptyState, flex, Loading, Row, Screen, Sheet, type IconName } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+import { space, useTheme } from '@/theme';
+
+import { Brand } from './Brand';
+import { useOpenAccount } from './context';
+import { Navigation } from './Navigation';
+import { useAdvice } from './useAdvice';
+import { useRoom, WIDTHS } from './useRoom';
+import { useSyncStatus } from './useSyncStatus';
+
+/** While the tab is in view. It is also how long a device waits before it sends an edit. */
+const REFRESH_MS = 10_000;
+
+function Sidebar() {
+  const { colors, outlineWidth } = useTheme();
+  const paint = { backgroundColor: colors.paper, borderColor: colors.outline, borderEndWidth: outlineWidth };
+  return (
+    <View style={[styles.sidebar, paint]}>
+      <ScrollView contentContainerStyle={styles.sidebarContent}>
+        <Brand />
+        <Navigation />
+      </ScrollView>
+    </View>
+  );
+}
+
+function TopBar() {
+  const { t } = useTranslation();
+  const { colors, outlineWidth } = useTheme();
+  const [open, setOpen] = useState(false);
+  const paint = {
+    backgroundColor: colors.paper,
+    borderColor: colors.outline,
+    borderBottomWidth: outlineWidth,
+  };
+  return (
+    <Row style={[styles.topBar, paint]}>
+      <View style={flex.fill}>
+        <Brand />
+      </View>
+      <Button shape="icon" tone="quiet" {...useSyncStatus()} />
+      <Button shape="icon" icon="menu" label={t('webPlatform.menu')} onSelect={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('webPlatform.menu')} onClose={() => setOpen(false)}>
+          <Navigation onChosen={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+function Setback({
+  onRetry,
+  ...words
+}: {
+  icon: IconName;
+  title: string;
+  body?: string;
+  onRetry(): unknown;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState {...words}>
+        <Button tone="primary" label={t('common.tryAgain')} onSelect={() => onRetry()} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** The navigation round a page. It keeps the account's records fresh, and shows the page once they are in. */
+export function Frame({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { notices } = useShell();
+  const { changesQuery, isBusy } = useOpenAccount().account;
+  const { navigation: beside } = useRoom();
+  const adviceOn = useAdvice();
+  const pathname = usePathname();
+  const { data, error, refetch } = useQuery({
+    ...changesQuery,
+    refetchInterval: REFRESH_MS,
+    refetchOnReconnect: true,
+  });
+
+  useBrowserExit(isBusy, () => notices.problem(t('import.keepOpen')));
+
+  return (
+    <View style={[flex.fill, beside && styles.beside]}>
+      {beside ? <Sidebar /> : <TopBar />}
+      <View style={flex.fill}>
+        {data ? (
+          <ErrorBoundary
+            resetKeys={[pathname]}
+            fallbackRender={({ resetErrorBoundary }) => (
+              <Setback icon="warning" title={t('common.crashed.title')} onRetry={resetErrorBoundary} />
+            )}
+          >
+            {children}
+          </ErrorBoundary>
+        ) : error ? (
+          <Setback
+            icon="offline"
+            title={t('account.status.error')}
+            body={adviceOn(error)}
+            onRetry={refetch}
+          />
+        ) : (
+          <Loading />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row' },
+  sidebar: { width: WIDTHS.navigation },
+  sidebarContent: { flexGrow: 1, gap: space.lg, padding: space.md },
+  topBar: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

@@ -1,0 +1,45 @@
+import { usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Column, flex, Icon } from '@/components/ui';
+
+import { useOpenAccount } from './context';
+import { hrefOf, PAGES, type PageName } from './pages';
+import { PlaceRow } from './PlaceRow';
+import { useSignOut } from './useSignOut';
+import { useSyncStatus } from './useSyncStatus';
+
+export function Navigation({ onChosen }: { onChosen?(): void }) {
+  const { t } = useTranslation();
+  const { account, goTo } = useOpenAccount();
+  const pathname = usePathname();
+  const { icon: statusIcon, ...status } = useSyncStatus();
+  const { icon: signOutIcon, ...signOut } = useSignOut();
+
+  function wayTo(page: PageName) {
+    const selected = hrefOf(page) === pathname;
+    function onSelect() {
+      onChosen?.();
+      if (!selected) void goTo(page);
+    }
+    return { selected, onSelect };
+  }
+
+  return (
+    <Column role="navigation" gap="xs" style={flex.grow}>
+      {PAGES.map(({ name, icon, label }) => (
+        <PlaceRow key={name} leading={<Icon name={icon} />} label={t(label)} {...wayTo(name)} />
+      ))}
+      <View style={flex.grow} />
+      <PlaceRow
+        leading={<Icon name="account" />}
+        preset="label"
+        label={account.email}
+        {...wayTo('account')}
+      />
+      <PlaceRow leading={<Icon name={statusIcon} />} {...status} />
+      <PlaceRow leading={<Icon name={signOutIcon} />} {...signOut} />
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { EditorHandle } from '@/components/phrases/editor/EditorFrame';
+import { Layers, Stage } from '@/components/shell/Stage';
+import { Ground } from '@/components/ui';
+import { AdviceContext } from '@/components/ui/forms/useAttempt';
+import { useShell, WorkspaceContext } from '@/runtime/context';
+import type { RemoteAccount } from '@/runtime/remoteAccount';
+import { createWebPlatform, type WebPlatformRuntime } from '@/runtime/webPlatform';
+
+import { OpenAccountContext, type OpenAccount } from './context';
+import { Frame } from './Frame';
+import { hrefOf } from './pages';
+import { SignInAgain, SignInPage } from './SignInPage';
+import { useAdvice } from './useAdvice';
+
+interface Props {
+  platform: WebPlatformRuntime;
+  account: RemoteAccount;
+  children: ReactNode;
+}
+
+function SignedIn({ platform, account, children }: Props) {
+  const expired = useStore(account.expired);
+  const openForm = useRef<EditorHandle>(null);
+  const openAccount = useMemo((): OpenAccount => {
+    async function leaveForm(leave: () => unknown) {
+      if (!openForm.current || (await openForm.current.mayLeave())) leave();
+    }
+    const goTo: OpenAccount['goTo'] = (page) => leaveForm(() => router.push(hrefOf(page)));
+    return { account, openForm, leaveForm, goTo, signOut: platform.signOut };
+  }, [account, platform]);
+  return (
+    <QueryClientProvider client={account.queries}>
+      <WorkspaceContext value={account}>
+        <OpenAccountContext value={openAccount}>
+          <AdviceContext value={useAdvice()}>
+            <Layers>
+              <Frame>{children}</Frame>
+              {expired && <SignInAgain platform={platform} email={account.email} />}
+            </Layers>
+          </AdviceContext>
+        </OpenAccountContext>
+      </WorkspaceContext>
+    </QueryClientProvider>
+  );
+}
+
+/** It has no `Themed` and no `AccessLayer`: the communicator's settings are edited here, never applied. */
+export function WebPlatform({ children }: { children: ReactNode }) {
+  const shell = useShell();
+  const [platform] = useState(() => createWebPlatform(shell));
+  const { ready, account } = useStore(platform.store);
+
+  useEffect(() => {
+    void platform.open();
+    return platform.close;
+  }, [platform]);
+
+  return (
+    <Stage>
+      <Ground />
+      {account ? (
+        <SignedIn key={account.accountId} platform={platform} account={account}>
+          {children}
+        </SignedIn>
+      ) : (
+        <Layers>{ready && <SignInPage platform={platform} />}</Layers>
+      )}
+    </Stage>
+  );
+}

@@ -1,0 +1,50 @@
+import { Redirect, router } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { AppearanceScreen } from '@/components/appearance/AppearanceScreen';
+import { ImportScreen } from '@/components/import/ImportScreen';
+import { NotesManager } from '@/components/notes/NotesManager';
+import { Starters } from '@/components/phrases/StartersScreen';
+import { useSettings } from '@/runtime/context';
+
+import { AccessPage } from './AccessPage';
+import { AccountPage } from './AccountPage';
+import { useOpenAccount } from './context';
+import { DeletedPage } from './DeletedPage';
+import type { PageName } from './pages';
+import { PhrasesPage } from './phrases/PhrasesPage';
+import { KeyboardPage, LanguagesPage, ShortcutsPage } from './settingsPages';
+
+function ImportPage() {
+  return (
+    <ImportScreen
+      toServer
+      incoming={useOpenAccount().account.incoming}
+      onShowPhrases={(category) => router.push(category ? `/manage?category=${category}` : '/manage')}
+    />
+  );
+}
+
+function StartersPage() {
+  return <Starters firstLang={useSettings('profile').primaryLang} parent="/manage" />;
+}
+
+const SCREENS: Record<PageName, ComponentType> = {
+  phrases: PhrasesPage,
+  starters: StartersPage,
+  notes: NotesManager,
+  languages: LanguagesPage,
+  access: AccessPage,
+  appearance: AppearanceScreen,
+  shortcuts: ShortcutsPage,
+  import: ImportPage,
+  keyboard: KeyboardPage,
+  deleted: DeletedPage,
+  account: AccountPage,
+};
+
+export function WebPlatformPage({ name }: { name: string }) {
+  if (!Object.hasOwn(SCREENS, name)) return <Redirect href="/manage" />;
+  const Page = SCREENS[name as PageName];
+  return <Page />;
+}

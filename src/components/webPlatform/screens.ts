@@ -1,0 +1,2 @@
+export { WebPlatformPage } from './WebPlatformPage';
+export { WebPlatform } from './WebPlatform';

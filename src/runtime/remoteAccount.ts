@@ -1,0 +1,69 @@
+import { MutationObserver, QueryClient } from '@tanstack/react-query';
+
+import { addressOf } from '@/device/media/blobAddress';
+import { failureOf, type ApiFailure } from '@/services/api';
+import type { ImportOutcome } from '@/services/backup';
+import { keepingBoard } from '@/services/phrases';
+import {
+  createRemoteLibrary,
+  createRemoteMediaStore,
+  createSession,
+  type Ask,
+  type SignIns,
+} from '@/services/webPlatform';
+import { createLongJob } from '@/stores/longJob';
+import type { SignInReply } from '@/types/api';
+
+import type { Shell } from './shell';
+
+const PASSING: readonly ApiFailure[] = ['noConnection', 'serverError', 'unavailable'];
+const RETRIES = 2;
+
+/** Someone is waiting on a form, so a call soon fails aloud and is never paused until the network returns. */
+const PATIENCE = {
+  networkMode: 'always',
+  retry: (failures: number, error: unknown) => failures < RETRIES && PASSING.includes(failureOf(error)),
+  retryDelay: (failures: number) => 250 * 3 ** failures,
+} as const;
+
+/** One account as a supporter has it open: a workspace on the server, of which nothing is stored here. */
+export function openRemoteAccount(
+  { api, clock, device, dialogs }: Shell,
+  { accountId, email }: SignInReply,
+  browser: { signIns: SignIns; onLeftElsewhere(): void },
+) {
+  const { ask, expired, resume, end } = createSession({ ...browser, accountId });
+  const queries = new QueryClient({
+    defaultOptions: { queries: { ...PATIENCE, gcTime: Infinity }, mutations: { ...PATIENCE, gcTime: 0 } },
+  });
+
+  const write: Ask = (call) => {
+    const mutation = new MutationObserver(queries, { mutationFn: () => ask(call) });
+    // Unless it is let go, the cache holds on to every file of an import.
+    return mutation.mutate().finally(mutation.reset);
+  };
+
+  const connection = { api, clock, crypto: device.crypto, queries, ask, write };
+  const { media, lookForAwaited } = createRemoteMediaStore(connection, ({ bytes, type }) =>
+    addressOf(new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
+  );
+  const records = createRemoteLibrary(connection, lookForAwaited);
+  const incoming = createLongJob<ImportOutcome>();
+
+  /** Whether leaving now would cut a save or an import short. */
+  const isBusy = () => records.savesUnderWay.getState() > 0 || incoming.store.getState().progress !== null;
+
+  function close() {
+    incoming.cancel();
+    end();
+    for (const { answer } of dialogs.store.getState().open) answer(null);
+    for (const [, address] of queries.getQueriesData<string>({ queryKey: ['media'] }))
+      if (address) URL.revokeObjectURL(address);
+    queries.clear();
+  }
+
+  const workspace = { ...records, media, boardOf: keepingBoard() };
+  return { ...workspace, accountId, email, queries, incoming, expired, ask, isBusy, resume, close };
+}
+
+export type RemoteAccount = ReturnType<typeof openRemoteAccount>;

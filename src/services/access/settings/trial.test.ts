@@ -1,0 +1,123 @@
+import { expect, test } from 'vitest';
+
+import { createFallbackAccess } from '@/runtime/fallbackAccess';
+import { createShell } from '@/runtime/shell';
+import type { AccessSettings } from '@/types/records';
+import { startRuntime } from '@test/runtime';
+import { memorySqlite } from '@test/sqlite';
+
+import { DEFAULT_METHOD, DEFAULT_OPTIONS, trialLengthMs, wentBack, withPace } from '..';
+
+type App = Awaited<ReturnType<typeof startRuntime>>;
+
+const inForce = ({ access }: App) => access.method.getState().options;
+const onTrial = ({ access }: App) => access.trial.getState() !== null;
+const stored = ({ library }: App) => library.settings('access');
+const arrive = (app: App, fields: Partial<AccessSettings>) =>
+  app.library.exclusively(async (publish) => publish([{ ...stored(app), ...fields }]));
+
+async function restart(app: App) {
+  await app.clock.advance(0);
+  await app.close();
+  return startRuntime(app);
+}
+
+test('a change that nobody confirms goes back after 30 s, and the record says so', async () => {
+  const app = await startRuntime();
+  await app.library.saveSettings('access', { holdMs: 2000 });
+  await app.clock.advance(29_999);
+  expect([inForce(app).holdMs, onTrial(app)]).toEqual([2000, true]);
+  await app.clock.advance(1);
+  expect([inForce(app).holdMs, stored(app).holdMs, onTrial(app), wentBack(stored(app))]).toEqual([
+    0,
+    0,
+    false,
+    true,
+  ]);
+  expect(stored(app).wentBackFrom?.holdMs).toBe(2000);
+  await app.library.saveSettings('access', { holdMs: 500 });
+  expect([onTrial(app), wentBack(stored(app))]).toEqual([true, false]);
+});
+
+test('a slow scan gets three whole passes', () => {
+  expect(trialLengthMs({ ...DEFAULT_OPTIONS, scanEnabled: true, intervalMs: 5000 })).toBe(46_500);
+});
+
+test('a restart keeps what was confirmed and takes back what was not, keys included', async () => {
+  let app = await startRuntime();
+  const keys = { ...DEFAULT_METHOD.keys, first: 'Digit1' };
+  await app.access.propose({ options: { ...DEFAULT_OPTIONS, scanEnabled: true }, keys });
+  app.access.keep();
+  await app.library.saveSettings('access', { intervalMs: 300 });
+  app.access.trySwitchKeys({ ...keys, first: 'F7' });
+  expect(app.access.method.getState()).toMatchObject({ options: { intervalMs: 300 }, keys: { first: 'F7' } });
+
+  app = await restart(app);
+  expect(app.access.method.getState()).toEqual({ options: { ...DEFAULT_OPTIONS, scanEnabled: true }, keys });
+  expect([stored(app).intervalMs, onTrial(app)]).toEqual([1000, false]);
+  expect((await restart(app)).notices.store.getState().latest).toBeNull();
+});
+
+test('a remote change waits until the message has been written and spoken', async () => {
+  const app = await startRuntime();
+  app.talk.insert('I would like');
+  await arrive(app, { scanEnabled: true });
+  await app.clock.advance(90_000);
+  app.device.sound.durationMs = 2000;
+  void app.talk.speak();
+  await app.clock.advance(1900);
+  expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([false, false]);
+  await app.clock.advance(1200);
+  expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([true, true]);
+});
+
+test('a remote change still reaches someone who is stuck in mid-message', async () => {
+  const app = await startRuntime();
+  app.talk.insert('Help');
+  await arrive(app, { scanEnabled: true });
+  await app.clock.advance(121_000);
+  expect(onTrial(app)).toBe(true);
+});
+
+test('a spare device that goes back does not undo what the user has confirmed on their own', async () => {
+  const [own, spare] = [await startRuntime(), await startRuntime()];
+  await own.library.saveSettings('access', { scanEnabled: true });
+  own.access.keep();
+  await arrive(spare, stored(own));
+  await spare.clock.advance(60_000);
+  await arrive(own, stored(spare));
+  expect([stored(own).scanEnabled, inForce(own).scanEnabled, onTrial(own)]).toEqual([false, true, false]);
+});
+
+test('Slower and Faster are stored without a trial, and stop at the ends of the range', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true });
+  const change = (way: 'slower' | 'faster') => app.access.adopt(withPace(inForce(app), way));
+  change('slower');
+  change('slower');
+  await app.clock.advance(0);
+  expect([stored(app).intervalMs, onTrial(app)]).toEqual([1400, false]);
+  for (let times = 0; times < 20; times++) change('faster');
+  const again = await restart(app);
+  expect([inForce(again).intervalMs, onTrial(again)]).toEqual([300, false]);
+});
+
+test('settings that are not in use change without a trial', async () => {
+  const app = await startRuntime();
+  await app.library.saveSettings('access', { intervalMs: 2000, previewVoiceId: 'en-voice' });
+  expect([inForce(app).intervalMs, onTrial(app)]).toEqual([2000, false]);
+});
+
+test('the confirmed method is at hand when the database will not open', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true, selectSource: 'tap' });
+  const spare = await createFallbackAccess(createShell(app));
+  expect(spare.selector.method.getState()).toEqual(app.access.method.getState());
+});
+
+test('the confirmed method is offered again on the empty database of another account', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true });
+  const other = await startRuntime({ ...app, device: { ...app.device, sqlite: memorySqlite() } });
+  expect([inForce(other).scanEnabled, onTrial(other), stored(other).updatedAt]).toEqual([true, true, 0]);
+});

@@ -1,0 +1,2 @@
+export { changeNote, findNotes, livingNote, openingOf, saveDrawing } from './notes';
+export { createNoteSaver } from './noteSaver';

@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+
+import { pickedBlob } from '@/device/files/pickedBlob';
+import { importOrRestore, writeBackup, type Written } from '@/services/backup';
+import { LANGUAGE_TAGS } from '@/types/enums';
+
+import { clip, picture } from './packages';
+import type { startRuntime } from './runtime';
+
+type App = Awaited<ReturnType<typeof startRuntime>>;
+
+/** Gives a file to Import or Restore. */
+export const bring = (app: App, file: File, job = {}) =>
+  importOrRestore(
+    pickedBlob(file.name, file),
+    { ...app, ...app.backup },
+    { wantsOlderSettings: async () => false, ...job },
+  );
+
+export async function savedFile(app: App, { file }: Written) {
+  await file.save();
+  return app.device.files.disk.saved.at(-1)!;
+}
+
+export const backUp = async (app: App) => savedFile(app, await writeBackup({ ...app, ...app.backup }, {}));
+
+/** All that an install holds, in a form that can be compared. */
+export async function everythingIn({ library, media, backup }: App) {
+  const files = await Promise.all((await media.keys()).map(async (key) => [key, await media.read(key)]));
+  return {
+    ...library.store.getState(),
+    ...(await backup.personal.collect()),
+    media: Object.fromEntries(files),
+  };
+}
+
+export const anyWords = fc
+  .oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+    fc.constantFrom('con', '._a', 'Yes', 'yes', '=1+1', 'a/b.zip'),
+  )
+  .filter((words) => words.trim() !== '' && !words.includes('\0'));
+
+export const anyCategory = fc.record({
+  name: anyWords,
+  phrases: fc.array(
+    fc
+      .record({
+        text: fc.option(anyWords, { nil: '' }),
+        label: fc.option(anyWords),
+        lang: fc.constantFrom(...LANGUAGE_TAGS),
+        symbol: fc.option(fc.constant('1F375')),
+        link: fc.option(fc.constant('https://example.com/?a="b"')),
+        color: fc.option(fc.constant('#C4DFF0')),
+        useCount: fc.nat(9),
+        audio: fc.option(fc.nat(4)),
+        image: fc.option(fc.nat(4)),
+      })
+      .filter(({ text, audio }) => text !== '' || audio !== null),
+    { minLength: 1, maxLength: 6 },
+  ),
+});
+
+/** `audio` and `image` are marks from which a phrase's files are made. */
+export async function addCategory({ library, media, device }: App, { name, phrases }) {
+  const id = device.crypto.uuid();
+  await library.save([{ kind: 'category', id, fields: { name, icon: '1F37D', color: '#F6C9C6', order: 1 } }]);
+  for (const [order, { audio = null, image = null, ...phrase }] of phrases.entries()) {
+    const audioKey = audio === null ? null : await media.add({ bytes: clip(audio), type: 'audio/wav' });
+    const imageKey = image === null ? null : await media.add({ bytes: picture(image), type: 'image/png' });
+    const fields = { lang: 'en', ...phrase, audioKey, imageKey, categoryId: id, order };
+    await library.save([{ kind: 'phrase', id: device.crypto.uuid(), fields }]);
+  }
+}
