@@ -1,4 +1,4 @@
-/** The layout of a pack file, shared by the app and the builder. docs/prediction.md describes it. */
+/** The layout of a pack file, shared by the app and the builder. See docs/developers/prediction.md. */
 
 /** "SLP1", read as a little-endian number. */
 const SIGNATURE = 0x31504c53;
