@@ -54,7 +54,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
   const history = startHistory({ ...base, prediction });
   const talk = startTalk({ ...base, history, languages, prediction, speech });
   const access = borrowed?.access ?? startAccess({ ...base, speech, talk });
-  const phrases = startPhrases({ ...base, keptDrafts, languages, media, speech });
+  const phrases = startPhrases({ ...base, access, keptDrafts, languages, media, speech, talk });
   const account = startAccount({ ...base, access, media });
 
   return {

@@ -3,9 +3,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useSystemUiWarning, type Box } from '@/components/ui';
+import type { Box } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { captionOf, hostOf } from '@/services/phrases';
+import { wordsOf } from '@/services/phrases';
 import type { Phrase } from '@/types/records';
 
 import { PhraseTile } from './tiles/RecordTiles';
@@ -17,32 +17,13 @@ interface Props {
 }
 
 const SpeakingTile = memo(function SpeakingTile({ phrase, box, inserting }: Props) {
-  const { device, dialogs, i18n, phrases, speech, talk } = useRuntime();
+  const { phrases, speech } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === phrase.id);
-  const mayOpen = useSystemUiWarning();
-  const words = phrase.text || captionOf(phrase);
-
-  async function say() {
-    if ((await phrases.say(phrase)) === 'unspoken' && words)
-      talk.showLarge({ text: words, lang: phrase.lang });
-  }
-
-  async function offer(link: string) {
-    const { t } = i18n;
-    const title = t('phrases.link.question', { site: hostOf(link) });
-    const wanted = await dialogs.confirm({ title, body: link, label: t('phrases.link.open') });
-    if (!wanted || !(await mayOpen())) return;
-    await device.media.openLink(link).catch(() => dialogs.ask({ title: t('phrases.link.failed') }));
-  }
 
   function select() {
-    if (inserting) {
-      talk.insert(words);
-      return router.navigate('/');
-    }
-    if (playing) return speech.stop();
-    void say();
-    if (phrase.link) void offer(phrase.link);
+    if (!inserting) return phrases.tiles.select(phrase);
+    phrases.tiles.insert(phrase);
+    router.navigate('/');
   }
 
   return (
@@ -51,7 +32,7 @@ const SpeakingTile = memo(function SpeakingTile({ phrase, box, inserting }: Prop
       box={box}
       selected={playing}
       mark={inserting ? 'insert' : playing ? 'speak' : undefined}
-      disabled={inserting && !words}
+      disabled={inserting && !wordsOf(phrase)}
       onSelect={select}
       onLongPress={() => router.push(`/edit/phrase?id=${phrase.id}`)}
     />

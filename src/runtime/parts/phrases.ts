@@ -5,6 +5,8 @@ import {
   createPhraseSpeaker,
   createRecentlyDeleted,
   createTakes,
+  createTiles,
+  hostOf,
 } from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
 
@@ -17,6 +19,7 @@ const TIDY_AFTER_MS = 60_000;
 
 export function startPhrases(
   needs: Needs<
+    | 'access'
     | 'clock'
     | 'db'
     | 'device'
@@ -33,6 +36,7 @@ export function startPhrases(
     | 'space'
     | 'speech'
     | 'symbols'
+    | 'talk'
   >,
 ) {
   const { clock, db, device, dialogs, i18n, keptDrafts, library, media, notices } = needs;
@@ -80,11 +84,22 @@ export function startPhrases(
     device.media.keepStorage();
   });
 
+  async function offerLink(link: string) {
+    const { t } = i18n;
+    const title = t('phrases.link.question', { site: hostOf(link) });
+    const wanted = await dialogs.confirm({ title, body: link, label: t('phrases.link.open') });
+    if (!wanted || !(await needs.access.mayOpenSystemUi())) return;
+    await device.media.openLink(link).catch(() => dialogs.ask({ title: t('phrases.link.failed') }));
+  }
+
+  const say = createPhraseSpeaker({
+    ...needs,
+    onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
+  });
+
   return {
-    say: createPhraseSpeaker({
-      ...needs,
-      onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
-    }),
+    say,
+    tiles: createTiles({ ...needs, say, offerLink }),
     search: createPhraseSearch(),
     recentlyDeleted,
     takes,

@@ -44,6 +44,9 @@ export const categoriesOf = (board: readonly Section[]) => board.flatMap(({ cate
 /** What a tile shows. Empty for a recording that has no words. */
 export const captionOf = ({ label, text }: Pick<Phrase, 'label' | 'text'>) => label || text;
 
+/** What a tile puts in the message. */
+export const wordsOf = (phrase: Phrase) => phrase.text || captionOf(phrase);
+
 const COLORS = Object.values(TILE_COLORS);
 
 /** The colour for a new category at this place on the board. */

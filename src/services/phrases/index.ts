@@ -4,6 +4,7 @@ export {
   categoriesOf,
   colorAt,
   keepingBoard,
+  wordsOf,
   type BoardTables,
   type Section,
 } from './board';
@@ -27,3 +28,4 @@ export { createPhraseSearch } from './search';
 export { createPhraseSpeaker } from './speaker';
 export { addingStarters, STARTER_SETS, type StarterSet } from './starters';
 export { createTakes } from './takes';
+export { createTiles } from './tiles';

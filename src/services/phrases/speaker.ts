@@ -12,7 +12,7 @@ interface Dependencies {
   reportStorageFailure(error: unknown): void;
 }
 
-/** Gives what selecting a tile does. While it sounds, the phrase's id is the speech store's tag. */
+/** Says a phrase. While it sounds, the phrase's id is the speech store's tag. */
 export function createPhraseSpeaker({
   library,
   media,
@@ -42,3 +42,5 @@ export function createPhraseSpeaker({
     return outcome;
   };
 }
+
+export type PhraseSpeaker = ReturnType<typeof createPhraseSpeaker>;
