@@ -4,6 +4,8 @@ import { hexColor, languageTag, mediaKey, symbolId, synced, text } from './field
 
 export const MAX_CATEGORY_NAME = 40;
 export const MAX_PHRASE_TEXT = 500;
+export const MAX_COLUMNS = 16;
+const MAX_ROWS = 50_000;
 
 /** Holds the phrases whose category is gone. It has no record of its own. */
 export const UNSORTED_ID = '00000000-0000-0000-0000-000000000000';
@@ -13,6 +15,10 @@ export const categorySchema = synced('category', z.uuid()).extend({
   icon: symbolId.nullable().default(null),
   color: hexColor,
   order: z.int(),
+  /** Its tiles go into the message, in place of speaking at once. */
+  addsToMessage: z.boolean().optional(),
+  /** With a number, its tiles keep their `position` in every window. Without, they flow in their order. */
+  columns: z.int().min(1).max(MAX_COLUMNS).nullish(),
 });
 export type Category = z.infer<typeof categorySchema>;
 
@@ -22,6 +28,13 @@ const waveformSchema = z.object({
   levels: z.array(z.int().min(0).max(100)).max(64),
 });
 export type Waveform = z.infer<typeof waveformSchema>;
+
+/** From 0. Columns count from the side on which a line of the interface starts. */
+const positionSchema = z.object({
+  row: z.int().nonnegative().lt(MAX_ROWS),
+  column: z.int().nonnegative().lt(MAX_COLUMNS),
+});
+export type Position = z.infer<typeof positionSchema>;
 
 export const linkSchema = z.url({ protocol: /^https?$/, error: 'badLink' }).pipe(text(2000));
 
@@ -40,6 +53,12 @@ export const phraseSchema = synced('phrase', z.uuid())
     /** Null takes the category's colour. */
     color: hexColor.nullable().default(null),
     order: z.int(),
+    /** Its place in a category that has `columns`. */
+    position: positionSchema.nullish(),
+    /** The category that its tile opens, which may have been deleted since. */
+    opensCategoryId: z.uuid().nullish(),
+    /** The tile opens its category and says nothing. `text` is then its name, since 1.0.0 refuses a phrase with none. */
+    opensOnly: z.boolean().optional(),
     useCount: z.int().nonnegative().default(0),
   })
   .refine((phrase) => phrase.text.trim() !== '' || phrase.audioKey !== null, {
