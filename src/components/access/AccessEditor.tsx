@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column, RowCard, ToggleRow } from '@/components/ui';
+import { turnOn } from '@/services/access';
 
 import { TurnedDown } from './settings/DraftScreen';
 import { PreviewForm } from './settings/PreviewForm';
@@ -11,7 +12,7 @@ import type { DraftProps } from './settings/useAccessDraft';
 /** Every access setting as one form, for the web platform. It needs only a workspace. */
 export function AccessEditor({ draft }: DraftProps) {
   const { t } = useTranslation();
-  const { scanEnabled } = draft.options;
+  const scans = draft.name === 'scanning';
   return (
     <Column>
       <TurnedDown draft={draft} />
@@ -19,11 +20,11 @@ export function AccessEditor({ draft }: DraftProps) {
         <ToggleRow
           icon="scanning"
           title={t('access.builder.title')}
-          value={scanEnabled}
-          onChange={(on) => draft.change({ scanEnabled: on })}
+          value={scans}
+          onChange={(on) => draft.change(turnOn(on ? 'scanning' : 'touch'))}
         />
       </RowCard>
-      {(scanEnabled || draft.problem !== null) && <ScanningForm draft={draft} />}
+      {(scans || draft.problem !== null) && <ScanningForm draft={draft} />}
       <PreviewForm draft={draft} />
       <TouchForm draft={draft} />
     </Column>

@@ -19,7 +19,7 @@ export function AccessScreen() {
         <ListRow
           icon="scanning"
           title={t('access.builder.title')}
-          setting={draft.options.scanEnabled ? summary : t('common.off')}
+          setting={draft.name === 'scanning' ? summary : t('common.off')}
           onSelect={() => router.push('/settings/scanning')}
         />
       </RowCard>

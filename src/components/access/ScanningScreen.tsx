@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Toggle } from '@/components/ui';
+import { turnOn } from '@/services/access';
 
 import { DraftScreen } from './settings/DraftScreen';
 import { ScanningForm } from './settings/ScanningForm';
@@ -13,8 +14,8 @@ export function ScanningScreen() {
   const toggle = (
     <Toggle
       label={title}
-      value={draft.options.scanEnabled}
-      onChange={(scanEnabled) => draft.change({ scanEnabled })}
+      value={draft.name === 'scanning'}
+      onChange={(on) => draft.change(turnOn(on ? 'scanning' : 'touch'))}
     />
   );
   return (

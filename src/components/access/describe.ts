@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/components/ui';
-import { needsTwo, presetOf, takesTwoTouches } from '@/services/access';
+import { methodOf, needsTwo, presetOf, takesTwoTouches } from '@/services/access';
 import { longPressOf, type AccessOptions } from '@/types/records';
 
 const ARROWS = { right: '→', left: '←', down: '↓', up: '↑' };
@@ -14,7 +14,8 @@ export function useInstructions(options: AccessOptions): string {
   const { t } = useTranslation();
   const { seconds } = useFormat();
   const { advanceSource, selectSource } = options;
-  const holdMs = options.scanEnabled ? options.switchHoldMs : options.holdMs;
+  const scans = methodOf(options).name === 'scanning';
+  const holdMs = scans ? options.switchHoldMs : options.holdMs;
   const longPress = { time: seconds(options.longPressMs) };
 
   function inputs(): string[] {
@@ -34,10 +35,9 @@ export function useInstructions(options: AccessOptions): string {
     ];
   }
 
-  const sentences = options.scanEnabled ? inputs() : [];
-  if (options.scanEnabled && longPressOf(options) === 'back')
-    sentences.push(t('access.sentences.longBack', longPress));
-  if (!options.scanEnabled && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
+  const sentences = scans ? inputs() : [];
+  if (scans && longPressOf(options) === 'back') sentences.push(t('access.sentences.longBack', longPress));
+  if (!scans && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
   if (holdMs > 0) sentences.push(t('access.sentences.hold', { time: seconds(holdMs) }));
   return sentences.join(' ');
 }
@@ -49,6 +49,7 @@ export function useAccessSummary(options: AccessOptions): string {
   const preset = presetOf(options);
   const scanName = preset ? t(`access.presets.${preset}`) : t('access.builder.title');
   const scanMs = options.advanceSource === 'timer' ? options.intervalMs : 0;
-  const [name, ms] = options.scanEnabled ? [scanName, scanMs] : [t('access.touch.title'), options.holdMs];
+  const [name, ms] =
+    methodOf(options).name === 'scanning' ? [scanName, scanMs] : [t('access.touch.title'), options.holdMs];
   return ms > 0 ? `${name}, ${seconds(ms)}` : name;
 }

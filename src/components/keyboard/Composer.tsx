@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Directional, flex, ScanGroup, useCovered } from '@/components/ui';
+import { Directional, flex, ScanGroup, useCovered, useMethodNeeds } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime, useSettings } from '@/runtime/context';
 import { arrangementOf, layoutsIn, type Writer } from '@/services/talk';
@@ -53,8 +53,9 @@ export function Composer(props: Props) {
   } = props;
   const runtime = useRuntime();
   const type = useStore(runtime.keyboardType);
-  const scanning = useStore(runtime.access.method, ({ options }) => options.scanEnabled);
-  const arrangement = arrangementOf(type, useSettings('typing').letterOrder, scanning);
+  const { scanOrder: scanning, ownKeyboard } = useMethodNeeds();
+  const reachable = ownKeyboard && type !== 'numeric10' ? 'qwerty' : type;
+  const arrangement = arrangementOf(reachable, useSettings('typing').letterOrder, scanning);
   const lang = useStore(writer.store, (state) => state.lang);
   const active = !useCovered() && focused;
 

@@ -2,7 +2,6 @@ import { openURL } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SwitchHint } from '@/components/access/SwitchHint';
 import {
@@ -15,6 +14,7 @@ import {
   Screen,
   Text,
   Title,
+  useMethodNeeds,
   useWindowShape,
 } from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
@@ -31,11 +31,11 @@ const MARK_SIZE = 64;
 
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
-  const { onboarded, device, speech, access } = useRuntime();
+  const { onboarded, device, speech } = useRuntime();
   const { short } = useWindowShape();
-  const scanning = useStore(access.method, ({ options }) => options.scanEnabled);
+  const { handsFree } = useMethodNeeds();
   // The web platform has no scanning, so a switch user could not come back from it.
-  const offersWebPlatform = device.platform === 'browser' && !scanning;
+  const offersWebPlatform = device.platform === 'browser' && !handsFree;
   const setUp = stepsFor(useSettings('profile'));
   const [place, goTo] = useState(0);
   // Signing in can bring a profile with fewer languages, and so fewer steps.

@@ -7,6 +7,7 @@ import {
   createTrials,
   firstMethod,
   followDraft,
+  methodOf,
   recallMethod,
   rememberMethod,
   type PreviewVoice,
@@ -59,6 +60,7 @@ export function startAccess(
   });
   needs.onClose(close);
   const { method } = trials;
+  const methodNeeds = () => methodOf(method.getState().options).needs;
   const selector = createSelector({ clock, haptics: device.haptics, t, method, voice });
   const session = createSession(selector, device);
   isResting = () => selector.scan.getState().resting;
@@ -83,7 +85,7 @@ export function startAccess(
   }
 
   function run(): Cancel {
-    const offerOwnKeyboard = () => fieldEntry.setRequired(method.getState().options.scanEnabled);
+    const offerOwnKeyboard = () => fieldEntry.setRequired(methodNeeds().ownKeyboard);
     offerOwnKeyboard();
     const stops = [
       session.run(),
@@ -109,7 +111,7 @@ export function startAccess(
   async function mayOpenSystemUi() {
     // A browser opens nothing for a finger that is still down.
     if (device.platform === 'browser') await selector.touches.lifted();
-    if (!method.getState().options.scanEnabled) return true;
+    if (!methodNeeds().handsFree) return true;
     return dialogs.confirm({
       title: t('access.leaving.title'),
       body: t('access.leaving.body'),

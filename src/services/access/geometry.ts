@@ -4,4 +4,10 @@ import type { Point, Rect } from './types';
 export const distanceTo = ({ x, y, width, height }: Rect, point: Point) =>
   Math.hypot(Math.max(x - point.x, 0, point.x - x - width), Math.max(y - point.y, 0, point.y - y - height));
 
+/** A point as shares of a rectangle's width and height, from its top left corner. */
+export const shareOf = ({ x, y, width, height }: Rect, point: Point): Point => ({
+  x: (point.x - x) / width,
+  y: (point.y - y) / height,
+});
+
 export const distanceBetween = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);

@@ -1,4 +1,7 @@
-export { needsTwo, screenIsSwitch, sharesAKey, switchOf, untestedKeys } from './scanning/bindings';
+export { needsTwo, sharesAKey, switchOf } from './scanning/bindings';
+export type { MethodName, MethodNeeds } from './methodModule';
+export { methodOf, screenIsSwitch, turnOn, untestedKeys } from './methods';
+export { SCREEN_INPUT } from './scanning/scanning';
 export { isCommand } from './scanning/inputFilter';
 export { paceOf, withPace, withVolume } from './settings/pace';
 export * from './settings/presets';
@@ -6,7 +9,7 @@ export { SILENT_VOICE, type PreviewVoice } from './auditory/preview';
 export { followDraft } from './auditory/readBack';
 export { EVERY_SCOPE } from './registry';
 export * from './scanning/scanner';
-export { createSelector, SCREEN_INPUT, type Selector } from './selector';
+export { createSelector, type Selector } from './selector';
 export { createSession, type Session } from './session';
 export { recallMethod, rememberMethod } from './settings/keychainCopy';
 export { askAboutSwitches, firstMethod, onFirstPress } from './scanning/switchStart';

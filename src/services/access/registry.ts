@@ -84,9 +84,12 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
   }
 
   const reach = () => (known ??= survey());
+  /** Those that can be reached, in the order of the scan. */
+  const controls = () => [...reach().entries.values()].filter((entry) => entry.kind === 'control');
 
   return {
     reach,
+    controls,
     put(entry: Entry) {
       all.set(entry.id, entry);
       changed();
@@ -96,11 +99,13 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
     },
     isFiltered: () => !scopes().findLast(({ unfiltered }) => unfiltered !== undefined)?.unfiltered,
     controlAt(point: Point): Control | null {
-      const under = [...reach().entries.values()].filter((entry): entry is Control => {
-        const bounds = entry.kind === 'control' && entry.view()?.getBoundingClientRect();
+      const under = controls().filter((control) => {
+        const bounds = control.view()?.getBoundingClientRect();
         return bounds ? distanceTo(bounds, point) === 0 : false;
       });
       return under.at(-1) ?? null;
     },
   };
 }
+
+export type Registry = ReturnType<typeof createRegistry>;

@@ -8,12 +8,11 @@ import type { Cancel, Clock } from '@/lib/clock';
 import type { AccessOptions } from '@/types/records';
 
 import { createPreview, type PreviewVoice } from './auditory/preview';
+import { shareOf } from './geometry';
+import type { MethodContext, MethodDriver } from './methodModule';
+import { methodOf, METHODS } from './methods';
 import { createRegistry, type Reach } from './registry';
-import { bindingOf, switchOf } from './scanning/bindings';
-import { createInputFilter, type PressReport } from './scanning/inputFilter';
-import { createScanDriver } from './scanning/scanDriver';
-import type { Cue, ScanState } from './scanning/scanner';
-import { createTouchFilter } from './touch/touchFilter';
+import type { Cue } from './scanning/scanner';
 import type { AccessMethod, Control, Point, Readable } from './types';
 
 interface Dependencies {
@@ -23,8 +22,6 @@ interface Dependencies {
   method: Readable<AccessMethod>;
   voice: PreviewVoice;
 }
-
-export const SCREEN_INPUT = 'screen';
 
 /** What the user can adjust in mid-scan without losing their place. */
 const PACE = { intervalMs: 0, dwellMs: 0, previewRate: 0, previewVolume: 0 };
@@ -43,10 +40,9 @@ const onlyIn = (these: Reach['announcements'], those: Reach['announcements']) =>
 /** Everything between a person's touches and switches and the controls on screen. */
 export function createSelector({ clock, haptics, t, method, voice }: Dependencies) {
   const options = () => method.getState().options;
-  const isSurveyed = () => options().scanEnabled || options().auditoryPreview;
+  const isSurveyed = () => methodOf(options()).needs.handsFree || options().auditoryPreview;
   const optionsInScope = (): AccessOptions =>
     isSurveyed() && registry.reach().silent ? { ...options(), ...STILL } : options();
-  const lastPress = createStore<PressReport | null>(() => null);
   const choices = createStore(() => 0);
   let running = false;
   let surveyDue = false;
@@ -62,10 +58,12 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     return { text: checked && !cueLang ? t('access.cues.chosen', { name }) : name, lang: cueLang };
   }
 
-  function choose(control: Control) {
+  function choose(control: Control, at?: Point) {
     choices.setState((count) => count + 1);
     toggled = control.checked === undefined ? null : control;
-    control.onSelect();
+    const bounds = at && control.locates && control.view()?.getBoundingClientRect();
+    if (bounds) control.onSelect(shareOf(bounds, at));
+    else control.onSelect();
     haptics.selected();
   }
 
@@ -91,7 +89,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     announce(...onlyIn(announcements, announced));
     // A countdown's text changes, and what waits to be said is its first.
     announced = new Map([...announcements].map(([key, cue]) => [key, announced.get(key) ?? cue]));
-    driver.send({ type: 'treeChanged' });
+    inUse().screenChanged?.();
   }
 
   // One survey follows a whole render, and plain touch needs none.
@@ -100,83 +98,57 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     surveyDue = true;
     void Promise.resolve().then(survey);
   });
-  const preview = createPreview(voice, options, () => driver.send({ type: 'soundChanged' }));
-  const backCue = () => ({ text: t('access.cues.leaveGroup') });
-  const driver = createScanDriver({
+  const preview = createPreview(voice, options, () => drivers.scanning.soundChanged());
+  const context: MethodContext = {
     clock,
-    options: optionsInScope,
-    reach: registry.reach,
+    haptics,
+    t,
     voice,
     preview,
-    backCue,
-    choose,
-  });
-  const input = createInputFilter({
-    clock,
-    options,
-    send: (type) => (type === 'hold' || type === 'release' ? driver.send({ type }) : driver.command(type)),
-    report: (press) => lastPress.setState(press, true),
-  });
-  const touches = createTouchFilter({
-    clock,
-    options: optionsInScope,
+    registry,
+    method: method.getState,
+    inUse: () => methodOf(options()).name,
+    optionsInScope,
     // Someone who goes by the cues cannot tell what is under their finger in a silent scope.
-    choose: (control) =>
-      options().auditoryPreview && registry.reach().silent ? driver.command('select') : choose(control),
-    isFiltered: registry.isFiltered,
-    controlAt: registry.controlAt,
-    refuse: haptics.refused,
-    preview(control) {
+    choose: (control, at) =>
+      options().auditoryPreview && registry.reach().silent
+        ? choose(registry.controls()[0])
+        : choose(control, at),
+    name(control) {
       if (!optionsInScope().auditoryPreview) return;
       preview.interrupt();
       announce(cueOf(control));
     },
-  });
+  };
+  const drivers = { touch: METHODS.touch.create(context), scanning: METHODS.scanning.create(context) };
+  const everyDriver: MethodDriver[] = Object.values(drivers);
+  const inUse = (): MethodDriver => drivers[methodOf(options()).name];
 
   function restart() {
-    input.forgetAll();
-    driver.send({ type: running && options().scanEnabled ? 'start' : 'stop' });
+    for (const driver of everyDriver) if (!running || driver !== inUse()) driver.stop();
+    if (running) inUse().start();
   }
 
   return {
     method,
     registry,
-    touches,
+    touches: drivers.touch,
+    scan: drivers.scanning.state,
+    lastPress: drivers.scanning.lastPress,
+    screen: drivers.scanning.screen,
     choose,
     announce,
-    scan: driver.store as Readable<ScanState>,
-    lastPress,
     /** How many controls have been chosen. */
     choices,
 
     /** Returns whether the key is a switch, which nothing else may then see. */
-    key({ code, down, repeat }: KeyEdge): boolean {
-      const name = switchOf(method.getState().keys, code);
-      const binding = name && options().scanEnabled && bindingOf(options(), 'switch', name);
-      if (!binding) return false;
-      if (!down) input.up(code);
-      else if (!repeat) input.down(code, code, binding);
-      return true;
-    },
+    key: (edge: KeyEdge) => inUse().key?.(edge) ?? false,
+    rest: () => inUse().rest?.(),
+    wake: () => inUse().wake?.(),
+    resume: () => everyDriver.forEach((driver) => driver.resume()),
+    suspend: () => everyDriver.forEach((driver) => driver.suspend()),
 
-    /** Touches while the screen is the switch. */
-    screen: {
-      down: (id: string, at: Point, half: 'first' | 'second') =>
-        input.down(id, SCREEN_INPUT, bindingOf(options(), 'tap', half), at),
-      up: input.up,
-      cancel: input.cancel,
-    },
-
-    rest: () => driver.send({ type: 'rest' }),
-    wake: () => driver.send({ type: 'wake' }),
-    resume: () => driver.send({ type: 'resume' }),
-    suspend() {
-      input.forgetAll();
-      touches.cancelAll();
-      driver.send({ type: 'suspend' });
-    },
-
-    /** Scans, whenever the method says so, until cancelled. */
+    /** Runs whichever method is in force, until cancelled. */
     run(): Cancel {
       running = true;
       restart();
@@ -189,7 +161,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
         stopFollowingSpeech();
         running = false;
         preview.interrupt();
-        touches.cancelAll();
+        drivers.touch.cancelAll();
         restart();
       };
     },

@@ -4,6 +4,7 @@ import type { Input } from '@/device/input/types';
 import type { Signal } from '@/device/system/types';
 import type { Cancel } from '@/lib/clock';
 
+import { methodOf } from './methods';
 import type { Selector } from './selector';
 
 /** Connects a selector to the device: its keys, its screen, and going to the background. */
@@ -19,11 +20,12 @@ export function createSession(
     let letSleep: Cancel | undefined;
 
     function refresh() {
-      const { scanEnabled } = selector.method.getState().options;
-      if (scanEnabled) stopListening ??= input.onKey(selector.key);
+      const { options } = selector.method.getState();
+      const { hearsKeys, needs } = methodOf(options);
+      if (hearsKeys(options)) stopListening ??= input.onKey(selector.key);
       else stopListening = void stopListening?.();
       // A browser drops the wake lock in the background, so it is taken again on each return.
-      if (scanEnabled && foreground.get()) letSleep ??= input.keepAwake();
+      if (needs.handsFree && foreground.get()) letSleep ??= input.keepAwake();
       else letSleep = void letSleep?.();
 
       if (foreground.get() && borrowers.getState() === 0) selector.resume();

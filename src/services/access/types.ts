@@ -63,7 +63,8 @@ export interface Control extends Registered {
   holdMs?: number;
   /** Controls with the same key count as one for the repeat guard. */
   guardKey?: string;
-  onSelect(): void;
+  locates?: boolean;
+  onSelect(at?: Point): void;
   onLongPress?(): void;
   showScan(mark: ScanMark | null): void;
   showTouch(mark: TouchMark | null): void;

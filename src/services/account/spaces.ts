@@ -4,6 +4,7 @@ import type { Database, SqlWriter } from '@/db/database';
 import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { putStartingRecords } from '@/db/repos/records';
 import type { Secrets } from '@/device/system/types';
+import { methodOf } from '@/services/access';
 import type { Library } from '@/services/library';
 import type { LocalValue, LocalValues } from '@/services/localValues';
 import type { SignInReply } from '@/types/api';
@@ -50,7 +51,7 @@ export function createSpaces(deps: Dependencies) {
   async function handOverControls(sql: SqlWriter) {
     const [ours, theirs] = await Promise.all([readLocalValues(db), readLocalValues(sql)]);
     const isNew = theirs.size === 0;
-    const names = isNew ? INHERITED : deps.accessInForce().scanEnabled ? [ACCESS_METHOD] : [];
+    const names = isNew ? INHERITED : methodOf(deps.accessInForce()).needs.handsFree ? [ACCESS_METHOD] : [];
     for (const name of names) if (ours.has(name)) await putLocalValue(sql, name, ours.get(name));
     if (!isNew) return;
     const access = { ...DEFAULT_SETTINGS.access, ...deps.accessInForce() };

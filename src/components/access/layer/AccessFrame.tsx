@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 
 import { flex, SelectorView, useWindowShape } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import { onFirstPress as listenForFirstPress, screenIsSwitch, type Session } from '@/services/access';
+import {
+  methodOf,
+  onFirstPress as listenForFirstPress,
+  screenIsSwitch,
+  type Session,
+} from '@/services/access';
 
 import { ScanBar, ScanStatus } from './ScanBar';
 import { ScreenSwitch } from './ScreenSwitch';
@@ -21,9 +26,9 @@ interface Props {
   children: ReactNode;
 }
 
-function Keys({ scanning }: { scanning: boolean }) {
+function Keys({ keepsFocus }: { keepsFocus: boolean }) {
   const { KeySource } = useShell().device.input;
-  return <KeySource place={usePathname()} keepsFocus={scanning} />;
+  return <KeySource place={usePathname()} keepsFocus={keepsFocus} />;
 }
 
 export function AccessFrame({ session, onFirstPress, cover, tools, children }: Props) {
@@ -32,17 +37,17 @@ export function AccessFrame({ session, onFirstPress, cover, tools, children }: P
   const { selector } = session;
   const { options } = useStore(selector.method);
   const standsAside = useStore(session.borrowers) > 0;
-  const { scanEnabled } = options;
+  const { needs, hearsKeys } = methodOf(options);
   const covered = Boolean(cover);
 
   useEffect(() => session.run(), [session]);
   useEffect(() => {
-    if (onFirstPress && !scanEnabled) return listenForFirstPress(input, onFirstPress);
-  }, [input, onFirstPress, scanEnabled]);
+    if (onFirstPress && !needs.handsFree) return listenForFirstPress(input, onFirstPress);
+  }, [input, onFirstPress, needs]);
 
   return (
     <SelectorView selector={selector} style={[styles.frame, short && styles.barAtSide]}>
-      <Keys scanning={scanEnabled} />
+      <Keys keepsFocus={hearsKeys(options)} />
       {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
       <View collapsable={false} style={flex.fill}>
         <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
@@ -51,7 +56,7 @@ export function AccessFrame({ session, onFirstPress, cover, tools, children }: P
         {cover}
         <ScanStatus selector={selector} />
       </View>
-      {scanEnabled && <ScanBar roomForCorner={screenIsSwitch(options)}>{tools}</ScanBar>}
+      {needs.tools && <ScanBar roomForCorner={screenIsSwitch(options)}>{tools}</ScanBar>}
       {screenIsSwitch(options) && (
         <>
           {!standsAside && <ScreenSwitch selector={selector} />}

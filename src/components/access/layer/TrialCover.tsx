@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Button, Callout, ProgressBar } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { trialLengthMs } from '@/services/access';
+import { methodOf, trialLengthMs } from '@/services/access';
 
 import { useInstructions } from '../describe';
 import { TopCover } from './TopCover';
@@ -24,19 +24,18 @@ export function TrialCover({ endsAt }: { endsAt: number }) {
   const { access, notices } = useRuntime();
   const { options } = useStore(access.method);
   const instructions = useInstructions(options);
+  const scans = methodOf(options).name === 'scanning';
 
   function keep() {
     // A touch proves nothing about a switch.
     const scanned = access.selector.scan.getState().phase === 'recovering';
-    if (scanned || !options.scanEnabled) access.keep();
+    if (scanned || !scans) access.keep();
     else notices.problem(instructions);
   }
 
   return (
     <TopCover title={t('access.trial.title')} body={t('access.trial.body')} onClose={access.goBack}>
-      {instructions !== '' && (
-        <Callout icon={options.scanEnabled ? 'scanning' : 'access'} text={instructions} />
-      )}
+      {instructions !== '' && <Callout icon={scans ? 'scanning' : 'access'} text={instructions} />}
       <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
       <Button label={t('access.trial.goBack')} onSelect={access.goBack} />
       <Button tone="primary" label={t('access.trial.keep')} onSelect={keep} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, type IconName } from '@/components/ui';
-import { PRESETS, presetOf, type PresetName } from '@/services/access';
+import { PRESETS, presetOf, turnOn, type PresetName } from '@/services/access';
 
 import type { DraftProps } from './useAccessDraft';
 
@@ -18,9 +18,9 @@ const ROWS: [PresetName, IconName][][] = [
   ],
 ];
 
-export function Presets({ draft: { options, change } }: DraftProps) {
+export function Presets({ draft: { name: method, options, change } }: DraftProps) {
   const { t } = useTranslation();
-  const current = options.scanEnabled && presetOf(options);
+  const current = method === 'scanning' && presetOf(options);
   return (
     <Column gap="sm">
       {ROWS.map((row) => (
@@ -34,7 +34,7 @@ export function Presets({ draft: { options, change } }: DraftProps) {
               icon={icon}
               label={t(`access.presets.${name}`)}
               selected={name === current}
-              onSelect={() => change({ ...PRESETS[name], scanEnabled: true })}
+              onSelect={() => change({ ...PRESETS[name], ...turnOn('scanning') })}
             />
           ))}
         </Row>

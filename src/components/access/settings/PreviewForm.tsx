@@ -19,7 +19,7 @@ export function PreviewForm({ draft }: DraftProps) {
         icon="listen"
         title={t('access.preview.title')}
         detail={
-          takesTwoTouches(options) && !options.scanEnabled
+          takesTwoTouches(options) && draft.name === 'touch'
             ? t('access.preview.twoTouches')
             : t('access.preview.detail')
         }

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Button, Card, RowWording, SelectorView, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import { isCommand, SCREEN_INPUT, screenIsSwitch, type Selector } from '@/services/access';
+import { isCommand, SCREEN_INPUT, screenIsSwitch, turnOn, type Selector } from '@/services/access';
 
 import { keyName, useInstructions } from '../describe';
 import { ScanStatus } from '../layer/ScanBar';
@@ -43,10 +43,10 @@ export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }
   const { clock, notices } = useShell();
   const [started, setStarted] = useState(false);
   const [tabbing, setTabbing] = useState(false);
-  const workable = useIsFocused() && draft.options.scanEnabled && !draft.problem;
+  const workable = useIsFocused() && draft.name === 'scanning' && !draft.problem;
   const running = workable && (started || (draft.onDevice && !draft.isScanning && !tabbing));
   const selector = usePractice(draft.method, running);
-  const instructions = useInstructions({ ...draft.options, scanEnabled: true });
+  const instructions = useInstructions({ ...draft.options, ...turnOn('scanning') });
   const strangerSince = useRef(0);
 
   useBorrowedSwitches(running && started, BORROWED_MS, () => setStarted(false));
@@ -62,7 +62,7 @@ export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }
   }, running);
 
   function start() {
-    draft.change({ scanEnabled: true });
+    draft.change(turnOn('scanning'));
     setStarted(true);
   }
 

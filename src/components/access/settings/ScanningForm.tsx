@@ -17,7 +17,7 @@ export function ScanningForm({ draft }: DraftProps) {
   return (
     <>
       <Presets draft={draft} />
-      {!options.scanEnabled && <Callout icon="scanning" text={t('access.builder.off')} />}
+      {draft.name !== 'scanning' && <Callout icon="scanning" text={t('access.builder.off')} />}
       <Builder draft={draft} />
       {problem !== 'sameKey' && explanation}
       <ScanPractice draft={draft} />

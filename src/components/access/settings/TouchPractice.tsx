@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Prose, RowWording, SelectorView } from '@/components/ui';
+import { turnOn } from '@/services/access';
 
 import { PracticeKeys } from './PracticeKeys';
 import type { DraftProps } from './useAccessDraft';
@@ -12,7 +13,7 @@ const REMEMBERED = 10;
 
 export function TouchPractice({ draft: { options, keys } }: DraftProps) {
   const { t } = useTranslation();
-  const byTouch = useMemo(() => ({ options: { ...options, scanEnabled: false }, keys }), [options, keys]);
+  const byTouch = useMemo(() => ({ options: { ...options, ...turnOn('touch') }, keys }), [options, keys]);
   const selector = usePractice(byTouch, true);
   const [chosen, setChosen] = useState<string[]>([]);
   return (

@@ -3,7 +3,14 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { useAttempt } from '@/components/ui';
 import { RuntimeContext, useSettings, useWorkspace } from '@/runtime/context';
-import { DEFAULT_METHOD, sharesAKey, untestedKeys, wentBack, type AccessMethod } from '@/services/access';
+import {
+  DEFAULT_METHOD,
+  methodOf,
+  sharesAKey,
+  untestedKeys,
+  wentBack,
+  type AccessMethod,
+} from '@/services/access';
 import { accessOptionsSchema, scanProblemOf, type AccessOptions, type SwitchKeys } from '@/types/records';
 
 const followNothing = () => () => undefined;
@@ -46,7 +53,9 @@ export function useAccessDraft() {
     apply,
     /** False on the web platform, which has neither the user's switches nor their voices. */
     onDevice: access !== undefined,
-    isScanning: inForce?.options.scanEnabled ?? false,
+    /** The method that the draft turns on. */
+    name: methodOf(method.options).name,
+    isScanning: inForce !== undefined && methodOf(inForce.options).name === 'scanning',
     changed: !shallow(method.options, saved.options) || !shallow(method.keys, saved.keys),
     turnedDown: wentBack(record) ? record.wentBackFrom : null,
     problem: scanProblemOf(method.options) ?? (sharesAKey(method.keys) ? ('sameKey' as const) : null),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Scroller, Selectable, Text, useSelector } from '@/components/ui';
+import { flex, Scroller, Selectable, Text, useMethodNeeds, useSelector } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
@@ -60,11 +60,9 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
   const { colors, outlineWidth } = useTheme();
   const lang = useStore(writer.store, (state) => state.lang);
   const empty = useStore(writer.store, ({ message }) => message.text === '');
-  // Without the scan's bar there is no Read back, so a touch on the message reads it.
-  const readByTouch = useStore(
-    useSelector().method,
-    ({ options }) => options.auditoryPreview && !options.scanEnabled,
-  );
+  const { tools } = useMethodNeeds();
+  // Without the bar of tools there is no Read back, so a touch on the message reads it.
+  const readByTouch = useStore(useSelector().method, ({ options }) => options.auditoryPreview) && !tools;
   const reading = useStore(writer.store, ({ message }) =>
     readByTouch && !writer.secret ? message.text : '',
   );

@@ -95,7 +95,7 @@ export function SymbolSheet({ onPick, onClose }: Props) {
         <Loading />
       ) : failed ? (
         <Callout tone="problem" text={t('phrases.symbols.failed')}>
-          <Button label={t('common.tryAgain')} onSelect={reload} />
+          <Button label={t('common.tryAgain')} onSelect={() => reload()} />
         </Callout>
       ) : shown.length === 0 ? (
         <NothingFound />

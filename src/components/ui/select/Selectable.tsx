@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Control, TouchMark } from '@/services/access';
+import type { Control, Point, TouchMark } from '@/services/access';
 import { opacity, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -19,7 +19,12 @@ interface SelectableState {
 export interface SelectableProps {
   /** The accessible name. When it changes, the scan takes the control for another one. */
   label: string;
-  onSelect(): void;
+  onSelect(at?: Point): void;
+  /**
+   * Tells `onSelect` where the touch or pointer landed, as shares of the width and height from the top
+   * left. Without this, and from a switch, a keyboard or a screen reader, it is given no argument.
+   */
+  locates?: boolean;
   /** What auditory preview says, if not the label. */
   cue?: string;
   /** The cue's language, if not the interface's. */

@@ -1,8 +1,9 @@
 import { createContext, use, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { useShell } from '@/runtime/context';
-import { createSelector, DEFAULT_METHOD, SILENT_VOICE, type Selector } from '@/services/access';
+import { createSelector, DEFAULT_METHOD, methodOf, SILENT_VOICE, type Selector } from '@/services/access';
 
 export const SelectorContext = createContext<Selector | null>(null);
 
@@ -29,3 +30,6 @@ export function useSelector(): Selector {
     [provided, clock, device, i18n],
   );
 }
+
+/** What the user's access method asks of a screen. */
+export const useMethodNeeds = () => useStore(useSelector().method, ({ options }) => methodOf(options).needs);

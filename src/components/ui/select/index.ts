@@ -1,4 +1,4 @@
-export { useSelector } from './context';
+export { useMethodNeeds, useSelector } from './context';
 export { ScanGroup, type ScanGroupProps } from './ScanGroup';
 export { ScanScope } from './ScanScope';
 export { Selectable, type SelectableProps } from './Selectable';

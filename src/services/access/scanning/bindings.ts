@@ -1,13 +1,11 @@
 import {
   longPressOf,
-  usesSource,
   type AccessOptions,
   type SwipeDirection,
   type SwitchKeys,
   type SwitchName,
 } from '@/types/records';
 
-import type { AccessMethod } from '../types';
 import type { Command } from './scanner';
 
 /** What a switch, or a half of the screen, means. */
@@ -15,9 +13,6 @@ export interface Binding {
   press: Command;
   longPress?: Command;
 }
-
-export const screenIsSwitch = (options: AccessOptions) =>
-  options.scanEnabled && (usesSource(options, 'tap') || usesSource(options, 'gesture'));
 
 /** Whether a source needs two of its kind: two switches, or the two halves of the screen. */
 export const needsTwo = (options: AccessOptions, source: 'switch' | 'tap') =>
@@ -60,11 +55,3 @@ export const switchOf = (keys: SwitchKeys, code: string) => SWITCH_NAMES.find((n
 /** One key cannot be two switches. */
 export const sharesAKey = (keys: SwitchKeys) =>
   SWITCH_NAMES.some((name) => keys[name] !== null && switchOf(keys, keys[name]) !== name);
-
-/** The keys that this method depends on and that nobody has pressed yet. */
-export function untestedKeys({ options, keys }: AccessMethod, pressed: readonly string[]): string[] {
-  if (!options.scanEnabled || !usesSource(options, 'switch')) return [];
-  const untested = [keys.first, keys.second].filter((code) => !pressed.includes(code));
-  if (needsTwo(options, 'switch')) return untested;
-  return untested.length < 2 ? [] : [keys.first];
-}

@@ -4,6 +4,7 @@ import type { Input } from '@/device/input/types';
 import type { Cancel } from '@/lib/clock';
 import type { AccessOptions, SwitchKeys } from '@/types/records';
 
+import { turnOn } from '../methods';
 import { DEFAULT_METHOD, DEFAULT_OPTIONS, PRESETS } from '../settings/presets';
 import type { AccessMethod } from '../types';
 import { switchOf } from './bindings';
@@ -12,7 +13,7 @@ import { switchOf } from './bindings';
 const FIRST_SCAN: AccessOptions = {
   ...DEFAULT_OPTIONS,
   ...PRESETS.oneSwitch,
-  scanEnabled: true,
+  ...turnOn('scanning'),
   auditoryPreview: true,
   intervalMs: 1500,
 };

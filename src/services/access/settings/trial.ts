@@ -8,12 +8,12 @@ import type { LocalValues } from '@/services/localValues';
 import {
   accessOptionsSchema,
   switchKeysSchema,
-  touchOptionsSchema,
   type AccessOptions,
   type AccessSettings,
   type SwitchKeys,
 } from '@/types/records';
 
+import { methodOf } from '../methods';
 import { sharesAKey } from '../scanning/bindings';
 import type { AccessMethod } from '../types';
 import { DEFAULT_METHOD } from './presets';
@@ -34,16 +34,10 @@ const SHORTEST_TRIAL_MS = 30_000;
 const TRIAL_PASSES = 3;
 /** Go back, Keep and Call. */
 const TRIAL_STOPS = 3;
-const TYPICAL_CUE_MS = 2000;
 const ASK_AGAIN_MS = 1000;
 
-export function trialLengthMs(options: AccessOptions): number {
-  if (!options.scanEnabled) return SHORTEST_TRIAL_MS;
-  const stepMs = options.advanceSource === 'timer' ? options.intervalMs : 0;
-  const dwellMs = options.selectSource === 'dwell' ? options.dwellMs : 0;
-  const stopMs = stepMs + dwellMs + (options.auditoryPreview ? TYPICAL_CUE_MS : 0);
-  return Math.max(SHORTEST_TRIAL_MS, TRIAL_PASSES * (TRIAL_STOPS * stopMs + options.firstStopExtraMs));
-}
+export const trialLengthMs = (options: AccessOptions) =>
+  Math.max(SHORTEST_TRIAL_MS, TRIAL_PASSES * methodOf(options).timeToChooseMs(options, TRIAL_STOPS));
 
 const fingerprint = (options: AccessOptions) => Object.values(accessOptionsSchema.parse(options)).join();
 
@@ -51,8 +45,8 @@ const fingerprint = (options: AccessOptions) => Object.values(accessOptionsSchem
 export const wentBack = (record: AccessSettings) => record.wentBackTo === fingerprint(record);
 
 /** The part of a method that could shut its user out. */
-const risksOf = ({ options, keys }: AccessMethod) => ({
-  ...(options.scanEnabled ? { ...options, ...keys } : touchOptionsSchema.parse(options)),
+const risksOf = (method: AccessMethod) => ({
+  ...methodOf(method.options).risks(method),
   previewVoiceId: null,
 });
 

@@ -10,7 +10,9 @@ interface Dependencies {
   /** False in Settings. */
   isFiltered(): boolean;
   controlAt(point: Point): Control | null;
-  choose(control: Control): void;
+  choose(control: Control, at: Point): void;
+  /** False while it only stands beside another method. */
+  isInUse(): boolean;
   refuse(): void;
   preview(control: Control): void;
 }
@@ -39,8 +41,7 @@ const IGNORED_SHOWN_MS = 500;
 
 /** A long press would be indistinguishable from the slow, careful touch that these settings invite. */
 const allowsLongPress = (options: AccessOptions) =>
-  options.holdMs + options.repeatGuardMs === 0 &&
-  !(options.releaseSelect || options.scanEnabled || options.auditoryPreview);
+  options.holdMs + options.repeatGuardMs === 0 && !(options.releaseSelect || options.auditoryPreview);
 
 /** With no hold and no travel there is no moment to listen in, so the first touch only speaks. */
 export const takesTwoTouches = ({ auditoryPreview, holdMs, releaseSelect }: AccessOptions) =>
@@ -48,7 +49,7 @@ export const takesTwoTouches = ({ auditoryPreview, holdMs, releaseSelect }: Acce
 
 /** Decides which direct touches choose a control. Each finger is judged by itself. */
 export function createTouchFilter(dependencies: Dependencies) {
-  const { clock, options, isFiltered, controlAt, choose, refuse, preview } = dependencies;
+  const { clock, options, isFiltered, isInUse, controlAt, choose, refuse, preview } = dependencies;
   const touches = new Map<string, Touch>();
   const fading = new Map<string, Cancel>();
   let recent: { key: string; bounds?: Rect; at: number }[] = [];
@@ -58,6 +59,8 @@ export function createTouchFilter(dependencies: Dependencies) {
 
   const rulesFor = ({ filtered, control }: Touch) =>
     filtered ? options() : { holdMs: control?.holdMs ?? 0, repeatGuardMs: 0, releaseSelect: false };
+
+  const spotOf = (touch: Touch) => (rulesFor(touch).releaseSelect ? touch.at : touch.origin);
 
   function show(control: Control | null, mark: TouchMark | null) {
     if (!control) return;
@@ -89,7 +92,7 @@ export function createTouchFilter(dependencies: Dependencies) {
   function isRepeat(touch: Touch, key: string) {
     const now = clock.elapsed();
     recent = recent.filter(({ at }) => now - at < rulesFor(touch).repeatGuardMs);
-    const spot = rulesFor(touch).releaseSelect ? touch.at : touch.origin;
+    const spot = spotOf(touch);
     if (recent.some((last) => last.key === key || (last.bounds && distanceTo(last.bounds, spot) === 0)))
       return true;
     if (touch.filtered) recent.push({ key, bounds: touch.bounds, at: now });
@@ -109,7 +112,7 @@ export function createTouchFilter(dependencies: Dependencies) {
       if (!isSecond) return;
     }
     if (isRepeat(touch, control.guardKey ?? control.id)) ignore(control);
-    else choose(control);
+    else choose(control, spotOf(touch));
   }
 
   function reach(id: string, touch: Touch, control: Control | null) {
@@ -129,7 +132,7 @@ export function createTouchFilter(dependencies: Dependencies) {
         lingering = { id };
         accept(touch, control);
       });
-    } else if (control.onLongPress && allowsLongPress(options())) {
+    } else if (control.onLongPress && isInUse() && allowsLongPress(options())) {
       touch.cancelTimer = clock.after(LONG_PRESS_MS, () => {
         if (touch.isPalm || touches.size > 1) return;
         end(id);
