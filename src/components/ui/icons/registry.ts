@@ -26,6 +26,8 @@ export const GLYPHS = {
   delete: 'trash-outline',
   restore: 'refresh-outline',
   move: 'folder-open-outline',
+  category: 'folder-outline',
+  print: 'print-outline',
   check: 'checkmark',
   chosen: 'checkmark-circle',
   unchosen: 'ellipse-outline',

@@ -118,9 +118,21 @@ test('a long press is offered only while no filter is on', async () => {
   ] as const) {
     const app = await start(options);
     app.controls.a.onLongPress = () => void app.chosen.push('long');
-    await app.tap('a', 1000);
+    await app.tap('a', 3000);
     expect(app.chosen).toEqual([expected]);
   }
+});
+
+test('a slow press is no long press, which shows its progress first', async () => {
+  const app = await start();
+  const marks: unknown[] = [];
+  app.controls.a.onLongPress = () => void app.chosen.push('long');
+  app.controls.a.showTouch = (mark) => void marks.push(mark?.countdownMs);
+  await app.tap('a', 700);
+  expect(marks).not.toContain(1500);
+  await app.tap('a', 2000);
+  expect(marks).toContain(1500);
+  expect(app.chosen).toEqual(['a', 'a']);
 });
 
 test('with auditory preview the first touch speaks and the second chooses', async () => {

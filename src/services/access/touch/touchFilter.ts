@@ -34,7 +34,8 @@ interface Touch {
 /** How far a finger may slide off a control and still choose it. */
 const SLIDE_ALLOWANCE = 32;
 const STILL_WITHIN = 8;
-const LONG_PRESS_MS = 600;
+/** Well beyond a slow press, which chooses as usual and shows no progress. */
+const LONG_PRESS = { shownAfterMs: 1000, countdownMs: 1500 };
 /** Longer than two thumbs overlap in fast typing. */
 const PALM_AFTER_MS = 250;
 const IGNORED_SHOWN_MS = 500;
@@ -133,10 +134,15 @@ export function createTouchFilter(dependencies: Dependencies) {
         accept(touch, control);
       });
     } else if (control.onLongPress && isInUse() && allowsLongPress(options())) {
-      touch.cancelTimer = clock.after(LONG_PRESS_MS, () => {
-        if (touch.isPalm || touches.size > 1) return;
-        end(id);
-        control.onLongPress?.();
+      const isAlone = () => !touch.isPalm && touches.size === 1;
+      touch.cancelTimer = clock.after(LONG_PRESS.shownAfterMs, () => {
+        if (!isAlone()) return;
+        show(control, { look: 'pressed', countdownMs: LONG_PRESS.countdownMs });
+        touch.cancelTimer = clock.after(LONG_PRESS.countdownMs, () => {
+          if (!isAlone()) return;
+          end(id);
+          control.onLongPress?.();
+        });
       });
     }
   }
