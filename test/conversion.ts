@@ -1,24 +1,21 @@
+import { LANGUAGES } from '@/lib/languages';
+import { lowerCase, wordsOf, type Segmenter } from '@/lib/text';
 import { AFTER_READING, AFTER_SYLLABLE } from '@/services/prediction/pack/format';
-import { chipsFor, hasCandidates } from '@/services/talk/chips';
+import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
+import { hasCandidates } from '@/services/talk/chips';
 import type { LanguageTag } from '@/types/enums';
 
-import { startPrediction } from '../bench/support/prediction';
+import { wordSources } from '../bench/support/prediction';
 import { splitterFor } from '../scripts/packs/splitters';
-import type { Typist } from './typist';
-
-/** As many as the Keyboard's long list holds. */
-const CANDIDATES = 240;
+import { typeOut, type Typist } from './typist';
 
 /** What the typist needs for Chinese and Japanese: a dictionary's readings, and the shipped candidates. */
-export async function conversionFor(lang: LanguageTag): Promise<Pick<Typist, 'readings' | 'candidates'>> {
+export async function conversionFor(lang: LanguageTag): Promise<Pick<Typist, 'readings' | 'sources'>> {
   const splitter = hasCandidates(lang) && (await splitterFor(lang));
   if (!splitter) return {};
-  const prediction = await startPrediction();
-  await prediction.use([lang]);
 
   return {
-    candidates: (message) =>
-      chipsFor({ prediction, abbreviations: () => [] }, message, { lang, count: CANDIDATES }),
+    sources: await wordSources(lang),
     readings(text) {
       const run = /^\p{Script=Han}[\p{Script=Han}ぁ-ゖ]*/u.exec(text)?.[0];
       if (!run) return [];
@@ -29,4 +26,18 @@ export async function conversionFor(lang: LanguageTag): Promise<Pick<Typist, 're
       );
     },
   };
+}
+
+/** Types a line's words in lower case and without punctuation. `segment` gives Chinese and Japanese their readings. */
+export function typeWords(line: string, typist: Typist, segment?: Segmenter) {
+  const { lang } = typist;
+  const readingAt = new Map<number, string[]>();
+  let text = '';
+  for (const entry of wordsOf(lowerCase(line, lang), lang, segment)) {
+    if (hasCandidates(lang)) readingAt.set(text.length, [readingIn(entry).replaceAll(AFTER_SYLLABLE, '')]);
+    text += spellingIn(entry) + (LANGUAGES[lang].spaced ? ' ' : '');
+  }
+  const readings = (rest: string) => readingAt.get(text.length - rest.length) ?? [];
+  const wordEnds = hasCandidates(lang) ? [...readingAt.keys(), text.length] : undefined;
+  return typeOut(text, { ...typist, readings, wordEnds, anyCase: true }).selections;
 }

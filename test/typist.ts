@@ -1,56 +1,54 @@
 import { LANGUAGES } from '@/lib/languages';
-import { lowerCase } from '@/lib/text';
+import { fold, lowerCase, upperCase } from '@/lib/text';
+import { createWriter, type Offer, type WordSources, type Writer, type WriterState } from '@/services/talk';
 import {
-  afterChip,
   applyEdit,
-  EMPTY_MESSAGE,
   pressKey,
-  START_KEYS,
   typesCapital,
-  type Chip,
   type EditOptions,
   type Key,
   type KeyState,
   type Layout,
   type Message,
 } from '@/services/typing';
+import { textKey } from '@/services/typing/layouts/keys';
 
 import { kanaStrokes, strokesFor } from './strokes';
 
-export interface Typist extends EditOptions {
-  layout: Layout;
-  /** The chips on show. The typist looks before every key, and takes one as soon as it helps. */
-  chips?: (message: Message) => Chip[];
+/** As many as the Keyboard's long list holds. */
+const CANDIDATES = 240;
+
+export interface Typist extends Pick<EditOptions, 'lang' | 'plain'> {
+  /** Without one, every character has a key of its own. */
+  layout?: Layout;
+  /** Without them, nothing is offered. */
+  sources?: WordSources;
+  /** How many chips are on show. The typist looks before every key, and takes one as soon as it helps. */
+  chips?: number;
+  /** The text is in lower case, and capitals are left to the app. */
+  anyCase?: boolean;
   /** Chinese and Japanese: the ways in which the start of a text may be read, best first. */
   readings?: (text: string) => string[];
-  /** The long list, which the typist opens once a reading is complete. */
-  candidates?: (message: Message) => Chip[];
+  /** Where its words end, if no space shows it. */
+  wordEnds?: readonly number[];
 }
 
-export type Selection = { key: Key } | { chip: Chip };
-
-interface Typed {
-  message: Message;
-  keys: KeyState;
-  selections: Selection[];
-}
-
-function press({ message, keys, selections }: Typed, key: Key, typist: Typist): Typed {
-  const { state, edit } = pressKey(keys, key, message, typist);
-  return {
-    message: edit ? applyEdit(message, edit, typist) : message,
-    keys: state,
-    selections: [...selections, { key }],
-  };
+/** What was chosen, a key's id or a chip's slot, and what was on the screen at the time. */
+export interface Selection {
+  target: string | number;
+  screen: WriterState;
+  make(writer: Writer): void;
 }
 
 /** The fewest selections that end on a key, through layers and Shift. A stroke is a key's id or its capital. */
 export function routeTo(stroke: string, from: KeyState, message: Message, typist: Typist): Key[] | null {
-  const id = stroke === ' ' ? 'space' : lowerCase(stroke, typist.lang);
+  const { layout, lang } = typist;
+  if (!layout) return stroke === 'backspace' ? null : [textKey(lowerCase(stroke, lang), lang)];
+  const id = stroke === ' ' ? 'space' : lowerCase(stroke, lang);
   const hasCase = /^[\p{Lu}\p{Ll}]$/u.test(stroke);
   const routes = new Map([[JSON.stringify(from), { state: from, route: [] as Key[] }]]);
   for (const { state, route } of routes.values()) {
-    const keys = typist.layout[state.layer].flat();
+    const keys = layout[state.layer].flat();
     const wanted = keys.find((key) => key.id === id);
     if (wanted && (!hasCase || typesCapital(state, message, typist) === (id !== stroke)))
       return [...route, wanted];
@@ -63,73 +61,94 @@ export function routeTo(stroke: string, from: KeyState, message: Message, typist
   return null;
 }
 
-/** How much of `target` a message has right, or -1 if it has gone astray. */
-function reach({ text, justAdded }: Message, target: string): number {
-  if (target.startsWith(text)) return text.length;
-  return justAdded === 'space' && target.startsWith(text.slice(0, -1)) ? text.length - 1 : -1;
-}
-
-/** Takes the chip that gets furthest beyond `done`, if any finishes a word of the target. */
-function takeBest(
-  progress: Typed,
-  chips: Chip[],
-  target: string,
-  done: number,
-  typist: Typist,
-): Typed | null {
-  let best: Typed | null = null;
-  let furthest = done;
-  for (const chip of chips) {
-    const message = applyEdit(progress.message, { type: 'chip', ...chip }, typist);
-    const end = reach(message, target);
-    const cutsAWord = LANGUAGES[typist.lang].spaced && /^\S[\p{L}\p{M}]/u.test(target.slice(end - 1));
-    if (end <= furthest || cutsAWord) continue;
-    furthest = end;
-    best = { message, keys: afterChip(progress.keys), selections: [...progress.selections, { chip }] };
-  }
-  return best;
-}
-
-function attempt(start: Typed, strokes: string[], target: string, typist: Typist): Typed | null {
-  const done = reach(start.message, target);
-  let progress = start;
-  for (const stroke of strokes) {
-    const byChip = takeBest(progress, typist.chips?.(progress.message) ?? [], target, done, typist);
-    if (byChip) return byChip;
-    const route = routeTo(stroke, progress.keys, progress.message, typist);
-    if (!route) return null;
-    for (const key of route) progress = press(progress, key, typist);
-  }
-  const { message } = progress;
-  if (reach(message, target) > done) return progress;
-  if (message.composing === 0) return null;
-  return takeBest(progress, typist.candidates?.(message) ?? [], target, done, typist);
-}
-
-function advance(progress: Typed, target: string, typist: Typist): Typed | null {
-  const rest = target.slice(reach(progress.message, target));
-  const withModifiers = typist.layout.letters.flat().some((key) => key.id === '゛');
-  for (const keys of [...(typist.readings?.(rest) ?? []), strokesFor(rest, typist.lang)]) {
-    // Space accepts unfinished input or an automatic space, and Backspace takes that space away.
-    for (const first of [[], [' '], ['backspace']]) {
-      const next = attempt(progress, [...first, ...kanaStrokes(keys, withModifiers)], target, typist);
-      if (next) return next;
-    }
-  }
-  return null;
-}
-
 /**
- * An ideal user, who types a text by plain selections on a real layout and through the real message model.
+ * The ideal user of the tests, the benchmarks and the pack builder, who types a text on the app's own writer.
  * `typed` is the whole text, or as much of it as the keyboard could give.
  */
-export function typeOut(target: string, typist: Typist): { typed: string; selections: Selection[] } {
-  let progress: Typed = { message: EMPTY_MESSAGE, keys: START_KEYS, selections: [] };
-  while (reach(progress.message, target) < target.length) {
-    const next = advance(progress, target, typist);
-    if (!next) break;
-    progress = next;
+export function typeOut(text: string, typist: Typist): { typed: string; selections: Selection[] } {
+  const { lang, layout, sources, chips = 0, anyCase } = typist;
+  const selections: Selection[] = [];
+  let writer = replay();
+  const screen = () => writer.store.getState();
+
+  function replay() {
+    const fresh = createWriter({ lang, plain: typist.plain, sources: sources!, secret: !sources });
+    fresh.setChipCount(chips);
+    fresh.setLayout(layout ?? null);
+    selections.forEach(({ make }) => make(fresh));
+    return fresh;
   }
-  const { message, selections } = progress;
-  return { typed: message.text.slice(0, reach(message, target)), selections };
+
+  function select(target: Selection['target'], make: Selection['make']) {
+    selections.push({ target, screen: screen(), make });
+    make(writer);
+  }
+
+  /** How much of the text a message has right, or -1 if it has gone astray. */
+  function reach(message = screen().message): number {
+    const written = anyCase ? lowerCase(message.text, lang) : message.text;
+    if (text.startsWith(written)) return written.length;
+    return message.justAdded === 'space' && text.startsWith(written.slice(0, -1)) ? written.length - 1 : -1;
+  }
+
+  /** Takes the offer that gets furthest, if any finishes a word beyond `least`. */
+  function takeBest(offers: readonly Offer[], least: number): boolean {
+    const ends = offers.map(({ chip }) => {
+      const end = reach(applyEdit(screen().message, { type: 'chip', ...chip }, typist));
+      const cutsAWord = LANGUAGES[lang].spaced && /^\S['\p{L}\p{M}\p{N}]/u.test(text.slice(end - 1));
+      return cutsAWord || typist.wordEnds?.includes(end) === false ? -1 : end;
+    });
+    const slot = ends.indexOf(Math.max(least + 1, ...ends));
+    if (slot >= 0) select(slot, ({ pick }) => pick(offers[slot]));
+    return slot >= 0;
+  }
+
+  function attempt(strokes: string[], done: number): boolean {
+    for (const stroke of strokes) {
+      const { offers, keys, message, capital } = screen();
+      if (takeBest(offers, strokes.length > 1 || typist.wordEnds ? done : done + 1)) return true;
+      const isLetter = stroke.length === 1 && anyCase && capital;
+      const route = routeTo(isLetter ? upperCase(stroke, lang) : stroke, keys, message, typist);
+      if (!route) return false;
+      for (const key of route) select(key.id, ({ press }) => press(key));
+    }
+    if (reach() > done) return true;
+    return screen().message.composing > 0 && takeBest(writer.allOffers(CANDIDATES), done);
+  }
+
+  /** Ten-key: one press for each letter of the next word, and a space. */
+  function groupsFor(done: number): string[][] {
+    if (!layout?.spell || chips === 0 || /\S/.test(text.charAt(done - 1))) return [];
+    const keys = layout.letters.flat();
+    const ids = Array.from(
+      fold(text.slice(done).split(' ', 1)[0], lang),
+      (letter) => keys.find(({ edit }) => edit?.type === 'press' && edit.letters.includes(letter))?.id ?? [],
+    );
+    return [[...ids.flat(), ' ']];
+  }
+
+  /** The user knows which way will work, so one that fails costs nothing. */
+  function advance(): boolean {
+    const done = reach();
+    const rest = text.slice(done);
+    const withModifiers = layout?.letters.flat().some((key) => key.id === '゛') ?? false;
+    const spelled =
+      layout || LANGUAGES[lang].inputMethod === 'hangul' ? strokesFor(rest, lang) : [...rest][0];
+    const ways = [...(typist.readings?.(rest) ?? []), spelled].map((it) => [
+      ...kanaStrokes(it, withModifiers),
+    ]);
+    // Space accepts unfinished input or an automatic space, and Backspace takes that space away.
+    const openings = screen().message.composing > 0 ? [[' '], []] : [[], [' '], ['backspace']];
+    const made = selections.length;
+    for (const strokes of [...groupsFor(done), ...ways]) {
+      for (const opening of openings) {
+        if (attempt([...opening, ...strokes], done)) return true;
+        if (selections.splice(made).length > 0) writer = replay();
+      }
+    }
+    return false;
+  }
+
+  while (reach() < text.length && advance());
+  return { typed: text.slice(0, reach()), selections };
 }

@@ -1,26 +1,26 @@
 import { fold } from '@/lib/text';
-import type { Pack } from '@/services/prediction/pack';
-import { createModel } from '@/services/prediction/ranking/rank';
 import { scanLetters } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
+import { typeWords } from '@test/conversion';
 
+import { wordSources } from '../../bench/support/prediction';
 import type { Texts } from './corpus';
-import { typeLine } from './idealUser';
 import { tuningShares } from './recipe';
 import { splitterFor } from './splitters';
 
 const LINES_TYPED = 2000;
 
 /** Ranks the keys by how often they are still pressed once the chips have done their part. */
-export async function rankLetters(pack: Pack, texts: Texts, lang: LanguageTag): Promise<string[]> {
-  const model = createModel(lang, pack, Date.now);
+export async function rankLetters(pack: Uint8Array, texts: Texts, lang: LanguageTag): Promise<string[]> {
+  const typist = { lang, sources: await wordSources(lang, pack), chips: 5 };
   const splitter = await splitterFor(lang);
   const shares = tuningShares(Array.from(texts, ([name, lines]) => ({ name, sentences: lines.length })));
   const presses = new Map(scanLetters(lang).map((letter) => [letter, 0]));
   for (const [source, lines] of [...texts.values()].entries()) {
     const stride = Math.ceil(lines.length / (shares[source] * LINES_TYPED));
     for (let index = 0; index < lines.length; index += stride) {
-      for (const letter of typeLine(model, lines[index], splitter?.segment).keys) {
+      for (const { target: letter } of typeWords(lines[index], typist, splitter?.segment)) {
+        if (typeof letter !== 'string') continue;
         // A letter with no key of its own starts from its plain one.
         const key = presses.has(letter) ? letter : fold(letter, lang);
         const count = presses.get(key);

@@ -32,7 +32,7 @@ async function main([root, ...named]: string[]) {
     const file = await buildPack({ lang, texts, stockNames: stockNamesIn(folder), budget: budgetOf(lang) });
     const pack = await openPack(file, lang);
     writeFileSync(join(PACKS, `${lang}.pack`), file);
-    saveLetters(lang, await rankLetters(pack, texts, lang));
+    saveLetters(lang, await rankLetters(file, texts, lang));
     console.log(JSON.stringify({ lang, words: pack.all().end - pack.all().start, bytes: file.length }));
   }
 }
