@@ -67,3 +67,9 @@ test.each(['disk I/O error', 'Error finalizing statement'])(
     expect(await wordsIn(db).catch(storageProblemOf)).toBe('broken');
   },
 );
+
+test('a file that will not open is closed, so that trying again leaves no second handle on it', async () => {
+  const file = connect(scratchFile('broken.db'));
+  await expect(openDatabase(file, ['NOT SQL;'])).rejects.toThrow();
+  await expect(file.execAsync('SELECT 1')).rejects.toThrow('closed');
+});

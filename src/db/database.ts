@@ -25,15 +25,8 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
   }
 }
 
-/** Brings the file up to date. One from a newer release is refused and left as it is. */
-export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
-  const queue = pLimit(1);
-  const db: Database = {
-    getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
-    write: (job) => queue(() => inTransaction(connection, job)),
-    close: () => queue(() => connection.closeAsync()),
-  };
-  const [{ user_version: version }] = await db.getAllAsync<{ user_version: number }>(
+async function migrate(connection: SqlConnection, migrations: readonly string[]) {
+  const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>(
     'PRAGMA user_version',
     [],
   );
@@ -42,9 +35,24 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
   await connection.execAsync('PRAGMA secure_delete = ON');
   if (version < migrations.length) {
     const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length};`];
-    await db.write((sql) => sql.execAsync(script.join('\n')));
+    await inTransaction(connection, (sql) => sql.execAsync(script.join('\n')));
   }
-  return db;
+}
+
+/** Brings the file up to date. One that fails, or is from a newer release, is closed and left as it is. */
+export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
+  try {
+    await migrate(connection, migrations);
+  } catch (error) {
+    await connection.closeAsync().catch(() => undefined);
+    throw error;
+  }
+  const queue = pLimit(1);
+  return {
+    getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
+    write: (job) => queue(() => inTransaction(connection, job)),
+    close: () => queue(() => connection.closeAsync()),
+  };
 }
 
 /** Holds nothing. Someone whose storage will not open can still talk on it. */

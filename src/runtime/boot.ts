@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { openDatabase } from '@/db/database';
+import { openDatabase, type Database } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
 
 import { createRuntime, unsavedSpace } from './createRuntime';
@@ -30,22 +30,28 @@ export function createBoot(shell: Shell) {
   }
 
   async function open() {
+    let db: Database | undefined;
     try {
       await sqlite.claim(() => show({ phase: 'stuck', problem: 'elsewhere' }));
       // Someone who chose to talk without saving is not interrupted when the other tab closes.
       if (store.getState().phase === 'ready') return;
       const name = (await secrets.get(CURRENT_SPACE)) ?? FIRST_SPACE;
-      const db = await openDatabase(await sqlite.open(`${name}.db`));
+      db = await openDatabase(await sqlite.open(`${name}.db`));
       start(await createRuntime(shell, { name, db, durable: true, switchTo }));
     } catch (error) {
+      await db?.close().catch(() => undefined);
       show({ phase: 'stuck', problem: storageProblemOf(error) });
     }
   }
 
-  async function reopen() {
+  async function close() {
     const state = store.getState();
     show({ phase: 'opening' });
     if (state.phase === 'ready') await state.runtime.close();
+  }
+
+  async function reopen() {
+    await close();
     await open();
   }
 
@@ -65,7 +71,7 @@ export function createBoot(shell: Shell) {
   }
 
   void open();
-  return { store, reopen, talkWithoutSaving };
+  return { store, close, reopen, talkWithoutSaving };
 }
 
 export type Boot = ReturnType<typeof createBoot>;

@@ -2,5 +2,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Sqlite } from './types';
 
-/** A phone runs one copy of the app, so there is nothing to claim. */
-export const createSqlite = (): Sqlite => ({ claim: async () => undefined, open: openDatabaseAsync });
+export const createSqlite = (): Sqlite => ({
+  // A phone runs one copy of the app, so there is nothing to claim.
+  claim: async () => undefined,
+  // Android's shared handle closes, for everyone, when any earlier wrapper of it is collected.
+  open: (name) => openDatabaseAsync(name, { useNewConnection: true }),
+});

@@ -32,9 +32,17 @@ export const toKatakana = (text: string) => text.replace(/[ぁ-ゖ]/g, shifted(K
 
 const isHangul = (character: string) => /[ㄱ-ㅣ가-힣]/.test(character);
 
+/** On Android each `normalize` is a call into Java, and one key press can fold thousands of letters. */
+const plainLetters = new Map<string, string>();
+
 function plainLetter(character: string): string {
-  const bare = toHiragana(character.normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC'));
-  return LOOK_ALIKES[bare] ?? bare;
+  let plain = plainLetters.get(character);
+  if (plain === undefined) {
+    const bare = toHiragana(character.normalize('NFD').replace(OPTIONAL_MARKS, '').normalize('NFC'));
+    plain = LOOK_ALIKES[bare] ?? bare;
+    plainLetters.set(character, plain);
+  }
+  return plain;
 }
 
 /**

@@ -8,7 +8,7 @@ import { useDismissal } from './useDismissal';
 interface Props {
   /** The accessible name. */
   label: string;
-  /** What Escape and Android's Back do. The content needs a control that does the same. */
+  /** What Escape, VoiceOver's escape gesture and Android's Back do. The content needs a control for it too. */
   onClose(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,6 +24,7 @@ function CoverContent({ label, onClose, style, children }: Props) {
         role="dialog"
         aria-modal
         aria-label={label}
+        onAccessibilityEscape={onClose}
         tabIndex={-1}
         style={[styles.cover, style]}
       >
