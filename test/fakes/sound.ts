@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Clip, Delivery, DeviceVoice, PlaybackListener, Utterance } from '@/device/sound/types';
 import type { Clock } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
@@ -25,7 +27,7 @@ export function fakeSound(clock: Clock) {
   function begin(what: Utterance | Clip, progress: PlaybackListener) {
     sound.stop();
     const behaviour = sound.behaviourOf(what);
-    if (behaviour === 'fails') return progress.onError();
+    if (behaviour === 'fails' || sound.blocked.getState()) return progress.onError();
     busy = behaviour !== 'dead';
     if (behaviour === 'dead' || behaviour === 'stuck') return;
     if (behaviour === 'works') progress.onStart('text' in what ? undefined : sound.durationMs);
@@ -40,6 +42,8 @@ export function fakeSound(clock: Clock) {
     said: [] as (Utterance & { at: number })[],
     played: [] as (Clip & Delivery & { at: number })[],
     audioModeRestored: 0,
+    /** Set it to be a browser in which nothing has been pressed yet. */
+    blocked: createStore(() => false),
     /** How long each utterance and clip lasts. */
     durationMs: 500,
     behaviourOf: (_what: Utterance | Clip): Behaviour => 'works',

@@ -3,14 +3,16 @@ import {
   IOSOutputFormat,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
+  type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { mediaTypeOf } from '@/lib/mediaType';
 import { finishWav } from '@/lib/wav';
 
+import { setAudioMode } from '../sound';
 import type { Denied, MediaFile, Take } from './types';
 
 const { HIGH_QUALITY } = RecordingPresets;
@@ -32,9 +34,21 @@ async function clipIn(file: File): Promise<MediaFile | null> {
   return type && bytes && { bytes, type };
 }
 
+/** Best first. Each matches a port's uid as well as its type, which expo-audio passes on unconverted. */
+const FULL_QUALITY_INPUTS = [/Wired|USBAudio|Line ?In/, /Built-?In/];
+
+/** iOS would take a paired speaker's or headset's microphone, which records at telephone quality. */
+function avoidHandsFree(recorder: AudioRecorder) {
+  const inputs = recorder.getAvailableInputs();
+  const [best] = FULL_QUALITY_INPUTS.flatMap((kind) =>
+    inputs.filter(({ type, uid }) => kind.test(`${type} ${uid}`)),
+  );
+  if (best && inputs.length > 1) recorder.setInput(best.uid);
+}
+
 export async function startRecording(rescuable = false): Promise<Take | Denied> {
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+  await setAudioMode('recording');
 
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
   let file: File;
@@ -43,6 +57,7 @@ export async function startRecording(rescuable = false): Promise<Take | Denied> 
     await recorder.prepareToRecordAsync({ ...OPTIONS, directory: rescuable ? 'document' : 'cache' });
     if (!recorder.uri) throw new Error('The recorder has no file');
     file = new File(recorder.uri);
+    if (Platform.OS === 'ios') avoidHandsFree(recorder);
     recorder.record();
   } catch (error) {
     recorder.release();

@@ -1,12 +1,14 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioSource } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import * as Speech from 'expo-speech';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
-import type { Cancel } from '@/lib/clock';
+import { systemClock, type Cancel } from '@/lib/clock';
+import { cancelAll, createListeners } from '@/lib/listeners';
 
-import type { Clip, Sound } from './types';
+import { createSynthesizer } from './synthesizer';
+import { appleRate, type Clip, type Sound } from './types';
 
 /** The player takes no bytes, so they go through a file that lasts as long as the clip. */
 function open(clip: Clip): { source: AudioSource; close?: Cancel } {
@@ -17,7 +19,21 @@ function open(clip: Clip): { source: AudioSource; close?: Cancel } {
   return { source: { uri: file.uri }, close: () => file.exists && file.delete() };
 }
 
-export function createSound(): Sound {
+/** Android needs no mode, and setting any there switches the speakerphone on, even during a call. */
+export async function setAudioMode(mode: 'playing' | 'recording') {
+  if (Platform.OS !== 'ios') return;
+  // A field that is left out is reset, so all of them are given.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    allowsRecording: mode === 'recording',
+    shouldRouteThroughEarpiece: false,
+    interruptionMode: mode === 'recording' ? 'doNotMix' : 'mixWithOthers',
+  });
+}
+
+export function createSound(clock = systemClock): Sound {
+  const voiceListeners = createListeners<void>();
+  const synthesizer = createSynthesizer(clock, voiceListeners.tell);
   let silence: Cancel | undefined;
 
   function stop() {
@@ -27,40 +43,20 @@ export function createSound(): Sound {
   }
 
   return {
-    listVoices: async () =>
-      (await Speech.getAvailableVoicesAsync()).map(({ identifier, name, language, quality }) => ({
-        id: identifier,
-        name,
-        locale: language,
-        // Android's own flag is not passed on, but its engines name such voices this way.
-        network: identifier.endsWith('-network'),
-        favoured: quality === Speech.VoiceQuality.Enhanced,
-      })),
+    ...synthesizer,
+    blocked: createStore(() => false),
 
     // Voices are added and removed in the system's settings, so they change while we are away.
     onVoicesChanged(listener) {
       const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
-      return () => subscription.remove();
+      return cancelAll([voiceListeners.add(listener), () => subscription.remove()]);
     },
 
-    say({ text, voice, rate, volume }, { onStart, onEnd, onError }) {
+    say({ rate, ...utterance }, progress) {
       stop();
-      silence = () => void Speech.stop();
-      Speech.speak(text, {
-        voice: voice.id,
-        // Android takes `sv-SE` for the name of a language, and keeps the last pitch unless given one.
-        language: voice.locale.split(/[-_]/)[0],
-        pitch: 1,
-        rate,
-        volume,
-        onStart: () => onStart(),
-        onDone: onEnd,
-        onStopped: onEnd,
-        onError,
-      });
+      silence = synthesizer.stop;
+      synthesizer.say({ ...utterance, rate: Platform.OS === 'ios' ? appleRate(rate) : rate }, progress);
     },
-
-    isSpeaking: Speech.isSpeakingAsync,
 
     play(clip, { rate, volume }, { onStart, onEnd, onError }) {
       stop();
@@ -80,20 +76,12 @@ export function createSound(): Sound {
         close?.();
       };
       player.volume = volume;
-      player.shouldCorrectPitch = true;
+      player.shouldCorrectPitch = false;
       player.setPlaybackRate(rate);
       player.play();
     },
 
     stop,
-
-    // A field that is left out is reset, so all of them are given.
-    restoreAudioMode: () =>
-      setAudioModeAsync({
-        playsInSilentMode: true,
-        allowsRecording: false,
-        shouldRouteThroughEarpiece: false,
-        interruptionMode: 'mixWithOthers',
-      }),
+    restoreAudioMode: () => setAudioMode('playing'),
   };
 }

@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Cancel } from '@/lib/clock';
 
 export interface DeviceVoice {
@@ -9,10 +11,12 @@ export interface DeviceVoice {
   network: boolean;
   /** The system's default voice, or one of its better ones. */
   favoured: boolean;
+  /** The name of its engine, if that is not the one chosen in Android's settings. */
+  otherEngine?: string;
 }
 
 export interface Delivery {
-  /** 1 is the normal speed. */
+  /** 1 is the normal speed. A clip that is played faster also sounds higher. */
   rate: number;
   /** From 0 to 1. */
   volume: number;
@@ -21,7 +25,12 @@ export interface Delivery {
 export interface Utterance extends Delivery {
   text: string;
   voice: Pick<DeviceVoice, 'id' | 'locale'>;
+  /** 1 is the voice's own. */
+  pitch: number;
 }
+
+/** The rate to give Apple's engine, on whose scale 2 is about four times the normal speed. */
+export const appleRate = (rate: number) => (rate > 1 ? 1 + (rate - 1) / 3 : rate);
 
 /** A file by its address, a bundled file, or a WAV file in memory. */
 export type Clip = { uri: string } | { asset: number } | { wav: Uint8Array };
@@ -41,6 +50,14 @@ export interface Sound {
   isSpeaking(): Promise<boolean>;
   play(clip: Clip, delivery: Delivery, progress: PlaybackListener): void;
   stop(): void;
-  /** Makes a phone sound through its loudspeaker, even when it is set to silent. */
+  /** Makes an iPhone sound through its loudspeaker, even when it is set to silent. */
   restoreAudioMode(): Promise<void>;
+  /** True from when a browser refuses to make sound until someone taps, clicks or presses a key. */
+  blocked: Omit<StoreApi<boolean>, 'setState'>;
+  /** Finds out, silently, whether a browser would refuse. */
+  checkBlocked?(): void;
+  /** Has Android's engines bound afresh, after one took a message and did not say it. */
+  reconnect?(): void;
+  /** Has iOS ask, once, whether Personal Voices may be used. From then on they are listed. */
+  requestPersonalVoice?(): Promise<void>;
 }

@@ -44,7 +44,7 @@ export function createOutput(clock: Clock, sound: Sound, server: OnlineEngine) {
     if (voice.source === 'server') return sayOnline(text, voice, manner, signal);
     const { patienceMs, ...delivery } = manner;
     return watch(clock, {
-      begin: (progress) => sound.say({ text, voice, ...delivery }, progress),
+      begin: (progress) => sound.say({ text, voice, pitch: 1, ...delivery }, progress),
       signal,
       patienceMs,
       expectedMs: () => speakingMs(text) / delivery.rate,
