@@ -18,9 +18,13 @@ import { NotoSansThai_600SemiBold } from '@expo-google-fonts/noto-sans-thai/600S
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { PlaypenSans_700Bold } from '@expo-google-fonts/playpen-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const ICON_FONT = { family: Ionicons.getFontFamily(), codePoints: Ionicons.glyphMap };
 
 /** The bundled faces by family name. Chinese, Japanese and Korean use the system's. */
 export const FONT_FILES = {
+  ...(Ionicons.font as Record<string, number>),
   NotoSansArabic_400Regular,
   NotoSansArabic_600SemiBold,
   NotoSansBengali_400Regular,
