@@ -6,6 +6,7 @@ const globals = require('globals');
 /** An import only ever points down this list. */
 const LAYERS = [
   'app',
+  'src/entry',
   'src/components',
   'src/runtime',
   'src/stores',

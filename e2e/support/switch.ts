@@ -22,25 +22,10 @@ export const lit = (page: Page) => page.locator('[aria-current="true"]');
 
 export const litNames = (page: Page) => lit(page).evaluateAll((all) => all.map((one) => one.ariaLabel));
 
-/** The browser's history moves in real time, so the router's 100 ms of patience with it must not run out first. */
-const WAIT_FOR_HISTORY = `{
-  let moving;
-  history.go = (steps) => {
-    const move = (moving = new Promise((moved) => addEventListener('popstate', moved, { once: true })));
-    move.then(() => moving === move && (moving = undefined));
-    History.prototype.go.call(history, steps);
-  };
-  const after = setTimeout;
-  window.setTimeout = (run, ms, ...rest) =>
-    after(ms === 100 ? () => (moving ? moving.then(run) : run()) : run, ms, ...rest);
-} undefined`;
-
 /** From here on the page's time passes only through `pass`. */
 export async function stopTime(page: Page) {
   await page.clock.install({ time: Date.now() });
   await page.clock.pauseAt(Date.now() + 60_000);
-  await page.addInitScript(WAIT_FOR_HISTORY);
-  await page.evaluate(WAIT_FOR_HISTORY);
 }
 
 /** Lets some of the page's time pass, and React draw what came of it. */

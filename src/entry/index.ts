@@ -1,0 +1,6 @@
+import 'expo-router/entry';
+
+import { app } from './app';
+
+// The database opens while the router starts.
+app.boot();
