@@ -30,12 +30,13 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const lines = Math.round(2 + fontScale);
   const { time } = useFormat();
   const { speech, talk, history } = useRuntime();
-  const { id, text, lang } = entry;
+  const { id, text, lang, stretches } = entry;
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === id);
 
   function sayAgain() {
-    void talk.say(text, lang, { tag: id });
-    if (history.store.getState().last?.text !== text) void history.add(text, lang, { taught: false });
+    void talk.say(text, lang, { tag: id, stretches });
+    if (history.store.getState().last?.text !== text)
+      void history.add(text, lang, { taught: false, stretches });
   }
 
   return (

@@ -43,8 +43,8 @@ export function useHistoryActions(onDeleted: () => void) {
     clearAll,
     remove,
     save: ({ text, lang }: HistoryEntry) => saveAsPhrase(text, lang),
-    insert({ text }: HistoryEntry) {
-      talk.insert(text);
+    insert(entry: HistoryEntry) {
+      talk.insert(entry.text, entry);
       router.navigate('/');
     },
   };

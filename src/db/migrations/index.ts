@@ -4,6 +4,15 @@ import { history } from './03-history';
 import { recentlyDeleted } from './04-recently-deleted';
 import { sync } from './05-sync';
 import { training } from './06-training';
+import { historyStretches } from './07-history-stretches';
 
 /** Append only: a database's `user_version` is the number of these that it has had. */
-export const MIGRATIONS: readonly string[] = [records, ngrams, history, recentlyDeleted, sync, training];
+export const MIGRATIONS: readonly string[] = [
+  records,
+  ngrams,
+  history,
+  recentlyDeleted,
+  sync,
+  training,
+  historyStretches,
+];

@@ -1,10 +1,7 @@
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag, Script } from '@/types/enums';
 
-export interface ScriptRun {
-  text: string;
-  lang: LanguageTag;
-}
+import type { Stretch } from './stretches';
 
 const LETTERS_OF: Record<Script, RegExp> = {
   Latn: /\p{Script=Latin}+/gu,
@@ -27,7 +24,7 @@ const LETTERS_OF: Record<Script, RegExp> = {
  * Cuts a text where it passes between the scripts of two languages, so that each run gets a voice that can
  * read it. Digits, punctuation and any third script stay with the run before them. The runs join up again.
  */
-export function runsByScript(text: string, main: LanguageTag, other: LanguageTag | null): ScriptRun[] {
+export function runsByScript(text: string, main: LanguageTag, other: LanguageTag | null): Stretch[] {
   const stretches = (other ? [main, other] : [main])
     .flatMap((lang) =>
       Array.from(text.matchAll(LETTERS_OF[LANGUAGES[lang].script]), ({ 0: letters, index }) => ({

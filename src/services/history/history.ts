@@ -102,8 +102,19 @@ export function createHistory(deps: HistoryDeps) {
     store,
 
     /** Never rejects. Pass `taught: false` for a message that prediction does not learn from. */
-    async add(text: string, lang: LanguageTag, { taught = true } = {}) {
-      const entry = { id: uuid(), text: storable(text).trim(), lang, spokenAt: clock.now(), taught };
+    async add(
+      text: string,
+      lang: LanguageTag,
+      { taught = true, stretches }: Partial<Pick<HistoryEntry, 'taught' | 'stretches'>> = {},
+    ) {
+      const entry = {
+        id: uuid(),
+        text: storable(text).trim(),
+        lang,
+        stretches,
+        spokenAt: clock.now(),
+        taught,
+      };
       if (entry.text === '') return;
       added++;
       store.setState({ last: entry });

@@ -22,10 +22,13 @@ export function createPhraseSpeaker({
 }: Dependencies) {
   const counting = pLimit(1);
 
-  function sound({ id: tag, audioKey, text, lang }: Phrase): Promise<SpeechOutcome> {
-    if (audioKey === null) return speech.speak(text, lang, { tag });
+  function sound({ id: tag, audioKey, text, lang, stretches }: Phrase): Promise<SpeechOutcome> {
+    if (audioKey === null) return speech.speak(text, lang, { tag, stretches });
     // The clip takes its turn before it is found, so that Stop or a later tile overrules it.
-    return speech.play({ uri: media.uri(audioKey), text, lang, onMissing: onNotDownloaded }, { tag });
+    return speech.play(
+      { uri: media.uri(audioKey), text, lang, stretches, onMissing: onNotDownloaded },
+      { tag },
+    );
   }
 
   async function countUse(id: string) {

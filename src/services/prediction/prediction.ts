@@ -8,7 +8,7 @@ import {
   listSingleWords,
   subtractNGrams,
 } from '@/db/repos/ngrams';
-import { graphemes, lowerCase, searchFold } from '@/lib/text';
+import { graphemes, lowerCase, searchFold, stretchesOf, type Passage } from '@/lib/text';
 import type { NGram } from '@/types/ngram';
 
 import { ngramsOf } from './learning/ngrams';
@@ -29,6 +29,16 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     models.announce();
   }
 
+  function taughtBy(messages: readonly Passage[]) {
+    const langs = new Set(messages.flatMap(stretchesOf).map(({ lang }) => lang));
+    return Promise.all(
+      Array.from(langs, async (lang) => {
+        const model = await models.forSplitting(lang);
+        return { model, ngrams: ngramsOf(model, messages) };
+      }),
+    );
+  }
+
   return {
     store: models.store,
     use: models.use,
@@ -37,21 +47,16 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     convert: (query) => convert(models.current(query.lang), query),
     segment: (run, lang) => (segmenterFor(lang, models.current(lang).pack) ?? graphemes)(run),
 
-    async learn(text, lang) {
-      const model = await models.forSplitting(lang);
-      const ngrams = ngramsOf(model, [text]);
+    async learn(text, lang, stretches) {
+      const taught = await taughtBy([{ text, lang, stretches }]);
       // Someone whose storage has failed still gets their words back until the app closes.
-      ngrams.forEach(model.learned.add);
-      await change((sql) => addNGrams(sql, ngrams));
+      for (const { model, ngrams } of taught) ngrams.forEach(model.learned.add);
+      const all = taught.flatMap(({ ngrams }) => ngrams);
+      await change((sql) => addNGrams(sql, all));
     },
     async unlearn(messages) {
-      const taught = await Promise.all(
-        Array.from(new Set(messages.map(({ lang }) => lang)), async (lang) => {
-          const texts = messages.filter((message) => message.lang === lang).map(({ text }) => text);
-          return ngramsOf(await models.forSplitting(lang), texts);
-        }),
-      );
-      await change((sql) => subtractNGrams(sql, taught.flat()));
+      const all = (await taughtBy(messages)).flatMap(({ ngrams }) => ngrams);
+      await change((sql) => subtractNGrams(sql, all));
     },
     forget: (word, lang) => change((sql) => eraseWord(sql, lang, lowerCase(word, lang))),
     forgetAll: (lang) => db.write((sql) => eraseNGrams(sql, lang)).then(models.refresh),

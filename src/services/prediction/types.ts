@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
 
@@ -70,10 +71,10 @@ export interface Prediction {
   /** Cuts a run of Chinese, Japanese or Thai into words, or into characters until the pack has loaded. */
   segment(run: string, lang: LanguageTag): string[];
 
-  /** For a message that was spoken or shared. */
-  learn(text: string, lang: LanguageTag): Promise<void>;
+  /** For a message that was spoken or shared. Each word is learned in its own language. */
+  learn(text: string, lang: LanguageTag, stretches?: Passage['stretches']): Promise<void>;
   /** Takes back one `learn` of each message. */
-  unlearn(messages: readonly { text: string; lang: LanguageTag }[]): Promise<void>;
+  unlearn(messages: readonly Passage[]): Promise<void>;
   /** Removes a word, and all that was learned to follow it. */
   forget(word: string, lang: LanguageTag): Promise<void>;
   /** Of one language, or of all. */

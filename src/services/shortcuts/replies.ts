@@ -58,14 +58,14 @@ export function createReplies({
 
     readOut(passage: Passage) {
       reading = passage;
-      return talk.say(passage.text, passage.lang, { tag: READING_TAG });
+      return talk.say(passage.text, passage.lang, { tag: READING_TAG, stretches: passage.stretches });
     },
 
     async sayAgain() {
       const phrase = library.store.getState().phrase.get(tag ?? '');
       if (phrase && !phrase.deleted) return repeatPhrase(phrase);
       const last = await lastWords();
-      return last ? talk.say(last.text, last.lang, { tag }) : onNothingSaid();
+      return last ? talk.say(last.text, last.lang, { tag, stretches: last.stretches }) : onNothingSaid();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@/lib/languages';
-import { lowerCase, runsByScript, snapToGrapheme, splitSentences } from '@/lib/text';
+import { lowerCase, runsByScript, snapToGrapheme, splitSentences, stretchesOf } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { Substitution } from '@/types/records';
 
@@ -69,15 +69,21 @@ export function shortened({ text, lang }: Passage): Passage[] {
   return [...pieces, { text: rest, lang }];
 }
 
-/** What the engine is given for a message: respelt, cut where the script changes, and short. */
+/** What the engine is given for a message: respelt, cut where the language or script changes, and short. */
 export function passagesOf(
   message: Passage,
   other: LanguageTag | null,
   pronunciations: readonly Pronunciation[],
 ): Passage[] {
-  // The message's own language goes first, so that it can claim a foreign name for its voice.
-  return runsByScript(respell(message, pronunciations), message.lang, other)
-    .map((run) => (run.lang === message.lang ? run : { ...run, text: respell(run, pronunciations) }))
+  return stretchesOf(message)
+    .flatMap((stretch) =>
+      // A stretch's own language goes first, so that it can claim a foreign name for its voice.
+      runsByScript(
+        respell(stretch, pronunciations),
+        stretch.lang,
+        stretch.lang === other ? message.lang : other,
+      ).map((run) => (run.lang === stretch.lang ? run : { ...run, text: respell(run, pronunciations) })),
+    )
     .flatMap(shortened)
     .map(({ text, lang }) => ({ text: text.trim(), lang }))
     .filter(({ text }) => text !== '');

@@ -13,7 +13,7 @@ import { createChannel } from './channel';
 import { createMessageSpeaker } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
-import type { SpeechOutcome, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { SpeechOutcome, Passage, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
 import type { VoiceFallbackDeps } from './voiceFallbacks';
 import type { VoiceListDeps } from './voiceList';
 import { createVoices } from './voices';
@@ -44,20 +44,21 @@ export function createSpeech(deps: SpeechDeps) {
   /** Typed words waiting to be said. Replacing the queue drops them. */
   let typed = pLimit(1);
 
-  function prepare(text: string, lang: LanguageTag) {
+  function prepare(message: Passage) {
     const { primaryLang, secondaryLang } = library.settings('profile');
     const pronunciations = living(library.store.getState().substitution).filter(
       ({ use }) => use === 'pronunciation',
     );
-    return passagesOf({ text, lang }, lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
+    return passagesOf(message, message.lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
   }
 
   function speak(
     text: string,
     lang: LanguageTag,
-    { tag, asTyped }: SpeakOptions = {},
+    { tag, asTyped, stretches }: SpeakOptions = {},
   ): Promise<SpeechOutcome> {
-    const say = () => deliver(prepare(text, lang), { kind: asTyped ? 'typed' : 'message', tag: tag ?? null });
+    const say = () =>
+      deliver(prepare({ text, lang, stretches }), { kind: asTyped ? 'typed' : 'message', tag: tag ?? null });
     if (!asTyped) {
       typed = pLimit(1);
       return say();
@@ -71,7 +72,7 @@ export function createSpeech(deps: SpeechDeps) {
 
   /** Plays a recording, or speaks its text if it cannot be played. */
   async function play(
-    { uri, text, lang, onMissing }: Recording,
+    { uri, text, lang, stretches, onMissing }: Recording,
     { tag }: SpeakOptions = {},
   ): Promise<SpeechOutcome> {
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
@@ -83,7 +84,7 @@ export function createSpeech(deps: SpeechDeps) {
     if (ending === 'stopped') return ending;
     if (ending === 'missing' && onMissing) onMissing();
     else notices.problem(i18n.t('speech.cannotPlay'));
-    return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag });
+    return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag, stretches });
   }
 
   /** Cues and tones are for the user alone, and give way to whatever others are listening to. */
@@ -112,7 +113,7 @@ export function createSpeech(deps: SpeechDeps) {
     /** Resolves when the cue has ended, been replaced or been given up on. */
     cue: (text: string, lang: LanguageTag, preview: Preview = library.settings('access')) =>
       privately(async (signal) => {
-        for (const passage of prepare(text, lang)) {
+        for (const passage of prepare({ text, lang })) {
           const voice = voices.cueVoiceFor(passage.lang, preview.previewVoiceId);
           if (voice && (await output.say(passage.text, voice, cueManner(preview), signal)) !== 'ended')
             return;

@@ -1,3 +1,4 @@
+import type { Passage } from '@/lib/text';
 import type { Api } from '@/services/api';
 import type { LanguageTag } from '@/types/enums';
 import type { AccessSettings } from '@/types/records';
@@ -25,17 +26,13 @@ export interface Sounding {
   tag: string | null;
 }
 
-export interface SpeakOptions {
+export interface SpeakOptions extends Pick<Passage, 'stretches'> {
   tag?: string;
   /** For a word or sentence just typed: it waits its turn, and never opens a dialog. */
   asTyped?: boolean;
 }
 
-/** Text for one voice. */
-export interface Passage {
-  text: string;
-  lang: LanguageTag;
-}
+export type { Passage };
 
 export interface Recording extends Passage {
   /** Null if the file is not on this device. */

@@ -8,7 +8,7 @@ import type { LocalValues } from '@/services/localValues';
 import type { Prediction } from '@/services/prediction';
 import type { Speech } from '@/services/speech';
 import type { Passage, SpeakOptions } from '@/services/speech/types';
-import { EMPTY_MESSAGE, messageSchema } from '@/services/typing';
+import { EMPTY_MESSAGE, messageSchema, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
@@ -83,14 +83,14 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   function current(): Passage {
     if (!writer.store.getState().finished) writer.edit({ type: 'commit' });
     const { message, lang } = writer.store.getState();
-    return { text: message.text.trim(), lang };
+    return { ...passageIn(message, lang), text: message.text.trim() };
   }
 
   /** Returns whether there was anything to learn. */
-  function learn({ text, lang }: Passage): boolean {
+  function learn({ text, lang, stretches }: Passage): boolean {
     if (library.settings('typing').learningPaused || draft.getState().taught === text) return false;
     keep({ taught: text });
-    prediction.learn(text, lang).catch(deps.reportStorageFailure);
+    prediction.learn(text, lang, stretches).catch(deps.reportStorageFailure);
     return true;
   }
 
@@ -99,16 +99,17 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   /** Speaks without touching the draft, history or learning. What cannot be heard is shown large. */
   async function say(text: string, lang: LanguageTag, options?: SpeakOptions) {
     const outcome = await speech.speak(text, lang, options);
-    if (outcome === 'unspoken') showLarge({ text, lang });
+    if (outcome === 'unspoken') showLarge({ text, lang, stretches: options?.stretches });
     return outcome;
   }
 
   async function speak() {
-    const { text, lang } = current();
+    const { text, lang, stretches } = current();
     if (text === '') return deps.refuse('nothingToSay');
-    const saying = (latestSaying = say(text, lang));
-    const taught = learn({ text, lang });
-    if (taught || history.store.getState().last?.text !== text) void history.add(text, lang, { taught });
+    const saying = (latestSaying = say(text, lang, { stretches }));
+    const taught = learn({ text, lang, stretches });
+    if (taught || history.store.getState().last?.text !== text)
+      void history.add(text, lang, { taught, stretches });
     writer.setFinished(true);
 
     const { message } = writer.store.getState();
@@ -130,7 +131,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     speak,
     say,
     /** Adds text to the message at the caret, as one step of Undo. */
-    insert: (text: string) => writer.edit({ type: 'insert', text: text.trim() }),
+    insert: (text: string, { lang, stretches }: Omit<Insertion, 'text'> = {}) =>
+      writer.edit({ type: 'insert', text: text.trim(), lang, stretches }),
     /** Call with `current()` once it has been shared, which teaches as speaking does. */
     shared: (passage: Passage) => void learn(passage),
     /** An earlier message or a phrase that starts with what has been typed. */

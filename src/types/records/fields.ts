@@ -19,6 +19,12 @@ export const text = (max: number) =>
     .refine((value) => value.search(UNSTORABLE) < 0, 'unstorable');
 
 export const languageTag = z.enum(LANGUAGE_TAGS);
+/** Where a text changes language: see `Passage`. */
+export const stretches = z
+  .string()
+  .max(200_000)
+  .regex(/^\w+( [\w-]+:\d+)+$/)
+  .nullish();
 export const hexColor = z.string().regex(/^#[0-9a-f]{6}$/i);
 
 /** The SHA-256 of a picture or recording. It names the file on the device and on the server. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { hexColor, languageTag, mediaKey, symbolId, synced, text } from './fields';
+import { hexColor, languageTag, mediaKey, stretches, symbolId, synced, text } from './fields';
 
 export const MAX_CATEGORY_NAME = 40;
 export const MAX_PHRASE_TEXT = 500;
@@ -45,6 +45,7 @@ export const phraseSchema = synced('phrase', z.uuid())
     /** Shown on the tile in place of the text. */
     label: text(MAX_PHRASE_TEXT).nullable().default(null),
     lang: languageTag,
+    stretches,
     symbol: symbolId.nullable().default(null),
     imageKey: mediaKey.nullable().default(null),
     audioKey: mediaKey.nullable().default(null),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { languageTag, mediaKey, synced, text } from './fields';
+import { languageTag, mediaKey, stretches, synced, text } from './fields';
 
 // prettier-ignore
 export const SHORTCUT_TYPES = [
@@ -22,8 +22,9 @@ export const MAX_NOTE_TEXT = 20_000;
 
 export const noteSchema = synced('note', z.uuid()).extend({
   text: text(MAX_NOTE_TEXT),
-  /** The language that it was last written in, which picks its typeface and its voice. */
+  /** The language that it begins in, which picks its typeface and its voice. */
   lang: languageTag.optional(),
+  stretches,
   drawingKey: mediaKey.nullable().default(null),
 });
 export type Note = z.infer<typeof noteSchema>;

@@ -8,7 +8,10 @@ import { ngramsOf } from './ngrams';
 
 function taught(messages) {
   const model = createModel('en', null, () => 0);
-  ngramsOf(model, messages).forEach(model.learned.add);
+  ngramsOf(
+    model,
+    messages.map((text) => ({ text, lang: model.lang })),
+  ).forEach(model.learned.add);
   return model;
 }
 
@@ -54,12 +57,12 @@ test('without a pack, the chips are the best scores among the words that match',
 });
 
 test('one-letter words and numbers are context but are never learned', () => {
-  const ngrams = ngramsOf(taught([]), ['I want 25 a day']);
+  const ngrams = ngramsOf(taught([]), [{ text: 'I want 25 a day', lang: 'en' }]);
   expect(new Set(ngrams.map((ngram) => ngram.word))).toEqual(new Set(['want', 'day']));
   expect(ngrams.map(({ context }) => context)).toEqual(['', 'i', '^ i', '', 'a', '25 a']);
 });
 
 test('a context ends with its sentence', () => {
-  const ngrams = ngramsOf(taught([]), ['Thank you. Come again']);
+  const ngrams = ngramsOf(taught([]), [{ text: 'Thank you. Come again', lang: 'en' }]);
   expect(ngrams.filter((ngram) => ngram.word === 'come').map(({ context }) => context)).toEqual(['', '^']);
 });

@@ -3,6 +3,7 @@ import { characterStop, moveTo, wordStop } from './caret';
 import { insertText, takeChip } from './chips';
 import { backspace, deleteWord } from './deleting';
 import { typeKey, typePhysical } from './keys';
+import { withLanguages } from './languages';
 import { rewrite } from './splice';
 import type { Edit, EditOptions, Message } from './types';
 import { remember, undo } from './undo';
@@ -56,6 +57,8 @@ function change(message: Message, edit: Exclude<Edit, { type: 'undo' }>, options
       return deleteWord(message, options);
     case 'clear':
       return rewrite(message, '', '');
+    case 'language':
+      return settle(message);
     case 'commit':
       return commit(message, options);
   }
@@ -66,7 +69,11 @@ const inLanguage = (message: Message, { lang }: EditOptions) =>
   message.composedIn === lang ? message : settle(message);
 
 /** The one way in which a message changes. */
-export function applyEdit(message: Message, edit: Edit, options: EditOptions): Message {
-  if (edit.type === 'undo') return inLanguage(undo(message), options);
-  return remember(message, change(inLanguage(message, options), edit, options));
+export function applyEdit(current: Message, edit: Edit, options: EditOptions): Message {
+  if (edit.type === 'undo') return inLanguage(undo(current), options);
+  const { lang } = options;
+  const message =
+    current.langs.length > 0 ? current : withLanguages(current, current, { type: 'language', lang }, lang);
+  const changed = change(inLanguage(message, options), edit, options);
+  return remember(message, withLanguages(message, changed, edit, lang));
 }

@@ -7,6 +7,7 @@ export const afterCaret = ({ text, caret }: Message) => text.slice(caret);
 export function rewrite(message: Message, before: string, after = afterCaret(message)): Message {
   return {
     text: before + after,
+    langs: message.langs,
     caret: before.length,
     composing: 0,
     composedIn: null,
@@ -15,6 +16,20 @@ export function rewrite(message: Message, before: string, after = afterCaret(mes
     inWord: message.inWord && /\S/.test(before.slice(-1)) && after === afterCaret(message),
     past: message.past,
   };
+}
+
+/** What changed between two messages. Where repeated letters leave the place open, it ends at the caret. */
+export function differenceOf({ text }: Message, next: Message) {
+  const shorter = Math.min(text.length, next.text.length);
+  let at = 0;
+  let kept = 0;
+  function keepEnd(most: number) {
+    while (kept < most && text.at(-1 - kept) === next.text.at(-1 - kept)) kept++;
+  }
+  keepEnd(Math.min(shorter, next.text.length - next.caret));
+  while (at + kept < shorter && text[at] === next.text[at]) at++;
+  keepEnd(shorter - at);
+  return { at, added: next.text.length - at - kept, removed: text.slice(at, text.length - kept) };
 }
 
 /** The text before the caret, less a space that was added automatically. */

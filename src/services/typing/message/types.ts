@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Segmenter } from '@/lib/text';
+import { stretchesOf, type Passage, type Segmenter } from '@/lib/text';
 import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
 
 const offset = z.int().min(0);
@@ -22,17 +22,27 @@ const cursorSchema = z.object({
   inWord: z.boolean(),
 });
 
-/** Undoing puts `removed` back in place of the `added` units at `at`. */
-const stepSchema = cursorSchema.extend({ at: offset, added: offset, removed: z.string() });
+/** Each language holds from its start up to the next one's. */
+const langsSchema = z.array(z.object({ start: offset, lang: z.enum(LANGUAGE_TAGS) }));
+export type LanguageStart = z.infer<typeof langsSchema>[number];
+
+/** Undoing puts `removed` back in place of the `added` units at `at`, and `langs` if they changed. */
+const stepSchema = cursorSchema.extend({
+  at: offset,
+  added: offset,
+  removed: z.string(),
+  langs: langsSchema.optional(),
+});
 
 export const messageSchema = cursorSchema
-  .extend({ text: z.string(), past: z.array(stepSchema) })
+  .extend({ text: z.string(), langs: langsSchema.default([]), past: z.array(stepSchema) })
   .refine(({ text, caret, composing }) => composing <= caret && caret <= text.length);
 
 export type Message = z.infer<typeof messageSchema>;
 
 export const EMPTY_MESSAGE: Message = {
   text: '',
+  langs: [],
   caret: 0,
   composing: 0,
   composedIn: null,
@@ -42,11 +52,22 @@ export const EMPTY_MESSAGE: Message = {
   past: [],
 };
 
-export const messageOf = (text: string): Message => ({ ...EMPTY_MESSAGE, text, caret: text.length });
+/** A text to go on with. One without a language is in its writer's. */
+export function messageOf(written: string | Passage): Message {
+  if (typeof written === 'string') return { ...EMPTY_MESSAGE, text: written, caret: written.length };
+  let end = 0;
+  const langs = stretchesOf(written).map(({ text, lang }) => ({
+    start: (end += text.length) - text.length,
+    lang,
+  }));
+  return { ...messageOf(written.text), langs: written.text ? langs : [] };
+}
 
 /** With neither number, a chip replaces the unfinished input, or else the word at the caret. */
 export interface Chip {
   text: string;
+  /** For a word that is not in the writer's language. */
+  lang?: LanguageTag;
   /** How much of the text before the caret it stands for. With 0 it is the next word. */
   replaces?: number;
   /** How many letters or presses at the start of the unfinished input it stands for. The rest stay. */
@@ -61,6 +82,9 @@ export interface Keystroke {
   latin?: 'literal' | 'romaji';
 }
 
+/** Without `lang`, it is in the writer's language. */
+export type Insertion = Partial<Passage> & { text: string };
+
 export type Edit =
   | ({ type: 'key' } & Keystroke)
   /** A character from a hardware keyboard. */
@@ -69,9 +93,11 @@ export type Edit =
   | { type: 'press'; letters: string }
   | ({ type: 'chip' } & Chip)
   /** A whole text, at the caret. */
-  | { type: 'insert'; text: string }
+  | ({ type: 'insert' } & Insertion)
   /** A whole text, in place of the message. */
-  | { type: 'replace'; text: string }
+  | ({ type: 'replace' } & Insertion)
+  /** The whole message was meant in this language. */
+  | { type: 'language'; lang: LanguageTag }
   /** What a system keyboard has made of the field, taken as it is. */
   | { type: 'set'; text: string; caret: number }
   | { type: 'move'; by: 'character' | 'word'; step: 1 | -1 }

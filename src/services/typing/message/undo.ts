@@ -1,3 +1,4 @@
+import { differenceOf } from './splice';
 import type { Message } from './types';
 
 const MOST_STEPS = 200;
@@ -9,23 +10,12 @@ export const canUndo = (message: Message): boolean => message.past.length > 0;
  * draft stays small enough to store on every key. Moving the caret is no step.
  */
 export function remember(previous: Message, next: Message): Message {
-  const { text, past, ...cursor } = previous;
-  if (text === next.text && previous.composing === next.composing) {
+  const { text, langs, past, ...cursor } = previous;
+  const sameLangs = langs === next.langs;
+  if (text === next.text && previous.composing === next.composing && sameLangs) {
     if (previous.presses.length === next.presses.length) return next;
   }
-
-  const shorter = Math.min(text.length, next.text.length);
-  let at = 0;
-  while (at < shorter && text[at] === next.text[at]) at++;
-  let kept = 0;
-  while (at + kept < shorter && text.at(-1 - kept) === next.text.at(-1 - kept)) kept++;
-
-  const step = {
-    ...cursor,
-    at,
-    added: next.text.length - at - kept,
-    removed: text.slice(at, text.length - kept),
-  };
+  const step = { ...cursor, ...differenceOf(previous, next), ...(sameLangs ? {} : { langs }) };
   return { ...next, past: [...past.slice(1 - MOST_STEPS), step] };
 }
 
@@ -34,5 +24,5 @@ export function undo(message: Message): Message {
   if (!step) return message;
   const { at, added, removed, ...cursor } = step;
   const text = message.text.slice(0, at) + removed + message.text.slice(at + added);
-  return { ...cursor, text, past: message.past.slice(0, -1) };
+  return { langs: message.langs, ...cursor, text, past: message.past.slice(0, -1) };
 }
