@@ -1,23 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, useAttempt } from '@/components/ui';
-import { useWorkspace } from '@/runtime/context';
-import { reordering } from '@/services/phrases';
-import type { Category, Phrase } from '@/types/records';
+import { Button } from '@/components/ui';
 
 interface Props {
-  siblings: readonly (Category | Phrase)[];
   /** Of the one to move, or -1. */
   index: number;
+  count: number;
+  /** In fixed columns, a tile also goes up and down. */
+  columns?: number | null;
+  onMove(to: number): void;
 }
 
 /** Reordering without dragging. */
-export function ArrangeButtons({ siblings, index }: Props) {
+export function ArrangeButtons({ index, count, columns, onMove }: Props) {
   const { t } = useTranslation();
-  const { library } = useWorkspace();
-  const { attempt } = useAttempt();
+  const leaps = columns
+    ? ([
+        { label: t('phrases.arrange.up'), icon: 'up', to: index - columns },
+        { label: t('phrases.arrange.down'), icon: 'down', to: index + columns },
+      ] as const)
+    : ([{ label: t('phrases.arrange.first'), icon: 'up', to: 0 }] as const);
   const moves = [
-    { label: t('phrases.arrange.first'), icon: 'up', to: 0 },
+    ...leaps,
     { label: t('phrases.arrange.earlier'), icon: 'back', to: index - 1 },
     { label: t('phrases.arrange.later'), icon: 'forward', to: index + 1 },
   ] as const;
@@ -28,10 +32,8 @@ export function ArrangeButtons({ siblings, index }: Props) {
       shape="stacked"
       firm
       stays
-      disabled={index < 0 || to === index || !(to in siblings)}
-      onSelect={() =>
-        attempt(() => library.save(reordering(siblings[index].kind, siblings, siblings[index].id, to)))
-      }
+      disabled={index < 0 || to === index || to < 0 || to >= count}
+      onSelect={() => onMove(to)}
     />
   ));
 }

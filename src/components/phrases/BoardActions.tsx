@@ -2,8 +2,8 @@ import { router, type Href } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, TitleButton } from '@/components/ui';
-import { useRuntime } from '@/runtime/context';
+import { CallButton } from '@/components/keyboard/CallButton';
+import { TitleButton } from '@/components/ui';
 import type { Section } from '@/services/phrases';
 
 /** Lets Edit mode open on the page that the user is looking at, which may be the hundredth. */
@@ -21,10 +21,9 @@ export function useEditLink(board: readonly Section[]) {
 
 export function BoardActions({ edit }: { edit(): Href }) {
   const { t } = useTranslation();
-  const { speech } = useRuntime();
   return (
     <>
-      <Button shape="icon" icon="call" label={t('keyboard.call')} onSelect={speech.call} />
+      <CallButton />
       <TitleButton crowded icon="edit" label={t('common.edit')} onSelect={() => router.push(edit())} />
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { flex, Screen, TextField, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import type { Section } from '@/services/phrases';
+import { findCategories, type Section } from '@/services/phrases';
 import { size } from '@/theme';
 import type { Phrase } from '@/types/records';
 
@@ -22,11 +22,16 @@ const isPhrase = (item: Section | Phrase): item is Phrase => 'kind' in item;
 export function BoardScreen() {
   const { t } = useTranslation();
   const { clock, phrases } = useRuntime();
-  const { search } = phrases;
+  const { search, trail } = phrases;
+  useEffect(() => trail.showing(null), [trail]);
   const speaking = useSpeakingTiles();
   const board = useBoard();
   const [query, setQuery] = useState('');
-  const found = useMemo(() => (query.trim() ? search(board, query) : null), [board, query, search]);
+  const found = useMemo(
+    () =>
+      query.trim() ? [...findCategories(board, query, t('phrases.unsorted')), ...search(board, query)] : null,
+    [board, query, search, t],
+  );
   // An empty search folds every phrase, so that the first letter typed does not have to.
   useEffect(() => clock.after(SETTLED_MS, () => search(board, '')), [board, clock, search]);
   const roomy = useWindowShape().width >= size.readable;
@@ -70,6 +75,7 @@ export function BoardScreen() {
         // One grid shows both, since laying out a new one would cost more than the search itself.
         <TileGrid<Section | Phrase>
           items={found ?? board}
+          grows={!found}
           listKey={query}
           onFirstShown={onFirstShown}
           toggle={found ? speaking.toggle : undefined}

@@ -1,21 +1,27 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Row } from '@/components/ui';
-import { categoriesOf } from '@/services/phrases';
+import { categoriesOf, type Section } from '@/services/phrases';
 
 import { ArrangeButtons } from './ArrangeButtons';
 import { EditFrame } from './EditFrame';
 import { CategoryTile } from './tiles/RecordTiles';
 import { TileGrid } from './tiles/TileGrid';
 import { useBoard } from './useBoard';
+import { useBoardEdits } from './useBoardEdits';
+
+/** Unsorted has no record to edit, only phrases. */
+const editorOf = ({ id, category }: Section): Href =>
+  category ? `/edit/category?id=${id}` : `/edit/board?category=${id}`;
 
 /** Edit mode of the Phrase Board. */
 export function EditCategoriesScreen() {
   const { t } = useTranslation();
-  const board = useBoard().filter(({ category }) => category);
+  const board = useBoard();
+  const edits = useBoardEdits();
   const [arranging, setArranging] = useState(false);
   const [chosen, setChosen] = useState<string>();
   const index = arranging ? board.findIndex(({ id }) => id === chosen) : -1;
@@ -30,7 +36,11 @@ export function EditCategoriesScreen() {
       onArranging={setArranging}
       arrangeTools={
         <Row>
-          <ArrangeButtons siblings={categoriesOf(board)} index={index} />
+          <ArrangeButtons
+            index={index}
+            count={categoriesOf(board).length}
+            onMove={(to) => edits.placeCategory(board[index].id, to)}
+          />
         </Row>
       }
       moreTools={
@@ -48,6 +58,7 @@ export function EditCategoriesScreen() {
         <EmptyState icon="thought" title={t('phrases.empty.board')} />
       ) : (
         <TileGrid
+          grows
           items={board}
           follow={index}
           renderTile={(section, box) => (
@@ -55,8 +66,13 @@ export function EditCategoriesScreen() {
               key={section.id}
               {...{ section, box }}
               {...(arranging
-                ? { role: 'radio', checked: section.id === chosen, onSelect: () => setChosen(section.id) }
-                : { mark: 'editMark', onSelect: () => router.push(`/edit/category?id=${section.id}`) })}
+                ? {
+                    role: 'radio',
+                    disabled: !section.category,
+                    checked: section.id === chosen,
+                    onSelect: () => setChosen(section.id),
+                  }
+                : { mark: 'editMark', onSelect: () => router.push(editorOf(section)) })}
             />
           )}
         />

@@ -4,7 +4,14 @@ import { useStore } from 'zustand';
 
 import { goBack, Loading, Screen } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { blankCategory, blankPhrase, categoriesOf, colorAt, hasChanged } from '@/services/phrases';
+import {
+  blankCategory,
+  blankPhrase,
+  categoriesOf,
+  colorAt,
+  hasChanged,
+  positionAt,
+} from '@/services/phrases';
 import { UNSORTED_ID } from '@/types/records';
 
 import { CategoryEditor } from './editor/CategoryEditor';
@@ -14,9 +21,9 @@ import { useBoardEdits } from './useBoardEdits';
 
 const leave = () => goBack('/phrases');
 
-export type PhraseAddress = Partial<Record<'id' | 'category' | 'offered', string>>;
+export type PhraseAddress = Partial<Record<'id' | 'category' | 'cell' | 'offered', string>>;
 
-/** Edits the phrase with that id, or makes one in that category, or one from the words on offer. */
+/** Edits the phrase with that id, or makes one in that category and cell, or one from the words on offer. */
 export function PhraseEditorScreen(address: PhraseAddress) {
   const { t } = useTranslation();
   // The editor reads its draft once, so it waits for a take that may belong in it.
@@ -29,7 +36,7 @@ export function PhraseEditorScreen(address: PhraseAddress) {
   );
 }
 
-function KeptPhraseEditor({ id = '', category = '', offered }: PhraseAddress) {
+function KeptPhraseEditor({ id = '', category = '', cell, offered }: PhraseAddress) {
   const { t } = useTranslation();
   const { device, keptDrafts, languages, library, notices, phrases, speech } = useRuntime();
   const edits = useBoardEdits();
@@ -41,7 +48,10 @@ function KeptPhraseEditor({ id = '', category = '', offered }: PhraseAddress) {
     const begun = keptDrafts
       .begun()
       .find((other) => (id ? other.id === id : !words && other.categoryId === categoryId));
-    return tables.phrase.get(id) ?? begun ?? blankPhrase(device.crypto.uuid(), categoryId, lang, words?.text);
+    const fresh = begun ?? { ...blankPhrase(device.crypto.uuid(), categoryId, lang), ...words };
+    const columns = tables.category.get(categoryId)?.columns;
+    const position = columns && cell?.match(/^\d{1,4}$/) ? positionAt(Number(cell), columns) : fresh.position;
+    return tables.phrase.get(id) ?? { ...fresh, position };
   });
   const [stored] = useState(() => library.store.getState().phrase.has(id));
   const [keeper] = useState(() => keptDrafts.open(phrase));
@@ -70,18 +80,26 @@ function KeptPhraseEditor({ id = '', category = '', offered }: PhraseAddress) {
 
 export function CategoryEditorScreen({ id = '' }: { id?: string }) {
   const { t } = useTranslation();
-  const { device, library } = useRuntime();
+  const { device, keptDrafts, library, notices } = useRuntime();
   const edits = useBoardEdits();
   const count = categoriesOf(useBoard()).length;
   const [category] = useState(
-    () => library.store.getState().category.get(id) ?? blankCategory(device.crypto.uuid(), colorAt(count)),
+    () =>
+      library.store.getState().category.get(id) ??
+      keptDrafts.categories.begun().at(0) ??
+      blankCategory(device.crypto.uuid(), colorAt(count)),
   );
   const stored = category.id === id;
+  const [keeper] = useState(() => keptDrafts.categories.open(category));
+  useEffect(() => {
+    if (hasChanged(category, keeper.resumed)) notices.done(t('phrases.unsaved.categoryKept'));
+  }, [category, keeper, notices, t]);
 
   return (
     <CategoryEditor
       title={stored ? t('phrases.category.edit') : t('phrases.category.new')}
       category={category}
+      keeper={keeper}
       onSave={edits.saveCategory}
       onDelete={stored ? () => edits.deleteCategory(category) : undefined}
       onClose={leave}

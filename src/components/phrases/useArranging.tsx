@@ -1,18 +1,19 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, type ButtonProps } from '@/components/ui';
-import type { Phrase } from '@/types/records';
+import { cellsOf, positionAt, type Gap, type Section } from '@/services/phrases';
+import type { Phrase, Position } from '@/types/records';
 
 import { ArrangeButtons } from './ArrangeButtons';
 import { CategorySheet } from './editor/CategoryPicker';
 import { useBoardEdits } from './useBoardEdits';
 
 /**
- * Ticking phrases to reorder, move or delete them. `categoryId` is null for the results of a search,
+ * Ticking phrases to reorder, move or delete them. `section` is null for the results of a search,
  * which have no order of their own.
  */
-export function useArranging(phrases: readonly Phrase[], categoryId: string | null) {
+export function useArranging(phrases: readonly Phrase[], section: Section | null) {
   const { t } = useTranslation();
   const edits = useBoardEdits();
   const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
@@ -21,7 +22,11 @@ export function useArranging(phrases: readonly Phrase[], categoryId: string | nu
   const ids = phrases.map(({ id }) => id);
   // Phrases that have been moved or deleted, here or elsewhere, drop out of the choice.
   const chosen = ids.filter((id) => ticked?.has(id));
-  const index = chosen.length === 1 && categoryId !== null ? ids.indexOf(chosen[0]) : -1;
+  const columns = section?.category?.columns;
+  // The spare row is where fixed columns grow.
+  const cells = useMemo(() => (section ? cellsOf(section, 1) : phrases), [phrases, section]);
+  const index = chosen.length === 1 && section ? cells.findIndex(({ id }) => id === chosen[0]) : -1;
+  const moveTo = (to: number) => section && edits.placePhrase(section, chosen[0], to);
   const all = chosen.length === ids.length;
   const toggle = (id: string) =>
     setTicked(new Set(ticked?.has(id) ? chosen.filter((other) => other !== id) : [...chosen, id]));
@@ -37,14 +42,21 @@ export function useArranging(phrases: readonly Phrase[], categoryId: string | nu
     on,
     turn: (wanted: boolean) => setTicked(wanted ? new Set() : null),
     /** Props for the TileGrid. */
-    grid: { follow: index, toggle: on ? selectAll : undefined },
+    grid: { items: cells, columns, follow: index, toggle: on ? selectAll : undefined },
     /** Props for a tile, or null when it does its usual thing. */
     tick: ({ id }: Phrase) =>
       on ? ({ role: 'checkbox', checked: ticked.has(id), onSelect: () => toggle(id) } as const) : null,
+    /** Props for a gap, which takes the one ticked tile, or else a new phrase. */
+    gap({ cell }: Gap, add: (position: Position) => void) {
+      const position = positionAt(cell, columns ?? 1);
+      return on
+        ? ({ position, mark: 'swipes', disabled: index < 0, onSelect: () => moveTo(cell) } as const)
+        : { position, onSelect: () => add(position) };
+    },
     tools: (
       <>
         <Row wrap gap="xs">
-          <ArrangeButtons siblings={phrases} index={index} />
+          <ArrangeButtons index={index} count={cells.length} columns={columns} onMove={moveTo} />
           <Button {...bulk} icon="move" label={t('phrases.arrange.move')} onSelect={() => setMoving(true)} />
           <Button
             {...bulk}
@@ -57,8 +69,8 @@ export function useArranging(phrases: readonly Phrase[], categoryId: string | nu
         {moving && (
           <CategorySheet
             title={t('phrases.arrange.moveTo')}
-            value={categoryId ?? ''}
-            onChange={(to) => to === categoryId || edits.movePhrases(chosen, to)}
+            value={section?.id ?? ''}
+            onChange={(to) => to === section?.id || edits.movePhrases(chosen, to)}
             onClose={() => setMoving(false)}
           />
         )}

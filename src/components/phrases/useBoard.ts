@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useStore } from 'zustand';
 
@@ -10,6 +11,9 @@ export function useBoard() {
   const { library, boardOf } = useWorkspace();
   return useStore(library.store, boardOf);
 }
+
+/** Null is the board. */
+export const hrefOfCategory = (id: string | null): Href => (id === null ? '/phrases' : `/phrases/${id}`);
 
 export const UNSORTED_LOOK = { icon: '1F5C2', color: TILE_COLORS.yellow };
 

@@ -4,11 +4,16 @@ import { useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { RecordChange } from '@/services/library';
 import {
+  categoriesOf,
   deletingCategory,
   deletingPhrases,
+  keepingPlaces,
   movingPhrases,
+  movingToCell,
+  reordering,
   savingCategory,
   savingPhrase,
+  type Section,
 } from '@/services/phrases';
 import type { Category, Phrase } from '@/types/records';
 
@@ -19,7 +24,8 @@ export function useBoardEdits() {
   const { library, boardOf } = useWorkspace();
   const { attempt } = useAttempt();
   const tables = library.store.getState;
-  const save = (changes: readonly RecordChange[]) => attempt(() => library.save(changes));
+  const save = (changes: readonly RecordChange[]) =>
+    attempt(() => library.save(keepingPlaces(boardOf(tables()), changes)));
   const body = t('phrases.deleted.kept');
 
   return {
@@ -28,6 +34,15 @@ export function useBoardEdits() {
       save(savingCategory(tables(), original, edited, place)),
     movePhrases: (ids: readonly string[], categoryId: string) =>
       save(movingPhrases(boardOf(tables()), ids, categoryId)),
+    /** To an index among the category's cells. */
+    placePhrase: (section: Section, id: string, to: number) =>
+      save(
+        section.category?.columns
+          ? movingToCell(section, id, to)
+          : reordering('phrase', section.phrases, id, to),
+      ),
+    placeCategory: (id: string, to: number) =>
+      save(reordering('category', categoriesOf(boardOf(tables())), id, to)),
 
     async deletePhrases(ids: readonly string[]) {
       const title = t('phrases.arrange.delete', { count: ids.length });

@@ -9,8 +9,8 @@ export function useSaveAsPhrase() {
   const { phrases } = useRuntime();
   const router = useRouter();
   return useCallback(
-    (text: string, lang: LanguageTag) => {
-      phrases.offered.setState({ text: text.trim(), lang });
+    (text: string, lang: LanguageTag, stretches?: string | null) => {
+      phrases.offered.setState({ text: text.trim(), lang, stretches });
       router.push('/edit/phrase?offered=1');
     },
     [phrases, router],

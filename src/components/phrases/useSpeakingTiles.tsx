@@ -13,17 +13,21 @@ import { PhraseTile } from './tiles/RecordTiles';
 interface Props {
   phrase: Phrase;
   box: Box;
+  shownIn?: string;
   inserting: boolean;
 }
 
-const SpeakingTile = memo(function SpeakingTile({ phrase, box, inserting }: Props) {
+const SpeakingTile = memo(function SpeakingTile({ phrase, box, shownIn, inserting }: Props) {
   const { phrases, speech } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === phrase.id);
 
   function select() {
-    if (!inserting) return phrases.tiles.select(phrase);
-    phrases.tiles.insert(phrase);
-    router.navigate('/');
+    if (inserting) {
+      phrases.tiles.insert(phrase);
+      return router.navigate('/');
+    }
+    const next = phrases.tiles.select(phrase, shownIn);
+    if (next) router.navigate(`/phrases/${next}`);
   }
 
   return (
@@ -40,7 +44,7 @@ const SpeakingTile = memo(function SpeakingTile({ phrase, box, inserting }: Prop
 });
 
 /** For a TileGrid: tiles that speak, or that go into the message once "To message" is on. */
-export function useSpeakingTiles() {
+export function useSpeakingTiles(shownIn?: string) {
   const { t } = useTranslation();
   const { notices } = useRuntime();
   const [inserting, setInserting] = useState(false);
@@ -50,7 +54,11 @@ export function useSpeakingTiles() {
   }
   return {
     renderTile: (phrase: Phrase, box: Box) => (
-      <SpeakingTile key={phrase.id} {...{ phrase, box, inserting }} />
+      <SpeakingTile
+        key={phrase.id}
+        {...{ phrase, box, shownIn }}
+        inserting={inserting && !phrase.opensOnly}
+      />
     ),
     toggle: { icon: 'insert', label: t('phrases.toMessage'), selected: inserting, onSelect: toggle } as const,
   };

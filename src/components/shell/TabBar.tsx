@@ -3,7 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { hrefOfCategory } from '@/components/phrases/useBoard';
 import { flex, Icon, ScanGroup, Selectable, Text, useTextStyle, useWindowShape } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
 import { corner, size, space, useTheme, widthInEms } from '@/theme';
 
 const TABS = [
@@ -26,6 +28,7 @@ function fitLabels(labels: string[], fontSize: number, room: number): { fontSize
 /** `route` is the first part of the name of the route on show, such as `phrases`. */
 export const TabBar = memo(function TabBar({ route }: { route: string }) {
   const { t } = useTranslation();
+  const { trail } = useRuntime().phrases;
   const { colors, outlineWidth } = useTheme();
   const { short, width } = useWindowShape();
   const labels = TABS.map(({ name }) => t(`common.tabs.${name}`));
@@ -41,13 +44,15 @@ export const TabBar = memo(function TabBar({ route }: { route: string }) {
       {TABS.map((tab, index) => {
         const label = labels[index];
         const selected = tab === current;
+        // Phrases opens where it was left. Chosen again, it goes to the board.
+        const resumes = tab.name === 'phrases' && !selected;
         return (
           <Selectable
             key={tab.name}
             role="tab"
             label={label}
             selected={selected}
-            onSelect={() => router.navigate(tab.href)}
+            onSelect={() => router.navigate(resumes ? hrefOfCategory(trail.current()) : tab.href)}
             style={[styles.tab, short ? styles.low : { minWidth: widths[index] }]}
           >
             {({ lit }) => {

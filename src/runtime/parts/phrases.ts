@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Passage } from '@/lib/text';
 import {
   createPhraseSearch,
   createPhraseSpeaker,
   createRecentlyDeleted,
   createTakes,
   createTiles,
+  createTrail,
   hostOf,
 } from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
@@ -97,13 +99,17 @@ export function startPhrases(
     onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
   });
 
+  const trail = createTrail(needs);
+  const onTargetGone = () => notices.problem(i18n.t('phrases.opens.gone'));
+
   return {
     say,
-    tiles: createTiles({ ...needs, say, offerLink }),
+    trail,
+    tiles: createTiles({ ...needs, say, trail, offerLink, onTargetGone }),
     search: createPhraseSearch(),
     recentlyDeleted,
     takes,
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
-    offered: createStore<{ text: string; lang: LanguageTag } | null>(() => null),
+    offered: createStore<Passage | null>(() => null),
   };
 }

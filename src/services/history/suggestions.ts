@@ -49,7 +49,8 @@ export function createSuggester() {
       if (rowLang === lang) consider(text, folded, merit(uses, now - lastAt));
     }
     for (const phrase of phrases) {
-      if (phrase.deleted || phrase.lang !== lang || !foldOf(phrase).startsWith(loose)) continue;
+      if (phrase.deleted || phrase.opensOnly || phrase.lang !== lang || !foldOf(phrase).startsWith(loose))
+        continue;
       // A phrase has no time of last use, and was saved so that it would not fade.
       consider(phrase.text.trim(), foldOf(phrase), merit(phrase.useCount + 1, millisecondsInWeek));
     }

@@ -13,6 +13,7 @@ import {
   checkPhrase,
   deletingCategory,
   deletingPhrases,
+  findCategories,
   movingPhrases,
   STARTER_SETS,
 } from '.';
@@ -114,4 +115,22 @@ test('starter sets are in the language that speaks them, and adding one again do
   await app.library.save(deletingPhrases([hello.id]));
   await add();
   expect(app.board().map(({ phrases }) => phrases.length)).toEqual([8, 8]);
+});
+
+test('a second category cannot take a name, but two that share one can still be saved', async () => {
+  const app = await startBoard();
+  for (const name of ['Food', 'Food', 'Kar']) await app.addCategory(name);
+  const categories = app.board().map(({ category }) => category!);
+  const named = (name: string) =>
+    checkCategory({ ...blankCategory(randomUUID(), '#F8E9A0'), name }, categories);
+  expect(named(' food ').problems).toEqual({ name: 'nameTaken' });
+  expect(named('Kår').problems).toBeUndefined();
+  expect(checkCategory(categories[1], categories).problems).toBeUndefined();
+});
+
+test('search finds a category by its name', async () => {
+  const app = await startBoard();
+  const cafe = await app.addCategory('At the café');
+  await app.addCategory('Food');
+  expect(findCategories(app.board(), 'CAFE', 'Unsorted')).toMatchObject([{ id: cafe }]);
 });

@@ -9,8 +9,9 @@ import { boardOf, categoriesOf, type BoardTables } from './board';
 import { ordersIn } from './edits';
 import { parseLink } from './link';
 import { ordersAfter, placeAt } from './order';
+import { fixingColumns } from './positions';
 
-export type Problem = 'required' | 'textOrRecording' | 'tooLong' | 'unstorable' | 'badLink';
+export type Problem = 'required' | 'textOrRecording' | 'tooLong' | 'unstorable' | 'badLink' | 'nameTaken';
 type Problems<Draft> = Partial<Record<keyof Draft, Problem>>;
 export type Checked<Draft> =
   { record: Draft; problems?: undefined } | { record?: undefined; problems: Problems<Draft> };
@@ -42,26 +43,48 @@ export const blankCategory = (id: string, color: string): Category => ({
   color,
 });
 
+/** The fields that make a tile open a category, or none. A tile with nothing to say takes its name and look. */
+export function linkingTo(draft: Phrase, target: Category | undefined): Partial<Phrase> {
+  if (!target) return { opensCategoryId: null, opensOnly: false };
+  if (draft.text.trim() || draft.audioKey) return { opensCategoryId: target.id };
+  return {
+    opensCategoryId: target.id,
+    opensOnly: true,
+    text: target.name,
+    symbol: draft.imageKey ? null : (draft.symbol ?? target.icon),
+    color: draft.color ?? target.color,
+  };
+}
+
 function check<Draft>(schema: z.ZodType<Draft>, draft: Draft): Checked<Draft> {
   const { data, error } = schema.safeParse(draft);
   return error ? { problems: fieldProblems<Draft, Problem>(error) } : { record: data };
 }
 
 /** Tidies what was typed and holds it to the record's schema. */
-export const checkPhrase = (draft: Phrase) =>
-  check(phraseSchema, {
+export function checkPhrase(draft: Phrase): Checked<Phrase> {
+  if (draft.opensOnly && !draft.text.trim()) return { problems: { text: 'required' } };
+  return check(phraseSchema, {
     ...draft,
     text: draft.text.trim(),
     label: draft.label?.trim() || null,
     link: draft.link?.trim() ? (parseLink(draft.link) ?? '') : null,
   });
+}
 
-export const checkCategory = (draft: Category) =>
-  check(categorySchema, { ...draft, name: draft.name.trim() });
+const plainName = ({ name }: Category) => name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
 
-const contentOf = (value: unknown) => JSON.stringify(value ?? '');
+/** Two categories that came to share a name, as by sync, can each still be saved under it. */
+export function checkCategory(draft: Category, categories: readonly Category[] = []): Checked<Category> {
+  const namesakes = categories.filter((other) => plainName(other) === plainName(draft));
+  if (namesakes.length > 0 && !namesakes.some(({ id }) => id === draft.id))
+    return { problems: { name: 'nameTaken' } };
+  return check(categorySchema, { ...draft, name: draft.name.trim() });
+}
 
-/** A field that was emptied again has not changed. */
+const contentOf = (value: unknown) => JSON.stringify(value === false ? '' : (value ?? ''));
+
+/** A field that was emptied or turned off again has not changed. */
 export const changedFields = <Draft extends object>(original: Draft, edited: Draft) =>
   Object.fromEntries(
     Object.entries(edited).filter(
@@ -81,6 +104,7 @@ export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phra
   if (Object.keys(changed).length === 0) return [];
   const fields: Partial<FieldsOf<'phrase'>> = { ...changed, deleted: false };
   if (fields.categoryId) fields.order = ordersIn(boardOf(tables), fields.categoryId)(0);
+  if (edited.position && edited.categoryId !== original.categoryId) fields.position = null;
   return [{ kind: 'phrase', id: edited.id, fields }];
 }
 
@@ -92,7 +116,9 @@ export function savingCategory(
   place?: number,
 ): RecordChange[] {
   const { id } = edited;
-  const siblings = categoriesOf(boardOf(tables));
+  const board = boardOf(tables);
+  const siblings = categoriesOf(board);
+  const section = board.find((other) => other.id === id);
   const [own, ...pushed] = place === undefined ? [] : placeAt(siblings, id, place);
   const changed = {
     ...(tables.category.has(id)
@@ -104,5 +130,6 @@ export function savingCategory(
   return [
     { kind: 'category', id, fields: { ...changed, deleted: false } },
     ...pushed.map(({ id, order }): RecordChange => ({ kind: 'category', id, fields: { order } })),
+    ...(section && changed.columns ? fixingColumns(section, changed.columns) : []),
   ];
 }

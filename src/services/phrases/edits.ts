@@ -20,7 +20,11 @@ export function movingPhrases(
   categoryId: string,
 ): RecordChange[] {
   const orderAt = ordersIn(board, categoryId);
-  return ids.map((id, index) => ({ kind: 'phrase', id, fields: { categoryId, order: orderAt(index) } }));
+  return ids.map((id, index) => ({
+    kind: 'phrase',
+    id,
+    fields: { categoryId, order: orderAt(index), position: null },
+  }));
 }
 
 export const deletingPhrases = (ids: readonly string[]): RecordChange[] =>

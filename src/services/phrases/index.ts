@@ -4,6 +4,7 @@ export {
   categoriesOf,
   colorAt,
   keepingBoard,
+  targetOf,
   wordsOf,
   type BoardTables,
   type Section,
@@ -14,6 +15,7 @@ export {
   checkCategory,
   checkPhrase,
   hasChanged,
+  linkingTo,
   savingCategory,
   savingPhrase,
   type Checked,
@@ -23,9 +25,11 @@ export { deletingCategory, deletingPhrases, movingPhrases, ordersIn, reordering 
 export { createKeptDrafts, type DraftKeeper, type KeptDraft, type KeptDrafts } from './keptDrafts';
 export { hostOf } from './link';
 export { byOrder, ordersAfter } from './order';
+export { cellsOf, keepingPlaces, movingToCell, positionAt, type Cell, type Gap } from './positions';
 export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';
-export { createPhraseSearch } from './search';
+export { createPhraseSearch, findCategories } from './search';
 export { createPhraseSpeaker } from './speaker';
 export { addingStarters, STARTER_SETS, type StarterSet } from './starters';
 export { createTakes } from './takes';
 export { createTiles } from './tiles';
+export { createTrail } from './trail';

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { UNSORTED_ID } from '@/types/records';
 
-import { blankPhrase } from '.';
+import { blankCategory, blankPhrase } from '.';
 
 const DAY = 86_400_000;
 
@@ -92,4 +92,16 @@ test('a draft and its picture go 30 days after the user was told of them, but no
   const app = await restart(editing);
   await app.clock.advance(DAY);
   expect([app.keptDrafts.begun(), await app.media.keys()]).toEqual([[], []]);
+});
+
+test('an unsaved category comes back after a restart, until it is discarded', async () => {
+  const before = await startBoard();
+  const category = blankCategory(randomUUID(), '#F8E9A0');
+  before.keptDrafts.categories.open(category).keep({ ...category, name: 'Drin', columns: 3 });
+
+  const { categories } = (await restart(before)).keptDrafts;
+  const keeper = categories.open(categories.begun()[0]);
+  expect(keeper.resumed).toEqual({ ...category, name: 'Drin', columns: 3 });
+  await keeper.forget();
+  expect(categories.begun()).toEqual([]);
 });

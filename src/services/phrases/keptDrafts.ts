@@ -2,9 +2,9 @@ import * as z from 'zod';
 
 import type { Clock } from '@/lib/clock';
 import type { Library } from '@/services/library';
-import type { LocalValues } from '@/services/localValues';
+import type { LocalValue, LocalValues } from '@/services/localValues';
 import type { Recorded } from '@/services/media';
-import { phraseSchema, type Phrase } from '@/types/records';
+import { categorySchema, phraseSchema, type Category, type Phrase } from '@/types/records';
 
 import { changedFields, hasChanged } from './drafts';
 import { oldestKeptAt } from './recentlyDeleted';
@@ -17,14 +17,26 @@ export const unfinishedPhraseSchema = z.looseObject({
   link: z.string().nullable(),
 });
 
-const keptDraftSchema = z.object({
-  original: unfinishedPhraseSchema,
-  edited: unfinishedPhraseSchema,
-  keptAt: z.number(),
+const unfinishedCategorySchema = z.looseObject({ ...categorySchema.shape, name: z.string() });
+
+export interface KeptDraft<Draft = Phrase> {
+  original: Draft;
+  edited: Draft;
+  keptAt: number;
   /** The user has been told where to find it. */
-  told: z.boolean(),
-});
-export type KeptDraft = z.infer<typeof keptDraftSchema>;
+  told: boolean;
+}
+
+const draftsOf = <Draft>(record: z.ZodType<Draft>) =>
+  z.array(z.object({ original: record, edited: record, keptAt: z.number(), told: z.boolean() }));
+
+/** For one editor of a record. */
+export interface DraftKeeper<Draft = Phrase> {
+  resumed: Draft;
+  keep(edited: Draft): void;
+  /** After Save, Delete or Discard. */
+  forget(): Promise<void>;
+}
 
 interface Dependencies {
   local: LocalValues;
@@ -32,45 +44,45 @@ interface Dependencies {
   clock: Clock;
 }
 
-/** What the Phrase Editor holds and has not saved: one draft for each phrase, newest first. */
-export function createKeptDrafts({ local, library, clock }: Dependencies) {
-  const drafts = local.define('phraseDrafts', z.array(keptDraftSchema), []);
+/** One draft for each record, newest first. */
+function keepDrafts<Draft extends Phrase | Category>(
+  drafts: LocalValue<KeptDraft<Draft>[]>,
+  stored: (id: string) => Draft | undefined,
+  clock: Clock,
+) {
   const list = drafts.getState;
   const opened = new Set<string>();
   const draftOf = (id: string) => list().find(({ edited }) => edited.id === id);
-  const stored = (id: string) => library.store.getState().phrase.get(id);
 
-  async function forgetWhere(unwanted: (draft: KeptDraft) => boolean) {
+  async function forgetWhere(unwanted: (draft: KeptDraft<Draft>) => boolean) {
     if (list().some(unwanted)) await drafts.set(list().filter((draft) => !unwanted(draft)));
   }
   const forget = (id: string) => forgetWhere(({ edited }) => edited.id === id);
 
-  function keep(original: Phrase, edited: Phrase) {
+  function keep(original: Draft, edited: Draft) {
     if (!hasChanged(original, edited)) return forget(edited.id);
     const others = list().filter((draft) => draft.edited.id !== edited.id);
     return drafts.set([{ original, edited, keptAt: clock.now(), told: false }, ...others]);
   }
 
   /** Only the changes come back, so a draft does not undo what was edited elsewhere meanwhile. */
-  function resume(phrase: Phrase): Phrase {
-    const draft = draftOf(phrase.id);
-    return draft ? { ...phrase, ...changedFields(draft.original, draft.edited) } : phrase;
+  function resume(record: Draft): Draft {
+    const draft = draftOf(record.id);
+    return draft ? { ...record, ...changedFields(draft.original, draft.edited) } : record;
   }
 
   return {
     store: drafts,
-    /** New phrases that were never saved, as their editors first showed them. */
-    begun: () => list().flatMap(({ original }) => (stored(original.id) ? [] : original)),
+    /** New records that were never saved, as their editors first showed them. */
+    begun: () => list().flatMap(({ original }) => (stored(original.id) ? [] : [original])),
 
-    /** For one editor of this phrase. */
-    open(original: Phrase) {
+    open(original: Draft): DraftKeeper<Draft> {
       opened.add(original.id);
       let settled = false;
       return {
         resumed: resume(original),
         // A take or a picture can still arrive after Discard.
-        keep: (edited: Phrase) => void (settled || keep(original, edited)),
-        /** After Save, Delete or Discard. */
+        keep: (edited) => void (settled || keep(original, edited)),
         forget() {
           settled = true;
           return forget(original.id);
@@ -78,12 +90,11 @@ export function createKeptDrafts({ local, library, clock }: Dependencies) {
       };
     },
 
-    /** Puts a take that was begun on `phrase` in its draft, unless another recording has been chosen since. */
-    async addTake(phrase: Phrase, take: Recorded) {
-      const draft = draftOf(phrase.id);
-      const original = stored(phrase.id) ?? draft?.original ?? phrase;
-      const latest = resume(original);
-      if (latest.audioKey === phrase.audioKey) await keep(original, { ...latest, ...take });
+    /** Changes a draft whose editor is closed. */
+    async amend(record: Draft, change: (latest: Draft) => Draft | null) {
+      const original = stored(record.id) ?? draftOf(record.id)?.original ?? record;
+      const edited = change(resume(original));
+      if (edited) await keep(original, edited);
     },
 
     /** True, once, if an earlier run left a draft that the user has not come back to. Its days count from now. */
@@ -101,5 +112,29 @@ export function createKeptDrafts({ local, library, clock }: Dependencies) {
   };
 }
 
+/** What the Phrase Editor holds and has not saved, and under `categories` what the Category Editor does. */
+export function createKeptDrafts({ local, library, clock }: Dependencies) {
+  const tables = library.store.getState;
+  const phrases = keepDrafts<Phrase>(
+    local.define('phraseDrafts', draftsOf<Phrase>(unfinishedPhraseSchema), []),
+    (id) => tables().phrase.get(id),
+    clock,
+  );
+  const categories = keepDrafts<Category>(
+    local.define('categoryDrafts', draftsOf<Category>(unfinishedCategorySchema), []),
+    (id) => tables().category.get(id),
+    clock,
+  );
+  return {
+    ...phrases,
+    categories,
+    /** Puts a take that was begun on `phrase` in its draft, unless another recording has been chosen since. */
+    addTake: (phrase: Phrase, take: Recorded) =>
+      phrases.amend(phrase, (latest) =>
+        latest.audioKey === phrase.audioKey ? { ...latest, ...take } : null,
+      ),
+    forgetExpired: () => phrases.forgetExpired().then(categories.forgetExpired),
+  };
+}
+
 export type KeptDrafts = ReturnType<typeof createKeptDrafts>;
-export type DraftKeeper = ReturnType<KeptDrafts['open']>;

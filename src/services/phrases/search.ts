@@ -28,3 +28,12 @@ export function createPhraseSearch() {
     return found;
   };
 }
+
+/** The categories whose names hold every word of a query. */
+export function findCategories(board: readonly Section[], query: string, unsortedName: string): Section[] {
+  const terms = searchTermsOf(query);
+  return board.filter(({ category }) => {
+    const name = searchFold(category?.name ?? unsortedName);
+    return terms.every((term) => name.includes(term));
+  });
+}

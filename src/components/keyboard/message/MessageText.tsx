@@ -15,6 +15,8 @@ import { useGeometry } from './useGeometry';
 interface Props extends Ruling {
   writer: Writer;
   label: string;
+  /** There are no keys to move the caret with, so it stays where it is. */
+  readOnly?: boolean;
 }
 
 /** All of the sheet that a letter redraws. */
@@ -55,7 +57,7 @@ function Ink({
 }
 
 /** The message as Sayleaf draws it. It is no text field, whose focus would cut a phone's switches off. */
-export function MessageText({ writer, label, fontSize, lineHeight, room }: Props) {
+export function MessageText({ writer, label, readOnly, fontSize, lineHeight, room }: Props) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const lang = useStore(writer.store, (state) => state.lang);
@@ -98,7 +100,7 @@ export function MessageText({ writer, label, fontSize, lineHeight, room }: Props
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(0, room) % lineHeight }]}
     >
       <View {...geometry.area} aria-label={label} style={flex.grow}>
-        {!empty && (
+        {!empty && !readOnly && (
           <Selectable
             label={t('keyboard.cursor.move')}
             {...(reading !== '' && { cue: reading, cueLang: lang })}

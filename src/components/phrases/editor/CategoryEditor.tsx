@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, RowCard, StepperRow, Swatches, TextField } from '@/components/ui';
-import { categoriesOf, checkCategory } from '@/services/phrases';
+import { Field, RowCard, StepperRow, Swatches, TextField, ToggleRow, useFormat } from '@/components/ui';
+import { categoriesOf, checkCategory, type DraftKeeper } from '@/services/phrases';
 import { TILE_COLORS } from '@/theme';
-import { MAX_CATEGORY_NAME, type Category } from '@/types/records';
+import { MAX_CATEGORY_NAME, MAX_COLUMNS, type Category } from '@/types/records';
 
 import { useBoard } from '../useBoard';
 import { EditorFrame, type EditorHost } from './EditorFrame';
@@ -16,17 +16,22 @@ interface Props extends EditorHost {
   category: Category;
   /** Resolves to whether it was saved. `place` counts from 0, and is given if the user changed it. */
   onSave(original: Category, edited: Category, place?: number): Promise<boolean>;
+  /** Without it, nothing that is unsaved outlives the editor. */
+  keeper?: DraftKeeper<Category>;
 }
 
-export function CategoryEditor({ category, onSave, ...host }: Props) {
+export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const categories = categoriesOf(useBoard());
   const { original, draft, changed, change, errorOf, submit } = useDraft(
     category,
-    checkCategory,
+    (edited) => checkCategory(edited, categories),
     MAX_CATEGORY_NAME,
+    keeper,
   );
   // A new category starts at the end.
-  const ids = [...new Set([...categoriesOf(useBoard()).map(({ id }) => id), draft.id])];
+  const ids = [...new Set([...categories.map(({ id }) => id), draft.id])];
   const present = ids.indexOf(draft.id);
   const [place, setPlace] = useState<number>();
 
@@ -36,7 +41,7 @@ export function CategoryEditor({ category, onSave, ...host }: Props) {
   }
 
   return (
-    <EditorFrame {...host} unsaved={changed || place !== undefined} onSave={save}>
+    <EditorFrame {...host} unsaved={changed || place !== undefined} onSave={save} onSettled={keeper?.forget}>
       <TextField
         label={t('phrases.category.name')}
         value={draft.name}
@@ -53,6 +58,21 @@ export function CategoryEditor({ category, onSave, ...host }: Props) {
         onChange={(color) => change({ color })}
       />
       <RowCard>
+        <ToggleRow
+          title={t('phrases.category.addsToMessage')}
+          detail={t('phrases.category.addsToMessageDetail')}
+          value={draft.addsToMessage ?? false}
+          onChange={(addsToMessage) => change({ addsToMessage })}
+        />
+        <StepperRow
+          title={t('phrases.category.columns')}
+          detail={t('phrases.category.columnsDetail')}
+          value={draft.columns ?? 0}
+          min={0}
+          max={MAX_COLUMNS}
+          format={(columns) => (columns ? format.number(columns) : t('common.off'))}
+          onChange={(columns) => change({ columns: columns || null })}
+        />
         <StepperRow
           title={t('phrases.category.place')}
           value={place ?? present}

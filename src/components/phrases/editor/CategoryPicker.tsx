@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceSheet, PickerBox } from '@/components/ui';
@@ -31,12 +31,15 @@ export function CategorySheet(props: Props & { title: string; onClose(): void })
   return <ChoiceSheet {...props} options={useCategoryOptions()} />;
 }
 
-export function CategoryBox({ value, onChange }: Props) {
-  const { t } = useTranslation();
+interface BoxProps extends Props {
+  label: string;
+  /** The last stands for any value that is not among them. */
+  options: { value: string; title: string; leading?: ReactNode }[];
+}
+
+function OptionBox({ label, options, value, onChange }: BoxProps) {
   const [open, setOpen] = useState(false);
-  const options = useCategoryOptions();
   const current = options.find((option) => option.value === value) ?? options[options.length - 1];
-  const label = t('phrases.editor.category');
   return (
     <>
       <PickerBox
@@ -55,4 +58,17 @@ export function CategoryBox({ value, onChange }: Props) {
       )}
     </>
   );
+}
+
+export function CategoryBox(props: Props) {
+  const { t } = useTranslation();
+  return <OptionBox {...props} label={t('phrases.editor.category')} options={useCategoryOptions()} />;
+}
+
+/** The category that a tile of the category `from` opens. The value for none is ''. */
+export function TargetBox({ from, ...props }: Props & { from: string }) {
+  const { t } = useTranslation();
+  const others = useCategoryOptions().filter(({ value }) => value !== from && value !== UNSORTED_ID);
+  const none = { value: '', title: t('common.none') };
+  return <OptionBox {...props} label={t('phrases.opens.category')} options={[...others, none]} />;
 }

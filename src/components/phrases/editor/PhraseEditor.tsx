@@ -11,6 +11,7 @@ import { useTileColor } from '../tiles/RecordTiles';
 import { CategoryBox } from './CategoryPicker';
 import { EditorFrame, type EditorHost } from './EditorFrame';
 import { LanguageBox } from './LanguageBox';
+import { OpensField } from './OpensField';
 import { PictureField } from './PictureField';
 import { RecordingField, type ClipPlayer } from './RecordingField';
 import { useDraft } from './useDraft';
@@ -46,6 +47,7 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
     },
     startTake && (() => startTake(latest)),
   );
+  const categoryColor = useTileColor({ categoryId: draft.categoryId, color: null });
   const half = [flex.grow, flex.shrink];
   const bound = (name: 'text' | 'label' | 'link') => ({
     label: t(`phrases.editor.${name}`),
@@ -67,7 +69,12 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
       onSave={save}
       onSettled={keeper?.forget}
     >
-      <TextField {...bound('text')} multiline lang={draft.lang} />
+      <TextField
+        {...bound('text')}
+        {...(draft.opensOnly && { label: t('phrases.category.name') })}
+        multiline
+        lang={draft.lang}
+      />
       <Row wrap>
         <Field label={t('phrases.editor.category')} style={half}>
           <CategoryBox value={draft.categoryId} onChange={(categoryId) => change({ categoryId })} />
@@ -84,11 +91,17 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
         onDelete={() => change({ audioKey: null, waveform: null })}
       />
       <TextField {...bound('label')} lang={draft.lang} />
+      <OpensField draft={draft} onChange={change} />
       <TextField {...bound('link')} kind="url" placeholder={LINK_EXAMPLE} />
       <Swatches
         label={t('phrases.editor.color')}
         colors={TILE_COLORS}
-        value={useTileColor(draft)}
+        value={draft.color}
+        automatic={{
+          color: categoryColor,
+          label: t('phrases.editor.categoryColor'),
+          onSelect: () => change({ color: null }),
+        }}
         onChange={(color) => change({ color })}
       />
     </EditorFrame>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
+  flex,
   Icon,
   Selectable,
   StickyStrip,
@@ -32,12 +33,18 @@ interface Props extends TileControl {
   /** A taped photograph, in place of a sticky note. */
   framed?: boolean;
   badges?: readonly IconName[];
+  /** It leads to a category. */
+  opens?: boolean;
 }
 
 /** The most of a tile's height that its words take. */
 const SHARES = { underPicture: 0.56, detail: 0.2 };
 /** On a large tile the words grow to keep this proportion. */
-const EMS_ACROSS = 10;
+const EMS_ACROSS = { pictured: 7.5, wordsOnly: 6.5 };
+/** A tile this many times as wide as it is high has its picture beside its words. */
+const SIDEWAYS_SHAPE = 2;
+/** A smaller tile gives its margin to its words. */
+const ROOMY_SIDE = 84;
 
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
   const { colors } = useTheme();
@@ -64,6 +71,7 @@ export function Tile({
   imageKey,
   framed,
   badges = [],
+  opens,
   ...control
 }: Props) {
   const { colors, plain, outlineWidth, shadow, surface } = useTheme();
@@ -74,19 +82,22 @@ export function Tile({
   const sign = control.checked === undefined ? mark : control.checked ? 'check' : 'unchosen';
   const { fill, ink } = plain || framed ? { fill: colors.raised, ink: colors.ink } : surface(color);
 
-  const edge = space.sm + (plain ? outlineWidth : 0);
+  const side = Math.min(box.width, box.height);
+  const sideways = pictured && box.width >= box.height * SIDEWAYS_SHAPE;
+  const padding = side < ROOMY_SIDE ? space.xs : space.sm;
+  const edge = padding + (plain ? outlineWidth : 0);
   const leading = lineHeight / fontSize;
   const fit = (text: string, largest: number, share: number) =>
     fitCaption(text, {
-      width: box.width - 2 * edge,
+      width: box.width - 2 * edge - (sideways ? side : 0),
       height: (box.height - 2 * edge) * share,
       largest,
       leading,
     });
   const caption = fit(
     control.label,
-    Math.max(fontSize, Math.min(box.width, box.height) / EMS_ACROSS) * (framed ? 0.9 : 1),
-    (pictured ? SHARES.underPicture : 1) - (detail ? SHARES.detail : 0),
+    Math.max(fontSize, side / EMS_ACROSS[pictured ? 'pictured' : 'wordsOnly']) * (framed ? 0.9 : 1),
+    (pictured && !sideways ? SHARES.underPicture : 1) - (detail ? SHARES.detail : 0),
   );
 
   return (
@@ -98,7 +109,8 @@ export function Tile({
         plain
           ? [styles.plain, { borderWidth: outlineWidth, borderColor: colors.outline }]
           : !framed && styles.note,
-        { ...box, backgroundColor: fill, boxShadow: shadow.paper },
+        sideways && styles.sideways,
+        { ...box, padding, backgroundColor: fill, boxShadow: shadow.paper },
       ]}
     >
       {({ lit }) => {
@@ -106,9 +118,12 @@ export function Tile({
         return (
           <>
             {pictured && (
-              <Picture {...{ symbol, imageKey, color }} style={framed ? styles.print : styles.icon} />
+              <Picture
+                {...{ symbol, imageKey, color }}
+                style={sideways ? styles.beside : framed ? styles.print : styles.icon}
+              />
             )}
-            <View style={[styles.wording, framed && styles.underPrint]}>
+            <View style={[styles.wording, sideways ? flex.fill : framed && styles.underPrint]}>
               <Text {...look} preset="tile" size={caption.size} lang={lang}>
                 {caption.text}
               </Text>
@@ -126,6 +141,11 @@ export function Tile({
                   { borderColor: colors.accent },
                 ]}
               />
+            )}
+            {opens && (
+              <View style={[styles.opens, { top: padding / 2, end: padding }]}>
+                <Icon name="category" size={Math.max(size.smallIcon, side / 9)} color={look.color} />
+              </View>
             )}
             {framed && <StickyStrip width={size.target} />}
             {(sign || badges.length > 0) && (
@@ -146,11 +166,14 @@ export function Tile({
 const BADGE = space.xl + space.xs;
 
 const styles = StyleSheet.create({
-  tile: { padding: space.sm, borderRadius: corner.paper, alignItems: 'center', justifyContent: 'center' },
+  tile: { borderRadius: corner.paper, alignItems: 'center', justifyContent: 'center' },
   note: { borderBottomEndRadius: corner.curl },
   plain: { borderRadius: corner.control },
   print: { flex: 1, alignSelf: 'stretch' },
   icon: { flex: 1, maxHeight: '54%', aspectRatio: 1 },
+  sideways: { flexDirection: 'row', gap: space.sm },
+  beside: { height: '100%', aspectRatio: 1 },
+  opens: { position: 'absolute', pointerEvents: 'none' },
   wording: { alignSelf: 'stretch', justifyContent: 'center' },
   underPrint: { minHeight: '30%', paddingTop: space.xs, marginBottom: -space.xs },
   ring: {

@@ -1,7 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { use, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  use,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
-import { useStore } from 'zustand';
 
 import {
   Button,
@@ -9,19 +17,17 @@ import {
   Pager,
   ScanGroup,
   useBox,
+  useMethodNeeds,
   useWindowShape,
   type Box,
   type ButtonProps,
 } from '@/components/ui';
-import { RuntimeContext, useSettings, useShell } from '@/runtime/context';
+import { RuntimeContext, useSettings } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
-import { gridIn, idealWidthOf } from './geometry';
+import { fixedGridIn, gridIn, grownGridIn, idealWidthOf, pagingOf } from './geometry';
 
 const ROOMY_WIDTH = 360;
-
-/** Whether a button beside the page buttons has to drop its label. */
-export const useCramped = () => useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -29,6 +35,10 @@ interface Props<Item> {
   renderTile(item: Item, box: Box): ReactElement;
   /** In place of the user's tile size. */
   idealWidth?: number;
+  /** Every row has this many items, whatever the window. */
+  columns?: number | null;
+  /** A few tiles grow to fill a tablet. Not for a list that changes as the user types. */
+  grows?: boolean;
   /** When it changes, as a search text does, the grid goes back to its first page. */
   listKey?: string;
   /** The index of the item to open on. */
@@ -41,30 +51,49 @@ interface Props<Item> {
 }
 
 const GAP = space.md;
+const FOOT = size.action + space.sm;
+const NO_ROWS: number[] = [];
+
+const range = (from: number, length: number) => Array.from({ length }, (_, index) => from + index);
+
+/** Without a toggle there is no foot to measure, and page buttons take their room from the tiles. */
+function useGrid<Item>(box: Box | null, { items, idealWidth, columns, grows, toggle }: Props<Item>) {
+  const { tileSize } = useSettings('appearance');
+  const { fontScale } = useTheme();
+  const ownSize = use(RuntimeContext) ? tileSize : 'medium';
+  const width = idealWidth ?? idealWidthOf(ownSize, fontScale);
+  const count = items.length;
+  const hasFoot = toggle !== undefined;
+  return useMemo(() => {
+    function layOut(page: Box) {
+      const grid = columns
+        ? fixedGridIn(page, columns, count, GAP)
+        : grows
+          ? grownGridIn(page, width, count, GAP)
+          : gridIn(page, width, GAP);
+      return { ...grid, ...pagingOf(grid, box ? count : 0, columns ?? grid.columns) };
+    }
+    const page = box ?? { width: size.target, height: size.target };
+    const whole = layOut(page);
+    return hasFoot || whole.pages === 1 ? whole : layOut({ ...page, height: page.height - FOOT });
+  }, [box, columns, count, grows, hasFoot, width]);
+}
 
 /** Tiles that fill their room a page at a time. */
 export function TileGrid<Item>(props: Props<Item>) {
-  const { items, renderTile, idealWidth, listKey, start = 0, follow = -1, onFirstShown, toggle } = props;
+  const { items, renderTile, listKey, start = 0, follow = -1, onFirstShown, toggle } = props;
   const room = useRef<View>(null);
   const [box, onLayout] = useBox(room);
   const list = useRef<FlashListRef<number>>(null);
-  const { tileSize } = useSettings('appearance');
-  const { fontScale } = useTheme();
-  const cramped = useCramped();
-  const scanning = useStore(useShell().fieldEntry.store, ({ required }) => required);
+  const cramped = useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH;
+  const { paging } = useMethodNeeds();
   const { releaseSelect } = useSettings('access');
   const forCommunicator = use(RuntimeContext) !== null;
+  const { rows, rowHeight, tile, pages, pageOf, spanOf } = useGrid(box, props);
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
-  const still = (forCommunicator && releaseSelect) || scanning;
-
-  const tileWidth = idealWidth ?? idealWidthOf(forCommunicator ? tileSize : 'medium', fontScale);
-  const { columns, rows, rowHeight, tile } = useMemo(
-    () => gridIn(box ?? { width: size.target, height: size.target }, tileWidth, GAP),
-    [box, tileWidth],
-  );
-  const perPage = rows * columns;
+  const scrolls = pages > 1 && !props.columns && !(forCommunicator && releaseSelect) && !paging;
   const pageHeight = rows * rowHeight;
-  const pages = box ? Math.max(1, Math.ceil(items.length / perPage)) : 1;
+
   // The place is kept as an item, so that turning the device shows the same tiles.
   const [firstShown, setFirstShown] = useState(Math.max(0, start));
   const [last, setLast] = useState({ follow, listKey });
@@ -72,71 +101,81 @@ export function TileGrid<Item>(props: Props<Item>) {
     setLast({ follow, listKey });
     if (follow >= 0 || listKey !== last.listKey) setFirstShown(Math.max(0, follow));
   }
-  const page = Math.min(pages - 1, Math.floor(firstShown / perPage));
-  const first = items[page * perPage];
-  useEffect(() => void onFirstShown?.(first), [first, onFirstShown]);
+  const page = Math.min(pages - 1, pageOf(firstShown));
+  const firstOn = (index: number) => spanOf(index * rows)[0];
+  const first = box ? items.at(firstOn(page)) : undefined;
+  useEffect(() => void (first && onFirstShown?.(first)), [first, onFirstShown]);
 
-  const [firstRow, rowCount] = still ? [page * rows, rows] : [0, pages * rows];
-  const data = useMemo(
-    () => Array.from({ length: rowCount }, (_, row) => firstRow + row),
-    [firstRow, rowCount],
+  const renderRow = (row: number) => (
+    <ScanGroup key={row} style={[styles.row, { height: rowHeight }]}>
+      {items.slice(...spanOf(row)).map((item) => renderTile(item, tile))}
+    </ScanGroup>
   );
 
-  const scrollTo = (to: number) =>
-    list.current?.scrollToOffset({ offset: still ? 0 : to * pageHeight, animated: false });
-  const onRearranged = useEffectEvent(() => scrollTo(page));
-  useEffect(() => onRearranged(), [follow, listKey, pageHeight, perPage, still]);
+  // FlashList measures each row that it is given. So the first page is its header, and the rest follow the first frame.
+  const laterRows = useMemo(
+    () => (scrolls ? range(rows, (pages - 1) * rows) : NO_ROWS),
+    [pages, rows, scrolls],
+  );
+  const deferredRows = useDeferredValue(laterRows, NO_ROWS);
+
+  const scrollTo = (to: number) => list.current?.scrollToOffset({ offset: to * pageHeight, animated: false });
+  const scrolled = useRef(false);
+  const realign = () => void ((page > 0 || scrolled.current) && scrollTo(page));
+  const onRearranged = useEffectEvent(realign);
+  useEffect(() => onRearranged(), [follow, listKey, pageHeight, tile.width, scrolls]);
 
   function noteScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
     // A list that has just been replaced may still report, with no size.
     if (layoutMeasurement.height === 0) return;
-    setFirstShown(Math.max(0, Math.round(contentOffset.y / pageHeight)) * perPage);
+    scrolled.current = true;
+    setFirstShown(firstOn(Math.max(0, Math.round(contentOffset.y / pageHeight))));
   }
 
   function turnTo(next: number) {
-    setFirstShown(next * perPage);
+    setFirstShown(firstOn(next));
     scrollTo(next);
   }
 
   return (
     <View style={flex.fill}>
-      <View ref={room} style={styles.room} onLayout={onLayout}>
-        {box && (
-          <FlashList
-            // A list that has scrolled has reused its views, and the scan would meet its rows out of order.
-            // It also remembers the height of each row that it has passed.
-            key={still ? rows : `scrolling ${rowHeight}`}
-            ref={list}
-            data={data}
-            keyExtractor={(_, index) => String(index)}
-            renderItem={({ item: row }) => (
-              <ScanGroup key={row} style={[styles.row, { height: rowHeight }]}>
-                {items.slice(row * columns, (row + 1) * columns).map((item) => renderTile(item, tile))}
-              </ScanGroup>
-            )}
-            style={{ maxHeight: pageHeight }}
-            onLoad={() => scrollTo(page)}
-            drawDistance={0}
-            overrideProps={{ initialDrawBatchSize: rows }}
-            scrollEnabled={!still}
-            alwaysBounceVertical={false}
-            showsVerticalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            onScroll={({ nativeEvent }) => still || noteScroll(nativeEvent)}
-          />
-        )}
+      <View ref={room} style={[styles.room, !toggle && styles.roomWithFoot]} onLayout={onLayout}>
+        {box &&
+          (scrolls ? (
+            <FlashList
+              // It remembers the height of each row that it has passed.
+              key={rowHeight}
+              ref={list}
+              ListHeaderComponent={<>{range(0, rows).map(renderRow)}</>}
+              data={page > 0 || deferredRows === laterRows ? laterRows : NO_ROWS}
+              keyExtractor={(_, index) => String(index)}
+              renderItem={({ item }) => renderRow(item)}
+              style={{ maxHeight: pageHeight }}
+              onLoad={realign}
+              drawDistance={0}
+              overrideProps={{ initialDrawBatchSize: 1 }}
+              alwaysBounceVertical={false}
+              showsVerticalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+            />
+          ) : (
+            range(page * rows, rows).map(renderRow)
+          ))}
       </View>
-      <View style={styles.foot}>
-        <View style={styles.pager}>
-          <Pager page={page} pages={pages} onPage={turnTo} />
-        </View>
-        {toggle && (
-          <View style={[styles.toggle, !cramped && styles.labelled]}>
-            <Button shape={cramped ? 'icon' : 'stacked'} {...toggle} />
+      {(toggle || pages > 1) && (
+        <View style={[styles.foot, !toggle && styles.inRoom]}>
+          <View style={styles.pager}>
+            <Pager page={page} pages={pages} onPage={turnTo} />
           </View>
-        )}
-      </View>
+          {toggle && (
+            <View style={[styles.toggle, !cramped && styles.labelled]}>
+              <Button shape={cramped ? 'icon' : 'stacked'} {...toggle} />
+            </View>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -144,13 +183,10 @@ export function TileGrid<Item>(props: Props<Item>) {
 const styles = StyleSheet.create({
   // The rows' padding keeps tape, shadows and the scan outline inside the scroller, which would clip them.
   room: { flex: 1, minHeight: size.target + GAP, marginHorizontal: -GAP / 2, marginTop: -space.sm },
+  roomWithFoot: { minHeight: size.target + GAP + FOOT },
   row: { flexDirection: 'row', gap: GAP, paddingHorizontal: GAP / 2, paddingTop: space.sm },
-  foot: {
-    flexDirection: 'row',
-    gap: space.sm,
-    minHeight: size.action,
-    marginTop: space.sm,
-  },
+  foot: { flexDirection: 'row', gap: space.sm, minHeight: size.action, marginTop: space.sm },
+  inRoom: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   toggle: { flexDirection: 'row' },
   labelled: { width: size.target * 1.75 },
   pager: { flex: 1, justifyContent: 'center' },

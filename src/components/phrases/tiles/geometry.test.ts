@@ -3,13 +3,48 @@ import { expect, test } from 'vitest';
 
 import { TILE_SIZES } from '@/types/enums';
 
-import { fitCaption, gridIn, idealWidthOf } from './geometry';
+import { fitCaption, fixedGridIn, gridIn, grownGridIn, idealWidthOf, pagingOf } from './geometry';
+
+const windows = fc.record({
+  width: fc.integer({ min: 260, max: 2000 }),
+  height: fc.integer({ min: 60, max: 1400 }),
+});
+
+test('fixed columns show every tile once, under the same neighbour and large enough to hit, in any window', () => {
+  fc.assert(
+    fc.property(
+      windows,
+      fc.integer({ min: 1, max: 16 }),
+      fc.integer({ min: 1, max: 20 }),
+      (page, columns, allRows) => {
+        const count = columns * allRows;
+        const grid = fixedGridIn(page, columns, count, 12);
+        const { pages, pageOf, spanOf } = pagingOf(grid, count, columns);
+        const all = Array.from({ length: count }, (_, index) => index);
+        const rows = Array.from({ length: pages * grid.rows }, (_, row) => all.slice(...spanOf(row)));
+        expect(rows.flat().sort((a, b) => a - b)).toEqual(all);
+        const inPlace = rows.every((cells, row) =>
+          cells.every(
+            (cell, column) =>
+              pageOf(cell) === Math.floor(row / grid.rows) &&
+              (row % grid.rows === 0 || rows[row - 1][column] === cell - columns),
+          ),
+        );
+        expect(inPlace).toBe(true);
+        expect(Math.min(grid.tile.width, grid.tile.height)).toBeGreaterThanOrEqual(48);
+      },
+    ),
+  );
+});
+
+test('eight tiles fill a tablet either way up, and keep the usual size on a phone', () => {
+  expect(grownGridIn({ width: 1160, height: 630 }, 170, 8, 12)).toMatchObject({ columns: 4, rows: 2 });
+  expect(grownGridIn({ width: 800, height: 990 }, 170, 8, 12)).toMatchObject({ columns: 3, rows: 3 });
+  const phone = { width: 370, height: 650 };
+  expect(grownGridIn(phone, 170, 2, 12)).toEqual(gridIn(phone, 170, 12));
+});
 
 test('tiles of any size fit any window, and stay large enough to hit', () => {
-  const windows = fc.record({
-    width: fc.integer({ min: 260, max: 2000 }),
-    height: fc.integer({ min: 60, max: 1400 }),
-  });
   const scales = fc.double({ min: 0.8, max: 3.25, noNaN: true });
   fc.assert(
     fc.property(windows, fc.constantFrom('symbol' as const, ...TILE_SIZES), scales, (page, size, scale) => {

@@ -1,6 +1,7 @@
 import type { Box } from '@/components/ui/layout/useBox';
 import { graphemes } from '@/lib/text';
 import { fittedSize, type FitBox } from '@/theme/fitting';
+import { size } from '@/theme/tokens';
 import type { TileSize } from '@/types/enums';
 
 const TILE_WIDTHS: Record<TileSize | 'symbol', number> = { symbol: 72, small: 108, medium: 170, large: 250 };
@@ -9,17 +10,79 @@ const TILE_SHAPE = 0.95;
 const TABLET = { pageWidth: 700, growth: 1.3 };
 
 /** Tiles grow with the text, though less, since their words can wrap. */
-export const idealWidthOf = (size: keyof typeof TILE_WIDTHS, fontScale: number) =>
-  TILE_WIDTHS[size] * (1 + Math.max(0, fontScale - 1) * 0.3);
+export const idealWidthOf = (name: keyof typeof TILE_WIDTHS, fontScale: number) =>
+  TILE_WIDTHS[name] * (1 + Math.max(0, fontScale - 1) * 0.3);
 
-/** The whole rows and columns that fill a page with tiles of about the ideal width. Each has half a gap round it. */
-export function gridIn(page: Box, phoneWidth: number, gap: number) {
+/** Each tile has half a gap round it. */
+function divide(page: Box, columns: number, rows: number, gap: number) {
+  const rowHeight = Math.floor(page.height / rows);
+  return { columns, rows, rowHeight, tile: { width: page.width / columns - gap, height: rowHeight - gap } };
+}
+
+type Grid = ReturnType<typeof divide>;
+
+/** The whole rows and columns that fill a page with tiles of about the ideal width. */
+export function gridIn(page: Box, phoneWidth: number, gap: number): Grid {
   const idealWidth = phoneWidth * (page.width > TABLET.pageWidth ? TABLET.growth : 1);
   const columns = Math.max(1, Math.round(page.width / (idealWidth + gap)));
   const width = page.width / columns - gap;
   const rows = Math.max(1, Math.round(page.height / (Math.min(width, idealWidth) * TILE_SHAPE + gap)));
-  const rowHeight = Math.floor(page.height / rows);
-  return { columns, rows, rowHeight, tile: { width, height: rowHeight - gap } };
+  return divide(page, columns, rows, gap);
+}
+
+/** No tile grows to more than this many times its usual width or height. */
+const MOST_GROWTH = 2;
+const sideOf = ({ tile }: Grid) => Math.min(tile.width, tile.height);
+
+/** As `gridIn`, but tiles that would leave part of a tablet empty take that room. */
+export function grownGridIn(page: Box, phoneWidth: number, count: number, gap: number): Grid {
+  const usual = gridIn(page, phoneWidth, gap);
+  if (page.width <= TABLET.pageWidth) return usual;
+  let best = usual;
+  for (let columns = usual.columns; columns >= usual.columns / MOST_GROWTH; columns--) {
+    const rows = Math.ceil(Math.max(count / columns, usual.rows / MOST_GROWTH));
+    const grid = divide(page, columns, rows, gap);
+    if (rows <= usual.rows && sideOf(grid) >= sideOf(best)) best = grid;
+  }
+  return best;
+}
+
+/** A tile's height for each point of its width. */
+const TALLEST_SHAPE = 1.6;
+/** Where rows need several pages anyway, they are about this high. */
+const PAGED_ROW = 112;
+
+/** The size of each of the fewest, and most even, parts of at most `most`. */
+const evenPart = (total: number, most: number) =>
+  Math.ceil(total / Math.ceil(total / Math.max(1, Math.floor(most))));
+
+/** Fixed columns show whole if they can. Sooner than be too small to hit, they are cut into pages. */
+export function fixedGridIn(page: Box, allColumns: number, count: number, gap: number): Grid {
+  const least = size.target + gap;
+  const columns = evenPart(allColumns, page.width / least);
+  const allRows = Math.max(1, Math.ceil(count / allColumns));
+  const across = page.width / columns;
+  const needed =
+    allRows * least <= page.height ? allRows : evenPart(allRows, page.height / Math.min(across, PAGED_ROW));
+  const fewest = Math.floor(page.height / (across * TALLEST_SHAPE));
+  return divide(page, columns, Math.max(needed, fewest), gap);
+}
+
+/** Pages run across rows of `allColumns` items, and then down. Rows are numbered on from page to page. */
+export function pagingOf({ columns, rows }: Grid, count: number, allColumns: number) {
+  const across = Math.ceil(allColumns / columns);
+  return {
+    pages: Math.max(1, Math.ceil(count / (allColumns * rows)) * across),
+    pageOf: (index: number) =>
+      Math.floor(index / (allColumns * rows)) * across + Math.floor((index % allColumns) / columns),
+    /** The indices at which a row's items start and end. */
+    spanOf(row: number): [number, number] {
+      const page = Math.floor(row / rows);
+      const rowStart = (Math.floor(page / across) * rows + (row % rows)) * allColumns;
+      const column = (page % across) * columns;
+      return [rowStart + column, rowStart + Math.min(allColumns, column + columns)];
+    },
+  };
 }
 
 const SMALLEST_LEGIBLE = 11;

@@ -42,7 +42,7 @@ interface Props {
   value: string | null;
   onChange(color: string): void;
   /** A first swatch that stands for no choice, drawn in the colour that then applies. */
-  automatic?: { color: string; onSelect(): void };
+  automatic?: { color: string; label?: string; onSelect(): void };
 }
 
 /** Every line has this many, so the gaps close up on a narrow phone. */

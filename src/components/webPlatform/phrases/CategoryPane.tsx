@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NothingFound } from '@/components/phrases/emptyStates';
-import { PhraseTile } from '@/components/phrases/tiles/RecordTiles';
+import { CategoryTile, GapTile, PhraseTile } from '@/components/phrases/tiles/RecordTiles';
 import { TileGrid } from '@/components/phrases/tiles/TileGrid';
 import { useArranging } from '@/components/phrases/useArranging';
 import { useBoard } from '@/components/phrases/useBoard';
-import { Button, EmptyState, flex, Row, TextField, useBox, useWindowShape } from '@/components/ui';
+import { Button, EmptyState, flex, Row, TextField, useBox, useWindowShape, type Box } from '@/components/ui';
 import { useSettings, useShell } from '@/runtime/context';
-import { blankPhrase, createPhraseSearch, type Section } from '@/services/phrases';
+import { blankPhrase, createPhraseSearch, findCategories, type Cell, type Section } from '@/services/phrases';
 import { space } from '@/theme';
 
 import { useOpenAccount } from '../context';
@@ -26,6 +26,8 @@ interface Props {
   addedId?: string;
   /** Puts a form in the panel, or empties it, without a question. */
   onOpen(subject: Subject | null): void;
+  /** Shows a category that the search found. */
+  onChoose(categoryId: string): void;
 }
 
 /** The communicator's own tile size is for their screen, not this one. */
@@ -37,7 +39,7 @@ const ONE_LINE_WIDTH = 540;
 const PHONE_WIDTH = 480;
 
 /** The tiles of one category, or of a search through them all, and the tools that work on them. */
-export function CategoryPane({ section, title, query, onQuery, openId, addedId, onOpen }: Props) {
+export function CategoryPane({ section, title, query, onQuery, openId, addedId, onOpen, onChoose }: Props) {
   const { t } = useTranslation();
   const { uuid } = useShell().device.crypto;
   const { leaveForm } = useOpenAccount();
@@ -51,7 +53,9 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
     () => (searching ? find(board, query) : section.phrases),
     [board, find, query, searching, section],
   );
-  const arranging = useArranging(phrases, searching ? null : section.id);
+  const arranging = useArranging(phrases, searching ? null : section);
+  const found = searching && !arranging.on ? findCategories(board, query, t('phrases.unsorted')) : [];
+  const items = [...found, ...arranging.grid.items];
   const open = (subject: Subject | null) => leaveForm(() => onOpen(subject));
 
   function startArranging() {
@@ -59,7 +63,21 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
     arranging.turn(true);
   }
 
-  const added = phrases.findIndex(({ id }) => id === addedId);
+  const newPhrase = () => blankPhrase(uuid(), section.id, primaryLang);
+
+  function renderTile(item: Section | Cell, box: Box) {
+    if (!('kind' in item))
+      return <CategoryTile key={item.id} section={item} box={box} onSelect={() => onChoose(item.id)} />;
+    if (item.kind === 'gap') {
+      const control = arranging.gap(item, (position) => open({ ...newPhrase(), position }));
+      return <GapTile key={item.id} box={box} {...control} />;
+    }
+    const selected = item.id === openId;
+    const control = arranging.tick(item) ?? { selected, onSelect: () => selected || open(item) };
+    return <PhraseTile key={item.id} silent phrase={item} box={box} {...control} />;
+  }
+
+  const added = items.findIndex(({ id }) => id === addedId);
   const addList = {
     label: t('webPlatform.list.title'),
     onSelect: () => open({ kind: 'list', id: section.id }),
@@ -94,25 +112,15 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
       </Row>
       {!oneLine && search}
       <View style={[flex.fill, !short && styles.tiles]}>
-        {phrases.length > 0 ? (
+        {items.length > 0 ? (
           <TileGrid
             listKey={query}
-            items={phrases}
+            {...arranging.grid}
+            {...(!arranging.on && { follow: added })}
+            items={items}
             idealWidth={TILE_WIDTH}
             start={added}
-            {...(arranging.on ? arranging.grid : { follow: added })}
-            renderTile={(phrase, tile) => (
-              <PhraseTile
-                key={phrase.id}
-                silent
-                phrase={phrase}
-                box={tile}
-                {...(arranging.tick(phrase) ?? {
-                  selected: phrase.id === openId,
-                  onSelect: () => phrase.id === openId || open(phrase),
-                })}
-              />
-            )}
+            renderTile={renderTile}
           />
         ) : searching ? (
           <NothingFound />
@@ -128,7 +136,7 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
             shape="stacked"
             icon="add"
             label={t('phrases.editor.newPhrase')}
-            onSelect={() => open(blankPhrase(uuid(), section.id, primaryLang))}
+            onSelect={() => open(newPhrase())}
           />
           {phone && <Button {...addList} shape="stacked" icon="list" />}
           <Button

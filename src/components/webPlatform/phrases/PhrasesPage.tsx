@@ -92,6 +92,7 @@ export function PhrasesPage() {
             openId={form?.subject.id}
             addedId={addedId}
             onOpen={open}
+            onChoose={choice.onChoose}
           />
         ) : (
           <EmptyBoard onAdd={addCategory} />
