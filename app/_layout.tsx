@@ -4,8 +4,10 @@ import { AppProvider } from '@/components/shell/AppProvider';
 import { useSpeechRevival } from '@/device/sound/useSpeechRevival';
 import { app } from '@/entry/app';
 
+const closeData = () => app.boot().close();
+
 export default function RootLayout() {
-  useSpeechRevival();
+  useSpeechRevival(closeData);
   return (
     <AppProvider app={app}>
       <Slot />

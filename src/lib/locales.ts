@@ -1,8 +1,9 @@
 import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
 
-/** Retired codes, and the three-letter ones that some Android engines report. */
+/** Retired codes, varieties that share a written language, and the three-letter codes of some Android engines. */
 // prettier-ignore
 const OTHER_SPELLINGS: Record<string, LanguageTag> = {
+  nn: 'nb', nno: 'nb', yue: 'zh', prs: 'fa',
   iw: 'he', in: 'id', no: 'nb', cmn: 'zh', arb: 'ar', pes: 'fa', swh: 'sw', zsm: 'ms', nor: 'nb',
   ara: 'ar', bul: 'bg', ben: 'bn', cat: 'ca', ces: 'cs', cym: 'cy', dan: 'da', deu: 'de', ell: 'el',
   eng: 'en', spa: 'es', fas: 'fa', fin: 'fi', fra: 'fr', heb: 'he', hin: 'hi', hrv: 'hr', hun: 'hu',
@@ -11,17 +12,19 @@ const OTHER_SPELLINGS: Record<string, LanguageTag> = {
   tel: 'te', tha: 'th', tur: 'tr', ukr: 'uk', urd: 'ur', vie: 'vi', zho: 'zh',
 };
 
-/** Tagged as Chinese, but spoken as Cantonese. */
-const CANTONESE = ['yue', 'hk', 'mo'];
+const CANTONESE = ['yue', 'hk', 'hkg', 'mo'];
 
 const subtagsOf = (locale: string) => locale.toLowerCase().split(/[-_]/);
 
 /** Which of our languages a device's or a voice's tag means, however it is spelt. */
 export function languageOfLocale(locale: string): LanguageTag | null {
-  const [code, ...rest] = subtagsOf(locale);
-  if (code === 'zh' && rest.some((subtag) => CANTONESE.includes(subtag))) return null;
+  const [code] = subtagsOf(locale);
   return LANGUAGE_TAGS.find((tag) => tag === code || tag === OTHER_SPELLINGS[code]) ?? null;
 }
+
+/** Written as Chinese, but spoken as Cantonese. */
+export const isCantonese = (locale: string) =>
+  subtagsOf(locale).some((subtag) => CANTONESE.includes(subtag)) && languageOfLocale(locale) === 'zh';
 
 /** The country in a tag, in lower case. */
 export const regionOfLocale = (locale: string): string | undefined =>

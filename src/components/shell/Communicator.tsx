@@ -8,6 +8,7 @@ import { Ground } from '@/components/ui';
 import { RuntimeContext, useApp, WorkspaceContext } from '@/runtime/context';
 
 import { BootProblemScreen } from './BootProblemScreen';
+import { SoundStatus } from './SoundStatus';
 import { Layers, Stage } from './Stage';
 import { StorageWarning } from './StorageWarning';
 
@@ -36,6 +37,7 @@ export function Communicator({ children }: { children: ReactNode }) {
             <AccessLayer>
               <Layers>
                 <StorageWarning />
+                <SoundStatus />
                 {children}
                 <KeyboardLayers />
               </Layers>

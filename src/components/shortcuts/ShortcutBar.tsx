@@ -5,6 +5,7 @@ import { useRuntime } from '@/runtime/context';
 import type { ShortcutType } from '@/types/records';
 
 import { BarRows } from './BarRows';
+import { LoudnessButton } from './LoudnessButton';
 import { ShortcutButton, useShortcutWidths } from './ShortcutButton';
 
 export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
@@ -17,7 +18,7 @@ export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
     router.navigate(screen);
   }
 
-  const actions: Record<ShortcutType, () => void> = {
+  const actions: Record<Exclude<ShortcutType, 'loudness'>, () => void> = {
     notes: () => router.navigate('/notes'),
     share: shortcuts.shareMessage,
     translate: () => askAbout('/translate'),
@@ -34,9 +35,13 @@ export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
       role="group"
       aria-label={t('settings.titles.shortcuts')}
       widths={useShortcutWidths(types)}
-      cells={types.map((type) => (
-        <ShortcutButton key={type} type={type} onSelect={actions[type]} />
-      ))}
+      cells={types.map((type) =>
+        type === 'loudness' ? (
+          <LoudnessButton key={type} />
+        ) : (
+          <ShortcutButton key={type} type={type} onSelect={actions[type]} />
+        ),
+      )}
     />
   );
 }

@@ -12,7 +12,8 @@ const captionOf = (type: ShortcutType, t: TFunction) =>
 export function useShortcutWidths(types: readonly ShortcutType[]) {
   const { t } = useTranslation();
   const theme = useTheme();
-  return types.map((type) => legibleWidthOf(captionOf(type, t), theme));
+  const levels = `${t('speech.volume')} ${t('speech.loudness.quiet')} ${t('speech.loudness.loud')}`;
+  return types.map((type) => legibleWidthOf(type === 'loudness' ? levels : captionOf(type, t), theme));
 }
 
 export function ShortcutButton({ type, ...button }: Omit<ButtonProps, 'label'> & { type: ShortcutType }) {

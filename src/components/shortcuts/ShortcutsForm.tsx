@@ -9,7 +9,7 @@ import { MAX_SHORTCUTS, type ShortcutType } from '@/types/records';
 import { BarArranger } from './BarArranger';
 
 const GROUPS = [
-  { name: 'tools', types: ['notes', 'share', 'translate', 'aiChat', 'draw', 'copy'] },
+  { name: 'tools', types: ['notes', 'share', 'translate', 'aiChat', 'draw', 'copy', 'loudness'] },
   { name: 'replies', types: ['yes', 'no', 'wait', 'sayAgain'] },
 ] as const;
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, Column, ListRow, PagedRows, Sheet, TextField, type IconName } from '@/components/ui';
+import { Callout, Column, ListRow, Sheet, TextField, type IconName } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
+import { searchByName, searchNamesOf } from '@/lib/languages/search';
 import { languageOfLocale } from '@/lib/locales';
-import { searchFold } from '@/lib/text';
 import { useShell } from '@/runtime/context';
 import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
 
+import { LanguageGrid, type LanguageOption } from './LanguageGrid';
 import { useLanguageNames } from './useLanguageNames';
 
 interface Props {
@@ -15,14 +16,15 @@ interface Props {
   title: string;
   value: LanguageTag | null;
   onChange(lang: LanguageTag): void;
-  /** A first row that chooses no language. */
+  /** A first option that chooses no language. */
   none?: { title: string; onSelect(): void };
   except?: LanguageTag;
+  /** In rows. */
   pageSize?: number;
 }
 
-/** Every language, with or without a voice, searchable by its own name and its translated one. */
-export function LanguagePicker({ title, value, onChange, none, except, pageSize }: Props) {
+/** Every language, with or without a voice, searchable by any of its names. */
+export function LanguagePicker({ title, value, onChange, none, except, pageSize = 8 }: Props) {
   const { t } = useTranslation();
   const { device } = useShell();
   const nameOf = useLanguageNames();
@@ -31,32 +33,22 @@ export function LanguagePicker({ title, value, onChange, none, except, pageSize 
   // The choice at the time of opening, so that no row moves under a finger.
   const [first] = useState(value);
 
-  const wanted = searchFold(search.trim());
   const alphabetical = [...LANGUAGE_TAGS].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
-  const found = [...new Set([first, ...deviceLangs, ...alphabetical])].filter(
-    (tag) => tag && tag !== except && searchFold(`${LANGUAGES[tag].ownName} ${nameOf(tag)}`).includes(wanted),
+  const offered = [...new Set([first, ...deviceLangs, ...alphabetical])].filter(
+    (tag): tag is LanguageTag => tag !== null && tag !== except,
   );
-
-  function renderRow(tag: LanguageTag | null) {
-    if (tag === null) return <ListRow key="none" role="radio" checked={value === null} {...none!} />;
-    const { ownName } = LANGUAGES[tag];
-    const translated = nameOf(tag) === ownName ? undefined : nameOf(tag);
-    return (
-      <ListRow
-        key={tag}
-        role="radio"
-        checked={tag === value}
-        title={ownName}
-        lang={tag}
-        detail={tag === deviceLangs[0] ? t('speech.deviceLanguage') : translated}
-        label={translated && `${ownName}, ${translated}`}
-        // The device may have no voice that could read the language's own name.
-        cue={nameOf(tag)}
-        cueLang={undefined}
-        onSelect={() => onChange(tag)}
-      />
-    );
-  }
+  const options = searchByName(offered, search, (lang) => searchNamesOf(lang, nameOf(lang))).map(
+    (lang): LanguageOption => ({
+      title: LANGUAGES[lang].ownName,
+      lang,
+      translated: nameOf(lang) === LANGUAGES[lang].ownName ? undefined : nameOf(lang),
+      // The device may have no voice that could read the language's own name.
+      cue: nameOf(lang),
+      checked: lang === value,
+      onSelect: () => onChange(lang),
+    }),
+  );
+  if (none && search.trim() === '') options.unshift({ ...none, checked: value === null });
 
   return (
     <Column>
@@ -66,15 +58,11 @@ export function LanguagePicker({ title, value, onChange, none, except, pageSize 
         value={search}
         onChange={setSearch}
       />
-      <PagedRows
-        role="radiogroup"
-        aria-label={title}
-        items={none && !wanted ? [null, ...found] : found}
-        renderItem={renderRow}
-        pageSize={pageSize}
-        listKey={wanted}
-      />
-      {found.length === 0 && <Callout icon="search" text={t('common.nothingFound')} />}
+      {options.length === 0 ? (
+        <Callout icon="search" text={t('common.nothingFound')} />
+      ) : (
+        <LanguageGrid title={title} options={options} rows={pageSize} listKey={search} />
+      )}
     </Column>
   );
 }

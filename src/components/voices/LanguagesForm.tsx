@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard, StepperRow, useEditableSettings, useFormat } from '@/components/ui';
-import { withPrimary, withSecondary } from '@/services/speech';
+import { rateOf, withPrimary, withRate, withSecondary } from '@/services/speech';
 import type { LanguageTag } from '@/types/enums';
-import { SPEECH_RATE } from '@/types/records';
+import { SPEECH_PITCH, SPEECH_RATE, SPEECH_VOLUME } from '@/types/records';
 
 import { LanguageRow } from './LanguagePicker';
+import { useLanguageNames } from './useLanguageNames';
 
 /** Voices belong to a device, so the web platform leaves these rows out. */
 interface Props {
@@ -14,13 +15,27 @@ interface Props {
   sampleRow?: ReactNode;
 }
 
-/** The two languages and the speaking rate. It needs only a workspace. */
+/** The two languages, the speaking rate of each, and the voice's tone. It needs only a workspace. */
 export function LanguagesForm({ voiceRow, sampleRow }: Props) {
   const { t } = useTranslation();
   const { percent } = useFormat();
+  const nameOf = useLanguageNames();
   const [profile, change] = useEditableSettings('profile');
   const { primaryLang, secondaryLang } = profile;
   const setSecondary = (lang: LanguageTag | null) => change(withSecondary(profile, lang));
+  const steps = { step: 0.1, format: percent };
+
+  const rateRow = (lang: LanguageTag) => (
+    <StepperRow
+      {...steps}
+      {...SPEECH_RATE}
+      title={secondaryLang ? t('speech.rateFor', { language: nameOf(lang) }) : t('speech.rate')}
+      detail={lang === primaryLang || lang in profile.languageRates ? undefined : t('speech.sameAsPrimary')}
+      value={rateOf(profile, lang)}
+      onChange={(rate) => change(withRate(profile, lang, rate))}
+    />
+  );
+
   return (
     <>
       <RowCard>
@@ -31,6 +46,7 @@ export function LanguagesForm({ voiceRow, sampleRow }: Props) {
           onChange={(lang) => change(withPrimary(profile, lang))}
         />
         {voiceRow?.(primaryLang)}
+        {rateRow(primaryLang)}
       </RowCard>
       <RowCard>
         <LanguageRow
@@ -42,15 +58,22 @@ export function LanguagesForm({ voiceRow, sampleRow }: Props) {
           none={{ title: t('common.none'), onSelect: () => setSecondary(null) }}
         />
         {secondaryLang && voiceRow?.(secondaryLang)}
+        {secondaryLang && rateRow(secondaryLang)}
       </RowCard>
       <RowCard>
         <StepperRow
-          title={t('speech.rate')}
-          value={profile.speechRate}
-          {...SPEECH_RATE}
-          step={0.1}
-          format={percent}
-          onChange={(speechRate) => change({ speechRate })}
+          {...steps}
+          {...SPEECH_PITCH}
+          title={t('speech.pitch')}
+          value={profile.speechPitch}
+          onChange={(speechPitch) => change({ speechPitch })}
+        />
+        <StepperRow
+          {...steps}
+          {...SPEECH_VOLUME}
+          title={t('speech.volume')}
+          value={profile.speechVolume}
+          onChange={(speechVolume) => change({ speechVolume })}
         />
         {sampleRow}
       </RowCard>

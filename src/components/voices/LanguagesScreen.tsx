@@ -23,20 +23,23 @@ export function LanguagesScreen() {
   const { t } = useTranslation();
   const { languages, speech } = useRuntime();
   const interfaceLang = useStore(languages.interfaceLang);
-  const { active } = useStore(languages.store);
-  const { current } = useVoices(active);
+  const { active, other } = useStore(languages.store);
+  const samples = [
+    { lang: active, voice: useVoices(active).current },
+    { lang: other, voice: useVoices(other ?? active).current },
+  ].flatMap(({ lang, voice }) => (lang && voice ? [{ lang, voice }] : []));
+
+  async function hearSamples() {
+    for (const { voice, lang } of samples) if ((await speech.sample(voice, lang)) !== 'spoken') return;
+  }
+
   return (
     <Screen title={t('settings.titles.languages')} back="/settings">
       <LanguagesForm
         voiceRow={(lang) => <MessageVoiceRow lang={lang} />}
         sampleRow={
-          current && (
-            <ListRow
-              title={t('speech.hearSample')}
-              trailing="sample"
-              stays
-              onSelect={() => speech.sample(current, active)}
-            />
+          samples.length > 0 && (
+            <ListRow title={t('speech.hearSample')} trailing="sample" stays onSelect={hearSamples} />
           )
         }
       />

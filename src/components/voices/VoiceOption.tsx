@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 
 import { flex, ListRow, RowWithAction } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import type { Voice } from '@/services/speech';
+import { isPersonalVoice, type Voice } from '@/services/speech';
 import type { LanguageTag } from '@/types/enums';
+
+import { useLanguageNames } from './useLanguageNames';
 
 interface Props {
   voice: Voice;
@@ -17,10 +19,15 @@ interface Props {
 /** A voice to choose, with a button that lets it be heard first. */
 export function VoiceOption({ voice, lang, checked, onSelect }: Props) {
   const { t } = useTranslation();
+  const nameOf = useLanguageNames();
   const { speech } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === voice.id);
-  const online = voice.source !== 'device' && t(`speech.sends.${voice.source}`);
-  const approximate = voice.approximate && t('speech.approximate');
+  const notes = [
+    voice.lang !== lang && voice.lang && nameOf(voice.lang),
+    isPersonalVoice(voice) && t('speech.personal.name'),
+    voice.approximate && t('speech.approximate'),
+    voice.source !== 'device' && t(`speech.sends.${voice.source}`),
+  ].filter(Boolean);
   return (
     <RowWithAction
       cue={voice.name}
@@ -34,8 +41,8 @@ export function VoiceOption({ voice, lang, checked, onSelect }: Props) {
         role="radio"
         checked={checked}
         title={voice.name}
-        label={[voice.name, approximate, online].filter(Boolean).join(', ')}
-        detail={[voice.locale, approximate, online].filter(Boolean).join(' · ')}
+        label={[voice.name, ...notes].join(', ')}
+        detail={[voice.locale, ...notes].join(' · ')}
         onSelect={onSelect}
         style={flex.fill}
       />

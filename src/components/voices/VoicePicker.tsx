@@ -10,11 +10,15 @@ import {
   PagedRows,
   SpokenText,
   Sheet,
+  TextField,
   useAttempt,
   type IconName,
 } from '@/components/ui';
+import { searchByName, searchNamesOf } from '@/lib/languages/search';
+import { languageOfLocale } from '@/lib/locales';
 import { useRuntime } from '@/runtime/context';
 import type { SaveOptions } from '@/services/library';
+import { isPersonalVoice, type Voice } from '@/services/speech';
 import type { LanguageTag } from '@/types/enums';
 
 import { useLanguageNames } from './useLanguageNames';
@@ -43,12 +47,31 @@ export function useVoiceChoice(lang: LanguageTag, options?: SaveOptions) {
   return { lang, value: useVoices(lang).current?.id ?? null, onChange };
 }
 
+/** iOS lists a Personal Voice only to an app that has asked for it. */
+function PersonalVoiceOffer({ lang, onChange }: Pick<Props, 'lang' | 'onChange'>) {
+  const { t } = useTranslation();
+  const { speech, device, dialogs } = useRuntime();
+  const { attempt } = useAttempt();
+  const { voices } = useVoices(lang);
+  if (!device.sound.requestPersonalVoice || voices.some(isPersonalVoice)) return null;
+
+  async function request() {
+    const found = await speech.voices.requestPersonal();
+    if (found.length === 0)
+      return dialogs.ask({ title: t('speech.personal.notFound'), body: t('speech.personal.advice') });
+    const own = found.find((voice) => voice.lang === lang);
+    return own ? onChange(own.id) : dialogs.ask({ title: t('speech.personal.otherLanguage') });
+  }
+  return <Button icon="account" label={t('speech.personal.use')} onSelect={() => attempt(request)} />;
+}
+
 export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLanguage, pageSize = 6 }: Props) {
   const { t } = useTranslation();
   const nameOf = useLanguageNames();
   const { speech, device } = useRuntime();
   const { voices, listed } = useVoices(lang);
   const [showAll, setShowAll] = useState(false);
+  const [search, setSearch] = useState('');
 
   useEffect(() => {
     void speech.voices.refresh();
@@ -59,9 +82,15 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
   const allowed = voices.filter(({ source }) => !offlineOnly || source === 'device');
   const own = allowed.filter((voice) => voice.lang === lang);
   const others = allowed.filter(
-    (voice) => voice.lang !== lang && (showAll || (anyLanguage && voice.id === value)),
+    (voice) => voice.lang !== lang && anyLanguage && (showAll || search !== '' || voice.id === value),
   );
-  const shown = [...own, ...others.sort((a, b) => a.locale.localeCompare(b.locale))];
+  const offered = [...own, ...others.sort((a, b) => a.locale.localeCompare(b.locale))];
+  function namesOf({ name, locale }: Voice) {
+    const written = languageOfLocale(locale);
+    return `${name} ${locale} ${written ? searchNamesOf(written, nameOf(written)) : ''}`;
+  }
+  const shown = searchByName(offered, search, namesOf);
+  const searchable = search !== '' || (anyLanguage ? allowed : own).length > pageSize;
 
   return (
     <Column gap="sm">
@@ -72,11 +101,16 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
           </SpokenText>
         </Callout>
       )}
+      {!offlineOnly && <PersonalVoiceOffer lang={lang} onChange={onChange} />}
+      {searchable && (
+        <TextField kind="search" label={t('speech.searchVoices')} value={search} onChange={setSearch} />
+      )}
       <PagedRows
         role="radiogroup"
         aria-label={title}
         items={shown}
         pageSize={pageSize}
+        listKey={search}
         renderItem={(voice) => (
           <VoiceOption
             key={voice.id}
@@ -87,7 +121,8 @@ export function VoicePicker({ title, lang, value, onChange, offlineOnly, anyLang
           />
         )}
       />
-      {anyLanguage && shown.length < allowed.length && (
+      {search !== '' && shown.length === 0 && <Callout icon="search" text={t('common.nothingFound')} />}
+      {anyLanguage && offered.length < allowed.length && (
         <Button label={t('speech.allVoices')} onSelect={() => setShowAll(true)} />
       )}
     </Column>
@@ -100,7 +135,7 @@ export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
   const nameOf = useLanguageNames();
   const [open, setOpen] = useState(false);
   const { voices, listed } = useVoices(picker.lang);
-  const voice = voices.find(({ id }) => id === picker.value);
+  const voice = useRuntime().speech.voices.byId(picker.value);
   const close = () => setOpen(false);
 
   function setting() {
@@ -120,7 +155,7 @@ export function VoiceRow({ icon, ...picker }: Props & { icon?: IconName }) {
           onClose={close}
           footer={<Button tone="primary" label={t('common.done')} onSelect={close} />}
         >
-          <VoicePicker {...picker} />
+          <VoicePicker {...picker} value={voice?.id ?? null} />
         </Sheet>
       )}
     </>

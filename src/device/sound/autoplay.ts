@@ -18,7 +18,7 @@ export function watchAutoplay(engine: SpeechSynthesis | undefined, audio: HTMLAu
     if (engine && !hasUtterance()) {
       engine.speak(Object.assign(new SpeechSynthesisUtterance(' '), { volume: 0 }));
     }
-    locked = !hasUtterance();
+    locked = engine !== undefined && !hasUtterance();
   }
 
   function onPress({ isTrusted, type }: Event) {

@@ -1,3 +1,4 @@
-export { languagesOf, withPrimary, withSecondary } from './languagePair';
+export { languagesOf, rateOf, withPrimary, withRate, withSecondary } from './languagePair';
+export { isPersonalVoice } from './ranking';
 export { createSpeech, type Speech } from './speech';
 export type * from './types';

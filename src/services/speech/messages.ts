@@ -1,3 +1,4 @@
+import type { Sound } from '@/device/sound/types';
 import type { LanguageTag } from '@/types/enums';
 
 import type { Channel } from './channel';
@@ -8,7 +9,8 @@ import { createVoiceFallbacks, type Obstacle, type VoiceFallbackDeps } from './v
 interface MessageDeps extends VoiceFallbackDeps {
   channel: Channel;
   output: Output;
-  manner(): Manner;
+  sound: Sound;
+  manner(lang: LanguageTag): Manner;
 }
 
 /** Voices that speak this one message in place of the usual ones. */
@@ -16,11 +18,26 @@ type StandIns = Partial<Record<LanguageTag, Voice>>;
 
 type Attempt = SpeechOutcome | (Obstacle & { rest: readonly Passage[] });
 
+/** A conversation cannot wait longer for a server when an offline voice could say it. */
+const SERVER_PATIENCE_MS = 6000;
+
 /** Says passages aloud for others to hear, or makes sure that the user knows why not. */
 export function createMessageSpeaker(deps: MessageDeps) {
-  const { channel, output, voices, online, manner } = deps;
+  const { channel, output, sound, voices, online, manner } = deps;
   const fallbacks = createVoiceFallbacks(deps);
   const isOutOfReach = (voice: Voice) => voice.source !== 'device' && !online.get();
+
+  function say({ text, lang }: Passage, voice: Voice, signal: AbortSignal) {
+    const serverPatienceMs = voices.bestOffline(lang) ? SERVER_PATIENCE_MS : undefined;
+    return output.say(text, voice, { ...manner(lang), serverPatienceMs }, signal);
+  }
+
+  function obstacleTo(voice: Voice, lang: LanguageTag): Obstacle {
+    if (isOutOfReach(voice)) return { kind: 'offline', lang };
+    if (sound.blocked.getState()) return { kind: 'blocked', lang };
+    if (voice.source === 'device') sound.reconnect?.();
+    return { kind: 'failed', lang, voice };
+  }
 
   async function attempt(
     passages: readonly Passage[],
@@ -32,20 +49,22 @@ export function createMessageSpeaker(deps: MessageDeps) {
     if (passages.some(({ lang }) => !voiceFor(lang))) await Promise.all([voices.listed, voices.refresh()]);
     if (signal.aborted) return 'stopped';
 
+    const inMessage = [...new Set(passages.map(({ lang }) => lang))].flatMap((lang) => voiceFor(lang) ?? []);
     let voiceless: LanguageTag | undefined;
     for (const [index, { text, lang }] of passages.entries()) {
-      const voice = voiceFor(lang);
+      const own = voiceFor(lang);
+      // A whole message in the wrong voice would not be understood, so for that the user is offered a right one.
+      const voice = own ?? (inMessage.length > 0 ? voices.borrowFor(lang, inMessage) : null);
       if (!voice) {
-        // One foreign name must not silence the rest of the message.
+        // A name that no voice can read must not silence the rest of the message.
         voiceless ??= lang;
         continue;
       }
-      if (!standIns[lang]) fallbacks.noteStandIn(lang, voice);
-      const ending = isOutOfReach(voice) ? 'failed' : await output.say(text, voice, manner(), signal);
+      if (!own) fallbacks.noteBorrowed(lang, voice);
+      else if (!standIns[lang]) fallbacks.noteStandIn(lang, voice);
+      const ending = isOutOfReach(voice) ? 'failed' : await say({ text, lang }, voice, signal);
       if (ending === 'stopped') return 'stopped';
-      if (ending === 'failed') {
-        return { kind: isOutOfReach(voice) ? 'offline' : 'failed', lang, voice, rest: passages.slice(index) };
-      }
+      if (ending === 'failed') return { ...obstacleTo(voice, lang), rest: passages.slice(index) };
     }
     return voiceless ? { kind: 'noVoice', lang: voiceless, rest: passages } : 'spoken';
   }

@@ -108,3 +108,33 @@ it('plays nothing that arrives after Stop', async () => {
   speech.stop();
   expect([await outcome, device.sound.played]).toEqual(['stopped', []]);
 });
+
+it('shows that it waits for a server that hangs, and offers the offline voice after 6 s', async () => {
+  const app = await start();
+  await app.choose('en');
+  app.api.tts.mockImplementation(
+    (_request, { signal }) => new Promise((_, reject) => (signal.onabort = reject)),
+  );
+  void app.speech.speak('Hello', 'en');
+  await app.clock.advance(1000);
+  expect([app.speech.waiting.getState(), await questionOf(app)]).toEqual([true, undefined]);
+  await app.clock.advance(5000);
+  expect(app.speech.waiting.getState()).toBe(false);
+  expect((await questionOf(app)).body).toContain('Anna');
+});
+
+it('gives up after 4 s on an online voice of the device that never starts, however long the text', async () => {
+  const app = await start();
+  app.device.sound.setVoices([
+    deviceVoice('Anna', 'en-GB'),
+    deviceVoice('Cloud', 'en-GB', { network: true }),
+  ]);
+  await app.speech.voices.choose('en', 'Cloud');
+  app.device.sound.behaviourOf = () => 'stuck';
+  void app.speech.speak('I would like to go out into the garden. '.repeat(4), 'en');
+  await app.clock.advance(1000);
+  expect(app.speech.waiting.getState()).toBe(true);
+  await app.clock.advance(3000);
+  expect((await questionOf(app)).body).toContain('Anna');
+  expect([app.speech.waiting.getState(), await app.device.sound.isSpeaking()]).toEqual([false, false]);
+});

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { passageOf } from '@/lib/text';
+import { createBarEdits } from '@/services/shortcuts';
 import { fakeClock, settle } from '@test/fakes/clock';
 import { fakeDevice } from '@test/fakes/device';
 import { deviceVoice } from '@test/fakes/sound';
@@ -97,7 +99,93 @@ describe('speaking', () => {
   });
 });
 
+describe('two languages in a message', () => {
+  const speakMixed = (speech, ...parts) => {
+    const { text, lang, stretches } = passageOf(parts.map(([lang, text]) => ({ lang, text })));
+    return speech.speak(text, lang, { stretches });
+  };
+
+  it('gives each its own rate', async () => {
+    const profile = { secondaryLang: 'sv', speechRate: 1.3, languageRates: { sv: 0.8 } };
+    const { speech, sound, clock } = await start(undefined, profile);
+    void speakMixed(speech, ['sv', 'Jag vill titta på '], ['en', 'The Crown']);
+    await clock.advance(1000);
+    expect(sound.said.map(({ rate }) => rate)).toEqual([0.8, 1.3]);
+  });
+
+  it('says words that have no voice with one that reads their script', async () => {
+    const { speech, heard, clock, notice } = await start([anna, deviceVoice('Majed', 'ar')]);
+    const outcome = speakMixed(speech, ['so', 'Hooyo '], ['en', 'and '], ['ur', 'امی']);
+    await clock.advance(2000);
+    expect([await outcome, ...heard()]).toEqual(['spoken', 'Anna: Hooyo', 'Anna: and', 'Majed: امی']);
+    expect(notice()).toContain('Majed is saying those words');
+  });
+});
+
+describe('tone', () => {
+  it('sets the pitch and volume of messages, and leaves cues alone', async () => {
+    const { speech, sound, clock } = await start(undefined, { speechPitch: 0.8, speechVolume: 0.5 });
+    await Promise.all([speech.speak('Hello', 'en'), clock.advance(500)]);
+    void speech.cue('a', 'en');
+    expect(sound.said).toMatchObject([
+      { pitch: 0.8, volume: 0.5 },
+      { pitch: 1, volume: 0.6 },
+    ]);
+  });
+
+  it.each([
+    [1, [0.3, 1, 0.3]],
+    [0.5, [0.15, 1, 0.5]],
+  ])('steps through the levels from a volume of %s', async (speechVolume, volumes) => {
+    const { speech, sound } = await start(undefined, { speechVolume });
+    for (const volume of volumes) {
+      speech.loudness.next();
+      void speech.speak('Hello', 'en');
+      void speech.play({ uri: 'clip', text: 'Tea', lang: 'en' });
+      void speech.call();
+      expect([sound.said.at(-1), ...sound.played.slice(-2)]).toMatchObject([
+        { volume },
+        { volume },
+        { volume: 1 },
+      ]);
+    }
+  });
+
+  it('stays quiet through a restart, but not once the shortcut has left the bar', async () => {
+    const { speech: before, library: records, clock, device } = await start();
+    await createBarEdits(records).turn('loudness', true);
+    before.loudness.next();
+    await settle();
+    const { speech, library } = await startRuntime({ clock, device });
+    expect(speech.loudness.volume()).toBe(0.3);
+    await createBarEdits(library).turn('loudness', false);
+    expect(speech.loudness.volume()).toBe(1);
+  });
+});
+
 describe('voices', () => {
+  it('ranks Apple’s voices by their ids', async () => {
+    const best = [
+      'com.apple.speech.personalvoice.2EC375A4',
+      'com.apple.voice.premium.fr-FR.Audrey',
+      'com.apple.voice.enhanced.fr-FR.Thomas',
+      'com.apple.voice.compact.fr-FR.Thomas',
+    ];
+    const robots = ['com.apple.eloquence.fr-FR.Jacques', 'com.apple.speech.synthesis.voice.Bubbles'];
+    const { speech } = await start([...robots, ...[...best].reverse()].map((id) => deviceVoice(id, 'fr-FR')));
+    expect(speech.voices.store.getState().voices.map(({ id }) => id)).toEqual([...best, ...robots]);
+  });
+
+  it.each([
+    ['zh-HK', 'Sinji'],
+    ['zh-CN', 'Tingting'],
+  ])('reads Chinese on a %s device with %s', async (locale, name) => {
+    const clock = fakeClock();
+    const device = { ...fakeDevice(clock), locales: () => [locale] };
+    device.sound.setVoices([deviceVoice('Sinji', 'zh-HK'), deviceVoice('Tingting', 'zh-CN')]);
+    expect((await startRuntime({ clock, device })).speech.voices.voiceFor('zh').name).toBe(name);
+  });
+
   it.each([true, false])(
     'keeps the saved choice when voices come 2 s late (announced: %s)',
     async (announce) => {
@@ -180,6 +268,15 @@ describe('voices', () => {
 });
 
 describe('an engine that misbehaves', () => {
+  it('is not blamed when it is the browser that wants a press', async () => {
+    const { speech, sound, heard, notice } = await start([anna, ben]);
+    sound.blocked.setState(true);
+    expect([await speech.speak('Yes', 'en'), heard()]).toEqual(['unspoken', ['Anna: Yes']]);
+    expect(notice()).toContain('until someone taps the screen');
+    await speech.call();
+    expect(notice()).toContain('until someone taps the screen');
+  });
+
   it('is not made to repeat itself when it speaks but never calls back', async () => {
     const { speech, sound, clock, heard } = await start([anna, ben]);
     sound.behaviourOf = () => 'unreported';

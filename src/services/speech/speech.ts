@@ -10,6 +10,8 @@ import { living, type Library } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 
 import { createChannel } from './channel';
+import { rateOf } from './languagePair';
+import { createLoudness } from './loudness';
 import { createMessageSpeaker } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
@@ -39,10 +41,15 @@ export function createSpeech(deps: SpeechDeps) {
   const voices = createVoices(deps);
   const channel = createChannel(sound);
   const output = createOutput(clock, sound, server);
-  const manner = () => ({ ...ALOUD, rate: library.settings('profile').speechRate });
+  const loudness = createLoudness(deps);
   const deliver = createMessageSpeaker({ ...deps, voices, channel, output, manner });
   /** Typed words waiting to be said. Replacing the queue drops them. */
   let typed = pLimit(1);
+
+  function manner(lang: LanguageTag): Manner {
+    const profile = library.settings('profile');
+    return { ...ALOUD, rate: rateOf(profile, lang), pitch: profile.speechPitch, volume: loudness.volume() };
+  }
 
   function prepare(message: Passage) {
     const { primaryLang, secondaryLang } = library.settings('profile');
@@ -70,6 +77,9 @@ export function createSpeech(deps: SpeechDeps) {
     });
   }
 
+  const tellUnplayed = () =>
+    notices.problem(i18n.t(sound.blocked.getState() ? 'speech.needsPress' : 'speech.cannotPlay'));
+
   /** Plays a recording, or speaks its text if it cannot be played. */
   async function play(
     { uri, text, lang, stretches, onMissing }: Recording,
@@ -78,12 +88,14 @@ export function createSpeech(deps: SpeechDeps) {
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
       const address = uri === null || typeof uri === 'string' ? uri : await uri.catch(() => null);
       if (signal.aborted) return 'stopped';
-      return address === null ? 'missing' : output.play({ uri: address }, ALOUD, signal);
+      return address === null
+        ? 'missing'
+        : output.play({ uri: address }, { ...ALOUD, volume: loudness.volume() }, signal);
     });
     if (ending === 'ended') return 'spoken';
     if (ending === 'stopped') return ending;
     if (ending === 'missing' && onMissing) onMissing();
-    else notices.problem(i18n.t('speech.cannotPlay'));
+    else tellUnplayed();
     return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag, stretches });
   }
 
@@ -103,7 +115,9 @@ export function createSpeech(deps: SpeechDeps) {
 
   return {
     store: channel.store,
+    waiting: output.waiting,
     voices,
+    loudness,
     speak,
     play,
     stop,
@@ -129,7 +143,7 @@ export function createSpeech(deps: SpeechDeps) {
       const ending = await channel.run({ kind: 'call', tag: null }, (signal) =>
         output.play({ asset: callSound }, ALOUD, signal),
       );
-      if (ending === 'failed') notices.problem(i18n.t('speech.cannotPlay'));
+      if (ending === 'failed') tellUnplayed();
     },
 
     /** Lets a voice say a sentence of ours, or else its language's name. Its id is the tag of what is sounding. */

@@ -29,6 +29,7 @@ export interface VoiceFallbackDeps {
 export type Obstacle =
   | { kind: 'noVoice'; lang: LanguageTag }
   | { kind: 'offline'; lang: LanguageTag }
+  | { kind: 'blocked'; lang: LanguageTag }
   | { kind: 'failed'; lang: LanguageTag; voice: Voice };
 
 /** Tells the user what is in the way, and finds a voice to go on with if there is one. */
@@ -37,9 +38,11 @@ export function createVoiceFallbacks(deps: VoiceFallbackDeps) {
   /** Someone who talks by showing the screen is not made to answer a dialog for every message. */
   const advised = new Set<string>();
   const toldGone = new Set<LanguageTag>();
+  const toldBorrowed = new Set<LanguageTag>();
 
   function describe({ kind, lang }: Obstacle) {
     if (kind === 'noVoice') return i18n.t('speech.noVoice', { language: LANGUAGES[lang].ownName });
+    if (kind === 'blocked') return i18n.t('speech.needsPress');
     return i18n.t(kind === 'offline' ? 'speech.needsInternet' : 'speech.voiceFailed');
   }
 
@@ -90,11 +93,18 @@ export function createVoiceFallbacks(deps: VoiceFallbackDeps) {
 
   return {
     mention,
-    overcome(obstacle: Obstacle): Promise<Voice | null> {
+    async overcome(obstacle: Obstacle): Promise<Voice | null> {
+      if (obstacle.kind === 'blocked') return mention(obstacle);
       if (obstacle.kind === 'noVoice') return offerOnline(obstacle);
       if (obstacle.kind === 'failed' && obstacle.voice.source === 'device')
         return replace(obstacle, obstacle.voice);
       return offerOffline(obstacle);
+    },
+    /** Says, once, that another language's voice says this one's words. */
+    noteBorrowed(lang: LanguageTag, voice: Voice) {
+      const names = { language: LANGUAGES[lang].ownName, voice: voice.name };
+      if (!toldBorrowed.has(lang)) notices.problem(i18n.t('speech.borrowedVoice', names));
+      toldBorrowed.add(lang);
     },
     /** Says, once, that another voice speaks in place of the chosen one. */
     noteStandIn(lang: LanguageTag, voice: Voice) {

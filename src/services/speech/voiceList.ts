@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Sound } from '@/device/sound/types';
 import { waitAtMost, type Clock } from '@/lib/clock';
 import { cancelAll, nextState } from '@/lib/listeners';
-import { languageOfLocale } from '@/lib/locales';
+import { isCantonese, languageOfLocale } from '@/lib/locales';
 import type { LocalValues } from '@/services/localValues';
 import { voicesReplySchema, type OnlineVoice } from '@/types/api';
 
@@ -38,7 +38,7 @@ const fromServer = ({ id, lang, ...voice }: OnlineVoice): Voice => ({
   ...voice,
   id: SERVER_PREFIX + id,
   locale: lang,
-  lang: languageOfLocale(lang),
+  lang: isCantonese(lang) ? null : languageOfLocale(lang),
   source: 'server',
 });
 

@@ -4,7 +4,7 @@ import { languageTag, mediaKey, stretches, synced, text } from './fields';
 
 // prettier-ignore
 export const SHORTCUT_TYPES = [
-  'notes', 'share', 'translate', 'aiChat', 'draw', 'yes', 'no', 'wait', 'sayAgain', 'copy',
+  'notes', 'share', 'translate', 'aiChat', 'draw', 'yes', 'no', 'wait', 'sayAgain', 'copy', 'loudness',
 ] as const;
 export type ShortcutType = (typeof SHORTCUT_TYPES)[number];
 

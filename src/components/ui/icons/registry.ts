@@ -119,6 +119,10 @@ export const GLYPHS = {
   no: 'thumbs-down-outline',
   wait: 'hourglass-outline',
   copy: 'copy-outline',
+  loudness: 'volume-medium-outline',
+  quiet: 'volume-low-outline',
+  loud: 'volume-high-outline',
+  mute: 'volume-mute-outline',
 
   tutorial: 'school-outline',
   video: 'videocam-outline',
