@@ -33,16 +33,41 @@ export const mediaKey = z.string().regex(/^[0-9a-f]{64}$/);
 /** An OpenMoji hexcode. */
 export const symbolId = z.string().regex(/^[0-9A-F-]{4,64}$/);
 
-/**
- * What every synced record has. The greater `(updatedAt, editId)` wins. Unknown fields are kept,
- * so that an older app does not strip what a newer one wrote.
- */
+const shortId = z.string().regex(/^[\w-]{0,64}$/);
+
+/** The last edit of one field. */
+const fieldStampSchema = z.object({
+  at: z.int(),
+  /** The device or the supporter's page that made it. */
+  by: shortId,
+  /** The time of the last edit by anyone else that they had seen. */
+  over: z.int(),
+  /** Fingerprints of the value, and of the one that the field began with. */
+  value: shortId,
+  first: shortId,
+});
+export type FieldStamp = z.infer<typeof fieldStampSchema>;
+
+const editsSchema = z.object({
+  /** The time of the fields that have no stamp. */
+  since: z.int(),
+  /** The `updatedAt` that the stamps account for. */
+  upTo: z.int(),
+  fields: z.record(shortId, fieldStampSchema.optional()),
+  /** A tombstone whose fields are placeholders. */
+  blank: z.boolean().optional(),
+});
+export type Edits = z.infer<typeof editsSchema>;
+
+/** What every synced record has. Unknown fields are kept, so that an older app does not strip what a newer one wrote. */
 export const synced = <Kind extends string, Id extends z.ZodType<string>>(kind: Kind, id: Id) =>
   z.looseObject({
     kind: z.literal(kind),
     id,
     updatedAt: z.int().nonnegative(),
-    editId: z.string().regex(/^[\w-]{0,64}$/),
+    editId: shortId,
+    /** Absent until the record is first changed. */
+    edits: editsSchema.optional(),
     deleted: z.boolean().default(false),
   });
 

@@ -45,7 +45,7 @@ type Known<T> = { [Key in keyof T as string extends Key ? never : Key]: T[Key] }
 /** The fields of a record that an edit may set. */
 export type FieldsOf<Kind extends RecordKind> = Omit<
   Known<RecordOf<Kind>>,
-  'kind' | 'id' | 'updatedAt' | 'editId'
+  'kind' | 'id' | 'updatedAt' | 'editId' | 'edits'
 >;
 
 export const SETTINGS_KINDS = ['profile', 'appearance', 'access', 'typing'] as const;

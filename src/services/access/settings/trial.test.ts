@@ -16,6 +16,8 @@ const stored = ({ library }: App) => library.settings('access');
 const arrive = (app: App, fields: Partial<AccessSettings>) =>
   app.library.exclusively(async (publish) => publish([{ ...stored(app), ...fields }]));
 
+const propose = (app: App, changes) => app.access.propose({ options: { ...inForce(app), ...changes } });
+
 async function restart(app: App) {
   await app.clock.advance(0);
   await app.close();
@@ -24,9 +26,9 @@ async function restart(app: App) {
 
 test('a change that nobody confirms goes back after 30 s, and the record says so', async () => {
   const app = await startRuntime();
-  await app.library.saveSettings('access', { holdMs: 2000 });
+  await propose(app, { holdMs: 2000 });
   await app.clock.advance(29_999);
-  expect([inForce(app).holdMs, onTrial(app)]).toEqual([2000, true]);
+  expect([inForce(app).holdMs, stored(app).holdMs, onTrial(app)]).toEqual([2000, 0, true]);
   await app.clock.advance(1);
   expect([inForce(app).holdMs, stored(app).holdMs, onTrial(app), wentBack(stored(app))]).toEqual([
     0,
@@ -35,8 +37,10 @@ test('a change that nobody confirms goes back after 30 s, and the record says so
     true,
   ]);
   expect(stored(app).wentBackFrom?.holdMs).toBe(2000);
-  await app.library.saveSettings('access', { holdMs: 500 });
-  expect([onTrial(app), wentBack(stored(app))]).toEqual([true, false]);
+  await propose(app, { holdMs: 500 });
+  app.access.keep();
+  await app.clock.advance(0);
+  expect([stored(app).holdMs, wentBack(stored(app))]).toEqual([500, false]);
 });
 
 test('a slow scan gets three whole passes', () => {
@@ -48,7 +52,7 @@ test('a restart keeps what was confirmed and takes back what was not, keys inclu
   const keys = { ...DEFAULT_METHOD.keys, first: 'Digit1' };
   await app.access.propose({ options: { ...DEFAULT_OPTIONS, scanEnabled: true }, keys });
   app.access.keep();
-  await app.library.saveSettings('access', { intervalMs: 300 });
+  await propose(app, { intervalMs: 300 });
   app.access.trySwitchKeys({ ...keys, first: 'F7' });
   expect(app.access.method.getState()).toMatchObject({ options: { intervalMs: 300 }, keys: { first: 'F7' } });
 
@@ -67,7 +71,9 @@ test('a remote change waits until the message has been written and spoken', asyn
   void app.talk.speak();
   await app.clock.advance(1900);
   expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([false, false]);
+  expect(app.access.changeWaiting.getState()).toBe(true);
   await app.clock.advance(1200);
+  expect(app.access.changeWaiting.getState()).toBe(false);
   expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([true, true]);
 });
 
@@ -86,7 +92,37 @@ test('a spare device that goes back does not undo what the user has confirmed on
   await arrive(spare, stored(own));
   await spare.clock.advance(60_000);
   await arrive(own, stored(spare));
-  expect([stored(own).scanEnabled, inForce(own).scanEnabled, onTrial(own)]).toEqual([false, true, false]);
+  expect([stored(own).scanEnabled, inForce(own).scanEnabled, onTrial(own)]).toEqual([true, true, false]);
+
+  await arrive(spare, { intervalMs: 2000 });
+  expect([inForce(spare).scanEnabled, onTrial(await restart(spare))]).toEqual([false, false]);
+});
+
+test('a change that was turned down is tried again when the supporter applies it again', async () => {
+  const app = await startRuntime();
+  await arrive(app, { scanEnabled: true });
+  await app.clock.advance(60_000);
+  await arrive(app, { wentBackTo: null });
+  expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([true, true]);
+});
+
+test('when a device on 1.0.0 goes back, neither that nor the next remote edit takes scanning away', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true });
+  await arrive(app, { scanEnabled: false, wentBackTo: Object.values(DEFAULT_OPTIONS).join() });
+  expect([inForce(app).scanEnabled, onTrial(app)]).toEqual([true, false]);
+  await arrive(app, { intervalMs: 2000, wentBackTo: null });
+  expect(inForce(app)).toMatchObject({ scanEnabled: true, intervalMs: 2000 });
+});
+
+test('Slower leaves alone a supporter’s tuning that is still waiting', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true });
+  app.talk.insert('Help');
+  await arrive(app, { debounceMs: 400 });
+  app.access.adopt(withPace(inForce(app), 'slower'));
+  await app.clock.advance(0);
+  expect(stored(app)).toMatchObject({ intervalMs: 1200, debounceMs: 400 });
 });
 
 test('Slower and Faster are stored without a trial, and stop at the ends of the range', async () => {

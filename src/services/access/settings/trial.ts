@@ -7,6 +7,8 @@ import type { Library, SaveOptions } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import {
   accessOptionsSchema,
+  accessSchema,
+  scanProblemOf,
   switchKeysSchema,
   type AccessOptions,
   type AccessSettings,
@@ -39,10 +41,22 @@ const ASK_AGAIN_MS = 1000;
 export const trialLengthMs = (options: AccessOptions) =>
   Math.max(SHORTEST_TRIAL_MS, TRIAL_PASSES * methodOf(options).timeToChooseMs(options, TRIAL_STOPS));
 
-const fingerprint = (options: AccessOptions) => Object.values(accessOptionsSchema.parse(options)).join();
+/** In `wentBackTo`: a device has gone back to its own options, and left the account's as they were. */
+const OWN_OPTIONS = 'own';
 
-/** Whether the record is as a device left it on going back. Any later edit makes this false. */
-export const wentBack = (record: AccessSettings) => record.wentBackTo === fingerprint(record);
+/** Whether a device has turned down `wentBackFrom` since the options were last applied. */
+export const wentBack = (record: AccessSettings) => record.wentBackTo !== null;
+
+/** Going back, a device on release 1.0.0 writes its own options over the account's. That is no proposal. */
+const isRetreat = (record: AccessSettings) => wentBack(record) && record.wentBackTo !== OWN_OPTIONS;
+
+type Changes = Partial<AccessOptions>;
+const changesSchema = z.record(z.string(), z.unknown()) as z.ZodType<Changes>;
+
+const where = (options: Changes, wanted: (name: keyof Changes) => boolean): Changes =>
+  Object.fromEntries(Object.entries(options).filter(([name]) => wanted(name as keyof Changes)));
+const notIn = (other: Changes, options: Changes) => where(options, (name) => options[name] !== other[name]);
+const isEmpty = (changes: object) => Object.keys(changes).length === 0;
 
 /** The part of a method that could shut its user out. */
 const risksOf = (method: AccessMethod) => ({
@@ -52,71 +66,115 @@ const risksOf = (method: AccessMethod) => ({
 
 /**
  * Keeps the method in force. Whoever changes the access record, the change is only on trial until
- * the user confirms it.
+ * the user confirms it. This device writes an option only once it has been confirmed here, so its
+ * trials never change what another device has confirmed.
  */
 export function createTrials({ clock, library, local, isBusy, onWentBack, onFailure }: Dependencies) {
   const confirmed = local.define('confirmedAccess', methodSchema.nullable(), null);
   const unfinished = local.define('accessOnTrial', z.boolean(), false);
+  /** Changes made here, which the record will have if they are kept. */
+  const proposed = local.define('proposedAccess', changesSchema, {});
+  /** Options of the record that this device does without, for as long as the record has them. */
+  const declined = local.define(
+    'declinedAccess',
+    z.object({ options: changesSchema, untilAskedAgain: z.boolean() }),
+    { options: {}, untilAskedAgain: false },
+  );
   const lastGood = () => confirmed.getState() ?? DEFAULT_METHOD;
   const method = createStore(lastGood);
   const trial = createStore<{ endsAt: number } | null>(() => null);
+  const changeWaiting = createStore(() => false);
   let cancelDeadline: Cancel | undefined;
   let cancelWait: Cancel | undefined;
   let ownWrites = 0;
-  let proposedKeys: SwitchKeys | undefined;
+  let howToSave: SaveOptions | undefined;
 
-  async function write(fields: Partial<AccessSettings>) {
+  const record = () => library.settings('access');
+  const unconfirmed = () => notIn(lastGood().options, accessOptionsSchema.parse(record()));
+  const offered = () => notIn(declined.getState().options, unconfirmed());
+
+  function wantedOptions(): AccessOptions {
+    const own = { ...lastGood().options, ...proposed.getState() };
+    const options = { ...own, ...offered(), ...proposed.getState() };
+    if (!scanProblemOf(options)) return options;
+    // The changes work only along with the options that they were made beside.
+    return isEmpty(proposed.getState()) ? accessOptionsSchema.parse(record()) : own;
+  }
+
+  async function write(fields: Partial<AccessSettings>, how?: SaveOptions) {
     ownWrites++;
-    await library.saveSettings('access', fields).finally(() => ownWrites--);
+    await library.saveSettings('access', fields, how).finally(() => ownWrites--);
     consider();
   }
 
   function settle(on: AccessMethod) {
     cancelDeadline?.();
+    howToSave = undefined;
     trial.setState(null, true);
     method.setState(on);
     void confirmed.set(on);
-  }
-
-  function keep() {
-    settle(method.getState());
+    void proposed.set({});
     void unfinished.set(false);
   }
 
-  function goBack() {
-    const { options } = lastGood();
-    const wentBackFrom = accessOptionsSchema.parse(library.settings('access'));
-    settle(lastGood());
-    onWentBack();
-    // Should the write fail, the trial stays unfinished and the next start goes back again.
-    write({ ...options, wentBackTo: fingerprint(options), wentBackFrom })
-      .then(() => unfinished.set(trial.getState() !== null))
-      .catch(onFailure);
+  function confirm(on: AccessMethod, changes: Changes, how?: SaveOptions) {
+    settle(on);
+    if (isEmpty(changes)) return;
+    const nowAgrees = isEmpty(where(unconfirmed(), (name) => !(name in changes)));
+    write({ ...changes, ...((nowAgrees || isRetreat(record())) && { wentBackTo: null }) }, how).catch(
+      onFailure,
+    );
   }
 
-  function begin(keys = proposedKeys ?? method.getState().keys) {
-    const options = accessOptionsSchema.parse(library.settings('access'));
-    const wanted = { options, keys };
+  const keep = () => confirm(method.getState(), proposed.getState(), howToSave);
+
+  function goBack() {
+    const [wentBackFrom, how] = [wantedOptions(), howToSave];
+    const options = { ...declined.getState().options, ...offered() };
+    if (!isEmpty(offered())) void declined.set({ options, untilAskedAgain: true });
+    settle(lastGood());
+    onWentBack();
+    write({ wentBackTo: OWN_OPTIONS, wentBackFrom }, isEmpty(options) ? how : undefined).catch(onFailure);
+  }
+
+  function begin(keys = method.getState().keys) {
+    stopWaiting();
+    const wanted = { options: wantedOptions(), keys };
     if (shallow(wanted.options, method.getState().options) && shallow(wanted.keys, method.getState().keys))
       return;
     method.setState(wanted);
     if (shallow(risksOf(wanted), risksOf(lastGood()))) return keep();
     cancelDeadline?.();
-    cancelDeadline = clock.after(trialLengthMs(options), goBack);
-    trial.setState({ endsAt: clock.elapsed() + trialLengthMs(options) }, true);
+    cancelDeadline = clock.after(trialLengthMs(wanted.options), goBack);
+    trial.setState({ endsAt: clock.elapsed() + trialLengthMs(wanted.options) }, true);
     void unfinished.set(true);
+  }
+
+  function stopWaiting() {
+    cancelWait?.();
+    changeWaiting.setState(false);
+  }
+
+  function reviewDeclined() {
+    const { options, untilAskedAgain } = declined.getState();
+    const next =
+      isRetreat(record()) && confirmed.getState()
+        ? { options: unconfirmed(), untilAskedAgain: false }
+        : untilAskedAgain && !wentBack(record())
+          ? { options: {}, untilAskedAgain: false }
+          : { options: where(options, (name) => options[name] === record()[name]), untilAskedAgain };
+    if (!shallow(next.options, options)) void declined.set(next);
   }
 
   /** Looks at a record that may have come from elsewhere. */
   function consider() {
+    if (ownWrites > 0) return;
+    reviewDeclined();
+    if (shallow(wantedOptions(), method.getState().options)) return stopWaiting();
+    if (!isBusy()) return begin();
     cancelWait?.();
-    cancelWait = undefined;
-    const record = library.settings('access');
-    if (ownWrites > 0 || fingerprint(record) === fingerprint(method.getState().options)) return;
-    // Another device's retreat is not a proposal, or two devices would undo each other for ever.
-    if (wentBack(record) && confirmed.getState()) return;
-    if (isBusy()) cancelWait = clock.after(ASK_AGAIN_MS, consider);
-    else begin();
+    cancelWait = clock.after(ASK_AGAIN_MS, consider);
+    changeWaiting.setState(true);
   }
 
   const stopFollowing = [
@@ -132,27 +190,24 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     method,
     confirmed,
     trial,
+    /** True while a change from elsewhere waits for a good moment to be tried. */
+    changeWaiting,
     keep,
     goBack,
     /** Adds keys to the trial under way, or starts one. */
     trySwitchKeys: (keys: SwitchKeys) => void (sharesAKey(keys) || begin(keys)),
-    /** Saves options as any form would, and tries new switch keys along with them. */
+    /** Tries options and switch keys. The options that differ from today's are saved if they are kept. */
     async propose({ options, keys }: Partial<AccessMethod>, how?: SaveOptions) {
-      proposedKeys = keys;
-      // Stored ahead of the record, so that a restart goes back however soon it comes.
-      void unfinished.set(true);
-      await library.saveSettings('access', { ...options, wentBackTo: null }, how).finally(() => {
-        proposedKeys = undefined;
-        void unfinished.set(trial.getState() !== null);
-      });
+      const tried = accessOptionsSchema.parse(
+        accessSchema.parse({ ...record(), ...method.getState().options, ...options }),
+      );
+      howToSave = how;
+      void proposed.set(notIn(lastGood().options, tried));
+      begin(keys);
     },
     /** Takes a method that needs no trial: the user has just used it, or confirmed it before. */
-    adopt(changes: Partial<AccessOptions>, keys = lastGood().keys) {
-      const options = { ...lastGood().options, ...changes };
-      settle({ options, keys });
-      // A supporter's change that is still waiting must not be overwritten.
-      write(cancelWait ? changes : { ...options, wentBackTo: null }).catch(onFailure);
-    },
+    adopt: (changes: Changes, keys = lastGood().keys) =>
+      confirm({ options: { ...lastGood().options, ...changes }, keys }, notIn(lastGood().options, changes)),
     close: () => [...stopFollowing, cancelDeadline, cancelWait].forEach((cancel) => cancel?.()),
   };
 }
