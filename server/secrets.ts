@@ -18,15 +18,17 @@ export const makeToken = () => randomBytes(32).toString('base64url');
 /** Crockford's base 32, which has no letters that look like digits. */
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-/** Four groups of four: 80 bits. */
-function makeRecoveryCode() {
+/** Groups of four, each worth 20 bits. */
+function makeCode(groups: number) {
   const group = () =>
     Array.from({ length: 4 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
-  return Array.from({ length: 4 }, group).join('-');
+  return Array.from({ length: groups }, group).join('-');
 }
 
+export const makeInvitationCode = () => makeCode(3);
+
 /** Forgives what happens to a code that is copied from paper. */
-export const hashRecoveryCode = (code: string) =>
+export const hashCode = (code: string) =>
   sha256(
     code
       .toUpperCase()
@@ -37,10 +39,10 @@ export const hashRecoveryCode = (code: string) =>
 
 /** What to store for a new password, and the new recovery code that goes with it. */
 export async function makeSecrets(password: string) {
-  const recoveryCode = makeRecoveryCode();
+  const recoveryCode = makeCode(4);
   const secrets = {
     passwordHash: await hashPassword(password),
-    recoveryHash: hashRecoveryCode(recoveryCode),
+    recoveryHash: hashCode(recoveryCode),
   };
   return { recoveryCode, secrets };
 }

@@ -8,7 +8,6 @@ test('only the database is needed, and no engine has a default address', () => {
   expect(readSettings(serverSettingsSchema, { DATABASE_URL, PORT: '', PIPER_URL: '' })).toEqual({
     DATABASE_URL,
     PORT: 3000,
-    TRUST_PROXY: 0,
     LOG_LEVEL: 'info',
   });
 });

@@ -42,7 +42,7 @@ export const serverSettingsSchema = engineSettingsSchema.safeExtend({
   DATABASE_URL: databaseSetting,
   PORT: portSetting.default(3000),
   HOST: z.string().optional(),
-  TRUST_PROXY: wholeNumber(10).default(0),
+  TRUST_PROXY: wholeNumber(10).optional(),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
     .default('info'),

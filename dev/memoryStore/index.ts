@@ -1,24 +1,18 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+
 import type { TrainingRequest, TrainingRequestStore, RateStore, Store } from '../../server/store/types';
 import type { AccountsById } from './accountData';
 import { accountStore } from './accounts';
 import { mediaStore } from './media';
 import { recordStore } from './records';
+import { supporterStore } from './supporters';
 
 function rateStore(): RateStore {
-  const windows = new Map<string, { count: number; resetsAt: number }>();
+  const counters: Record<string, RateLimiterMemory> = {};
   return {
-    async count(key, now, windowMs) {
-      const open = windows.get(key);
-      const window =
-        open && open.resetsAt > now
-          ? { ...open, count: open.count + 1 }
-          : { count: 1, resetsAt: now + windowMs };
-      windows.set(key, window);
-      return window;
-    },
-    async purge(now) {
-      for (const [key, { resetsAt }] of windows) if (resetsAt <= now) windows.delete(key);
-    },
+    counter: (limit) => (counters[JSON.stringify(limit)] ??= new RateLimiterMemory(limit)),
+    // Each count removes itself.
+    purge: async () => {},
   };
 }
 
@@ -26,8 +20,8 @@ function trainingRequestStore(accountsById: AccountsById): TrainingRequestStore 
   const trainingRequests = new Map<string, TrainingRequest>();
   return {
     async add(trainingRequest) {
-      if (!trainingRequests.has(trainingRequest.id))
-        trainingRequests.set(trainingRequest.id, trainingRequest);
+      const { receivedAt } = trainingRequests.get(trainingRequest.id) ?? trainingRequest;
+      trainingRequests.set(trainingRequest.id, { ...trainingRequest, receivedAt });
     },
     list: async () =>
       [...trainingRequests.values()].filter(
@@ -41,6 +35,7 @@ export function createMemoryStore(): Store {
   const accountsById: AccountsById = new Map();
   return {
     accounts: accountStore(accountsById),
+    supporters: supporterStore(accountsById),
     records: recordStore(accountsById),
     media: mediaStore(accountsById),
     rates: rateStore(),

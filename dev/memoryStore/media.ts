@@ -8,7 +8,7 @@ export const mediaStore = (accountsById: AccountsById): MediaStore => ({
     const { media } = dataOf(accountsById, accountId);
     const used = [...media.values()].reduce((sum, held) => sum + held.file.bytes.length, 0);
     if (!media.has(key) && used + file.bytes.length > quota) return false;
-    media.set(key, { file });
+    media.set(key, { file, fromSupporter: media.get(key)?.fromSupporter });
     return true;
   },
 
@@ -18,6 +18,21 @@ export const mediaStore = (accountsById: AccountsById): MediaStore => ({
     const { media } = dataOf(accountsById, accountId);
     for (const key of keys) delete media.get(key)?.unusedSince;
     return keys.filter((key) => media.has(key));
+  },
+
+  async markFromSupporter(accountId, key) {
+    const held = dataOf(accountsById, accountId).media.get(key);
+    if (held) held.fromSupporter = true;
+  },
+
+  async privateAmong(accountId, keys) {
+    const { records, media } = dataOf(accountsById, accountId);
+    const [drawn, shared] = [new Set<string>(), new Set<string>()];
+    for (const { record } of records.values()) {
+      for (const key of mediaKeysOf(record)) (record.kind === 'note' ? drawn : shared).add(key);
+    }
+    const known = keys.filter((key) => media.has(key) || drawn.has(key));
+    return new Set(known.filter((key) => !shared.has(key) && !media.get(key)?.fromSupporter));
   },
 
   async purgeUnused(unusedBefore, now) {

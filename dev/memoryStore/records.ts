@@ -9,7 +9,7 @@ import type { Decide, RecordStore } from '../../server/store/types';
 import { dataOf, type AccountData, type AccountsById } from './accountData';
 
 function update(
-  { account, records }: Pick<AccountData, 'account' | 'records'>,
+  { account, records, clockGaps }: Pick<AccountData, 'account' | 'records' | 'clockGaps'>,
   keys: string[],
   now: number,
   decide: Decide,
@@ -20,6 +20,7 @@ function update(
     held.map(({ record }) => record),
     sizeOfAll([...records.values()]),
   );
+  if (account.sync.clock < now) clockGaps.push({ startsAt: account.sync.clock, endsAt: now });
   account.sync.clock = Math.max(account.sync.clock, now) + keys.length;
   changed.forEach((record, index) => {
     const changedAt = account.sync.clock - changed.length + 1 + index;
@@ -50,7 +51,11 @@ export const recordStore = (accountsById: AccountsById): RecordStore => ({
 
   async updateWhole(accountId, last, now, decideOn) {
     const data = dataOf(accountsById, accountId);
-    const draft = { account: structuredClone(data.account), records: new Map(data.records) };
+    const draft = {
+      account: structuredClone(data.account),
+      records: new Map(data.records),
+      clockGaps: [...data.clockGaps],
+    };
     for (let part = 0; part <= last.part; part++) {
       const found = data.setAside.get(`${last.id}/${part}`);
       const sent: SyncedRecord[] | undefined =
@@ -65,6 +70,16 @@ export const recordStore = (accountsById: AccountsById): RecordStore => ({
     for (const { setAside } of accountsById.values()) {
       for (const [key, { receivedAt }] of setAside) if (receivedAt < receivedBefore) setAside.delete(key);
     }
+  },
+
+  wasSkipped: async (accountId, stamp) =>
+    dataOf(accountsById, accountId).clockGaps.some(
+      ({ startsAt, endsAt }) => startsAt < stamp && stamp <= endsAt,
+    ),
+
+  async purgeClockGaps(endedBefore) {
+    for (const data of accountsById.values())
+      data.clockGaps = data.clockGaps.filter(({ endsAt }) => endsAt >= endedBefore);
   },
 
   async renewGeneration(accountId) {

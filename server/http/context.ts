@@ -1,11 +1,11 @@
 import type { Clock } from '@/lib/clock';
 
 import type { Store } from '../store/types';
-import type { Limiter } from './rateLimits';
+import type { Limiter, RateLimits } from './rateLimits';
 
 /** What every group of routes is built from. */
-export interface Context {
+export interface Context extends Limiter {
   store: Store;
   clock: Clock;
-  limit: Limiter;
+  rateLimits: RateLimits;
 }

@@ -3,6 +3,8 @@ import type { Request, RequestHandler, Response } from 'express';
 import { refusal } from '../refusal';
 import { sha256 } from '../secrets';
 import type { Account, Store } from '../store/types';
+import { deviceOf } from './caller';
+import { createGate, whileWanted, type GateSize } from './gate';
 
 export function tokenHashOf(request: Request) {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -26,3 +28,10 @@ export const signedIn =
 
 /** The account that `signedIn` found. */
 export const accountOf = (response: Response): Account => response.locals.account;
+
+/** A gate at which signed-in accounts take turns. */
+export function createAccountGate(size: GateSize) {
+  const gate = createGate(size);
+  return <Result>(response: Response, job: () => Promise<Result>, signal = whileWanted(response)) =>
+    gate([accountOf(response).id, deviceOf(response.req)], signal, job);
+}

@@ -1,6 +1,6 @@
-import { Router, type Request, type Response } from 'express';
+import { Router, type Response } from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import { waitAtMost } from '@/lib/clock';
 import {
   assistRequestSchema,
   ENGINE_TIMEOUT_MS,
@@ -10,20 +10,22 @@ import {
 
 import type { Engines } from '../engines/types';
 import { checked, json } from '../http/body';
+import { callerOf } from '../http/caller';
 import type { Context } from '../http/context';
 import { createGate } from '../http/gate';
-import { networkOf } from '../http/rateLimits';
-import { accountOf, signedIn } from '../http/signedIn';
+import { createLimiter } from '../http/rateLimits';
+import { accountOf, createAccountGate, signedIn } from '../http/signedIn';
 import { isRefusal, refusal } from '../refusal';
-import { isOutage } from '../store/outage';
 
 /** Inside the app's own timeout, so that it hears why. */
 const DEADLINE_MS = ENGINE_TIMEOUT_MS - 2000;
-/** The longest that a voice waits for the database to count its use. */
-const COUNTING_MS = 500;
-export const SPEECH_GATE = { running: 4, waiting: 32 };
+export const SPEECH_GATE = { running: 4, each: 3, waiting: 200 };
+const MODEL_GATE = { running: 16, each: 2, waiting: 200 };
 
-export function engineRoutes({ store, clock, limit }: Context, { assist, translate, speech }: Engines) {
+export function engineRoutes(
+  { store, clock, limit, rateLimits }: Context,
+  { assist, translate, speech }: Engines,
+) {
   /** Stops the engine when time is up or the caller has gone. */
   async function inTime<Answer>(response: Response, ask: (signal: AbortSignal) => Promise<Answer>) {
     const controller = new AbortController();
@@ -41,24 +43,20 @@ export function engineRoutes({ store, clock, limit }: Context, { assist, transla
     }
   }
 
-  /** Someone's voice must not depend on the database. Without it, the gate alone bounds the load. */
-  const limitSpeech = (request: Request, response: Response) =>
-    waitAtMost(
-      clock,
-      COUNTING_MS,
-      limit(response, 'speechByNetwork', networkOf(request)).catch((fault) => {
-        if (!isOutage(fault)) throw fault;
-      }),
-    );
+  /** Someone's voice must not depend on the database, so each process counts speech for itself. */
+  const inProcess = createLimiter((options) => new RateLimiterMemory(options), rateLimits);
+  const speechGate = createGate(SPEECH_GATE);
+  const modelGate = createAccountGate(MODEL_GATE);
+  const askModel: typeof inTime = (response, ask) =>
+    inTime(response, (signal) => modelGate(response, () => ask(signal), signal));
 
-  const inTurn = createGate(SPEECH_GATE);
   const router = Router();
 
   router.post('/assist', signedIn(store), json(), async (request, response) => {
     const question = checked(assistRequestSchema, request.body);
     if (!assist) throw refusal('noEngine');
     await limit(response, 'engineCallsByAccount', accountOf(response).id);
-    response.json({ suggestions: await inTime(response, (signal) => assist(question, signal)) });
+    response.json({ suggestions: await askModel(response, (signal) => assist(question, signal)) });
   });
 
   router.post('/translate', signedIn(store), json(), async (request, response) => {
@@ -66,7 +64,9 @@ export function engineRoutes({ store, clock, limit }: Context, { assist, transla
     if (!translate) throw refusal('noEngine');
     await limit(response, 'engineCallsByAccount', accountOf(response).id);
     const text =
-      source.from === source.to ? source.text : await inTime(response, (signal) => translate(source, signal));
+      source.from === source.to
+        ? source.text
+        : await askModel(response, (signal) => translate(source, signal));
     response.json({ text });
   });
 
@@ -77,8 +77,12 @@ export function engineRoutes({ store, clock, limit }: Context, { assist, transla
   router.post('/tts', json(), async (request, response) => {
     const utterance = checked(ttsRequestSchema, request.body);
     if (!speech) throw refusal('noEngine');
-    await limitSpeech(request, response);
-    const audio = await inTime(response, (signal) => inTurn(signal, () => speech.speak(utterance, signal)));
+    const caller = callerOf(request);
+    await inProcess.limit(response, 'speechByDevice', ...caller);
+    await inProcess.limit(response, 'speechByNetwork', caller[0]);
+    const audio = await inTime(response, (signal) =>
+      speechGate(caller, signal, () => speech.speak(utterance, signal)),
+    );
     response.type('audio/wav').send(audio);
   });
 

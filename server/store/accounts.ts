@@ -1,7 +1,8 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
+import { refusal } from '../refusal';
 import { inTransaction, type Database, type Transaction } from './database';
-import { accounts, tokens } from './schema';
+import { accounts, invitations, tokens } from './schema';
 import type { Account, AccountStore } from './types';
 
 export const SYNC_POSITION = {
@@ -11,7 +12,7 @@ export const SYNC_POSITION = {
   generation: sql<string>`${accounts.generation} || '.' || ${accounts}.tableoid`,
 };
 
-const ACCOUNT = {
+export const ACCOUNT = {
   id: accounts.id,
   email: accounts.email,
   passwordHash: accounts.passwordHash,
@@ -32,6 +33,15 @@ export async function lockAccount(tx: Transaction, accountId: string) {
 /** Every change of secrets salts the password anew, so its hash stands for both. */
 const unchanged = ({ id, passwordHash }: Account) =>
   and(eq(accounts.id, id), eq(accounts.passwordHash, passwordHash));
+
+/** Keeps the secrets as they were when `account` was read, until the transaction ends. False if it is too late. */
+export async function holdSecrets(tx: Transaction, account: Account) {
+  return (
+    (await tx.select({ id: accounts.id }).from(accounts).where(unchanged(account)).for('share')).length > 0
+  );
+}
+
+const UNIQUE_VIOLATION = '23505';
 
 export function accountStore(db: Database): AccountStore {
   const byToken = db
@@ -60,12 +70,7 @@ export function accountStore(db: Database): AccountStore {
 
     addToken: (account, hash) =>
       inTransaction(db, async (tx) => {
-        const found = await tx
-          .select({ id: accounts.id })
-          .from(accounts)
-          .where(unchanged(account))
-          .for('share');
-        if (found.length === 0) return false;
+        if (!(await holdSecrets(tx, account))) return false;
         await tx.insert(tokens).values({ hash, accountId: account.id });
         return true;
       }),
@@ -74,11 +79,22 @@ export function accountStore(db: Database): AccountStore {
       await db.delete(tokens).where(eq(tokens.hash, hash));
     },
 
+    change: (account, fields) =>
+      db
+        .update(accounts)
+        .set(fields)
+        .where(unchanged(account))
+        .then(
+          ({ rowCount }) => rowCount !== 0,
+          (error) => Promise.reject(error.cause?.code === UNIQUE_VIOLATION ? refusal('emailTaken') : error),
+        ),
+
     replaceSecrets: (account, secrets, keptTokenHash = '') =>
       inTransaction(db, async (tx) => {
         const { rowCount } = await tx.update(accounts).set(secrets).where(unchanged(account));
         if (rowCount === 0) return false;
         await tx.delete(tokens).where(and(eq(tokens.accountId, account.id), ne(tokens.hash, keptTokenHash)));
+        await tx.delete(invitations).where(eq(invitations.accountId, account.id));
         return true;
       }),
 

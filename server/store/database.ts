@@ -1,10 +1,11 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Client, Pool, type ClientConfig } from 'pg';
 
 import { MIGRATIONS_FOLDER } from '../folders';
 import type { Log } from '../log';
+import { isOutage } from './outage';
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -12,9 +13,16 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Any number will do, so long as every process uses it. */
 const MIGRATION_LOCK = 7_295_323;
 
-async function prepare(pool: Pool) {
-  const client = await pool.connect();
+/** More than the gates for records and media let in together. */
+const CONNECTIONS = 10;
+/** A frozen database closes no connection and answers nothing, so only our own side can give up. */
+const QUERY_TIMEOUT_MS = 15_000;
+
+/** On a connection of its own, since a migration may take any time. */
+async function prepare(config: ClientConfig) {
+  const client = new Client(config).on('error', () => {});
   try {
+    await client.connect();
     const { rows } = await client.query('show server_encoding');
     if (rows[0].server_encoding !== 'UTF8') throw new Error('its encoding must be UTF8');
     // Processes that start together take turns.
@@ -22,16 +30,17 @@ async function prepare(pool: Pool) {
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
   } finally {
     // Closing the connection frees the lock.
-    client.release(true);
+    await client.end();
   }
 }
 
 /** Connects and migrates. */
 export async function openDatabase(url: string, log: Log): Promise<Database> {
+  const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
   const pool = new Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
+    ...config,
+    max: CONNECTIONS,
+    query_timeout: QUERY_TIMEOUT_MS,
     // A process that freezes must not hold an account's lock for ever.
     idle_in_transaction_session_timeout: 60_000,
   });
@@ -42,7 +51,7 @@ export async function openDatabase(url: string, log: Log): Promise<Database> {
   pool.on('error', () => {});
 
   try {
-    await prepare(pool);
+    await prepare(config);
   } catch (error) {
     await pool.end();
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
@@ -58,9 +67,14 @@ export async function inTransaction<Result>(
   config?: PgTransactionConfig,
 ) {
   const client = await db.$client.connect();
+  let broken = false;
   try {
     return await drizzle(client).transaction(job, config);
+  } catch (error) {
+    // It may still be in the transaction, so nobody else may have it.
+    broken = isOutage(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(broken);
   }
 }

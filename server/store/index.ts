@@ -6,6 +6,7 @@ import { openDatabase } from './database';
 import { mediaStore } from './media';
 import { rateStore } from './rates';
 import { recordStore } from './records';
+import { supporterStore } from './supporters';
 import { trainingRequestStore } from './trainingRequests';
 import type { Store } from './types';
 
@@ -14,6 +15,7 @@ export async function openStore(url: string, log: Log): Promise<Store> {
   const db = await openDatabase(url, log);
   return {
     accounts: accountStore(db),
+    supporters: supporterStore(db),
     records: recordStore(db),
     media: mediaStore(db),
     rates: rateStore(db),

@@ -78,6 +78,25 @@ export const mediaStore = (db: Database): MediaStore => ({
 
   keep: (accountId, keys) => inTransaction(db, (tx) => keep(tx, accountId, keys)),
 
+  async markFromSupporter(accountId, key) {
+    await db
+      .update(media)
+      .set({ fromSupporter: true })
+      .where(named(accountId, [key]));
+  },
+
+  async privateAmong(accountId, keys) {
+    const { rows } = await db.execute<{ key: string }>(sql`
+      select key from (
+        select unnest(${records.mediaKeys}) as key, ${records.key} not like 'note/%' as shared
+        from ${records} where ${eq(records.accountId, accountId)}
+        union all
+        select ${media.key}, ${media.fromSupporter} from ${media} where ${named(accountId, keys)}
+      ) uses
+      where key = any(${sql.param(keys)}) group by key having not bool_or(shared)`);
+    return new Set(keysOf(rows));
+  },
+
   async purgeUnused(unusedBefore, now) {
     for (const { id } of await db.selectDistinct({ id: media.accountId }).from(media)) {
       await inTransaction(db, (tx) => sweep(tx, id, unusedBefore, now));

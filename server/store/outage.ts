@@ -2,7 +2,7 @@
 const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|57|55000|3D000)/;
 /** The driver gives its own failures no code. */
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** Whether the database is away, as opposed to a query being wrong. */
 export function isOutage(error: unknown): boolean {

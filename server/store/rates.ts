@@ -1,27 +1,22 @@
-import { lte, sql } from 'drizzle-orm';
+import { getTableName, lte } from 'drizzle-orm';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import type { Database } from './database';
-import { rateWindows } from './schema';
+import { rateLimits } from './schema';
 import type { RateStore } from './types';
 
 export const rateStore = (db: Database): RateStore => ({
-  async count(key, now, windowMs) {
-    const ended = lte(rateWindows.resetsAt, now);
-    const [window] = await db
-      .insert(rateWindows)
-      .values({ key, count: 1, resetsAt: now + windowMs })
-      .onConflictDoUpdate({
-        target: rateWindows.key,
-        set: {
-          count: sql`case when ${ended} then 1 else ${rateWindows.count} + 1 end`,
-          resetsAt: sql`case when ${ended} then excluded.resets_at else ${rateWindows.resetsAt} end`,
-        },
-      })
-      .returning({ count: rateWindows.count, resetsAt: rateWindows.resetsAt });
-    return window;
-  },
+  counter: (limit) =>
+    new RateLimiterPostgres({
+      ...limit,
+      storeClient: db.$client,
+      storeType: 'pool',
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+    }),
 
   async purge(now) {
-    await db.delete(rateWindows).where(lte(rateWindows.resetsAt, now));
+    await db.delete(rateLimits).where(lte(rateLimits.expire, now));
   },
 });

@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 
 import { MAX_SYNC_BYTES } from '@/types/api';
 import { recordKey, type SyncedRecord } from '@/types/records';
@@ -6,7 +6,7 @@ import { recordKey, type SyncedRecord } from '@/types/records';
 import { refusal } from '../refusal';
 import { lockAccount, SYNC_POSITION } from './accounts';
 import { inTransaction, type Database } from './database';
-import { accounts, records, saveParts } from './schema';
+import { accounts, clockGaps, records, saveParts } from './schema';
 import { sizeOfAll } from './size';
 import type { RecordStore } from './types';
 import { bytesPlus, updateRecords } from './updateRecords';
@@ -74,6 +74,20 @@ export const recordStore = (db: Database): RecordStore => ({
 
   async purgeSetAside(receivedBefore) {
     await db.delete(saveParts).where(lt(saveParts.receivedAt, receivedBefore));
+  },
+
+  async wasSkipped(accountId, stamp) {
+    const [gap] = await db
+      .select({ startsAt: clockGaps.startsAt })
+      .from(clockGaps)
+      .where(and(eq(clockGaps.accountId, accountId), gte(clockGaps.endsAt, stamp)))
+      .orderBy(clockGaps.endsAt)
+      .limit(1);
+    return gap !== undefined && gap.startsAt < stamp;
+  },
+
+  async purgeClockGaps(endedBefore) {
+    await db.delete(clockGaps).where(lt(clockGaps.endsAt, endedBefore));
   },
 
   async renewGeneration(accountId) {

@@ -10,6 +10,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  varchar,
 } from 'drizzle-orm/pg-core';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
@@ -52,6 +53,38 @@ export const tokens = pgTable(
   (table) => [index('tokens_by_account').on(table.accountId)],
 );
 
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: uuid('id').primaryKey(),
+    accountId: owner().notNull(),
+    codeHash: text('code_hash').notNull().unique(),
+    seesNotes: boolean('sees_notes').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index('invitations_by_account').on(table.accountId)],
+);
+
+export const supporters = pgTable(
+  'supporters',
+  {
+    accountId: owner().notNull(),
+    supporterId: uuid('supporter_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** Of the invitation, so that accepting it again after a lost reply succeeds. */
+    codeHash: text('code_hash').notNull(),
+    seesNotes: boolean('sees_notes').notNull(),
+    /** What the supporter calls the account's owner. */
+    name: text('name').notNull().default(''),
+    lastChangeAt: instant('last_change_at'),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.supporterId] }),
+    index('supporters_by_supporter').on(table.supporterId),
+  ],
+);
+
 export const records = pgTable(
   'records',
   {
@@ -70,6 +103,17 @@ export const records = pgTable(
       .on(table.changedAt)
       .where(sql`deleted`),
   ],
+);
+
+/** The stretches that an account's clock has jumped over. It never gave out a cursor between the two ends. */
+export const clockGaps = pgTable(
+  'clock_gaps',
+  {
+    accountId: owner().notNull(),
+    startsAt: instant('starts_at').notNull(),
+    endsAt: instant('ends_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.endsAt] })],
 );
 
 /** The earlier batches of a save that is to be taken whole. */
@@ -94,14 +138,17 @@ export const media = pgTable(
     bytes: bytea('bytes').notNull(),
     /** When a purge first found that no record needs it. */
     unusedSince: instant('unused_since'),
+    /** A supporter has uploaded it, so it is no secret from supporters. */
+    fromSupporter: boolean('from_supporter').notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.key] })],
 );
 
-export const rateWindows = pgTable('rate_windows', {
-  key: text('key').primaryKey(),
-  count: integer('count').notNull(),
-  resetsAt: instant('resets_at').notNull(),
+/** The columns that rate-limiter-flexible expects, in its order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar('key', { length: 255 }).primaryKey(),
+  points: integer('points').notNull().default(0),
+  expire: bigint('expire', { mode: 'number' }),
 });
 
 export const trainingRequests = pgTable(

@@ -1,8 +1,14 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+import { Client } from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { systemClock } from '@/lib/clock';
 import { outcome, phrase, picture, pullAll, serve } from '@test/contract/support';
 import { createDatabase, query } from '@test/postgres';
 import { PASSWORD } from '@test/server';
+import { startWorld } from '@test/sync';
 
 import { openStore } from '.';
 import { createLog } from '../log';
@@ -87,4 +93,67 @@ test('the server says so while its database is away, and carries on when it is b
   await query(serverUrl, `alter database ${name} allow_connections true`);
   expect((await raw('GET', '/health')).status).toBe(200);
   expect((await pullAll(api, token)).records).toEqual(expect.arrayContaining(acknowledged));
+});
+
+/** Stands in front of a database. Frozen, it keeps every connection open and passes nothing on. */
+async function relayTo(databaseUrl) {
+  const { host, port } = new Client(databaseUrl);
+  const held = [];
+  let frozen = false;
+  const relay = createServer((caller) => {
+    const database = host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
+    caller.on('data', (bytes) => (frozen ? held.push(() => database.write(bytes)) : database.write(bytes)));
+    caller.on('close', () => database.destroy()).on('error', () => {});
+    database.on('error', () => caller.destroy()).pipe(caller);
+  }).listen(0, '127.0.0.1');
+  await once(relay, 'listening');
+  onTestFinished(() => void relay.close());
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
+    freeze: () => void (frozen = true),
+    thaw() {
+      frozen = false;
+      for (const passOn of held.splice(0)) passOn();
+    },
+  };
+}
+
+test('while its database is frozen the server fails its health check, and voices go on speaking', async () => {
+  const database = await createDatabase();
+  onTestFinished(database.drop);
+  const relay = await relayTo(database.url);
+  const store = await openStore(relay.url, createLog('silent'));
+  onTestFinished(store.close);
+  const { api, raw } = await serve({ store, clock: systemClock });
+
+  relay.freeze();
+  expect((await raw('GET', '/health')).status).toBe(503);
+  expect(await outcome(api.tts({ text: 'I need help', voiceId: 'stand-in:en' }))).toBe('ok');
+  relay.thaw();
+  expect((await raw('GET', '/health')).status).toBe(200);
+});
+
+test('after a snapshot is put back, devices heal unaided, even if one that lost nothing writes first', async () => {
+  const { store, database } = await serveOnPostgres();
+  const world = await startWorld({ store });
+  const [ahead, behind] = [await world.signedInPhone(), await world.signedInPhone()];
+  async function add(phone, text) {
+    world.pass(60_000);
+    await phone.add(text);
+    await phone.sync();
+  }
+  // Rows are copied and the tables stay, since a snapshot too leaves no trace of itself.
+  const forEachTable = (statement) =>
+    query(database.url, ['accounts', 'tokens', 'records', 'clock_gaps'].map(statement).join(';'));
+
+  await add(behind, 'Before');
+  await forEachTable((table) => `create table kept_${table} as table ${table}`);
+  await add(ahead, 'Lost');
+  await forEachTable((table) => `delete from ${table}; insert into ${table} table kept_${table}`);
+  await add(behind, 'After');
+
+  for (const phone of [ahead, behind]) {
+    await phone.sync();
+    expect(phone.texts()).toEqual(['After', 'Before', 'Lost']);
+  }
 });

@@ -9,7 +9,11 @@ export const trainingRequestStore = (db: Database): TrainingRequestStore => ({
     inTransaction(db, async (tx) => {
       if (trainingRequest.accountId && !(await lockAccount(tx, trainingRequest.accountId)))
         throw refusal('signedOut');
-      await tx.insert(trainingRequests).values(trainingRequest).onConflictDoNothing();
+      const { receivedAt, ...latest } = trainingRequest;
+      await tx
+        .insert(trainingRequests)
+        .values({ ...latest, receivedAt })
+        .onConflictDoUpdate({ target: trainingRequests.id, set: latest });
     }),
 
   list: () => db.select().from(trainingRequests).orderBy(trainingRequests.receivedAt),

@@ -1,4 +1,6 @@
-import type { SavePart } from '@/types/api';
+import type { RateLimiterAbstract } from 'rate-limiter-flexible';
+
+import type { Invitation, Person, Rights, SavePart, Supporter } from '@/types/api';
 import type { SyncedRecord } from '@/types/records';
 
 // Times are UTC milliseconds. A change to an account that has just been deleted is refused as `signedOut`.
@@ -31,10 +33,39 @@ export interface AccountStore {
   /** False if the password has changed since `account` was read, so no token outlives a revocation. */
   addToken(account: Account, tokenHash: string): Promise<boolean>;
   removeToken(tokenHash: string): Promise<void>;
-  /** Also revokes every token but the one kept. False if the secrets have changed since `account` was read. */
+  /** False if the secrets have changed since `account` was read. Refuses an address as `emailTaken`. */
+  change(account: Account, fields: Secrets | { email: string }): Promise<boolean>;
+  /** A `change` that also withdraws every invitation, and revokes every token but the one kept. */
   replaceSecrets(account: Account, secrets: Secrets, keptTokenHash?: string): Promise<boolean>;
-  /** With its tokens, records, media and trainingRequests. */
+  /** With all that it owns, and its access to other accounts. */
   remove(accountId: string): Promise<void>;
+}
+
+/** What is kept about one supporter of one account. */
+export interface Support extends Rights {
+  name: string;
+  lastChangeAt: number | null;
+}
+
+export interface SupporterStore {
+  /** False if the password has changed since `account` was read, so no invitation outlives that. */
+  invite(account: Account, invitation: Invitation, codeHash: string): Promise<boolean>;
+  /** Those that can still be accepted. */
+  invitations(accountId: string, now: number): Promise<Invitation[]>;
+  withdraw(accountId: string, invitationId: string): Promise<void>;
+  /**
+   * Uses the invitation up, and gives the account that it was to, as it does again for as long as the same
+   * supporter has access. Refuses the account's own owner as `ownInvitation`.
+   */
+  accept(codeHash: string, supporterId: string, now: number): Promise<string | undefined>;
+  of(accountId: string): Promise<Supporter[]>;
+  people(supporterId: string): Promise<Person[]>;
+  /** The account, if this supporter has access to it. */
+  access(accountId: string, supporterId: string): Promise<(Account & Rights) | undefined>;
+  /** False if they have no access. */
+  change(accountId: string, supporterId: string, fields: Partial<Support>): Promise<boolean>;
+  remove(accountId: string, supporterId: string): Promise<void>;
+  purgeInvitations(now: number): Promise<void>;
 }
 
 export interface Change {
@@ -75,6 +106,9 @@ export interface RecordStore {
     decideOn: (sent: SyncedRecord[]) => Decide,
   ): Promise<void>;
   purgeSetAside(receivedBefore: number): Promise<void>;
+  /** Whether the account's clock jumped over this stamp, and so never gave it out. */
+  wasSkipped(accountId: string, stamp: number): Promise<boolean>;
+  purgeClockGaps(endedBefore: number): Promise<void>;
   /** Of one account, or of all. */
   renewGeneration(accountId?: string): Promise<void>;
   /** Also raises each account's floor. */
@@ -92,13 +126,19 @@ export interface MediaStore {
   get(accountId: string, key: string): Promise<MediaFile | undefined>;
   /** Those of the keys that are held. They count as in use again, since the caller will not upload them. */
   keep(accountId: string, keys: string[]): Promise<string[]>;
+  markFromSupporter(accountId: string, key: string): Promise<void>;
+  /**
+   * Those of the keys that may be drawings: the account knows them, no record but a note needs them,
+   * and no supporter has uploaded them.
+   */
+  privateAmong(accountId: string, keys: string[]): Promise<Set<string>>;
   /** Notes which files no record needs as of `now`, and removes those unused since before the cut-off. */
   purgeUnused(unusedBefore: number, now: number): Promise<void>;
 }
 
 export interface RateStore {
-  /** Adds one to the key's window, or opens a new window if that has ended. */
-  count(key: string, now: number, windowMs: number): Promise<{ count: number; resetsAt: number }>;
+  /** Allows `points` uses in `duration` seconds, across every process. */
+  counter(limit: { keyPrefix: string; points: number; duration: number }): RateLimiterAbstract;
   purge(now: number): Promise<void>;
 }
 
@@ -112,7 +152,7 @@ export interface TrainingRequest {
 }
 
 export interface TrainingRequestStore {
-  /** Does nothing if the id is known. */
+  /** Replaces a request with the same id, which keeps the time that it was received. */
   add(trainingRequest: TrainingRequest): Promise<void>;
   /** Oldest first. */
   list(): Promise<TrainingRequest[]>;
@@ -121,6 +161,7 @@ export interface TrainingRequestStore {
 /** All the state that the server has. */
 export interface Store {
   accounts: AccountStore;
+  supporters: SupporterStore;
   records: RecordStore;
   media: MediaStore;
   rates: RateStore;

@@ -1,11 +1,11 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import { MAX_SYNC_BYTES } from '@/types/api';
 import { mediaKeysOf, recordKey } from '@/types/records';
 
 import { refusal } from '../refusal';
 import type { Transaction } from './database';
-import { accounts, records } from './schema';
+import { accounts, clockGaps, records } from './schema';
 import { sizeOfAll } from './size';
 import type { Decide } from './types';
 
@@ -29,6 +29,10 @@ export async function updateRecords(
   now: number,
   decide: Decide,
 ) {
+  await tx.execute(sql`
+    insert into ${clockGaps}
+    select ${accounts.id}, ${accounts.syncClock}, ${new Date(now)} from ${accounts}
+    where ${and(eq(accounts.id, accountId), lt(accounts.syncClock, now))} for no key update`);
   // Reserves a millisecond for each record. The row stays locked until the commit, so no reader
   // can pass a stamp that is still to appear, as it could with a sequence or the time of day.
   const [account] = await tx

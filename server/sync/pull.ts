@@ -23,13 +23,17 @@ function onePage(changes: Change[]) {
 
 export async function pull(store: RecordStore, account: Account, query: PullQuery) {
   const expected = startOf(query, account.sync);
-  // This generation gave out a cursor that it no longer reaches, so it has lost writes. A new
-  // generation tells the account's other devices too, even once the clock has passed their cursors.
-  if (expected.restored && query.generation === account.sync.generation)
-    await store.renewGeneration(account.id);
-
   // Most pulls find nothing new, which looking up the token has shown already.
   const upToDate = !expected.reset && expected.after === account.sync.clock;
+
+  // A cursor of this generation that its clock has not reached, or has jumped over, was given out
+  // by a database that has since been put back. A new generation tells the other devices too.
+  if (!upToDate && query.generation === account.sync.generation) {
+    const since = Math.max(Date.parse(query.since ?? '') || 0, 0);
+    if (expected.restored || (await store.wasSkipped(account.id, since)))
+      await store.renewGeneration(account.id);
+  }
+
   const { position, changes } = upToDate
     ? { position: account.sync, changes: [] }
     : await store.read(account.id, (current) => startOf(query, current).after, MAX_SYNC_RECORDS + 1);

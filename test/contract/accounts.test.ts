@@ -68,6 +68,39 @@ onBothStores('accounts', (serve) => {
     expect(await outcome(api.login({ email, password: newPassword }))).toBe('ok');
   });
 
+  test('a change of password voids the recovery code, and gives a new one to an app that asks', async () => {
+    const { api, raw, email, token, recoveryCode: first } = await serve();
+    const recover = (recoveryCode) => outcome(api.recover({ email, recoveryCode, newPassword }));
+    expect(
+      (await raw('POST', '/auth/password', { token, body: { password: PASSWORD, newPassword } })).status,
+    ).toBe(204);
+    expect(await recover(first)).toBe('wrongRecoveryCode');
+    const { recoveryCode } = await api.changePassword(token, { password: newPassword, newPassword });
+    expect(await recover(recoveryCode)).toBe('ok');
+  });
+
+  test('replacing the recovery code needs the password, voids the old code and signs nobody out', async () => {
+    const { api, email, token, recoveryCode: old } = await serve();
+    const other = await api.login({ email, password: PASSWORD });
+    expect(await outcome(api.replaceRecoveryCode(token, { password: 'wrong' }))).toBe('wrongPassword');
+    const { recoveryCode } = await api.replaceRecoveryCode(token, { password: PASSWORD });
+    expect(await outcome(api.pull(other.token, {}))).toBe('ok');
+    expect(await outcome(api.recover({ email, recoveryCode: old, newPassword }))).toBe('wrongRecoveryCode');
+    expect(await outcome(api.recover({ email, recoveryCode, newPassword }))).toBe('ok');
+  });
+
+  test('changing the address needs the password and a free address, and frees the old one', async () => {
+    const { api, signUp, email, token, accountId } = await serve();
+    const change = (newEmail, password = PASSWORD) => outcome(api.changeEmail(token, { newEmail, password }));
+    expect(await change(`new.${email}`, 'wrong')).toBe('wrongPassword');
+    expect(await change((await signUp()).email)).toBe('emailTaken');
+    expect([await change(` New.${email}`), await change(`new.${email}`)]).toEqual(['ok', 'ok']);
+
+    expect(await api.account(token)).toMatchObject({ email: `new.${email}` });
+    expect(await api.login({ email: `new.${email}`, password: PASSWORD })).toMatchObject({ accountId });
+    expect((await signUp(email)).accountId).not.toBe(accountId);
+  });
+
   test('a sign-in that checked the old password gets no token after the change', async () => {
     const { api, store, email, token } = await serve();
     const before = await store.accounts.byEmail(email);

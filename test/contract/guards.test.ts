@@ -20,6 +20,11 @@ const TOKEN_ROUTES = [
   ['POST', '/assist', { prompt: 'cold window', lang: 'en' }],
   ['POST', '/translate', { text: 'Hello', from: 'en', to: 'sv' }],
   ['POST', '/training', { preferredDate: '2027-03-15', topic: 'Switches' }],
+  ['GET', '/account'],
+  ['GET', '/supporters'],
+  ['POST', '/invitations', { seesNotes: false }],
+  ...['invitations', 'supporters', 'people'].map((list) => ['DELETE', `/${list}/${crypto.randomUUID()}`]),
+  ['POST', '/auth/recovery-code', { password: PASSWORD }],
   ['POST', '/auth/password', { password: PASSWORD, newPassword: PASSWORD }],
   ['POST', '/auth/logout'],
   ['POST', '/auth/delete', { password: PASSWORD }],
@@ -27,6 +32,8 @@ const TOKEN_ROUTES = [
 
 const JSON_ROUTES = [
   ...TOKEN_ROUTES.filter(([method, , body]) => method === 'POST' && body),
+  ['POST', '/auth/email', { newEmail: 'moved@example.com', password: PASSWORD }],
+  ['POST', '/people', { code: 'AAAA', name: 'Room 4' }],
   ['POST', '/auth/register', credentials],
   ['POST', '/auth/login', credentials],
   ['POST', '/auth/recover', { email: credentials.email, recoveryCode: 'AAAA', newPassword: PASSWORD }],

@@ -27,4 +27,14 @@ onBothStores('training requests', (serve) => {
       'received 2027-01-16  for 2027-03-15  carer@example.com  العربية [2Jand more',
     ]);
   });
+
+  test('a request that is sent again with a new date is booked once, for that date', async () => {
+    const { api, store, token } = await serve();
+    const request = { id: crypto.randomUUID(), preferredDate: '2027-03-15', topic: 'Scanning' };
+    await api.bookTraining(null, { ...request, contact: 'carer@example.com' });
+    await api.bookTraining(token, { ...request, preferredDate: '2027-03-16' });
+    await api.bookTraining(token, { ...request, id: crypto.randomUUID(), preferredDate: '2027-03-23' });
+    const booked = (await store.trainingRequests.list()).filter(({ topic }) => topic === request.topic);
+    expect(booked.map(({ preferredDate }) => preferredDate).sort()).toEqual(['2027-03-16', '2027-03-23']);
+  });
 });

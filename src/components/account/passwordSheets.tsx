@@ -5,9 +5,9 @@ import { Callout, SpokenText, Sheet } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import {
   changePasswordRequestSchema,
-  deleteAccountRequestSchema,
+  passwordRequestSchema,
   type ChangePasswordRequest,
-  type DeleteAccountRequest,
+  type PasswordRequest,
 } from '@/types/api';
 
 import { AccountForm, type Typed } from './AccountForm';
@@ -46,14 +46,14 @@ export function ChangePasswordSheet(props: Props<ChangePasswordRequest>) {
   );
 }
 
-export function DeleteAccountSheet(props: Props<DeleteAccountRequest>) {
+export function DeleteAccountSheet(props: Props<PasswordRequest>) {
   const { t } = useTranslation();
   const form = useClosingForm(props, t('account.deleted'));
   const label = t('account.delete');
   return (
     <Sheet title={label} onClose={props.onClose}>
       <Callout icon="warning" text={t('account.deleteBody')} />
-      <AccountForm {...form} schema={deleteAccountRequestSchema} action={{ label, tone: 'danger' }} />
+      <AccountForm {...form} schema={passwordRequestSchema} action={{ label, tone: 'danger' }} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChangePasswordSheet, DeleteAccountSheet } from '@/components/account/passwordSheets';
 import { Card, ListRow, RowCard, Screen, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import type { ChangePasswordRequest, DeleteAccountRequest } from '@/types/api';
+import type { ChangePasswordRequest, PasswordRequest } from '@/types/api';
 
 import { useOpenAccount } from './context';
 import { useSignOut } from './useSignOut';
@@ -18,9 +18,9 @@ export function AccountPage() {
   const [deleting, setDeleting] = useState(false);
 
   const changePassword = (request: ChangePasswordRequest) =>
-    account.ask((token, options) => api.changePassword(token, request, options));
-  const deleteAccount = (request: DeleteAccountRequest) =>
-    account.ask((token, options) => api.deleteAccount(token, request, options)).then(signOut);
+    account.ask((token) => api.changePassword(token, request));
+  const deleteAccount = (request: PasswordRequest) =>
+    account.ask((token) => api.deleteAccount(token, request)).then(signOut);
 
   return (
     <Screen title={t('webPlatform.pages.account')}>

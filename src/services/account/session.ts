@@ -7,7 +7,7 @@ import type { Secrets } from '@/device/system/types';
 import { apiError, failureOf, type Api } from '@/services/api';
 import type { Library } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
-import type { DeleteAccountRequest, SignInReply } from '@/types/api';
+import type { PasswordRequest, SignInReply } from '@/types/api';
 
 const ownerSchema = z.object({ id: z.string(), email: z.string(), signedIn: z.boolean() });
 
@@ -88,7 +88,7 @@ export function createAccountSession({ api, db, library, local, secrets, space }
     },
 
     /** The data stays, and belongs to nobody again. */
-    async deleteAccount(request: DeleteAccountRequest) {
+    async deleteAccount(request: PasswordRequest) {
       await withToken((token) => api.deleteAccount(token, request));
       await end(null);
     },

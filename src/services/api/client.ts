@@ -1,22 +1,32 @@
 import type * as z from 'zod';
 
 import {
+  accountReplySchema,
   assistReplySchema,
+  DEVICE_HEADER,
   ENGINE_TIMEOUT_MS,
   MAX_MEDIA_KEYS,
   missingMediaReplySchema,
+  newCodeReplySchema,
+  newInvitationSchema,
+  personSchema,
   pullReplySchema,
   pushReplySchema,
   recoveryCodeReplySchema,
   signInReplySchema,
+  supportersReplySchema,
   translateReplySchema,
   voicesReplySchema,
+  type AcceptRequest,
   type AssistRequest,
+  type ChangeEmailRequest,
   type ChangePasswordRequest,
   type Credentials,
-  type DeleteAccountRequest,
+  type NamePersonRequest,
+  type PasswordRequest,
   type PullQuery,
   type RecoverRequest,
+  type Rights,
   type SaveRequest,
   type TrainingRequestBody,
   type TranslateRequest,
@@ -29,6 +39,8 @@ import { readReply, send, type Call } from './send';
 
 export interface CallOptions {
   signal?: AbortSignal;
+  /** For records and media: those of this person, whom the caller supports, and not the caller's own. */
+  personId?: string;
 }
 
 /** Makes a call with the token of the account that is signed in. */
@@ -49,21 +61,31 @@ const toEngine = (call?: Call): Call => ({ timeout: ENGINE_TIMEOUT_MS, ...call }
 /** The server's routes. An empty `serverUrl` is the page's own origin. Read a rejection with `failureOf`. */
 export function createApi(serverUrl: string) {
   const post = (url: string, data: unknown, rest?: Call): Call => ({ method: 'POST', url, data, ...rest });
+  const patch = (url: string, data: unknown, token: string): Call => ({ method: 'PATCH', url, data, token });
+  const remove = (url: string, token: string): Call => ({ method: 'DELETE', url, token });
+
+  const device = Math.random().toString(36).slice(2);
+  const request = ({ personId, url, headers, ...call }: Call & Pick<CallOptions, 'personId'>) =>
+    send(serverUrl, {
+      ...call,
+      url: personId ? `/people/${personId}${url}` : url,
+      headers: { ...headers, [DEVICE_HEADER]: device },
+    });
 
   async function tell(call: Call) {
-    const { status } = await send(serverUrl, call);
+    const { status } = await request(call);
     // A Wi-Fi sign-in page answers 200 to anything.
     if (status !== 204) throw apiError('unexpected');
   }
 
   async function ask<Schema extends z.ZodType>(schema: Schema, call: Call): Promise<z.output<Schema>> {
-    const answer = readReply(schema, await send(serverUrl, call));
+    const answer = readReply(schema, await request(call));
     if (answer === undefined) throw apiError('unexpected');
     return answer;
   }
 
   async function download(call: Call): Promise<Download> {
-    const { data, headers } = await send(serverUrl, { ...call, responseType: 'arraybuffer' });
+    const { data, headers } = await request({ ...call, responseType: 'arraybuffer' });
     const [type] = String(headers['content-type']).split(';');
     if (!/^(audio|image|video)\//.test(type)) throw apiError('unexpected');
     return { bytes: new Uint8Array(data as ArrayBuffer), type };
@@ -82,11 +104,30 @@ export function createApi(serverUrl: string) {
     recover: (body: RecoverRequest, options?: CallOptions) =>
       ask(recoveryCodeReplySchema, post('/auth/recover', body, options)),
     logout: (token: string, options?: CallOptions) => tell(post('/auth/logout', {}, { token, ...options })),
-    /** Every token but this one is revoked. */
-    changePassword: (token: string, body: ChangePasswordRequest, options?: CallOptions) =>
-      tell(post('/auth/password', body, { token, ...options })),
-    deleteAccount: (token: string, body: DeleteAccountRequest, options?: CallOptions) =>
-      tell(post('/auth/delete', body, { token, ...SYNC, ...options })),
+    /** Revokes every token but this one, and gives the recovery code that replaces the old. */
+    changePassword: (token: string, body: ChangePasswordRequest) =>
+      ask(newCodeReplySchema, post('/auth/password', { ...body, withRecoveryCode: true }, { token })),
+    replaceRecoveryCode: (token: string, body: PasswordRequest) =>
+      ask(newCodeReplySchema, post('/auth/recovery-code', body, { token })),
+    changeEmail: (token: string, body: ChangeEmailRequest) => tell(post('/auth/email', body, { token })),
+    deleteAccount: (token: string, body: PasswordRequest) =>
+      tell(post('/auth/delete', body, { token, ...SYNC })),
+    /** The account's address, and the people whom it supports. */
+    account: (token: string, options?: CallOptions) =>
+      ask(accountReplySchema, { url: '/account', token, ...options }),
+
+    supporters: (token: string) => ask(supportersReplySchema, { url: '/supporters', token }),
+    invite: (token: string, rights: Rights) =>
+      ask(newInvitationSchema, post('/invitations', rights, { token })),
+    withdrawInvitation: (token: string, id: string) => tell(remove(`/invitations/${id}`, token)),
+    setRights: (token: string, id: string, rights: Rights) => tell(patch(`/supporters/${id}`, rights, token)),
+    endAccess: (token: string, id: string) => tell(remove(`/supporters/${id}`, token)),
+    /** Safe to repeat after a lost reply. */
+    acceptInvitation: (token: string, body: AcceptRequest) =>
+      ask(personSchema, post('/people', body, { token })),
+    namePerson: (token: string, id: string, body: NamePersonRequest) =>
+      tell(patch(`/people/${id}`, body, token)),
+    stopSupporting: (token: string, id: string) => tell(remove(`/people/${id}`, token)),
 
     /** One page of changes. */
     pull: (token: string, query: PullQuery, options?: CallOptions) =>
@@ -131,7 +172,7 @@ export function createApi(serverUrl: string) {
     /** WAV audio of the text. */
     tts: (body: TtsRequest, options?: CallOptions) => download(post('/tts', body, toEngine(options))),
 
-    /** Sending the same request again books it once. */
+    /** Sending a request again under its `id` books it once. */
     bookTraining: (token: string | null, body: TrainingRequestBody, options?: CallOptions) =>
       tell(post('/training', body, { token, ...options })),
   };

@@ -96,10 +96,11 @@ export function createTrainingRequests({
     // Should the app close before the answer comes, the request comes back as one to send again.
     await keep(current);
     try {
+      const body = { ...request, id: trainingRequest.id };
       await (request.contact
-        ? api.bookTraining(null, request)
-        : withToken((token) => api.bookTraining(token, request)));
-      current = { ...trainingRequest, ...request, contact, status: 'sent' };
+        ? api.bookTraining(null, body)
+        : withToken((token) => api.bookTraining(token, body)));
+      current = { ...trainingRequest, ...body, contact, status: 'sent' };
       await keep(current);
     } finally {
       store.setState(({ sent }) => ({

@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 import { text } from '../records/fields';
 
+/** Holds a random name for one run of the app, so that devices on one network each get a share of the server. */
+export const DEVICE_HEADER = 'Sayleaf-Device';
+
 const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 /** Keyboards add capitals and a trailing space by themselves, so neither counts. */
@@ -29,8 +32,12 @@ export const recoverRequestSchema = z.object({
 });
 export type RecoverRequest = z.infer<typeof recoverRequestSchema>;
 
-export const deleteAccountRequestSchema = z.object({ password });
-export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+export const changeEmailRequestSchema = z.object({ newEmail: emailSchema, password });
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
+
+/** For deleting the account, and for replacing its recovery code. */
+export const passwordRequestSchema = z.object({ password });
+export type PasswordRequest = z.infer<typeof passwordRequestSchema>;
 
 export const signInReplySchema = z.object({ token: z.string(), accountId: z.uuid(), email: z.string() });
 export type SignInReply = z.infer<typeof signInReplySchema>;
@@ -38,3 +45,5 @@ export type SignInReply = z.infer<typeof signInReplySchema>;
 /** Answers sign-up and recovery. The code is given this once, and works once. */
 export const recoveryCodeReplySchema = signInReplySchema.extend({ recoveryCode: z.string() });
 export type RecoveryCodeReply = z.infer<typeof recoveryCodeReplySchema>;
+
+export const newCodeReplySchema = recoveryCodeReplySchema.pick({ recoveryCode: true });

@@ -9,7 +9,12 @@ export const ERROR_STATUS = {
   /** Not a 401: mistyping the current password must not sign anyone out. */
   wrongPassword: 403,
   wrongRecoveryCode: 403,
+  /** Unknown, used, withdrawn or too old. */
+  wrongInvitation: 403,
+  /** The caller does not support that person, or may not see their notes. */
+  noAccess: 403,
   notFound: 404,
+  ownInvitation: 409,
   emailTaken: 409,
   /** A record of a whole save lost to another edit. */
   editedElsewhere: 409,

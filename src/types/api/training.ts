@@ -6,6 +6,8 @@ import { emailSchema } from './auth';
 export const MAX_TRAINING_TOPIC = 500;
 
 export const trainingRequestSchema = z.object({
+  /** A request that is sent again under the same id replaces the first. */
+  id: z.uuid().optional(),
   /** As in 2027-03-15. */
   preferredDate: z.iso.date(),
   topic: text(MAX_TRAINING_TOPIC).trim().min(1, 'required'),
