@@ -11,6 +11,7 @@ import { followInterfaceLanguage } from './interfaceLanguage';
 import { startAccess } from './parts/access';
 import { startAccount } from './parts/account';
 import { startBackup } from './parts/backup';
+import { guardAgainstEviction } from './parts/eviction';
 import { startHelp } from './parts/help';
 import { startHistory } from './parts/history';
 import { startLanguages } from './parts/languages';
@@ -72,6 +73,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
     account,
     boardOf: keepingBoard(),
     keyboardType: createKeyboardType(base),
+    storageAtRisk: guardAgainstEviction({ ...base, account, onboarded }),
     lock: startLock(base),
     backup: startBackup({ ...base, access, history, prediction }),
     shortcuts: startShortcuts({ ...base, access, history, phrases, speech, talk }),

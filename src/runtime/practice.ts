@@ -33,9 +33,7 @@ async function startingRecords(own: Runtime, name: TutorialName): Promise<Synced
  * Speech and access stay the user's: there is one voice and one scan, and they must know of each other.
  */
 async function createPracticeRuntime(own: Runtime, records: readonly SyncedRecord[]): Promise<Runtime> {
-  // A browser may ask the user before it keeps storage, and practice has nothing to keep.
-  const device = { ...own.device, media: { ...own.device.media, keepStorage() {} } };
-  const { api, clock, dialogs, fieldEntry, i18n, notices, symbols, speech, access } = own;
+  const { api, clock, device, dialogs, fieldEntry, i18n, notices, symbols, speech, access } = own;
   const shell = { api, clock, device, dialogs, fieldEntry, i18n, notices, symbols };
   const runtime = await createRuntime(shell, unsavedSpace(SPACE), { speech, access, records });
   await runtime.keyboardType.set(own.keyboardType.getState());

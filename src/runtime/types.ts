@@ -71,6 +71,8 @@ export interface Runtime extends Shell, Storage, Workspace {
   access: ReturnType<typeof startAccess>;
   phrases: ReturnType<typeof startPhrases>;
   account: ReturnType<typeof startAccount>;
+  /** A browser may clear the data, and no account holds a copy. */
+  storageAtRisk: StoreApi<boolean>;
   lock: ReturnType<typeof startLock>;
   backup: ReturnType<typeof startBackup>;
   shortcuts: ReturnType<typeof startShortcuts>;

@@ -15,6 +15,7 @@ export function fakeMedia(clock: Clock) {
     remnants: new Map<string, () => MediaFile | null>(),
     diskFull: false,
     opened: [] as string[],
+    keepsStorage: true,
     storageKept: false,
   };
   return {
@@ -52,7 +53,7 @@ export function fakeMedia(clock: Clock) {
     openWebcam: null,
     openSystemSettings: async () => void world.opened.push('settings'),
     openLink: async (url: string) => void world.opened.push(url),
-    keepStorage: () => void (world.storageKept = true),
+    keepStorage: async () => (world.storageKept = world.keepsStorage),
     folder(space: string) {
       const files = spaces.get(space) ?? new Map<string, MediaFile>();
       spaces.set(space, files);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowCard, ScanGroup, Screen } from '@/components/ui';
 
+import { EvictionAdvice } from './EvictionAdvice';
 import { useSettingsDetails } from './useSettingsDetails';
 
 const GROUPS = [
@@ -28,6 +29,7 @@ export function SettingsHome() {
   const details = useSettingsDetails();
   return (
     <Screen title={t('common.tabs.settings')}>
+      <EvictionAdvice />
       {GROUPS.map((rows) => (
         <ScanGroup key={rows[0].page}>
           <RowCard>

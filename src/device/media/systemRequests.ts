@@ -7,5 +7,5 @@ export const systemRequests: SystemRequests = {
   openSystemSettings: () => openSettings(),
   openLink: async (url) => void (await openBrowserAsync(url)),
   // A phone never clears an app's documents.
-  keepStorage: () => undefined,
+  keepStorage: async () => true,
 };

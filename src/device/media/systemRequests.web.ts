@@ -8,5 +8,5 @@ export const systemRequests: SystemRequests = {
     if (!tab) throw new Error('The browser blocked the new tab');
     tab.opener = null;
   },
-  keepStorage: () => void navigator.storage.persist(),
+  keepStorage: async () => navigator.storage.persist(),
 };

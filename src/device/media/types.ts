@@ -44,8 +44,8 @@ export interface SystemRequests {
   openSystemSettings: (() => Promise<void>) | null;
   /** Rejects if the page did not open. */
   openLink(url: string): Promise<void>;
-  /** Asks a browser not to clear the app's data when space runs short. */
-  keepStorage(): void;
+  /** Asks a browser not to clear the app's data by itself. Resolves to whether it agreed. */
+  keepStorage(): Promise<boolean>;
 }
 
 export interface Media extends SystemRequests {

@@ -79,13 +79,6 @@ export function startPhrases(
   }
   needs.onClose(clock.after(TIDY_AFTER_MS, tidy));
 
-  // Firefox puts this question to the user, so it waits until there is something to lose.
-  const stopWaiting = library.store.subscribe(({ phrase }) => {
-    if (phrase.size === 0) return;
-    stopWaiting();
-    device.media.keepStorage();
-  });
-
   async function offerLink(link: string) {
     const { t } = i18n;
     const title = t('phrases.link.question', { site: hostOf(link) });
