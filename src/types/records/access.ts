@@ -6,6 +6,7 @@ export const SCAN_PATTERNS = ['rowColumn', 'linear'] as const;
 export const ADVANCE_SOURCES = ['timer', 'tap', 'switch', 'gesture'] as const;
 export const SELECT_SOURCES = ['tap', 'switch', 'gesture', 'dwell'] as const;
 export const SWIPE_DIRECTIONS = ['right', 'left', 'down', 'up'] as const;
+export const POINTER_SELECTS = ['dwell', 'switch'] as const;
 const LONG_PRESS_USES = ['off', 'select', 'back'] as const;
 
 export type ScanPattern = (typeof SCAN_PATTERNS)[number];
@@ -26,6 +27,7 @@ export const ACCESS_RANGES = {
   dwellMs: { min: 500, max: 10_000, step: 250 },
   longPressMs: { min: 300, max: 4000, step: 100 },
   swipeDistance: { min: 30, max: 180, step: 15 },
+  pointerDwellMs: { min: 300, max: 4000, step: 100 },
 };
 
 /** A long press must outlast the shortest press that counts by this much. */
@@ -44,7 +46,8 @@ export const touchOptionsSchema = z.object({
   previewVolume: within('previewVolume').default(0.6),
 });
 
-export const accessOptionsSchema = touchOptionsSchema.extend({
+/** The options that every release knows. New ones go into `accessOptionsSchema`. */
+const firstOptionsSchema = touchOptionsSchema.extend({
   scanEnabled: z.boolean().default(false),
   scanPattern: z.enum(SCAN_PATTERNS).default('rowColumn'),
   advanceSource: z.enum(ADVANCE_SOURCES).default('timer'),
@@ -72,8 +75,19 @@ export const accessOptionsSchema = touchOptionsSchema.extend({
   swipeDistance: within('swipeDistance').int().default(60),
 });
 
+export const accessOptionsSchema = firstOptionsSchema.extend({
+  /** Scanning comes first, since a device that knows no pointer turns it on without turning this off. */
+  pointerEnabled: z.boolean().default(false),
+  pointerSelect: z.enum(POINTER_SELECTS).default('dwell'),
+  pointerDwellMs: within('pointerDwellMs').int().default(1000),
+});
+
 /** How a person works the app: the access record without what makes it a record. */
 export type AccessOptions = z.infer<typeof accessOptionsSchema>;
+
+/** Names options in `wentBackTo`, in the same way in every release. */
+export const wentBackMark = (options: AccessOptions) =>
+  Object.values(firstOptionsSchema.parse(options)).join();
 
 type SourcePair = Pick<AccessOptions, 'advanceSource' | 'selectSource'>;
 
