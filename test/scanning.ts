@@ -1,4 +1,4 @@
-import type { Control, ScanMark, Selector, TouchMark } from '@/services/access';
+import type { Control, DwellMark, ScanMark, Selector, TouchMark } from '@/services/access';
 import type { AccessOptions } from '@/types/records';
 
 import { startRuntime } from './runtime';
@@ -10,6 +10,7 @@ export function mountRows({ registry }: Selector, rows: string[][], scope = 'scr
   const chosen: string[] = [];
   const marks = new Map<string, ScanMark | null>();
   const touchMarks = new Map<string, TouchMark | null>();
+  const dwellMarks = new Map<string, DwellMark | null>();
   const redrawn: string[] = [];
   const controls: Record<string, Control> = {};
   const scroll = { y: 0 };
@@ -40,6 +41,7 @@ export function mountRows({ registry }: Selector, rows: string[][], scope = 'scr
         label,
         view: () => ({ getBoundingClientRect: bounds, compareDocumentPosition: () => 0 }),
         onSelect: () => void chosen.push(label),
+        showDwell: (mark) => void dwellMarks.set(label, mark),
         showTouch: (mark) => void touchMarks.set(label, mark),
       };
       registry.put(controls[label]);
@@ -53,6 +55,7 @@ export function mountRows({ registry }: Selector, rows: string[][], scope = 'scr
     controls,
     marks,
     touchMarks,
+    dwellMarks,
     redrawn,
     scroll,
     /** What is outlined: `a`, a row as `[a+b]`, `back`, or '' for nothing. */

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Column, RowCard, ToggleRow } from '@/components/ui';
 import { turnOn } from '@/services/access';
 
+import { METHOD_TITLES } from './describe';
 import { TurnedDown } from './settings/DraftScreen';
+import { PointerForm } from './settings/PointerForm';
 import { PreviewForm } from './settings/PreviewForm';
 import { ScanningForm } from './settings/ScanningForm';
 import { TouchForm } from './settings/TouchForm';
@@ -17,14 +19,18 @@ export function AccessEditor({ draft }: DraftProps) {
     <Column>
       <TurnedDown draft={draft} />
       <RowCard>
-        <ToggleRow
-          icon="scanning"
-          title={t('access.builder.title')}
-          value={scans}
-          onChange={(on) => draft.change(turnOn(on ? 'scanning' : 'touch'))}
-        />
+        {METHOD_TITLES.map(({ name, title }) => (
+          <ToggleRow
+            key={name}
+            icon={name}
+            title={t(title)}
+            value={draft.name === name}
+            onChange={(on) => draft.change(turnOn(on ? name : 'touch'))}
+          />
+        ))}
       </RowCard>
       {(scans || draft.problem !== null) && <ScanningForm draft={draft} />}
+      {draft.name === 'pointer' && <PointerForm draft={draft} />}
       <PreviewForm draft={draft} />
       <TouchForm draft={draft} />
     </Column>

@@ -8,13 +8,14 @@ import { AccessFrame } from './layer/AccessFrame';
 import { RestingCover } from './layer/RestingCover';
 import { ScanTools } from './layer/ScanTools';
 import { TrialCover } from './layer/TrialCover';
+import { PointerTools } from './pointer/PointerTools';
 
 interface Props {
   children: ReactNode;
 }
 
 function WithRuntime({ children }: Props) {
-  const { access, onboarded } = useRuntime();
+  const { access, onboarded, speech } = useRuntime();
   const trial = useStore(access.trial);
   const resting = useStore(access.selector.scan, (scan) => scan.resting);
   const isNewcomer = !useStore(onboarded);
@@ -23,7 +24,8 @@ function WithRuntime({ children }: Props) {
       session={access}
       onFirstPress={isNewcomer ? access.startBySwitch : undefined}
       cover={trial ? <TrialCover endsAt={trial.endsAt} /> : resting && <RestingCover />}
-      tools={<ScanTools mode={trial ? 'callOnly' : resting ? 'none' : 'all'} />}
+      pointerTools={<PointerTools onCall={speech.call} canRest={!trial} />}
+      scanTools={<ScanTools mode={trial ? 'callOnly' : resting ? 'none' : 'all'} />}
     >
       {children}
     </AccessFrame>

@@ -1,30 +1,45 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard } from '@/components/ui';
+import { goBack, ListRow, RowCard, Screen } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
 
-import { useAccessSummary } from './describe';
-import { DraftScreen } from './settings/DraftScreen';
+import { METHOD_TITLES, useAccessSummary } from './describe';
+import { ApplyButton } from './settings/ApplyButton';
+import { TurnedDown } from './settings/DraftScreen';
 import { PreviewForm } from './settings/PreviewForm';
 import { TouchForm } from './settings/TouchForm';
 import { useAccessDraft } from './settings/useAccessDraft';
 
 export function AccessScreen() {
   const { t } = useTranslation();
-  const draft = useAccessDraft();
+  const { access, dialogs } = useRuntime();
+  const draft = useAccessDraft(access.edits);
   const summary = useAccessSummary(draft.options);
+  useEffect(() => () => access.edits.setState({}, true), [access]);
+
+  async function leave() {
+    const question = { title: t('access.builder.unsaved'), label: t('access.builder.discard') };
+    if (!draft.changed || (await dialogs.confirm({ ...question, tone: 'danger' }))) goBack('/settings');
+  }
+
   return (
-    <DraftScreen draft={draft} title={t('settings.titles.access')} parent="/settings">
+    <Screen title={t('settings.titles.access')} back={leave} footer={<ApplyButton draft={draft} />}>
+      <TurnedDown draft={draft} />
       <RowCard>
-        <ListRow
-          icon="scanning"
-          title={t('access.builder.title')}
-          setting={draft.name === 'scanning' ? summary : t('common.off')}
-          onSelect={() => router.push('/settings/scanning')}
-        />
+        {METHOD_TITLES.map(({ name, title }) => (
+          <ListRow
+            key={name}
+            icon={name}
+            title={t(title)}
+            setting={draft.name === name ? summary : t('common.off')}
+            onSelect={() => router.push(`/settings/${name}`)}
+          />
+        ))}
       </RowCard>
       <PreviewForm draft={draft} />
       <TouchForm draft={draft} />
-    </DraftScreen>
+    </Screen>
   );
 }

@@ -4,6 +4,12 @@ import { useFormat } from '@/components/ui';
 import { methodOf, needsTwo, presetOf, takesTwoTouches } from '@/services/access';
 import { longPressOf, type AccessOptions } from '@/types/records';
 
+/** The methods that can be turned on in place of direct touch. */
+export const METHOD_TITLES = [
+  { name: 'scanning', title: 'access.builder.title' },
+  { name: 'pointer', title: 'access.pointer.title' },
+] as const;
+
 const ARROWS = { right: '→', left: '←', down: '↓', up: '↑' };
 
 /** A key as it is printed on a keyboard or a switch interface. */
@@ -14,8 +20,9 @@ export function useInstructions(options: AccessOptions): string {
   const { t } = useTranslation();
   const { seconds } = useFormat();
   const { advanceSource, selectSource } = options;
-  const scans = methodOf(options).name === 'scanning';
-  const holdMs = scans ? options.switchHoldMs : options.holdMs;
+  const { name } = methodOf(options);
+  const scans = name === 'scanning';
+  const holdMs = name === 'touch' ? options.holdMs : options.switchHoldMs;
   const longPress = { time: seconds(options.longPressMs) };
 
   function inputs(): string[] {
@@ -35,9 +42,11 @@ export function useInstructions(options: AccessOptions): string {
     ];
   }
 
-  const sentences = scans ? inputs() : [];
+  if (name === 'pointer' && options.pointerSelect === 'dwell')
+    return t('access.pointer.howToDwell', { time: seconds(options.pointerDwellMs) });
+  const sentences = scans ? inputs() : name === 'pointer' ? [t('access.pointer.howToPress')] : [];
   if (scans && longPressOf(options) === 'back') sentences.push(t('access.sentences.longBack', longPress));
-  if (!scans && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
+  if (name === 'touch' && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
   if (holdMs > 0) sentences.push(t('access.sentences.hold', { time: seconds(holdMs) }));
   return sentences.join(' ');
 }
@@ -49,7 +58,13 @@ export function useAccessSummary(options: AccessOptions): string {
   const preset = presetOf(options);
   const scanName = preset ? t(`access.presets.${preset}`) : t('access.builder.title');
   const scanMs = options.advanceSource === 'timer' ? options.intervalMs : 0;
-  const [name, ms] =
-    methodOf(options).name === 'scanning' ? [scanName, scanMs] : [t('access.touch.title'), options.holdMs];
+  const { name, ms } = {
+    touch: { name: t('access.touch.title'), ms: options.holdMs },
+    scanning: { name: scanName, ms: scanMs },
+    pointer: {
+      name: t('access.pointer.shortTitle'),
+      ms: options.pointerSelect === 'dwell' ? options.pointerDwellMs : 0,
+    },
+  }[methodOf(options).name];
   return ms > 0 ? `${name}, ${seconds(ms)}` : name;
 }

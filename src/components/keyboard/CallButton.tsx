@@ -21,6 +21,7 @@ export function CallButton({ style, order }: Pick<ButtonProps, 'style' | 'order'
     <Button
       shape="stacked"
       tone="danger"
+      whileResting
       icon="call"
       label={t('keyboard.call')}
       caption={caption}

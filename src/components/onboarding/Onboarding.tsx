@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 
+import { PointerHint } from '@/components/access/pointer/PointerHint';
 import { SwitchHint } from '@/components/access/SwitchHint';
 import {
   Button,
@@ -34,7 +35,7 @@ export function Onboarding({ signInStep }: Props) {
   const { onboarded, device, speech } = useRuntime();
   const { short } = useWindowShape();
   const { handsFree } = useMethodNeeds();
-  // The web platform has no scanning, so a switch user could not come back from it.
+  // The web platform has no scanning or dwell, so their users could not come back from it.
   const offersWebPlatform = device.platform === 'browser' && !handsFree;
   const setUp = stepsFor(useSettings('profile'));
   const [place, goTo] = useState(0);
@@ -63,16 +64,19 @@ export function Onboarding({ signInStep }: Props) {
   const action = short && flex.fill;
 
   const footer = (
-    <Actions gap="sm">
-      <Button
-        tone="primary"
-        label={last ? t('onboarding.finish') : t('common.continue')}
-        onSelect={last ? finish : () => goTo(index + 1)}
-        guardKey="onboarding"
-        style={action}
-      />
-      {first && <Button label={t('onboarding.startNow')} onSelect={finish} style={action} />}
-    </Actions>
+    <>
+      {first && <PointerHint />}
+      <Actions gap="sm">
+        <Button
+          tone="primary"
+          label={last ? t('onboarding.finish') : t('common.continue')}
+          onSelect={last ? finish : () => goTo(index + 1)}
+          guardKey="onboarding"
+          style={action}
+        />
+        {first && <Button label={t('onboarding.startNow')} onSelect={finish} style={action} />}
+      </Actions>
+    </>
   );
 
   return (

@@ -2,16 +2,21 @@ import { createStore } from 'zustand/vanilla';
 
 import type { KeyEdge, KeyListener } from './types';
 
-export function createKeyListeners() {
-  const store = createStore<readonly KeyListener[]>(() => []);
+/** Listeners in a store, so that their source can run only while there are any. */
+export function createLatestFirst<Listener>() {
+  const store = createStore<readonly Listener[]>(() => []);
   return {
     store,
-    offer: (edge: KeyEdge) => store.getState().some((listener) => listener(edge)),
-    add(listener: KeyListener) {
+    add(listener: Listener) {
       store.setState((others) => [listener, ...others], true);
       return () => store.setState((all) => all.filter((other) => other !== listener), true);
     },
   };
+}
+
+export function createKeyListeners() {
+  const { store, add } = createLatestFirst<KeyListener>();
+  return { store, add, offer: (edge: KeyEdge) => store.getState().some((listener) => listener(edge)) };
 }
 
 export type KeyListeners = ReturnType<typeof createKeyListeners>;

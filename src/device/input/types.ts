@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Cancel } from '@/lib/clock';
 
@@ -23,10 +23,22 @@ export interface KeySourceProps {
   keepsFocus: boolean;
 }
 
+/** Hears where a hovering pointer is in the window, or null when it has gone. */
+export type PointerListener = (at: { x: number; y: number } | null) => void;
+
+export interface PointerAreaProps {
+  /** Null while nobody listens. */
+  onPoint: PointerListener | null;
+  children: ReactNode;
+}
+
 export interface Input {
   /** The latest listener is asked first. */
   onKey(listener: KeyListener): Cancel;
   /** Draws nothing. Keys arrive while one is mounted. */
   KeySource: ComponentType<KeySourceProps>;
+  onPointer(listener: PointerListener): Cancel;
+  /** The pointer is followed over its children. */
+  PointerSource: ComponentType<{ children: ReactNode }>;
   keepAwake(): Cancel;
 }

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Cancel } from '@/lib/clock';
 import { cancelAll } from '@/lib/listeners';
 import {
@@ -10,9 +12,12 @@ import {
   methodOf,
   recallMethod,
   rememberMethod,
+  turnOn,
+  type MethodEdits,
   type PreviewVoice,
 } from '@/services/access';
 import type { LanguageTag } from '@/types/enums';
+import { switchKeysSchema } from '@/types/records';
 
 import type { Needs } from '../types';
 
@@ -63,7 +68,7 @@ export function startAccess(
   const methodNeeds = () => methodOf(method.getState().options).needs;
   const selector = createSelector({ clock, haptics: device.haptics, t, method, voice });
   const session = createSession(selector, device);
-  isResting = () => selector.scan.getState().resting;
+  isResting = selector.isResting;
 
   /** With no database, or the empty one of another account, the user still needs their own method. */
   async function carryOver() {
@@ -77,6 +82,9 @@ export function startAccess(
   confirmed.subscribe((kept) => {
     if (kept && space.durable) rememberMethod(device.secrets, kept).catch(needs.reportStorageFailure);
   });
+
+  const keysLastTried = needs.local.define('switchKeysLastTried', switchKeysSchema.nullable(), null);
+  trials.trial.subscribe((begun) => void (begun && keysLastTried.set(method.getState().keys)));
 
   /** The name of the password field that is open, if any. It is said in place of what the field holds. */
   function secretCue() {
@@ -107,6 +115,11 @@ export function startAccess(
     if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(needs.reportStorageFailure);
   }
 
+  function startByPointer() {
+    const options = { ...method.getState().options, ...turnOn('pointer'), pointerSelect: 'dwell' as const };
+    trials.propose({ options }, { keepStamp: true }).catch(needs.reportStorageFailure);
+  }
+
   /** Resolves to whether to open something of the system's, where our switches do not reach. */
   async function mayOpenSystemUi() {
     // A browser opens nothing for a finger that is still down.
@@ -114,7 +127,7 @@ export function startAccess(
     if (!methodNeeds().handsFree) return true;
     return dialogs.confirm({
       title: t('access.leaving.title'),
-      body: t('access.leaving.body'),
+      body: t(methodNeeds().hover ? 'access.leaving.pointerBody' : 'access.leaving.body'),
       label: t('common.continue'),
     });
   }
@@ -125,8 +138,13 @@ export function startAccess(
     /** Resolves once a method that is carried over from the keychain is in force. */
     ready,
     voice,
+    /** The one draft of Access and the screens under it. */
+    edits: createStore<MethodEdits>(() => ({})),
+    /** For Try again. The record remembers only the options. */
+    keysLastTried,
     run,
     startBySwitch,
+    startByPointer,
     mayOpenSystemUi,
     readBack: () => selector.announce(...(secretCue() ?? [draft.reading()])),
     spellWord: () => selector.announce(...(secretCue() ?? draft.spelling())),

@@ -7,7 +7,7 @@ export { paceOf, withPace, withVolume } from './settings/pace';
 export * from './settings/presets';
 export { SILENT_VOICE, type PreviewVoice } from './auditory/preview';
 export { followDraft } from './auditory/readBack';
-export { EVERY_SCOPE } from './registry';
+export { EVERY_SCOPE, type Reach } from './registry';
 export * from './scanning/scanner';
 export { createSelector, type Selector } from './selector';
 export { createSession, type Session } from './session';

@@ -9,7 +9,7 @@ import type { Preview, PreviewVoice } from './auditory/preview';
 import type { Registry } from './registry';
 import type { AccessMethod, Control, Point } from './types';
 
-export type MethodName = 'touch' | 'scanning';
+export type MethodName = 'touch' | 'scanning' | 'pointer';
 
 /** What a method asks of the screens. They go by this, and not by which method it is. */
 export interface MethodNeeds {
@@ -19,6 +19,8 @@ export interface MethodNeeds {
   paging: boolean;
   /** Controls are reached one after another, so the likeliest come first. */
   scanOrder: boolean;
+  /** A pointer rests wherever the user looks, so what is only read must not be a control. */
+  hover: boolean;
   /** Call and Rest on every screen. */
   tools: boolean;
   /** The user touches no control: the screen must stay awake, and the system's own screens may trap them. */
@@ -54,8 +56,11 @@ export interface MethodDriver {
   /** Ignores stray input until `wake`. */
   rest?(): void;
   wake?(): void;
+  isResting?(): boolean;
   /** Controls have come, gone or changed. */
   screenChanged?(): void;
+  /** A finger or a click is choosing this control. Returns whether that is the method's own way to choose. */
+  touched?(control: Control): boolean;
   /** Returns whether the key is a switch, which nothing else may then see. */
   key?(edge: KeyEdge): boolean;
 }

@@ -1,17 +1,22 @@
 import type { AccessOptions } from '@/types/records';
 
 import type { MethodModule, MethodName } from './methodModule';
+import { pointer } from './pointer/pointer';
 import { scanning } from './scanning/scanning';
 import { touch } from './touch/touch';
 import type { AccessMethod } from './types';
 
-export const METHODS = { touch, scanning } satisfies Record<MethodName, MethodModule>;
+export const METHODS = { touch, scanning, pointer } satisfies Record<MethodName, MethodModule>;
 
 /** The module that these options turn on. */
-export const methodOf = (options: AccessOptions): MethodModule => (options.scanEnabled ? scanning : touch);
+export const methodOf = (options: AccessOptions): MethodModule =>
+  options.scanEnabled ? scanning : options.pointerEnabled ? pointer : touch;
 
 /** The change of options that turns one method on, and so the others off. */
-export const turnOn = (name: MethodName) => ({ scanEnabled: name === 'scanning' });
+export const turnOn = (name: MethodName) => ({
+  scanEnabled: name === 'scanning',
+  pointerEnabled: name === 'pointer',
+});
 
 export const screenIsSwitch = (options: AccessOptions) => methodOf(options).takesScreen(options);
 

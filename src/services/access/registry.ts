@@ -1,17 +1,30 @@
+import { createListeners } from '@/lib/listeners';
+
 import { distanceTo } from './geometry';
 import type { Cue, ScanNode } from './scanning/scanner';
-import type { Control, Entry, Group, Point, Announcement, Scope } from './types';
+import type { Control, Entry, Group, Point, Announcement, Scope, ScrollArea } from './types';
 
 /** The parent of groups that are scanned after the topmost scope, whichever that is. */
 export const EVERY_SCOPE = 'everyScope';
 
 const DOCUMENT_POSITION_FOLLOWING = 4;
+const DOCUMENT_POSITION_CONTAINED_BY = 16;
 
 function byPlace(a: Control | Group | Scope, b: Control | Group | Scope) {
   const [viewA, viewB] = [a.view(), b.view()];
   const byOrder = (a.order ?? 0) - (b.order ?? 0);
   if (byOrder !== 0 || !viewA || !viewB) return byOrder;
   return viewA.compareDocumentPosition(viewB) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
+}
+
+function lies(point: Point, on: Control | ScrollArea) {
+  const bounds = on.view()?.getBoundingClientRect();
+  return bounds !== undefined && distanceTo(bounds, point) === 0;
+}
+
+function holds(scroller: ScrollArea, control: Control) {
+  const [outer, inner] = [scroller.view(), control.view()];
+  return Boolean(outer && inner && outer.compareDocumentPosition(inner) & DOCUMENT_POSITION_CONTAINED_BY);
 }
 
 const isStop = (entry: Entry): entry is Control | Group =>
@@ -29,11 +42,16 @@ export interface Reach {
   announcements: ReadonlyMap<string, Cue>;
   /** Whether the topmost scope is a silent one. */
   silent: boolean;
+  /** What each page button turns. Where several views scroll, they take turns. */
+  pages: Partial<Record<'up' | 'down', ScrollArea>>;
+  /** Whether the screen has Call and Rest of its own. */
+  hasOwnTools: boolean;
 }
 
 /** Every mounted control, group and scope. Nothing is worked out until somebody asks. */
-export function createRegistry(cueOf: (control: Control) => Cue, onChange: () => void) {
+export function createRegistry(cueOf: (control: Control) => Cue) {
   const all = new Map<string, Entry>();
+  const listeners = createListeners<void>();
   let known: Reach | null = null;
 
   /** From the bottom up: what is drawn last lies on top. */
@@ -71,16 +89,27 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
 
     const announcements = new Map<string, Cue>();
     if (top?.cue) announcements.set(`${top.id} ${top.cue}`, { text: top.cue, lang: top.cueLang });
-    for (const entry of all.values()) {
-      if (entry.kind === 'announcement' && (entry.parentId === top?.id || entries.has(entry.parentId ?? '')))
-        announcements.set(keyOf(entry), entry);
-    }
-    return { tree, entries, announcements, silent: top?.silent ?? false };
+    const onTop = [...all.values()].filter(
+      ({ parentId }) => parentId === top?.id || entries.has(parentId ?? ''),
+    );
+    for (const entry of onTop) if (entry.kind === 'announcement') announcements.set(keyOf(entry), entry);
+    const scrollers = onTop.filter((entry) => entry.kind === 'scroller');
+    return {
+      tree,
+      entries,
+      announcements,
+      silent: top?.silent ?? false,
+      pages: {
+        up: scrollers.findLast(({ hasMore }) => hasMore.up),
+        down: scrollers.find(({ hasMore }) => hasMore.down),
+      },
+      hasOwnTools: onTop.some((entry) => entry.kind === 'control' && entry.replacesTools),
+    };
   }
 
   function changed() {
     known = null;
-    onChange();
+    listeners.tell();
   }
 
   const reach = () => (known ??= survey());
@@ -90,6 +119,7 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
   return {
     reach,
     controls,
+    onChange: listeners.add,
     put(entry: Entry) {
       all.set(entry.id, entry);
       changed();
@@ -99,11 +129,11 @@ export function createRegistry(cueOf: (control: Control) => Cue, onChange: () =>
     },
     isFiltered: () => !scopes().findLast(({ unfiltered }) => unfiltered !== undefined)?.unfiltered,
     controlAt(point: Point): Control | null {
-      const under = controls().filter((control) => {
-        const bounds = control.view()?.getBoundingClientRect();
-        return bounds ? distanceTo(bounds, point) === 0 : false;
-      });
-      return under.at(-1) ?? null;
+      const elsewhere = [...all.values()].filter(
+        (entry): entry is ScrollArea => entry.kind === 'scroller' && !lies(point, entry),
+      );
+      const isHidden = (control: Control) => elsewhere.some((scroller) => holds(scroller, control));
+      return controls().findLast((control) => lies(point, control) && !isHidden(control)) ?? null;
     },
   };
 }

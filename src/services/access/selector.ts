@@ -45,6 +45,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     isSurveyed() && registry.reach().silent ? { ...options(), ...STILL } : options();
   const choices = createStore(() => 0);
   let running = false;
+  let byMethod = false;
   let surveyDue = false;
   let announced: ReadonlyMap<string, Cue> = new Map();
   /** The last choice, while it is a radio, checkbox or switch whose new state has not been said. */
@@ -58,7 +59,8 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     return { text: checked && !cueLang ? t('access.cues.chosen', { name }) : name, lang: cueLang };
   }
 
-  function choose(control: Control, at?: Point) {
+  function choose(control: Control, at?: Point, isByMethod = methodOf(options()).name === 'touch') {
+    byMethod = isByMethod;
     choices.setState((count) => count + 1);
     toggled = control.checked === undefined ? null : control;
     const bounds = at && control.locates && control.view()?.getBoundingClientRect();
@@ -90,10 +92,13 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     // A countdown's text changes, and what waits to be said is its first.
     announced = new Map([...announcements].map(([key, cue]) => [key, announced.get(key) ?? cue]));
     inUse().screenChanged?.();
+    surveyed.setState(registry.reach(), true);
   }
 
+  const registry = createRegistry(cueOf);
+  const surveyed = createStore(registry.reach);
   // One survey follows a whole render, and plain touch needs none.
-  const registry = createRegistry(cueOf, () => {
+  registry.onChange(() => {
     if (surveyDue || !isSurveyed()) return;
     surveyDue = true;
     void Promise.resolve().then(survey);
@@ -109,24 +114,32 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     method: method.getState,
     inUse: () => methodOf(options()).name,
     optionsInScope,
-    // Someone who goes by the cues cannot tell what is under their finger in a silent scope.
-    choose: (control, at) =>
-      options().auditoryPreview && registry.reach().silent
-        ? choose(registry.controls()[0])
-        : choose(control, at),
+    choose: (control, at) => choose(control, at, true),
     name(control) {
       if (!optionsInScope().auditoryPreview) return;
       preview.interrupt();
       announce(cueOf(control));
     },
   };
-  const drivers = { touch: METHODS.touch.create(context), scanning: METHODS.scanning.create(context) };
+
+  function chooseByTouch(touched: Control, at?: Point) {
+    // Someone who goes by the cues cannot tell what is under their finger in a silent scope.
+    const control = options().auditoryPreview && registry.reach().silent ? registry.controls()[0] : touched;
+    choose(control, at, inUse().touched?.(control) ?? false);
+  }
+
+  const drivers = {
+    touch: METHODS.touch.create({ ...context, choose: chooseByTouch }),
+    scanning: METHODS.scanning.create(context),
+    pointer: METHODS.pointer.create(context),
+  };
   const everyDriver: MethodDriver[] = Object.values(drivers);
   const inUse = (): MethodDriver => drivers[methodOf(options()).name];
 
   function restart() {
     for (const driver of everyDriver) if (!running || driver !== inUse()) driver.stop();
     if (running) inUse().start();
+    if (isSurveyed()) surveyed.setState(registry.reach(), true);
   }
 
   return {
@@ -136,7 +149,12 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     scan: drivers.scanning.state,
     lastPress: drivers.scanning.lastPress,
     screen: drivers.scanning.screen,
+    pointer: drivers.pointer,
+    /** What could be reached after the last render. It stands still under plain touch. */
+    surveyed,
     choose,
+    /** Whether the last choice was made with the method in force, and not by a supporter's finger. */
+    choseByMethod: () => byMethod,
     announce,
     /** How many controls have been chosen. */
     choices,
@@ -145,6 +163,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     key: (edge: KeyEdge) => inUse().key?.(edge) ?? false,
     rest: () => inUse().rest?.(),
     wake: () => inUse().wake?.(),
+    isResting: () => inUse().isResting?.() ?? false,
     resume: () => everyDriver.forEach((driver) => driver.resume()),
     suspend: () => everyDriver.forEach((driver) => driver.suspend()),
 

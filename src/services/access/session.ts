@@ -7,7 +7,7 @@ import type { Cancel } from '@/lib/clock';
 import { methodOf } from './methods';
 import type { Selector } from './selector';
 
-/** Connects a selector to the device: its keys, its screen, and going to the background. */
+/** Connects a selector to the device: its keys, its pointer, its screen, and going to the background. */
 export function createSession(
   selector: Selector,
   { input, foreground }: { input: Input; foreground: Signal },
@@ -17,6 +17,7 @@ export function createSession(
 
   function run(): Cancel {
     let stopListening: Cancel | undefined;
+    let stopPointing: Cancel | undefined;
     let letSleep: Cancel | undefined;
 
     function refresh() {
@@ -24,6 +25,8 @@ export function createSession(
       const { hearsKeys, needs } = methodOf(options);
       if (hearsKeys(options)) stopListening ??= input.onKey(selector.key);
       else stopListening = void stopListening?.();
+      if (needs.hover) stopPointing ??= input.onPointer(selector.pointer.point);
+      else stopPointing = void stopPointing?.();
       // A browser drops the wake lock in the background, so it is taken again on each return.
       if (needs.handsFree && foreground.get()) letSleep ??= input.keepAwake();
       else letSleep = void letSleep?.();
@@ -37,7 +40,7 @@ export function createSession(
       ...[selector.method, borrowers, foreground].map((it) => it.subscribe(refresh)),
     ];
     refresh();
-    return () => [...stops, stopListening, letSleep].forEach((stop) => stop?.());
+    return () => [...stops, stopListening, stopPointing, letSleep].forEach((stop) => stop?.());
   }
 
   return {

@@ -21,6 +21,14 @@ export interface AccessMethod {
   keys: SwitchKeys;
 }
 
+/** Changes to a method that are not in use yet. */
+export interface MethodEdits {
+  options?: Partial<AccessOptions>;
+  keys?: Partial<SwitchKeys>;
+  /** The keys that have been heard meanwhile, and so are known to work. */
+  pressed?: string[];
+}
+
 export interface ScanMark {
   /** `member` is inside a lit group. `open` is a group entered with nothing lit, `back` one to leave. */
   look: 'lit' | 'member' | 'open' | 'back';
@@ -34,6 +42,12 @@ export interface TouchMark {
   /** Holding on for this long will make the touch count. */
   countdownMs?: number;
 }
+
+export type DwellMark =
+  /** `done` is from 0 to 1. With `leftMs`, the ring closes in that time. */
+  | { look: 'ring'; done: number; leftMs?: number }
+  /** A switch would choose it. */
+  | { look: 'aimed' };
 
 /** The two methods that a browser's elements and React Native's have in common. */
 export interface Placed {
@@ -63,11 +77,15 @@ export interface Control extends Registered {
   holdMs?: number;
   /** Controls with the same key count as one for the repeat guard. */
   guardKey?: string;
+  safeToLookAt?: boolean;
+  whileResting?: boolean;
+  replacesTools?: boolean;
   locates?: boolean;
   onSelect(at?: Point): void;
   onLongPress?(): void;
   showScan(mark: ScanMark | null): void;
   showTouch(mark: TouchMark | null): void;
+  showDwell(mark: DwellMark | null): void;
 }
 
 export interface Group extends Registered {
@@ -92,4 +110,11 @@ export interface Announcement {
   lang?: LanguageTag;
 }
 
-export type Entry = Control | Group | Scope | Announcement;
+/** A view that scrolls. It hides what lies beyond its edges. */
+export interface ScrollArea extends Registered {
+  kind: 'scroller';
+  hasMore: Record<'up' | 'down', boolean>;
+  turnPage(way: 'up' | 'down'): void;
+}
+
+export type Entry = Control | Group | Scope | Announcement | ScrollArea;

@@ -46,8 +46,7 @@ export const touchOptionsSchema = z.object({
   previewVolume: within('previewVolume').default(0.6),
 });
 
-/** The options that every release knows. New ones go into `accessOptionsSchema`. */
-const firstOptionsSchema = touchOptionsSchema.extend({
+export const accessOptionsSchema = touchOptionsSchema.extend({
   scanEnabled: z.boolean().default(false),
   scanPattern: z.enum(SCAN_PATTERNS).default('rowColumn'),
   advanceSource: z.enum(ADVANCE_SOURCES).default('timer'),
@@ -73,9 +72,6 @@ const firstOptionsSchema = touchOptionsSchema.extend({
   swipeSelect: z.enum(SWIPE_DIRECTIONS).default('down'),
   /** In points. A touch that travels under a third of it is a tap. */
   swipeDistance: within('swipeDistance').int().default(60),
-});
-
-export const accessOptionsSchema = firstOptionsSchema.extend({
   /** Scanning comes first, since a device that knows no pointer turns it on without turning this off. */
   pointerEnabled: z.boolean().default(false),
   pointerSelect: z.enum(POINTER_SELECTS).default('dwell'),
@@ -84,10 +80,6 @@ export const accessOptionsSchema = firstOptionsSchema.extend({
 
 /** How a person works the app: the access record without what makes it a record. */
 export type AccessOptions = z.infer<typeof accessOptionsSchema>;
-
-/** Names options in `wentBackTo`, in the same way in every release. */
-export const wentBackMark = (options: AccessOptions) =>
-  Object.values(firstOptionsSchema.parse(options)).join();
 
 type SourcePair = Pick<AccessOptions, 'advanceSource' | 'selectSource'>;
 

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,17 +13,19 @@ import {
   type Session,
 } from '@/services/access';
 
-import { ScanBar, ScanStatus } from './ScanBar';
+import { PointerStatus, PointerTools } from '../pointer/PointerTools';
 import { ScreenSwitch } from './ScreenSwitch';
 import { SupporterCorner } from './SupporterCorner';
+import { ScanStatus, ToolBar } from './ToolBar';
 
 interface Props {
   session: Session;
-  /** What a switch does while scanning is off. */
+  /** What a switch does under direct touch. */
   onFirstPress?(code: string): void;
   /** Lies over every screen and dialog. */
   cover?: ReactNode;
-  tools?: ReactNode;
+  scanTools?: ReactNode;
+  pointerTools?: ReactNode;
   children: ReactNode;
 }
 
@@ -31,7 +34,15 @@ function Keys({ keepsFocus }: { keepsFocus: boolean }) {
   return <KeySource place={usePathname()} keepsFocus={keepsFocus} />;
 }
 
-export function AccessFrame({ session, onFirstPress, cover, tools, children }: Props) {
+export function AccessFrame({
+  session,
+  onFirstPress,
+  cover,
+  scanTools,
+  pointerTools = <PointerTools />,
+  children,
+}: Props) {
+  const { t } = useTranslation();
   const { input } = useShell().device;
   const { short } = useWindowShape();
   const { selector } = session;
@@ -46,25 +57,32 @@ export function AccessFrame({ session, onFirstPress, cover, tools, children }: P
   }, [input, onFirstPress, needs]);
 
   return (
-    <SelectorView selector={selector} style={[styles.frame, short && styles.barAtSide]}>
-      <Keys keepsFocus={hearsKeys(options)} />
-      {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
-      <View collapsable={false} style={flex.fill}>
-        <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
-          {children}
+    <input.PointerSource>
+      <SelectorView selector={selector} style={[styles.frame, short && styles.barAtSide]}>
+        <Keys keepsFocus={hearsKeys(options)} />
+        {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
+        <View collapsable={false} style={flex.fill}>
+          <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
+            {children}
+          </View>
+          {cover}
+          {needs.hover ? <PointerStatus /> : <ScanStatus selector={selector} />}
         </View>
-        {cover}
-        <ScanStatus selector={selector} />
-      </View>
-      {needs.tools && <ScanBar roomForCorner={screenIsSwitch(options)}>{tools}</ScanBar>}
-      {screenIsSwitch(options) && (
-        <>
-          {!standsAside && <ScreenSwitch selector={selector} />}
-          {/* A cover must be answered by scanning, so it ends a supporter's turn. */}
-          <SupporterCorner key={String(covered)} session={session} />
-        </>
-      )}
-    </SelectorView>
+        {needs.hover && pointerTools}
+        {needs.scanOrder && (
+          <ToolBar label={t('access.builder.title')} roomForCorner={screenIsSwitch(options)}>
+            {scanTools}
+          </ToolBar>
+        )}
+        {screenIsSwitch(options) && (
+          <>
+            {!standsAside && <ScreenSwitch selector={selector} />}
+            {/* A cover must be answered by scanning, so it ends a supporter's turn. */}
+            <SupporterCorner key={String(covered)} session={session} />
+          </>
+        )}
+      </SelectorView>
+    </input.PointerSource>
   );
 }
 

@@ -9,7 +9,7 @@ import { useShell } from '@/runtime/context';
 import type { Session } from '@/services/access';
 import { corner, space, useTheme } from '@/theme';
 
-import { CORNER } from './ScanBar';
+import { CORNER } from './ToolBar';
 
 const HOLD_MS = 3000;
 const IDLE_MS = 60_000;

@@ -24,18 +24,17 @@ export function TrialCover({ endsAt }: { endsAt: number }) {
   const { access, notices } = useRuntime();
   const { options } = useStore(access.method);
   const instructions = useInstructions(options);
-  const scans = methodOf(options).name === 'scanning';
+  const { name } = methodOf(options);
 
   function keep() {
-    // A touch proves nothing about a switch.
-    const scanned = access.selector.scan.getState().phase === 'recovering';
-    if (scanned || !scans) access.keep();
+    // A touch proves nothing about a switch or a pointer.
+    if (access.selector.choseByMethod()) access.keep();
     else notices.problem(instructions);
   }
 
   return (
     <TopCover title={t('access.trial.title')} body={t('access.trial.body')} onClose={access.goBack}>
-      {instructions !== '' && <Callout icon={scans ? 'scanning' : 'access'} text={instructions} />}
+      {instructions !== '' && <Callout icon={name === 'touch' ? 'access' : name} text={instructions} />}
       <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
       <Button label={t('access.trial.goBack')} onSelect={access.goBack} />
       <Button tone="primary" label={t('access.trial.keep')} onSelect={keep} />

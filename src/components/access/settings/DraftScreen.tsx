@@ -1,50 +1,44 @@
-import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, goBack, Screen } from '@/components/ui';
-import { useShell } from '@/runtime/context';
+import { Button, Callout, Screen, Toggle } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
+import { turnOn, type MethodName } from '@/services/access';
 
 import { ApplyButton } from './ApplyButton';
-import type { DraftProps } from './useAccessDraft';
-
-interface Props extends DraftProps {
-  title: string;
-  parent: Href;
-  actions?: ReactNode;
-  children: ReactNode;
-}
+import { useAccessDraft, type DraftProps } from './useAccessDraft';
 
 export function TurnedDown({ draft }: DraftProps) {
   const { t } = useTranslation();
-  const { turnedDown, change } = draft;
   return (
-    turnedDown && (
+    draft.tryAgain && (
       <Callout icon="restore" text={t('access.trial.wentBack')}>
-        <Button label={t('common.tryAgain')} onSelect={() => change(turnedDown)} />
+        <Button label={t('common.tryAgain')} onSelect={draft.tryAgain} />
       </Callout>
     )
   );
 }
 
-/** A screen that edits a draft, and asks before it drops one. */
-export function DraftScreen({ draft, parent, children, ...screen }: Props) {
-  const { t } = useTranslation();
-  const { dialogs } = useShell();
+interface Props {
+  name: MethodName;
+  title: string;
+  Form: ComponentType<DraftProps>;
+}
 
-  async function leave() {
-    const question = {
-      title: t('access.builder.unsaved'),
-      label: t('access.builder.discard'),
-      tone: 'danger',
-    } as const;
-    if (!draft.changed || (await dialogs.confirm(question))) goBack(parent);
-  }
-
+/** One method's settings. They are part of Access's draft, so Back loses nothing. */
+export function MethodScreen({ name, title, Form }: Props) {
+  const draft = useAccessDraft(useRuntime().access.edits);
+  const toggle = (
+    <Toggle
+      label={title}
+      value={draft.name === name}
+      onChange={(on) => draft.change(turnOn(on ? name : 'touch'))}
+    />
+  );
   return (
-    <Screen {...screen} back={leave} footer={<ApplyButton draft={draft} />}>
+    <Screen title={title} back="/settings/access" actions={toggle} footer={<ApplyButton draft={draft} />}>
       <TurnedDown draft={draft} />
-      {children}
+      <Form draft={draft} />
     </Screen>
   );
 }

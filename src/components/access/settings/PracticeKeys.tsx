@@ -1,7 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Row, ScanScope, Selectable, Text, useRaised } from '@/components/ui';
+import {
+  Card,
+  Column,
+  Icon,
+  Prose,
+  Row,
+  RowWording,
+  ScanScope,
+  Selectable,
+  SelectorView,
+  Text,
+  useRaised,
+} from '@/components/ui';
+import type { Selector } from '@/services/access';
 import { corner, size, useTheme } from '@/theme';
 
 export const STAR = '★';
@@ -50,6 +64,29 @@ export function PracticeKeys({ disabled, onSelect }: Props) {
         ))}
       </Column>
     </ScanScope>
+  );
+}
+
+const REMEMBERED = 10;
+
+/** Keys to touch or point at, and a list of those that were chosen. */
+export function PracticeCard({ selector, hint }: { selector: Selector; hint: string }) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState<string[]>([]);
+  return (
+    <Card taped>
+      <View>
+        <RowWording title={t('access.practice.title')} detail={hint} />
+      </View>
+      <SelectorView selector={selector}>
+        <PracticeKeys onSelect={(face) => setChosen((earlier) => [...earlier, face].slice(-REMEMBERED))} />
+      </SelectorView>
+      <Prose preset="caption" tone="softInk" aria-live="polite">
+        {chosen.length > 0
+          ? t('access.touch.selected', { items: chosen.join(' ') })
+          : t('access.touch.nothingYet')}
+      </Prose>
+    </Card>
   );
 }
 

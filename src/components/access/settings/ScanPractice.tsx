@@ -9,8 +9,8 @@ import { useShell } from '@/runtime/context';
 import { isCommand, SCREEN_INPUT, screenIsSwitch, turnOn, type Selector } from '@/services/access';
 
 import { keyName, useInstructions } from '../describe';
-import { ScanStatus } from '../layer/ScanBar';
 import { ScreenSwitch } from '../layer/ScreenSwitch';
+import { ScanStatus } from '../layer/ToolBar';
 import { PracticeKeys, STAR } from './PracticeKeys';
 import type { DraftProps } from './useAccessDraft';
 import { useBorrowedSwitches, useKeyListener, usePractice } from './usePractice';

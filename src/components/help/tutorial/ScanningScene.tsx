@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NumberRow } from '@/components/access/settings/NumberRow';
@@ -8,7 +8,7 @@ import { Presets } from '@/components/access/settings/Presets';
 import { ScanPractice } from '@/components/access/settings/ScanPractice';
 import { SwitchMapping } from '@/components/access/settings/SwitchMapping';
 import { useAccessDraft, type AccessDraft } from '@/components/access/settings/useAccessDraft';
-import { Callout, RowCard } from '@/components/ui';
+import { Callout, RowCard, Scroller } from '@/components/ui';
 import { paceOf } from '@/services/access';
 import type { TutorialEvent, StepName } from '@/services/help';
 import { size, space } from '@/theme';
@@ -47,7 +47,7 @@ export function ScanningScene({ tutorial }: SceneProps) {
   });
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.form}>
+    <Scroller ref={scroller} contentContainerStyle={styles.form}>
       <Presets draft={noticing('choseWay')} />
       {reached('connect') && hasSwitch && <SwitchMapping draft={noticing('mappedSwitch')} />}
       {draft.problem && <Callout tone="problem" text={t(`access.problems.${draft.problem}`)} />}
@@ -57,7 +57,7 @@ export function ScanningScene({ tutorial }: SceneProps) {
         </RowCard>
       )}
       {reached('star') && <ScanPractice draft={draft} onStar={() => tutorial.notice('pickedStar')} />}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -83,6 +83,7 @@ export const GLYPHS = {
   privacy: 'shield-checkmark-outline',
 
   scanning: 'scan-outline',
+  pointer: 'eye-outline',
   oneSwitch: 'radio-button-on',
   twoSwitches: 'git-commit-outline',
   screenTap: 'finger-print-outline',

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Control, Point, TouchMark } from '@/services/access';
+import type { Control, DwellMark, Point, TouchMark } from '@/services/access';
 import { opacity, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { useSelector } from './context';
-import { ScanOutline, TouchOutline } from './marks';
+import { DwellRing, ScanOutline, TouchOutline } from './marks';
 import { TouchArea } from './TouchArea';
 import { useDimming } from './useDimming';
 import { useEntry, useStop } from './useEntry';
@@ -40,6 +40,12 @@ export interface SelectableProps {
   guardKey?: string;
   /** Often wanted twice running, so the scan stays here after a selection. */
   stays?: boolean;
+  /** It is there to be read, so a pointer that rests on it chooses nothing. */
+  safeToLookAt?: boolean;
+  /** A pointer can choose it while resting, as it can Wake and Call. */
+  whileResting?: boolean;
+  /** It is the screen's own Rest, beside its own Call, so a pointer needs no bar of tools. */
+  replacesTools?: boolean;
   /** A hold that this control needs, in place of the user's own touch filters. */
   holdMs?: number;
   /** Offered only while no touch filter, preview or scanning is on. */
@@ -55,19 +61,21 @@ export function Selectable(props: SelectableProps) {
   const { label, role = 'button', checked, selected, disabled, bare, style, children } = props;
   const { colors } = useTheme();
   const selector = useSelector();
-  const { ref, mark, stop } = useStop();
+  const { ref, mark: scanMark, stop } = useStop();
   const [dimmed, dim] = useDimming(ref);
   const [touch, outline] = useState<TouchMark | null>(null);
+  const [dwell, showDwell] = useState<DwellMark | null>(null);
   const control = useMemo((): Control => {
     function showTouch(next: TouchMark | null) {
       const plain = next?.look === 'pressed' && next.countdownMs === undefined;
       dim(plain);
       outline(plain ? null : next);
     }
-    return { ...props, ...stop, kind: 'control', showTouch };
+    return { ...props, ...stop, kind: 'control', showTouch, showDwell };
   }, [props, stop, dim]);
   useEntry(selector, control);
 
+  const mark = dwell?.look === 'aimed' ? ({ look: 'lit' } as const) : scanMark;
   const lit = mark?.look === 'lit' || mark?.look === 'member';
   const outlined = mark && mark.look !== 'member';
   // A press only dims the control, so it does not draw the content again.
@@ -94,7 +102,7 @@ export function Selectable(props: SelectableProps) {
       style={[
         style,
         lit && { backgroundColor: colors.scanFill },
-        outlined && styles.outlined,
+        (outlined || dwell) && styles.outlined,
         dimmed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -102,6 +110,7 @@ export function Selectable(props: SelectableProps) {
       {content}
       {outlined && <ScanOutline mark={mark} on={style} />}
       {touch && <TouchOutline mark={touch} on={style} />}
+      {dwell?.look === 'ring' && <DwellRing key={`${dwell.done} ${dwell.leftMs}`} {...dwell} />}
     </TouchArea>
   );
 }

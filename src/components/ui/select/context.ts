@@ -3,7 +3,14 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { useShell } from '@/runtime/context';
-import { createSelector, DEFAULT_METHOD, methodOf, SILENT_VOICE, type Selector } from '@/services/access';
+import {
+  createSelector,
+  DEFAULT_METHOD,
+  methodOf,
+  SILENT_VOICE,
+  type Reach,
+  type Selector,
+} from '@/services/access';
 
 export const SelectorContext = createContext<Selector | null>(null);
 
@@ -33,3 +40,6 @@ export function useSelector(): Selector {
 
 /** What the user's access method asks of a screen. */
 export const useMethodNeeds = () => useStore(useSelector().method, ({ options }) => methodOf(options).needs);
+
+/** A fact about what can be reached just now, for the tools that go with every screen. */
+export const useReach = <Fact>(read: (reach: Reach) => Fact) => useStore(useSelector().surveyed, read);

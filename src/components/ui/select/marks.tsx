@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
+import { useShell } from '@/runtime/context';
 import type { ScanMark, TouchMark } from '@/services/access';
 import { corner, size, space, useTheme } from '@/theme';
 
@@ -23,6 +25,35 @@ function Countdown({ ms, color }: { ms: number; color: string }) {
     return () => rising.reset();
   }, [level, ms]);
   return <Animated.View style={[styles.level, { backgroundColor: color, transform: [{ scaleY: level }] }]} />;
+}
+
+const RING = { radius: 22, stroke: 6, frameMs: 25, shownFrom: 0.12 };
+
+/** Closes round the middle of a control, which draws the eye there. A passing glance does not show it. */
+export function DwellRing({ done, leftMs }: { done: number; leftMs?: number }) {
+  const { clock } = useShell();
+  const { colors } = useTheme();
+  const [since] = useState(clock.elapsed);
+  const [now, setNow] = useState(since);
+  useEffect(
+    () => (leftMs ? clock.after(RING.frameMs, () => setNow(clock.elapsed())) : undefined),
+    [clock, leftMs, now],
+  );
+
+  const share = leftMs ? Math.min(1, done + ((1 - done) * (now - since)) / leftMs) : done;
+  if (share < RING.shownFrom) return null;
+  const middle = RING.radius + RING.stroke;
+  const length = 2 * Math.PI * RING.radius;
+  const circle = { cx: middle, cy: middle, r: RING.radius, fill: 'none', strokeWidth: RING.stroke };
+  return (
+    <View aria-hidden testID="dwell-ring" style={styles.ring}>
+      <Svg width={2 * middle} height={2 * middle} style={styles.fromTop}>
+        <Circle {...circle} stroke={colors.raised} strokeWidth={RING.stroke + 2} />
+        <Circle {...circle} stroke={colors.scanOutline} strokeOpacity={0.22} />
+        <Circle {...circle} stroke={colors.scanOutline} strokeDasharray={[share * length, length]} />
+      </Svg>
+    </View>
+  );
 }
 
 interface Props<Mark> {
@@ -78,6 +109,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  fromTop: { flexShrink: 0, transform: [{ rotate: '-90deg' }] },
   dashed: { borderStyle: 'dashed' },
   level: {
     position: 'absolute',

@@ -45,6 +45,7 @@ function create({ clock, t, voice, preview, registry, method, optionsInScope, ch
     resume: () => driver.send({ type: 'resume' }),
     rest: () => driver.send({ type: 'rest' }),
     wake: () => driver.send({ type: 'wake' }),
+    isResting: () => driver.store.getState().resting,
     screenChanged: () => driver.send({ type: 'treeChanged' }),
     key({ code, down, repeat }: KeyEdge) {
       const name = switchOf(method().keys, code);
@@ -78,7 +79,7 @@ function timeToChooseMs(options: AccessOptions, controls: number) {
 /** A highlight goes from control to control, and a switch, a tap or a swipe chooses. */
 export const scanning = {
   name: 'scanning',
-  needs: { ownKeyboard: true, paging: true, scanOrder: true, tools: true, handsFree: true },
+  needs: { ownKeyboard: true, paging: true, scanOrder: true, hover: false, tools: true, handsFree: true },
   hearsKeys: () => true,
   switchesNeeded: (options) => (needsTwo(options, 'switch') ? 2 : usesSource(options, 'switch') ? 1 : 0),
   takesScreen: (options) => usesSource(options, 'tap') || usesSource(options, 'gesture'),

@@ -16,13 +16,27 @@ function create({ clock, haptics, registry, inUse, optionsInScope, choose, name 
   });
   const nothing = () => undefined;
   // It is never switched off: a supporter's finger works beside every other method.
-  return { ...filter, start: nothing, stop: nothing, suspend: filter.cancelAll, resume: nothing };
+  return {
+    ...filter,
+    start: nothing,
+    stop: nothing,
+    suspend: filter.cancelAll,
+    resume: nothing,
+    touched: () => true,
+  };
 }
 
 /** Direct touch, or a mouse that is clicked. */
 export const touch = {
   name: 'touch',
-  needs: { ownKeyboard: false, paging: false, scanOrder: false, tools: false, handsFree: false },
+  needs: {
+    ownKeyboard: false,
+    paging: false,
+    scanOrder: false,
+    hover: false,
+    tools: false,
+    handsFree: false,
+  },
   hearsKeys: () => false,
   switchesNeeded: () => 0,
   takesScreen: () => false,

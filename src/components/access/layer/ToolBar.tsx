@@ -3,54 +3,59 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, Icon, InEveryScope, Text, useWindowShape } from '@/components/ui';
+import { flex, Icon, InEveryScope, Text, useWindowShape, type IconName } from '@/components/ui';
 import { BACK_STOP, litStop, type Selector } from '@/services/access';
 import { corner, size, space, useTheme } from '@/theme';
 
 /** The supporter's corner, and with it the thickness of the bar. */
 export const CORNER = { width: 76, height: size.target };
 
-/** Says why nothing on the screen is lit. */
-export function ScanStatus({ selector }: { selector: Selector }) {
-  const { t } = useTranslation();
+/** Hangs from the top edge, over the screen. */
+export function StatusLine({ icon, text }: { icon: IconName; text: string }) {
   const { colors } = useTheme();
-  const status = useStore(selector.scan, (scan) => {
-    if (scan.phase === 'paused') return 'paused';
-    const onBack =
-      scan.levels.length === 1 && litStop(scan, selector.method.getState().options) === BACK_STOP;
-    return onBack ? 'back' : null;
-  });
-  if (!status) return null;
   return (
     <View style={styles.statusLine}>
       <View
         role="status"
         style={[styles.status, { backgroundColor: colors.scanFill, borderColor: colors.scanOutline }]}
       >
-        <Icon name={status === 'paused' ? 'pause' : 'undo'} size={size.smallIcon} color={colors.onScanFill} />
+        <Icon name={icon} size={size.smallIcon} color={colors.onScanFill} />
         <Text preset="small" color={colors.onScanFill} style={flex.shrink}>
-          {status === 'paused' ? t('access.paused') : t('access.cues.leaveGroup')}
+          {text}
         </Text>
       </View>
     </View>
   );
 }
 
+/** Says why nothing on the screen is lit. */
+export function ScanStatus({ selector }: { selector: Selector }) {
+  const { t } = useTranslation();
+  const status = useStore(selector.scan, (scan) => {
+    if (scan.phase === 'paused') return 'paused';
+    const onBack =
+      scan.levels.length === 1 && litStop(scan, selector.method.getState().options) === BACK_STOP;
+    return onBack ? 'back' : null;
+  });
+  if (status === 'paused') return <StatusLine icon="pause" text={t('access.paused')} />;
+  return status && <StatusLine icon="undo" text={t('access.cues.leaveGroup')} />;
+}
+
 interface Props {
-  roomForCorner: boolean;
+  label: string;
+  roomForCorner?: boolean;
   children: ReactNode;
 }
 
-/** The strip of tools that ends every pass, on every screen and dialog. */
-export function ScanBar({ roomForCorner, children }: Props) {
-  const { t } = useTranslation();
+/** The strip of tools on every screen and dialog. It ends every pass of a scan. */
+export function ToolBar({ label, roomForCorner, children }: Props) {
   const { colors } = useTheme();
   const { short } = useWindowShape();
   return (
     <View
       collapsable={false}
       role="complementary"
-      aria-label={t('access.builder.title')}
+      aria-label={label}
       style={[styles.bar, short ? styles.upright : styles.level, { backgroundColor: colors.functionKey }]}
     >
       <InEveryScope>{children}</InEveryScope>

@@ -1,0 +1,1 @@
+export { PointerScreen as default } from '@/components/access/PointerScreen';

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, useReach, useSelector, useWindowShape } from '@/components/ui';
+import { useSilentUntilPress } from '@/device/input/PointerArea';
+import { size } from '@/theme';
+
+import { StatusLine, ToolBar } from '../layer/ToolBar';
+import { RestButton } from './RestButton';
+
+const TURNS = [
+  { way: 'up', label: 'common.previousPage' },
+  { way: 'down', label: 'common.nextPage' },
+] as const;
+
+interface Props {
+  onCall?(): void;
+  canRest?: boolean;
+}
+
+/** Call, Rest and the page buttons of whatever scrolls, unless the screen has no need of them. */
+export function PointerTools({ onCall, canRest = true }: Props) {
+  const { t } = useTranslation();
+  const { short } = useWindowShape();
+  const hasOwnTools = useReach((reach) => reach.hasOwnTools);
+  const pages = { up: useReach((reach) => reach.pages.up), down: useReach((reach) => reach.pages.down) };
+  if (hasOwnTools && !pages.up && !pages.down) return null;
+
+  const tool = { shape: 'stacked', even: true, style: !short && styles.tall } as const;
+  return (
+    <ToolBar label={t('access.tools.title')}>
+      {onCall && (
+        <Button {...tool} whileResting icon="call" label={t('access.tools.call')} onSelect={onCall} />
+      )}
+      <RestButton {...tool} replacesTools={false} disabled={!canRest} />
+      {TURNS.map(({ way, label }) => (
+        <Button
+          {...tool}
+          key={way}
+          stays
+          icon={way}
+          label={t(label)}
+          disabled={!pages[way]}
+          onSelect={() => pages[way]?.turnPage(way)}
+        />
+      ))}
+    </ToolBar>
+  );
+}
+
+/** Says why pointing does nothing, or would make no sound. */
+export function PointerStatus() {
+  const { t } = useTranslation();
+  const resting = useStore(useSelector().pointer.resting);
+  const silent = useSilentUntilPress();
+  if (resting) return <StatusLine icon="rest" text={t('access.pointer.resting')} />;
+  return silent && <StatusLine icon="warning" text={t('access.pointer.clickForSound')} />;
+}
+
+// Trackers are least exact at the edge of the screen.
+const styles = StyleSheet.create({ tall: { minHeight: size.action } });

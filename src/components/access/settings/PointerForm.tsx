@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout, ChoiceRow, RowCard, useCovered } from '@/components/ui';
+import { useShell } from '@/runtime/context';
+import { POINTER_SELECTS } from '@/types/records';
+
+import { useInstructions } from '../describe';
+import { NumberRow } from './NumberRow';
+import { PracticeCard } from './PracticeKeys';
+import { SwitchMapping } from './SwitchMapping';
+import type { DraftProps } from './useAccessDraft';
+import { useKeyListener, usePractice } from './usePractice';
+
+function PointerPractice({ draft }: DraftProps) {
+  const { input } = useShell().device;
+  const covered = useCovered();
+  const running = useIsFocused() && !covered && !draft.onTrial;
+  const selector = usePractice(draft.method, running);
+  useEffect(
+    () => (running ? input.onPointer(selector.pointer.point) : undefined),
+    [input, running, selector],
+  );
+  // Off the practice keys, the same switch may be the user's way about the screen.
+  useKeyListener((edge) => selector.key(edge) && selector.pointer.isAimed(), running);
+  return <PracticeCard selector={selector} hint={useInstructions(draft.options)} />;
+}
+
+export function PointerForm({ draft }: DraftProps) {
+  const { t } = useTranslation();
+  const { pointerSelect } = draft.options;
+  const on = draft.name === 'pointer';
+  return (
+    <>
+      <Callout icon="pointer" text={t('access.pointer.about')} />
+      <RowCard>
+        <ChoiceRow
+          title={t('access.builder.selectsWith')}
+          options={POINTER_SELECTS.map((value) => ({ value, title: t(`access.sources.${value}`) }))}
+          value={pointerSelect}
+          onChange={(chosen) => draft.change({ pointerSelect: chosen })}
+        />
+        {pointerSelect === 'dwell' ? (
+          <NumberRow draft={draft} name="pointerDwellMs" title={t('access.pointer.dwellTime')} />
+        ) : (
+          <NumberRow
+            draft={draft}
+            name="debounceMs"
+            title={t('access.touch.guard')}
+            detail={t('access.touch.guardDetail')}
+          />
+        )}
+      </RowCard>
+      {on && draft.onDevice && pointerSelect === 'switch' && <SwitchMapping draft={draft} />}
+      {on && <PointerPractice draft={draft} />}
+    </>
+  );
+}

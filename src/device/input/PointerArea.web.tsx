@@ -1,0 +1,34 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { PointerAreaProps } from './types';
+
+export function PointerArea({ onPoint, children }: PointerAreaProps) {
+  useEffect(() => {
+    if (!onPoint) return;
+    const listening = new AbortController();
+    const { signal } = listening;
+    const hear = ({ type, pointerType, buttons, clientX, clientY }: PointerEvent) => {
+      if (pointerType === 'touch') return;
+      // While its button is down, it is a touch.
+      onPoint(type === 'pointerleave' || buttons > 0 ? null : { x: clientX, y: clientY });
+    };
+    for (const type of ['pointermove', 'pointerdown', 'pointerup'] as const)
+      window.addEventListener(type, hear, { capture: true, signal });
+    document.documentElement.addEventListener('pointerleave', hear, { signal });
+    return () => listening.abort();
+  }, [onPoint]);
+  return children;
+}
+
+function onPress(listener: () => void) {
+  const listening = new AbortController();
+  for (const type of ['pointerup', 'pointermove', 'keyup'])
+    window.addEventListener(type, listener, { capture: true, signal: listening.signal });
+  return () => listening.abort();
+}
+
+const isSilent = () =>
+  navigator.userActivation?.hasBeenActive === false && !matchMedia('(display-mode: standalone)').matches;
+
+/** Unless Sayleaf is installed, a browser plays no sound before a click or a key. A dwell is neither. */
+export const useSilentUntilPress = () => useSyncExternalStore(onPress, isSilent);
