@@ -1,6 +1,7 @@
 import { createFiles } from './files';
 import { createInput } from './input';
 import { createMedia } from './media';
+import { createPrinting } from './printing';
 import { createSharing } from './sharing';
 import { createSound } from './sound';
 import { createSqlite } from './sqlite';
@@ -15,4 +16,5 @@ export const createDevice = (): Device => ({
   input: createInput(),
   files: createFiles(),
   sharing: createSharing(),
+  printing: createPrinting(),
 });

@@ -1,6 +1,7 @@
 import type { Files } from './files/types';
 import type { Input } from './input/types';
 import type { Media } from './media/types';
+import type { Printing } from './printing/types';
 import type { Sharing } from './sharing/types';
 import type { Sound } from './sound/types';
 import type { Sqlite } from './sqlite/types';
@@ -14,4 +15,5 @@ export interface Device extends System {
   input: Input;
   files: Files;
   sharing: Sharing;
+  printing: Printing;
 }

@@ -61,6 +61,12 @@ export interface Typeface extends Pick<TextStyle, 'fontFamily' | 'fontWeight'> {
 const withFallback = (family: string) =>
   Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family;
 
+/** The name of a language's bundled bold face. Null where the system's is used. */
+export function boldFamilyOf(lang: LanguageTag): string | null {
+  const { family } = SCRIPTS[LANGUAGES[lang].script];
+  return family && `${family}_600SemiBold`;
+}
+
 export function typefaceOf(lang: LanguageTag, face: Face): Typeface {
   const { family, leading } = SCRIPTS[LANGUAGES[lang].script];
   if (family === null) return { fontWeight: face === 'regular' ? '400' : '600', leading };

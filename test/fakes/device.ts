@@ -1,3 +1,4 @@
+import type { Printout } from '@/device/printing/types';
 import type { Clock } from '@/lib/clock';
 
 import { memorySqlite } from '../sqlite';
@@ -8,6 +9,12 @@ import { fakeSharing } from './sharing';
 import { fakeSound } from './sound';
 import { fakeSystem } from './system';
 
+function fakePrinting() {
+  const printed: Printout[] = [];
+  const print = async (printout: Printout) => void printed.push(printout);
+  return { printed, print, savePdf: print };
+}
+
 export const fakeDevice = (clock: Clock) => ({
   ...fakeSystem(),
   sqlite: memorySqlite(),
@@ -16,4 +23,5 @@ export const fakeDevice = (clock: Clock) => ({
   input: fakeInput(),
   files: fakeFiles(),
   sharing: fakeSharing(),
+  printing: fakePrinting(),
 });

@@ -31,6 +31,7 @@ export function EditCategoriesScreen() {
       title={t('phrases.arrange.categories')}
       parent="/phrases"
       add="/edit/category"
+      print="/edit/print"
       empty={board.length === 0}
       arranging={arranging}
       onArranging={setArranging}

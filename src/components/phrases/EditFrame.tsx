@@ -8,6 +8,7 @@ interface Props {
   title: string;
   parent: Href;
   add: Href;
+  print: Href;
   empty: boolean;
   arranging: boolean;
   onArranging(arranging: boolean): void;
@@ -22,6 +23,7 @@ export function EditFrame({
   title,
   parent,
   add,
+  print,
   empty,
   arranging,
   onArranging,
@@ -49,6 +51,13 @@ export function EditFrame({
         onSelect={() => onArranging(true)}
       />
       {moreTools}
+      <Button
+        shape="stacked"
+        firm
+        icon="print"
+        label={t('print.title')}
+        onSelect={() => router.push(print)}
+      />
       <Button
         shape="stacked"
         firm

@@ -22,6 +22,7 @@ export function EditPhrasesScreen({ categoryId, from }: { categoryId: string; fr
       title={lookOf(category, t).name}
       parent={`/phrases/${categoryId}`}
       add={add}
+      print={`/edit/print?category=${categoryId}`}
       empty={phrases.length === 0}
       arranging={arranging.on}
       onArranging={arranging.turn}

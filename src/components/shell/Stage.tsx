@@ -37,12 +37,11 @@ export function Stage({ children }: { children: ReactNode }) {
 /** Dialogs and notices, over the screens. */
 export function Layers({ children }: { children: ReactNode }) {
   return (
-    <>
+    <NoticeHost>
       <OverlayHost>
         {children}
         <DialogHost />
       </OverlayHost>
-      <NoticeHost />
-    </>
+    </NoticeHost>
   );
 }

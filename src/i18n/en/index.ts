@@ -11,6 +11,7 @@ import lock from './lock.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import phrases from './phrases.json';
+import print from './print.json';
 import settings from './settings.json';
 import shortcuts from './shortcuts.json';
 import speech from './speech.json';
@@ -32,6 +33,7 @@ export const en = {
   onboarding,
   permissions,
   phrases,
+  print,
   settings,
   shortcuts,
   speech,

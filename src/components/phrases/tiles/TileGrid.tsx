@@ -10,6 +10,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useStore } from 'zustand';
 
 import {
   Button,
@@ -18,6 +19,7 @@ import {
   ScanGroup,
   useBox,
   useMethodNeeds,
+  useSelector,
   useWindowShape,
   type Box,
   type ButtonProps,
@@ -87,11 +89,10 @@ export function TileGrid<Item>(props: Props<Item>) {
   const list = useRef<FlashListRef<number>>(null);
   const cramped = useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH;
   const { paging } = useMethodNeeds();
-  const { releaseSelect } = useSettings('access');
-  const forCommunicator = use(RuntimeContext) !== null;
+  const releaseSelect = useStore(useSelector().method, ({ options }) => options.releaseSelect);
   const { rows, rowHeight, tile, pages, pageOf, spanOf } = useGrid(box, props);
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
-  const scrolls = pages > 1 && !props.columns && !(forCommunicator && releaseSelect) && !paging;
+  const scrolls = pages > 1 && !props.columns && !releaseSelect && !paging;
   const pageHeight = rows * rowHeight;
 
   // The place is kept as an item, so that turning the device shows the same tiles.

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/theme';
 
 import { Button } from '../controls/Button';
+import { useClearOfNotices } from '../overlays/NoticeHost';
 import { Title } from '../text/Title';
 import { flex, Row, useWindowShape } from './flex';
 import { Scroller } from './Scroller';
@@ -34,12 +35,13 @@ interface Props {
 export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
   const { t } = useTranslation();
   const edge = useWindowShape().short ? space.xs : space.md;
+  const clearOfNotices = useClearOfNotices();
   const column = [styles.column, !wide && styles.readable];
   const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];
   return (
     <View style={flex.fill}>
       {title !== undefined && (
-        <View style={[column, { paddingTop: edge }]}>
+        <View {...clearOfNotices} style={[column, { paddingTop: edge }]}>
           <Row style={styles.header}>
             {back !== undefined && (
               <Button
