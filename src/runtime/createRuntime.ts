@@ -53,7 +53,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
   const speech = borrowed?.speech ?? startSpeech(base);
   const prediction = startPrediction({ ...base, languages });
   const history = startHistory({ ...base, prediction });
-  const talk = startTalk({ ...base, history, languages, prediction, speech });
+  const talk = startTalk({ ...base, history, languages, media, prediction, speech });
   const access = borrowed?.access ?? startAccess({ ...base, speech, talk });
   const phrases = startPhrases({ ...base, access, keptDrafts, languages, media, speech, talk });
   const account = startAccount({ ...base, access, media });

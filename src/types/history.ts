@@ -10,6 +10,8 @@ export const historyEntrySchema = z.object({
   text: z.string().min(1),
   lang: languageTag,
   stretches,
+  /** The phrase whose tile said it. */
+  phraseId: z.uuid().optional(),
   spokenAt: z.int().min(0).max(LAST_DATE),
   /** Prediction learned from it, so deleting it can take that back. */
   taught: z.boolean().default(true),

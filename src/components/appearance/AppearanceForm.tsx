@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChipGrid } from '@/components/keyboard/chips/useChipGrid';
 import { ChoiceRow, RowCard, StepperRow, Swatches, useEditableSettings, useFormat } from '@/components/ui';
-import { buildTheme, SURFACE_COLORS } from '@/theme';
+import { buildTheme, size, SURFACE_COLORS } from '@/theme';
 import { TILE_SIZES } from '@/types/enums';
 import { FONT_SCALE, KEY_SPACING, PREDICTION_COUNT } from '@/types/records';
 
@@ -14,7 +14,7 @@ export function AppearanceForm() {
   const { t } = useTranslation();
   const format = useFormat();
   const [appearance, change] = useEditableSettings('appearance');
-  const chips = useChipGrid();
+  const chips = useChipGrid(size.dialog);
   const { colors } = buildTheme({ ...appearance, ...THEME_COLORS });
   return (
     <>

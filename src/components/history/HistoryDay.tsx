@@ -29,15 +29,11 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   // Larger text gets more lines, to show about as many words.
   const lines = Math.round(2 + fontScale);
   const { time } = useFormat();
-  const { speech, talk, history } = useRuntime();
-  const { id, text, lang, stretches } = entry;
+  const { speech, talk, library } = useRuntime();
+  const { id, text, lang } = entry;
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === id);
-
-  function sayAgain() {
-    void talk.say(text, lang, { tag: id, stretches });
-    if (history.store.getState().last?.text !== text)
-      void history.add(text, lang, { taught: false, stretches });
-  }
+  const recorded = useStore(library.store, () => talk.isRecorded(entry));
+  const voice = recorded ? [t('keyboard.ownVoice.plays')] : [];
 
   return (
     <RowWithAction
@@ -51,14 +47,14 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
       <Selectable
         label={text}
         cueLang={lang}
-        onSelect={playing ? speech.stop : sayAgain}
+        onSelect={playing ? speech.stop : () => talk.say(entry, { tag: id })}
         style={[rowStyles.row, flex.fill, playing && { backgroundColor: colors.accentWash }]}
       >
         {({ lit }) => {
           const color = lit ? colors.onScanFill : undefined;
           return (
             <>
-              <Icon name={playing ? 'stop' : 'sample'} color={color} />
+              <Icon name={playing ? 'stop' : recorded ? 'record' : 'sample'} color={color} />
               <View style={flex.fill}>
                 <PassageText
                   text={text}
@@ -69,7 +65,7 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
                   numberOfLines={lines}
                 />
                 <Text preset="caption" tone="softInk" color={color}>
-                  {time(entry.spokenAt)}
+                  {[time(entry.spokenAt), ...voice].join(' · ')}
                 </Text>
               </View>
             </>

@@ -7,10 +7,12 @@ import { LANGUAGES } from '@/lib/languages';
 import { useRuntime, useSettings } from '@/runtime/context';
 import { arrangementOf, layoutsIn, type Writer } from '@/services/talk';
 import { corner } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
 
 import { ChipRow } from './chips/ChipRow';
 import { ComposerLayout } from './ComposerLayout';
-import { EditButtons, type LanguageToggle } from './EditButtons';
+import type { Conversation } from './composerRows';
+import { EditButton, LanguageToggle } from './EditButtons';
 import { KeyPad } from './keys/KeyPad';
 import { MessageInput } from './message/MessageInput';
 import { MessageText } from './message/MessageText';
@@ -18,18 +20,21 @@ import { RuledPaper } from './message/RuledPaper';
 import { SCAN_ORDER } from './scanOrder';
 import { CHIP_KEYS, usePhysicalKeys } from './usePhysicalKeys';
 
-interface Props extends LanguageToggle {
+interface Props {
   writer: Writer;
   /** Names the text. */
   label: string;
   /** False while another screen is in front. */
   focused?: boolean;
   main: ReactNode;
-  actionsCue: string;
+  chipsCue: string;
+  /** Where the language toggle leads. With null there is none. */
+  otherLang: LanguageTag | null;
+  onToggle(lang: LanguageTag): void;
   tools?: readonly ReactNode[];
   toolsCue?: string;
   sentence?: ReactNode;
-  shortcuts?: ReactNode;
+  conversation?: Conversation;
   /** Without it, Enter starts a new line. */
   onEnter?(): void;
   onEscape?(): void;
@@ -65,8 +70,11 @@ export function Composer(props: Props) {
   const chipKeys = type === 'bluetooth' && !layout ? CHIP_KEYS : NO_KEYS;
   usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape });
 
+  // Both languages get the larger one's room, so that the toggle stays under the finger.
+  const pads = [lang, otherLang ?? lang].map((tag) => layoutOf?.(tag).letters ?? []);
+  const { direction } = LANGUAGES[lang];
   const sheet = (
-    <Directional direction={LANGUAGES[lang].direction} style={flex.fill}>
+    <Directional direction={direction} style={flex.fill}>
       <ScanGroup cue={toolsCue} order={SCAN_ORDER.sheet} style={styles.sheet}>
         <RuledPaper lang={lang} tools={tools}>
           {(ruling) =>
@@ -91,12 +99,15 @@ export function Composer(props: Props) {
     <ComposerLayout
       {...slots}
       sheet={sheet}
-      editButtons={<EditButtons writer={writer} otherLang={otherLang} onToggle={onToggle} />}
-      chips={!writer.secret && <ChipRow writer={writer} hints={chipKeys} />}
+      direction={direction}
+      language={otherLang && <LanguageToggle lang={otherLang} onToggle={onToggle} />}
+      clear={<EditButton writer={writer} type="clear" />}
+      deleteWord={<EditButton writer={writer} type="deleteWord" />}
+      undo={<EditButton writer={writer} type="undo" />}
+      chips={!writer.secret && ((grid) => <ChipRow {...grid} writer={writer} hints={chipKeys} />)}
       keys={layout && <KeyPad writer={writer} layout={layout} />}
-      // Both languages get the taller one's room, so that the toggle stays under the finger.
-      keyRows={Math.max(...[lang, otherLang ?? lang].map((tag) => layoutOf?.(tag).letters.length ?? 0))}
-      fewKeys={arrangement === 'tenKey'}
+      keyRows={Math.max(...pads.map((rows) => rows.length))}
+      keyColumns={Math.min(...pads.map((rows) => rows[0]?.length ?? 0))}
       scanning={scanning}
     />
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -10,48 +9,31 @@ import { canUndo } from '@/services/typing';
 import { size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
-export interface LanguageToggle {
-  /** Where the toggle leads. With null there is none. */
-  otherLang: LanguageTag | null;
-  onToggle(lang: LanguageTag): void;
-}
+const EDITS = {
+  clear: { label: 'common.clear', stays: false, flexGrow: 1 },
+  deleteWord: { label: 'keyboard.deleteWord', stays: true, flexGrow: 1.5 },
+  undo: { label: 'common.undo', stays: true, flexGrow: 1 },
+} as const;
 
-const Corrections = memo(function Corrections({ writer }: { writer: Writer }) {
+export function EditButton({ writer, type }: { writer: Writer; type: keyof typeof EDITS }) {
   const { t } = useTranslation();
-  const empty = useStore(writer.store, ({ message }) => message.text === '');
-  const undoable = useStore(writer.store, ({ message }) => canUndo(message));
-  return (
-    <>
-      <Button
-        shape="stacked"
-        firm
-        icon="undo"
-        label={t('common.undo')}
-        stays
-        disabled={!undoable}
-        onSelect={() => writer.edit({ type: 'undo' })}
-      />
-      <Button
-        shape="stacked"
-        firm
-        icon="deleteWord"
-        label={t('keyboard.deleteWord')}
-        caption={t('keyboard.deleteWordShort')}
-        stays
-        disabled={empty}
-        onSelect={() => writer.edit({ type: 'deleteWord' })}
-      />
-      <Button
-        shape="stacked"
-        firm
-        icon="clear"
-        label={t('common.clear')}
-        disabled={empty}
-        onSelect={() => writer.edit({ type: 'clear' })}
-      />
-    </>
+  const { label, stays, flexGrow } = EDITS[type];
+  const possible = useStore(writer.store, ({ message }) =>
+    type === 'undo' ? canUndo(message) : message.text !== '',
   );
-});
+  return (
+    <Button
+      shape="stacked"
+      firm
+      icon={type}
+      label={t(label)}
+      stays={stays}
+      disabled={!possible}
+      style={{ flexGrow }}
+      onSelect={() => writer.edit({ type })}
+    />
+  );
+}
 
 /** A row of buttons at least this wide can spare the toggle more than the least target. */
 const ROOMY_ROW = 330;
@@ -62,11 +44,19 @@ const SIDEWAYS_SHARE = 0.4;
 const shortened = (name: string) => graphemes(name.replace(/.* /, '')).slice(0, 3).join('').toUpperCase();
 
 /** As wide for both languages, so that it stays under the finger. A name too long for it is shortened. */
-function Toggle({ lang, onSelect }: { lang: LanguageTag; onSelect(): void }) {
+export function LanguageToggle({ lang, onToggle }: { lang: LanguageTag; onToggle(lang: LanguageTag): void }) {
+  const { announce } = useSelector();
   const { width, short, tablet } = useWindowShape();
   const { ownName } = LANGUAGES[lang];
-  const minWidth = size.target + (width * (short ? SIDEWAYS_SHARE : 1) < ROOMY_ROW ? 0 : space.sm);
-  const fits = legibleWidthOf(ownName, useTheme()) <= minWidth || tablet;
+  const roomy = width * (short ? SIDEWAYS_SHARE : 1) >= ROOMY_ROW;
+  const minWidth = size.target + (tablet ? space.xl : roomy ? space.sm : 0);
+  const fits = legibleWidthOf(ownName, useTheme()) <= minWidth;
+
+  function toggle() {
+    onToggle(lang);
+    announce({ text: ownName, lang });
+  }
+
   return (
     <Button
       shape="stacked"
@@ -76,24 +66,7 @@ function Toggle({ lang, onSelect }: { lang: LanguageTag; onSelect(): void }) {
       caption={fits ? ownName : shortened(ownName)}
       lang={lang}
       style={{ minWidth }}
-      onSelect={onSelect}
+      onSelect={toggle}
     />
-  );
-}
-
-/** The language toggle, Undo, Delete word and Clear, for a row to hold. */
-export function EditButtons({ writer, otherLang, onToggle }: LanguageToggle & { writer: Writer }) {
-  const { announce } = useSelector();
-
-  function toggleTo(lang: LanguageTag) {
-    onToggle(lang);
-    announce({ text: LANGUAGES[lang].ownName, lang });
-  }
-
-  return (
-    <>
-      {otherLang && <Toggle lang={otherLang} onSelect={() => toggleTo(otherLang)} />}
-      <Corrections writer={writer} />
-    </>
   );
 }

@@ -17,10 +17,11 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
   const { t } = useTranslation();
   const lang = useInterfaceLang();
   const [box, onLayout] = useBox();
-  const { count, height } = useChipGrid();
   const { lineHeight } = useTextStyle({ preset: 'message', lang });
 
   const width = box?.width ?? size.dialog;
+  const { count, columns, height } = useChipGrid(width);
+  const chip = { width: Math.floor(width / columns), height };
   const state = { lang, capital: false, layer: 'letters', shift: 'off' } as const;
   const rows = keysFor(lang, 'standard')
     .letters.slice(0, keyRows)
@@ -51,10 +52,10 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
           )}
         </RuledPaper>
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrap]}>
         {words.map((word) => (
-          <View key={word} style={{ flex: 1, height }}>
-            <ChipFace word={word} lang={lang} width={width / count} height={height} />
+          <View key={word} style={chip}>
+            <ChipFace word={word} lang={lang} {...chip} />
           </View>
         ))}
       </View>
@@ -76,4 +77,5 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
 const styles = StyleSheet.create({
   preview: { gap: space.xs, paddingTop: space.sm },
   row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
 });

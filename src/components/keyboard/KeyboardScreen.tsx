@@ -1,26 +1,53 @@
 import { useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RestButton } from '@/components/access/pointer/RestButton';
 import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
-import { Button, useSpoken, type IconName } from '@/components/ui';
+import { Button, useMethodNeeds, useSpoken, useWindowShape, type IconName } from '@/components/ui';
+import type { Passage } from '@/lib/text';
 import { useRuntime, useSettings } from '@/runtime/context';
-import type { Passage } from '@/services/speech/types';
+import { size, space } from '@/theme';
 
+import { CallButton } from './CallButton';
 import { SentenceSlot } from './chips/SentenceSlot';
 import { Composer } from './Composer';
+import { HoldButton, Resume } from './conversation/Held';
+import { Pinned } from './conversation/Pinned';
+import { useHasPins } from './conversation/usePins';
 import { MainButton } from './MainButton';
 
 function SpeakButton() {
   const { t } = useTranslation();
   const { talk, speech } = useRuntime();
   const speaking = useStore(speech.store, ({ sounding }) => sounding?.kind === 'message');
+  const recorded = useStore(talk.recording) === 'plays';
+  if (speaking) return <MainButton icon="stop" label={t('common.stop')} onSelect={speech.stop} />;
   return (
     <MainButton
-      icon={speaking ? 'stop' : 'speak'}
-      label={speaking ? t('common.stop') : t('common.speak')}
-      onSelect={speaking ? speech.stop : talk.speak}
+      icon={recorded ? 'recording' : 'speak'}
+      label={t('common.speak')}
+      detail={recorded ? t('keyboard.ownVoice.plays') : undefined}
+      onSelect={talk.speak}
+    />
+  );
+}
+
+function RecordingToggle() {
+  const { t } = useTranslation();
+  const { talk } = useRuntime();
+  const plays = useStore(talk.recording) === 'plays';
+  return (
+    <Button
+      shape="icon"
+      tone="quiet"
+      role="switch"
+      icon={plays ? 'recording' : 'recordingOff'}
+      label={t('keyboard.ownVoice.use')}
+      checked={plays}
+      onSelect={() => talk.chooseRecording(!plays)}
     />
   );
 }
@@ -31,6 +58,20 @@ function MessageTool({ onUse, ...button }: { icon: IconName; label: string; onUs
   const empty = useStore(talk.writer.store, ({ message }) => message.text.trim() === '');
   return (
     <Button {...button} shape="icon" tone="quiet" disabled={empty} onSelect={() => onUse(talk.current())} />
+  );
+}
+
+/** A scan has Call in its bar of tools, and so has a pointer on a phone. */
+function Call() {
+  const { tools, hover } = useMethodNeeds();
+  const { tablet } = useWindowShape();
+  if (tools && !(tablet && hover)) return null;
+  if (!tablet) return <CallButton />;
+  return (
+    <View style={styles.callRow}>
+      <CallButton style={styles.half} />
+      <RestButton style={styles.half} />
+    </View>
   );
 }
 
@@ -46,6 +87,9 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
   const { talk, speech } = useRuntime();
   const { suggestSentences } = useSettings('typing');
   const saveAsPhrase = useSaveAsPhrase();
+  const recorded = useStore(talk.recording, (state) => state !== 'none');
+  const hasHeld = useStore(talk.held.store, (waiting) => waiting.length > 0);
+  const hasPins = useHasPins();
   useSpoken(t('common.tabs.keyboard'));
   return (
     <ComposerWithToggle
@@ -53,29 +97,35 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
       label={t('keyboard.message')}
       focused={useIsFocused()}
       main={<SpeakButton />}
-      actionsCue={t('keyboard.actions')}
+      chipsCue={t('keyboard.wordsOr', { action: t('common.speak') })}
       tools={[
         <MessageTool key="large" icon="showLarge" label={t('keyboard.showLarge')} onUse={talk.showLarge} />,
         <MessageTool
           key="save"
           icon="savePhrase"
           label={t('keyboard.saveAsPhrase')}
-          onUse={({ text, lang }) => saveAsPhrase(text, lang)}
+          onUse={({ text, lang, stretches }) => saveAsPhrase(text, lang, stretches)}
         />,
-        <Button
-          key="call"
-          shape="icon"
-          tone="quiet"
-          icon="call"
-          label={t('keyboard.call')}
-          onSelect={speech.call}
-        />,
+        ...(recorded ? [<RecordingToggle key="recording" />] : []),
       ]}
-      toolsCue={t('keyboard.tools')}
+      toolsCue={t('keyboard.messageTools')}
       sentence={suggestSentences && <SentenceSlot />}
-      shortcuts={shortcuts}
+      conversation={{
+        hold: <HoldButton />,
+        resume: <Resume />,
+        call: <Call />,
+        pinned: <Pinned />,
+        shortcuts,
+        hasHeld,
+        hasPins,
+      }}
       onEnter={talk.speak}
       onEscape={speech.stop}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  callRow: { flexDirection: 'row', gap: space.xs, height: size.target + space.xl },
+  half: { flexGrow: 1, flexBasis: 0 },
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
+  FitText,
   flex,
   Icon,
   Selectable,
@@ -14,15 +15,18 @@ import { corner, fittedSize, size, space, useTheme } from '@/theme';
 
 interface Props {
   label: string;
+  /** A small second line. */
+  detail?: string;
   icon: IconName;
   onSelect(): void;
 }
 
 const TABLET_GROWTH = 1.3;
+const DETAIL_HEIGHT = 20;
 const SMALLEST_BESIDE_ICON = 15;
 
 /** The composer's main action. Its label fits itself to the button, so that Speak turning to Stop moves nothing. */
-export function MainButton({ label, icon, onSelect }: Props) {
+export function MainButton({ label, detail, icon, onSelect }: Props) {
   const { colors } = useTheme();
   const [box, onLayout] = useBox();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'action' });
@@ -32,7 +36,7 @@ export function MainButton({ label, icon, onSelect }: Props) {
   const fittedBeside = (taken: number) =>
     box
       ? fittedSize(label, {
-          ...box,
+          height: box.height - (detail ? DETAIL_HEIGHT : 0),
           width: box.width - taken - space.sm,
           largest,
           leading: lineHeight / fontSize,
@@ -46,6 +50,7 @@ export function MainButton({ label, icon, onSelect }: Props) {
     <View style={styles.room} onLayout={onLayout}>
       <Selectable
         label={label}
+        cue={detail && `${label}, ${detail}`}
         onSelect={onSelect}
         style={[styles.button, { backgroundColor: colors.accent }]}
       >
@@ -53,16 +58,24 @@ export function MainButton({ label, icon, onSelect }: Props) {
           const color = lit ? colors.onScanFill : colors.onAccent;
           return (
             <>
-              {withIcon && <Icon name={icon} size={iconSize} color={color} />}
-              <Text
-                preset="action"
-                size={withIcon ? besideIcon : fittedBeside(0)}
-                color={color}
-                align="center"
-                style={flex.shrink}
-              >
-                {label}
-              </Text>
+              <View style={styles.line}>
+                {' '}
+                {withIcon && <Icon name={icon} size={iconSize} color={color} />}
+                <Text
+                  preset="action"
+                  size={withIcon ? besideIcon : fittedBeside(0)}
+                  color={color}
+                  align="center"
+                  style={flex.shrink}
+                >
+                  {label}
+                </Text>
+              </View>
+              {detail && (
+                <FitText preset="label" color={color} style={styles.detail}>
+                  {detail}
+                </FitText>
+              )}
             </>
           );
         }}
@@ -73,13 +86,13 @@ export function MainButton({ label, icon, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: size.action },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  detail: { alignSelf: 'stretch', height: DETAIL_HEIGHT, marginHorizontal: space.xs },
   button: {
     position: 'absolute',
     inset: 0,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     borderRadius: corner.control,
   },
 });

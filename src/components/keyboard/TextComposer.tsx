@@ -58,7 +58,7 @@ export function TextComposer({
       label={label}
 
       main={<MainButton icon="check" label={t('common.done')} onSelect={finish} />}
-      actionsCue={t('keyboard.corrections')}
+      chipsCue={t('keyboard.wordsOr', { action: t('common.done') })}
       otherLang={[startLang, active, other].find((tag) => tag !== writingIn) ?? null}
       onToggle={writer.setLang}
       onEnter={multiline ? undefined : finish}

@@ -8,6 +8,8 @@ import { flex, Icon, ScanGroup, Selectable, Text, useTextStyle, useWindowShape }
 import { useRuntime } from '@/runtime/context';
 import { corner, size, space, useTheme, widthInEms } from '@/theme';
 
+import { useTabHeight } from './useTabHeight';
+
 const TABS = [
   { name: 'keyboard', href: '/', icon: 'keyboardTab' },
   { name: 'phrases', href: '/phrases', icon: 'phrases' },
@@ -31,6 +33,8 @@ export const TabBar = memo(function TabBar({ route }: { route: string }) {
   const { trail } = useRuntime().phrases;
   const { colors, outlineWidth } = useTheme();
   const { short, width } = useWindowShape();
+  const minHeight = useTabHeight();
+  const labelled = short || minHeight >= size.row;
   const labels = TABS.map(({ name }) => t(`common.tabs.${name}`));
   const { fontSize, widths } = fitLabels(labels, useTextStyle({ preset: 'small' }).fontSize, width);
   const current = TABS.find(({ name }) => route.startsWith(name)) ?? TABS[0];
@@ -53,16 +57,18 @@ export const TabBar = memo(function TabBar({ route }: { route: string }) {
             label={label}
             selected={selected}
             onSelect={() => router.navigate(resumes ? hrefOfCategory(trail.current()) : tab.href)}
-            style={[styles.tab, short ? styles.low : { minWidth: widths[index] }]}
+            style={[styles.tab, { minHeight }, short ? styles.low : labelled && { minWidth: widths[index] }]}
           >
             {({ lit }) => {
               const color = lit ? colors.onScanFill : selected ? colors.accent : colors.softInk;
               return (
                 <>
                   <Icon name={selected ? `${tab.icon}Current` : tab.icon} size={space.xl} color={color} />
-                  <Text preset="small" size={fontSize} color={color} style={short && flex.shrink}>
-                    {label}
-                  </Text>
+                  {labelled && (
+                    <Text preset="small" size={fontSize} color={color} style={short && flex.shrink}>
+                      {label}
+                    </Text>
+                  )}
                 </>
               );
             }}
@@ -77,11 +83,10 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: {
     flex: 1,
-    minHeight: size.row,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.xs / 2,
     borderRadius: corner.key,
   },
-  low: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
+  low: { flexDirection: 'row', gap: space.sm },
 });

@@ -33,11 +33,16 @@ export async function listHistory(
 ): Promise<HistoryEntry[]> {
   const { words, where } = id === undefined ? matching(search) : { words: [id], where: 'id = ?' };
   const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
-    `SELECT id, text, lang, stretches, spoken_at AS spokenAt, taught FROM history
+    `SELECT id, text, lang, stretches, phrase_id AS phraseId, spoken_at AS spokenAt, taught FROM history
      WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
     [...words, limit, offset],
   );
-  return rows.map((row) => ({ ...row, stretches: row.stretches ?? undefined, taught: row.taught === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    stretches: row.stretches ?? undefined,
+    phraseId: row.phraseId ?? undefined,
+    taught: row.taught === 1,
+  }));
 }
 
 /** A search reads the whole index, which outgrows SQLite's usual 2 MB of cache. A browser's files are slow. */
@@ -72,7 +77,7 @@ export async function addHistory(db: SqlWriter, entries: readonly HistoryEntry[]
   for (let start = 0; start < entries.length; start += ROWS_PER_INSERT) {
     const rows = entries
       .slice(start, start + ROWS_PER_INSERT)
-      .map(({ id, text, lang, spokenAt, taught, stretches }) => [
+      .map(({ id, text, lang, spokenAt, taught, stretches, phraseId }) => [
         id,
         text,
         searchFold(text),
@@ -80,10 +85,12 @@ export async function addHistory(db: SqlWriter, entries: readonly HistoryEntry[]
         spokenAt,
         taught,
         stretches,
+        phraseId,
       ]);
     await db.runAsync(
-      `INSERT OR IGNORE INTO history (id, text, folded, lang, spoken_at, taught, stretches)
-       SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6 FROM json_each(?)`,
+      `INSERT OR IGNORE INTO history (id, text, folded, lang, spoken_at, taught, stretches, phrase_id)
+       SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7
+       FROM json_each(?)`,
       [JSON.stringify(rows)],
     );
   }

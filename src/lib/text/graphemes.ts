@@ -23,3 +23,7 @@ export const graphemeBefore = (text: string, index = text.length): string =>
 /** The character that starts at `index`, or '' at the end. */
 export const graphemeAfter = (text: string, index: number): string =>
   splitGraphemes(text.slice(index)).next().value ?? '';
+
+/** The text, or if it is longer than `length`, its first words and an ellipsis. */
+export const openingOf = (text: string, length: number) =>
+  text.length > length ? `${text.slice(0, snapToGrapheme(text, length)).replace(/\s\S*$/, '')}…` : text;

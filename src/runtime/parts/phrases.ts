@@ -89,7 +89,7 @@ export function startPhrases(
 
   const say = createPhraseSpeaker({
     ...needs,
-    onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
+    unnamed: () => i18n.t('phrases.recording'),
   });
 
   const trail = createTrail(needs);

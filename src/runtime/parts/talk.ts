@@ -9,6 +9,7 @@ export function startTalk(
     | 'languages'
     | 'library'
     | 'local'
+    | 'media'
     | 'notices'
     | 'onClose'
     | 'prediction'
@@ -18,12 +19,19 @@ export function startTalk(
 ) {
   const { languages, library, prediction, history, notices, i18n } = needs;
   const talk = createTalk(
-    { ...needs, refuse: (reason) => notices.problem(i18n.t(`keyboard.refused.${reason}`)) },
+    {
+      ...needs,
+      refuse: (reason) => notices.problem(i18n.t(`keyboard.refused.${reason}`)),
+      onNotDownloaded: () => notices.problem(i18n.t('phrases.notDownloaded')),
+      switchTo: (lang) => lang === languages.store.getState().other && languages.toggle(),
+    },
     languages.store.getState().active,
   );
   const { writer } = talk;
   needs.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
   needs.onClose(history.onCleared(writer.forgetPast));
+  needs.onClose(history.onCleared(talk.held.forgetPast));
+  needs.onClose(library.store.subscribe(talk.findRecording));
   needs.onClose(prediction.store.subscribe(writer.refresh));
   needs.onClose(
     library.store.subscribe((now, before) => now.substitution !== before.substitution && writer.refresh()),

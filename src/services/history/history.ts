@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
 import type { Database, SqlWriter } from '@/db/database';
@@ -36,11 +37,21 @@ interface HistoryDeps {
 }
 
 interface HistoryState {
-  /** While history is paused, this is remembered until the app closes and is never stored. */
+  /** What Say again says. While history is paused, it is remembered until the app closes and is never stored. */
   last: HistoryEntry | null;
   /** Goes up with every change. */
   revision: number;
 }
+
+interface Details extends Partial<Pick<HistoryEntry, 'taught' | 'stretches' | 'phraseId'>> {
+  /** A quick reply, which does not take a message's place as `last`. */
+  aside?: boolean;
+}
+
+const repeats = (entry: HistoryEntry, earlier: HistoryEntry) =>
+  entry.text === earlier.text &&
+  entry.phraseId === earlier.phraseId &&
+  entry.spokenAt - earlier.spokenAt < millisecondsInHour;
 
 /** Suggestions come from this many of the latest messages, so that years of history slow nothing. */
 const RECENT_MESSAGES = 5000;
@@ -58,6 +69,8 @@ export function createHistory(deps: HistoryDeps) {
   let unstored: HistoryEntry[] = [];
   let suggesting = false;
   let added = 0;
+  let newest: HistoryEntry | null = null;
+  let lastIsAside = false;
 
   async function readSentences() {
     sentences = await recentSentences(db, RECENT_MESSAGES);
@@ -74,10 +87,11 @@ export function createHistory(deps: HistoryDeps) {
     const addedBefore = added;
     return inTurn(async () => {
       const result = job && (await db.write(job));
-      const [newest = null] = await listHistory(db, { limit: 1 });
+      const [stored = null] = await listHistory(db, { limit: 1 });
       if (job) await readSentences();
       // A message spoken meanwhile is newer than anything in the table.
-      publish(added === addedBefore ? { last: newest } : {});
+      if (added === addedBefore) newest = stored;
+      publish(added === addedBefore ? { last: stored } : {});
       return result;
     });
   }
@@ -101,23 +115,25 @@ export function createHistory(deps: HistoryDeps) {
   return {
     store,
 
-    /** Never rejects. Pass `taught: false` for a message that prediction does not learn from. */
-    async add(
-      text: string,
-      lang: LanguageTag,
-      { taught = true, stretches }: Partial<Pick<HistoryEntry, 'taught' | 'stretches'>> = {},
-    ) {
+    /** Never rejects. Repeating the latest entry, as for someone who did not catch it, adds nothing. */
+    async add(text: string, lang: LanguageTag, { taught = true, aside = false, ...source }: Details = {}) {
       const entry = {
+        ...source,
         id: uuid(),
         text: storable(text).trim(),
         lang,
-        stretches,
         spokenAt: clock.now(),
         taught,
       };
       if (entry.text === '') return;
+      const repeated = !taught && newest !== null && repeats(entry, newest);
+      if (!aside || lastIsAside || !store.getState().last) {
+        lastIsAside = aside;
+        store.setState({ last: repeated ? newest : entry });
+      }
+      if (repeated) return;
       added++;
-      store.setState({ last: entry });
+      newest = entry;
       if (library.settings('typing').learningPaused) return;
       await inTurn(() => {
         remember(entry);

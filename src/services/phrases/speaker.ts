@@ -1,35 +1,22 @@
 import pLimit from 'p-limit';
+
 import type { Library } from '@/services/library';
-import type { MediaStore } from '@/services/media';
-import type { SpeechOutcome, Speech } from '@/services/speech';
+import type { Talk } from '@/services/talk';
 import type { Phrase } from '@/types/records';
+
+import { wordsOf } from './board';
 
 interface Dependencies {
   library: Library;
-  media: MediaStore;
-  speech: Speech;
-  onNotDownloaded(): void;
+  talk: Pick<Talk, 'say'>;
+  /** What History calls a recording that has neither words nor a label. */
+  unnamed(): string;
   reportStorageFailure(error: unknown): void;
 }
 
 /** Says a phrase. While it sounds, the phrase's id is the speech store's tag. */
-export function createPhraseSpeaker({
-  library,
-  media,
-  speech,
-  onNotDownloaded,
-  reportStorageFailure,
-}: Dependencies) {
+export function createPhraseSpeaker({ library, talk, unnamed, reportStorageFailure }: Dependencies) {
   const counting = pLimit(1);
-
-  function sound({ id: tag, audioKey, text, lang, stretches }: Phrase): Promise<SpeechOutcome> {
-    if (audioKey === null) return speech.speak(text, lang, { tag, stretches });
-    // The clip takes its turn before it is found, so that Stop or a later tile overrules it.
-    return speech.play(
-      { uri: media.uri(audioKey), text, lang, stretches, onMissing: onNotDownloaded },
-      { tag },
-    );
-  }
 
   async function countUse(id: string) {
     const phrase = library.store.getState().phrase.get(id);
@@ -39,9 +26,11 @@ export function createPhraseSpeaker({
       });
   }
 
-  return async function say(phrase: Phrase): Promise<SpeechOutcome> {
-    const outcome = await sound(phrase);
-    counting(() => countUse(phrase.id)).catch(reportStorageFailure);
+  return async function say(phrase: Phrase, { aside = false } = {}) {
+    const { id, lang, stretches } = phrase;
+    const text = wordsOf(phrase) || unnamed();
+    const outcome = await talk.say({ text, lang, stretches, phraseId: id }, { tag: id, aside });
+    counting(() => countUse(id)).catch(reportStorageFailure);
     return outcome;
   };
 }

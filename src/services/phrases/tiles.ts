@@ -44,22 +44,17 @@ export function createTiles(deps: Dependencies) {
     added = [...earlier, { id: phrase.id, at: clock.elapsed(), before: { text, caret } }];
   }
 
-  async function sayOrShow(phrase: Phrase) {
-    const text = wordsOf(phrase);
-    if ((await deps.say(phrase)) === 'unspoken' && text) talk.showLarge({ text, lang: phrase.lang });
-  }
-
   /** A category that speaks goes on doing so within a sentence, so "I can't breathe" is never only written. */
   function express(phrase: Phrase, inSentence: boolean) {
     const words = wordsOf(phrase);
     if (!inSentence || !words) {
       if (speech.store.getState().sounding?.tag === phrase.id) return speech.stop();
-      void sayOrShow(phrase);
+      void deps.say(phrase);
     } else {
       const last = added.at(-1);
       if (last?.id === phrase.id && clock.elapsed() - last.at < BOUNCE_MS) return;
       const own = library.store.getState().category.get(phrase.categoryId);
-      if (!own?.addsToMessage || own.deleted) void sayOrShow(phrase);
+      if (!own?.addsToMessage || own.deleted) void deps.say(phrase);
       else if (library.settings('typing').speakAsTyped === 'word')
         void speech.speak(words, phrase.lang, { asTyped: true, stretches: phrase.stretches });
       add(phrase);

@@ -1,71 +1,51 @@
 import type { i18n as I18n } from 'i18next';
 
 import { stringsToSay } from '@/i18n';
+import type { Passage } from '@/lib/text';
 import type { History } from '@/services/history';
 import type { Library } from '@/services/library';
-import type { Speech } from '@/services/speech';
-import type { SpeechOutcome, Passage } from '@/services/speech/types';
+import type { PhraseSpeaker } from '@/services/phrases/speaker';
 import type { Talk } from '@/services/talk';
-import type { Phrase } from '@/types/records';
+import type { Phrase, QuickReply } from '@/types/records';
+
+import { rewordingsIn } from './pins';
 
 /** The speech store's tag while a note or a translation is being read out. */
 export const READING_TAG = 'reading';
-const REPLY_TAG = 'reply';
 
 interface Dependencies {
   i18n: I18n;
   history: History;
   library: Library;
-  speech: Speech;
   talk: Talk;
-  sayPhrase(phrase: Phrase): Promise<SpeechOutcome>;
+  sayPhrase: PhraseSpeaker;
   onNothingSaid(): void;
 }
 
-/** What the shortcuts say aloud. None of it touches the draft, history or learning. */
-export function createReplies({
-  i18n,
-  history,
-  library,
-  speech,
-  talk,
-  sayPhrase,
-  onNothingSaid,
-}: Dependencies) {
-  /** Of what was last said: none for the Keyboard's message, and the id of a phrase or a history entry. */
-  let tag: string | undefined;
-  let reading: Passage | undefined;
-
-  speech.store.subscribe(({ sounding }) => {
-    // A quick reply is one selection away anyway, so it does not displace a message that took minutes.
-    if (sounding?.kind === 'message' && sounding.tag !== REPLY_TAG) tag = sounding.tag ?? undefined;
-  });
-
-  async function lastWords() {
-    if (tag === undefined) return history.store.getState().last;
-    return tag === READING_TAG ? reading : (await history.list({ id: tag })).at(0);
-  }
-
-  async function repeatPhrase(phrase: Phrase) {
-    if ((await sayPhrase(phrase)) === 'unspoken' && phrase.text !== '') talk.showLarge(phrase);
-  }
+/** What the shortcuts and pinned phrases say aloud. None of it touches the draft or learning. */
+export function createReplies({ i18n, history, library, talk, sayPhrase, onNothingSaid }: Dependencies) {
+  // It is one selection away anyway, so it does not displace a message that took minutes.
+  const sayPinned = (phrase: Phrase) => sayPhrase(phrase, { aside: true });
 
   return {
-    async reply(type: 'yes' | 'no' | 'wait') {
-      const { t, lang } = await stringsToSay(i18n, talk.writer.store.getState().lang);
-      await talk.say(t(`shortcuts.names.${type}`), lang, { tag: REPLY_TAG });
+    sayPinned,
+
+    async reply(type: QuickReply) {
+      const active = talk.writer.store.getState().lang;
+      const own = rewordingsIn(library.store.getState().phrase, active).find(({ reply }) => reply === type);
+      if (own) return sayPinned(own);
+      const { t, lang } = await stringsToSay(i18n, active);
+      return talk.say({ text: t(`shortcuts.names.${type}`), lang }, { tag: type, aside: true });
     },
 
-    readOut(passage: Passage) {
-      reading = passage;
-      return talk.say(passage.text, passage.lang, { tag: READING_TAG, stretches: passage.stretches });
-    },
+    readOut: (passage: Passage, { synthetic = false } = {}) =>
+      talk.say(passage, { tag: READING_TAG, synthetic }),
 
     async sayAgain() {
-      const phrase = library.store.getState().phrase.get(tag ?? '');
-      if (phrase && !phrase.deleted) return repeatPhrase(phrase);
-      const last = await lastWords();
-      return last ? talk.say(last.text, last.lang, { tag, stretches: last.stretches }) : onNothingSaid();
+      const { last } = history.store.getState();
+      if (!last) return onNothingSaid();
+      const isDraft = last.text === talk.writer.store.getState().message.text.trim();
+      await talk.say(last, { synthetic: isDraft && talk.recording.getState() === 'declined' });
     },
   };
 }

@@ -46,7 +46,7 @@ test('a respelling for the voice never reaches what is shared', async () => {
   expect([app.said(), app.device.sharing.offered]).toEqual([['Shivawn'], ['Siobhan']]);
 });
 
-test('a quick reply is said in the active language, and leaves the draft and history alone', async () => {
+test('a quick reply is said in the active language, and leaves the draft alone', async () => {
   const app = await startTalking({ langs: ['en', 'sv'] });
   app.i18n.addResource('sv', 'translation', 'shortcuts.names.yes', 'Ja');
   app.languages.toggle();
@@ -55,7 +55,7 @@ test('a quick reply is said in the active language, and leaves the draft and his
   await hear(app, app.shortcuts.reply('yes'));
   expect(app.device.sound.said).toMatchObject([{ text: 'Ja', voice: { id: 'sv-voice' } }]);
   expect(app.writer.store.getState()).toMatchObject({ message, finished: false });
-  expect(await app.history.list()).toEqual([]);
+  expect(await app.history.list()).toMatchObject([{ text: 'Ja', lang: 'sv', taught: false }]);
 });
 
 test('Say again repeats whatever was last heard, quick replies aside', async () => {
@@ -81,8 +81,8 @@ test('Say again repeats whatever was last heard, quick replies aside', async () 
   ]);
   expect(await repeated(app.phrases.say(library.store.getState().phrase.get(id)!))).toBe('Tea');
   expect(await repeated(shortcuts.readOut({ text: 'Hej', lang: 'sv' }))).toBe('Hej');
-  const [, older] = await app.history.list();
-  expect(await repeated(app.talk.say(older.text, older.lang, { tag: older.id }))).toBe('One');
+  const older = (await app.history.list()).at(-1)!;
+  expect(await repeated(app.talk.say(older, { tag: older.id }))).toBe('One');
 
   await app.history.clear();
   expect(await repeated(Promise.resolve())).toBe('No');

@@ -1,4 +1,5 @@
 export { hasCandidates, type WordSources } from './chips';
+export { canHold, type HeldMessage } from './held';
 export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';
 export { createTalk, type Talk } from './talk';
 export { createWriter, PHONE_CHIPS, TABLET_CHIPS, type Offer, type Writer, type WriterState } from './writer';

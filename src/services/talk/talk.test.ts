@@ -78,10 +78,10 @@ describe('speaking and learning', () => {
     expect(await app.timesLearned('custard')).toBe(1);
   });
 
-  test('saying something else leaves the draft, history and learning alone', async () => {
+  test('saying something else leaves the draft and learning alone', async () => {
     const app = await startTalking();
     app.type('half a');
-    void app.talk.say('More custard', 'en');
+    void app.talk.say({ text: 'More custard', lang: 'en' });
     await app.clock.advance(1000);
     expect([app.said(), app.text(), await app.timesLearned('custard')]).toEqual([
       ['More custard'],

@@ -2,25 +2,24 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Cancel } from '@/lib/clock';
-import type { History } from '@/services/history';
-import { living, type Library } from '@/services/library';
+import type { Passage } from '@/lib/text';
+import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import type { Prediction } from '@/services/prediction';
-import type { Speech } from '@/services/speech';
-import type { Passage, SpeakOptions } from '@/services/speech/types';
 import { EMPTY_MESSAGE, messageSchema, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
 import type { WordSources } from './chips';
+import { createHeld } from './held';
+import { createSaying, type SayingDeps } from './saying';
 import { createWriter, type Writer, type WriterSetup } from './writer';
 
-interface TalkDeps {
+interface TalkDeps extends SayingDeps {
   local: LocalValues;
-  library: Library;
   prediction: Prediction;
-  history: History;
-  speech: Pick<Speech, 'speak'>;
+  /** Makes it the keyboard's language, if it is still one of the user's. */
+  switchTo(lang: LanguageTag): void;
   reportStorageFailure(error: unknown): void;
   /** Tells the user why nothing happened. */
   refuse(reason: 'nothingToSay' | 'tooLong'): void;
@@ -54,7 +53,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const newWriter = (setup: Omit<WriterSetup, 'sources'>) =>
     createWriter({ ...setup, sources, onTooLong: () => deps.refuse('tooLong') });
   const writer = newWriter({ ...draft.getState(), lang: startLang });
-  const large = createStore<Passage | null>(() => null);
+  const { say, isRecorded, ...largeText } = createSaying(deps);
+  const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
   const sentence = createStore<string | null>(() => null);
   const inFront = createStore(() => writer);
   let latestSaying: Promise<unknown> | undefined;
@@ -65,18 +65,35 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     sentence.setState(open ? history.suggest(message.text, lang) : null, true);
   }
 
+  function findRecording() {
+    const { message, lang } = writer.store.getState();
+    const found = message.text !== '' && isRecorded(passageIn(message, lang));
+    recording.setState((now) => (!found ? 'none' : now === 'none' ? 'plays' : now), true);
+  }
+
   writer.store.subscribe(({ message, finished }, before) => {
+    if (message !== before.message) findRecording();
     if (message !== before.message || finished !== before.finished) keep({ message, finished });
     suggestSentence();
   });
 
+  function chooseRecording(wanted: boolean) {
+    if (recording.getState() !== 'none') recording.setState(wanted ? 'plays' : 'declined', true);
+  }
+
   writer.onChange((change) => {
     // Writing the same words again is saying them again, which does count.
-    if (change.before.text === '' && change.edit.type !== 'undo') keep({ taught: null });
+    if (change.before.text === '' && change.edit.type !== 'undo') {
+      keep({ taught: null });
+      chooseRecording(true);
+    }
     const { speakAsTyped } = library.settings('typing');
     const { lang } = writer.store.getState();
     const ended = speakAsTyped !== 'off' && justEnded(speakAsTyped, change, lang);
-    if (ended) void speech.speak(ended, lang, { asTyped: true });
+    if (!ended) return;
+    const passage = { text: ended, lang };
+    const recorded = speakAsTyped === 'sentence' && recording.getState() === 'plays' && isRecorded(passage);
+    void (recorded ? say(passage) : speech.speak(ended, lang, { asTyped: true }));
   });
 
   /** The message as others should get it, with any unfinished input accepted. Its text may be empty. */
@@ -86,30 +103,21 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     return { ...passageIn(message, lang), text: message.text.trim() };
   }
 
-  /** Returns whether there was anything to learn. */
-  function learn({ text, lang, stretches }: Passage): boolean {
-    if (library.settings('typing').learningPaused || draft.getState().taught === text) return false;
-    keep({ taught: text });
-    prediction.learn(text, lang, stretches).catch(deps.reportStorageFailure);
-    return true;
-  }
+  const teaches = ({ text }: Passage) =>
+    !library.settings('typing').learningPaused && draft.getState().taught !== text;
 
-  const showLarge = (passage: Passage | null) => large.setState(passage, true);
-
-  /** Speaks without touching the draft, history or learning. What cannot be heard is shown large. */
-  async function say(text: string, lang: LanguageTag, options?: SpeakOptions) {
-    const outcome = await speech.speak(text, lang, options);
-    if (outcome === 'unspoken') showLarge({ text, lang, stretches: options?.stretches });
-    return outcome;
+  function learn(passage: Passage) {
+    if (!teaches(passage)) return;
+    keep({ taught: passage.text });
+    prediction.learn(passage.text, passage.lang, passage.stretches).catch(deps.reportStorageFailure);
   }
 
   async function speak() {
-    const { text, lang, stretches } = current();
-    if (text === '') return deps.refuse('nothingToSay');
-    const saying = (latestSaying = say(text, lang, { stretches }));
-    const taught = learn({ text, lang, stretches });
-    if (taught || history.store.getState().last?.text !== text)
-      void history.add(text, lang, { taught, stretches });
+    const passage = current();
+    if (passage.text === '') return deps.refuse('nothingToSay');
+    const synthetic = recording.getState() === 'declined';
+    const saying = (latestSaying = say(passage, { synthetic, taught: teaches(passage) }));
+    learn(passage);
     writer.setFinished(true);
 
     const { message } = writer.store.getState();
@@ -124,17 +132,22 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     writer,
     /** A writer for another text, which offers the user's words and teaches nothing. */
     newWriter,
-    /** What fills the screen for a listener to read. */
-    large,
-    showLarge,
+    ...largeText,
     current,
     speak,
     say,
+    isRecorded,
+    /** Whether Speak will play a recording of the message, or of a sentence in it. */
+    recording,
+    findRecording,
+    /** Holds for this message only. */
+    chooseRecording,
+    held: createHeld(deps.local, writer, deps.switchTo),
     /** Adds text to the message at the caret, as one step of Undo. */
     insert: (text: string, { lang, stretches }: Omit<Insertion, 'text'> = {}) =>
       writer.edit({ type: 'insert', text: text.trim(), lang, stretches }),
     /** Call with `current()` once it has been shared, which teaches as speaking does. */
-    shared: (passage: Passage) => void learn(passage),
+    shared: learn,
     /** An earlier message or a phrase that starts with what has been typed. */
     sentence,
     suggestSentence,

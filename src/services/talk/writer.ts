@@ -171,6 +171,8 @@ export function createWriter({
     showCursorKeys: (cursorKeys: boolean) => update({ cursorKeys, keys: afterChip(store.getState().keys) }),
     setFinished: (value: boolean) =>
       update({ finished: value, keys: afterChip(store.getState().keys), cursorKeys: false }),
+    /** Puts another message, with its own caret and Undo, in place of this one. */
+    open: (message: Message) => update({ message, finished: false, keys: START_KEYS, cursorKeys: false }),
     /** Asks for the chips again, because their sources have changed. */
     refresh: () => update(),
     /** Empties Undo, which could bring back earlier messages. */

@@ -36,6 +36,10 @@ const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
+/** The shortcuts that stand with the pinned phrases. */
+export const QUICK_REPLIES = ['yes', 'no', 'wait'] as const;
+export type QuickReply = (typeof QUICK_REPLIES)[number];
+
 export const linkSchema = z.url({ protocol: /^https?$/, error: 'badLink' }).pipe(text(2000));
 
 export const phraseSchema = synced('phrase', z.uuid())
@@ -60,6 +64,10 @@ export const phraseSchema = synced('phrase', z.uuid())
     opensCategoryId: z.uuid().nullish(),
     /** The tile opens its category and says nothing. `text` is then its name, since 1.0.0 refuses a phrase with none. */
     opensOnly: z.boolean().optional(),
+    /** Its place among the phrases pinned to the Keyboard, if it is one. */
+    pinOrder: z.int().nullish(),
+    /** The quick reply that it rewords, in its language. */
+    reply: z.enum(QUICK_REPLIES).nullish(),
     useCount: z.int().nonnegative().default(0),
   })
   .refine((phrase) => phrase.text.trim() !== '' || phrase.audioKey !== null, {

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 
 import { useTextStyle, type Box } from '@/components/ui';
-import { clamp } from '@/lib/clamp';
-import { graphemes } from '@/lib/text';
+import { openingOf } from '@/lib/text/graphemes';
 import { hasCandidates } from '@/services/talk';
-import { corner, legibleSize, opacity, space, useTheme } from '@/theme';
+import { corner, opacity, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { KeyLabel, KeyBackground } from '../keyParts';
+import { chipTextSize } from './chipGrid';
 
 interface Props extends Box {
   word: string;
@@ -20,29 +20,15 @@ interface Props extends Box {
 const SHAPE = { inset: space.xs / 2, borderRadius: corner.paper };
 /** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
 const LONGEST = 48;
-/** Words on chips wider than this grow with them, by up to a third. Han characters always need it. */
-const ROOMY_CHIP = 130;
-const MOST_GROWTH = 4 / 3;
-
-const opening = (text: string) =>
-  `${graphemes(text)
-    .slice(0, LONGEST / 2)
-    .join('')
-    .replace(/\s\S*$/, '')}…`;
 
 /** A word on a yellow chip, in a cell of the given size. */
 export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, width, height }: Props) {
   const { colors, shadow } = useTheme();
   const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
-  const shown = word.length > LONGEST ? opening(word) : word;
+  const shown = word.length > LONGEST ? openingOf(word, LONGEST / 2) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
-  const size = legibleSize(shown, {
-    width: width - space.sm,
-    height: height - space.xs - (hint ? space.md : 0),
-    largest: fontSize * (hasCandidates(lang) ? MOST_GROWTH : clamp(width / ROOMY_CHIP, 1, MOST_GROWTH)),
-    leading: lineHeight / fontSize,
-    maxLines: Infinity,
-  });
+  const cell = { width, height: height - (hint ? space.md : 0), fontSize, lineHeight };
+  const size = chipTextSize(shown, cell, hasCandidates(lang));
   return (
     <KeyBackground
       {...SHAPE}

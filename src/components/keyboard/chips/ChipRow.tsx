@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Directional, ScanGroup, Selectable, useBox, useWindowShape, type Box } from '@/components/ui';
+import { Directional, Selectable, type Box } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { hasCandidates, type Writer } from '@/services/talk';
-import { corner } from '@/theme';
+import { corner, size, space } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
-import { SCAN_ORDER } from '../scanOrder';
+import { orderAmongChips, partOfChip } from '../scanOrder';
 import { BlankChip, ChipFace } from './ChipFace';
+import type { ChipGrid } from './chipGrid';
 import { MoreCandidates } from './MoreCandidates';
-import { useChipGrid } from './useChipGrid';
 
-interface Props {
+interface Props extends ChipGrid {
   writer: Writer;
   /** The physical keys that pick the chips, in order. */
   hints: readonly string[];
@@ -47,6 +47,7 @@ function Chip({ writer, slot, columns, ...face }: ChipProps) {
       bare
       label={offer.face}
       cueLang={face.lang}
+      order={orderAmongChips(partOfChip(slot, columns))}
       guardKey={`chip ${slot}`}
       onSelect={() => writer.pick(offer)}
       style={cell}
@@ -56,32 +57,26 @@ function Chip({ writer, slot, columns, ...face }: ChipProps) {
   );
 }
 
-export const ChipRow = memo(function ChipRow({ writer, hints }: Props) {
+export const ChipRow = memo(function ChipRow({ writer, hints, count, columns, height, ...cell }: Props) {
   const { t } = useTranslation();
-  const window = useWindowShape();
-  const [box, onLayout] = useBox();
-  const { count, columns, height } = useChipGrid();
   const lang = useStore(writer.store, (state) => state.lang);
   useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
 
-  const width = (box ?? window).width / columns;
-  const name = t('keyboard.suggestions');
+  const width = cell.width - (hasCandidates(lang) ? (size.target + space.xs) / columns : 0);
   return (
-    <Directional direction={LANGUAGES[lang].direction}>
-      <ScanGroup cue={name} order={SCAN_ORDER.chips} style={styles.row}>
-        <View role="group" aria-label={name} style={styles.chips} onLayout={onLayout}>
-          {Array.from({ length: count }, (_, slot) => (
-            <Chip key={slot} {...{ writer, slot, lang, columns, width, height }} hint={hints[slot]} />
-          ))}
-        </View>
-        {hasCandidates(lang) && <MoreCandidates writer={writer} />}
-      </ScanGroup>
+    <Directional direction={LANGUAGES[lang].direction} style={styles.row}>
+      <View role="group" aria-label={t('keyboard.suggestions')} style={styles.chips}>
+        {Array.from({ length: count }, (_, slot) => (
+          <Chip key={slot} {...{ writer, slot, lang, columns, width, height }} hint={hints[slot]} />
+        ))}
+      </View>
+      {hasCandidates(lang) && <MoreCandidates writer={writer} />}
     </Directional>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderRadius: corner.key },
+  row: { flexDirection: 'row' },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { borderRadius: corner.paper },
 });

@@ -14,7 +14,7 @@ import {
   useWindowShape,
 } from '@/components/ui';
 import type { Offer, Writer } from '@/services/talk';
-import { corner, space, useTheme } from '@/theme';
+import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { ChipFace } from './ChipFace';
@@ -32,9 +32,13 @@ interface ListProps {
 function CandidateList({ offers, lang, onPick, onClose }: ListProps) {
   const { t } = useTranslation();
   const [box, onLayout] = useBox();
-  const { height } = useChipGrid();
+  const { short, ...window } = useWindowShape();
   const columns = useTheme().fontScale > 1.5 ? 3 : 4;
-  const rows = useWindowShape().short ? 3 : 5;
+  const rows = short ? 3 : 5;
+  const height = Math.min(
+    useChipGrid(window.width).height,
+    Math.max(size.target, window.height / (rows + 4)),
+  );
   const { shown, paging } = usePages(offers, columns * rows);
   const cell = { width: (box?.width ?? 0) / columns, height };
   return (

@@ -15,6 +15,6 @@ export interface KeyBackgroundProps {
 }
 
 export interface KeyLabelProps extends Omit<TextLook, 'align'> {
-  style?: { width?: number; lineHeight?: number; marginBottom?: number };
+  style?: { width?: number; lineHeight?: number; position?: 'absolute'; top?: number; left?: number };
   children: string;
 }

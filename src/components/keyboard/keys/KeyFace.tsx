@@ -1,15 +1,17 @@
 import { memo } from 'react';
 
-import { Icon, useTextStyle, type IconName } from '@/components/ui';
+import { Icon, type IconName } from '@/components/ui';
+import { clamp } from '@/lib/clamp';
 import { corner, fittedSize, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { KeyLabel, KeyBackground } from '../keyParts';
+import { LETTER_HEIGHT } from './keySizes';
 
 export interface KeyLook {
   face?: string;
   icon?: IconName;
-  /** The digit above a ten-key key's letters. */
+  /** The digit in the corner of a ten-key key. */
   hint?: string;
   /** The face's language, if not the interface's. */
   lang?: LanguageTag;
@@ -29,13 +31,13 @@ export interface KeyRoom {
 }
 
 const CONTROL_SHARE = 0.68;
-const HINT_SHARE = 0.6;
+/** Of the key's width. The digit takes no height from the letters. */
+const HINT_SHARE = 0.12;
 
 /** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
 export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
   const { face = '', icon, hint, lang, control, on, locked, lit, width, height, gap } = props;
   const { colors, outlineWidth, shadow } = useTheme();
-  const { fontSize, lineHeight } = useTextStyle({ preset: 'key', lang });
 
   function paint() {
     if (lit) return [colors.scanFill, colors.onScanFill];
@@ -49,15 +51,15 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
     : { borderColor: colors.outline, borderWidth: outlineWidth };
 
   const inset = gap + outlineWidth * 2;
-  const hintSize = hint ? Math.min(props.largest * HINT_SHARE, height / 4) : 0;
+  const hintSize = hint ? clamp(width * HINT_SHARE, space.md, size.icon) : 0;
   const iconSize = icon
     ? Math.min(Math.max(size.icon, props.largest * (face ? CONTROL_SHARE : 1)), width - inset, height / 2)
     : 0;
   const faceSize = fittedSize(face, {
-    width: width - inset - (control ? space.xs : 0),
-    height: height - inset - hintSize - iconSize,
+    width: width - inset - hintSize - (control ? space.xs : 0),
+    height: height - gap - iconSize,
     largest: props.largest * (control ? CONTROL_SHARE : 1),
-    leading: lineHeight / fontSize,
+    leading: LETTER_HEIGHT,
     maxLines: 1,
   });
 
@@ -70,7 +72,12 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
       boxShadow={shadow.key}
     >
       {hint !== undefined && (
-        <KeyLabel preset="key" size={hintSize} color={color} style={{ marginBottom: -hintSize / 3 }}>
+        <KeyLabel
+          preset="key"
+          size={hintSize}
+          color={color}
+          style={{ position: 'absolute', top: 0, left: space.xs }}
+        >
           {hint}
         </KeyLabel>
       )}

@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   icon: {},
   main: { minHeight: size.action },
   label: { flexShrink: 1, minWidth: 0 },
-  smallLabel: { alignSelf: 'stretch', marginTop: -space.xs, marginBottom: space.xs / 2 },
+  smallLabel: { flexShrink: 1, alignSelf: 'stretch', marginTop: -space.xs, marginBottom: space.xs / 2 },
 });

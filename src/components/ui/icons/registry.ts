@@ -65,6 +65,7 @@ export const GLYPHS = {
   picture: 'image-outline',
   record: 'mic-outline',
   recording: 'mic',
+  recordingOff: 'mic-off-outline',
   link: 'link',
   open: 'open-outline',
 

@@ -1,0 +1,70 @@
+import { clamp } from '@/lib/clamp';
+import { PHONE_CHIPS, TABLET_CHIPS } from '@/services/talk';
+import { legibleSize } from '@/theme/fitting';
+import { size, space } from '@/theme/tokens';
+
+export interface ChipNeeds {
+  /** The user's choice, or null for what suits the device. */
+  count: number | null;
+  tablet: boolean;
+  /** As in Tamil, whose words are about twice as wide as English ones. */
+  wideWords: boolean;
+  fontSize: number;
+  lineHeight: number;
+}
+
+export interface ChipGrid extends Pick<ChipNeeds, 'fontSize' | 'lineHeight'> {
+  count: number;
+  columns: number;
+  /** Of one cell. */
+  width: number;
+  height: number;
+}
+
+const LEAST_WIDTH = { usual: 72, wideWords: 100 };
+/** A chip that holds fewer ems than this gains by a second row. */
+const LEAST_EMS = 3.2;
+/** A cell this high for its width shows a short word as large as it ever was in one row. */
+const LEAST_ASPECT = 0.6;
+/** Words on chips wider than this grow with them, by up to a third. Han characters always need it. */
+const ROOMY_CHIP = 130;
+const MOST_GROWTH = 4 / 3;
+
+export const heightOf = ({ count, columns, height }: ChipGrid) => Math.ceil(count / columns) * height;
+
+/**
+ * How chips stand in a width, whatever the font size. A scan gets six, which saves it the most steps, and at
+ * most four on the line that Speak ends.
+ */
+export function chipGridOf(needs: ChipNeeds, width: number, scanning = false): ChipGrid {
+  const { tablet, wideWords, fontSize, lineHeight } = needs;
+  const count = needs.count ?? (tablet || scanning ? TABLET_CHIPS : PHONE_CHIPS - Number(wideWords));
+  const narrow = width / count < (wideWords ? LEAST_WIDTH.wideWords : LEAST_WIDTH.usual);
+  const twoRows = count > 3 && (narrow || (scanning && count > PHONE_CHIPS));
+  const columns = twoRows ? Math.ceil(count / 2) : count;
+  const height = size.target + (twoRows ? 0 : space.sm) + (tablet ? space.sm : 0);
+  return { count, columns, width: width / columns, height, fontSize, lineHeight };
+}
+
+/** Uses up to `spare` more height for large text: first a second row, then taller chips. */
+export function enlarged(grid: ChipGrid, spare: number): ChipGrid {
+  const { count, width, fontSize, lineHeight } = grid;
+  const room = heightOf(grid) + spare;
+  const cramped = count > 3 && grid.columns === count && width < fontSize * LEAST_EMS;
+  const splits = cramped && room / 2 >= Math.max(size.target, width * LEAST_ASPECT);
+  const columns = splits ? Math.ceil(count / 2) : grid.columns;
+  const tallest = Math.floor(room / Math.ceil(count / columns));
+  const height = Math.min(tallest, Math.max(grid.height, lineHeight + space.xl));
+  return { ...grid, columns, height, width: (width * grid.columns) / columns };
+}
+
+type Cell = Omit<ChipGrid, 'count' | 'columns'>;
+
+export const chipTextSize = (word: string, { width, height, fontSize, lineHeight }: Cell, han = false) =>
+  legibleSize(word, {
+    width: width - space.sm,
+    height: height - space.xs,
+    largest: fontSize * (han ? MOST_GROWTH : clamp(width / ROOMY_CHIP, 1, MOST_GROWTH)),
+    leading: lineHeight / fontSize,
+    maxLines: Infinity,
+  });

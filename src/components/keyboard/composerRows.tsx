@@ -1,0 +1,152 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Directional, flex, ScanGroup } from '@/components/ui';
+import { corner, size, space } from '@/theme';
+
+import type { ChipGrid } from './chips/chipGrid';
+import type { ComposerPlan } from './composerPlan';
+import { orderAmongChips, SCAN_ORDER, SCAN_TREE } from './scanOrder';
+
+/** What the Keyboard has and a field or a note does not. */
+export interface Conversation extends Record<'hold' | 'resume' | 'call' | 'pinned' | 'shortcuts', ReactNode> {
+  hasHeld: boolean;
+  hasPins: boolean;
+}
+
+export interface Parts extends Record<
+  'sheet' | 'language' | 'clear' | 'deleteWord' | 'undo' | 'keys',
+  ReactNode
+> {
+  /** Speak, or whatever ends the writing. */
+  main: ReactNode;
+  /** Names the chips and the main action aloud. */
+  chipsCue: string;
+  chips: false | ((grid: ChipGrid) => ReactNode);
+  /** Of the language being written. */
+  direction: 'ltr' | 'rtl';
+  sentence?: ReactNode;
+  conversation?: Conversation;
+}
+
+/** The place after Hold on a phone: a waiting message, and the pinned phrases if they have no row. */
+function afterHold({ resume, pinned, hasHeld, hasPins }: Conversation, { pinsRow, sideWidth }: ComposerPlan) {
+  return (
+    sideWidth === 0 && (
+      <>
+        {(hasHeld || pinsRow) && resume}
+        {!pinsRow && (hasPins || !hasHeld) && pinned}
+      </>
+    )
+  );
+}
+
+/** For a finger or a pointer: the actions stay by the message, and the words by the keys. */
+export function touchRows(parts: Parts, plan: ComposerPlan, extras: ReactNode) {
+  const { conversation } = parts;
+  const bar = [styles.row, { height: plan.barHeight }];
+  const onTablet = plan.sideWidth > 0;
+  const edits = (
+    <>
+      {parts.language}
+      {parts.clear}
+      {parts.deleteWord}
+      {parts.undo}
+      {onTablet && conversation?.hold}
+    </>
+  );
+  const actions = (
+    <View style={bar}>
+      {edits}
+      <View style={styles.main}>{parts.main}</View>
+    </View>
+  );
+  const stacked = (
+    <View style={styles.beside}>
+      {parts.main}
+      <View style={bar}>{edits}</View>
+    </View>
+  );
+  return {
+    besideSheet: plan.shape === 'wide' && (plan.short ? <View style={styles.half}>{actions}</View> : stacked),
+    aboveKeys: (
+      <>
+        {conversation && !onTablet && (
+          <View style={bar}>
+            <View style={styles.single}>{conversation.hold}</View>
+            {afterHold(conversation, plan)}
+            {conversation.call}
+          </View>
+        )}
+        {extras}
+        {plan.shape !== 'wide' && actions}
+        {plan.sentence && <View style={styles.sentence}>{parts.sentence}</View>}
+      </>
+    ),
+    chips: plan.chips && parts.chips && <View style={styles.cells}>{parts.chips(plan.chips)}</View>,
+    belowKeys: null,
+  };
+}
+
+/** For a scan: the rows stand in the order of `SCAN_TREE`. */
+export function scanRows(parts: Parts, plan: ComposerPlan, extras: ReactNode, editsCue: string) {
+  const { conversation } = parts;
+  const bar = [styles.row, { height: plan.barHeight }];
+  const members = {
+    ...parts,
+    hold: conversation?.hold,
+    resume: conversation && afterHold(conversation, plan),
+  };
+  const edits = (
+    <ScanGroup cue={editsCue} order={SCAN_ORDER.edits} style={[styles.row, flex.fill]}>
+      {SCAN_TREE.edits.map((name) => (
+        <Fragment key={name}>{members[name]}</Fragment>
+      ))}
+    </ScanGroup>
+  );
+  const oneBar = plan.oneBar || !plan.sentence;
+  return {
+    besideSheet: null,
+    aboveKeys: null,
+    chips: (
+      <Directional direction={parts.direction}>
+        <ScanGroup cue={parts.chipsCue} order={SCAN_ORDER.chips} style={styles.row}>
+          <View style={[styles.cells, flex.fill]}>
+            {plan.chips && parts.chips && parts.chips(plan.chips)}
+          </View>
+          <ScanGroup order={orderAmongChips('main')} style={{ width: plan.mainWidth }}>
+            {parts.main}
+          </ScanGroup>
+        </ScanGroup>
+      </Directional>
+    ),
+    belowKeys: (
+      <>
+        <View style={bar}>
+          <ScanGroup order={SCAN_ORDER.undo} style={styles.single}>
+            {parts.undo}
+          </ScanGroup>
+          {plan.sentence && <View style={styles.sentenceInBar}>{parts.sentence}</View>}
+          {oneBar && edits}
+        </View>
+        {!oneBar && <View style={bar}>{edits}</View>}
+        {extras}
+      </>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  // Keys and chips draw their own half gaps, which must not indent them.
+  cells: { margin: -space.xs / 2 },
+  row: { flexDirection: 'row', gap: space.xs, borderRadius: corner.control },
+  single: { flexDirection: 'row', minWidth: size.row },
+  beside: { width: '38%', minWidth: size.target * 7.5, gap: space.sm },
+  half: { width: '50%', alignSelf: 'flex-end' },
+  // Set apart, so that a finger that misses it erases nothing.
+  main: { flexGrow: 2.2, flexBasis: 0, minWidth: size.row, marginStart: space.md },
+  sentence: { height: size.target },
+  sentenceInBar: { flex: 1.4 },
+});
+
+export const { cells: cellsStyle, row: rowStyle } = styles;

@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  Button,
+  FitText,
+  flex,
+  Icon,
+  ListRow,
+  PagedRows,
+  Sheet,
+  Text,
+  useBox,
+  useFormat,
+  useSelector,
+  useTextStyle,
+} from '@/components/ui';
+import { openingOf } from '@/lib/text/graphemes';
+import { useRuntime } from '@/runtime/context';
+import { canHold, type HeldMessage } from '@/services/talk';
+import { size, space, TILE_COLORS, widthInEms } from '@/theme';
+
+import { StickyNote } from './StickyNote';
+
+/** Enough for its writer to know which message it is. */
+const OPENING = 60;
+
+const titleOf = ({ message }: HeldMessage) => openingOf(message.text.trim(), OPENING);
+
+export function HoldButton() {
+  const { t } = useTranslation();
+  const { writer, held } = useRuntime().talk;
+  const { announce } = useSelector();
+  const possible = useStore(writer.store, canHold);
+
+  function hold() {
+    held.hold();
+    announce({ text: t('keyboard.held.setAside') });
+  }
+
+  return (
+    <Button
+      shape="stacked"
+      firm
+      icon="hold"
+      label={t('keyboard.held.hold')}
+      disabled={!possible}
+      onSelect={hold}
+    />
+  );
+}
+
+/** Too narrow for the message's opening, it has only its name. */
+function ResumeFace({ held, color }: { held?: HeldMessage; color: string }) {
+  const { t } = useTranslation();
+  const [box, onLayout] = useBox();
+  const name = t('keyboard.held.resume');
+  const nameWidth = widthInEms(name) * useTextStyle({ preset: 'label' }).fontSize;
+  const narrow = box !== null && box.width < nameWidth + size.target;
+  return (
+    <View style={[styles.face, !narrow && styles.line]} onLayout={onLayout}>
+      <Icon name="resume" color={color} />
+      {narrow ? (
+        <FitText preset="small" color={color}>
+          {name}
+        </FitText>
+      ) : (
+        <>
+          <Text preset="label" color={color}>
+            {name}
+          </Text>
+          <Text preset="caption" color={color} lang={held?.lang} numberOfLines={1} style={flex.shrink}>
+            {held && titleOf(held)}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** Brings back the message that was set aside last, and lists them all if there are more. For a row to hold. */
+export function Resume() {
+  const { t } = useTranslation();
+  const { held } = useRuntime().talk;
+  const { announce } = useSelector();
+  const { number } = useFormat();
+  const waiting = useStore(held.store);
+  const [listing, setListing] = useState(false);
+  const next = waiting.at(0);
+  const name = t('keyboard.held.resume');
+
+  function resume(message: HeldMessage) {
+    setListing(false);
+    held.resume(message);
+    announce({ text: titleOf(message), lang: message.lang });
+  }
+
+  return (
+    <>
+      <StickyNote
+        label={next ? `${name}: ${titleOf(next)}` : name}
+        guardKey="resume"
+        color={next && TILE_COLORS.orange}
+        disabled={!next}
+        onSelect={() => next && resume(next)}
+      >
+        {(ink) => <ResumeFace held={next} color={ink} />}
+      </StickyNote>
+      {waiting.length > 1 && (
+        <View style={styles.count}>
+          <Button
+            shape="stacked"
+            icon="list"
+            label={`${t('keyboard.held.all')}: ${number(waiting.length)}`}
+            caption={number(waiting.length)}
+            onSelect={() => setListing(true)}
+          />
+        </View>
+      )}
+      {listing && (
+        <Sheet title={t('keyboard.held.all')} onClose={() => setListing(false)}>
+          <PagedRows
+            items={waiting}
+            pageSize={5}
+            renderItem={(it) => (
+              <ListRow
+                key={it.message.text}
+                icon="resume"
+                title={titleOf(it)}
+                lang={it.lang}
+                trailing={null}
+                onSelect={() => resume(it)}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { position: 'absolute', inset: space.xs / 2, alignItems: 'center' },
+  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
+  count: { flexDirection: 'row', width: size.target },
+});
