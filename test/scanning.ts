@@ -6,7 +6,7 @@ import { startRuntime } from './runtime';
 export const KEY_SIZE = 50;
 
 /** Registers rows of controls as the components would, side by side in squares of `KEY_SIZE`. */
-export function mountRows({ registry }: Selector, rows: string[][], scope = 'screen', unfiltered?: boolean) {
+export function mountRows({ registry }: Selector, rows: string[][], scope = 'screen') {
   const chosen: string[] = [];
   const marks = new Map<string, ScanMark | null>();
   const touchMarks = new Map<string, TouchMark | null>();
@@ -24,7 +24,7 @@ export function mountRows({ registry }: Selector, rows: string[][], scope = 'scr
     },
   });
 
-  registry.put({ kind: 'scope', id: scope, parentId: null, unfiltered, view: () => null });
+  registry.put({ kind: 'scope', id: scope, parentId: null, view: () => null });
   rows.forEach((labels, row) => {
     const group = labels.join('+');
     registry.put({ kind: 'group', ...stop(`[${group}]`, scope, row), view: () => null });

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { settle } from './routes';
+
 interface Point {
   x: number;
   y: number;
@@ -35,4 +37,35 @@ export async function fingersOn(page: Page) {
       return send('touchEnd', [lifted]);
     },
   };
+}
+
+// Source text, because tsx adds helpers to a function that the page would not have.
+const SPACE_OUT_TAPS = `for (const { prototype } of [PointerEvent, TouchEvent])
+  Object.defineProperty(prototype, 'timeStamp', {
+    configurable: true,
+    get() {
+      const waited = !window.tapsKeepTheirTime && (this.type === 'pointerdown' || this.type === 'touchstart');
+      return Reflect.get(Event.prototype, 'timeStamp', this) + (waited ? 1000 : 0);
+    },
+  });`;
+
+/**
+ * A script taps what has just appeared sooner than anyone could read it, which Sayleaf takes for a
+ * bounce. From the next page load, each tap is stamped as if a second had passed before it.
+ */
+export const spaceOutTaps = (page: Page) => page.context().addInitScript(SPACE_OUT_TAPS);
+
+/** Two taps on one spot, whatever the first of them puts there. The page needs `hasTouch`. */
+export async function doubleTap(control: Locator, gapMs = 150) {
+  const page = control.page();
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [await middleOf(control)];
+  const start = Date.now();
+  for (const ms of [0, gapMs]) {
+    const timestamp = (start + ms) / 1000;
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+    await page.evaluate(`window.tapsKeepTheirTime = ${ms === 0}`);
+    await settle(page);
+  }
 }

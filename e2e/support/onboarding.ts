@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { LANGUAGES } from '../../src/lib/languages';
 import type { LanguageTag } from '../../src/types/enums';
+import { spaceOutTaps } from './fingers';
 
 interface Languages {
   primary?: LanguageTag;
@@ -20,6 +21,7 @@ export async function pickLanguage(page: Page, lang: LanguageTag) {
  * that looks for English names passes its other language as `secondary`.
  */
 export async function onboard(page: Page, { primary = 'en', secondary }: Languages = {}) {
+  await spaceOutTaps(page);
   await page.goto('/');
   const tabs = page.getByRole('tab').first();
   if (primary === 'en' && !secondary) {

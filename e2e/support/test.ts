@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { spaceOutTaps } from './fingers';
 import { installVoices } from './voices';
 
 /** Every page has a recording speech engine, and an uncaught error fails the test. */
@@ -8,6 +9,7 @@ export const test = base.extend({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await installVoices(page);
+    await spaceOutTaps(page);
     await run(page);
     expect(errors).toEqual([]);
   },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { registerAccount, submitCredentials } from './account';
+import { spaceOutTaps } from './fingers';
 import { button, expect, test as base } from './test';
 
 export const DESKTOP = { width: 1440, height: 800 };
@@ -13,7 +14,9 @@ export const test = base.extend<{ supporter: Page }>({
     const context = await browser.newContext({ viewport: DESKTOP, permissions: ['microphone'] });
     const errors: string[] = [];
     context.on('weberror', (error) => errors.push(error.error().message));
-    await run(await context.newPage());
+    const page = await context.newPage();
+    await spaceOutTaps(page);
+    await run(page);
     await context.close();
     expect(errors).toEqual([]);
   },

@@ -19,7 +19,7 @@ function Frame({ route, children }: { route: string; children: ReactNode }) {
   }, [lock, pathname]);
 
   return (
-    <ScanScope active={useIsFocused()} unfiltered={pathname.startsWith('/settings')}>
+    <ScanScope active={useIsFocused()}>
       <Ground />
       <CrashGuard>
         {GUARDED_ROUTE.test(route) ? <LockGate onCancel={() => goBack()}>{children}</LockGate> : children}

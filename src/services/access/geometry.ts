@@ -10,4 +10,6 @@ export const shareOf = ({ x, y, width, height }: Rect, point: Point): Point => (
   y: (point.y - y) / height,
 });
 
+export const middleOf = ({ x, y, width, height }: Rect): Point => ({ x: x + width / 2, y: y + height / 2 });
+
 export const distanceBetween = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);

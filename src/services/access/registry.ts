@@ -127,7 +127,6 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
     remove(id: string) {
       if (all.delete(id)) changed();
     },
-    isFiltered: () => !scopes().findLast(({ unfiltered }) => unfiltered !== undefined)?.unfiltered,
     controlAt(point: Point): Control | null {
       const elsewhere = [...all.values()].filter(
         (entry): entry is ScrollArea => entry.kind === 'scroller' && !lies(point, entry),

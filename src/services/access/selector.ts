@@ -76,6 +76,13 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     else preview.announce(unsaid.splice(0));
   }
 
+  /** Cuts short whatever the preview voice is saying. */
+  function sayNow(cue: Cue) {
+    if (!optionsInScope().auditoryPreview) return;
+    preview.interrupt();
+    announce(cue);
+  }
+
   function confirmToggle({ id, checked }: Control) {
     const now = [...registry.reach().entries.values()].find((entry) => entry.id === id);
     if (now?.kind !== 'control' || now.checked === checked) return;
@@ -115,11 +122,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     inUse: () => methodOf(options()).name,
     optionsInScope,
     choose: (control, at) => choose(control, at, true),
-    name(control) {
-      if (!optionsInScope().auditoryPreview) return;
-      preview.interrupt();
-      announce(cueOf(control));
-    },
+    name: (control) => sayNow(cueOf(control)),
   };
 
   function chooseByTouch(touched: Control, at?: Point) {
@@ -156,6 +159,7 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     /** Whether the last choice was made with the method in force, and not by a supporter's finger. */
     choseByMethod: () => byMethod,
     announce,
+    sayNow,
     /** How many controls have been chosen. */
     choices,
 

@@ -7,6 +7,11 @@ import type { Cancel } from '@/lib/clock';
 import { methodOf } from './methods';
 import type { Selector } from './selector';
 
+interface ScreenTest {
+  selector: Selector;
+  stop(): void;
+}
+
 /** Connects a selector to the device: its keys, its pointer, its screen, and going to the background. */
 export function createSession(
   selector: Selector,
@@ -14,6 +19,8 @@ export function createSession(
 ) {
   /** How many others have the switches and the screen just now. */
   const borrowers = createStore(() => 0);
+  /** A test of scanning by taps or swipes, which takes every touch in the window. */
+  const screenTest = createStore<ScreenTest | null>(() => null);
 
   function run(): Cancel {
     let stopListening: Cancel | undefined;
@@ -46,6 +53,7 @@ export function createSession(
   return {
     selector,
     borrowers,
+    screenTest,
     run,
     /** Holds the scan until cancelled: for a supporter, the practice area or mapping a switch. */
     standAside(): Cancel {

@@ -8,6 +8,12 @@ export interface Point {
   y: number;
 }
 
+/** Where a finger is. */
+export interface Contact extends Point {
+  /** When the system felt it there, which on a busy device is well before we hear of it. */
+  time?: number;
+}
+
 export interface Rect extends Point {
   width: number;
   height: number;
@@ -95,8 +101,6 @@ export interface Group extends Registered {
 
 export interface Scope extends Registered {
   kind: 'scope';
-  /** Touches are taken as they come. A scope that does not say follows the one beneath it. */
-  unfiltered?: boolean;
   /** A microphone is open: nothing sounds, and any press chooses the scope's one control. */
   silent?: boolean;
 }

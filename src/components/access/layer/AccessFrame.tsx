@@ -15,7 +15,7 @@ import {
 
 import { PointerStatus, PointerTools } from '../pointer/PointerTools';
 import { ScreenSwitch } from './ScreenSwitch';
-import { SupporterCorner } from './SupporterCorner';
+import { Corner, HOLD_MS, SupporterCorner } from './SupporterCorner';
 import { ScanStatus, ToolBar } from './ToolBar';
 
 interface Props {
@@ -48,6 +48,7 @@ export function AccessFrame({
   const { selector } = session;
   const { options } = useStore(selector.method);
   const standsAside = useStore(session.borrowers) > 0;
+  const test = useStore(session.screenTest);
   const { needs, hearsKeys } = methodOf(options);
   const covered = Boolean(cover);
 
@@ -74,7 +75,13 @@ export function AccessFrame({
             {scanTools}
           </ToolBar>
         )}
-        {screenIsSwitch(options) && (
+        {test && (
+          <>
+            <ScreenSwitch selector={test.selector} />
+            <Corner label={t('access.supporter.hold')} holdMs={HOLD_MS} onSelect={test.stop} />
+          </>
+        )}
+        {!test && screenIsSwitch(options) && (
           <>
             {!standsAside && <ScreenSwitch selector={selector} />}
             {/* A cover must be answered by scanning, so it ends a supporter's turn. */}

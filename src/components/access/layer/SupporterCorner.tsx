@@ -4,45 +4,69 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FitText, Selectable, useRaised } from '@/components/ui';
+import { FitText, Selectable, useRaised, type SelectableProps } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import type { Session } from '@/services/access';
 import { corner, space, useTheme } from '@/theme';
 
 import { CORNER } from './ToolBar';
 
-const HOLD_MS = 3000;
+export const HOLD_MS = 3000;
+/** A hand that stays on the corner for longer is only resting there. */
+const LET_GO_WITHIN_MS = 2500;
+/** The user's own taps look like a supporter's, so no tap makes a turn longer than this. */
+const TURN_MS = { talking: 20_000, editing: 180_000 };
 const IDLE_MS = 60_000;
+const EDITING_ROUTE = /^\/(settings|edit)\//;
+
+export function Corner({ on, ...control }: Omit<SelectableProps, 'children'> & { on?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Selectable {...control} style={[styles.corner, useRaised(), on && { backgroundColor: colors.accent }]}>
+      <FitText preset="small" color={on ? colors.onAccent : colors.ink}>
+        {control.label}
+      </FitText>
+    </Selectable>
+  );
+}
 
 /**
  * Gives a supporter direct touch while the screen is the switch. In case they forget to hand it
- * back, scanning returns by itself on the Keyboard, or after a minute with nothing chosen.
+ * back, scanning returns by itself on the Keyboard, and when their turn is up.
  */
 export function SupporterCorner({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { clock } = useShell();
-  const { colors } = useTheme();
-  const raised = useRaised();
-  const [open, setOpen] = useState(false);
+  const [step, goTo] = useState<'hold' | 'letGo' | 'resume'>('hold');
+  const open = step === 'resume';
   const choices = useStore(session.selector.choices, (count) => open && count);
-  const away = usePathname() !== '/';
+  const pathname = usePathname();
+  const away = pathname !== '/';
+  const stepMs = {
+    hold: 0,
+    letGo: LET_GO_WITHIN_MS,
+    resume: EDITING_ROUTE.test(pathname) ? TURN_MS.editing : TURN_MS.talking,
+  }[step];
 
   useEffect(() => (open ? session.standAside() : undefined), [open, session]);
-  useEffect(() => (open ? clock.after(IDLE_MS, () => setOpen(false)) : undefined), [open, clock, choices]);
-  useEffect(() => (away ? () => setOpen(false) : undefined), [away]);
+  useEffect(() => (stepMs > 0 ? clock.after(stepMs, () => goTo('hold')) : undefined), [stepMs, clock]);
+  useEffect(() => (open ? clock.after(IDLE_MS, () => goTo('hold')) : undefined), [open, clock, choices]);
+  useEffect(() => (away ? () => goTo('hold') : undefined), [away]);
 
-  const label = open ? t('access.supporter.resume') : t('access.supporter.hold');
+  async function advance() {
+    if (open) return goTo('hold');
+    goTo('letGo');
+    await session.selector.touches.lifted();
+    goTo((now) => (now === 'letGo' ? 'resume' : now));
+  }
+
   return (
-    <Selectable
-      label={label}
+    <Corner
+      label={t(`access.supporter.${step}`)}
       holdMs={open ? 0 : HOLD_MS}
-      onSelect={() => setOpen(!open)}
-      style={[styles.corner, raised, open && { backgroundColor: colors.accent }]}
-    >
-      <FitText preset="small" color={open ? colors.onAccent : colors.ink}>
-        {label}
-      </FitText>
-    </Selectable>
+      on={step !== 'hold'}
+      onSelect={advance}
+    />
   );
 }
 

@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A question that stays above every dialog, and that the user's touch filters always apply to. */
+/** A question that stays above every dialog. */
 export function TopCover({ title, body, onClose, children }: Props) {
   const { colors } = useTheme();
   const dialog = useRef<View>(null);
@@ -25,7 +25,7 @@ export function TopCover({ title, body, onClose, children }: Props) {
       aria-label={title}
       style={[styles.scrim, { backgroundColor: colors.scrim }]}
     >
-      <ScanScope unfiltered={false} cue={title}>
+      <ScanScope cue={title}>
         <Card taped style={[styles.card, { backgroundColor: colors.paper }]}>
           <Scroller contentContainerStyle={styles.content}>
             <Heading preset="heading" tone="ink">

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Card, RowWording, SelectorView, Text } from '@/components/ui';
-import { useShell } from '@/runtime/context';
+import { Button, Card, RowWording, SelectorView, Text, useMethodNeeds } from '@/components/ui';
+import { RuntimeContext, useShell } from '@/runtime/context';
 import { isCommand, SCREEN_INPUT, screenIsSwitch, turnOn, type Selector } from '@/services/access';
 
 import { keyName, useInstructions } from '../describe';
@@ -37,19 +37,27 @@ function LastPress({ selector }: { selector: Selector }) {
   );
 }
 
-/** The live test. It runs by itself unless the switches, or Space and Enter, are needed to get about. */
+/** The live test. It runs by itself unless the screen, the switches, or Space and Enter, are needed to get about. */
 export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }) {
   const { t } = useTranslation();
   const { clock, notices } = useShell();
   const [started, setStarted] = useState(false);
   const [tabbing, setTabbing] = useState(false);
   const workable = useIsFocused() && draft.name === 'scanning' && !draft.problem;
-  const running = workable && (started || (draft.onDevice && !draft.isScanning && !tabbing));
+  const { handsFree } = useMethodNeeds();
+  const takesScreen = screenIsSwitch(draft.options);
+  const running = workable && (started || (draft.onDevice && !handsFree && !tabbing && !takesScreen));
+  const screenTest = use(RuntimeContext)?.access.screenTest;
   const selector = usePractice(draft.method, running);
   const instructions = useInstructions({ ...draft.options, ...turnOn('scanning') });
   const strangerSince = useRef(0);
 
   useBorrowedSwitches(running && started, BORROWED_MS, () => setStarted(false));
+  useEffect(() => {
+    if (!running || !takesScreen) return;
+    screenTest?.setState({ selector, stop: () => setStarted(false) });
+    return () => screenTest?.setState(null, true);
+  }, [running, takesScreen, screenTest, selector]);
   useKeyListener((edge) => {
     const { code, down, repeat } = edge;
     if (!down) draft.notePress(code);
@@ -95,7 +103,8 @@ export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }
           onSelect={start}
         />
       )}
-      {running && screenIsSwitch(draft.options) && <ScreenSwitch selector={selector} />}
+      {/* On the web platform, a supporter tries it on the card alone. */}
+      {running && takesScreen && !screenTest && <ScreenSwitch selector={selector} />}
     </Card>
   );
 }

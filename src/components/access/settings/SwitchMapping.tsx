@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, ListRow, RowCard, ScanGroup, Sheet } from '@/components/ui';
+import { Button, Callout, ListRow, RowCard, ScanGroup, Sheet, useSelector } from '@/components/ui';
 import { needsTwo } from '@/services/access';
 import type { SwitchName } from '@/types/records';
 
@@ -21,6 +21,8 @@ interface LearnerProps extends DraftProps {
 function KeyLearner({ draft, name, title, onClose }: LearnerProps) {
   const { t } = useTranslation();
   const { options, keys } = draft;
+  const selector = useSelector();
+  const optional = name === 'back' || name === 'previous';
   const held = useRef<string>(null);
 
   function map(code: string | null) {
@@ -31,15 +33,24 @@ function KeyLearner({ draft, name, title, onClose }: LearnerProps) {
     onClose();
   }
 
-  useBorrowedSwitches(draft.isScanning, LISTENING_MS, onClose);
+  // An extra switch is never one that the user scans with, so those go on working and can reach None.
+  function isInUse(code: string) {
+    const inForce = selector.method.getState();
+    const { first, second } = inForce.keys;
+    const own = needsTwo(inForce.options, 'switch')
+      ? [first, second]
+      : [selector.lastPress.getState()?.input ?? first];
+    return optional && draft.isScanning && own.includes(code);
+  }
+
+  useBorrowedSwitches(draft.isScanning && !optional, LISTENING_MS, onClose);
   useKeyListener(({ code, down, repeat }) => {
-    if (code === 'Escape' || code === '') return false;
+    if (code === 'Escape' || code === '' || isInUse(code)) return false;
     if (down && !repeat) held.current = code;
     if (!down && held.current === code) map(code);
-    return true;
+    return held.current === code;
   });
 
-  const optional = name === 'back' || name === 'previous';
   return (
     <Sheet
       title={title}
@@ -54,12 +65,12 @@ function KeyLearner({ draft, name, title, onClose }: LearnerProps) {
 export function SwitchMapping({ draft }: DraftProps) {
   const { t } = useTranslation();
   const [learning, setLearning] = useState<SwitchName | null>(null);
-  const two = needsTwo(draft.options, 'switch');
+  const scans = draft.name !== 'pointer';
+  const two = scans && needsTwo(draft.options, 'switch');
   const names: SwitchName[] = [
     'first',
     ...(two || draft.problem === 'sameKey' ? (['second'] as const) : []),
-    'back',
-    'previous',
+    ...(scans ? (['back', 'previous'] as const) : []),
   ];
   const titleOf = (name: SwitchName) =>
     name === 'first' && !two ? t('access.sources.switch') : t(`access.switches.${name}`);

@@ -62,9 +62,10 @@ export function MessageText({ writer, label, readOnly, fontSize, lineHeight, roo
   const { colors, outlineWidth } = useTheme();
   const lang = useStore(writer.store, (state) => state.lang);
   const empty = useStore(writer.store, ({ message }) => message.text === '');
-  const { tools } = useMethodNeeds();
-  // Without the bar of tools there is no Read back, so a touch on the message reads it.
-  const readByTouch = useStore(useSelector().method, ({ options }) => options.auditoryPreview) && !tools;
+  const selector = useSelector();
+  const { scanOrder } = useMethodNeeds();
+  // Without the scan's bar there is no Read back, so a touch on the message reads it.
+  const readByTouch = useStore(selector.method, ({ options }) => options.auditoryPreview) && !scanOrder;
   const reading = useStore(writer.store, ({ message }) =>
     readByTouch && !writer.secret ? message.text : '',
   );
@@ -84,6 +85,8 @@ export function MessageText({ writer, label, readOnly, fontSize, lineHeight, roo
   const geometry = useGeometry(writer, caretLook, direction, reveal);
 
   function moveCaret() {
+    // Someone who listens cannot see where the caret would go, and has the cursor keys for that.
+    if (reading !== '') return selector.sayNow({ text: reading, lang });
     const position = geometry.takeTouch();
     if (position === null) writer.showCursorKeys(true);
     else writer.edit({ type: 'moveTo', position });
@@ -92,6 +95,7 @@ export function MessageText({ writer, label, readOnly, fontSize, lineHeight, roo
   return (
     <Scroller
       ref={scroller}
+      paged={false}
       nestedScrollEnabled
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={16}
@@ -102,7 +106,8 @@ export function MessageText({ writer, label, readOnly, fontSize, lineHeight, roo
       <View {...geometry.area} aria-label={label} style={flex.grow}>
         {!empty && !readOnly && (
           <Selectable
-            label={t('keyboard.cursor.move')}
+            safeToLookAt
+            label={reading === '' ? t('keyboard.cursor.move') : t('access.tools.read')}
             {...(reading !== '' && { cue: reading, cueLang: lang })}
             onSelect={moveCaret}
             style={styles.target}

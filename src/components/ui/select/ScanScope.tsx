@@ -10,8 +10,6 @@ const ActiveContext = createContext(true);
 
 interface Props {
   active?: boolean;
-  /** Touch filters do not apply inside. A scope that lies over it inherits this unless it says otherwise. */
-  unfiltered?: boolean;
   /** Said by auditory preview when the scope comes to the top. */
   cue?: string;
   /** For an open microphone. Nothing sounds or moves, and any press chooses the one control inside. */
@@ -20,13 +18,10 @@ interface Props {
 }
 
 /** A screen or a dialog. Only the topmost active scope is scanned. */
-export function ScanScope({ active = true, unfiltered, cue, silent, children }: Props) {
+export function ScanScope({ active = true, cue, silent, children }: Props) {
   const isActive = use(ActiveContext) && active;
   const { ref, stop } = useStop();
-  const scope = useMemo(
-    (): Scope => ({ ...stop, kind: 'scope', unfiltered, cue, silent }),
-    [stop, unfiltered, cue, silent],
-  );
+  const scope = useMemo((): Scope => ({ ...stop, kind: 'scope', cue, silent }), [stop, cue, silent]);
   useEntry(useSelector(), isActive ? scope : null);
   return (
     <ActiveContext value={isActive}>

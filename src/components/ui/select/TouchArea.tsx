@@ -6,7 +6,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import type { Point, Selector } from '@/services/access';
+import type { Contact, Selector } from '@/services/access';
 
 import type { TouchAreaProps, TouchGroundProps } from './types';
 
@@ -14,11 +14,11 @@ import type { TouchAreaProps, TouchGroundProps } from './types';
 const ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 const eachFinger =
-  (handle: (id: string, at: Point, all: NativeTouchEvent[]) => void) => (event: GestureResponderEvent) => {
+  (handle: (id: string, at: Contact, all: NativeTouchEvent[]) => void) => (event: GestureResponderEvent) => {
     event.stopPropagation();
     const { changedTouches, touches } = event.nativeEvent;
-    for (const { identifier, pageX, pageY } of changedTouches)
-      handle(String(identifier), { x: pageX, y: pageY }, touches);
+    for (const { identifier, pageX, pageY, timestamp } of changedTouches)
+      handle(String(identifier), { x: pageX, y: pageY, time: timestamp }, touches);
   };
 
 /**

@@ -12,7 +12,11 @@ import type { Control, Selector } from '@/services/access';
 
 import type { TouchAreaProps, TouchGroundProps } from './types';
 
-const pointOf = ({ clientX, clientY }: Touch | PointerEvent) => ({ x: clientX, y: clientY });
+const contactOf = ({ clientX, clientY }: Touch | PointerEvent, { timeStamp }: Event) => ({
+  x: clientX,
+  y: clientY,
+  time: timeStamp,
+});
 
 /** A finger sends these too. Nothing uses them, and React would walk the whole tree for each. */
 const UNUSED_EVENTS = ['pointerover', 'pointerout', 'gotpointercapture', 'lostpointercapture'] as const;
@@ -33,24 +37,24 @@ export function TouchGround({ selector: _selector, ...view }: TouchGroundProps) 
  * Fingers are followed by touch events, because pointer events are cancelled by any slide or second
  * contact. They keep going to the element first touched, even after it has left the page.
  */
-function followFinger({ touches }: Selector, control: Control, first: Touch) {
+function followFinger({ touches }: Selector, control: Control, first: Touch, landing: TouchEvent) {
   const id = `finger ${first.identifier}`;
   const following = new AbortController();
   function hear(event: TouchEvent) {
     const finger = [...event.changedTouches].find(({ identifier }) => identifier === first.identifier);
     if (!finger) return;
-    if (event.type === 'touchmove') return touches.move(id, pointOf(finger));
+    if (event.type === 'touchmove') return touches.move(id, contactOf(finger, event));
     following.abort();
     // The click that would follow could land on whatever this touch has opened.
     if (event.cancelable) event.preventDefault();
-    if (event.type === 'touchend') touches.up(id, pointOf(finger));
+    if (event.type === 'touchend') touches.up(id, contactOf(finger, event));
     else touches.cancel(id);
   }
   for (const type of ['touchmove', 'touchend', 'touchcancel'] as const) {
     const how = { signal: following.signal, passive: type === 'touchmove' };
     (first.target as HTMLElement).addEventListener(type, hear, how);
   }
-  touches.down(id, control, pointOf(first));
+  touches.down(id, control, contactOf(first, landing));
 }
 
 function followPointer({ touches }: Selector, control: Control, first: PointerEvent) {
@@ -63,15 +67,15 @@ function followPointer({ touches }: Selector, control: Control, first: PointerEv
   }
   function hear(event: PointerEvent) {
     if (event.pointerId !== first.pointerId) return;
-    if (event.type === 'pointermove') return touches.move(id, pointOf(event));
-    if (event.type === 'pointerup') touches.up(id, pointOf(event));
+    if (event.type === 'pointermove') return touches.move(id, contactOf(event, event));
+    if (event.type === 'pointerup') touches.up(id, contactOf(event, event));
     stop();
   }
   for (const type of ['pointermove', 'pointerup', 'pointercancel'] as const)
     window.addEventListener(type, hear, how);
   // Some pens go on to send touch events as well, and must count once.
   if (first.pointerType === 'pen') first.target?.addEventListener('touchstart', stop, how);
-  touches.down(id, control, pointOf(first));
+  touches.down(id, control, contactOf(first, first));
 }
 
 /** A screen reader's pointer has no size, or presses no button. Its click is what counts. */
@@ -88,7 +92,7 @@ export function TouchArea({ selector, control, onPress, bare, style, ...view }: 
     onTouchStart(event) {
       if (!isInnermost(event)) return;
       for (const finger of event.nativeEvent.changedTouches)
-        if (finger.target === event.target) followFinger(selector, control, finger);
+        if (finger.target === event.target) followFinger(selector, control, finger, event.nativeEvent);
     },
     onPointerDown(event) {
       if (!isInnermost(event)) return;

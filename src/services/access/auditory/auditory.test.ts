@@ -77,6 +77,37 @@ test('someone who asked to hear the whole cue cannot select during it', async ()
   expect(app.chosen).toEqual(['a']);
 });
 
+test.each([{}, { switchHoldMs: 700 }, { actOnRelease: true }])(
+  'a press 60 ms late chooses what was named, with %o',
+  async (options) => {
+    const app = await listen({ scanPattern: 'linear', ...options }, [['Speak', 'Clear all']]);
+    while (app.lit() !== 'Clear all') await app.wait(10);
+    await app.wait(60);
+    await app.press('Space', 800);
+    expect(app.chosen).toEqual(['Speak']);
+  },
+);
+
+test('a control cannot be chosen before it has been named', async () => {
+  const app = await listen({ ...PRESETS.twoSwitches, scanPattern: 'linear' });
+  await app.press('Space');
+  await app.press('Enter', 0, 600);
+  expect([app.chosen, app.lit()]).toEqual([[], 'b']);
+  await app.press('Enter');
+  expect(app.chosen).toEqual(['b']);
+});
+
+test('a doubled press on Speak does not stop the message', async () => {
+  const app = await startScanning({ scanPattern: 'linear' });
+  app.device.sound.durationMs = 3000;
+  app.controls.a.onSelect = () => void app.speech.speak('Help me now', 'en');
+  await app.press('Space', 0, 200);
+  await app.press('Space', 0, 500);
+  expect(app.access.voice.isSpeaking()).toBe(true);
+  await app.press();
+  expect(app.access.voice.isSpeaking()).toBe(false);
+});
+
 test('wrapping, leaving a row and pausing each have their own tone', async () => {
   const app = await listen({ loops: 2 });
   await app.press('Space', 0, 60_000);

@@ -53,6 +53,8 @@ function echoOf({ edit, before, after }: Change, lang: LanguageTag, t: TFunction
       return before.caret === 0 ? [word(before)] : [deleted, word(before)];
     case 'move':
       return [edit.by === 'word' ? word(after) : letter(after)];
+    case 'moveTo':
+      return [{ text: t('keyboard.cursor.move') }, word(after)];
     case 'press':
     case 'undo':
     case 'clear':

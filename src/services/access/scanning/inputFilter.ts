@@ -20,8 +20,8 @@ export const isCommand = (result: PressReport['result']): result is Command =>
 interface Dependencies {
   clock: Clock;
   options(): AccessOptions;
-  /** `hold` and `release` surround a press that is being judged. */
-  send(type: Command | 'hold' | 'release'): void;
+  /** `hold` and `release` surround a press that is being judged. `at` is when a command's press began. */
+  send(type: Command | 'hold' | 'release', at?: number): void;
   report(press: PressReport): void;
 }
 
@@ -46,7 +46,7 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
 
   function act(press: Press, command: Command) {
     press.result = command;
-    send(command);
+    send(command, press.since);
   }
 
   function actWhileHeld(press: Press, command: Command) {
@@ -115,7 +115,7 @@ export function createInputFilter({ clock, options, send, report }: Dependencies
     const result = press.result ?? judge(press, heldMs, at);
     const counted = isCommand(result);
     if (counted) releasedAt.set(press.input, clock.elapsed());
-    if (counted && !press.result) send(result);
+    if (counted && !press.result) send(result, press.since);
     else if (result !== 'tooSoon') send('release');
     report({ input: press.input, heldMs: Math.round(heldMs), result });
   }

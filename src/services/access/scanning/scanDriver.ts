@@ -80,7 +80,7 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
   }
 
   /** A command from the user, who waits neither for the screen nor for an announcement. */
-  function command(type: Command) {
+  function command(type: Command, at?: number) {
     if (reach().silent) {
       send({ type: 'release' });
       return activate(targetsOf(reach().tree)[0]);
@@ -88,7 +88,7 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
     const { phase, ticket } = store.getState();
     if (phase === 'recovering') send({ type: 'drawn', ticket });
     preview.interrupt();
-    send({ type });
+    send({ type, at });
   }
 
   return { store, send, command };

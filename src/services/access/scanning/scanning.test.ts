@@ -136,6 +136,7 @@ describe('timed scanning', () => {
 
   test('when asked to pause after a selection, nothing moves or sounds until a press that types nothing', async () => {
     const app = await startScanning({ pauseAfterSelect: true, scanPattern: 'linear', auditoryPreview: true });
+    await app.wait(600);
     await app.press();
     const { said, played } = app.device.sound;
     const sounds = said.length + played.length;

@@ -29,7 +29,8 @@ function create({ clock, t, voice, preview, registry, method, optionsInScope, ch
   const input = createInputFilter({
     clock,
     options,
-    send: (type) => (type === 'hold' || type === 'release' ? driver.send({ type }) : driver.command(type)),
+    send: (type, at) =>
+      type === 'hold' || type === 'release' ? driver.send({ type }) : driver.command(type, at),
     report: (press) => lastPress.setState(press, true),
   });
 

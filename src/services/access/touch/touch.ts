@@ -9,7 +9,6 @@ function create({ clock, haptics, registry, inUse, optionsInScope, choose, name 
     options: optionsInScope,
     choose,
     isInUse: () => inUse() === 'touch',
-    isFiltered: registry.isFiltered,
     controlAt: registry.controlAt,
     refuse: haptics.refused,
     preview: name,

@@ -1,14 +1,13 @@
 import type { Cancel, Clock } from '@/lib/clock';
 import type { AccessOptions } from '@/types/records';
 
-import { distanceBetween, distanceTo } from '../geometry';
-import type { Control, Point, Rect, TouchMark } from '../types';
+import { distanceBetween, distanceTo, middleOf } from '../geometry';
+import type { Contact, Control, Point, Rect, TouchMark } from '../types';
+import { createRepeatGuard } from './repeatGuard';
 
 interface Dependencies {
   clock: Clock;
   options(): AccessOptions;
-  /** False in Settings. */
-  isFiltered(): boolean;
   controlAt(point: Point): Control | null;
   choose(control: Control, at: Point): void;
   /** False while it only stands beside another method. */
@@ -21,11 +20,16 @@ interface Touch {
   /** As it was when the finger reached it, so a chip gives the word that it showed then. */
   control: Control | null;
   bounds?: Rect;
-  origin: Point;
-  at: Point;
+  origin: Contact;
+  at: Contact;
+  /** False on a control that has a hold of its own. */
   filtered: boolean;
   began: number;
   reached: number;
+  /** The control that it has been longest on lately, and has slid off. */
+  left?: { control: Control; bounds: Rect; heldMs: number; at: number };
+  /** The control that it bounced onto. */
+  bouncedOn?: string;
   /** It lay still while another finger chose something. */
   isPalm?: boolean;
   cancelTimer?: Cancel;
@@ -33,6 +37,8 @@ interface Touch {
 
 /** How far a finger may slide off a control and still choose it. */
 const SLIDE_ALLOWANCE = 32;
+/** A finger that is off its control for less than this has only slipped, and keeps its hold. */
+const SLIP_MS = 400;
 const STILL_WITHIN = 8;
 /** Well beyond a slow press, which chooses as usual and shows no progress. */
 const LONG_PRESS = { shownAfterMs: 1000, countdownMs: 1500 };
@@ -50,17 +56,18 @@ export const takesTwoTouches = ({ auditoryPreview, holdMs, releaseSelect }: Acce
 
 /** Decides which direct touches choose a control. Each finger is judged by itself. */
 export function createTouchFilter(dependencies: Dependencies) {
-  const { clock, options, isFiltered, isInUse, controlAt, choose, refuse, preview } = dependencies;
+  const { clock, options, isInUse, controlAt, choose, refuse, preview } = dependencies;
   const touches = new Map<string, Touch>();
   const fading = new Map<string, Cancel>();
-  let recent: { key: string; bounds?: Rect; at: number }[] = [];
+  const guard = createRepeatGuard({ clock, controlAt, guardMs: () => options().repeatGuardMs });
   let heard: Control | null = null;
   /** The finger that has chosen by holding, and is still down. */
   let lingering: { id: string; onLift?(): void } | null = null;
 
   const rulesFor = ({ filtered, control }: Touch) =>
-    filtered ? options() : { holdMs: control?.holdMs ?? 0, repeatGuardMs: 0, releaseSelect: false };
+    filtered ? options() : { holdMs: control?.holdMs ?? 0, releaseSelect: false };
 
+  const timeOf = (contact: Contact) => contact.time ?? clock.elapsed();
   const spotOf = (touch: Touch) => (rulesFor(touch).releaseSelect ? touch.at : touch.origin);
 
   function show(control: Control | null, mark: TouchMark | null) {
@@ -72,7 +79,9 @@ export function createTouchFilter(dependencies: Dependencies) {
 
   function ignore(control: Control) {
     show(control, { look: 'ignored' });
-    const cancelFade = clock.after(IGNORED_SHOWN_MS, () => show(control, null));
+    const cancelFade = clock.after(IGNORED_SHOWN_MS, () =>
+      show(control, heard?.id === control.id ? { look: 'heard' } : null),
+    );
     fading.set(control.id, cancelFade);
     refuse();
   }
@@ -89,22 +98,16 @@ export function createTouchFilter(dependencies: Dependencies) {
     show(touch.control, null);
   }
 
-  /** The place is guarded too: a second knock must not reach whatever the first one opened. */
-  function isRepeat(touch: Touch, key: string) {
-    const now = clock.elapsed();
-    recent = recent.filter(({ at }) => now - at < rulesFor(touch).repeatGuardMs);
-    const spot = spotOf(touch);
-    if (recent.some((last) => last.key === key || (last.bounds && distanceTo(last.bounds, spot) === 0)))
-      return true;
-    if (touch.filtered) recent.push({ key, bounds: touch.bounds, at: now });
-    return false;
-  }
+  const isUnmeant = (touch: Touch, control: Control) =>
+    touch.bouncedOn === control.id || (touch.filtered && guard.isRepeat(control, spotOf(touch)));
 
-  function accept(touch: Touch, control: Control) {
+  function accept(touch: Touch, control: Control, time: number) {
     for (const other of touches.values()) {
       other.isPalm ||= touch.began - other.began >= PALM_AFTER_MS;
       if (other.isPalm) show(other.control, null);
     }
+    if (isUnmeant(touch, control)) return ignore(control);
+    if (touch.filtered) guard.noteTouch(control, touch.bounds);
     if (touch.filtered && takesTwoTouches(options())) {
       const isSecond = heard?.id === control.id && heard.label === control.label;
       show(heard, null);
@@ -112,26 +115,33 @@ export function createTouchFilter(dependencies: Dependencies) {
       show(heard, { look: 'heard' });
       if (!isSecond) return;
     }
-    if (isRepeat(touch, control.guardKey ?? control.id)) ignore(control);
-    else choose(control, spotOf(touch));
+    guard.noteChoice(control, spotOf(touch), time);
+    choose(control, spotOf(touch));
   }
 
+  const slipOf = ({ left }: Touch) => (left && clock.elapsed() - left.at < SLIP_MS ? left : undefined);
+
   function reach(id: string, touch: Touch, control: Control | null) {
+    const now = clock.elapsed();
+    const slip = slipOf(touch);
+    const heldMs = slip && slip.control.id === control?.id ? slip.heldMs : 0;
+    if (touch.control && touch.bounds && now - touch.reached >= (slip?.heldMs ?? 0))
+      touch.left = { control: touch.control, bounds: touch.bounds, heldMs: now - touch.reached, at: now };
     touch.cancelTimer?.();
     show(touch.control, null);
     touch.control = control;
     touch.bounds = control?.view()?.getBoundingClientRect();
-    touch.reached = clock.elapsed();
+    touch.reached = now - heldMs;
     if (!control) return;
 
     const { holdMs, releaseSelect } = rulesFor(touch);
-    show(control, { look: 'pressed', countdownMs: holdMs || undefined });
-    if (heard?.id !== control.id) preview(control);
+    show(control, { look: 'pressed', countdownMs: holdMs > 0 ? Math.max(0, holdMs - heldMs) : undefined });
+    if (heard?.id !== control.id && touch.bouncedOn !== control.id) preview(control);
     if (holdMs > 0 && !releaseSelect) {
       touch.cancelTimer = clock.after(holdMs, () => {
         end(id);
         lingering = { id };
-        accept(touch, control);
+        accept(touch, control, timeOf(touch.at));
       });
     } else if (control.onLongPress && isInUse() && allowsLongPress(options())) {
       const isAlone = () => !touch.isPalm && touches.size === 1;
@@ -147,16 +157,17 @@ export function createTouchFilter(dependencies: Dependencies) {
     }
   }
 
-  function down(id: string, control: Control, at: Point) {
+  function down(id: string, control: Control, at: Contact) {
     end(id);
     const began = clock.elapsed();
-    const filtered = control.holdMs === undefined && isFiltered();
+    const filtered = control.holdMs === undefined;
     const touch: Touch = { control: null, origin: at, at, filtered, began, reached: began };
+    if (guard.isBounce(control, at, timeOf(at) + rulesFor(touch).holdMs)) touch.bouncedOn = control.id;
     touches.set(id, touch);
     reach(id, touch, control);
   }
 
-  function move(id: string, at: Point) {
+  function move(id: string, at: Contact) {
     const touch = touches.get(id);
     if (!touch || (touch.at === touch.origin && distanceBetween(touch.origin, at) <= STILL_WITHIN)) return;
     touch.at = at;
@@ -175,13 +186,18 @@ export function createTouchFilter(dependencies: Dependencies) {
     }
   }
 
-  function up(id: string, at: Point) {
+  function up(id: string, at: Contact) {
+    if (lingering?.id === id) guard.noteLift(timeOf(at));
     move(id, at);
     const touch = touches.get(id);
     end(id);
-    if (!touch?.control || touch.isPalm) return;
-    if (clock.elapsed() - touch.reached >= rulesFor(touch).holdMs) accept(touch, touch.control);
-    else ignore(touch.control);
+    if (!touch || touch.isPalm) return;
+    const { holdMs } = rulesFor(touch);
+    const slip = slipOf(touch);
+    if (touch.control && clock.elapsed() - touch.reached >= holdMs) accept(touch, touch.control, timeOf(at));
+    else if (slip && holdMs > 0 && slip.heldMs >= holdMs && distanceTo(slip.bounds, at) <= SLIDE_ALLOWANCE)
+      accept({ ...touch, bounds: slip.bounds, at: middleOf(slip.bounds) }, slip.control, timeOf(at));
+    else if (touch.control) ignore(touch.control);
   }
 
   return {

@@ -3,6 +3,10 @@ import type { ScanTransition, ScanContext, ScanEffect, ScanPhase, ScanState, Sca
 
 /** How long a resting user who has no timer gets to choose, before the rest goes on. */
 const REST_TIMEOUT_MS = 10_000;
+/** A long cue has told which stop it is after this much. */
+const NAMED_AFTER_MS = 600;
+/** Nobody answers a cue sooner than this, so the press was meant for the stop before. */
+const LATE_PRESS_MS = 250;
 
 export const unchanged = (state: ScanState, ...effects: ScanEffect[]): ScanTransition => ({ state, effects });
 
@@ -37,9 +41,12 @@ function timeFor({ lit, resting }: ScanState, { options }: ScanContext, extraMs:
 export function present(place: ScanState, context: ScanContext, extraMs = 0): ScanTransition {
   if (context.sound === 'message') return enter(place, 'speaking');
   if (context.sound === 'announcement') return enter(place, 'announcing');
-  const { state } = enter({ ...place, waitMs: timeFor(place, context, extraMs) }, 'cueing');
+  const waitMs = timeFor(place, context, extraMs);
+  const { state } = enter({ ...place, waitMs, naming: null, passed: null }, 'cueing');
   const stop = context.options.auditoryPreview && litStop(state, context.options);
-  return stop ? unchanged(state, { type: 'cue', ticket: state.ticket, stop }) : wait(state, context.now);
+  if (!stop) return wait(state, context.now);
+  const naming = { from: context.now, until: context.now + NAMED_AFTER_MS };
+  return unchanged({ ...state, naming }, { type: 'cue', ticket: state.ticket, stop });
 }
 
 /** Arrives at a level. Where stillness selects, it opens with nothing lit. */
@@ -89,6 +96,19 @@ export function choose(state: ScanState, context: ScanContext): ScanTransition {
   if (stop.children) return arrive(state, [...state.levels, { group: stop, index: 0 }], context);
   const chosen = enter({ ...state, staying: stop.stays ?? false, chosenAt: context.now }, 'recovering').state;
   return unchanged(chosen, { type: 'activate', ticket: chosen.ticket, target: stop });
+}
+
+/** A press to select, which began `at`. It never chooses a control that has not been named. */
+export function select(state: ScanState, at: number, context: ScanContext): ScanTransition {
+  const { options, tree } = context;
+  const { naming, passed, phase } = state;
+  if (naming && at < naming.until && phase !== 'announcing') {
+    const meant = passed && at - naming.from < LATE_PRESS_MS && relocate(passed, tree, options);
+    if (meant && meant.found) return choose({ ...state, levels: meant.levels }, context);
+    if (!litStop(state, options)?.children)
+      return phase === 'cueing' ? unchanged(state) : wait(state, context.now);
+  }
+  return phase === 'cueing' && options.waitForCue ? unchanged(state) : choose(state, context);
 }
 
 /** Takes up the scan after a selection or a message. */

@@ -1,4 +1,5 @@
-import { carryOn, choose, enter, fromTop, leave, move, present, timeUp, unchanged, wait } from './moves';
+import { BOUNCE_MS } from '../../touch/repeatGuard';
+import { carryOn, enter, fromTop, leave, move, present, select, timeUp, unchanged, wait } from './moves';
 import { isScanning, relocate } from './position';
 import type { Command, ScanTransition, ScanContext, ScanEvent, ScanState } from './types';
 
@@ -12,6 +13,8 @@ export const SCAN_OFF: ScanState = {
   held: false,
   waitMs: null,
   due: 0,
+  naming: null,
+  passed: null,
   chosenAt: null,
   ticket: 0,
 };
@@ -21,7 +24,7 @@ const SETTLING_MS = 1500;
 
 const AWAITED_IN = { timer: 'waiting', cued: 'cueing', drawn: 'recovering' };
 
-function obey(before: ScanState, command: Command, heard: ScanContext): ScanTransition {
+function obey(before: ScanState, command: Command, at: number, heard: ScanContext): ScanTransition {
   const { options } = heard;
   const state = { ...before, held: false, idleSteps: 0 };
   // Any press cuts an announcement short.
@@ -30,12 +33,13 @@ function obey(before: ScanState, command: Command, heard: ScanContext): ScanTran
   if (state.phase === 'speaking') {
     // Someone who selects by keeping still has only the one input to stop it with.
     const stops = command === 'select' || options.selectSource === 'dwell';
-    return stops ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
+    const isBounce = state.chosenAt !== null && at - state.chosenAt < BOUNCE_MS;
+    return stops && !isBounce ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
   }
   if (!isScanning(state)) return unchanged(state);
   if (command === 'back') return leave(state, context);
   if (command !== 'select') return move(state, command === 'next' ? 1 : -1, context);
-  return state.phase === 'cueing' && options.waitForCue ? unchanged(state) : choose(state, context);
+  return select(state, at, context);
 }
 
 function followTree(state: ScanState, context: ScanContext): ScanTransition {
@@ -91,13 +95,17 @@ export function scan(state: ScanState, event: ScanEvent, context: ScanContext): 
       return followTree(state, context);
     case 'soundChanged':
       return followSound(state, context);
-    case 'timer':
-      return timeUp(state, context);
-    case 'cued':
-      return wait(state, context.now);
+    case 'timer': {
+      const next = timeUp(state, context);
+      return { ...next, state: { ...next.state, passed: state.lit ? state.levels : null } };
+    }
+    case 'cued': {
+      const naming = state.naming && { ...state.naming, until: Math.min(state.naming.until, context.now) };
+      return wait({ ...state, naming }, context.now);
+    }
     case 'drawn':
       return carryOn(state, context);
     default:
-      return obey(state, event.type, context);
+      return obey(state, event.type, ('at' in event && event.at) || context.now, context);
   }
 }

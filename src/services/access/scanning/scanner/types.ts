@@ -54,6 +54,10 @@ export interface ScanState {
   /** How long the lit stop has, or had left when the timer was frozen. Null is for ever. */
   waitMs: number | null;
   due: number;
+  /** When the lit stop's cue began, and when enough of it had been said to know the stop by. */
+  naming: { from: number; until: number } | null;
+  /** Where the highlight was, if it was the timer that moved it here. */
+  passed: readonly Level[] | null;
   /** Null until the first selection. */
   chosenAt: number | null;
   /** Numbers the current timer or cue. An answer with an older number is dropped. */
@@ -61,7 +65,8 @@ export interface ScanState {
 }
 
 export type ScanEvent =
-  | { type: Command }
+  /** `at` is when the press began, if not just now. */
+  | { type: Command; at?: number }
   | { type: 'start' | 'stop' | 'suspend' | 'resume' | 'rest' | 'wake' | 'hold' | 'release' }
   /** The context's tree, or its sound, is no longer what it was. */
   | { type: 'treeChanged' | 'soundChanged' }
