@@ -4,15 +4,8 @@ import { addressOf } from '@/device/media/blobAddress';
 import { failureOf, type ApiFailure } from '@/services/api';
 import type { ImportOutcome } from '@/services/backup';
 import { keepingBoard } from '@/services/phrases';
-import {
-  createRemoteLibrary,
-  createRemoteMediaStore,
-  createSession,
-  type Ask,
-  type SignIns,
-} from '@/services/webPlatform';
+import { createRemoteLibrary, createRemoteMediaStore, type Ask, type Session } from '@/services/webPlatform';
 import { createLongJob } from '@/stores/longJob';
-import type { SignInReply } from '@/types/api';
 
 import type { Shell } from './shell';
 
@@ -28,11 +21,19 @@ const PATIENCE = {
 
 /** One account as a supporter has it open: a workspace on the server, of which nothing is stored here. */
 export function openRemoteAccount(
-  { api, clock, device, dialogs }: Shell,
-  { accountId, email }: SignInReply,
-  browser: { signIns: SignIns; onLeftElsewhere(): void },
+  { api, clock, device }: Shell,
+  session: Session,
+  { personId, onNoAccess }: { personId: string | null; onNoAccess(): void },
 ) {
-  const { ask, expired, resume, end } = createSession({ ...browser, accountId });
+  const closing = new AbortController();
+  const options = { signal: closing.signal, personId: personId ?? undefined };
+  const ask: Ask = (call) =>
+    session
+      .ask((token) => call(token, options))
+      .catch((error: unknown) => {
+        if (failureOf(error) === 'noAccess') onNoAccess();
+        throw error;
+      });
   const queries = new QueryClient({
     defaultOptions: { queries: { ...PATIENCE, gcTime: Infinity }, mutations: { ...PATIENCE, gcTime: 0 } },
   });
@@ -55,15 +56,25 @@ export function openRemoteAccount(
 
   function close() {
     incoming.cancel();
-    end();
-    for (const { answer } of dialogs.store.getState().open) answer(null);
+    closing.abort();
     for (const [, address] of queries.getQueriesData<string>({ queryKey: ['media'] }))
       if (address) URL.revokeObjectURL(address);
     queries.clear();
   }
 
   const workspace = { ...records, media, boardOf: keepingBoard() };
-  return { ...workspace, accountId, email, queries, incoming, expired, ask, isBusy, resume, close };
+  const refresh = () => queries.query(records.changesQuery);
+  return {
+    ...workspace,
+    key: `${session.accountId}/${personId}`,
+    personId,
+    queries,
+    incoming,
+    expired: session.expired,
+    refresh,
+    isBusy,
+    close,
+  };
 }
 
 export type RemoteAccount = ReturnType<typeof openRemoteAccount>;

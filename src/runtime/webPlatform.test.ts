@@ -50,7 +50,7 @@ async function startManaging() {
   };
   const { token: ownToken } = await signIn();
   const account = supporter.store.getState().account!;
-  const refresh = () => account.queries.query(account.changesQuery);
+  const { refresh } = account;
   await refresh();
 
   return {
@@ -199,6 +199,62 @@ test('signing out revokes its own token alone, frees the files and signs the oth
   expect(await onServer()).toHaveLength(1);
   await queries.query(changesQuery).catch(() => undefined);
   expect([supporter, otherTab].map(({ store }) => store.getState().account)).toEqual([null, null]);
+});
+
+/** A supporter with an empty account of their own, signed in, who supports Room 4 and Room 10. */
+async function startSupporting() {
+  const own = await server.signUp();
+  const rooms = [await server.signUp(), await server.signUp()];
+  for (const [index, name] of ['Room 4', 'Room 10'].entries()) {
+    await server.api.push(rooms[index].token, [phrase({ text: name })]);
+    const { code } = await server.api.invite(rooms[index].token, { seesNotes: false });
+    await server.api.acceptInvitation(own.token, { code, name });
+  }
+  const clock = fakeClock();
+  const shell = createShell({ clock, device: fakeDevice(clock), api: server.api });
+  const platform = createWebPlatform(shell);
+  await platform.open();
+  await platform.signIn(own);
+  async function textsIn({ store }) {
+    const { refresh, library } = store.getState().account;
+    await refresh();
+    return living(library.store.getState().phrase).map(({ text }) => text);
+  }
+  return { own, rooms, shell, platform, textsIn };
+}
+
+test('a supporter starts on their first person, and a reload stays with the one last chosen', async () => {
+  const { rooms, shell, platform, textsIn } = await startSupporting();
+  expect(await textsIn(platform)).toEqual(['Room 4']);
+  await platform.choose(rooms[1].accountId);
+  const reloaded = createWebPlatform(shell);
+  await reloaded.open();
+  expect(await textsIn(reloaded)).toEqual(['Room 10']);
+});
+
+test('a workspace opened beside the one on show saves to its own person alone', async () => {
+  const { own, rooms, platform, textsIn } = await startSupporting();
+  const beside = platform.openWorkspace(rooms[1].accountId);
+  const audioKey = await beside.media.add({ bytes: clip(1), type: 'audio/wav' });
+  const { kind, id, updatedAt, editId, ...fields } = phrase({ audioKey });
+  await beside.library.save([{ kind, id, fields }]);
+  beside.close();
+
+  expect(await textsIn(platform)).toEqual(['Room 4']);
+  expect((await server.api.pull(own.token, {})).records).toEqual([]);
+  expect((await server.api.pull(rooms[1].token, {})).records).toMatchObject([{}, { audioKey }]);
+  expect(await server.api.missingMedia(rooms[1].token, [audioKey])).toEqual([]);
+});
+
+test('when access ends, the next call closes that person and says why', async () => {
+  const { own, rooms, shell, platform, textsIn } = await startSupporting();
+  await platform.refreshPeople();
+  await server.api.endAccess(rooms[0].token, own.accountId);
+  await expect(textsIn(platform)).rejects.toThrow('noAccess');
+  await eventually(() =>
+    expect(shell.dialogs.store.getState().open).toMatchObject([{ body: expect.stringContaining('Room 4') }]),
+  );
+  expect(await textsIn(platform)).toEqual(['Room 10']);
 });
 
 test('it opens in the first of the browser’s languages that Sayleaf has, and opens no database', async () => {

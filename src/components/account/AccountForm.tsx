@@ -8,7 +8,7 @@ import { whatFailed, type Failure } from '@/services/sync';
 import { PasswordForm, type PasswordFormProps } from './PasswordForm';
 import { useFailureText } from './useFailureText';
 
-type FieldName = 'email' | 'password' | 'newPassword' | 'recoveryCode';
+type FieldName = 'email' | 'newEmail' | 'password' | 'newPassword' | 'recoveryCode' | 'code' | 'name';
 export type Typed = Partial<Record<FieldName, string>>;
 
 interface Props<Schema extends z.ZodObject> extends Pick<PasswordFormProps, 'username'> {
@@ -36,6 +36,7 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
 
   useSpoken(busy ? t('shortcuts.assistant.waiting') : null);
   const names = Object.keys(schema.shape) as FieldName[];
+  const hasPassword = names.includes('password') || names.includes('newPassword');
   const checked = schema.safeParse(Object.fromEntries(names.map((name) => [name, typed[name] ?? ''])));
 
   function complaintAbout(name: FieldName) {
@@ -57,7 +58,9 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
 
   function inputFor(name: FieldName) {
     if (name === 'email') return { kind: 'email', autoComplete: 'username' } as const;
-    if (name === 'recoveryCode') return { kind: 'exact', autoComplete: 'off' } as const;
+    if (name === 'newEmail') return { kind: 'email' } as const;
+    if (name === 'name') return { autoComplete: 'off' } as const;
+    if (name === 'recoveryCode' || name === 'code') return { kind: 'exact', autoComplete: 'off' } as const;
     const kind = revealed ? 'exact' : 'password';
     return name === choosing
       ? ({ kind, autoComplete: 'new-password', hint: t('account.invalid.tooShort') } as const)
@@ -78,7 +81,9 @@ export function AccountForm<Schema extends z.ZodObject>(props: Props<Schema>) {
             {...inputFor(name)}
           />
         ))}
-        <ToggleRow title={t('account.showPassword')} value={revealed} onChange={setRevealed} />
+        {hasPassword && (
+          <ToggleRow title={t('account.showPassword')} value={revealed} onChange={setRevealed} />
+        )}
         {failure && <Callout tone="problem" text={failureText(failure)} />}
         <Button tone="primary" {...action} busy={busy} onSelect={submit} />
       </Column>

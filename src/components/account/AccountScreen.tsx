@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -8,6 +10,30 @@ import { useRuntime } from '@/runtime/context';
 import { AccountActions } from './AccountActions';
 import { SignInButtons } from './SignInButtons';
 import { SyncCard } from './SyncCard';
+
+function SignedInActions() {
+  const { t } = useTranslation();
+  const { account, dialogs } = useRuntime();
+  const email = useStore(account.store, (state) => state.email);
+  useEffect(() => void account.refreshEmail(), [account]);
+
+  async function signOut() {
+    const label = t('account.signOut');
+    if (await dialogs.confirm({ title: label, body: t('account.signOutBody'), label }))
+      await account.signOut();
+  }
+
+  return (
+    <AccountActions
+      email={email}
+      withToken={account.withToken}
+      onSupporters={() => router.push('/settings/supporters')}
+      signOut={{ onSelect: signOut }}
+      onNewEmail={account.noteEmail}
+      deleteAccount={account.deleteAccount}
+    />
+  );
+}
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -24,7 +50,7 @@ export function AccountScreen() {
           <SignInButtons tone="primary" />
         )}
       </SyncCard>
-      {signedIn && <AccountActions />}
+      {signedIn && <SignedInActions />}
       {!signedIn && openSeparate && (
         <Button icon="swap" label={t('account.openSeparate')} onSelect={() => attempt(openSeparate)} />
       )}

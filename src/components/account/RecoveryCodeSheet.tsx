@@ -1,30 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, SpokenText, Sheet, Text, useSpoken } from '@/components/ui';
-import { useShell } from '@/runtime/context';
+import { Button, SpokenText, Sheet } from '@/components/ui';
+
+import { CodeCard } from './CodeCard';
 
 /** The code is never shown again, so a stray Escape or Back must not take it away. */
 const stayOpen = () => undefined;
 
-/** Spelled out, since a voice would read each group as a word. */
-function Code({ code }: { code: string }) {
-  useSpoken([...code.replaceAll('-', '')].join(', '), 'en');
-  return (
-    <Text selectable preset="heading" align="center" lang="en">
-      {code}
-    </Text>
-  );
-}
-
 export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): void }) {
   const { t } = useTranslation();
-  const { device, notices } = useShell();
-  const copy = () =>
-    device.sharing.copy(code).then(
-      () => notices.done(t('shortcuts.sharing.copied')),
-      () => notices.problem(t('account.code.notCopied')),
-    );
-
   return (
     <Sheet
       shape="question"
@@ -33,10 +17,7 @@ export function RecoveryCodeSheet({ code, onKept }: { code: string; onKept(): vo
       footer={<Button tone="primary" label={t('account.code.kept')} onSelect={onKept} />}
     >
       <SpokenText>{t('account.code.body')}</SpokenText>
-      <Card>
-        <Code code={code} />
-        <Button icon="copy" label={t('shortcuts.names.copy')} onSelect={copy} />
-      </Card>
+      <CodeCard code={code} copy={{ label: t('shortcuts.names.copy'), text: code }} />
     </Sheet>
   );
 }

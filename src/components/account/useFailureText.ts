@@ -13,6 +13,9 @@ export function useFailureText() {
       case 'wrongCredentials':
       case 'wrongPassword':
       case 'wrongRecoveryCode':
+      case 'wrongInvitation':
+      case 'ownInvitation':
+      case 'noAccess':
       case 'emailTaken':
       case 'rateLimited':
       case 'tooLarge':

@@ -1,52 +1,44 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChangePasswordSheet, DeleteAccountSheet } from '@/components/account/passwordSheets';
-import { Card, ListRow, RowCard, Screen, Text } from '@/components/ui';
+import { AccountActions } from '@/components/account/AccountActions';
+import { Supporters } from '@/components/account/supporters/Supporters';
+import { Card, Screen, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import type { ChangePasswordRequest, PasswordRequest } from '@/types/api';
 
-import { useOpenAccount } from './context';
+import { useOpenAccount, usePeople } from './context';
 import { useSignOut } from './useSignOut';
 
+/** Always the account that is signed in, whoever's phrases are open. */
 export function AccountPage() {
   const { t } = useTranslation();
   const { api } = useShell();
-  const { account, signOut } = useOpenAccount();
-  const { label, ...signOutRow } = useSignOut();
-  const [changing, setChanging] = useState(false);
-  const [deleting, setDeleting] = useState(false);
-
-  const changePassword = (request: ChangePasswordRequest) =>
-    account.ask((token) => api.changePassword(token, request));
-  const deleteAccount = (request: PasswordRequest) =>
-    account.ask((token) => api.deleteAccount(token, request)).then(signOut);
+  const { account, platform, goTo } = useOpenAccount();
+  const { withToken } = platform;
+  const { email } = usePeople();
+  const { onSelect } = useSignOut();
 
   return (
     <Screen title={t('webPlatform.pages.account')}>
       <Card taped>
-        <Text preset="heading">{account.email}</Text>
-        <Text tone="softInk">{t('webPlatform.reachesDevice')}</Text>
+        <Text preset="heading">{email}</Text>
+        <Text tone="softInk">
+          {account.personId ? t('supporters.people.own') : t('webPlatform.reachesDevice')}
+        </Text>
       </Card>
-      <RowCard>
-        <ListRow {...signOutRow} title={label} detail={t('webPlatform.signOutBody')} trailing={null} />
-        <ListRow icon="password" title={t('account.changePassword')} onSelect={() => setChanging(true)} />
-        <ListRow icon="delete" title={t('account.delete')} onSelect={() => setDeleting(true)} />
-      </RowCard>
-      {changing && (
-        <ChangePasswordSheet
-          email={account.email}
-          onSubmit={changePassword}
-          onClose={() => setChanging(false)}
-        />
-      )}
-      {deleting && (
-        <DeleteAccountSheet
-          email={account.email}
-          onSubmit={deleteAccount}
-          onClose={() => setDeleting(false)}
-        />
-      )}
+      <AccountActions
+        email={email}
+        withToken={withToken}
+        onSupporters={() => goTo('supporters')}
+        signOut={{ detail: t('webPlatform.signOutBody'), onSelect }}
+        onNewEmail={platform.noteEmail}
+        deleteAccount={(request) =>
+          withToken((token) => api.deleteAccount(token, request)).then(platform.signOut)
+        }
+      />
     </Screen>
   );
+}
+
+export function SupportersPage() {
+  return <Supporters withToken={useOpenAccount().platform.withToken} back="/manage/account" />;
 }

@@ -11,8 +11,9 @@ import { useShell } from '@/runtime/context';
 import { space, useTheme } from '@/theme';
 
 import { Brand } from './Brand';
-import { useOpenAccount } from './context';
+import { useOpenAccount, usePeople } from './context';
 import { Navigation } from './Navigation';
+import { PersonSwitcher } from './PersonSwitcher';
 import { useAdvice } from './useAdvice';
 import { useRoom, WIDTHS } from './useRoom';
 import { useSyncStatus } from './useSyncStatus';
@@ -27,6 +28,7 @@ function Sidebar() {
     <View style={[styles.sidebar, paint]}>
       <ScrollView contentContainerStyle={styles.sidebarContent}>
         <Brand />
+        {usePeople().supportsOthers && <PersonSwitcher />}
         <Navigation />
       </ScrollView>
     </View>
@@ -36,6 +38,7 @@ function Sidebar() {
 function TopBar() {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
+  const { supportsOthers } = usePeople();
   const [open, setOpen] = useState(false);
   const paint = {
     backgroundColor: colors.paper,
@@ -44,9 +47,7 @@ function TopBar() {
   };
   return (
     <Row style={[styles.topBar, paint]}>
-      <View style={flex.fill}>
-        <Brand />
-      </View>
+      <View style={flex.fill}>{supportsOthers ? <PersonSwitcher /> : <Brand />}</View>
       <Button shape="icon" tone="quiet" {...useSyncStatus()} />
       <Button shape="icon" icon="menu" label={t('webPlatform.menu')} onSelect={() => setOpen(true)} />
       {open && (
@@ -81,7 +82,8 @@ function Setback({
 export function Frame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { notices } = useShell();
-  const { changesQuery, isBusy } = useOpenAccount().account;
+  const { account, platform } = useOpenAccount();
+  const { changesQuery, isBusy } = account;
   const { navigation: beside } = useRoom();
   const adviceOn = useAdvice();
   const pathname = usePathname();
@@ -90,6 +92,7 @@ export function Frame({ children }: { children: ReactNode }) {
     refetchInterval: REFRESH_MS,
     refetchOnReconnect: true,
   });
+  useQuery({ queryKey: ['people'], queryFn: platform.refreshPeople, refetchInterval: REFRESH_MS });
 
   useBrowserExit(isBusy, () => notices.problem(t('import.keepOpen')));
 

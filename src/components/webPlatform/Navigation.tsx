@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Column, flex, Icon } from '@/components/ui';
 
-import { useOpenAccount } from './context';
+import { useOpenAccount, usePeople } from './context';
 import { hrefOf, PAGES, type PageName } from './pages';
 import { PlaceRow } from './PlaceRow';
 import { useSignOut } from './useSignOut';
@@ -12,7 +12,8 @@ import { useSyncStatus } from './useSyncStatus';
 
 export function Navigation({ onChosen }: { onChosen?(): void }) {
   const { t } = useTranslation();
-  const { account, goTo } = useOpenAccount();
+  const { goTo } = useOpenAccount();
+  const { email, supportsOthers, seesNotes } = usePeople();
   const pathname = usePathname();
   const { icon: statusIcon, ...status } = useSyncStatus();
   const { icon: signOutIcon, ...signOut } = useSignOut();
@@ -28,16 +29,19 @@ export function Navigation({ onChosen }: { onChosen?(): void }) {
 
   return (
     <Column role="navigation" gap="xs" style={flex.grow}>
-      {PAGES.map(({ name, icon, label }) => (
+      {PAGES.filter(({ name }) => name !== 'notes' || seesNotes).map(({ name, icon, label }) => (
         <PlaceRow key={name} leading={<Icon name={icon} />} label={t(label)} {...wayTo(name)} />
       ))}
       <View style={flex.grow} />
-      <PlaceRow
-        leading={<Icon name="account" />}
-        preset="label"
-        label={account.email}
-        {...wayTo('account')}
-      />
+      {!supportsOthers && (
+        <PlaceRow
+          leading={<Icon name="supporter" />}
+          preset="label"
+          label={t('supporters.people.title')}
+          {...wayTo('people')}
+        />
+      )}
+      <PlaceRow leading={<Icon name="account" />} preset="label" label={email} {...wayTo('account')} />
       <PlaceRow leading={<Icon name={statusIcon} />} {...status} />
       <PlaceRow leading={<Icon name={signOutIcon} />} {...signOut} />
     </Column>

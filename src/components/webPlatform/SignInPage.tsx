@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,7 @@ import {
 import type { WebPlatformRuntime } from '@/runtime/webPlatform';
 import { size, space, useTheme } from '@/theme';
 
+import { hrefOf } from './pages';
 import { useSignOut } from './useSignOut';
 
 interface Props {
@@ -53,12 +55,13 @@ function Entrance({ platform, email, greeting, wayOut }: Props & { greeting: str
 
 export function SignInPage(props: Props) {
   const { t } = useTranslation();
+  const invited = usePathname() === hrefOf('people');
   // With a page load, so that the browser's Back does not return here with the database open.
   const talk = () => openURL('/');
   return (
     <Entrance
       {...props}
-      greeting={t('webPlatform.invitation')}
+      greeting={invited ? t('webPlatform.greetingInvited') : t('webPlatform.greeting')}
       wayOut={{ role: 'link', icon: 'keyboardTab', label: t('webPlatform.talkHere'), onSelect: talk }}
     />
   );

@@ -31,7 +31,7 @@ function SignedIn({ platform, account, children }: Props) {
       if (!openForm.current || (await openForm.current.mayLeave())) leave();
     }
     const goTo: OpenAccount['goTo'] = (page) => leaveForm(() => router.push(hrefOf(page)));
-    return { account, openForm, leaveForm, goTo, signOut: platform.signOut };
+    return { platform, account, openForm, leaveForm, goTo };
   }, [account, platform]);
   return (
     <QueryClientProvider client={account.queries}>
@@ -40,7 +40,7 @@ function SignedIn({ platform, account, children }: Props) {
           <AdviceContext value={useAdvice()}>
             <Layers>
               <Frame>{children}</Frame>
-              {expired && <SignInAgain platform={platform} email={account.email} />}
+              {expired && <SignInAgain platform={platform} email={platform.store.getState().email} />}
             </Layers>
           </AdviceContext>
         </OpenAccountContext>
@@ -64,7 +64,7 @@ export function WebPlatform({ children }: { children: ReactNode }) {
     <Stage>
       <Ground />
       {account ? (
-        <SignedIn key={account.accountId} platform={platform} account={account}>
+        <SignedIn key={account.key} platform={platform} account={account}>
           {children}
         </SignedIn>
       ) : (

@@ -5,13 +5,15 @@ import { AppearanceScreen } from '@/components/appearance/AppearanceScreen';
 import { ImportScreen } from '@/components/import/ImportScreen';
 import { NotesManager } from '@/components/notes/NotesManager';
 import { Starters } from '@/components/phrases/StartersScreen';
+import { Loading } from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 
 import { AccessPage } from './AccessPage';
-import { AccountPage } from './AccountPage';
-import { useOpenAccount } from './context';
+import { AccountPage, SupportersPage } from './AccountPage';
+import { useOpenAccount, usePeople } from './context';
 import { DeletedPage } from './DeletedPage';
 import type { PageName } from './pages';
+import { PeoplePage } from './PeoplePage';
 import { PhrasesPage } from './phrases/PhrasesPage';
 import { KeyboardPage, LanguagesPage, ShortcutsPage } from './settingsPages';
 
@@ -25,6 +27,12 @@ function ImportPage() {
   );
 }
 
+function NotesPage() {
+  const { seesNotes } = usePeople();
+  if (seesNotes === undefined) return <Loading />;
+  return seesNotes ? <NotesManager /> : <Redirect href="/manage" />;
+}
+
 function StartersPage() {
   return <Starters firstLang={useSettings('profile').primaryLang} parent="/manage" />;
 }
@@ -32,7 +40,7 @@ function StartersPage() {
 const SCREENS: Record<PageName, ComponentType> = {
   phrases: PhrasesPage,
   starters: StartersPage,
-  notes: NotesManager,
+  notes: NotesPage,
   languages: LanguagesPage,
   access: AccessPage,
   appearance: AppearanceScreen,
@@ -41,6 +49,8 @@ const SCREENS: Record<PageName, ComponentType> = {
   keyboard: KeyboardPage,
   deleted: DeletedPage,
   account: AccountPage,
+  supporters: SupportersPage,
+  people: PeoplePage,
 };
 
 export function WebPlatformPage({ name }: { name: string }) {

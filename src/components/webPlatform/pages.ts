@@ -13,6 +13,6 @@ export const PAGES = [
   { name: 'deleted', icon: 'delete', label: 'phrases.deleted.title' },
 ] as const;
 
-export type PageName = (typeof PAGES)[number]['name'] | 'account' | 'starters';
+export type PageName = (typeof PAGES)[number]['name'] | 'account' | 'supporters' | 'people' | 'starters';
 
 export const hrefOf = (page: PageName): Href => (page === 'phrases' ? '/manage' : `/manage/${page}`);

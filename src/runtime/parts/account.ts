@@ -1,7 +1,7 @@
 import { openDatabase } from '@/db/database';
 import { createAccountSession, createSpaces, signIn } from '@/services/account';
 import { createSync } from '@/services/sync';
-import type { ChangePasswordRequest, SignInReply } from '@/types/api';
+import type { SignInReply } from '@/types/api';
 
 import type { Needs } from '../types';
 
@@ -26,10 +26,10 @@ export function startAccount(
     | 'space'
   >,
 ) {
-  const { access, api, device, i18n } = needs;
+  const { access, device, i18n } = needs;
   const parts = { ...needs, secrets: device.secrets, uuid: device.crypto.uuid };
   const session = createAccountSession(parts);
-  const { owner, withToken, signOut, deleteAccount } = session;
+  const { owner, withToken, signOut, deleteAccount, noteEmail, refreshEmail } = session;
   const spaces = createSpaces({
     ...parts,
     owner,
@@ -49,9 +49,9 @@ export function startAccount(
     withToken,
     signOut,
     deleteAccount,
+    noteEmail,
+    refreshEmail,
     signIn: (reply: SignInReply) => signIn({ ...needs, session, spaces, t: i18n.t }, reply),
-    changePassword: (request: ChangePasswordRequest) =>
-      withToken((token) => api.changePassword(token, request)),
     /** Opens the data that was kept out of an account. Null if there is none. */
     openSeparate: unowned === undefined ? null : () => spaces.moveTo(unowned),
   };

@@ -76,14 +76,31 @@ test('a late 401 does not end a sign-in made since', async () => {
 });
 
 test('a change of password keeps this device signed in, and a wrong one signs nobody out', async () => {
-  const { signedInPhone } = await startWorld();
+  const { server, signedInPhone } = await startWorld();
   const phones = [await signedInPhone(), await signedInPhone()];
   const change = (password) =>
-    phones[0].app.account.changePassword({ password, newPassword: 'a new password' });
+    phones[0].app.account.withToken((token) =>
+      server.api.changePassword(token, { password, newPassword: 'a new password' }),
+    );
   expect(await change('mistyped').catch(failureOf)).toBe('wrongPassword');
   await change(PASSWORD);
   for (const phone of phones) await phone.sync();
   expect(phones.map((phone) => phone.state().status)).toEqual(['idle', 'signedOut']);
+});
+
+test('a device learns of a new address, and signing in with it opens the same data without a question', async () => {
+  const { server, account, signedInPhone } = await startWorld();
+  const [told, untold] = [await signedInPhone(), await signedInPhone()];
+  await untold.add('Tea');
+  await untold.app.account.signOut();
+  const email = 'moved@example.com';
+  await server.api.changeEmail(account.token, { newEmail: email, password: PASSWORD });
+
+  await told.app.account.refreshEmail();
+  await untold.signIn({ email });
+  await told.sync();
+  for (const phone of [told, untold])
+    expect([phone.state().email, phone.texts(), phone.asked]).toEqual([email, ['Tea'], []]);
 });
 
 test('after the account is deleted its data stays open on every device, and can join a new one', async () => {

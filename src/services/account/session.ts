@@ -63,10 +63,23 @@ export function createAccountSession({ api, db, library, local, secrets, space }
     }
   }
 
+  async function noteEmail(email: string) {
+    const current = owner.getState();
+    if (current && current.email !== email) await owner.set({ ...current, email });
+  }
+
   return {
     owner,
     withToken,
     revoke,
+    noteEmail,
+
+    /** Learns of an address that was changed elsewhere. Offline, the old one stays on show. */
+    async refreshEmail() {
+      const asker = owner.getState();
+      const account = await withToken((token) => api.account(token)).catch(() => null);
+      if (account && owner.getState() === asker) await noteEmail(account.email);
+    },
 
     /** Signs in here. Data that was not this account's becomes so, and is all sent to it. */
     async begin(reply: SignInReply) {

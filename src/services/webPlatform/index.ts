@@ -2,6 +2,6 @@ export { deletionsIn, undoing, type Deletion } from './deletions';
 export { MAX_LIST_PHRASES, readPastedList } from './pastedList';
 export { createRemoteLibrary } from './remoteLibrary';
 export { createRemoteMediaStore } from './remoteMediaStore';
-export { createSession } from './session';
-export { createSignIns, type SignIns } from './session';
+export { firstToOpen, nameOf, sortingPeople } from './people';
+export { createSession, createSignIns, type Session, type SignIn } from './session';
 export type * from './types';

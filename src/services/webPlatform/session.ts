@@ -1,26 +1,40 @@
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Secrets } from '@/device/system/types';
 import { apiError, failureOf } from '@/services/api';
-import { signInReplySchema, type SignInReply } from '@/types/api';
+import { signInReplySchema } from '@/types/api';
 
 import type { Ask } from './types';
 
 /** Apart from any communicator's token, so that signing out here signs nobody else out. */
 const NAME = 'sayleaf.supporter';
 
+const signInSchema = signInReplySchema.extend({
+  /** The supported person who was last on show. */
+  personId: z.uuid().nullable().default(null),
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
 /** The supporter's sign-in, which every tab shares. The web platform stores nothing else. */
-export const createSignIns = (secrets: Secrets) => ({
-  keep: (signIn: SignInReply) => secrets.set(NAME, JSON.stringify(signIn)),
-  forget: () => secrets.remove(NAME),
-  async recall(): Promise<SignInReply | null> {
+export function createSignIns(secrets: Secrets) {
+  const keep = (signIn: SignIn) => secrets.set(NAME, JSON.stringify(signIn));
+
+  async function recall(): Promise<SignIn | null> {
     try {
-      return signInReplySchema.parse(JSON.parse((await secrets.get(NAME)) ?? ''));
+      return signInSchema.parse(JSON.parse((await secrets.get(NAME)) ?? ''));
     } catch {
       return null;
     }
-  },
-});
+  }
+
+  async function rememberPerson(personId: string | null) {
+    const signIn = await recall();
+    if (signIn) await keep({ ...signIn, personId });
+  }
+
+  return { keep, recall, rememberPerson, forget: () => secrets.remove(NAME) };
+}
 
 export type SignIns = ReturnType<typeof createSignIns>;
 
@@ -61,6 +75,7 @@ export function createSession({ accountId, signIns, onLeftElsewhere }: Dependenc
   }
 
   return {
+    accountId,
     ask,
     expired,
     resume,
@@ -70,3 +85,5 @@ export function createSession({ accountId, signIns, onLeftElsewhere }: Dependenc
     },
   };
 }
+
+export type Session = ReturnType<typeof createSession>;

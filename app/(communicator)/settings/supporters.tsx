@@ -1,0 +1,1 @@
+export { SupportersScreen as default } from '@/components/account/supporters/Supporters';
