@@ -234,6 +234,7 @@ test('a supporter changes the password, and deletes the account with the new one
   await page.getByLabel('New password').fill('a different password');
   await expect(page.locator('form:has([type=password]) [autocomplete=username]')).toHaveValue(account.email);
   await page.keyboard.press('Enter');
+  await button(page, 'I have saved it').click();
   await button(page, 'Delete account').click();
   await page.getByLabel('Password', { exact: true }).fill('a different password');
   await page.keyboard.press('Enter');

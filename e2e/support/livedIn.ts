@@ -95,9 +95,13 @@ export function addressesOf(pattern: string, { category, phrases, note }: Home):
     '/edit/phrase': [`${pattern}?id=${phrases[2].id}`],
     '/help/tutorial/[name]': ['/help/tutorial/message', '/help/tutorial/recording'],
     '/help/video/[name]': ['/help/video/talking'],
-    '/manage/[page]': [...PAGES.slice(1).map(({ name }) => name), 'account', 'starters'].map(
-      (name) => `/manage/${name}`,
-    ),
+    '/manage/[page]': [
+      ...PAGES.slice(1).map(({ name }) => name),
+      'account',
+      'supporters',
+      'people',
+      'starters',
+    ].map((name) => `/manage/${name}`),
     // It closes for good once it has been gone through.
     '/onboarding': [],
     '/+not-found': ['/nowhere'],
