@@ -6,6 +6,7 @@ import { ImportScreen } from '@/components/import/ImportScreen';
 import { NotesManager } from '@/components/notes/NotesManager';
 import { Starters } from '@/components/phrases/StartersScreen';
 import { Loading } from '@/components/ui';
+import { PrintScreen } from '@/components/print';
 import { useSettings } from '@/runtime/context';
 
 import { AccessPage } from './AccessPage';
@@ -47,6 +48,7 @@ const SCREENS: Record<PageName, ComponentType> = {
   shortcuts: ShortcutsPage,
   import: ImportPage,
   keyboard: KeyboardPage,
+  print: PrintScreen,
   deleted: DeletedPage,
   account: AccountPage,
   supporters: SupportersPage,

@@ -10,6 +10,7 @@ export const PAGES = [
   { name: 'shortcuts', icon: 'shortcuts', label: 'settings.titles.shortcuts' },
   { name: 'import', icon: 'import', label: 'webPlatform.pages.import' },
   { name: 'keyboard', icon: 'keyboardTab', label: 'common.tabs.keyboard' },
+  { name: 'print', icon: 'print', label: 'print.title' },
   { name: 'deleted', icon: 'delete', label: 'phrases.deleted.title' },
 ] as const;
 
