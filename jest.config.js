@@ -1,3 +1,8 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** These are published only as ES modules, so Jest must transform them too. */
+const ES_MODULES = '(?!/node_modules/(p-limit|yocto-queue)/)';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -5,6 +10,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/screenSetup.ts'],
   transform: { '\\.pack$': '<rootDir>/test/assetTransformer.js' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => ES_MODULES + pattern),
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',

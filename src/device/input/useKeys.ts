@@ -9,6 +9,9 @@ import type { KeySourceProps } from './types';
 /** Android moves the focus on these, away from the hidden view that hears keys. */
 const MOVES_FOCUS = /^(Tab|Arrow)/;
 
+/** expo-key-event has no name for this key, and gives the system's number. */
+const NUMPAD_ENTER = Platform.select({ ios: '88', android: '160' });
+
 const OPTIONS = { listenOnMount: false, listenToRelease: true, captureModifiers: true, preventReload: true };
 
 /** A hidden view hears keys only while it has the focus, and never takes it back by itself. */
@@ -19,12 +22,9 @@ export function useKeys({ store, offer }: KeyListeners, { place, keepsFocus }: K
   const { startListening, stopListening } = useKeyEventListener(({ key, eventType, repeat }) => {
     const android = Platform.OS === 'android';
     // iOS never repeats a key. Its flag means that the last key-up was lost, so this press is new.
-    const taken = offer({
-      code: key,
-      down: eventType === 'press',
-      repeat: android && repeat === true,
-      aimed: false,
-    });
+    const edge = { code: key, down: eventType === 'press', repeat: android && repeat === true, aimed: false };
+    // A switch that was set up by that number keeps it.
+    const taken = offer(edge) || (key === NUMPAD_ENTER && offer({ ...edge, code: 'Enter' }));
     if (android && MOVES_FOCUS.test(key) && (taken || keepsFocus)) noteFocusLoss();
   }, OPTIONS);
 
