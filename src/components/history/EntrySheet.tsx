@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PassageText } from '@/components/shortcuts/PassageText';
 import { ListRow, RowCard, Sheet, useFormat } from '@/components/ui';
+import { useRuntime } from '@/runtime/context';
 import type { HistoryEntry } from '@/types/history';
 
 import type { HistoryActions } from './useHistoryActions';
@@ -16,7 +17,14 @@ interface Props {
 export function EntrySheet({ entry, actions, onClose }: Props) {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
+  const { talk } = useRuntime();
+  const synthetic = {
+    icon: 'sample',
+    title: t('keyboard.ownVoice.synthetic'),
+    act: () => talk.say(entry, { tag: entry.id, synthetic: true }),
+  } as const;
   const rows = [
+    ...(talk.isRecorded(entry) ? [synthetic] : []),
     { icon: 'insert', title: t('history.insert'), act: actions.insert },
     { icon: 'savePhrase', title: t('history.saveAsPhrase'), act: actions.save },
     { icon: 'delete', title: t('common.delete'), act: actions.remove },

@@ -10,7 +10,7 @@ export function useSaveAsPhrase() {
   const router = useRouter();
   return useCallback(
     (text: string, lang: LanguageTag, stretches?: string | null) => {
-      phrases.offered.setState({ text: text.trim(), lang, stretches });
+      phrases.offered.setState({ text: text.trim(), lang, stretches }, true);
       router.push('/edit/phrase?offered=1');
     },
     [phrases, router],

@@ -30,7 +30,7 @@ export function BarRows({ cells, widths, ...view }: Props) {
   let rows = Math.ceil(cells.length / fitting);
   while (rows < cells.length && inRows(widths, rows).some(overflows)) rows++;
   return (
-    <View {...view} style={styles.rows} onLayout={onLayout}>
+    <View {...view} style={[styles.rows, view.style]} onLayout={onLayout}>
       {inRows(cells, rows).map((row, index) => (
         <View key={index} style={styles.row}>
           {row}

@@ -14,6 +14,7 @@ export function LoudnessButton() {
   return (
     <Button
       shape="stacked"
+      tone="quiet"
       even
       firm
       stays

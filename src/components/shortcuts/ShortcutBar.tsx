@@ -2,13 +2,18 @@ import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/runtime/context';
-import type { ShortcutType } from '@/types/records';
+import { corner, useTheme } from '@/theme';
+import type { QuickReply, ShortcutType } from '@/types/records';
 
 import { BarRows } from './BarRows';
 import { LoudnessButton } from './LoudnessButton';
 import { ShortcutButton, useShortcutWidths } from './ShortcutButton';
 
-export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
+type Tool = Exclude<ShortcutType, QuickReply>;
+
+/** One quiet strip, so that the shortcuts are not taken for the buttons that edit the message. */
+export function ShortcutBar({ types }: { types: readonly Tool[] }) {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const { shortcuts, talk } = useRuntime();
 
@@ -18,15 +23,12 @@ export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
     router.navigate(screen);
   }
 
-  const actions: Record<Exclude<ShortcutType, 'loudness'>, () => void> = {
+  const actions: Record<Exclude<Tool, 'loudness'>, () => void> = {
     notes: () => router.navigate('/notes'),
     share: shortcuts.shareMessage,
     translate: () => askAbout('/translate'),
     aiChat: () => askAbout('/assistant'),
     draw: () => router.navigate('/draw'),
-    yes: () => shortcuts.reply('yes'),
-    no: () => shortcuts.reply('no'),
-    wait: () => shortcuts.reply('wait'),
     sayAgain: shortcuts.sayAgain,
     copy: shortcuts.copyMessage,
   };
@@ -34,12 +36,13 @@ export function ShortcutBar({ types }: { types: readonly ShortcutType[] }) {
     <BarRows
       role="group"
       aria-label={t('settings.titles.shortcuts')}
+      style={{ backgroundColor: colors.functionKey, borderRadius: corner.control }}
       widths={useShortcutWidths(types)}
       cells={types.map((type) =>
         type === 'loudness' ? (
           <LoudnessButton key={type} />
         ) : (
-          <ShortcutButton key={type} type={type} onSelect={actions[type]} />
+          <ShortcutButton key={type} tone="quiet" type={type} onSelect={actions[type]} />
         ),
       )}
     />

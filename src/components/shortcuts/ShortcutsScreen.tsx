@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { ListRow, RowCard, Screen } from '@/components/ui';
 
 import { ShortcutsForm } from './ShortcutsForm';
 
@@ -9,6 +10,14 @@ export function ShortcutsScreen() {
   return (
     <Screen title={t('settings.titles.shortcuts')} back="/settings">
       <ShortcutsForm />
+      <RowCard>
+        <ListRow
+          icon="pin"
+          title={t('keyboard.pinned.title')}
+          detail={t('keyboard.pinned.advice')}
+          onSelect={() => router.navigate('/settings/pinned')}
+        />
+      </RowCard>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   hostOf,
 } from '@/services/phrases';
 import type { LanguageTag } from '@/types/enums';
+import type { Phrase } from '@/types/records';
 
 import type { Needs } from '../types';
 
@@ -103,6 +104,6 @@ export function startPhrases(
     recentlyDeleted,
     takes,
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
-    offered: createStore<Passage | null>(() => null),
+    offered: createStore<(Passage & Pick<Phrase, 'pinOrder' | 'reply'>) | null>(() => null),
   };
 }

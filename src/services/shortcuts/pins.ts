@@ -25,12 +25,12 @@ export const pinning = (phrases: Phrases, id: string, pinned: boolean): RecordCh
   { kind: 'phrase', id, fields: { pinOrder: pinned ? nextPinOrder(phrases) : null } },
 ];
 
-export function movingPin(phrases: Phrases, moved: string, step: 1 | -1): RecordChange[] {
-  const places = pinnedIn(phrases).map(placeOf);
-  const index = places.findIndex(({ id }) => id === moved);
-  const changed = index < 0 ? [] : placeAt(places, moved, index + step);
-  return changed.map(({ id, order }) => ({ kind: 'phrase', id, fields: { pinOrder: order } }));
-}
+export const movingPin = (phrases: Phrases, moved: string, index: number): RecordChange[] =>
+  placeAt(pinnedIn(phrases).map(placeOf), moved, index).map(({ id, order }) => ({
+    kind: 'phrase',
+    id,
+    fields: { pinOrder: order },
+  }));
 
 /** The phrases that say quick replies in the user's own words. Where two devices each made one, the later is first. */
 export const rewordingsIn = (phrases: Phrases, lang: LanguageTag) =>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, flex, Row, Swatches, TextField } from '@/components/ui';
+import { Field, flex, Row, RowCard, Swatches, TextField, ToggleRow } from '@/components/ui';
 import type { Denied } from '@/device/media/types';
+import { useWorkspace } from '@/runtime/context';
 import type { GuardedTake } from '@/services/media';
 import { checkPhrase, type DraftKeeper } from '@/services/phrases';
+import { isPinned, nextPinOrder } from '@/services/shortcuts';
 import { TILE_COLORS } from '@/theme';
 import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
 
@@ -34,6 +36,7 @@ const LINK_EXAMPLE = 'example.com';
 
 export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player, ...host }: Props) {
   const { t } = useTranslation();
+  const { library } = useWorkspace();
   const { original, draft, changed, latest, change, errorOf, submit } = useDraft(
     phrase,
     checkPhrase,
@@ -90,6 +93,20 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
         waveform={draft.waveform}
         onDelete={() => change({ audioKey: null, waveform: null })}
       />
+      {!draft.opensOnly && (
+        <RowCard>
+          <ToggleRow
+            icon="pin"
+            title={t('keyboard.pinned.pin')}
+            value={isPinned(draft)}
+            onChange={(on) =>
+              change({
+                pinOrder: on ? (original.pinOrder ?? nextPinOrder(library.store.getState().phrase)) : null,
+              })
+            }
+          />
+        </RowCard>
+      )}
       <TextField {...bound('label')} lang={draft.lang} />
       <OpensField draft={draft} onChange={change} />
       <TextField {...bound('link')} kind="url" placeholder={LINK_EXAMPLE} />
