@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 /** Only `text` gets automatic capitals and spaces. */
@@ -10,9 +11,10 @@ export interface FieldRequest {
   value: string;
   kind: FieldKind;
   lang?: LanguageTag;
+  stretches?: Passage['stretches'];
   multiline?: boolean;
-  /** Called on every edit, so nothing is lost however the keyboard closes. */
-  onChange(value: string): void;
+  /** Called on every edit, so nothing is lost however the keyboard closes. `written` has its languages. */
+  onChange(value: string, written?: Passage): void;
 }
 
 /** How a text field asks for Sayleaf's own keyboard, which the layout hosts. */

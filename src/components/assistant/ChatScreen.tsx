@@ -19,7 +19,7 @@ export function ChatScreen() {
   useSpoken(answer && t('shortcuts.assistant.choose'));
 
   function choose(text: string) {
-    talk.writer.edit({ type: 'replace', text });
+    talk.writer.edit({ type: 'replace', text, lang: message.lang });
     goBack();
   }
 

@@ -35,9 +35,9 @@ function Uses({ translation }: { translation: Passage }) {
   const { languages, talk } = useRuntime();
 
   function putInMessage() {
-    // The message is spoken in the active language's voice, so that must become the translation's.
+    // Whatever is added to it will be in its language.
     if (languages.store.getState().active !== translation.lang) languages.toggle();
-    talk.writer.edit({ type: 'replace', text: translation.text });
+    talk.writer.edit({ type: 'replace', ...translation });
     goBack();
   }
 

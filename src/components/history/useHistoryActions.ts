@@ -42,7 +42,7 @@ export function useHistoryActions(onDeleted: () => void) {
   return {
     clearAll,
     remove,
-    save: ({ text, lang }: HistoryEntry) => saveAsPhrase(text, lang),
+    save: ({ text, lang, stretches }: HistoryEntry) => saveAsPhrase(text, lang, stretches),
     insert(entry: HistoryEntry) {
       talk.insert(entry.text, entry);
       router.navigate('/');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/runtime/context';
-import { messageOf, type Message } from '@/services/typing';
+import { messageOf, passageIn, type Message } from '@/services/typing';
 import type { FieldRequest } from '@/stores/fieldEntry';
 
 import { Composer } from './Composer';
@@ -21,6 +21,7 @@ export function TextComposer({
   value,
   kind,
   lang,
+  stretches,
   multiline,
   onChange,
   onDone,
@@ -31,7 +32,7 @@ export function TextComposer({
   const startLang = kind === 'email' || kind === 'url' ? 'en' : (lang ?? active);
   const [writer] = useState(() =>
     talk.newWriter({
-      message: messageOf(value),
+      message: messageOf({ text: value, lang: startLang, stretches }),
       lang: startLang,
       plain: kind !== 'text',
       secret: kind === 'password',
@@ -39,9 +40,15 @@ export function TextComposer({
   );
   const writingIn = useStore(writer.store, (state) => state.lang);
 
-  const report = useEffectEvent((message: Message) => onChange(valueOf(message, multiline)));
+  const report = useEffectEvent((message: Message) => {
+    const text = valueOf(message, multiline);
+    onChange(text, { stretches: null, ...passageIn({ ...message, text }, writer.store.getState().lang) });
+  });
   useEffect(
-    () => writer.onChange(({ before, after }) => after.text !== before.text && report(after)),
+    () =>
+      writer.onChange(
+        ({ before, after }) => (after.text !== before.text || after.langs !== before.langs) && report(after),
+      ),
     [writer],
   );
   useEffect(() => prediction.store.subscribe(writer.refresh), [prediction, writer]);

@@ -15,12 +15,12 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
   /** Returns whether the key was taken. */
   const handle = useEffectEvent((event: KeyboardEvent): boolean => {
     const { message, lang, offers } = writer.store.getState();
-    const converting = message.composing > 0 && hasCandidates(lang);
+    const converting = message.composedIn !== null && hasCandidates(lang);
     const commands: Record<string, (() => void) | undefined> = {
       ...Object.fromEntries(
         chipKeys.map((key, slot) => [key, () => offers[slot] && writer.pick(offers[slot])]),
       ),
-      Enter: converting ? () => writer.edit({ type: 'commit' }) : onEnter,
+      Enter: converting ? () => writer.edit({ type: 'commit', asTyped: true }) : onEnter,
       Escape: onEscape,
     };
     const command = !event.shiftKey && commands[event.key];
@@ -28,9 +28,8 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
       if (!event.repeat) command();
       return true;
     }
-    // A field edits itself, but knows nothing of our Undo or our candidates.
-    const oursAlone =
-      (event.key === 'z' && (event.ctrlKey || event.metaKey)) || (converting && /^\d$/.test(event.key));
+    // A field edits itself, but knows nothing of our Undo.
+    const oursAlone = event.key === 'z' && (event.ctrlKey || event.metaKey);
     return (oursAlone || !isField(event.target)) && typeStroke(writer, event);
   });
 

@@ -26,7 +26,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
   const { height, short } = useWindowShape();
   const { dialogs, languages, media, notices, shortcuts, talk } = useRuntime();
   const lang = useStore(languages.store, ({ active }) => note.lang ?? active);
-  const { id, drawingKey } = note;
+  const { id, drawingKey, stretches } = note;
   const text = note.text.trim();
   const written = text !== '';
   useSpoken(text, lang);
@@ -51,7 +51,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
   }
 
   function putInMessage() {
-    talk.insert(text);
+    talk.insert(text, { lang, stretches });
     router.dismissTo('/');
   }
 
@@ -59,7 +59,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
     <>
       <Row gap="xs">
         <Button shape="stacked" icon="edit" label={t('common.edit')} onSelect={onEdit} />
-        <ReadOutButton shape="stacked" passage={{ text, lang }} disabled={!written} />
+        <ReadOutButton shape="stacked" passage={{ text, lang, stretches }} disabled={!written} />
         <Button shape="stacked" icon="share" label={t('shortcuts.names.share')} onSelect={share} />
         {drawingKey === null ? (
           <Button

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextComposer } from '@/components/keyboard/TextComposer';
 import { flex, Heading, Icon, SpokenText, Text } from '@/components/ui';
-import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 
 import { useNoteWriting } from './useNoteWriting';
@@ -12,7 +11,6 @@ import { useNoteWriting } from './useNoteWriting';
 export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { talk } = useRuntime();
   const { start, write, saved, problem, finish } = useNoteWriting(id, 0, onDone);
   const name = t('shortcuts.notes.note');
 
@@ -43,7 +41,8 @@ export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
         label={name}
         value={start.text}
         lang={start.lang}
-        onChange={(text) => write({ text, lang: talk.inFront.getState().store.getState().lang })}
+        stretches={start.stretches}
+        onChange={(text, written) => write(written ?? { text })}
         onDone={finish}
       />
     </View>

@@ -1,6 +1,14 @@
 export { capitalise, isCapitalised, lowerCase, upperCase } from './casing';
 export { fitsTyped, fold, searchFold, searchTermsOf, toHiragana, toKatakana } from './folding';
 export { graphemeAfter, graphemeBefore, graphemes, snapToGrapheme } from './graphemes';
+export {
+  drawnPosition,
+  groupedNumbers,
+  hasRightToLeft,
+  textPosition,
+  withNumbersInOrder,
+  withoutOrderMarks,
+} from './numberOrder';
 export { runsByScript } from './scriptRuns';
 export { passageOf, slicePassage, stretchesOf, type Passage, type Stretch } from './stretches';
 export {

@@ -1,5 +1,7 @@
 import type { LanguageTag } from '@/types/enums';
 
+import { endsInAbbreviation } from './abbreviations';
+
 export interface WordSpan {
   text: string;
   start: number;
@@ -16,18 +18,17 @@ const INSIDE_A_WORD = String.raw`['’·׳״]|(?<=[א-ת])"(?=[א-ת])|(?<=\p{N}
 const WORD = new RegExp(`[${UNSPACED}]+|${LETTERS}(?:(?:${INSIDE_A_WORD})${LETTERS})*׳?`, 'gu');
 const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 
-/** A full stop ends a sentence only before a space, and not after a title. */
+/** A full stop ends a sentence only before a space. */
 const sentenceEnd = (marks: string) =>
-  new RegExp(
-    String.raw`(?:(?<!\b(?:Mrs?|Ms|Dr|Sra?|Prof))\.|[${marks}])["'’”“»)]*\s+|[؟۔।॥。！？]+[”」』）"]*\s*|\n\s*`,
-    'g',
-  );
+  new RegExp(String.raw`[.${marks}]["'’”“»)]*\s+|[؟۔।॥。！？]+[”」』）"]*\s*|\n\s*`, 'g');
 const SENTENCE_END = sentenceEnd('!?…');
 const GREEK_SENTENCE_END = sentenceEnd('!?…;\u037e');
 
 function sentenceEnds(text: string, lang: LanguageTag): number[] {
   const ends = text.matchAll(lang === 'el' ? GREEK_SENTENCE_END : SENTENCE_END);
-  return Array.from(ends, (match) => match.index + match[0].length);
+  return [...ends]
+    .filter(({ 0: end, index }) => !/^\. +$/.test(end) || !endsInAbbreviation(text.slice(0, index), lang))
+    .map(({ 0: end, index }) => index + end.length);
 }
 
 /** The sentences of a text, each with its punctuation and the space after it, so that they join up again. */

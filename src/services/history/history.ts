@@ -16,7 +16,7 @@ import {
 import type { Clock } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
 import pLimit from 'p-limit';
-import { searchFold } from '@/lib/text';
+import { searchFold, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
 import type { Prediction } from '@/services/prediction/types';
 import type { LanguageTag } from '@/types/enums';
@@ -150,6 +150,15 @@ export function createHistory(deps: HistoryDeps) {
     async remove(entry: HistoryEntry, { forget = false } = {}) {
       const removed = await revise((sql) => deleteHistoryEntry(sql, entry.id));
       if (removed && forget && entry.taught) await prediction.unlearn([entry]);
+    },
+
+    /** Gives the latest entry these languages, if it has this text. */
+    async correctLanguages({ text, lang, stretches }: Passage) {
+      if (newest?.text !== text.trim()) return;
+      const entry = (newest = { ...newest, lang, stretches });
+      store.setState({ last: entry });
+      if (library.settings('typing').learningPaused) return;
+      await revise(async (sql) => (await deleteHistoryEntry(sql, entry.id)) && addHistory(sql, [entry]));
     },
 
     async clear({ forget = false } = {}) {

@@ -3,13 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Cancel, Clock } from '@/lib/clock';
 import pLimit from 'p-limit';
 import type { Library, RecordChange } from '@/services/library';
+import { reworded } from '@/services/typing';
 import { noteSchema, type Note } from '@/types/records';
 import { storable } from '@/types/records/fields';
 
 import { livingNote } from './notes';
 
 export type SaveStatus = 'untouched' | 'saved' | 'tooLong' | 'failed';
-type Words = Pick<Note, 'text' | 'lang'>;
+type Words = Pick<Note, 'text' | 'lang' | 'stretches'>;
 
 interface Dependencies {
   library: Library;
@@ -25,6 +26,7 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
   const inTurn = pLimit(1);
   const stored = () => livingNote(library.store.getState().note, id);
   const start: Words = stored() ?? { text: '' };
+  let written = start;
   let lastKnown = start.text;
   let unsaved: Words | null = null;
   let cancelPause: Cancel | undefined;
@@ -41,7 +43,10 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
     };
     if (!note || [lastKnown, words.text, ''].includes(note.text)) return [own];
     // Someone else has written in it since it was opened. Their version becomes a note of its own.
-    return [{ kind: 'note', id: uuid(), fields: { text: note.text, lang: note.lang } }, own];
+    return [
+      { kind: 'note', id: uuid(), fields: { text: note.text, lang: note.lang, stretches: note.stretches } },
+      own,
+    ];
   }
 
   async function store(words: Words): Promise<SaveStatus> {
@@ -70,8 +75,12 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
     start,
     flush,
     isUnsaved: () => unsaved !== null,
-    write({ text, ...rest }: Words) {
-      unsaved = { ...rest, text: storable(text) };
+    /** Words without a language, as from a plain field, keep those that the note has. */
+    write(words: Words) {
+      const text = storable(words.text);
+      const { lang } = written;
+      unsaved = written =
+        !words.lang && lang && written.stretches ? reworded({ ...written, lang }, text) : { ...words, text };
       cancelPause?.();
       cancelPause = clock.after(pauseMs, flush);
     },

@@ -10,7 +10,20 @@ export type Pronunciation = Pick<Substitution, 'lang' | 'from' | 'to'>;
 /** Chrome's network voices fall silent after about 15 seconds. Every other limit is higher. */
 export const MAX_PASSAGE = 200;
 
-const IN_A_WORD = String.raw`[\p{L}\p{M}\p{N}]`;
+/** These join a name to another word with an apostrophe: d'Aoife, Aoife'ye. */
+const APOSTROPHE_PARTS_WORDS: readonly LanguageTag[] = ['ca', 'fr', 'it', 'tr'];
+
+/** Matches at a place inside a word or a number, as in "don|'t" and "2|.5", but not in "Don|'s". */
+function insideAWord(lang: LanguageTag): string {
+  const letter = LANGUAGES[lang].spaced ? String.raw`[\p{L}\p{M}\p{N}]` : '[a-z]';
+  const ending = String.raw`(?!s(?!\p{L}))\p{L}`;
+  return [
+    `(?<=${letter})${letter}`,
+    String.raw`(?<=\d)[.,:]?\d|(?<=\d[,:]|\.)\d`,
+    ...(APOSTROPHE_PARTS_WORDS.includes(lang) ? [] : [`(?<=${letter})'${ending}|(?<=${letter}')\\p{L}`]),
+  ].join('|');
+}
+
 const literally = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 /** Such an entry matches only capitals, so that "US" leaves "us" alone. */
 const isAcronym = (text: string) => /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
@@ -26,13 +39,12 @@ export function respell({ text, lang }: Passage, pronunciations: readonly Pronun
   if (entries.length === 0) return text;
 
   const anyEntry = entries.map(({ from }) => literally(comparable(from))).join('|');
-  const edge = LANGUAGES[lang].spaced ? IN_A_WORD : '(?<=[a-z])[a-z]';
-  const before = LANGUAGES[lang].spaced ? `(?<!${edge})` : `(?!${edge})`;
+  const edge = `(?!${insideAWord(lang)})`;
   const source = text.normalize('NFC');
   let result = '';
   let done = 0;
   for (const { 0: found, index } of comparable(source).matchAll(
-    new RegExp(`${before}(?:${anyEntry})(?!${edge})`, 'gu'),
+    new RegExp(`${edge}(?:${anyEntry})${edge}`, 'gu'),
   )) {
     const written = source.slice(index, index + found.length);
     const entry =

@@ -10,11 +10,11 @@ export function problemsOf(
   draft: SubstitutionDraft,
   saved: readonly Substitution[],
 ): { from?: Problem; to?: Problem } {
-  const { id, lang, from } = draft;
+  const { id, use, lang, from } = draft;
+  // Capitals can change how a word is said: us and US, polish and Polish.
+  const spelling = (text: string) => (use === 'pronunciation' ? text : lowerCase(text, lang));
   const invalid = (field: 'from' | 'to') =>
     substitutionSchema.shape[field].safeParse(draft[field]).error?.issues[0].message as Problem | undefined;
-  const taken = saved.some(
-    (other) => other.id !== id && lowerCase(other.from, lang) === lowerCase(from, lang),
-  );
+  const taken = saved.some((other) => other.id !== id && spelling(other.from) === spelling(from));
   return { from: taken ? 'taken' : invalid('from'), to: invalid('to') };
 }

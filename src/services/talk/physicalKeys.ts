@@ -37,7 +37,7 @@ function editOf({ key, ctrlKey, metaKey, altKey }: Stroke, rightward: 1 | -1): E
 /** Does what a key on a real keyboard does in any text field. Returns whether it meant anything. */
 export function typeStroke(writer: Writer, stroke: Stroke): boolean {
   const { lang, message, offers } = writer.store.getState();
-  const numbered = message.composing > 0 && hasCandidates(lang) && /^[1-9]$/.test(stroke.key);
+  const numbered = message.composedIn !== null && hasCandidates(lang) && /^[1-9]$/.test(stroke.key);
   const candidate = numbered && offers.at(Number(stroke.key) - 1);
   if (candidate) {
     writer.pick(candidate);

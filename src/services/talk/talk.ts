@@ -91,9 +91,22 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     const { lang } = writer.store.getState();
     const ended = speakAsTyped !== 'off' && justEnded(speakAsTyped, change, lang);
     if (!ended) return;
-    const passage = { text: ended, lang };
-    const recorded = speakAsTyped === 'sentence' && recording.getState() === 'plays' && isRecorded(passage);
-    void (recorded ? say(passage) : speech.speak(ended, lang, { asTyped: true }));
+    const recorded = speakAsTyped === 'sentence' && recording.getState() === 'plays' && isRecorded(ended);
+    void (recorded
+      ? say(ended)
+      : speech.speak(ended.text, ended.lang, { asTyped: true, stretches: ended.stretches }));
+  });
+
+  // The wrong voice is usually what shows that a message was written in the wrong language.
+  writer.onChange(({ before, after }) => {
+    if (before.text !== after.text || before.langs === after.langs || before.langs.length === 0) return;
+    const [wrong, meant] = [before, after].map((message) => passageIn(message, writer.store.getState().lang));
+    history.correctLanguages(meant).catch(deps.reportStorageFailure);
+    if (draft.getState().taught !== meant.text.trim()) return;
+    prediction
+      .unlearn([wrong])
+      .then(() => prediction.learn(meant.text, meant.lang, meant.stretches))
+      .catch(deps.reportStorageFailure);
   });
 
   /** The message as others should get it, with any unfinished input accepted. Its text may be empty. */

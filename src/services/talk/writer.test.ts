@@ -114,7 +114,9 @@ describe('a real keyboard', () => {
     app.type('thank y');
     app.pick('you');
     app.writer.edit(editFromField('Thank you .', { ...app.writer.store.getState(), tidies: 'spaces' }));
-    expect(app.text()).toBe('Thank you. ');
+    expect(app.text()).toBe('Thank you.');
+    app.writer.edit(editFromField('Thank you.n', { ...app.writer.store.getState(), tidies: 'spaces' }));
+    expect(app.text()).toBe('Thank you. N');
   });
 });
 

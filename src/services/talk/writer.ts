@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { LANGUAGES } from '@/lib/languages';
 import { createListeners } from '@/lib/listeners';
 import {
   afterChip,
   applyEdit,
+  atEndOfReading,
   chipFace,
   EMPTY_MESSAGE,
+  endsAClause,
   keyNeighbours,
   pressKey,
   remember,
@@ -70,8 +71,10 @@ const LONGEST_TEXT = MAX_NOTE_TEXT * 2;
 export const PHONE_CHIPS = 4;
 export const TABLET_CHIPS = 6;
 
-function startsAWord(edit: Edit): boolean {
-  if (edit.type === 'key' || edit.type === 'physical') return /^[\p{L}\p{M}\p{N}¿¡΄]/u.test(edit.text);
+/** A space or a mark that ends something goes on with a message that was said. Any other key starts the next. */
+function startsAMessage(edit: Edit): boolean {
+  if (edit.type === 'key' || edit.type === 'physical')
+    return !/^[\s)\]]/.test(edit.text) && !endsAClause(edit.text);
   return ['press', 'chip', 'insert', 'replace', 'set'].includes(edit.type);
 }
 
@@ -87,11 +90,14 @@ export function createWriter({
 }: WriterSetup) {
   const listeners = createListeners<Change>();
   let chipCount = PHONE_CHIPS;
+  let deviceInput = false;
   let neighbours: ((letter: string) => string) | undefined;
 
   const optionsOf = ({ lang }: Writing): EditOptions => ({
     lang,
     plain,
+    deviceInput,
+    firstChip: (open) => (secret ? undefined : chipsFor(sources, open, { lang, count: 1 }).at(0)),
     guess: (before, presses) => sources.prediction.resolve({ lang, before, presses, count: 1 }).shown,
     segment: (run) => sources.prediction.segment(run, lang),
   });
@@ -99,7 +105,7 @@ export function createWriter({
   const openMessage = (writing: Writing) => (writing.finished ? EMPTY_MESSAGE : writing.message);
 
   function offersFor(writing: Writing, count: number): Offer[] {
-    const open = openMessage(writing);
+    const open = atEndOfReading(openMessage(writing));
     const chips = secret ? [] : chipsFor(sources, open, { lang: writing.lang, count, neighbours });
     return chips.map((chip) => ({ chip, face: chipFace(open, chip, optionsOf(writing)), caret: open.caret }));
   }
@@ -116,12 +122,18 @@ export function createWriter({
 
   function apply(edit: Edit, keys = store.getState().keys) {
     const state = store.getState();
-    const before = startsAWord(edit) ? openMessage(state) : state.message;
-    const edited = applyEdit(before, withConversion(edit, state), optionsOf(state));
+    const before = startsAMessage(edit) ? openMessage(state) : state.message;
+    const edited = applyEdit(before, edit, optionsOf(state));
     if (edited.text.length > LONGEST_TEXT) return onTooLong?.();
     // One Undo brings back the message that a new one has taken the place of.
     const after = before === state.message ? edited : remember(state.message, edited);
-    update({ message: after, keys, finished: false });
+    // Its last word is as finished as a chip's, so whatever follows the mark is kept apart from it.
+    const marked = state.finished && before === state.message && 'text' in edit && endsAClause(edit.text);
+    update({
+      message: marked ? { ...after, justAdded: 'mark' } : after,
+      keys,
+      finished: state.finished && edit.type === 'language',
+    });
     listeners.tell({ edit, before, after });
   }
 
@@ -140,18 +152,18 @@ export function createWriter({
     pick({ chip, caret }: Offer) {
       const state = store.getState();
       // Another finger may have typed since this one came down. The word holds, but not what it replaces.
-      const current = caret === openMessage(state).caret;
+      const current = caret === atEndOfReading(openMessage(state)).caret;
       apply({ type: 'chip', ...(current ? chip : { text: chip.text }) }, afterChip(state.keys));
     },
 
     /** More than the chips have room for. */
     allOffers: (count: number) => offersFor(store.getState(), count),
 
-    /** Unfinished input stays in the message, as it was typed. */
+    /** Unfinished input is accepted first. */
     setLang(next: LanguageTag) {
       const state = store.getState();
       if (next === state.lang) return;
-      if (state.message.composing > 0) apply({ type: 'commit' });
+      if (state.message.composedIn) apply({ type: 'commit' });
       update({ lang: next, keys: START_KEYS });
     },
 
@@ -163,6 +175,7 @@ export function createWriter({
 
     /** The keys on show, which tell what a typo may have meant. */
     setLayout(layout: Layout | null) {
+      deviceInput = layout === null;
       const around = layout && keyNeighbours(layout);
       neighbours = around ? (letter) => around.get(letter)?.join('') ?? '' : undefined;
       if (store.getState().keys !== START_KEYS) update({ keys: START_KEYS });
@@ -180,14 +193,6 @@ export function createWriter({
 
     onChange: listeners.add,
   };
-}
-
-/** As on every pinyin keyboard, the space bar takes the first candidate. */
-function withConversion(edit: Edit, { lang, message, offers }: WriterState): Edit {
-  const space = (edit.type === 'key' || edit.type === 'physical') && edit.text === ' ';
-  const converts =
-    space && message.composing > 0 && LANGUAGES[lang].inputMethod === 'pinyin' && offers.length > 0;
-  return converts ? { type: 'chip', ...offers[0].chip } : edit;
 }
 
 export type Writer = ReturnType<typeof createWriter>;

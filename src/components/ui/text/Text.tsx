@@ -5,8 +5,10 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { LANGUAGES } from '@/lib/languages';
+import { hasRightToLeft, withNumbersInOrder } from '@/lib/text';
 import { fontSizeOf, TEXT_PRESETS, typefaceOf, useTheme, type Face, type TextPreset } from '@/theme';
-import type { LanguageTag } from '@/types/enums';
+import type { Direction, LanguageTag } from '@/types/enums';
 
 import { useDirection, useInterfaceLang } from './Directional';
 
@@ -59,17 +61,24 @@ export type TextProps = TextLook & NativeTextProps;
 const LATIN_THEN_RTL = /^[^a-z\u0590-\u08ff]*[a-z][^\u0590-\u08ff]*[\u0590-\u08ff]/i;
 const RTL_MARK = '\u200f';
 
+function inReadingOrder(text: string, direction: Direction, lang?: LanguageTag): string {
+  const rightToLeft =
+    direction === 'rtl' || (lang && LANGUAGES[lang].direction === 'rtl') || hasRightToLeft(text);
+  if (!rightToLeft) return text;
+  // Text takes its direction from its first letter, which is wrong for Urdu that opens with "Sayleaf".
+  const misleading = direction === 'rtl' && LATIN_THEN_RTL.test(text);
+  return (misleading ? RTL_MARK : '') + withNumbersInOrder(text);
+}
+
 /** All text is drawn with this. Its size follows Sayleaf's own font scale, on every platform alike. */
 export function Text({ preset, face, size, tone, color, align, lang, style, children, ...text }: TextProps) {
   const look = useTextStyle({ preset, face, size, tone, color, align, lang });
   // The page has the interface's language already, and a tag is costly to draw in a browser.
   const tagged = lang !== useInterfaceLang() && { lang };
-  // Text takes its direction from its first letter, which is wrong for Urdu that opens with "Sayleaf".
-  const misleading =
-    useDirection() === 'rtl' && typeof children === 'string' && LATIN_THEN_RTL.test(children);
+  const direction = useDirection();
   return (
     <NativeText allowFontScaling={false} {...tagged} {...text} style={[look, style]}>
-      {misleading ? RTL_MARK + children : children}
+      {typeof children === 'string' ? inReadingOrder(children, direction, lang) : children}
     </NativeText>
   );
 }

@@ -16,3 +16,14 @@ export function addGreek(before: string, key: string): string {
   const accented = (key + marks.join('')).normalize('NFC');
   return settled + (accented.length === 1 ? accented : key);
 }
+
+/** σ inside a word and ς at its end, around a caret that has `after` behind it. The last word may still grow. */
+export function withSigmas(before: string, after: string): string {
+  const end = before.slice(-3).replace(/ς(?=\p{L})/gu, 'σ');
+  const last = /^\p{L}/u.test(after)
+    ? end.replace(/ς$/, 'σ')
+    : /^[^']/.test(after)
+      ? end.replace(/(?<=\p{L})σ$/u, 'ς')
+      : end;
+  return before.slice(0, -3) + last;
+}

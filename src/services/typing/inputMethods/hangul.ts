@@ -16,4 +16,10 @@ export function addJamo(before: string, jamo: string): string {
   return /[가-힣]/.test(last) || isJamo(last) ? before.slice(0, -1) + assemble([last, jamo]) : before + jamo;
 }
 
+/** Lone jamo after the caret join the syllable that a correction has made for them. Laughter, ㅋㅋ, stays. */
+export function joinJamo(before: string, after: string): [before: string, after: string] {
+  const joined = isJamo(after.charAt(0)) && after[0] !== after[1] && addJamo(before, after[0]);
+  return joined && /[가-힣]$/.test(joined) ? joinJamo(joined, after.slice(1)) : [before, after];
+}
+
 export const removeJamo = (before: string) => before.slice(0, -1) + removeLastCharacter(before.slice(-1));

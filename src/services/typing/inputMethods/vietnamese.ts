@@ -20,16 +20,19 @@ function withTone(syllable: string, tone: string): string | null {
 
 /**
  * A tone key may come at any point after the first vowel: the tone finds its place, and moves as the
- * syllable grows. Another tone replaces it, and the same one takes it off.
+ * syllable changes. Another tone replaces it, and the same one takes it off. `tail` is the rest of the
+ * syllable, after the caret, and is part of the result.
  */
-export function addVietnamese(before: string, key: string): string {
-  const typed = /\p{L}*$/u.exec(before.slice(-8))?.[0] ?? '';
-  const lead = before.slice(0, before.length - typed.length);
+export function addVietnamese(before: string, key: string, tail = ''): string {
+  const head = /\p{L}*$/u.exec(before.slice(-8))?.[0] ?? '';
+  const isTone = TONE.test(key) && key.length === 1;
+  const typed = head + (isTone ? '' : key) + tail;
   const decomposed = typed.normalize('NFD');
   const tone = TONE.exec(decomposed)?.[0] ?? '';
   const toneless = decomposed.replace(TONE, '').normalize('NFC');
-
-  if (TONE.test(key) && key.length === 1)
-    return lead + (withTone(toneless, key === tone ? '' : key) ?? typed);
-  return lead + (withTone(toneless + key, tone) ?? typed + key);
+  // A letter that comes with its tone, from a hardware keyboard, has it where its writer wants it.
+  const placed = isTone
+    ? withTone(toneless, key === tone ? '' : key)
+    : !TONE.test(key.normalize('NFD')) && withTone(toneless, tone);
+  return before.slice(0, before.length - head.length) + (placed || typed);
 }

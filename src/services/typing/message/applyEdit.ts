@@ -1,25 +1,42 @@
+import type { Passage } from '@/lib/text';
+
 import { finishWord } from './capitals';
 import { characterStop, moveTo, wordStop } from './caret';
 import { insertText, takeChip } from './chips';
 import { backspace, deleteWord } from './deleting';
 import { typeKey, typePhysical } from './keys';
-import { withLanguages } from './languages';
+import { passageIn, withLanguages } from './languages';
+import { beforeKey } from './punctuation';
 import { rewrite } from './splice';
-import type { Edit, EditOptions, Message } from './types';
+import { messageOf, type Edit, type EditOptions, type Message } from './types';
 import { remember, undo } from './undo';
-import { settle, splitUnfinished, withPresses } from './unfinished';
+import { accept, moveInReading, settle, splitUnfinished, withPresses } from './unfinished';
 
-function commit(current: Message, options: EditOptions): Message {
-  const message = settle(current);
-  const finished =
-    message.caret === message.text.length ? finishWord(message.text, ' ', options) : message.text;
-  return finished === message.text ? message : rewrite(message, finished);
+/** The last word is finished wherever the caret has gone since. */
+function commit(message: Message, options: EditOptions): Message {
+  const text = finishWord(message, message.text, ' ', options);
+  if (text === message.text) return message;
+  return { ...message, text, caret: message.caret === message.text.length ? text.length : message.caret };
 }
 
 function addPress(current: Message, letters: string, options: EditOptions): Message {
-  // A reading that was spelled out stays as it is.
-  const message = current.presses.length > 0 ? current : settle(current);
-  return withPresses(message, splitUnfinished(message).settled, [...message.presses, letters], options);
+  const message = current.presses.length > 0 ? current : accept(current, options);
+  const { presses, ahead } = message;
+  const settled =
+    presses.length > 0 ? splitUnfinished(message).settled : beforeKey(message, letters[0], options);
+  const at = presses.length - ahead;
+  return withPresses(message, settled, [...presses.slice(0, at), letters, ...presses.slice(at)], options);
+}
+
+/** Leaving unfinished input accepts it, which may change its length. */
+function moveCaret(message: Message, position: number, options: EditOptions): Message {
+  const inside = moveInReading(message, Math.min(position, message.text.length));
+  if (inside) return inside;
+  const accepted = accept(message, options);
+  return moveTo(
+    accepted,
+    position < message.caret ? position : position + accepted.text.length - message.text.length,
+  );
 }
 
 function setFromField(message: Message, text: string, caret: number): Message {
@@ -47,10 +64,10 @@ function change(message: Message, edit: Exclude<Edit, { type: 'undo' }>, options
       return setFromField(message, edit.text, edit.caret);
     case 'move': {
       const stop = edit.by === 'word' ? wordStop : characterStop;
-      return moveTo(settle(message), stop(message, edit.step, options));
+      return moveCaret(message, stop(message, edit.step, options), options);
     }
     case 'moveTo':
-      return moveTo(settle(message), edit.position);
+      return moveCaret(message, edit.position, options);
     case 'backspace':
       return backspace(message, options);
     case 'deleteWord':
@@ -60,7 +77,7 @@ function change(message: Message, edit: Exclude<Edit, { type: 'undo' }>, options
     case 'language':
       return settle(message);
     case 'commit':
-      return commit(message, options);
+      return commit(edit.asTyped ? settle(message) : accept(message, options), options);
   }
 }
 
@@ -76,4 +93,12 @@ export function applyEdit(current: Message, edit: Edit, options: EditOptions): M
     current.langs.length > 0 ? current : withLanguages(current, current, { type: 'language', lang }, lang);
   const changed = change(inLanguage(message, options), edit, options);
   return remember(message, withLanguages(message, changed, edit, lang));
+}
+
+/** A passage after a plain text field has changed it. The words that stayed keep their languages. */
+export function reworded(passage: Passage, text: string): Passage {
+  const { lang, stretches } = passage;
+  if (!stretches) return { text, lang };
+  const message = applyEdit(messageOf(passage), { type: 'set', text, caret: text.length }, { lang });
+  return { stretches: null, ...passageIn(message, lang) };
 }

@@ -10,6 +10,7 @@ export function rewrite(message: Message, before: string, after = afterCaret(mes
     langs: message.langs,
     caret: before.length,
     composing: 0,
+    ahead: 0,
     composedIn: null,
     presses: [],
     justAdded: null,

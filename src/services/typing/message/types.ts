@@ -9,15 +9,20 @@ const offset = z.int().min(0);
 const cursorSchema = z.object({
   caret: offset,
   /**
-   * How much of the text before the caret is unfinished: pinyin, kana or a ten-key guess. It stands in the
-   * text itself, so whatever speaks, stores or shares the message cannot lose it.
+   * How much of the text before the caret is unfinished: pinyin, kana, a Greek accent or a ten-key guess.
+   * It stands in the text itself, so whatever speaks, stores or shares the message cannot lose it.
    */
   composing: offset,
+  /** How much more of it stands after the caret, which was moved back into a reading. */
+  ahead: offset.default(0),
   composedIn: z.enum(LANGUAGE_TAGS).nullable(),
   /** The letters on each ten-key key pressed for the unfinished word. */
   presses: z.array(z.string()),
-  /** The character before the caret is a space that nobody typed, or a Hangul syllable still being built. */
-  justAdded: z.enum(['space', 'syllable']).nullable(),
+  /**
+   * The character before the caret is a space that nobody typed, a mark in the place of such a space, a Hangul
+   * syllable still being built, or part of a Latin name among pinyin or romaji.
+   */
+  justAdded: z.enum(['space', 'mark', 'syllable', 'latin']).nullable(),
   /** The caret was put inside a word, so a chip replaces the rest of that word too. */
   inWord: z.boolean(),
 });
@@ -36,7 +41,7 @@ const stepSchema = cursorSchema.extend({
 
 export const messageSchema = cursorSchema
   .extend({ text: z.string(), langs: langsSchema.default([]), past: z.array(stepSchema) })
-  .refine(({ text, caret, composing }) => composing <= caret && caret <= text.length);
+  .refine(({ text, caret, composing, ahead }) => composing <= caret && caret + ahead <= text.length);
 
 export type Message = z.infer<typeof messageSchema>;
 
@@ -45,6 +50,7 @@ export const EMPTY_MESSAGE: Message = {
   langs: [],
   caret: 0,
   composing: 0,
+  ahead: 0,
   composedIn: null,
   presses: [],
   justAdded: null,
@@ -52,15 +58,19 @@ export const EMPTY_MESSAGE: Message = {
   past: [],
 };
 
-/** A text to go on with. One without a language is in its writer's. */
-export function messageOf(written: string | Passage): Message {
-  if (typeof written === 'string') return { ...EMPTY_MESSAGE, text: written, caret: written.length };
+/** A text to go on with. */
+export function messageOf(written: Passage): Message {
   let end = 0;
   const langs = stretchesOf(written).map(({ text, lang }) => ({
     start: (end += text.length) - text.length,
     lang,
   }));
-  return { ...messageOf(written.text), langs: written.text ? langs : [] };
+  return {
+    ...EMPTY_MESSAGE,
+    text: written.text,
+    caret: written.text.length,
+    langs: written.text ? langs : [],
+  };
 }
 
 /** With neither number, a chip replaces the unfinished input, or else the word at the caret. */
@@ -106,8 +116,8 @@ export type Edit =
   | { type: 'deleteWord' }
   | { type: 'clear' }
   | { type: 'undo' }
-  /** Accepts unfinished input as it stands. */
-  | { type: 'commit' };
+  /** Finishes the last word. Pinyin takes its first candidates, unless it is wanted `asTyped`. */
+  | { type: 'commit'; asTyped?: boolean };
 
 export interface EditOptions {
   lang: LanguageTag;
@@ -115,6 +125,10 @@ export interface EditOptions {
   plain?: boolean;
   /** What to show for a run of ten-key presses. */
   guess?: (before: string, presses: string[]) => string | undefined;
+  /** What is offered first for a message's unfinished input. */
+  firstChip?: (message: Message) => Chip | undefined;
+  /** The device's own input methods are in use, so a Latin letter that arrives is meant as one. */
+  deviceInput?: boolean;
   /** Finds the words of Chinese, Japanese and Thai. Without it, each character counts as one. */
   segment?: Segmenter;
 }
