@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { fingersOn, middleOf } from './support/fingers';
+import { doubleTap, fingersOn, middleOf } from './support/fingers';
 import { chips, expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { addStarters } from './support/phrases';
 import { pass, passUntil, stopTime } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
-import { spoken, spokenTexts } from './support/voices';
+import { installVoices, spoken, spokenTexts } from './support/voices';
 
 test.use({ hasTouch: true });
 
@@ -20,8 +20,9 @@ async function setUp(page: Page, change: () => Promise<unknown>, touch = { delay
   await change();
   await button(page, 'Use these settings').tap();
   await button(page, 'Keep').click(touch);
-  await button(page, 'Back').tap();
-  await page.getByRole('tab', { name: 'Keyboard' }).click(touch);
+  await button(page, 'Back').click(touch);
+  // The tab stands where the last button did, so a repeat guard would take a touch for a second knock.
+  await page.getByRole('tab', { name: 'Keyboard' }).dispatchEvent('click');
 }
 
 test('acceptance check 6: with a repeat guard of 1000 ms, two taps on "a" within 0.5 s type one', async ({
@@ -53,6 +54,21 @@ test('acceptance check 6: with a repeat guard of 1000 ms, two taps on "a" within
   await twice(button(page, 'Greetings'));
   await twice(button(page, 'Hello'));
   expect(await spokenTexts(page)).toEqual([word, 'Hello']);
+});
+
+test('by default a double tap skips no step and stops no speech, and still types a double letter', async ({
+  page,
+}) => {
+  await installVoices(page, { durationMs: 60_000 });
+  await page.goto('/');
+  await doubleTap(button(page, 'Continue'));
+  await expect(page.getByText(/^Step 2 /)).toBeVisible();
+  await onboard(page);
+  await doubleTap(key(page, 'o'));
+  await expectMessage(page, 'Oo');
+  await doubleTap(button(page, 'Speak'));
+  await expect(button(page, 'Stop')).toBeVisible();
+  expect(await spokenTexts(page)).toEqual(['Oo']);
 });
 
 test('a slide still types, a resting palm types nothing, and a keyboard or screen reader can press', async ({
@@ -118,7 +134,9 @@ test('a hold time can be practised before it is saved, and then ignores a brief 
   await button(page, 'Use these settings').tap();
   await hold(button(page, 'Keep'), 100);
   await hold(button(page, 'Keep'), 600);
-  await button(page, 'Back').tap();
+  await hold(button(page, 'Back'), 100);
+  await expect(page).toHaveURL('/settings/access');
+  await hold(button(page, 'Back'), 600);
   await hold(page.getByRole('tab', { name: 'Keyboard' }), 600);
   await hold(key(page, 'a'), 400);
   await hold(key(page, 'b'), 3000);
@@ -159,6 +177,8 @@ test('with auditory preview a touched key is spoken quietly before it is typed, 
   await expectMessage(page, '');
   await key(page, 'w').tap();
   await expectMessage(page, 'W');
-  await button(page, 'Move cursor').tap();
+  await button(page, 'Read back').click({ position: { x: 2, y: 12 }, clickCount: 2 });
   await expect.poll(async () => (await spoken(page)).at(-1)).toMatchObject({ text: 'W', volume: 0.6 });
+  await key(page, 'e').click({ clickCount: 2 });
+  await expectMessage(page, 'We');
 });
