@@ -56,6 +56,27 @@ test('Arabic runs right to left under English menus, with digits and a Latin nam
   await expectSpeech(page, ['أريد 25 من', 'ar'], ['Sam', 'en']);
 });
 
+test('a telephone number keeps its order in Arabic, and the message its direction', async ({ page }) => {
+  await toggleTo(page, 'ar');
+  await typeText(page, 'رقم ');
+  await page.keyboard.type('050-123 4567');
+  expect(await leftToRight(page)).toBe('050-123 4567 مقر');
+  await button(page, 'English').click();
+  await key(page, 'q').waitFor();
+  expect(await leftToRight(page)).toBe('050-123 4567 مقر');
+});
+
+test('each word is said in its own language, until the whole message is corrected', async ({ page }) => {
+  await toggleTo(page, 'sv');
+  await page.keyboard.type('jag vill se');
+  await button(page, 'English').click();
+  await key(page, 'space').click();
+  await page.keyboard.type('The Crown');
+  await expectSpeech(page, ['Jag vill se', 'sv'], ['The Crown', 'en']);
+  await button(page, 'Correct the language').click();
+  await expectSpeech(page, ['Jag vill se', 'sv'], ['The Crown', 'en'], ['Jag vill se The Crown', 'en']);
+});
+
 test('Urdu is typed right to left and spoken', async ({ page }) => {
   await toggleTo(page, 'ur');
   await typeText(page, 'درد ہے');

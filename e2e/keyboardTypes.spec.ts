@@ -61,13 +61,13 @@ test('the system keyboard composes and dictates, under the message, chips and Sp
   await page.keyboard.insertText(' means you. Thank y');
   await chip(page, 'you').click();
   await page.keyboard.type('.');
-  await expectMessage(page, '你 means you. Thank you. ');
+  await expectMessage(page, '你 means you. Thank you.');
 
   await button(page, 'Speak').click();
   await page.keyboard.insertText('Next one');
   await expectMessage(page, 'Next one');
   await button(page, 'Undo').click();
-  await expectMessage(page, '你 means you. Thank you. ');
+  await expectMessage(page, '你 means you. Thank you.');
 });
 
 test('with a Bluetooth keyboard a key picks a chip, Enter speaks and Escape stops', async ({ page }) => {
@@ -100,7 +100,7 @@ test('a physical keyboard works beside the keys on the screen, and Tab still rea
 }) => {
   await onboard(page);
   await typeText(page, 'hi');
-  await page.keyboard.type(' there.i am herr');
+  await page.keyboard.type(' there. i am herr');
   await page.keyboard.press('Backspace');
   await page.keyboard.type('e\n');
   expect(await spokenTexts(page)).toEqual(['Hi there. I am here']);
@@ -110,4 +110,31 @@ test('a physical keyboard works beside the keys on the screen, and Tab still rea
   await page.keyboard.press('Enter');
   await page.keyboard.type('e go');
   await expectMessage(page, 'We go');
+});
+
+for (const type of ['System keyboard', 'Bluetooth keyboard']) {
+  test(`${type}: text stands as typed, and Backspace after Speak goes on with it`, async ({ page }) => {
+    await onboard(page, { secondary: 'ko' });
+    await choose(page, type);
+    await expect(messageBar(page)).toBeFocused();
+    await page.keyboard.type('give me .5 mg at 7 a.m. please ;-)x');
+    await button(page, 'Speak').click();
+    await page.keyboard.press('Backspace');
+    await button(page, '한국어').click();
+    await page.keyboard.type(' TV');
+    await expectMessage(page, 'Give me .5 mg at 7 a.m. please ;-) TV');
+  });
+}
+
+test('a number in a right-to-left field is kept in order, and can be corrected', async ({ page }) => {
+  await onboard(page, { secondary: 'he' });
+  await choose(page, 'Bluetooth keyboard');
+  await button(page, 'עברית').click();
+  await page.keyboard.type('050 13-45678');
+  await page.keyboard.press('Backspace');
+  await messageBar(page).evaluate((field: HTMLTextAreaElement) => field.setSelectionRange(6, 6));
+  await page.keyboard.type('2');
+  await expectMessage(page, '\u202d050 123-4567\u202c');
+  await button(page, 'Speak').click();
+  expect(await spokenTexts(page)).toEqual(['050 123-4567']);
 });

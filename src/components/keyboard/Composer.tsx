@@ -15,6 +15,7 @@ import type { Conversation } from './composerRows';
 import { EditButton, LanguageToggle } from './EditButtons';
 import { KeyPad } from './keys/KeyPad';
 import { MessageInput } from './message/MessageInput';
+import { directionOf, MessageLanguage, typefaceLangOf } from './message/MessageLanguage';
 import { MessageText } from './message/MessageText';
 import { RuledPaper } from './message/RuledPaper';
 import { SCAN_ORDER } from './scanOrder';
@@ -31,6 +32,8 @@ interface Props {
   /** Where the language toggle leads. With null there is none. */
   otherLang: LanguageTag | null;
   onToggle(lang: LanguageTag): void;
+  /** False for a text whose language does not matter, such as a search or a name. */
+  spoken?: boolean;
   tools?: readonly ReactNode[];
   toolsCue?: string;
   sentence?: ReactNode;
@@ -48,10 +51,11 @@ export function Composer(props: Props) {
     writer,
     label,
     focused = true,
-    tools,
+    tools = [],
     toolsCue,
     otherLang,
     onToggle,
+    spoken = true,
     onEnter,
     onEscape,
     ...slots
@@ -73,10 +77,14 @@ export function Composer(props: Props) {
   // Both languages get the larger one's room, so that the toggle stays under the finger.
   const pads = [lang, otherLang ?? lang].map((tag) => layoutOf?.(tag).letters ?? []);
   const { direction } = LANGUAGES[lang];
+  const messageDirection = useStore(writer.store, directionOf);
+  const typefaceLang = useStore(writer.store, typefaceLangOf);
+  const language =
+    spoken && otherLang ? [<MessageLanguage key="language" {...{ writer, otherLang, onToggle }} />] : [];
   const sheet = (
-    <Directional direction={direction} style={flex.fill}>
+    <Directional direction={messageDirection} style={flex.fill}>
       <ScanGroup cue={toolsCue} order={SCAN_ORDER.sheet} style={styles.sheet}>
-        <RuledPaper lang={lang} tools={tools}>
+        <RuledPaper lang={typefaceLang} tools={[...tools, ...language]}>
           {(ruling) =>
             layout ? (
               <MessageText {...ruling} writer={writer} label={label} />

@@ -67,6 +67,7 @@ export function TextComposer({
       main={<MainButton icon="check" label={t('common.done')} onSelect={finish} />}
       chipsCue={t('keyboard.wordsOr', { action: t('common.done') })}
       otherLang={[startLang, active, other].find((tag) => tag !== writingIn) ?? null}
+      spoken={multiline === true}
       onToggle={writer.setLang}
       onEnter={multiline ? undefined : finish}
     />

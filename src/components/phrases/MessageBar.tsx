@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { directionOf, typefaceLangOf } from '@/components/keyboard/message/MessageLanguage';
 import { MessageText } from '@/components/keyboard/message/MessageText';
 import { RuledPaper } from '@/components/keyboard/message/RuledPaper';
-import { Button, flex, Row, useTextStyle, useWindowShape } from '@/components/ui';
+import { Button, Directional, flex, Row, useTextStyle, useWindowShape } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { useRuntime } from '@/runtime/context';
 import { size, space } from '@/theme';
@@ -17,7 +18,8 @@ export function MessageBar({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const { phrases, speech, talk } = useRuntime();
   const { writer } = talk;
-  const lang = useStore(writer.store, (state) => state.lang);
+  const lang = useStore(writer.store, typefaceLangOf);
+  const direction = useStore(writer.store, directionOf);
   const empty = useStore(writer.store, ({ message }) => message.text === '');
   const speaking = useStore(speech.store, ({ sounding }) => sounding?.kind === 'message' && !sounding.tag);
   const { height, tablet } = useWindowShape();
@@ -30,11 +32,11 @@ export function MessageBar({ style }: { style?: StyleProp<ViewStyle> }) {
       cue={t('keyboard.message')}
       style={[{ height: clamp(wanted, size.action, Math.max(size.action, height * HEIGHT_SHARE)) }, style]}
     >
-      <View style={flex.fill}>
+      <Directional direction={direction} style={flex.fill}>
         <RuledPaper lang={lang}>
           {(ruling) => <MessageText {...ruling} readOnly writer={writer} label={t('keyboard.message')} />}
         </RuledPaper>
-      </View>
+      </Directional>
       <Button
         shape={shape}
         icon="deleteWord"

@@ -5,6 +5,7 @@ export {
   drawnPosition,
   groupedNumbers,
   hasRightToLeft,
+  ORDER_MARKS,
   textPosition,
   withNumbersInOrder,
   withoutOrderMarks,

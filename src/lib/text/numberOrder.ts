@@ -4,7 +4,8 @@ const DIGIT_GROUPS =
 /** With fewer digits it is a range or two numbers, which are read in the text's own direction. */
 const ONE_NUMBER = /(?:\p{Nd}\P{Nd}*){5}/u;
 
-const [LEFT_TO_RIGHT, END] = ['\u202d', '\u202c'];
+/** An override, since an isolate would still reverse groups of Arabic-Indic digits. */
+export const ORDER_MARKS = { start: '\u202d', end: '\u202c' };
 const MARKS = /[\u202c\u202d]/g;
 
 export const hasRightToLeft = (text: string) => /[\u0590-\u08ff]/.test(text);
@@ -17,7 +18,9 @@ export const groupedNumbers = (text: string) =>
 
 /** For drawing only: the text with invisible marks around those numbers. */
 export const withNumbersInOrder = (text: string) =>
-  text.replace(DIGIT_GROUPS, (number) => (ONE_NUMBER.test(number) ? LEFT_TO_RIGHT + number + END : number));
+  text.replace(DIGIT_GROUPS, (number) =>
+    ONE_NUMBER.test(number) ? ORDER_MARKS.start + number + ORDER_MARKS.end : number,
+  );
 
 export const withoutOrderMarks = (drawn: string) => drawn.replace(MARKS, '');
 

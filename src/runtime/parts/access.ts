@@ -23,7 +23,8 @@ import type { Needs } from '../types';
 
 function previewVoiceOf({ speech, i18n }: Needs<'i18n' | 'speech'>): PreviewVoice {
   return {
-    cue: ({ text, lang }, options) => speech.cue(text, lang ?? (i18n.language as LanguageTag), options),
+    cue: ({ text, lang, stretches }, options) =>
+      speech.cue(text, lang ?? (i18n.language as LanguageTag), options, stretches),
     stopCue: speech.stopCue,
     tone: speech.tone,
     isSpeaking: () => speech.store.getState().sounding !== null,

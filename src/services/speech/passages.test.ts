@@ -3,12 +3,17 @@ import { describe, expect, it } from 'vitest';
 
 import { deviceVoice } from '@test/fakes/sound';
 
+import { problemsOf } from '../substitutions';
 import { MAX_PASSAGE, passagesOf, respell, shortened } from './passages';
 import { rankVoices } from './ranking';
 
 describe('pronunciations', () => {
   it.each([
     ['en', 'Siobhan, SIOBHAN and Siobhan’s', { siobhan: 'Shivawn' }, 'Shivawn, Shivawn and Shivawn’s'],
+    ['en', "Don't, Don’t, Don's, 'Don'", { Don: 'Dawn', t: 'tea' }, "Don't, Don’t, Dawn's, 'Dawn'"],
+    ['en', '5, 2.5, .5 or 5.2', { 5: 'fife' }, 'fife, 2.5, .5 or 5.2'],
+    ['en', 'Us, us and the US', { US: 'you ess', us: 'uzz' }, 'uzz, uzz and the you ess'],
+    ['fr', "Le chat d'Aoife", { Aoife: 'Ifa' }, "Le chat d'Ifa"],
     ['en', 'Al is also pal', { Al: 'Ahl' }, 'Ahl is also pal'],
     ['en', 'Take us to the US', { US: 'you ess' }, 'Take us to the you ess'],
     ['en', 'St John and John', { John: 'Jon', 'St John': 'Sinjun' }, 'Sinjun and Jon'],
@@ -21,6 +26,13 @@ describe('pronunciations', () => {
   ])('%s: %s', (lang, text, entries, expected) => {
     const list = Object.entries(entries).map(([from, to]) => ({ lang, from, to }));
     expect(respell({ text, lang }, list)).toBe(expected);
+  });
+
+  it('are told apart by their capitals, unlike abbreviations', () => {
+    const problem = (use, from) =>
+      problemsOf({ id: 'b', use, lang: 'en', from, to: 'x' }, [{ id: 'a', from: 'US' }]).from;
+    expect(problem('pronunciation', 'us')).toBeUndefined();
+    expect([problem('pronunciation', 'US'), problem('abbreviation', 'us')]).toEqual(['taken', 'taken']);
   });
 
   it('belong to one language', () => {

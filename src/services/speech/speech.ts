@@ -125,9 +125,14 @@ export function createSpeech(deps: SpeechDeps) {
     restoreAudioMode,
 
     /** Resolves when the cue has ended, been replaced or been given up on. */
-    cue: (text: string, lang: LanguageTag, preview: Preview = library.settings('access')) =>
+    cue: (
+      text: string,
+      lang: LanguageTag,
+      preview: Preview = library.settings('access'),
+      stretches?: Passage['stretches'],
+    ) =>
       privately(async (signal) => {
-        for (const passage of prepare({ text, lang })) {
+        for (const passage of prepare({ text, lang, stretches })) {
           const voice = voices.cueVoiceFor(passage.lang, preview.previewVoiceId);
           if (voice && (await output.say(passage.text, voice, cueManner(preview), signal)) !== 'ended')
             return;

@@ -79,6 +79,22 @@ describe('unfinished input', () => {
   });
 });
 
+test.each([
+  ['$5', '$5'],
+  ['"no"', '"No"'],
+  ['(a)', '(A)'],
+  ['-5', '-5'],
+  ['?and', 'How much? And'],
+  ['.5', 'How much .5'],
+  [' more', 'How much more'],
+])('after Speak, %s gives %s', async (keys, text) => {
+  const app = await startTalking();
+  app.type('how much');
+  await app.speak();
+  app.type(keys);
+  expect(app.text()).toBe(text);
+});
+
 describe('a real keyboard', () => {
   test('moves, deletes and undoes as in any field, and leaves other shortcuts to the browser', async () => {
     const { writer, type, text } = await startTalking();
@@ -108,6 +124,17 @@ describe('a real keyboard', () => {
       }),
     );
   });
+
+  test.each(['ko', 'ja', 'zh'])(
+    "%s: the device's own keyboard types Latin words as they are",
+    async (lang) => {
+      const { writer, text } = await startTalking({ langs: [lang] });
+      writer.setLayout(null);
+      for (const key of 'TV, wifi 2.4?')
+        writer.edit(editFromField(text() + key, { ...writer.store.getState(), tidies: 'spacesAndCapitals' }));
+      expect(text()).toBe('TV, wifi 2.4?');
+    },
+  );
 
   test('a full stop from the system keyboard closes up to the chip before it', async () => {
     const app = await startTalking();

@@ -4,17 +4,19 @@ import {
   StyleSheet,
   TextInput,
   type TextInputChangeEvent,
+  type TextInputScrollEvent,
   type TextInputSelectionChangeEvent,
 } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTextStyle } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
+import { drawnPosition, textPosition, withNumbersInOrder, withoutOrderMarks } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
-import { editFromField, type Writer } from '@/services/talk';
+import { editFromField, type Writer, type WriterState } from '@/services/talk';
 import type { Message } from '@/services/typing';
 import { space, useTheme } from '@/theme';
 
+import { directionOf, reversesNumbers, typefaceLangOf } from './MessageLanguage';
 import type { Ruling } from './RuledPaper';
 
 interface Props extends Ruling {
@@ -28,13 +30,28 @@ interface Props extends Ruling {
   onEnter?(): void;
 }
 
+/** What the field holds. Its invisible marks are no part of the message. */
+const drawnOf = (state: WriterState) =>
+  reversesNumbers(state) ? withNumbersInOrder(state.message.text) : state.message.text;
+
 /** The message as a real text field, for the system keyboard and a Bluetooth one. */
-export function MessageInput({ writer, label, hardware, active, onEnter, fontSize, lineHeight }: Props) {
+export function MessageInput({
+  writer,
+  label,
+  hardware,
+  active,
+  onEnter,
+  fontSize,
+  lineHeight,
+  onScroll,
+}: Props) {
   const { colors } = useTheme();
   const { speech } = useRuntime();
-  const { message, lang, finished } = useStore(writer.store);
-  const { direction } = LANGUAGES[lang];
-  const look = useTextStyle({ preset: 'message', lang, size: fontSize });
+  const state = useStore(writer.store);
+  const { message, lang, finished } = state;
+  const direction = directionOf(state);
+  const drawn = drawnOf(state);
+  const look = useTextStyle({ preset: 'message', lang: typefaceLangOf(state), size: fontSize });
   const field = useRef<TextInput>(null);
   /** The last message that the field itself made. Setting its selection then would end a composition. */
   const [ownMessage, setOwnMessage] = useState<Message | null>(null);
@@ -42,9 +59,10 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
   const supersededCaret = useRef<number | null>(null);
 
   const selection = useMemo(() => {
-    if (finished) return { start: 0, end: message.text.length };
-    return message === ownMessage ? undefined : { start: message.caret, end: message.caret };
-  }, [finished, message, ownMessage]);
+    if (finished) return { start: 0, end: drawn.length };
+    const caret = drawnPosition(drawn, message.caret);
+    return message === ownMessage ? undefined : { start: caret, end: caret };
+  }, [drawn, finished, message, ownMessage]);
 
   useEffect(() => {
     if (!active) return;
@@ -60,21 +78,37 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
     const composing = 'isComposing' in nativeEvent && nativeEvent.isComposing;
     const capitals = hardware || Platform.OS === 'web';
     const tidies = composing ? 'nothing' : capitals ? 'spacesAndCapitals' : 'spaces';
-    writer.edit(editFromField(nativeEvent.text, { ...writer.store.getState(), tidies }));
-    const next = writer.store.getState().message;
-    if (next.text === nativeEvent.text) setOwnMessage(next);
-    else supersededCaret.current = nativeEvent.text.length - (next.text.length - next.caret);
+    const now = writer.store.getState();
+    const text = withoutOrderMarks(nativeEvent.text);
+    const deletedAMark = text === now.message.text && nativeEvent.text.length < drawnOf(now).length;
+    writer.edit(deletedAMark ? { type: 'backspace' } : editFromField(text, { ...now, tidies }));
+    const next = writer.store.getState();
+    const shown = drawnOf(next);
+    if (shown === nativeEvent.text) setOwnMessage(next.message);
+    else
+      supersededCaret.current =
+        nativeEvent.text.length - shown.length + drawnPosition(shown, next.message.caret);
   }
 
   function select({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
     const now = writer.store.getState();
+    const shown = drawnOf(now);
+    const position = textPosition(shown, selection.end);
     // A phone may report the caret of a text that is still to come, or of one that has been tidied since.
-    const outOfStep = selection.end > now.message.text.length || selection.end === supersededCaret.current;
+    const outOfStep = selection.end > shown.length || selection.end === supersededCaret.current;
     supersededCaret.current = null;
-    const moved = now.finished ? selection.start === selection.end : selection.end !== now.message.caret;
+    const moved = now.finished ? selection.start === selection.end : position !== now.message.caret;
     if (outOfStep || !moved) return;
-    writer.edit({ type: 'moveTo', position: selection.end });
+    writer.edit({ type: 'moveTo', position });
     setOwnMessage(writer.store.getState().message);
+  }
+
+  function scroll({ nativeEvent, currentTarget }: TextInputScrollEvent) {
+    onScroll(
+      Platform.OS === 'web'
+        ? (currentTarget as unknown as HTMLElement).scrollTop
+        : nativeEvent.contentOffset.y,
+    );
   }
 
   function submit() {
@@ -89,10 +123,11 @@ export function MessageInput({ writer, label, hardware, active, onEnter, fontSiz
       aria-label={label}
       {...(Platform.OS === 'web' && { dir: direction, lang, blurOnSubmit: false })}
       multiline
-      value={message.text}
+      value={drawn}
       selection={selection}
       onChange={change}
       onSelectionChange={select}
+      onScroll={scroll}
       submitBehavior={onEnter ? 'submit' : 'newline'}
       enterKeyHint={onEnter ? 'send' : 'enter'}
       onSubmitEditing={submit}

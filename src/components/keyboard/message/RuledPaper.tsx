@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import {
   flex,
@@ -18,6 +19,8 @@ export interface Ruling {
   fontSize: number;
   lineHeight: number;
   room: number;
+  /** The rules move with the text. */
+  onScroll(y: number): void;
 }
 
 interface Props {
@@ -46,14 +49,25 @@ const USUAL_LINE_EMS = 5.5;
 const SHARE_FOR_TWO_LINES = 2 / 3;
 const TABLET_GROWTH = 1.25;
 
-const Rules = memo(function Rules({ lineHeight, room }: Omit<Ruling, 'fontSize'>) {
+const Rules = memo(function Rules({
+  lineHeight,
+  room,
+  scroll,
+}: Pick<Ruling, 'lineHeight' | 'room'> & { scroll: StoreApi<number> }) {
   const { colors } = useTheme();
-  return Array.from({ length: Math.max(0, Math.floor((room - space.xs) / lineHeight)) }, (_, line) => (
-    <View
-      key={line}
-      style={[styles.rule, { top: space.xs + (line + 1) * lineHeight, backgroundColor: colors.rule }]}
-    />
-  ));
+  const shift = useStore(scroll, (y) => Math.round(y) % lineHeight);
+  return Array.from(
+    { length: Math.max(0, Math.floor((room + shift - space.xs) / lineHeight)) },
+    (_, line) => (
+      <View
+        key={line}
+        style={[
+          styles.rule,
+          { top: space.xs + (line + 1) * lineHeight - shift, backgroundColor: colors.rule },
+        ]}
+      />
+    ),
+  );
 });
 
 /** A taped sheet of ruled paper that fills its parent. */
@@ -61,6 +75,7 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
   const { plain, shadow, outlineWidth } = useTheme();
   const { tablet } = useWindowShape();
   const [box, onLayout] = useBox();
+  const [scroll] = useState(() => createStore(() => 0));
   const text = useTextStyle({ preset: 'message', lang });
 
   const height = box?.height ?? tools.length * size.target;
@@ -83,9 +98,9 @@ export function RuledPaper({ lang, tools = [], children }: Props) {
         <StickyStrip />
       </View>
       <View style={[flex.fill, styles.text, tools.length === 0 && styles.alone]}>
-        {children({ fontSize, lineHeight, room })}
+        {children({ fontSize, lineHeight, room, onScroll: scroll.setState })}
       </View>
-      {!plain && <Rules lineHeight={lineHeight} room={room} />}
+      {!plain && <Rules lineHeight={lineHeight} room={room} scroll={scroll} />}
       <View style={[styles.tools, { width: toolColumns * size.target }]}>{tools}</View>
     </View>
   );

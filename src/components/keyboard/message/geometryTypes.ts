@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { TextProps, View, ViewProps } from 'react-native';
 
 import type { Writer } from '@/services/talk';
@@ -18,6 +18,8 @@ export interface TextGeometry {
   text: TextProps;
   /** Goes into the text, at the caret. */
   mark(atEnd: boolean): ReactElement;
+  /** Keeps a number's groups in order within right-to-left text. */
+  leftToRight(number: ReactNode): ReactElement;
   /** The place in the text of the last touch, once. Null if there was no touch. */
   takeTouch(): number | null;
 }

@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 import { View, type TextLayoutLine } from 'react-native';
 
+import { ORDER_MARKS, withoutOrderMarks } from '@/lib/text';
+
 import type { UseGeometry } from './geometryTypes';
 import { lineOf, positionIn } from './lines';
 
@@ -24,9 +26,9 @@ export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => 
     },
     text: {
       onTextLayout({ nativeEvent }) {
-        lines.current = nativeEvent.lines;
+        lines.current = nativeEvent.lines.map((line) => ({ ...line, text: withoutOrderMarks(line.text) }));
         touched.current = null;
-        reveal(lineOf(nativeEvent.lines, caret()));
+        reveal(lineOf(lines.current, caret()));
       },
     },
     mark: () => (
@@ -38,6 +40,13 @@ export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => 
           transform: [{ translateY: look.fontSize / 6 }],
         }}
       />
+    ),
+    leftToRight: (number) => (
+      <>
+        {ORDER_MARKS.start}
+        {number}
+        {ORDER_MARKS.end}
+      </>
     ),
     takeTouch() {
       const position = touched.current;

@@ -59,6 +59,7 @@ export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => 
         style={{ position: 'relative', fontFamily: 'sans-serif', ...(atEnd ? last : between) }}
       />
     ),
+    leftToRight: (number) => <bdo dir="ltr">{number}</bdo>,
     takeTouch() {
       const point = touched.current;
       touched.current = null;

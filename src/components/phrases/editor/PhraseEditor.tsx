@@ -6,6 +6,7 @@ import { useWorkspace } from '@/runtime/context';
 import type { GuardedTake } from '@/services/media';
 import { checkPhrase, type DraftKeeper } from '@/services/phrases';
 import { isPinned, nextPinOrder } from '@/services/shortcuts';
+import { reworded } from '@/services/typing';
 import { TILE_COLORS } from '@/theme';
 import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
 
@@ -77,13 +78,15 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
         {...(draft.opensOnly && { label: t('phrases.category.name') })}
         multiline
         lang={draft.lang}
+        stretches={draft.stretches}
+        onChange={(text, written) => change({ ...(written ?? reworded(latest(), text)) })}
       />
       <Row wrap>
         <Field label={t('phrases.editor.category')} style={half}>
           <CategoryBox value={draft.categoryId} onChange={(categoryId) => change({ categoryId })} />
         </Field>
         <Field label={t('phrases.editor.language')} style={half}>
-          <LanguageBox value={draft.lang} onChange={(lang) => change({ lang })} />
+          <LanguageBox value={draft.lang} onChange={(lang) => change({ lang, stretches: null })} />
         </Field>
       </Row>
       <PictureField draft={draft} onChange={change} />

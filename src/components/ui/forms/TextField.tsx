@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { useStore } from 'zustand';
 
 import { useShell } from '@/runtime/context';
-import type { FieldKind } from '@/stores/fieldEntry';
+import type { FieldKind, FieldRequest } from '@/stores/fieldEntry';
 import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -20,11 +20,11 @@ import { Field, type FieldProps } from './Field';
 interface Props
   extends
     FieldProps,
+    Pick<FieldRequest, 'stretches' | 'onChange'>,
     Pick<TextInputProps, 'placeholder' | 'multiline' | 'numberOfLines' | 'autoComplete' | 'autoFocus'> {
   /** A `search` field shows it inside, as its placeholder. */
   label: string;
   value: string;
-  onChange(value: string): void;
   onSubmit?(): void;
   kind?: FieldKind;
   /** The language being written, if not the interface's. */
@@ -42,7 +42,7 @@ const SYSTEM_KEYBOARDS: Record<FieldKind, TextInputProps> = {
 };
 const HIDDEN_LETTER = '•';
 
-function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, ...input }: Props) {
+function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, stretches, ...input }: Props) {
   const { colors, outlineWidth } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useRef<View>(null);
@@ -63,7 +63,7 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, ..
         {...input}
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(typed) => onChange(typed)}
         onSubmitEditing={onSubmit && (() => onSubmit())}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -76,7 +76,16 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, ..
 }
 
 /** Looks like the field, and opens Sayleaf's own keyboard. */
-function ScannedInput({ label, value, onChange, kind = 'text', lang, multiline, placeholder }: Props) {
+function ScannedInput({
+  label,
+  value,
+  onChange,
+  kind = 'text',
+  lang,
+  stretches,
+  multiline,
+  placeholder,
+}: Props) {
   const { colors } = useTheme();
   const { fieldEntry } = useShell();
   const { i18n } = useTranslation();
@@ -87,7 +96,7 @@ function ScannedInput({ label, value, onChange, kind = 'text', lang, multiline, 
     <Selectable
       label={label}
       cue={readOut ? `${label}, ${value}` : undefined}
-      onSelect={() => fieldEntry.open({ label, value, kind, lang, multiline, onChange })}
+      onSelect={() => fieldEntry.open({ label, value, kind, lang, stretches, multiline, onChange })}
       style={[styles.box, useRaised()]}
     >
       {({ lit }) => {

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
 import type { Cancel, Clock } from '@/lib/clock';
-import { graphemeBefore, graphemes, wordSpans } from '@/lib/text';
+import { graphemeBefore, graphemes, wordSpans, type Passage } from '@/lib/text';
 import type { Change, Writer } from '@/services/talk/writer';
-import type { Message } from '@/services/typing';
+import { passageIn, type Message } from '@/services/typing';
 import { textKey } from '@/services/typing/layouts/keys';
 import type { LanguageTag } from '@/types/enums';
 
@@ -23,19 +23,19 @@ function nameOf(character: string, lang: LanguageTag, t: TFunction): Cue {
 const lastWord = ({ text, caret }: Message) => wordSpans(text.slice(0, caret)).at(-1)?.text ?? '';
 
 /** Silence would not tell someone who cannot see that there is nothing there. */
-const readingOf = (text: string, lang: LanguageTag, t: TFunction): Cue =>
-  text.trim() === '' ? { text: t('access.cues.empty') } : { text: text.trim(), lang };
+const readingOf = ({ text, ...languages }: Passage, t: TFunction): Cue =>
+  text.trim() === '' ? { text: t('access.cues.empty') } : { text: text.trim(), ...languages };
 
 /** The word at the caret, letter by letter. */
 function spellingOf(message: Message, lang: LanguageTag, t: TFunction): Cue[] {
   const letters = graphemes(lastWord(message)).map((letter) => nameOf(letter, lang, t));
-  return letters.length > 0 ? letters : [readingOf('', lang, t)];
+  return letters.length > 0 ? letters : [readingOf({ text: '', lang }, t)];
 }
 
 /** What the preview voice says to confirm an edit. It is never the whole draft. */
 function echoOf({ edit, before, after }: Change, lang: LanguageTag, t: TFunction): Cue[] {
   const deleted = { text: t('access.cues.deleted') };
-  const word = (message: Message) => readingOf(lastWord(message), lang, t);
+  const word = (message: Message) => readingOf({ text: lastWord(message), lang }, t);
   const letter = (message: Message) =>
     message.caret === 0 ? word(message) : nameOf(graphemeBefore(message.text, message.caret), lang, t);
 
@@ -46,7 +46,7 @@ function echoOf({ edit, before, after }: Change, lang: LanguageTag, t: TFunction
     case 'chip':
     case 'insert':
     case 'replace':
-      return [{ text: edit.text, lang }];
+      return [{ text: edit.text, lang: edit.lang ?? lang }];
     case 'backspace':
       return before.caret === 0 ? [word(before)] : [deleted, letter(before)];
     case 'deleteWord':
@@ -77,7 +77,7 @@ export function followDraft(inFront: Readable<Writer>, clock: Clock, t: TFunctio
   });
 
   return {
-    reading: () => readingOf(current().message.text, current().lang, t),
+    reading: () => readingOf(passageIn(current().message, current().lang), t),
     spelling: () => spellingOf(current().message, current().lang, t),
     onEdit: (listener: (echo: () => Cue[]) => void): Cancel =>
       latest.subscribe((edited) => edited && listener(() => echoOf(edited.change, current().lang, t))),

@@ -57,7 +57,7 @@ function place(message: Message, before: string, after: string, { lang, plain }:
 const endOfWord = ({ text, caret, inWord }: Message, { lang }: EditOptions): number =>
   inWord && LANGUAGES[lang].spaced ? wordAround(text, caret).end : caret;
 
-/** Where no space shows the end of a word, the vocabulary does, or else the chip's own last letters. */
+/** Where no space shows the end of a word, the chip's own last letters do, or else the vocabulary. */
 function endOfUnspacedWord(
   { text, caret, inWord }: Message,
   word: string,
@@ -66,10 +66,13 @@ function endOfUnspacedWord(
 ) {
   if (!inWord || hasCandidates(options.lang)) return caret;
   const { end } = wordAround(text, caret);
-  const endsFrom = (from: number) =>
-    wordSpans(text.slice(from, end), options.segment ?? graphemes).map((span) => from + span.end);
-  const fits = (at: number) => word.slice(caret - start).endsWith(text.slice(caret, at));
-  return Math.max(caret, endsFrom(caret).findLast(fits) ?? endsFrom(start).at(0) ?? caret);
+  const wordsFrom = (from: number) => wordSpans(text.slice(from, end), options.segment ?? graphemes);
+  let rest = Math.min(end, start + word.length);
+  while (rest > caret && !(word.endsWith(text.slice(caret, rest)) && snapToGrapheme(text, rest) === rest))
+    rest--;
+  // Letters that begin the next word would leave it in pieces.
+  if (rest > caret && wordsFrom(rest).length <= wordsFrom(caret).length) return rest;
+  return Math.max(caret, start + (wordsFrom(start).at(0)?.end ?? 0));
 }
 
 export function takeChip(current: Message, chip: Chip, options: EditOptions): Message {

@@ -11,11 +11,19 @@ const IN_A_WORD = /[\p{L}\p{N}]/u;
 export const languageAt = ({ langs }: Pick<Message, 'langs'>, position: number): LanguageTag | undefined =>
   langs.findLast(({ start }) => start <= Math.max(0, position))?.lang;
 
-/** The message as others get it. */
+const sameScript = (a: LanguageTag, b: LanguageTag) => LANGUAGES[a].script === LANGUAGES[b].script;
+
+/** The message as others get it. Letters that were typed in front of a word go with that word. */
 export function passageIn({ text, langs }: Message, lang: LanguageTag): Passage {
   if (langs.length === 0) return { text, lang };
+  let last = 0;
+  const starts = langs.map((run, index) => {
+    const word = wordAround(text, run.start);
+    const splitsIt = index > 0 && word.end > run.start && sameScript(run.lang, langs[index - 1].lang);
+    return (last = splitsIt ? Math.max(last, word.start) : run.start);
+  });
   return passageOf(
-    langs.map((run, index) => ({ lang: run.lang, text: text.slice(run.start, langs[index + 1]?.start) })),
+    langs.map((run, index) => ({ lang: run.lang, text: text.slice(starts[index], starts[index + 1]) })),
   );
 }
 
@@ -42,17 +50,12 @@ function tidy(text: string, langs: LanguageStart[]): LanguageStart[] {
 
 /** The last word takes the language that finishes it. A correction further back keeps its word's. */
 function assignTyped(next: Message, from: number, to: number, lang: LanguageTag): LanguageStart[] {
-  const word = wordAround(next.text, from + 1);
-  const own = languageAt(next, word.start < from ? from - 1 : to) ?? lang;
-  const joins = (word.start < from || word.end > to) && LANGUAGES[own].script === LANGUAGES[lang].script;
-  if (!joins) return assign(next.langs, from, to, lang);
-  const end = Math.max(word.end, to);
-  return assign(
-    next.langs,
-    Math.min(word.start, from),
-    end,
-    IN_A_WORD.test(next.text.slice(end)) ? own : lang,
-  );
+  const { start } = wordAround(next.text, from + 1);
+  const own = languageAt(next, from - 1) ?? lang;
+  if (start >= from || !sameScript(own, lang)) return assign(next.langs, from, to, lang);
+  return IN_A_WORD.test(next.text.slice(to))
+    ? assign(next.langs, from, to, own)
+    : assign(next.langs, start, to, lang);
 }
 
 /** A chip or an inserted text stands just before the caret, and brings its own languages. */
@@ -64,6 +67,9 @@ function assignPlaced({ langs, caret, composing, justAdded }: Message, placed: P
   );
 }
 
+/** Any other edit can only respell a word, as a space makes "i" a capital. */
+const writesLetters = (edit: Edit) => edit.type === 'press' || ('text' in edit && IN_A_WORD.test(edit.text));
+
 /** Gives what an edit added its language, and keeps that of every other word. */
 export function withLanguages(previous: Message, edited: Message, edit: Edit, lang: LanguageTag): Message {
   const { at, added, removed } = differenceOf(previous, edited);
@@ -74,7 +80,7 @@ export function withLanguages(previous: Message, edited: Message, edit: Edit, la
   if (edit.type === 'language') next.langs = [{ start: 0, lang: edit.lang }];
   else if (edit.type === 'chip' || edit.type === 'insert' || edit.type === 'replace')
     next.langs = assignPlaced(next, { ...edit, lang: edit.lang ?? lang });
-  else if (IN_A_WORD.test(next.text.slice(at, at + added)))
+  else if (writesLetters(edit) && IN_A_WORD.test(next.text.slice(at, at + added)))
     next.langs = assignTyped(next, at, at + added, lang);
 
   const langs = tidy(next.text, next.langs);

@@ -1,3 +1,4 @@
+import type { Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { AccessOptions } from '@/types/records';
 
@@ -5,6 +6,7 @@ import type { AccessOptions } from '@/types/records';
 export interface Cue {
   text: string;
   lang?: LanguageTag;
+  stretches?: Passage['stretches'];
 }
 
 /** A target, or with `children` a group. */

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui';
+import { LANGUAGES } from '@/lib/languages';
+import { hasRightToLeft } from '@/lib/text';
+import { useShell } from '@/runtime/context';
+import type { Writer, WriterState } from '@/services/talk';
+import type { LanguageTag } from '@/types/enums';
+
+/** A message keeps the direction that it began in. */
+export const directionOf = ({ message, lang }: WriterState) =>
+  LANGUAGES[message.langs.at(0)?.lang ?? lang].direction;
+
+/** Every typeface has Latin letters, so any other script in the message chooses it. */
+export function typefaceLangOf({ message: { langs }, lang }: WriterState): LanguageTag {
+  return (langs.find((run) => LANGUAGES[run.lang].script !== 'Latn') ?? langs.at(0))?.lang ?? lang;
+}
+
+export const reversesNumbers = (state: WriterState) =>
+  directionOf(state) === 'rtl' || hasRightToLeft(state.message.text);
+
+interface Props {
+  writer: Writer;
+  otherLang: LanguageTag;
+  onToggle(lang: LanguageTag): void;
+}
+
+/** Makes the whole message the keyboard's language or, if it is that already, makes both the other one. */
+export function MessageLanguage({ writer, otherLang, onToggle }: Props) {
+  const { t } = useTranslation();
+  const { notices } = useShell();
+  const empty = useStore(writer.store, ({ message }) => message.langs.length === 0);
+  const meant = useStore(writer.store, ({ message, lang }) =>
+    message.langs.every((run) => run.lang === lang) ? otherLang : lang,
+  );
+
+  function correct() {
+    writer.edit({ type: 'language', lang: meant });
+    if (meant === otherLang) onToggle(meant);
+    notices.done(t('keyboard.messageLanguage.changed', { language: LANGUAGES[meant].ownName }));
+  }
+
+  return (
+    <Button
+      shape="icon"
+      tone="quiet"
+      icon="languages"
+      label={t('keyboard.messageLanguage.change')}
+      disabled={empty}
+      onSelect={correct}
+    />
+  );
+}
