@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import type { MediaFile } from '@/device/media/types';
 import type { Printout } from '@/device/printing/types';
-import { stringsIn } from '@/i18n';
+import { stringsToSay } from '@/i18n';
 import { methodOf } from '@/services/access';
 import type { Library } from '@/services/library';
 import type { MediaStore } from '@/services/media';
@@ -83,7 +83,7 @@ export async function preparePrintout(
     arrangementOf('qwerty', library.settings('typing').letterOrder, scanOrder) ?? 'standard';
   const pages: Page[] = await Promise.all(
     letterBoards.map(async (own) =>
-      letterBoardPage(keysFor(own, arrangement), own, await stringsIn(i18n, own)),
+      letterBoardPage(keysFor(own, arrangement), own, (await stringsToSay(i18n, own)).t),
     ),
   );
 

@@ -96,7 +96,8 @@ export function Tile({
     });
   const caption = fit(
     control.label,
-    Math.max(fontSize, side / EMS_ACROSS[pictured ? 'pictured' : 'wordsOnly']) * (framed ? 0.9 : 1),
+    Math.max(fontSize, Math.sqrt(box.width * box.height) / EMS_ACROSS[pictured ? 'pictured' : 'wordsOnly']) *
+      (framed ? 0.9 : 1),
     (pictured && !sideways ? SHARES.underPicture : 1) - (detail ? SHARES.detail : 0),
   );
 

@@ -45,13 +45,15 @@ interface Props {
   automatic?: { color: string; label?: string; onSelect(): void };
 }
 
-/** Every line has this many, so the gaps close up on a narrow phone. */
+/** Every line has this many, so the gaps close up on a narrow phone. One more joins them if it fits. */
 const ON_A_LINE = 6;
 
 export function Swatches({ label, colors, value, onChange, automatic }: Props) {
   const { t } = useTranslation();
-  const spare = useWindowShape().width - 2 * space.lg - ON_A_LINE * size.target;
-  const gap = clamp(Math.floor(spare / (ON_A_LINE - 1)), 0, space.sm);
+  const room = useWindowShape().width - 2 * space.lg;
+  const count = Object.keys(colors).length + (automatic ? 1 : 0);
+  const onALine = count === ON_A_LINE + 1 && count * size.target <= room ? count : ON_A_LINE;
+  const gap = clamp(Math.floor((room - onALine * size.target) / (onALine - 1)), 0, space.sm);
   return (
     <Field label={label}>
       <Row
@@ -59,7 +61,7 @@ export function Swatches({ label, colors, value, onChange, automatic }: Props) {
         role="radiogroup"
         aria-label={label}
         cue={label}
-        style={{ gap, maxWidth: ON_A_LINE * (size.target + gap) }}
+        style={{ gap, maxWidth: onALine * (size.target + gap) }}
       >
         {automatic && (
           <Swatch automatic label={t('common.automatic')} checked={value === null} {...automatic} />

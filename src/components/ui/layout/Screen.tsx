@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/theme';
 
 import { Button } from '../controls/Button';
-import { useClearOfNotices } from '../overlays/NoticeHost';
+import { useNoticePlace } from '../overlays/NoticeHost';
 import { Title } from '../text/Title';
 import { flex, Row, useWindowShape } from './flex';
 import { Scroller } from './Scroller';
@@ -35,13 +35,13 @@ interface Props {
 export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
   const { t } = useTranslation();
   const edge = useWindowShape().short ? space.xs : space.md;
-  const clearOfNotices = useClearOfNotices();
+  const noticePlace = useNoticePlace();
   const column = [styles.column, !wide && styles.readable];
   const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];
   return (
     <View style={flex.fill}>
       {title !== undefined && (
-        <View {...clearOfNotices} style={[column, { paddingTop: edge }]}>
+        <View style={[column, { paddingTop: edge }]}>
           <Row style={styles.header}>
             {back !== undefined && (
               <Button
@@ -51,7 +51,7 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
                 onSelect={typeof back === 'function' ? back : () => goBack(back)}
               />
             )}
-            <View style={flex.fill}>
+            <View {...noticePlace} style={styles.title}>
               <Title>{title}</Title>
             </View>
             {actions}
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   readable: { maxWidth: size.readable },
   header: { alignItems: 'center', minHeight: size.target },
+  title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   content: { gap: space.md },
   footer: { gap: space.sm, paddingTop: space.sm },
 });

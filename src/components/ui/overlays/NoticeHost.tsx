@@ -12,6 +12,7 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { LANGUAGES } from '@/lib/languages';
 import { createListeners } from '@/lib/listeners';
 import { useShell } from '@/runtime/context';
 import type { Notice } from '@/stores/notices';
@@ -19,6 +20,7 @@ import { corner, size, space, useTheme } from '@/theme';
 
 import { Icon } from '../icons/Icon';
 import { flex } from '../layout/flex';
+import { useInterfaceLang } from '../text/Directional';
 import { Prose } from '../text/Prose';
 
 const SHOWN_MS = { done: 2500, problem: 6000 };
@@ -26,22 +28,39 @@ const MS_PER_CHARACTER = 50;
 /** A problem as fresh as this is the reason why the screen changed, so it goes along. */
 const FRESH_MS = 500;
 
-const createClearance = () => ({
-  views: new Set<RefObject<View | null>>(),
-  changes: createListeners<void>(),
-});
-type Clearance = ReturnType<typeof createClearance>;
-const ClearanceContext = createContext<Clearance | null>(null);
+/** The narrowest title that a notice takes the place of. */
+const LEAST_WIDTH = 220;
 
-/** Props for a title row. Notices show below it, so they never cover its Back or Call. */
-export function useClearOfNotices() {
-  const clearance = use(ClearanceContext);
+const createTitles = () => ({ views: new Set<RefObject<View | null>>(), layouts: createListeners<void>() });
+type Titles = ReturnType<typeof createTitles>;
+const TitlesContext = createContext<Titles | null>(null);
+
+/** Props for a screen's title. Notices lie over it, or else below it, and so never on the Back or Call beside it. */
+export function useNoticePlace() {
+  const titles = use(TitlesContext);
   const ref = useRef<View>(null);
   useEffect(() => {
-    clearance?.views.add(ref);
-    return () => void clearance?.views.delete(ref);
-  }, [clearance]);
-  return { ref, onLayout: () => clearance?.changes.tell() };
+    titles?.views.add(ref);
+    return () => void titles?.views.delete(ref);
+  }, [titles]);
+  return { ref, onLayout: () => titles?.layouts.tell() };
+}
+
+function placeIn(layer: View | null, { views }: Titles, rightToLeft: boolean) {
+  const whole = layer?.getBoundingClientRect();
+  // The screen in front is the last to have opened.
+  const title = Array.from(views, ({ current }) => current?.getBoundingClientRect()).findLast(
+    (box) => box?.width,
+  );
+  if (!whole || !title) return null;
+  if (title.width < LEAST_WIDTH) return { top: title.y + title.height - whole.y };
+  const left = title.x - whole.x;
+  const right = whole.width - left - title.width;
+  return {
+    top: title.y - whole.y - space.sm,
+    start: rightToLeft ? right : left,
+    end: rightToLeft ? left : right,
+  };
 }
 
 function NoticeCard({ text, tone }: Notice) {
@@ -49,7 +68,7 @@ function NoticeCard({ text, tone }: Notice) {
   return (
     <View role="alert" style={[styles.card, { backgroundColor: colors.ink, boxShadow: shadow.paper }]}>
       <Icon name={tone === 'done' ? 'chosen' : 'warning'} color={colors.raised} />
-      <Prose beside={size.icon} preset="label" color={colors.raised} style={flex.shrink}>
+      <Prose beside={size.icon + size.target} preset="label" color={colors.raised} style={flex.shrink}>
         {text}
       </Prose>
     </View>
@@ -60,13 +79,14 @@ const config: ToastConfig = {
   success: ({ isVisible, props }) => isVisible && <NoticeCard {...(props as Notice)} />,
 };
 
-function Notices({ clearance }: { clearance: Clearance }) {
+function Notices({ titles }: { titles: Titles }) {
   const { clock, notices } = useShell();
   const pathname = usePathname();
   const layer = useRef<View>(null);
   const problemAt = useRef(Infinity);
   const [showing, setShowing] = useState(false);
-  const [top, setTop] = useState(0);
+  const [place, setPlace] = useState<ReturnType<typeof placeIn>>(null);
+  const rightToLeft = LANGUAGES[useInterfaceLang()].direction === 'rtl';
 
   useEffect(
     () =>
@@ -91,21 +111,14 @@ function Notices({ clearance }: { clearance: Clearance }) {
 
   useLayoutEffect(() => {
     if (!showing) return;
-    function measure() {
-      const origin = layer.current?.getBoundingClientRect().y ?? 0;
-      const bottoms = Array.from(clearance.views, (view) => {
-        const { y, height } = view.current?.getBoundingClientRect() ?? { y: 0, height: 0 };
-        return y + height - origin;
-      });
-      setTop(Math.max(0, ...bottoms));
-    }
+    const measure = () => setPlace(placeIn(layer.current, titles, rightToLeft));
     measure();
-    return clearance.changes.add(measure);
-  }, [clearance, pathname, showing]);
+    return titles.layouts.add(measure);
+  }, [pathname, rightToLeft, showing, titles]);
 
   return (
     <View ref={layer} collapsable={false} style={styles.layer}>
-      <View style={[styles.layer, styles.below, { top }]}>
+      <View style={[styles.place, place]}>
         <Toast config={config} swipeable={false} topOffset={space.sm} />
       </View>
     </View>
@@ -114,25 +127,24 @@ function Notices({ clearance }: { clearance: Clearance }) {
 
 /** Shows each notice over its children, for long enough to read it. Touches pass through it. */
 export function NoticeHost({ children }: { children: ReactNode }) {
-  const [clearance] = useState(createClearance);
+  const [titles] = useState(createTitles);
   return (
-    <ClearanceContext value={clearance}>
+    <TitlesContext value={titles}>
       {children}
-      <Notices clearance={clearance} />
-    </ClearanceContext>
+      <Notices titles={titles} />
+    </TitlesContext>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, pointerEvents: 'none' },
-  // A notice slides in from above, and must not cross the title row on its way.
-  below: { overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  place: { position: 'absolute', top: space.xs, bottom: 0, start: space.lg, end: space.lg },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     maxWidth: size.dialog,
-    marginHorizontal: space.lg,
+    flexShrink: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: corner.control,
