@@ -1,5 +1,6 @@
+import { overruledIn } from '@/lib/records';
 import type { SaveRequest } from '@/types/api';
-import { recordKey } from '@/types/records';
+import { recordKey, type SyncedRecord } from '@/types/records';
 
 import { refusal } from '../refusal';
 import type { RecordStore } from '../store/types';
@@ -27,10 +28,11 @@ export async function save(
     return;
   }
   await store.updateWhole(accountId, batch, now, (sent) => (held, heldBytes) => {
-    const { latest, overQuota, changed } = merge(sent, held, { heldBytes, quota });
-    if (overQuota.size > 0) throw refusal('recordsFull');
-    if (sent.some((record) => latest.get(recordKey(record))?.editId !== record.editId))
-      throw refusal('editedElsewhere');
+    const { latest, refusals, changed } = merge(sent, held, { heldBytes, quota });
+    if (refusals.size > 0) throw refusal([...refusals.values()][0]);
+    const hasLost = (record: SyncedRecord) =>
+      overruledIn(record, latest.get(recordKey(record))!, ({ at }) => at === record.updatedAt).length > 0;
+    if (sent.some(hasLost)) throw refusal('editedElsewhere');
     return changed;
   });
 }

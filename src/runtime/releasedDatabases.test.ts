@@ -124,8 +124,8 @@ describe('the database that release 1.0.0 wrote', () => {
     await clock.advance(2 * 60_000);
     expect(await media.keys()).toEqual(keys.slice(1));
     expect(await phrases.recentlyDeleted.list()).toMatchObject([
-      { lost: 'recording', record: { label: WORDS, audioKey: keys[2] } },
-      { lost: 'record', record: { text: `Deleted: ${WORDS}`, label: null } },
+      { lost: 'replaced', fields: ['audioKey'], record: { label: WORDS, audioKey: keys[2] } },
+      { lost: 'deleted', record: { text: `Deleted: ${WORDS}`, label: null } },
     ]);
   });
 });

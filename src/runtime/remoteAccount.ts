@@ -21,7 +21,7 @@ const PATIENCE = {
 
 /** One account as a supporter has it open: a workspace on the server, of which nothing is stored here. */
 export function openRemoteAccount(
-  { api, clock, device }: Shell,
+  { api, clock, device, i18n, notices }: Shell,
   session: Session,
   { personId, onNoAccess }: { personId: string | null; onNoAccess(): void },
 ) {
@@ -49,6 +49,7 @@ export function openRemoteAccount(
     addressOf(new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
   );
   const records = createRemoteLibrary(connection, lookForAwaited);
+  records.onOverruled(() => notices.problem(i18n.t('webPlatform.overruled')));
   const incoming = createLongJob<ImportOutcome>();
 
   /** Whether leaving now would cut a save or an import short. */

@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { apiError } from '@/services/api';
-import { living } from '@/services/library';
+import { living, restoring, stillLost } from '@/services/library';
 import { blankPhrase, boardOf, deletingCategory } from '@/services/phrases';
-import { deletionsIn, undoing } from '@/services/webPlatform';
+import { deletionsIn } from '@/services/webPlatform';
 import { UNSORTED_ID } from '@/types/records';
 import { pullAll } from '@test/contract/records';
 import { fakeClock } from '@test/fakes/clock';
@@ -57,7 +57,7 @@ async function startManaging() {
     ...{ shell, api, supporter, account, tea, token, ownToken, signIn, refresh, onDevice },
     edit: (text: string) => account.library.save([{ kind: 'phrase', id: tea.id, fields: { text } }]),
     shown: () => living(account.library.store.getState().phrase),
-    onServer: async () => (await pullAll(server.api, token)).records,
+    onServer: async () => (await pullAll(server.api, token)).records.filter(({ copyOf }) => !copyOf),
   };
 }
 
@@ -121,9 +121,11 @@ test('a deleted category comes back with its phrases, and what the device delete
   ]);
   await save(deletingCategory(boardOf(store.getState())[0], 'delete'));
 
-  const deletions = deletionsIn(store.getState());
-  expect(deletions).toMatchObject([[{ name: 'Food' }, { categoryId: id }, { categoryId: id }]]);
-  await save(undoing(deletions[0]));
+  const deletions = stillLost(deletionsIn(store.getState()), store.getState());
+  expect(deletions.map((group) => group.map(({ record }) => record))).toMatchObject([
+    [{ name: 'Food' }, { categoryId: id }, { categoryId: id }],
+  ]);
+  await save(restoring(deletions[0], store.getState(), randomUUID));
   expect((await onServer()).filter(({ deleted }) => deleted)).toMatchObject([{ id: tea.id }]);
 });
 

@@ -62,7 +62,7 @@ onBothStores('media', (serve) => {
     expect(await server.api.missingMedia(server.token, [...others, held.key])).toEqual(others);
   });
 
-  test('a file goes only after 30 days in which no record, even a deleted one, needed it', async () => {
+  test('a file goes only after 30 days in which no record, even one that a supporter deleted, needed it', async () => {
     const server = await serve();
     const { api, token, purge } = server;
     const files = {
@@ -75,7 +75,7 @@ onBothStores('media', (serve) => {
     for (const file of Object.values(files)) await upload(server, file);
     await api.push(token, [
       phrase({ imageKey: files.used.key }),
-      phrase({ audioKey: files.deleted.key, deleted: true }),
+      phrase({ audioKey: files.deleted.key, deleted: true, editId: 'manage-1' }),
     ]);
     await api.push((await server.signUp()).token, [phrase({ imageKey: files.stray.key })]);
 

@@ -52,7 +52,9 @@ export function SyncCard({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const failureText = useFailureText();
   const lastSync = useLastSync();
-  const state = useStore(useRuntime().account.store);
+  const { access, account } = useRuntime();
+  const state = useStore(account.store);
+  const accessWaiting = useStore(access.changeWaiting);
   const { status, email, unsent, lastError } = state;
   const emailSize = useWholeWords(email ?? '', 'strong', space.xl * 3);
   const leftOver = LEFT_OVER.filter((name) => state[name] > 0);
@@ -88,6 +90,8 @@ export function SyncCard({ children }: { children: ReactNode }) {
       {unsent > 0 && <SpokenText>{t('account.unsent', { number: unsent })}</SpokenText>}
       <Transfer way="uploads" progress={state.uploads} />
       <Transfer way="downloads" progress={state.downloads} />
+      {accessWaiting && <Callout icon="access" text={t('account.accessWaiting')} />}
+      {state.overruled > 0 && <Callout icon="restore" text={t('phrases.deleted.overruled')} />}
       {lastError && (
         <Callout tone="problem" text={failureText(lastError)}>
           <Text preset="caption">{t('account.willRetry')}</Text>

@@ -5,6 +5,7 @@ import type { ImportOutcome, RestoreReport } from '@/services/backup';
 import type { Refusal, ImportIssue, Report } from '@/services/import';
 import { GB, LIMITS } from '@/services/import/refusal';
 
+import { BackupDifferences } from './BackupDifferences';
 import { describePlace, ImportIssues } from './ImportIssues';
 import { TotalLine, Totals } from './Totals';
 
@@ -51,7 +52,7 @@ function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted 
   );
 }
 
-function Restored({ phrases, notes, settings, personal, missingMedia }: RestoreReport) {
+function Restored({ phrases, notes, settings, personal, missingMedia, differences }: RestoreReport) {
   const { t } = useTranslation();
   return (
     <>
@@ -64,6 +65,7 @@ function Restored({ phrases, notes, settings, personal, missingMedia }: RestoreR
       {missingMedia > 0 && (
         <Callout tone="problem" text={t('backup.missingMedia', { total: missingMedia })} />
       )}
+      <BackupDifferences differences={differences} />
     </>
   );
 }

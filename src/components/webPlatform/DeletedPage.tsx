@@ -2,52 +2,31 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { EmptyState, ListRow, PagedRows, Screen, Text, useAttempt, useFormat } from '@/components/ui';
+import { LossRows } from '@/components/phrases/LossRows';
+import { EmptyState, Screen, Text } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { captionOf } from '@/services/phrases';
-import { openingOf } from '@/services/notes';
-import { deletionsIn, undoing, type Deletion } from '@/services/webPlatform';
+import { restoring, stillLost, withCategories } from '@/services/library';
+import { deletionsIn } from '@/services/webPlatform';
 
-function wordsOf(deletion: Deletion) {
-  const [first] = deletion;
-  if (first.kind !== 'phrase') return first.kind === 'category' ? first.name : first.text;
-  return deletion.flatMap((record) => (record.kind === 'phrase' ? captionOf(record) : [])).join('\n');
-}
-
-function DeletionRow({ deletion }: { deletion: Deletion }) {
-  const { t } = useTranslation();
-  const { dialogs, notices } = useShell();
-  const { library } = useWorkspace();
-  const { attempt } = useAttempt();
-  const [{ kind, updatedAt }] = deletion;
-  const title =
-    openingOf(wordsOf(deletion)) || (kind === 'note' ? t('phrases.deleted.drawing') : t('phrases.recording'));
-  const when = t(`phrases.deleted.kinds.${kind}`, { date: useFormat().dateTime(updatedAt) });
-  const count = deletion.filter((record) => record.kind === 'phrase').length;
-  const detail = deletion.length > 1 ? `${when} · ${t('phrases.count', { count })}` : when;
-
-  async function offer() {
-    if (!(await dialogs.confirm({ title, body: detail, label: t('phrases.deleted.restore') }))) return;
-    if (await attempt(() => library.save(undoing(deletion)))) notices.done(t('phrases.deleted.restored'));
-  }
-  return <ListRow title={title} detail={detail} trailing="restore" onSelect={offer} />;
-}
-
-/** The server keeps a tombstone whole, with its media, so a deletion can be undone until that is purged. */
+/** The server keeps a supporter's tombstone whole, with its media, so it can be undone until that is purged. */
 export function DeletedPage() {
   const { t } = useTranslation();
-  const tables = useStore(useWorkspace().library.store);
-  const deletions = useMemo(() => deletionsIn(tables), [tables]);
+  const { device } = useShell();
+  const { library } = useWorkspace();
+  const tables = useStore(library.store);
+  const groups = useMemo(() => stillLost(deletionsIn(tables), tables), [tables]);
   return (
     <Screen title={t('phrases.deleted.title')}>
-      {deletions.length === 0 ? (
-        <EmptyState icon="delete" title={t('phrases.deleted.empty')} body={t('webPlatform.deletedHere')} />
+      {groups.length === 0 ? (
+        <EmptyState icon="delete" title={t('phrases.deleted.empty')} body={t('webPlatform.lostHere')} />
       ) : (
-        <Text tone="softInk">{t('webPlatform.deletedHere')}</Text>
+        <Text tone="softInk">{t('webPlatform.lostHere')}</Text>
       )}
-      <PagedRows
-        items={deletions}
-        renderItem={(deletion) => <DeletionRow key={deletion[0].editId} deletion={deletion} />}
+      <LossRows
+        groups={groups}
+        onRestore={(entries) =>
+          library.save(restoring(withCategories(entries, groups.flat()), tables, device.crypto.uuid))
+        }
       />
     </Screen>
   );

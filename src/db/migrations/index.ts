@@ -5,6 +5,7 @@ import { recentlyDeleted } from './04-recently-deleted';
 import { sync } from './05-sync';
 import { training } from './06-training';
 import { historyStretches } from './07-history-stretches';
+import { replacedFields } from './08-replaced-fields';
 
 /** Append only: a database's `user_version` is the number of these that it has had. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   sync,
   training,
   historyStretches,
+  replacedFields,
 ];

@@ -1,55 +1,44 @@
-import { recordKey, type Category, type Phrase, type RecordOf, type SyncedRecord } from '@/types/records';
+import type { SyncedRecord } from '@/types/records';
 
 import type { SqlReader, SqlWriter } from '../database';
 
-/** A whole record as it was before it was deleted, or a phrase as it was with its earlier recording. */
-export type Loss =
-  { lost: 'record'; record: Phrase | Category | RecordOf<'note'> } | { lost: 'recording'; record: Phrase };
+export interface Loss {
+  /** An edit is `overruled` by a later one that was made without seeing it. */
+  lost: 'deleted' | 'replaced' | 'overruled';
+  /** As it was. */
+  record: SyncedRecord;
+  /** What was lost, unless the whole record was deleted. */
+  fields: string[];
+  /** The stamp of the edit that did it. */
+  editedAt: number;
+}
 
 export type DeletedEntry = Loss & { id: string; removedAt: number };
 
-function lossIn(before: SyncedRecord | undefined, after: SyncedRecord): Loss | null {
-  if (before?.kind !== 'phrase' && before?.kind !== 'category' && before?.kind !== 'note') return null;
-  if (after.deleted) return before.deleted ? null : { lost: 'record', record: before };
-  return before.kind === 'phrase' && before.audioKey !== null && before.audioKey !== after.audioKey
-    ? { lost: 'recording', record: before }
-    : null;
-}
-
-export async function keepLosses(db: SqlWriter, losses: readonly Loss[], now: number): Promise<void> {
-  if (losses.length === 0) return;
-  // Each recording has an entry of its own, so that a third take does not push out the first.
-  const rows = losses.map(({ lost, record }) => [
-    lost === 'record' ? recordKey(record) : `${record.audioKey}/${record.id}`,
-    lost,
-    record,
-  ]);
+export async function putDeleted(db: SqlWriter, entries: readonly DeletedEntry[]): Promise<void> {
   await db.runAsync(
-    `INSERT OR REPLACE INTO recently_deleted (id, lost, data, removed_at)
-     SELECT value ->> 0, value ->> 1, value -> 2, ? FROM json_each(?)`,
-    [now, JSON.stringify(rows)],
+    `INSERT OR REPLACE INTO recently_deleted (id, lost, data, fields, edited_at, removed_at)
+     SELECT value ->> 'id', value ->> 'lost', value -> 'record', value -> 'fields',
+       value ->> 'editedAt', value ->> 'removedAt'
+     FROM json_each(?)`,
+    [JSON.stringify(entries)],
   );
 }
-
-/** Keeps whatever these revisions delete, and any recording that they replace. */
-export const keepReplaced = (
-  db: SqlWriter,
-  revisions: readonly { before: SyncedRecord | undefined; after: SyncedRecord }[],
-  now: number,
-): Promise<void> =>
-  keepLosses(
-    db,
-    revisions.flatMap(({ before, after }) => lossIn(before, after) ?? []),
-    now,
-  );
 
 /** Newest first. */
-export async function listDeleted(db: SqlReader): Promise<DeletedEntry[]> {
-  const rows = await db.getAllAsync<{ id: string; lost: Loss['lost']; data: string; removedAt: number }>(
-    'SELECT id, lost, data, removed_at AS removedAt FROM recently_deleted ORDER BY removed_at DESC, rowid',
-    [],
+export async function listDeleted(db: SqlReader, idPrefix = ''): Promise<DeletedEntry[]> {
+  const rows = await db.getAllAsync<
+    Omit<DeletedEntry, 'record' | 'fields'> & { data: string; fields: string }
+  >(
+    `SELECT id, lost, data, fields, edited_at AS editedAt, removed_at AS removedAt FROM recently_deleted
+     WHERE id BETWEEN ?1 AND ?1 || '~' ORDER BY removed_at DESC, rowid`,
+    [idPrefix],
   );
-  return rows.map(({ data, ...entry }) => ({ ...entry, record: JSON.parse(data) }));
+  return rows.map(({ data, fields, ...entry }) => ({
+    ...entry,
+    record: JSON.parse(data),
+    fields: JSON.parse(fields),
+  }));
 }
 
 export async function forgetDeletedBefore(db: SqlWriter, moment: number): Promise<void> {

@@ -10,20 +10,19 @@ export interface SyncPosition {
   serverTime: number;
 }
 
-/** How a record stands with the server. */
-export interface Standing extends RecordRef {
-  /** Null if the server is not known to have it. */
-  serverEditId: string | null;
-}
-
 /** True of an edit that the server lacks, and false where only a use count has grown. */
 const EDITED = `unsent AND server_edit_id IS NOT data ->> 'editId'`;
-const STANDING = `json_object('kind', kind, 'id', id, 'serverEditId', server_edit_id)`;
+const REF = `json_object('kind', kind, 'id', id)`;
 
-async function gather<Item>(db: SqlReader, item: string, source: string): Promise<Item[]> {
+async function gather<Item>(
+  db: SqlReader,
+  item: string,
+  source: string,
+  params: string[] = [],
+): Promise<Item[]> {
   const rows = await db.getAllAsync<{ list: string }>(
     `SELECT json_group_array(${item}) AS list FROM ${source}`,
-    [],
+    params,
   );
   return rows.flatMap(({ list }) => JSON.parse(list) as Item[]);
 }
@@ -35,11 +34,25 @@ export async function putPosition(db: SqlWriter, position: SyncPosition): Promis
   await db.runAsync('INSERT OR REPLACE INTO sync_position VALUES (1, ?)', [JSON.stringify(position)]);
 }
 
-export const listUnsent = (db: SqlReader) => gather<Standing>(db, STANDING, 'records WHERE unsent');
+export const listUnsent = (db: SqlReader) => gather<RecordRef>(db, REF, 'records WHERE unsent');
 
 /** The records whose present version the server once held. */
 export const listShared = (db: SqlReader) =>
-  gather<Standing>(db, STANDING, `records WHERE server_edit_id IS NOT NULL AND NOT (${EDITED})`);
+  gather<RecordRef>(db, REF, `records WHERE server_edit_id IS NOT NULL AND NOT (${EDITED})`);
+
+/** The ids of those of the records that are here, and that the server is not known to have had. */
+export const listNeverShared = async (db: SqlReader, refs: readonly RecordRef[]): Promise<string[]> =>
+  refs.length === 0
+    ? []
+    : gather<string>(db, 'id', `records WHERE server_edit_id IS NULL AND ${AMONG_REFS}`, [refList(refs)]);
+
+/** The server need not hear that something which it never had is gone. */
+export async function withholdDeletions(db: SqlWriter): Promise<void> {
+  await db.runAsync(
+    `UPDATE records SET unsent = 0 WHERE unsent AND server_edit_id IS NULL AND data ->> 'deleted'`,
+    [],
+  );
+}
 
 export async function countUnsentEdits(db: SqlReader): Promise<number> {
   const rows = await db.getAllAsync<{ edits: number }>(

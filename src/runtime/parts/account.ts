@@ -20,6 +20,7 @@ export function startAccount(
     | 'library'
     | 'local'
     | 'media'
+    | 'notices'
     | 'onClose'
     | 'reportStorageFailure'
     | 'serverTimeOffset'
@@ -39,7 +40,15 @@ export function startAccount(
   });
   const wakers = [device.online, device.foreground];
   const { freeSpace } = device.files;
-  const { store, syncNow, close } = createSync({ ...parts, owner, withToken, wakers, freeSpace });
+  const tellOverruled = () => needs.notices.problem(i18n.t('phrases.deleted.overruled'));
+  const { store, syncNow, close } = createSync({
+    ...parts,
+    owner,
+    withToken,
+    wakers,
+    freeSpace,
+    tellOverruled,
+  });
   needs.onClose(close);
   const unowned = spaces.ownedBy(null);
 

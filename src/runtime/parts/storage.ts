@@ -4,10 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
 import { listRecords, putRecords } from '@/db/repos/records';
-import { keepReplaced } from '@/db/repos/recentlyDeleted';
 import type { Cancel } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
-import { createLibrary } from '@/services/library';
+import { createLibrary, keepLosses, lossesIn } from '@/services/library';
 import { loadLocalValues } from '@/services/localValues';
 import { recordSchema, SETTINGS_KINDS } from '@/types/records';
 
@@ -46,12 +45,13 @@ export async function openStorage(
     listRecords(db, [...SETTINGS_KINDS, 'shortcut', 'substitution']),
   ]);
   const serverTimeOffset = local.define('serverTimeOffset', z.int(), 0);
+  const author = local.define('author', z.string(), '');
   const library = createLibrary({
     // Parsing gives a setting that is newer than the stored record its default.
     initial: early.map((record) => recordSchema.parse(record)),
     persist: (revisions) =>
       db.write(async (sql) => {
-        await keepReplaced(sql, revisions, clock.now());
+        await keepLosses(sql, revisions.flatMap(lossesIn), clock.now());
         await putRecords(
           sql,
           revisions.map(({ after }) => after),
@@ -60,6 +60,10 @@ export async function openStorage(
       }),
     now: () => clock.now() + serverTimeOffset.getState(),
     uuid: device.crypto.uuid,
+    author() {
+      if (!author.getState()) void author.set(device.crypto.uuid().slice(-8));
+      return author.getState();
+    },
   });
   const loadTheRest = () =>
     void library.load(() => listRecords(db, ['category', 'phrase', 'note'])).catch(reportStorageFailure);

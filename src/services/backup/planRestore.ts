@@ -1,54 +1,79 @@
+import { differingFields, mergeRecords, retimed } from '@/lib/records';
 import type { RecordChange, RecordTables } from '@/services/library';
 import { SETTINGS_KINDS, type RecordKind, type SyncedRecord } from '@/types/records';
+import { contentFieldsOf, mainFieldOf, MINOR_FIELDS, withDependents } from '@/types/records/merging';
+
+import { matchTwins } from './twins';
+import type { Difference } from './types';
 
 const SETTINGS: readonly RecordKind[] = [...SETTINGS_KINDS, 'shortcut'];
-const BOOKKEEPING = ['updatedAt', 'editId', 'useCount'];
 
 export const isSetting = ({ kind }: { kind: RecordKind }) => SETTINGS.includes(kind);
 
-const differs = (saved: SyncedRecord, here: SyncedRecord) =>
-  Object.keys(saved).some(
-    (field) => !BOOKKEEPING.includes(field) && JSON.stringify(saved[field]) !== JSON.stringify(here[field]),
-  );
+const usesOf = (record: SyncedRecord) => (record.kind === 'phrase' ? record.useCount : 0);
 
-const usesOf = (record?: SyncedRecord) => (record?.kind === 'phrase' ? record.useCount : 0);
+/** These fields of the record as a new edit, which wins on every device. */
+const asEdit = (record: SyncedRecord, fields: readonly string[]): RecordChange => ({
+  kind: record.kind,
+  id: record.id,
+  fields: Object.fromEntries(fields.map((field) => [field, record[field]])),
+});
 
-/** The record as a new edit, which wins on every device. */
-const asEdit = ({ kind, id, updatedAt, editId, ...fields }: SyncedRecord) =>
-  ({ kind, id, fields }) as RecordChange;
-
-/** The record with its own date, so that it cannot beat a later edit that sync has yet to bring. */
+/** The record with its own dates, so that it cannot beat a later edit that sync has yet to bring. */
 const asItWas = (record: SyncedRecord): RecordChange => ({
-  ...asEdit(record),
+  ...asEdit(record, Object.keys(record)),
   stamp: { updatedAt: record.updatedAt, editId: record.editId },
 });
 
 /** Two sets of onboarding choices are equally old. The backup's were asked for, so they must win on the server too. */
-const justAfter = (here: SyncedRecord, saved: SyncedRecord): SyncedRecord => ({
-  ...saved,
-  updatedAt: Math.max(saved.updatedAt, here.updatedAt + 1),
-});
+const askedFor = (saved: SyncedRecord) => retimed(saved, (time) => (time === 0 ? 1 : time));
 
 /**
- * What restoring changes. It adds what is missing, revives what was deleted, takes the newer of two
- * versions and the larger of two counts, and deletes nothing. Settings that were changed here after
- * the backup was made are set apart as `olderSettings`, for the user to decide.
+ * What restoring changes. It adds what is missing, revives what was deleted, merges the rest as
+ * sync would, and deletes nothing. What was changed here after the backup was made is set apart,
+ * as `olderSettings` and `differences`, for the user to decide.
  */
-export function planRestore(records: readonly SyncedRecord[], tables: RecordTables) {
+export function planRestore(backedUp: readonly SyncedRecord[], tables: RecordTables) {
+  const { records, twins } = matchTwins(
+    backedUp.filter(({ deleted }) => !deleted),
+    tables,
+  );
   const changes: RecordChange[] = [];
   const olderSettings: RecordChange[] = [];
+  const differences: Difference[] = [];
 
-  for (const saved of records.filter(({ deleted }) => !deleted)) {
-    const here = tables[saved.kind].get(saved.id);
-    const counted = (record: SyncedRecord) =>
-      record.kind === 'phrase' ? { ...record, useCount: Math.max(usesOf(saved), usesOf(here)) } : record;
-
-    if (!here) changes.push(asItWas(saved));
-    else if (here.deleted) changes.push(asEdit(counted(saved)));
-    else if (saved.updatedAt >= here.updatedAt && differs(saved, here))
-      changes.push(asItWas(justAfter(here, counted(saved))));
-    else if (isSetting(saved) && differs(saved, here)) olderSettings.push(asEdit(saved));
-    else if (usesOf(saved) > usesOf(here)) changes.push(asItWas(counted(here)));
+  function setApart(saved: SyncedRecord, result: SyncedRecord) {
+    const differing = differingFields(saved, result).filter((field) => field in saved);
+    if (isSetting(saved) && differing.length > 0) olderSettings.push(asEdit(saved, Object.keys(saved)));
+    const notable = differing.filter((field) => !MINOR_FIELDS.includes(field));
+    const fields = [...new Set(notable.map((field) => mainFieldOf(saved.kind, field)))];
+    if (!isSetting(saved) && fields.length > 0) differences.push({ lost: 'replaced', record: saved, fields });
   }
-  return { changes, olderSettings };
+
+  /** Twins share no history. The one here keeps its own words, media and edits, and takes the rest. */
+  function fieldsForTwin(saved: SyncedRecord, here: SyncedRecord) {
+    const own = [
+      ...contentFieldsOf(here.kind).filter((field) => here[field]),
+      ...Object.keys(here.edits?.fields ?? {}),
+    ];
+    return differingFields(saved, here).filter((field) => !withDependents(here.kind, own).includes(field));
+  }
+
+  for (const saved of records) {
+    const here = tables[saved.kind].get(saved.id);
+    if (!here) changes.push(asItWas(saved));
+    else if (here.deleted || twins.has(here.id)) {
+      const fields = here.deleted ? differingFields(saved, here) : fieldsForTwin(saved, here);
+      if (usesOf(saved) > usesOf(here)) fields.push('useCount');
+      const change = asEdit(saved, fields);
+      if (fields.length > 0) changes.push(change);
+      setApart(saved, { ...here, ...change.fields } as SyncedRecord);
+    } else {
+      const merged = mergeRecords(here, askedFor(saved));
+      if (differingFields(merged, here).length > 0 || usesOf(merged) > usesOf(here))
+        changes.push(asItWas(merged));
+      setApart(saved, merged);
+    }
+  }
+  return { changes, olderSettings, differences };
 }

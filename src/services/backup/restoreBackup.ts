@@ -11,6 +11,7 @@ import {
   type Job,
   type Package,
 } from '@/services/import';
+import type { RecordChange } from '@/services/library';
 import { BACKUP_DATA, BACKUP_VERSION, backupSchema, type Backup } from '@/types/backup';
 import { mediaKeysOf } from '@/types/records';
 
@@ -52,9 +53,10 @@ export function restoreBackup(
     stopIfCancelled(job.signal);
 
     const merged = merge();
-    const changes = withSettings
-      ? [...merged.changes, ...merged.olderSettings]
-      : merged.changes.filter((change) => !isSetting(change));
+    const replacing = withSettings ? merged.olderSettings : [];
+    const isWanted = (change: RecordChange) =>
+      !isSetting(change) || (withSettings && !replacing.some(({ id }) => id === change.id));
+    const changes = [...merged.changes.filter(isWanted), ...replacing];
     await library.save(changes);
     if (withSettings) personal?.trySwitchKeys(backup.switchKeys);
     await personal?.merge(backup);
@@ -64,6 +66,7 @@ export function restoreBackup(
       notes: changes.filter(({ kind }) => kind === 'note').length,
       settings: changes.some(isSetting),
       personal: personal !== undefined && backup.history.length + backup.learned.length > 0,
+      differences: merged.differences,
       missingMedia: [...needed].filter((key) => !stored.has(key)).length,
     };
   });

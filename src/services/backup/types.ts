@@ -1,3 +1,4 @@
+import type { Loss } from '@/db/repos/recentlyDeleted';
 import type { Files, WrittenFile } from '@/device/files/types';
 import type { MediaStore } from '@/services/media';
 import type { PersonalData } from '@/types/backup';
@@ -22,6 +23,9 @@ export interface Written {
   missingMedia: number;
 }
 
+/** A record as the backup has it, and the fields in which the one here was left to differ. */
+export type Difference = Omit<Loss, 'editedAt'>;
+
 export interface RestoreReport {
   /** Those that were added, revived or brought up to date. */
   phrases: number;
@@ -30,4 +34,5 @@ export interface RestoreReport {
   /** Whether the backup had history or learned words, and they were merged. */
   personal: boolean;
   missingMedia: number;
+  differences: Difference[];
 }

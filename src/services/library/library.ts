@@ -1,7 +1,8 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
-import pLimit from 'p-limit';
+import { stampChanges } from '@/lib/records';
 import { recordSchema, type SyncedRecord } from '@/types/records';
 
 import { emptyTables, settingsIn, withRecords } from './tables';
@@ -14,28 +15,36 @@ interface Dependencies {
   /** The server's time, as near as it is known. */
   now(): number;
   uuid(): string;
+  author: Library['author'];
 }
 
-export function createLibrary({ initial, persist, now, uuid }: Dependencies): Library {
+type Stamp = Pick<SyncedRecord, 'updatedAt' | 'editId'>;
+
+export function createLibrary({ initial, persist, now, uuid, author }: Dependencies): Library {
   const store = createStore<LibraryState>(() => ({ ...withRecords(emptyTables(), initial), loaded: false }));
   const listeners = createListeners<readonly Revision[]>();
   const queue = pLimit(1);
   const publish: Publish = (records, gone) => store.setState((state) => withRecords(state, records, gone));
 
-  function revise({ kind, id, fields, stamp: given }: RecordChange, { keepStamp }: SaveOptions): Revision {
+  function revise(change: RecordChange, edit: Stamp, { keepStamp }: SaveOptions): Revision {
+    const { kind, id, fields, stamp: given } = change;
     const before = store.getState()[kind].get(id);
     const { updatedAt = 0, editId = '' } = before ?? {};
     // The extra millisecond lets an edit on a slow clock still beat the version that it changes.
     const stamp = keepStamp
       ? { updatedAt, editId }
-      : { updatedAt: Math.max(now(), updatedAt + 1), editId: uuid() };
-    return { before, after: recordSchema.parse({ ...before, ...fields, kind, id, ...(given ?? stamp) }) };
+      : { ...edit, updatedAt: Math.max(edit.updatedAt, updatedAt + 1) };
+    const after = recordSchema.parse({ ...before, ...fields, kind, id, ...(given ?? stamp) });
+    if (given) return { before, after };
+    const at = keepStamp ? 0 : stamp.updatedAt;
+    return { before, after: stampChanges(before, after, { at, by: author(), names: Object.keys(fields) }) };
   }
 
   const save: Library['save'] = (changes, options = {}) =>
     queue(async () => {
       if (changes.length === 0) return;
-      const revisions = changes.map((change) => revise(change, options));
+      const edit = { updatedAt: now(), editId: uuid() };
+      const revisions = changes.map((change) => revise(change, edit, options));
       await persist(revisions);
       publish(revisions.map(({ after }) => after));
       listeners.tell(revisions);
@@ -43,6 +52,7 @@ export function createLibrary({ initial, persist, now, uuid }: Dependencies): Li
 
   return {
     store,
+    author,
     save,
     settings: (kind) => settingsIn(store.getState(), kind),
     saveSettings: (kind, fields, options) => save([{ kind, id: kind, fields } as RecordChange], options),

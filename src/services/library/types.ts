@@ -35,6 +35,8 @@ export type Publish = (records: readonly SyncedRecord[], gone?: readonly RecordR
 /** The synced records of one account: in SQLite for a communicator, on the server for a supporter. */
 export interface Library {
   store: Omit<StoreApi<LibraryState>, 'setState'>;
+  /** Names this device, or this supporter's page, in the stamps of its edits. */
+  author(): string;
   settings<Kind extends SettingsKind>(kind: Kind): RecordOf<Kind>;
   /** Validates, stamps and stores all the changes or none. Rejects if it could not. */
   save(changes: readonly RecordChange[], options?: SaveOptions): Promise<void>;

@@ -43,6 +43,7 @@ test('a phrase that the account deleted after the backup comes back, or else wai
   const phone = await world.signedInPhone();
   const id = await phone.add('Tea');
   const backup = await backUp(phone.app);
+  await phone.sync();
   await phone.edit(id, { deleted: true });
   await phone.sync();
 

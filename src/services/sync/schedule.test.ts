@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { apiError } from '@/services/api';
+import { phrase } from '@test/contract/records';
 import { clearLine, startWorld, until } from '@test/sync';
 
 /** Checks that the next sync starts after exactly this long, and waits for it. */
@@ -48,8 +49,22 @@ test('an edit is shown as unsent, and goes 10 s later however many follow it', a
   expect([(await onServer()).length, phone.state().unsent]).toEqual([2, 0]);
 
   await phone.use(id);
-  await phone.clock.advance(3_600_000);
+  await phone.clock.advance(60_000);
   expect([phone.calls, phone.state().unsent]).toEqual([[], 0]);
+});
+
+test('an open device looks for changes every 2 min without a word, and one in the background does not', async () => {
+  const { phone, server, account } = await quietPhone();
+  await server.api.push(account.token, [phrase({ text: 'Tea' })]);
+  await phone.clock.advance(120_000);
+  expect(phone.state().status).toBe('idle');
+  await until(() => phone.texts().includes('Tea'));
+
+  await phone.sync();
+  phone.calls = [];
+  phone.device.foreground.set(false);
+  await phone.clock.advance(3_600_000);
+  expect(phone.calls).toEqual([]);
 });
 
 test('a failure is retried after 30 s, 2 min and then every 10 min, and a success starts that afresh', async () => {

@@ -8,6 +8,7 @@ import { whatFailed } from './failure';
 import type { SyncContext, SyncState } from './types';
 
 const AFTER_EDIT_MS = 10_000;
+const LOOK_FOR_CHANGES_MS = 2 * 60_000;
 const RETRY_MS = [30_000, 2 * 60_000, 10 * 60_000];
 
 interface Dependencies {
@@ -46,11 +47,11 @@ export function createSchedule({ context, wakers, show }: Dependencies) {
     cancelSoon = undefined;
   }
 
-  async function run({ afresh = false } = {}) {
+  async function run({ afresh = false, quietly = false } = {}) {
     if (signal.aborted) return;
     const turn = ++runs;
     cancelTimers();
-    show({ status: 'syncing' });
+    if (!quietly) show({ status: 'syncing' });
     const { complete, lastError } = await loadEngine()
       .then((loaded) => loaded.sync({ afresh }))
       .then(
@@ -61,7 +62,16 @@ export function createSchedule({ context, wakers, show }: Dependencies) {
     if (signal.aborted || turn !== runs) return;
     show({ status: lastError ? 'error' : 'idle', lastError });
     if (complete) retries = 0;
-    else cancelRetry = clock.after(RETRY_MS[Math.min(retries++, RETRY_MS.length - 1)], run);
+    const retryMs = complete ? Infinity : RETRY_MS[Math.min(retries++, RETRY_MS.length - 1)];
+    cancelRetry =
+      lastError || retryMs <= LOOK_FOR_CHANGES_MS
+        ? clock.after(retryMs, run)
+        : clock.after(LOOK_FOR_CHANGES_MS, lookForChanges);
+  }
+
+  /** Not while offline or in the background, from which a waker brings the next sync. */
+  function lookForChanges() {
+    if (wakers.every((waker) => waker.get())) void run({ quietly: true });
   }
 
   const stops = [cancelTimers, ...wakers.map((waker) => onRise(waker, run))];

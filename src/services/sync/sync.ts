@@ -20,6 +20,7 @@ interface Dependencies extends SyncParts, Pick<AccountSession, 'owner'> {
   local: LocalValues;
   wakers: readonly Signal[];
   reportStorageFailure(error: unknown): void;
+  tellOverruled(): void;
 }
 
 /** Keeps the records and their files in step with the server for as long as the owner is signed in. */
@@ -40,6 +41,7 @@ export function createSync(deps: Dependencies) {
       status: signedIn ? 'idle' : 'signedOut',
       lastSyncAt: last?.userId === id ? last.at : null,
       lastError: null,
+      overruled: 0,
       refused: 0,
       recordsFull: false,
       unreadable: 0,
@@ -67,7 +69,12 @@ export function createSync(deps: Dependencies) {
       void lastSync.set({ userId, at });
       show({ lastSyncAt: at, lastError: null });
     }
-    return createSchedule({ context: { ...deps, signal, report: show, onExchanged }, wakers, show });
+    function onOverruled(edits: number) {
+      show({ overruled: store.getState().overruled + edits });
+      deps.tellOverruled();
+    }
+    const context = { ...deps, signal, report: show, onExchanged, onOverruled };
+    return createSchedule({ context, wakers, show });
   }
 
   function followOwner() {

@@ -33,6 +33,8 @@ export interface SyncState extends Backlog {
   /** Whose data this is, even when signed out. */
   email: string | null;
   lastSyncAt: number | null;
+  /** Edits made here that gave way to later ones, since the app was opened. */
+  overruled: number;
   status: 'signedOut' | 'idle' | 'syncing' | 'error';
   lastError: Failure | null;
 }
@@ -57,4 +59,5 @@ export interface SyncContext extends SyncParts {
   report(backlog: Partial<Backlog>): void;
   /** The records have been exchanged, though files may still be on their way. */
   onExchanged(): void;
+  onOverruled(edits: number): void;
 }

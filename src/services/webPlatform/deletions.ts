@@ -1,23 +1,39 @@
-import type { RecordChange, RecordTables } from '@/services/library';
-import type { Category, Note, Phrase } from '@/types/records';
+import type { DeletedEntry } from '@/db/repos/recentlyDeleted';
+import { blankTombstone, isBlank, keptCopy } from '@/lib/records';
+import {
+  entriesFor,
+  everyRecord,
+  lossesIn,
+  recordAt,
+  type LibraryState,
+  type Revision,
+} from '@/services/library';
+import type { SyncedRecord } from '@/types/records';
+import { SUPPORTER_EDIT } from '@/types/records/merging';
 
-/** Begins the `editId` of whatever is saved on the web platform. */
-export const SUPPORTER_EDIT = 'manage-';
-
-/** The tombstones of one save. If it deleted a category, that comes first. */
-export type Deletion = (Category | Phrase | Note)[];
-
-/** What supporters have deleted, newest first. What the communicator deleted is not for them to read. */
-export function deletionsIn({ category, phrase, note }: RecordTables): Deletion[] {
-  const bySave = new Map<string, Deletion>();
-  for (const record of [...category.values(), ...phrase.values(), ...note.values()]) {
-    if (!record.deleted || !record.editId.startsWith(SUPPORTER_EDIT)) continue;
-    const deletion = bySave.get(record.editId) ?? [];
-    deletion.push(record);
-    bySave.set(record.editId, deletion);
-  }
-  return [...bySave.values()].sort(([a], [b]) => b.updatedAt - a.updatedAt);
+/** What supporters have deleted or replaced. What the communicator deleted is not for them to read. */
+export function deletionsIn(tables: LibraryState): DeletedEntry[] {
+  return everyRecord(tables).flatMap((tombstone): DeletedEntry[] => {
+    if (!tombstone.deleted || isBlank(tombstone) || !tombstone.editId.startsWith(SUPPORTER_EDIT)) return [];
+    const { copyOf, ...kept } = tombstone;
+    const { id = kept.id, lost = 'deleted', fields = [] } = copyOf ?? {};
+    const record = { ...kept, id } as SyncedRecord;
+    if (isBlank(recordAt(tables, record) ?? record)) return [];
+    return [{ id: kept.id, lost, fields, record, editedAt: kept.updatedAt, removedAt: kept.updatedAt }];
+  });
 }
 
-export const undoing = (deletion: Deletion): RecordChange[] =>
-  deletion.map(({ kind, id }) => ({ kind, id, fields: { deleted: false } }));
+/** The records of a save. The web platform stores nothing, so what it replaces goes along as tombstones. */
+export function withKeptCopies(revisions: readonly Revision[], tables: LibraryState, uuid: () => string) {
+  const records = new Map(revisions.map(({ after }) => [after.id, after]));
+  const losses = revisions.flatMap(lossesIn);
+  if (losses.length === 0) return [...records.values()];
+
+  const { updatedAt, editId } = revisions[0].after;
+  const { entries, needless } = entriesFor(losses, deletionsIn(tables), { now: updatedAt, idOf: uuid });
+  for (const entry of needless) records.set(entry.id, blankTombstone(keptCopy(entry, { updatedAt, editId })));
+  for (const entry of entries) {
+    if (entry.lost !== 'deleted') records.set(entry.id, keptCopy(entry, { updatedAt, editId }));
+  }
+  return [...records.values()];
+}

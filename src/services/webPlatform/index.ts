@@ -1,4 +1,4 @@
-export { deletionsIn, undoing, type Deletion } from './deletions';
+export { deletionsIn } from './deletions';
 export { MAX_LIST_PHRASES, readPastedList } from './pastedList';
 export { createRemoteLibrary } from './remoteLibrary';
 export { createRemoteMediaStore } from './remoteMediaStore';

@@ -1,12 +1,23 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import pLimit from 'p-limit';
+import { createListeners } from '@/lib/listeners';
+import { overruledIn } from '@/lib/records';
 import { apiError, pushBatches } from '@/services/api';
-import { createLibrary, everyRecord, type Library, type Publish, type Revision } from '@/services/library';
-import type { PullQuery, PullReply } from '@/types/api';
-import { recordKey } from '@/types/records';
+import {
+  createLibrary,
+  everyRecord,
+  recordAt,
+  type Library,
+  type Publish,
+  type Revision,
+} from '@/services/library';
+import { callWithClock, pullPages, queryAfter } from '@/services/sync';
+import type { PullQuery } from '@/types/api';
+import { recordKey, type SyncedRecord } from '@/types/records';
+import { SUPPORTER_EDIT } from '@/types/records/merging';
 
-import { SUPPORTER_EDIT } from './deletions';
+import { withKeptCopies } from './deletions';
 import type { Connection } from './types';
 
 /** The account's records, held only in memory. A save is done when the server has it. */
@@ -18,11 +29,11 @@ export function createRemoteLibrary(
   /** The server's time when `clock.elapsed()` was 0. The browser's own date is never trusted. */
   let serverEpoch = 0;
   const unreadable = new Set<string>();
-  /** Of every record in the save that is under way. */
-  let editId = '';
+  const author = SUPPORTER_EDIT + crypto.uuid().slice(-8);
+  const overruled = createListeners<void>();
 
   async function persist(revisions: readonly Revision[]) {
-    const records = revisions.map(({ after }) => after);
+    const records = withKeptCopies(revisions, held.store.getState(), () => crypto.uuid());
     if (records.some((record) => unreadable.has(recordKey(record)))) throw apiError('pageTooOld');
     const id = crypto.uuid();
     const batches = pushBatches(records);
@@ -36,35 +47,45 @@ export function createRemoteLibrary(
     initial: [],
     persist,
     now: () => Math.round(serverEpoch + clock.elapsed()),
-    uuid: () => editId,
+    uuid: () => SUPPORTER_EDIT + crypto.uuid(),
+    author: () => author,
   });
+
+  async function fetchPage(query: PullQuery) {
+    const call = () => ask((token, options) => api.pull(token, query, options));
+    const { reply, offset } = await callWithClock(call, clock.elapsed, serverEpoch);
+    serverEpoch = offset;
+    return reply;
+  }
+
+  /** Whether an edit made on this page has lost or, as it opens, one has since supporters last saved. */
+  function showsLostEdit(records: readonly SyncedRecord[]) {
+    const tables = held.store.getState();
+    if (!tables.loaded)
+      return (
+        records.findLast(({ editId }) => editId.startsWith(SUPPORTER_EDIT))?.copyOf?.lost === 'overruled'
+      );
+    return records.some(
+      (record) =>
+        overruledIn(recordAt(tables, record) ?? record, record, ({ by }) => by === author).length > 0,
+    );
+  }
 
   /** Shows nothing until the last page is in, so a pull that breaks off can simply be run again. */
   async function pull(publish: Publish) {
-    let pages: PullReply[] = [];
-    let query = position;
-    do {
-      const page = await ask((token, options) => api.pull(token, query, options));
-      serverEpoch = Date.parse(page.serverTime) - clock.elapsed();
-      pages = page.reset ? [page] : [...pages, page];
-      query = { since: page.cursor, floor: page.floor, generation: page.generation };
-    } while (pages[pages.length - 1].more);
+    const pulled = await pullPages(position, fetchPage);
+    if (pulled.reset) unreadable.clear();
+    for (const record of pulled.records) unreadable.delete(recordKey(record));
+    for (const record of pulled.unreadable) unreadable.add(recordKey(record));
+    if (showsLostEdit(pulled.records)) overruled.tell();
 
-    const [{ reset }] = pages;
-    if (reset) unreadable.clear();
-    for (const page of pages) {
-      for (const record of page.records) unreadable.delete(recordKey(record));
-      for (const record of page.unreadable) unreadable.add(recordKey(record));
-    }
-
-    const records = pages.flatMap((page) => page.records);
-    const listed = new Set(records.map(recordKey));
-    const known = reset ? everyRecord(held.store.getState()) : [];
+    const listed = new Set(pulled.records.map(recordKey));
+    const known = pulled.reset ? everyRecord(held.store.getState()) : [];
     publish(
-      records,
+      pulled.records,
       known.filter((record) => !listed.has(recordKey(record))),
     );
-    position = query;
+    position = queryAfter(pulled);
   }
 
   const changesQuery = {
@@ -84,10 +105,9 @@ export function createRemoteLibrary(
   /** Each save starts from the server's copy, so it changes its own fields and undoes nobody else's. */
   function onLatest(save: () => Promise<void>) {
     savesUnderWay.setState((count) => count + 1);
-    return inTurn(() => {
-      editId = SUPPORTER_EDIT + crypto.uuid();
-      return queries.query(changesQuery).then(save);
-    }).finally(() => savesUnderWay.setState((count) => count - 1));
+    return inTurn(() => queries.query(changesQuery).then(save)).finally(() =>
+      savesUnderWay.setState((count) => count - 1),
+    );
   }
 
   const library: Library = {
@@ -98,5 +118,5 @@ export function createRemoteLibrary(
     saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
   };
 
-  return { library, changesQuery, savesUnderWay };
+  return { library, changesQuery, savesUnderWay, onOverruled: overruled.add };
 }

@@ -69,6 +69,10 @@ export const synced = <Kind extends string, Id extends z.ZodType<string>>(kind: 
     /** Absent until the record is first changed. */
     edits: editsSchema.optional(),
     deleted: z.boolean().default(false),
+    /** In a tombstone that only keeps, for supporters, what some fields of another record once held. */
+    copyOf: z
+      .object({ id: z.uuid(), lost: z.enum(['replaced', 'overruled']), fields: z.array(shortId) })
+      .optional(),
   });
 
 /** An account has one record of each settings kind, and its id is the kind. */

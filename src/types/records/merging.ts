@@ -8,6 +8,7 @@ export const SUPPORTER_EDIT = 'manage-';
 /** Fields that describe another. Where two versions differ in that one, they come from the version that wins it. */
 const BELONGS_WITH: { [Kind in RecordKind]?: Partial<Record<FieldName<Kind>, FieldName<Kind>>> } = {
   profile: { primaryVoiceId: 'primaryLang', secondaryVoiceId: 'secondaryLang' },
+  access: { pointerEnabled: 'scanEnabled' },
   phrase: {
     stretches: 'text',
     waveform: 'audioKey',
@@ -26,12 +27,15 @@ const CONTENT: { [Kind in RecordKind]?: FieldName<Kind>[] } = {
   substitution: ['from', 'to'],
 };
 
-/** Where a record is shown. Nobody is told, or asked, about a difference in these. */
+/** Where a record is shown. */
 export const PLACEMENT: readonly string[] = [
   'categoryId',
   'order',
   'position',
 ] satisfies FieldName<'phrase'>[];
+
+/** Nobody is told, or asked, about a difference in these. */
+export const MINOR_FIELDS = [...PLACEMENT, 'wentBackTo', 'wentBackFrom'];
 
 export const contentFieldsOf = (kind: RecordKind): readonly string[] => CONTENT[kind] ?? [];
 

@@ -1,4 +1,4 @@
-import { countUnsentEdits, listUnreadable, listUnsent } from '@/db/repos/sync';
+import { countUnsentEdits, listUnreadable, listUnsent, withholdDeletions } from '@/db/repos/sync';
 import pLimit from 'p-limit';
 import { recordAt } from '@/services/library';
 import { sortOut } from '@/types/api';
@@ -24,9 +24,10 @@ export function createEngine(context: SyncContext) {
   }
 
   const unsentRecords = () =>
-    library.exclusively(async () =>
-      (await listUnsent(db)).flatMap((ref) => recordAt(library.store.getState(), ref) ?? []),
-    );
+    library.exclusively(async () => {
+      await db.write(withholdDeletions);
+      return (await listUnsent(db)).flatMap((ref) => recordAt(library.store.getState(), ref) ?? []);
+    });
 
   async function pullThenPush() {
     await rereadUnreadable();

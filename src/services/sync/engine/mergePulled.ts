@@ -1,30 +1,42 @@
 import type { SqlWriter } from '@/db/database';
-import { keepLosses, keepReplaced, type Loss } from '@/db/repos/recentlyDeleted';
+import type { Loss } from '@/db/repos/recentlyDeleted';
 import { putRecords } from '@/db/repos/records';
-import { eraseUnreadable, listUnsent, putUnreadable } from '@/db/repos/sync';
-import { mergeRecords } from '@/lib/mergeRecords';
-import { recordAt, type LibraryState, type Revision } from '@/services/library';
+import { eraseUnreadable, listNeverShared, putUnreadable } from '@/db/repos/sync';
+import { differingFields, mergeRecords, overruledIn } from '@/lib/records';
+import { keepLosses, lossesIn, recordAt, type LibraryState } from '@/services/library';
 import type { PullReply } from '@/types/api';
-import { recordKey, type SyncedRecord } from '@/types/records';
+import { DEFAULT_SETTINGS, type SyncedRecord } from '@/types/records';
 
 import type { SyncContext } from '../types';
 import type { Changes } from './steps';
 
-/** What someone would miss: not a record's place on the board, nor how often it was used. */
-const contentOf = ({ updatedAt, editId, order, useCount, ...content }: SyncedRecord) =>
-  JSON.stringify(content);
+const stampsOf = ({ updatedAt, editId, useCount, edits }: SyncedRecord) =>
+  JSON.stringify([updatedAt, editId, useCount, edits]);
 
-/** What to keep of an edit that lost to one made without seeing it. */
-function lossOf(loser: SyncedRecord, winner: SyncedRecord, uuid: () => string): Loss | null {
-  if (loser.kind !== 'phrase' && loser.kind !== 'category' && loser.kind !== 'note') return null;
-  if (loser.deleted || contentOf(loser) === contentOf(winner)) return null;
-  // With an id of its own it is restored beside the winner, and not over it.
-  return { lost: 'record', record: winner.deleted ? loser : { ...loser, id: uuid() } };
+const isSame = (one: SyncedRecord, other: SyncedRecord) =>
+  stampsOf(one) === stampsOf(other) && differingFields(one, other).length === 0;
+
+/** What a merge costs either side, and whether an edit that `author` made is among it. */
+function lossesOfMerge(ours: SyncedRecord, theirs: SyncedRecord, merged: SyncedRecord, author: string) {
+  const own = overruledIn(ours, merged, ({ by }) => by === author);
+  const editedAt = theirs.updatedAt;
+  const overruled = (record: SyncedRecord, all: string[]): Loss[] => {
+    const fields = all.filter((field) => field !== 'deleted');
+    return fields.length > 0 ? [{ lost: 'overruled', record, fields, editedAt }] : [];
+  };
+  const losses = [
+    ...lossesIn({ before: ours, after: { ...merged, updatedAt: editedAt } }).filter(
+      ({ fields }) => !own.includes(fields[0]),
+    ),
+    ...overruled(ours, own),
+    ...overruled(theirs, merged === theirs ? [] : overruledIn(theirs, merged)),
+  ];
+  return { losses, isOverruled: own.length > 0 };
 }
 
 /** Merges the server's copies with ours. Whatever of ours survives is left unsent. */
 export async function mergePulled(
-  { clock, uuid }: SyncContext,
+  { clock, library }: SyncContext,
   sql: SqlWriter,
   tables: LibraryState,
   { records, unreadable }: Pick<PullReply, 'records' | 'unreadable'>,
@@ -33,31 +45,36 @@ export async function mergePulled(
   await putUnreadable(sql, unreadable);
   if (records.length === 0) return {};
 
-  const bases = new Map((await listUnsent(sql)).map((unsent) => [recordKey(unsent), unsent.serverEditId]));
+  const unrelated = await listNeverShared(
+    sql,
+    records.filter(({ kind }) => kind in DEFAULT_SETTINGS),
+  );
+  const settled: SyncedRecord[] = [];
   const stillUnsent: SyncedRecord[] = [];
   const changed: SyncedRecord[] = [];
-  const replaced: Revision[] = [];
   const losses: Loss[] = [];
+  let overruled = 0;
 
   for (const theirs of records) {
     const ours = recordAt(tables, theirs);
-    const merged = ours ? mergeRecords(theirs, ours) : theirs;
-    if (merged !== theirs) stillUnsent.push(merged);
-
-    const base = bases.get(recordKey(theirs));
-    const bothEdited = ours && base !== undefined && ours.editId !== base && theirs.editId !== base;
-    const loss = bothEdited && lossOf(merged.editId === ours.editId ? theirs : ours, merged, uuid);
-    if (loss) losses.push(loss);
-
     // Our own edits come back on the next pull, and need wake no screen.
-    if (ours && JSON.stringify(ours) === JSON.stringify(merged)) continue;
+    const isEcho = ours !== undefined && isSame(ours, theirs);
+    const merged =
+      !ours || isEcho ? theirs : mergeRecords(theirs, ours, { unrelated: unrelated.includes(theirs.id) });
+    // A tombstone here still holds what was deleted, which the server is never owed.
+    const isOwed = merged !== theirs && !(merged.deleted && theirs.deleted);
+    settled.push(isOwed ? theirs : merged);
+    if (isOwed) stillUnsent.push(merged);
+    if (isEcho) continue;
     changed.push(merged);
-    if (!loss) replaced.push({ before: ours, after: merged });
+    if (!ours) continue;
+    const cost = lossesOfMerge(ours, theirs, merged, library.author());
+    losses.push(...cost.losses);
+    overruled += Number(cost.isOverruled);
   }
 
-  await keepReplaced(sql, replaced, clock.now());
   await keepLosses(sql, losses, clock.now());
-  await putRecords(sql, records, { unsent: false });
+  await putRecords(sql, settled, { unsent: false });
   await putRecords(sql, stillUnsent, { unsent: true });
-  return { changed };
+  return { changed, overruled };
 }

@@ -1,5 +1,4 @@
 import type { SqlWriter } from '@/db/database';
-import { keepReplaced } from '@/db/repos/recentlyDeleted';
 import { eraseRecords } from '@/db/repos/records';
 import {
   eraseUnreadable,
@@ -11,13 +10,18 @@ import {
   putPosition,
   readPosition,
 } from '@/db/repos/sync';
-import { recordAt, type LibraryState } from '@/services/library';
+import { keepLosses, lossesIn, recordAt, type LibraryState } from '@/services/library';
+import type { PullQuery } from '@/types/api';
 import { DEFAULT_SETTINGS, recordKey } from '@/types/records';
 
+import { pullPages, queryAfter } from '../protocol';
 import type { SyncContext } from '../types';
 import { mergePulled } from './mergePulled';
 import { askAndSetClock } from './serverClock';
 import { commit, type Changes } from './steps';
+
+/** Showing a change copies its table, so a large library takes in several pages at a time. */
+const SHARE_OF_LIBRARY = 1 / 8;
 
 /** A pull from the beginning, which lists all that the server has. */
 interface FullPass {
@@ -44,9 +48,10 @@ async function settleUnseen(
 
   // They were deleted elsewhere, and their tombstones purged. Nobody can delete settings.
   const gone = unseen.filter(({ kind }) => !(kind in DEFAULT_SETTINGS));
-  const deletions = gone.map((before) => ({ before, after: { ...before, deleted: true } }));
+  const deletion = { deleted: true, updatedAt: clock.now() };
+  const losses = gone.flatMap((before) => lossesIn({ before, after: { ...before, ...deletion } }));
   await markMissingOnServer(sql, unseen);
-  await keepReplaced(sql, deletions, clock.now());
+  await keepLosses(sql, losses, clock.now());
   await eraseRecords(sql, gone);
   await eraseUnreadable(sql, (await listUnreadable(sql)).filter(isUnseen));
   return { gone };
@@ -56,11 +61,20 @@ async function settleUnseen(
 export async function pull(context: SyncContext): Promise<void> {
   let query = (await readPosition(context.db))?.query ?? {};
   let fullPass: FullPass | undefined;
+  let fetched = 0;
+  const fetchPage = (next: PullQuery) =>
+    askAndSetClock(context, (token, options) => context.api.pull(token, next, options), {
+      opensSync: fetched++ === 0,
+    });
 
   for (let more = true; more;) {
-    const page = await askAndSetClock(context, (token, options) => context.api.pull(token, query, options));
+    const page = await pullPages(
+      query,
+      fetchPage,
+      context.library.store.getState().phrase.size * SHARE_OF_LIBRARY,
+    );
     more = page.more;
-    query = { since: page.cursor, floor: page.floor, generation: page.generation };
+    query = queryAfter(page);
     if (page.reset) fullPass = { seen: new Set(), restored: page.restored || Boolean(fullPass?.restored) };
     for (const record of [...page.records, ...page.unreadable]) fullPass?.seen.add(recordKey(record));
 

@@ -1,5 +1,6 @@
 import { putRecords } from '@/db/repos/records';
 import { eraseUnreadable } from '@/db/repos/sync';
+import { blankTombstone } from '@/lib/records';
 import { failureOf, pushBatches } from '@/services/api';
 import { recordAt } from '@/services/library';
 import type { RefusedRecord } from '@/types/api';
@@ -14,9 +15,12 @@ import { commit } from './steps';
 export async function push(context: SyncContext, records: readonly SyncedRecord[]) {
   const refusals: RefusedRecord['reason'][] = [];
   const batches = pushBatches(records);
-  for (let batch = batches.shift(); batch; batch = batches.shift()) {
+  const isDeletedSince = (record: SyncedRecord) =>
+    !record.deleted && recordAt(context.library.store.getState(), record)?.deleted;
+  for (let waiting = batches.shift(); waiting; waiting = batches.shift()) {
+    const batch = waiting.filter((record) => !isDeletedSince(record));
     const reply = await askAndSetClock(context, (token, options) =>
-      context.api.push(token, batch, options),
+      context.api.push(token, batch.map(blankTombstone), options),
     ).catch((error: unknown) => (failureOf(error) === 'tooLarge' ? null : Promise.reject(error)));
     if (!reply) {
       // The server's copies count too, and only it knows their size.

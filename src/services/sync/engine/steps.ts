@@ -9,6 +9,8 @@ import type { SyncContext } from '../types';
 export interface Changes {
   changed?: readonly SyncedRecord[];
   gone?: readonly RecordRef[];
+  /** How many records lost an edit that was made here. */
+  overruled?: number;
 }
 
 function stopIfEnded({ signal }: SyncContext) {
@@ -35,6 +37,11 @@ export const commit = (
     stopIfEnded(context);
     const tables = context.library.store.getState();
     if (!tables.loaded) throw new Error('Records that could not be read cannot be merged');
-    const { changed = [], gone = [] } = (await context.db.write((sql) => job(sql, tables))) ?? {};
+    const {
+      changed = [],
+      gone = [],
+      overruled = 0,
+    } = (await context.db.write((sql) => job(sql, tables))) ?? {};
     if (changed.length + gone.length > 0) publish(changed, gone);
+    if (overruled > 0) context.onOverruled(overruled);
   });

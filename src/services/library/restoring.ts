@@ -1,0 +1,92 @@
+import type { DeletedEntry, Loss } from '@/db/repos/recentlyDeleted';
+import { differingFields } from '@/lib/records';
+import { recordKey, type SyncedRecord } from '@/types/records';
+import { withDependents } from '@/types/records/merging';
+
+import { living, recordAt } from './tables';
+import type { RecordChange, RecordTables } from './types';
+
+/** Release 1.0.0 reads the clock for each record of a save. Nobody makes two edits this quickly. */
+const ONE_ACTION_MS = 200;
+
+/** Those of the entries that have not come back since, in the groups that one action lost. */
+export function stillLost(entries: readonly DeletedEntry[], tables: RecordTables): DeletedEntry[][] {
+  const noteTexts = new Set(living(tables.note).map(({ text }) => text));
+  const deleted = new Map(
+    entries.flatMap(({ lost, record }) => (lost === 'deleted' ? [[recordKey(record), record] as const] : [])),
+  );
+
+  function isLost({ lost, record, fields }: DeletedEntry) {
+    const current = recordAt(tables, record);
+    const isLiving = current?.deleted === false;
+    if (lost === 'deleted') return !isLiving;
+    if (record.kind === 'note' && fields.join() === 'text' && noteTexts.has(record.text)) return false;
+    const latest = isLiving ? current : deleted.get(recordKey(record));
+    const compared = lost === 'overruled' ? withDependents(record.kind, fields) : fields;
+    return !latest || differingFields(latest, record).some((field) => compared.includes(field));
+  }
+
+  const groups: DeletedEntry[][] = [];
+  const inTurn = entries
+    .filter(isLost)
+    .sort((a, b) => b.lost.localeCompare(a.lost) || a.editedAt - b.editedAt);
+  inTurn.forEach((entry, index) => {
+    const previous = index > 0 && inTurn[index - 1];
+    if (previous && previous.lost === entry.lost && entry.editedAt - previous.editedAt < ONE_ACTION_MS)
+      groups[groups.length - 1].push(entry);
+    else groups.push([entry]);
+  });
+  const isCategory = ({ record }: Loss) => Number(record.kind === 'category');
+  return groups
+    .flatMap((group) =>
+      // The text and the picture of one phrase come back separately.
+      group.every(({ record }) => record.id === group[0].record.id)
+        ? group.map((entry) => [entry])
+        : [group.sort((a, b) => isCategory(b) - isCategory(a))],
+    )
+    .sort(([a], [b]) => b.removedAt - a.removedAt || b.editedAt - a.editedAt);
+}
+
+/** The losses, and the deleted categories that their phrases go back into. */
+export function withCategories<Entry extends Loss>(chosen: readonly Entry[], all: readonly Entry[]): Entry[] {
+  const needed = new Set(
+    chosen.flatMap(({ lost, record }) => (lost === 'deleted' ? [record.categoryId] : [])),
+  );
+  return [...chosen, ...all.filter(({ lost, record }) => lost === 'deleted' && needed.has(record.id))];
+}
+
+/**
+ * What brings the losses back. Whatever that displaces is kept in its turn. Unless asked for
+ * `inPlace`, a note's earlier text becomes a note of its own, so that what was written since stays.
+ */
+export function restoring(
+  losses: readonly Omit<Loss, 'editedAt'>[],
+  tables: RecordTables,
+  uuid: () => string,
+  { inPlace = false } = {},
+): RecordChange[] {
+  const changes = new Map<string, RecordChange>();
+  function change({ kind }: SyncedRecord, id: string, fields: object) {
+    const key = recordKey({ kind, id });
+    changes.set(key, {
+      kind,
+      id,
+      fields: { ...changes.get(key)?.fields, ...fields, deleted: false },
+    } as RecordChange);
+  }
+
+  const copied = new Set<string>();
+  for (const { lost, record, fields } of losses) {
+    const isNoteText = record.kind === 'note' && fields.includes('text');
+    const isApart = recordAt(tables, record)?.deleted !== false || (isNoteText && !inPlace);
+    if (lost === 'deleted') change(record, record.id, record);
+    else if (isApart) {
+      if (!copied.has(record.id)) change(record, uuid(), record);
+      copied.add(record.id);
+    } else {
+      const values = withDependents(record.kind, fields).map((field) => [field, record[field]]);
+      change(record, record.id, Object.fromEntries(values));
+    }
+  }
+  return [...changes.values()];
+}
