@@ -22,6 +22,7 @@ import { useTheme } from '@/theme';
 import { acceptRequestSchema, namePersonRequestSchema, type AcceptRequest, type Person } from '@/types/api';
 
 import { useOpenAccount, usePeople } from './context';
+import { PEOPLE_ON_A_PAGE } from './PersonSwitcher';
 import { useLeaveAccount } from './useSignOut';
 
 /** Gives the way to a person's phrases. */
@@ -29,10 +30,10 @@ function useOpenPerson() {
   const { platform } = useOpenAccount();
   const leaveAccount = useLeaveAccount();
   return ({ id }: Person) =>
-    leaveAccount(() => {
+    leaveAccount(async () => {
+      await platform.choose(id);
       // Not pushed, so that Back does not return to an invitation that has been used.
       router.replace('/manage');
-      return platform.choose(id);
     });
 }
 
@@ -107,13 +108,13 @@ export function PeoplePage() {
   const { people } = usePeople();
   const openPerson = useOpenPerson();
   const [edited, setEdited] = useState<Person | null>(null);
-  const accepting = <AcceptCard key={code} code={code} />;
 
   return (
     <Screen title={t('supporters.people.title')}>
-      {code ? accepting : null}
+      <AcceptCard key={code} code={code} />
       <PagedRows
         items={people}
+        pageSize={PEOPLE_ON_A_PAGE}
         renderItem={(person) => (
           <RowWithAction
             key={person.id}
@@ -134,7 +135,6 @@ export function PeoplePage() {
           </RowWithAction>
         )}
       />
-      {code ? null : accepting}
       {edited && <PersonSheet person={edited} onClose={() => setEdited(null)} />}
     </Screen>
   );

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceList, ListRow, Sheet, useRaised } from '@/components/ui';
+import { Button, ListRow, PagedRows, Sheet, useRaised } from '@/components/ui';
 import { nameOf } from '@/services/webPlatform';
 
 import { useOpenAccount, usePeople } from './context';
 import { useLeaveAccount } from './useSignOut';
+
+/** A whole caseload, since a supporter can scroll. */
+export const PEOPLE_ON_A_PAGE = 50;
 
 /** Says whose phrases and settings are on show, and leads to everyone else's. */
 export function PersonSwitcher() {
@@ -53,18 +56,21 @@ export function PersonSwitcher() {
             />
           }
         >
-          <ChoiceList<string | null>
-            title={label}
-            options={[
-              ...people.map((each) => ({
-                value: each.id,
-                title: nameOf(each),
-                detail: each.name ? each.email : undefined,
-              })),
-              { value: null, title: own, detail: email },
-            ]}
-            value={account.personId}
-            onChange={choose}
+          <PagedRows
+            role="radiogroup"
+            aria-label={label}
+            items={[...people, { id: null, name: own, email }]}
+            pageSize={PEOPLE_ON_A_PAGE}
+            renderItem={(each) => (
+              <ListRow
+                key={each.email}
+                role="radio"
+                title={nameOf(each)}
+                detail={each.name ? each.email : undefined}
+                checked={each.id === account.personId}
+                onSelect={() => choose(each.id)}
+              />
+            )}
           />
         </Sheet>
       )}

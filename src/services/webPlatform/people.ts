@@ -1,6 +1,6 @@
 import type { AccountReply, Person } from '@/types/api';
 
-export const nameOf = ({ name, email }: Person) => name || email;
+export const nameOf = ({ name, email }: Pick<Person, 'name' | 'email'>) => name || email;
 
 /** With its people in order of name, Room 4 before Room 10. */
 export function sortingPeople(account: AccountReply, lang: string): AccountReply {
