@@ -1,5 +1,6 @@
 import { expectMessage, say } from './support/keyboard';
 import { onboard, pickLanguage } from './support/onboarding';
+import { shortcut, turnOnShortcuts } from './support/shortcuts';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { installVoices, setVoices, spoken } from './support/voices';
 
@@ -32,12 +33,31 @@ test('the languages, the voices and the rate can be changed', async ({ page }) =
   await button(page, 'Show all voices').click();
   await page.getByRole('radio', { name: 'Zuri' }).click();
   await button(page, 'Done').click();
-  await button(page, 'Speaking rate: More').click();
+  await button(page, 'Speaking rate for Somali: More').click();
+  await button(page, 'Pitch: Less').click();
   await button(page, 'Back').click();
   await openTab(page, 'Keyboard');
   await page.getByRole('button', { name: 'Soomaali' }).click();
   await say(page, 'Haa');
-  expect(await spoken(page)).toMatchObject([{ text: 'Haa', voice: 'Zuri', rate: 1.1 }]);
+  expect(await spoken(page)).toMatchObject([{ text: 'Haa', voice: 'Zuri', rate: 1.1, pitch: 0.9 }]);
+});
+
+test('a voice is found by any name of its language', async ({ page }) => {
+  await onboard(page);
+  await openSettings(page, 'Languages and Voices');
+  await button(page, 'Voice for English').click();
+  await page.getByRole('searchbox').fill('Farsi');
+  await expect(page.getByRole('radio')).toHaveAccessibleName('fa-voice, Persian');
+});
+
+test('the quiet/loud shortcut lowers the voice and raises it again', async ({ page }) => {
+  await onboard(page);
+  await turnOnShortcuts(page, 'Quiet or loud');
+  await shortcut(page, 'Volume: Normal').click();
+  await say(page, 'Hush');
+  await shortcut(page, 'Volume: Quiet').click();
+  await button(page, 'Speak').click();
+  await expect.poll(() => spoken(page)).toMatchObject([{ volume: 0.3 }, { volume: 1 }]);
 });
 
 test('a saved voice is kept when voices come late, replaced when it goes, and with none the message is shown', async ({

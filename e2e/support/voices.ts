@@ -7,6 +7,7 @@ export interface FakeVoice {
   lang: string;
   /** False marks a network voice. */
   localService?: boolean;
+  voiceURI?: string;
 }
 
 export interface VoiceOptions {
@@ -18,6 +19,8 @@ export interface VoiceOptions {
   durationMs?: number;
   /** The engine takes utterances and does nothing. */
   dead?: boolean;
+  /** As on an iPad: speech and each audio element are silent until they have been used within a press. */
+  safari?: boolean;
 }
 
 export interface Spoken {
@@ -25,6 +28,7 @@ export interface Spoken {
   voice: string;
   lang: string;
   rate: number;
+  pitch: number;
   volume: number;
   /** `performance.now()` when the engine was called. */
   at: number;
@@ -35,7 +39,25 @@ type FakeEngine = SpeechSynthesis & { spoken: Spoken[]; setVoices(voices: FakeVo
 const ALL_VOICES: FakeVoice[] = LANGUAGE_TAGS.map((lang) => ({ name: `${lang}-voice`, lang }));
 
 // Source text, because tsx adds helpers to a function that the page would not have.
-const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead }) => {
+const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead, safari }) => {
+  const unlocked = new WeakSet();
+  const maySound = (source) => {
+    if (['touchend', 'click', 'keydown'].includes(window.event?.type)) unlocked.add(source);
+    return !safari || unlocked.has(source);
+  };
+  if (safari) {
+    Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' });
+    const { load, play } = HTMLMediaElement.prototype;
+    Object.assign(HTMLMediaElement.prototype, {
+      load() {
+        maySound(this);
+        load.call(this);
+      },
+      play() {
+        return maySound(this) ? play.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
+      },
+    });
+  }
   let list = [];
   let current = null;
   let timer;
@@ -48,8 +70,9 @@ const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead }) => {
       engine.dispatchEvent(new Event('voiceschanged'));
     },
     speak(utterance) {
-      const { text, voice, lang, rate, volume } = utterance;
-      engine.spoken.push({ text, voice: voice.name, lang, rate, volume, at: performance.now() });
+      const { text, voice, lang, rate, pitch, volume } = utterance;
+      if (!maySound(engine)) return;
+      if (volume > 0) engine.spoken.push({ text, voice: voice.name, lang, rate, pitch, volume, at: performance.now() });
       if (dead) return;
       current = utterance;
       engine.speaking = true;
@@ -75,10 +98,12 @@ const FAKE_ENGINE = `({ voices, lateMs, durationMs, dead }) => {
   };
 }`;
 
+export const voicesScript = (options: VoiceOptions = {}) =>
+  `(${FAKE_ENGINE})(${JSON.stringify({ voices: ALL_VOICES, durationMs: 50, ...options })})`;
+
 /** Gives the page a fake speech engine from its next load on. A later call replaces an earlier one. */
 export async function installVoices(page: Page, options: VoiceOptions = {}) {
-  const settings = { voices: ALL_VOICES, durationMs: 50, ...options };
-  await page.addInitScript(`(${FAKE_ENGINE})(${JSON.stringify(settings)})`);
+  await page.addInitScript(voicesScript(options));
 }
 
 /** What the engine has been given since the page loaded. */

@@ -14,16 +14,15 @@ export function SoundStatus() {
   const { device, speech } = useRuntime();
   const blocked = useStore(device.sound.blocked);
   const waiting = useStore(speech.waiting);
-  const { handsFree, scanOrder } = useMethodNeeds();
-  const pressesNothing = handsFree && !scanOrder;
-  // Whoever opened the page for such a user is told before they walk away.
-  useEffect(() => void (pressesNothing && device.sound.checkBlocked?.()), [device, pressesNothing]);
+  const { hover } = useMethodNeeds();
+  // Someone who points may never press anything, so whoever opened the page is told before walking away.
+  useEffect(() => void (hover && device.sound.checkBlocked?.()), [device, hover]);
 
   if (blocked) return <StatusStrip icon="mute" text={t('speech.needsPress')} />;
   return waiting && <StatusStrip text={t('speech.waitingForVoice')} style={styles.floating} />;
 }
 
 const styles = StyleSheet.create({
-  // It comes and goes in mid-conversation, so it must not move the keys.
-  floating: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'none' },
+  // It comes and goes in mid-conversation, so it must neither move the keys nor cover the message.
+  floating: { position: 'absolute', bottom: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A line across the top of every screen, for as long as what it says holds. */
+/** A line across every screen, for as long as what it says holds. */
 export function StatusStrip({ text, icon, style }: Props) {
   const { colors } = useTheme();
   return (

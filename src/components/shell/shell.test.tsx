@@ -42,3 +42,12 @@ test('a crash in one screen leaves a way back to the Keyboard, with the draft', 
   await advance();
   expect(screen.getByLabelText('Message')).toHaveTextContent(/My words/);
 });
+
+test('VoiceOver’s escape gesture closes a dialog', async () => {
+  const { advance } = await renderApp({ url: '/settings/languages' });
+  fireEvent.press(screen.getByRole('button', { name: 'Primary language' }));
+  await advance();
+  fireEvent(screen.getByRole('radio', { name: 'English' }), 'accessibilityEscape');
+  await advance();
+  expect(screen.queryByRole('radio')).toBeNull();
+});

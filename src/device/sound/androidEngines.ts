@@ -6,6 +6,13 @@ import type { DeviceVoice } from './types';
 /** One engine that hangs must not keep the voices of the others from being listed. */
 const BINDING_MS = 2500;
 
+/** Some engines give a country three letters. These are the ones that decide between accents. */
+// prettier-ignore
+const COUNTRIES: Record<string, string> = {
+  AUS: 'AU', AUT: 'AT', BEL: 'BE', BRA: 'BR', CAN: 'CA', CHE: 'CH', CHN: 'CN', DEU: 'DE', ESP: 'ES', FRA: 'FR',
+  GBR: 'GB', HKG: 'HK', IND: 'IN', IRL: 'IE', MEX: 'MX', NLD: 'NL', PRT: 'PT', TWN: 'TW', USA: 'US',
+};
+
 /** Every speech engine on an Android device. One that is updated, stopped or killed is bound again. */
 export function createAndroidEngines(module: AndroidSpeechModule, clock: Clock, onLateVoices: () => void) {
   const bindings = new Map<string, { pending: boolean; done: Promise<void>; doneOrLate: Promise<void> }>();
@@ -45,7 +52,7 @@ export function createAndroidEngines(module: AndroidSpeechModule, clock: Clock, 
         // Two engines can give a voice the same name.
         id: `${engine}/${name}`,
         name,
-        locale: country ? `${language}-${country}` : language,
+        locale: country ? `${language}-${COUNTRIES[country] ?? country}` : language,
         network,
         favoured: enhanced,
         otherEngine: ofDefaultEngine ? undefined : label,
