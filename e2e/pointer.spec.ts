@@ -1,6 +1,7 @@
 import { expectMessage, key, messageBar } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { pointerUser, startPointing } from './support/pointer';
+import { COMMUNICATOR_ROUTES, visit } from './support/routes';
 import { chooseOption, lit, pass, stopTime } from './support/switch';
 import { button, expect, openSettings, test } from './support/test';
 import { spokenTexts } from './support/voices';
@@ -21,7 +22,7 @@ test('a newcomer who can only point sets up dwell, writes, rests and speaks', as
   expect(await spokenTexts(page)).toEqual(['Too']);
 });
 
-test('a pointer pages a long screen, and cannot choose what is out of sight', async ({ page }) => {
+test('a pointer pages a long screen to reach its last row', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 600 });
   const user = await startPointing(page);
   await user.pick('Start talking now');
@@ -29,11 +30,38 @@ test('a pointer pages a long screen, and cannot choose what is out of sight', as
   const last = page.getByRole('button', { name: /^About/ });
   await expect(last).not.toBeInViewport();
   await expect(async () => {
-    await user.pick('Next page');
+    await user.pick('Down');
     await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
   await user.pick(last);
   await expect(page).toHaveURL('/settings/about');
+});
+
+test('every route has Call and Rest, and page buttons for whatever scrolls', async ({ page }) => {
+  test.slow();
+  await page.setViewportSize({ width: 320, height: 568 });
+  const user = await startPointing(page);
+  await user.pick('Start talking now');
+  await page.clock.resume();
+  const tools = page.getByRole('complementary', { name: 'Call and rest' });
+  const hasMore = () =>
+    page
+      .locator('main div:visible')
+      .evaluateAll((views) =>
+        views.some(
+          (view) => getComputedStyle(view).overflowY === 'auto' && view.scrollHeight > view.clientHeight + 8,
+        ),
+      );
+
+  for (const route of COMMUNICATOR_ROUTES.map((pattern) => pattern.replace(/[[\]+]/g, ''))) {
+    await visit(page, route);
+    for (const name of ['Call', 'Rest']) await expect(tools.getByLabel(name), route).toBeInViewport();
+    if (await hasMore())
+      await expect(
+        page.getByRole('button', { name: /^(Down|Next page)$/, disabled: false }),
+        route,
+      ).not.toHaveCount(0);
+  }
 });
 
 test('dwell is practised first and kept only by dwelling, and a switch can then do the selecting', async ({

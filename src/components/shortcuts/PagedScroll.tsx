@@ -26,6 +26,7 @@ export function PagedScroll({ children }: { children: ReactNode }) {
     <>
       <Scroller
         ref={scroller}
+        paged={false}
         tabIndex={turns > 0 ? 0 : undefined}
         style={styles.scroller}
         contentContainerStyle={styles.content}

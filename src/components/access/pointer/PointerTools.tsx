@@ -9,10 +9,7 @@ import { size } from '@/theme';
 import { StatusLine, ToolBar } from '../layer/ToolBar';
 import { RestButton } from './RestButton';
 
-const TURNS = [
-  { way: 'up', label: 'common.previousPage' },
-  { way: 'down', label: 'common.nextPage' },
-] as const;
+const WAYS = ['up', 'down'] as const;
 
 interface Props {
   onCall?(): void;
@@ -34,13 +31,13 @@ export function PointerTools({ onCall, canRest = true }: Props) {
         <Button {...tool} whileResting icon="call" label={t('access.tools.call')} onSelect={onCall} />
       )}
       <RestButton {...tool} replacesTools={false} disabled={!canRest} />
-      {TURNS.map(({ way, label }) => (
+      {WAYS.map((way) => (
         <Button
           {...tool}
           key={way}
           stays
           icon={way}
-          label={t(label)}
+          label={t(`access.directions.${way}`)}
           disabled={!pages[way]}
           onSelect={() => pages[way]?.turnPage(way)}
         />

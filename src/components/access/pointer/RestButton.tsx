@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, useMethodNeeds, useSelector, useSpokenChange, type ButtonProps } from '@/components/ui';
+import { Button, useMethodNeeds, useSelector, type ButtonProps } from '@/components/ui';
 
 /**
  * Rest, and then Wake, for someone who points, and nothing for anyone else. A screen that has it
@@ -11,9 +11,14 @@ export function RestButton(look: Partial<ButtonProps>) {
   const { t } = useTranslation();
   const selector = useSelector();
   const resting = useStore(selector.pointer.resting);
-  useSpokenChange(resting ? t('access.resting.title') : t('access.tools.wake'));
   if (!useMethodNeeds().hover) return null;
   const action = resting ? 'wake' : 'rest';
+
+  function toggle() {
+    selector[action]();
+    if (!resting) selector.announce({ text: t('access.pointer.resting') });
+  }
+
   return (
     <Button
       shape="stacked"
@@ -23,7 +28,7 @@ export function RestButton(look: Partial<ButtonProps>) {
       tone={resting ? 'primary' : 'secondary'}
       icon={action}
       label={t(`access.tools.${action}`)}
-      onSelect={selector[action]}
+      onSelect={toggle}
     />
   );
 }

@@ -67,6 +67,21 @@ test('what appears or changes under a still pointer is not chosen', async () => 
   expect([app.chosen, dialog.chosen]).toEqual([['a'], ['Cancel']]);
 });
 
+test('what slides under the pointer after a choice is not chosen', async () => {
+  const app = await start();
+  const place = app.placeOf('a');
+  await app.look(place, 1000);
+  app.scroll.y = KEY_SIZE;
+  await app.look(place, 5000);
+  expect(app.chosen).toEqual(['a']);
+});
+
+test('scanning, turned on by a release that knows no pointer, takes its place', async () => {
+  const app = await start({ scanEnabled: true });
+  await app.look('e', 1000);
+  expect([app.chosen, app.lit()]).toEqual([[], '[d+e+f]']);
+});
+
 test('neither the message nor what has scrolled out of sight can be dwelt on', async () => {
   const app = await start();
   const { registry } = app.selector;

@@ -74,6 +74,9 @@ function create({ clock, registry, method, choose, name }: MethodContext) {
     }
     const over = targetAt(at);
     pointer = { at, over, since: pointer && pointer.over?.id === over?.id ? pointer.since : clock.elapsed() };
+    // The layout can shift without any control changing.
+    if (settled && over?.id !== settled.control?.id && over?.id === targetAt(settled.at)?.id)
+      settle(settled.at);
     if (settled && over?.id === settled.control?.id && (over || distanceBetween(at, settled.at) <= NEAR)) {
       settled.cancelLeaving = void settled.cancelLeaving?.();
       if (over) settled.at = at;
