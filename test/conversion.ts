@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { lowerCase, wordsOf, type Segmenter } from '@/lib/text';
 import { AFTER_READING, AFTER_SYLLABLE } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
-import { hasCandidates } from '@/services/talk/chips';
+import { hasCandidates } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { wordSources } from '../bench/support/prediction';

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { unsavedDatabase } from '@/db/database';
+import { loadLocalValues } from '@/services/localValues';
 import { createPrediction } from '@/services/prediction';
 import type { PredictionNeeds } from '@/services/prediction/loader';
 import type { LanguageTag } from '@/types/enums';
@@ -15,7 +17,17 @@ export async function testPrediction(langs: LanguageTag[] = ['en'], given: Parti
   const db = given.db ?? (await testDatabase());
   const failures: unknown[] = [];
   const onStorageFailure = (error: unknown) => void failures.push(error);
-  const prediction = createPrediction({ db, clock, readPack: shippedPack, onStorageFailure, ...given });
+  const local = await loadLocalValues(db, onStorageFailure).catch(() =>
+    loadLocalValues(unsavedDatabase(), onStorageFailure),
+  );
+  const prediction = createPrediction({
+    db,
+    clock,
+    local,
+    readPack: shippedPack,
+    onStorageFailure,
+    ...given,
+  });
   await prediction.use(langs);
   const chips = (before: string, lang = langs[0], count = 5) =>
     prediction.predict({ lang, before, count }).map(({ word }) => word);

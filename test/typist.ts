@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@/lib/languages';
 import { fold, lowerCase, upperCase } from '@/lib/text';
+import type { Point } from '@/services/prediction';
 import { createWriter, type Offer, type WordSources, type Writer, type WriterState } from '@/services/talk';
 import {
   applyEdit,
@@ -25,6 +26,10 @@ export interface Typist extends Pick<EditOptions, 'lang' | 'plain'> {
   sources?: WordSources;
   /** How many chips are on show. The typist looks before every key, and takes one as soon as it helps. */
   chips?: number;
+  /** How many words of the dashed row are on show. */
+  row?: number;
+  /** Where a touch that is aimed at a letter lands. Without it, keys are chosen by switch and never missed. */
+  hand?: (wanted: Key, rows: Key[][]) => { key: Key; at: Point };
   /** The text is in lower case, and capitals are left to the app. */
   anyCase?: boolean;
   /** Chinese and Japanese: the ways in which the start of a text may be read, best first. */
@@ -33,7 +38,7 @@ export interface Typist extends Pick<EditOptions, 'lang' | 'plain'> {
   wordEnds?: readonly number[];
 }
 
-/** What was chosen, a key's id or a chip's slot, and what was on the screen at the time. */
+/** What was chosen, a key's id or the slot of a chip or, after those, of a word in the row, and what was on the screen at the time. */
 export interface Selection {
   target: string | number;
   screen: WriterState;
@@ -66,7 +71,7 @@ export function routeTo(stroke: string, from: KeyState, message: Message, typist
  * `typed` is the whole text, or as much of it as the keyboard could give.
  */
 export function typeOut(text: string, typist: Typist): { typed: string; selections: Selection[] } {
-  const { lang, layout, sources, chips = 0, anyCase } = typist;
+  const { lang, layout, sources, chips = 0, row = 0, hand, anyCase } = typist;
   const selections: Selection[] = [];
   let writer = replay();
   const screen = () => writer.store.getState();
@@ -86,7 +91,7 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
 
   /** How much of the text a message has right, or -1 if it has gone astray. */
   function reach(message = screen().message): number {
-    const written = anyCase ? lowerCase(message.text, lang) : message.text;
+    const written = (anyCase ? lowerCase(message.text, lang) : message.text).replaceAll('\u00a0', ' ');
     if (text.startsWith(written)) return written.length;
     return message.justAdded === 'space' && text.startsWith(written.slice(0, -1)) ? written.length - 1 : -1;
   }
@@ -103,10 +108,12 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
     return slot >= 0;
   }
 
+  const onShow = () => [...screen().offers, ...(row > 0 ? writer.rowOf(screen()).offers.slice(0, row) : [])];
+
   function attempt(strokes: string[], done: number): boolean {
     for (const stroke of strokes) {
-      const { offers, keys, message, capital } = screen();
-      if (takeBest(offers, strokes.length > 1 || typist.wordEnds ? done : done + 1)) return true;
+      const { keys, message, capital } = screen();
+      if (takeBest(onShow(), strokes.length > 1 || typist.wordEnds ? done : done + 1)) return true;
       const isLetter = stroke.length === 1 && anyCase && capital;
       const route = routeTo(isLetter ? upperCase(stroke, lang) : stroke, keys, message, typist);
       if (!route) return false;
@@ -114,6 +121,33 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
     }
     if (reach() > done) return true;
     return screen().message.composing > 0 && takeBest(writer.allOffers(CANDIDATES), done);
+  }
+
+  /**
+   * Types on past its misses in the hope of a correction. If none has come by the end of the word, it deletes back
+   * to the first miss, and then takes each miss back at once. So it does with a touch that types no letter.
+   */
+  function touchWord(done: number, aim: NonNullable<Typist['hand']>, rows: Key[][]): boolean {
+    const wanted = Array.from(text.slice(done).split(' ', 1)[0], (it) =>
+      rows.flat().find(({ id }) => id === it),
+    );
+    if (wanted.length === 0 || screen().keys.layer !== 'letters' || !wanted.every((key) => key !== undefined))
+      return false;
+    const typed = () => screen().message.text.length - done;
+    const takeBack = () => select('backspace', ({ edit }) => edit({ type: 'backspace' }));
+    for (const careful of [false, true]) {
+      while (reach() < 0) takeBack();
+      while (typed() < wanted.length) {
+        if (takeBest(onShow(), done + 1)) return true;
+        const { key, at } = aim(wanted[typed()], rows);
+        if (key.kind === 'letter' || (key.edit?.type === 'key' && typed() > 0)) {
+          select(key.id, ({ press }) => press(key, at));
+          if (careful && reach() < 0) takeBack();
+        } else for (const target of [key.id, 'undo']) select(target, () => {});
+      }
+      if (reach() > 0 || takeBest(onShow(), done)) return true;
+    }
+    return false;
   }
 
   /** Ten-key: one press for each letter of the next word, and a space. */
@@ -130,6 +164,7 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
   /** The user knows which way will work, so one that fails costs nothing. */
   function advance(): boolean {
     const done = reach();
+    if (hand && layout && touchWord(done, hand, layout.letters)) return true;
     const rest = text.slice(done);
     const withModifiers = layout?.letters.flat().some((key) => key.id === '゛') ?? false;
     const spelled =

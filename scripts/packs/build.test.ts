@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { openPack } from '@/services/prediction/pack';
 import { addLikeliest, probabilityIn } from '@/services/prediction/pack/backOff';
 import { readNumber } from '@/services/prediction/pack/bits';
-import { createModel } from '@/services/prediction/ranking/rank';
+import { createModel } from '@/services/prediction/ranking/model';
 import { createShortlist } from '@/services/prediction/ranking/shortlist';
 import { predict } from '@/services/prediction/suggest/words';
 

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { swearingIn } from '@/services/prediction/heldBack';
 import type { LanguageTag } from '@/types/enums';
 
 import { withCompounds } from './compounds';
@@ -7,7 +8,6 @@ import { readLines, tokeniseTexts, type Texts } from './corpus';
 import { dictionaryFor } from './dictionary';
 import { encodeWords, fitToBudget } from './encode';
 import { estimate } from './estimate';
-import { heldBackIn } from './heldBack';
 import { pruner } from './prune';
 import { splitterFor } from './splitters';
 import { tabulate } from './table';
@@ -39,7 +39,7 @@ export async function buildPack({ lang, texts, stockNames, budget }: Order): Pro
   const corpus = withVocabulary(splitter ? withCompounds(tokenised) : tokenised, {
     lang,
     stockNames: new Set(stockNames),
-    isHeldBack: heldBackIn(lang),
+    isHeldBack: swearingIn(lang),
     dictionary: await dictionaryFor(lang),
     essentials: splitter?.essentials,
   });

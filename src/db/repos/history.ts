@@ -15,7 +15,14 @@ export interface HistoryQuery {
 }
 
 /** One wording, however often it was said. */
-export type SentenceRow = [text: string, folded: string, lang: LanguageTag, uses: number, lastAt: number];
+export type SentenceRow = [
+  text: string,
+  folded: string,
+  lang: LanguageTag,
+  uses: number,
+  lastAt: number,
+  stretches: string | null,
+];
 
 const NEWEST_FIRST = 'ORDER BY spoken_at DESC, seq DESC';
 const MAX_SEARCH_WORDS = 20;
@@ -63,9 +70,9 @@ export async function countHistory(db: SqlReader, search?: string): Promise<numb
 /** The wordings among the latest messages. They come as one value, which is much quicker than rows. */
 export async function recentSentences(db: SqlReader, messages: number): Promise<SentenceRow[]> {
   const rows = await db.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(json_array(text, folded, lang, uses, last_at)) AS json FROM (
-       SELECT text, folded, lang, count(*) AS uses, max(spoken_at) AS last_at
-       FROM (SELECT text, folded, lang, spoken_at FROM history ${NEWEST_FIRST} LIMIT ?)
+    `SELECT json_group_array(json_array(text, folded, lang, uses, last_at, stretches)) AS json FROM (
+       SELECT text, folded, lang, stretches, count(*) AS uses, max(spoken_at) AS last_at
+       FROM (SELECT text, folded, lang, stretches, spoken_at FROM history ${NEWEST_FIRST} LIMIT ?)
        GROUP BY lang, folded)`,
     [messages],
   );

@@ -60,11 +60,12 @@ export async function subtractNGrams(db: SqlWriter, ngrams: readonly NGram[]): P
   return changed;
 }
 
-/** Removes the word and every n-gram that has it as context. */
+/** Removes the word, forms such as "Name's" and "d'Name", and every n-gram that has one as context. */
 export async function eraseWord(db: SqlWriter, lang: LanguageTag, word: string): Promise<NGram[]> {
   const removed = await db.getAllAsync<NGram>(
-    `DELETE FROM ngrams WHERE lang = ? AND (word = ? OR instr(' ' || context || ' ', ?) > 0) ${CHANGED}`,
-    [lang, word, ` ${word} `],
+    `DELETE FROM ngrams
+     WHERE lang = ? AND instr(' ' || replace(context || ' ' || word, '''', ' '' ') || ' ', ?) > 0 ${CHANGED}`,
+    [lang, ` ${word.replaceAll("'", " ' ")} `],
   );
   return removed.map((ngram) => ({ ...ngram, count: 0 }));
 }

@@ -11,7 +11,7 @@ export {
   withoutOrderMarks,
 } from './numberOrder';
 export { runsByScript } from './scriptRuns';
-export { passageOf, slicePassage, stretchesOf, type Passage, type Stretch } from './stretches';
+export { checksum, passageOf, slicePassage, stretchesOf, type Passage, type Stretch } from './stretches';
 export {
   endsSentence,
   isLearnable,
@@ -22,4 +22,5 @@ export {
   wordSpans,
   wordsOf,
   type Segmenter,
+  type WordSpan,
 } from './words';

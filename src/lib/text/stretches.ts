@@ -16,7 +16,7 @@ export interface Passage extends Stretch {
 }
 
 /** FNV-1a. It and the lengths leave out the space around a text, so that a passage may be trimmed. */
-function checksum({ text, lang }: Stretch): string {
+export function checksum({ text, lang }: Stretch): string {
   const units = lang + text.trim();
   let sum = 0x811c9dc5;
   for (let at = 0; at < units.length; at++) sum = Math.imul(sum ^ units.charCodeAt(at), 0x01000193);

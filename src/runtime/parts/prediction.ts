@@ -6,13 +6,22 @@ import type { Needs } from '../types';
 
 export function startPrediction(
   needs: Needs<
-    'clock' | 'db' | 'device' | 'i18n' | 'languages' | 'notices' | 'onClose' | 'reportStorageFailure'
+    | 'clock'
+    | 'db'
+    | 'device'
+    | 'i18n'
+    | 'languages'
+    | 'local'
+    | 'notices'
+    | 'onClose'
+    | 'reportStorageFailure'
   >,
 ) {
   const { db, clock, device, languages } = needs;
   const prediction = createPrediction({
     db,
     clock,
+    local: needs.local,
     readPack: (lang) => device.readAsset(PACK_FILES[lang]),
     onStorageFailure: needs.reportStorageFailure,
   });

@@ -32,10 +32,6 @@ export function startTalk(
   needs.onClose(history.onCleared(writer.forgetPast));
   needs.onClose(history.onCleared(talk.held.forgetPast));
   needs.onClose(library.store.subscribe(talk.findRecording));
-  needs.onClose(prediction.store.subscribe(writer.refresh));
-  needs.onClose(
-    library.store.subscribe((now, before) => now.substitution !== before.substitution && writer.refresh()),
-  );
-  for (const { store } of [history, library]) needs.onClose(store.subscribe(talk.suggestSentence));
+  for (const { store } of [prediction, history, library]) needs.onClose(store.subscribe(writer.refresh));
   return talk;
 }

@@ -24,13 +24,13 @@ import type { HistoryEntry } from '@/types/history';
 import { storable } from '@/types/records/fields';
 
 import { readPage, type PageQuery } from './pages';
-import { createSuggester } from './suggestions';
+import { createSuggester, type Completion } from './suggestions';
 
 interface HistoryDeps {
   db: Database;
   clock: Clock;
   library: Library;
-  prediction: Pick<Prediction, 'unlearn' | 'forgetAll'>;
+  prediction: Pick<Prediction, 'unlearn' | 'forgetAll' | 'isUnknown' | 'isWithheld' | 'segment'>;
   uuid(): string;
   reportStorageFailure(error: unknown): void;
   onRetry(retry: () => void): unknown;
@@ -61,7 +61,7 @@ export function createHistory(deps: HistoryDeps) {
   const store = createStore<HistoryState>(() => ({ last: null, revision: 0 }));
   const publish = (state?: Partial<HistoryState>) =>
     store.setState(({ revision }) => ({ ...state, revision: revision + 1 }));
-  const pick = createSuggester();
+  const pick = createSuggester(prediction);
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = pLimit(1);
   const cleared = createListeners<void>();
@@ -96,11 +96,11 @@ export function createHistory(deps: HistoryDeps) {
     });
   }
 
-  function remember({ text, lang, spokenAt }: HistoryEntry) {
+  function remember({ text, lang, spokenAt, stretches = null }: HistoryEntry) {
     const folded = searchFold(text);
     const index = sentences.findIndex((row) => row[1] === folded && row[2] === lang);
     const [earlier] = index < 0 ? [] : sentences.splice(index, 1);
-    sentences.unshift([text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt]);
+    sentences.unshift([text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt, stretches]);
   }
 
   async function storeUnstored() {
@@ -176,8 +176,8 @@ export function createHistory(deps: HistoryDeps) {
     /** Adds the entries that are not here yet. */
     merge: (entries: readonly HistoryEntry[]) => revise((sql) => addHistory(sql, entries)),
 
-    /** A whole message that starts with what is typed. Bystanders can read it, so nothing typed gives none. */
-    suggest(typed: string, lang: LanguageTag): string | null {
+    /** The rest of a phrase or an earlier message. Bystanders can read it, so nothing typed gives none. */
+    suggest(typed: string, lang: LanguageTag): Completion | null {
       if (!suggesting) startSuggesting();
       if (!/[\p{L}\p{N}]/u.test(typed) || !library.settings('typing').suggestSentences) return null;
       return pick(typed.trimStart(), lang, sentences, library.store.getState().phrase.values(), clock.now());

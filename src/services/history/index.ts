@@ -1,1 +1,2 @@
 export { createHistory, type History } from './history';
+export type { Completion } from './suggestions';

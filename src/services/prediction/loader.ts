@@ -5,10 +5,12 @@ import type { Database } from '@/db/database';
 import { pageOfNGrams } from '@/db/repos/ngrams';
 import type { Clock } from '@/lib/clock';
 import { LANGUAGES } from '@/lib/languages';
+import type { Stretch } from '@/lib/text';
+import type { LocalValues } from '@/services/localValues';
 import type { LanguageTag } from '@/types/enums';
 
 import { openPack, type Pack } from './pack';
-import { createModel, type Model } from './ranking/rank';
+import { createModel, type Model } from './ranking/model';
 import { isTypedByReading } from './ranking/spelling';
 import type { PackStatus, PredictionState } from './types';
 
@@ -17,6 +19,7 @@ const LONGEST_TASK_MS = 8;
 export interface PredictionNeeds {
   db: Database;
   clock: Clock;
+  local: Pick<LocalValues, 'define'>;
   readPack(lang: LanguageTag): Promise<Uint8Array>;
   /** Learned words could not be read. */
   onStorageFailure(error: unknown): void;
@@ -30,7 +33,12 @@ interface Slot {
 }
 
 /** Keeps the models of the chosen languages in memory, and loads them in the background. */
-export function createModels({ db, clock, readPack, onStorageFailure }: PredictionNeeds) {
+export function createModels(
+  { db, clock, readPack, onStorageFailure }: PredictionNeeds,
+  wasForgotten: (word: Stretch) => boolean,
+) {
+  const modelOf = (lang: LanguageTag, pack: Pack | null) =>
+    createModel(lang, pack, clock.now, (text) => wasForgotten({ text, lang }));
   const slots = new Map<LanguageTag, Slot>();
   const store = createStore<PredictionState>(() => ({ packs: {}, revision: 0 }));
 
@@ -63,7 +71,7 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
   }
 
   function relearn(slot: Slot): Promise<void> {
-    slot.model = createModel(slot.model.lang, slot.model.pack, clock.now);
+    slot.model = modelOf(slot.model.lang, slot.model.pack);
     return (slot.learnedRead = readLearned(slot.model));
   }
 
@@ -81,7 +89,7 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
   async function load(lang: LanguageTag) {
     let slot = slots.get(lang);
     if (!slot) {
-      const model = createModel(lang, null, clock.now);
+      const model = modelOf(lang, null);
       slot = { model, status: 'failed', packRead: Promise.resolve(), learnedRead: readLearned(model) };
       slots.set(lang, slot);
     }
@@ -91,7 +99,7 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
   }
 
   /** A language that is not in use knows no words. */
-  const current = (lang: LanguageTag) => slots.get(lang)?.model ?? createModel(lang, null, clock.now);
+  const current = (lang: LanguageTag) => slots.get(lang)?.model ?? modelOf(lang, null);
 
   return {
     store,
@@ -107,7 +115,7 @@ export function createModels({ db, clock, readPack, onStorageFailure }: Predicti
     async forSplitting(lang: LanguageTag): Promise<Model> {
       if (LANGUAGES[lang].spaced) return current(lang);
       const slot = slots.get(lang);
-      if (!slot) return createModel(lang, await loadPack(lang).catch(() => null), clock.now);
+      if (!slot) return modelOf(lang, await loadPack(lang).catch(() => null));
       await slot.packRead;
       return slot.model;
     },

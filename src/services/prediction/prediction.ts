@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import type { SqlWriter } from '@/db/database';
 import {
   addNGrams,
@@ -8,20 +10,27 @@ import {
   listSingleWords,
   subtractNGrams,
 } from '@/db/repos/ngrams';
-import { graphemes, lowerCase, searchFold, stretchesOf, type Passage } from '@/lib/text';
+import { LANGUAGES } from '@/lib/languages';
+import { checksum, graphemes, lowerCase, searchFold, stretchesOf, type Passage } from '@/lib/text';
+import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
 
 import { ngramsOf } from './learning/ngrams';
 import { createModels, type PredictionNeeds } from './loader';
+import { isTypedByReading } from './ranking/spelling';
 import { segmenterFor } from './segment';
 import { convert } from './suggest/convert';
+import { predictRow } from './suggest/row';
+import { isUnknown } from './suggest/spaced';
 import { resolve } from './suggest/tenKey';
 import { predict } from './suggest/words';
 import type { Prediction } from './types';
 
 export function createPrediction(needs: PredictionNeeds): Prediction {
   const { db } = needs;
-  const models = createModels(needs);
+  // Checksums, so that the list of what was forgotten does not spell it out.
+  const forgotten = needs.local.define('forgottenWords', z.array(z.string()), []);
+  const models = createModels(needs, (word) => forgotten.getState().includes(checksum(word)));
 
   /** Memory takes its counts from the database, so the two cannot drift apart. */
   async function change(job: (sql: SqlWriter) => Promise<NGram[]>) {
@@ -39,10 +48,21 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     );
   }
 
+  /** Chinese and Japanese words are filed under readings, which are not what another language's letters mean. */
+  const otherModel = (lang?: LanguageTag | null) =>
+    lang && !isTypedByReading(lang) ? models.current(lang) : undefined;
+
   return {
     store: models.store,
     use: models.use,
-    predict: (query) => predict(models.current(query.lang), query),
+    predict: (query) => predict(models.current(query.lang), query, otherModel(query.otherLang)),
+    predictRow: (query) => predictRow(models.current(query.lang), query),
+    isUnknown: (word, lang, otherLang) =>
+      LANGUAGES[lang].spaced && isUnknown(models.current(lang), word, otherModel(otherLang)),
+    isWithheld(word, lang) {
+      const { isHeldBack, isForgotten } = models.current(lang);
+      return isHeldBack(lowerCase(word, lang)) || isForgotten(lowerCase(word, lang));
+    },
     resolve: (query) => resolve(models.current(query.lang), query),
     convert: (query) => convert(models.current(query.lang), query),
     segment: (run, lang) => (segmenterFor(lang, models.current(lang).pack) ?? graphemes)(run),
@@ -58,7 +78,11 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
       const all = (await taughtBy(messages)).flatMap(({ ngrams }) => ngrams);
       await change((sql) => subtractNGrams(sql, all));
     },
-    forget: (word, lang) => change((sql) => eraseWord(sql, lang, lowerCase(word, lang))),
+    forget(word, lang) {
+      const text = lowerCase(word, lang);
+      void forgotten.set([...new Set([...forgotten.getState(), checksum({ text, lang })])]);
+      return change((sql) => eraseWord(sql, lang, text));
+    },
     forgetAll: (lang) => db.write((sql) => eraseNGrams(sql, lang)).then(models.refresh),
 
     async listWords(lang, search = '') {

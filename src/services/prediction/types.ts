@@ -4,6 +4,8 @@ import type { Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
 
+import type { Stroke } from './correction/costs';
+
 export interface Query {
   lang: LanguageTag;
   /** The text before the caret, without any ten-key presses or reading still to be resolved. */
@@ -12,8 +14,22 @@ export interface Query {
 }
 
 export interface WordQuery extends Query {
-  /** The letters on the keys around a letter's, for mending a typo. Without it, any letter may be meant. */
-  neighbours?: (letter: string) => string;
+  /** The latest presses of the app's own keys. Any other letter is taken to come from a physical keyboard. */
+  strokes?: readonly Stroke[];
+  /** The words, in lower case, that were on show while this one was being typed. */
+  passedOver?: ReadonlySet<string>;
+  /** The user's other language, whose words are offered for letters that begin none of this one's. */
+  otherLang?: LanguageTag | null;
+}
+
+export interface RowQuery extends WordQuery {
+  /** The words on the chips, which the row need not offer by themselves. */
+  chips: readonly string[];
+}
+
+/** Words that may follow one another. `replaces` is that of the first. */
+export interface Row extends Pick<Suggestion, 'replaces'> {
+  words: string[];
 }
 
 export interface Suggestion {
@@ -21,6 +37,8 @@ export interface Suggestion {
   word: string;
   /** How many UTF-16 units before the caret it takes the place of. With 0 it is the next word. */
   replaces: number;
+  /** Only for a word of the other language. */
+  lang?: LanguageTag;
 }
 
 /** One entry for each press of an ambiguous key, holding that key's letters: `['ghi', 'mno']`. */
@@ -62,8 +80,14 @@ export interface Prediction {
   /** Loads these languages, tries failed packs again and lets go of the rest. Never rejects. */
   use(langs: readonly LanguageTag[]): Promise<void>;
 
-  /** Completions of the word at the caret, or next words. Half-built Hangul syllables match too. */
+  /** Completions and corrections of the word at the caret, or next words. Half-built Hangul syllables match too. */
   predict(query: WordQuery): Suggestion[];
+  /** Up to `count` words in a row, from the word at the caret on. */
+  predictRow(query: RowQuery): Row;
+  /** Whether a word may be a mistake, because neither language has it. */
+  isUnknown(word: string, lang: LanguageTag, otherLang?: LanguageTag | null): boolean;
+  /** Whether a word is held back or forgotten, so that no suggested sentence may bring it. */
+  isWithheld(word: string, lang: LanguageTag): boolean;
   /** Ten-key: the words that a run of presses may spell. */
   resolve(query: Query & { presses: Presses }): Resolution;
   /** Chinese and Japanese: what toneless pinyin or hiragana may be written as, likeliest first. */
@@ -75,7 +99,7 @@ export interface Prediction {
   learn(text: string, lang: LanguageTag, stretches?: Passage['stretches']): Promise<void>;
   /** Takes back one `learn` of each message. */
   unlearn(messages: readonly Passage[]): Promise<void>;
-  /** Removes a word, and all that was learned to follow it. */
+  /** Removes a word, its forms with an apostrophe, and all that was learned to follow them. */
   forget(word: string, lang: LanguageTag): Promise<void>;
   /** Of one language, or of all. */
   forgetAll(lang?: LanguageTag): Promise<void>;

@@ -1,9 +1,8 @@
 import { LANGUAGES } from '@/lib/languages';
 import { endsSentence, slicePassage, splitSentences, type Passage } from '@/lib/text';
-import { inputOf, passageIn, type Message } from '@/services/typing';
+import { hasCandidates, inputOf, passageIn, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
-import { hasCandidates } from './chips';
 import type { Change } from './writer';
 
 const TYPING: readonly Change['edit']['type'][] = ['key', 'physical', 'chip', 'set'];

@@ -1,25 +1,30 @@
 import { LANGUAGES } from '@/lib/languages';
-import { fold } from '@/lib/text';
-import type { Prediction } from '@/services/prediction';
-import { inputOf, type Chip, type Message } from '@/services/typing';
+import { fold, wordAround, wordSpans, type WordSpan } from '@/lib/text';
+import type { Completion } from '@/services/history';
+import type { Prediction, Scatter, WordQuery } from '@/services/prediction';
+import { hasCandidates, inputOf, languageAt, type Chip, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 import type { Substitution } from '@/types/records';
 
 /** Where a writer's chips come from. */
 export interface WordSources {
-  prediction: Pick<Prediction, 'predict' | 'resolve' | 'convert' | 'segment'>;
+  prediction: Pick<
+    Prediction,
+    'predict' | 'predictRow' | 'isUnknown' | 'isWithheld' | 'resolve' | 'convert' | 'segment'
+  >;
   abbreviations(lang: LanguageTag): readonly Pick<Substitution, 'from' | 'to'>[];
+  /** Shared by all of a user's writers, so that each knows how their hand scatters. */
+  scatter?: Scatter;
+  /** The one of the user's two languages that this is not. */
+  otherLang?(lang: LanguageTag): LanguageTag | null;
+  /** The rest of the phrase or earlier message that a text may become. */
+  sentence?(typed: string, lang: LanguageTag): Completion | null;
 }
 
-interface ChipQuery {
-  lang: LanguageTag;
-  count: number;
-  neighbours?: (letter: string) => string;
-}
+export type ChipQuery = Omit<WordQuery, 'before'>;
 
-/** Chinese and Japanese are typed by their sound, which the chips then turn into characters. */
-export const hasCandidates = (lang: LanguageTag) =>
-  ['pinyin', 'kana'].includes(LANGUAGES[lang].inputMethod ?? '');
+/** Words further than this from the caret are not checked, so that a long note costs no more than a message. */
+const LETTERS_CHECKED = 240;
 
 /** How much of the text before the caret is this abbreviation, or 0. */
 function lengthTyped(abbreviation: string, { text, caret, composing, presses }: Message, lang: LanguageTag) {
@@ -44,7 +49,17 @@ function predicted({ prediction }: WordSources, message: Message, query: ChipQue
   }
   if (presses.length > 0)
     return prediction.resolve({ ...query, before, presses }).others.map((text) => ({ text }));
-  return prediction.predict({ ...query, before }).map(({ word, replaces }) => ({ text: word, replaces }));
+  // A caret put inside an unknown word asks for corrections of all of it.
+  const around = message.inWord ? wordAround(message.text, message.caret) : null;
+  const unknown = around && prediction.isUnknown(around.text, query.lang, query.otherLang);
+  const rest = unknown ? message.text.slice(message.caret, around.end) : '';
+  return prediction
+    .predict({ ...query, before: before + rest })
+    .map(({ word, replaces, ...foreign }) => ({
+      ...foreign,
+      text: word,
+      replaces: Math.max(0, replaces - rest.length),
+    }));
 }
 
 /** What to offer at the caret. An abbreviation was typed on purpose, so its text comes first. */
@@ -57,4 +72,19 @@ export function chipsFor(sources: WordSources, message: Message, query: ChipQuer
     (word) => !expansions.some(({ text }) => text === word.text),
   );
   return [...expansions, ...words].slice(0, query.count);
+}
+
+/** The finished words that may be mistakes. */
+export function unknownWordsIn(sources: WordSources, message: Message, usual: LanguageTag): WordSpan[] {
+  const { text, caret } = message;
+  const from = text.lastIndexOf(' ', caret - LETTERS_CHECKED) + 1;
+  const to = text.indexOf(' ', caret + LETTERS_CHECKED);
+  const underWay = message.inWord ? -1 : wordAround(text, caret).start;
+  return wordSpans(text.slice(from, to < 0 ? undefined : to))
+    .map((word) => ({ ...word, start: from + word.start, end: from + word.end }))
+    .filter((word) => {
+      const lang = languageAt(message, word.start) ?? usual;
+      const unfinished = word.start === underWay && word.start < caret;
+      return !unfinished && sources.prediction.isUnknown(word.text, lang, sources.otherLang?.(lang));
+    });
 }

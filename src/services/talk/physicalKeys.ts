@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@/lib/languages';
-import type { Edit } from '@/services/typing';
+import { hasCandidates, type Edit } from '@/services/typing';
 
-import { hasCandidates } from './chips';
 import type { Writer } from './writer';
 
 /** The part of a browser's keyboard event that matters here. */

@@ -5,7 +5,7 @@ import type { Cancel } from '@/lib/clock';
 import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
-import type { Prediction } from '@/services/prediction';
+import { createScatter, type Prediction } from '@/services/prediction';
 import { EMPTY_MESSAGE, messageSchema, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
@@ -45,6 +45,12 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   const sources: WordSources = {
     prediction,
+    scatter: createScatter(),
+    sentence: history.suggest,
+    otherLang(lang) {
+      const { primaryLang, secondaryLang } = library.settings('profile');
+      return lang === primaryLang ? secondaryLang : primaryLang;
+    },
     abbreviations: (lang) =>
       living(library.store.getState().substitution).filter(
         (it) => it.use === 'abbreviation' && it.lang === lang,
@@ -55,15 +61,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const writer = newWriter({ ...draft.getState(), lang: startLang });
   const { say, isRecorded, ...largeText } = createSaying(deps);
   const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
-  const sentence = createStore<string | null>(() => null);
   const inFront = createStore(() => writer);
   let latestSaying: Promise<unknown> | undefined;
-
-  function suggestSentence() {
-    const { message, lang, finished } = writer.store.getState();
-    const open = !finished && message.caret === message.text.length;
-    sentence.setState(open ? history.suggest(message.text, lang) : null, true);
-  }
 
   function findRecording() {
     const { message, lang } = writer.store.getState();
@@ -74,7 +73,6 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   writer.store.subscribe(({ message, finished }, before) => {
     if (message !== before.message) findRecording();
     if (message !== before.message || finished !== before.finished) keep({ message, finished });
-    suggestSentence();
   });
 
   function chooseRecording(wanted: boolean) {
@@ -161,9 +159,6 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
       writer.edit({ type: 'insert', text: text.trim(), lang, stretches }),
     /** Call with `current()` once it has been shared, which teaches as speaking does. */
     shared: learn,
-    /** An earlier message or a phrase that starts with what has been typed. */
-    sentence,
-    suggestSentence,
 
     /** The writer in use: the Keyboard's, unless a field or a note is being written. */
     inFront,

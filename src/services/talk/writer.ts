@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
+import type { Point } from '@/services/prediction';
 import {
   afterChip,
   applyEdit,
@@ -8,7 +9,6 @@ import {
   chipFace,
   EMPTY_MESSAGE,
   endsAClause,
-  keyNeighbours,
   pressKey,
   remember,
   START_KEYS,
@@ -24,7 +24,9 @@ import {
 import type { LanguageTag } from '@/types/enums';
 import { MAX_NOTE_TEXT } from '@/types/records';
 
-import { chipsFor, type WordSources } from './chips';
+import { chipsFor, unknownWordsIn, type WordSources } from './chips';
+import { ROW_WORDS, rowFor } from './row';
+import { createTypingTrail, type KeyPress } from './typingTrail';
 
 export interface Offer {
   chip: Chip;
@@ -32,6 +34,12 @@ export interface Offer {
   face: string;
   /** Where the caret stood when it was offered. */
   caret: number;
+}
+
+export interface OfferRow {
+  offers: readonly Offer[];
+  /** The rest of a phrase or an earlier message, which may have any number of words. */
+  saved: boolean;
 }
 
 interface Writing {
@@ -91,7 +99,8 @@ export function createWriter({
   const listeners = createListeners<Change>();
   let chipCount = PHONE_CHIPS;
   let deviceInput = false;
-  let neighbours: ((letter: string) => string) | undefined;
+  let layout: Layout | null = null;
+  const trail = createTypingTrail(sources);
 
   const optionsOf = ({ lang }: Writing): EditOptions => ({
     lang,
@@ -104,11 +113,23 @@ export function createWriter({
   /** What the next word will be added to. */
   const openMessage = (writing: Writing) => (writing.finished ? EMPTY_MESSAGE : writing.message);
 
-  function offersFor(writing: Writing, count: number): Offer[] {
+  const queryOf = ({ lang }: Writing, count: number) => ({
+    ...trail.evidence(),
+    lang,
+    count,
+    otherLang: sources.otherLang?.(lang),
+  });
+
+  function offersOf(writing: Writing, chips: Chip[]): Offer[] {
     const open = atEndOfReading(openMessage(writing));
-    const chips = secret ? [] : chipsFor(sources, open, { lang: writing.lang, count, neighbours });
     return chips.map((chip) => ({ chip, face: chipFace(open, chip, optionsOf(writing)), caret: open.caret }));
   }
+
+  const offersFor = (writing: Writing, count: number) =>
+    offersOf(
+      writing,
+      secret ? [] : chipsFor(sources, atEndOfReading(openMessage(writing)), queryOf(writing, count)),
+    );
 
   const stateOf = (writing: Writing): WriterState => ({
     ...writing,
@@ -120,7 +141,7 @@ export function createWriter({
   );
   const update = (changes?: Partial<Writing>) => setState((state) => stateOf({ ...state, ...changes }));
 
-  function apply(edit: Edit, keys = store.getState().keys) {
+  function apply(edit: Edit, keys = store.getState().keys, press?: KeyPress) {
     const state = store.getState();
     const before = startsAMessage(edit) ? openMessage(state) : state.message;
     const edited = applyEdit(before, edit, optionsOf(state));
@@ -129,6 +150,7 @@ export function createWriter({
     const after = before === state.message ? edited : remember(state.message, edited);
     // Its last word is as finished as a chip's, so whatever follows the mark is kept apart from it.
     const marked = state.finished && before === state.message && 'text' in edit && endsAClause(edit.text);
+    if (!secret) trail.follow(edit, before, after, state, press);
     update({
       message: marked ? { ...after, justAdded: 'mark' } : after,
       keys,
@@ -142,10 +164,11 @@ export function createWriter({
     secret,
     edit: (edit: Edit) => apply(edit),
 
-    press(key: Key) {
+    /** `at` is where the key was touched, in shares of its width and height. A switch gives none. */
+    press(key: Key, at?: Point) {
       const state = store.getState();
       const { state: keys, edit } = pressKey(state.keys, key, openMessage(state), optionsOf(state));
-      if (edit) apply(edit, keys);
+      if (edit) apply(edit, keys, layout ? { key, at, rows: layout[state.keys.layer] ?? [] } : undefined);
       else update({ keys });
     },
 
@@ -158,6 +181,21 @@ export function createWriter({
 
     /** More than the chips have room for. */
     allOffers: (count: number) => offersFor(store.getState(), count),
+
+    /** The dashed row, each of whose words takes those before it too. It is worked out only when asked for. */
+    rowOf(state: WriterState): OfferRow {
+      const shown = state.offers.map(({ chip }) => chip.text);
+      const { chips, saved } = rowFor(
+        sources,
+        atEndOfReading(openMessage(state)),
+        queryOf(state, ROW_WORDS),
+        shown,
+      );
+      return { offers: offersOf(state, chips), saved };
+    },
+
+    unknownWords: ({ message, lang }: WriterState) =>
+      secret || plain ? [] : unknownWordsIn(sources, message, lang),
 
     /** Unfinished input is accepted first. */
     setLang(next: LanguageTag) {
@@ -174,10 +212,9 @@ export function createWriter({
     },
 
     /** The keys on show, which tell what a typo may have meant. */
-    setLayout(layout: Layout | null) {
-      deviceInput = layout === null;
-      const around = layout && keyNeighbours(layout);
-      neighbours = around ? (letter) => around.get(letter)?.join('') ?? '' : undefined;
+    setLayout(next: Layout | null) {
+      deviceInput = next === null;
+      layout = next;
       if (store.getState().keys !== START_KEYS) update({ keys: START_KEYS });
     },
 

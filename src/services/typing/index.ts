@@ -1,14 +1,13 @@
 export { scanLetters } from './layouts/frequency';
 export { layoutFor } from './layouts/layoutFor';
-export { keyNeighbours } from './layouts/neighbours';
 export { afterChip, keyFace, pressKey, START_KEYS, typesCapital } from './layouts/pressKey';
 export { tenKeyGroups } from './layouts/tenKey';
 export type { Arrangement, Key, KeyState, Layout } from './layouts/types';
 export { applyEdit, reworded } from './message/applyEdit';
 export { chipFace } from './message/chips';
-export { passageIn } from './message/languages';
+export { languageAt, passageIn } from './message/languages';
 export { endsAClause } from './message/punctuation';
 export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Insertion, Message } from './message/types';
 export { canUndo, remember } from './message/undo';
-export { atEndOfReading, inputOf } from './message/unfinished';
+export { atEndOfReading, hasCandidates, inputOf } from './message/unfinished';

@@ -1,3 +1,4 @@
+import { Fragment, memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,98 +10,94 @@ import {
   ScanGroup,
   sealedFill,
   Selectable,
-  Text,
   useBox,
   useTextStyle,
+  type Box,
 } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
-import { snapToGrapheme } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
-import { corner, fittedSize, opacity, size, space, useTheme } from '@/theme';
+import type { Writer, WriterState } from '@/services/talk';
+import { corner, space, useTheme } from '@/theme';
 
+import { KeyBackground, KeyLabel } from '../keyParts';
 import { SCAN_ORDER } from '../scanOrder';
+import { rowCells } from './rowCells';
 
-const BESIDE_TEXT = size.smallIcon + space.md * 3;
+const Separator = memo(function Separator() {
+  return (
+    <View style={styles.separator}>
+      <Icon name="next" size={space.md} color={useTheme().colors.softInk} />
+    </View>
+  );
+});
 
-/** One whole sentence that the message may become. The slot keeps its place while there is none. */
-export function SentenceSlot() {
+const Words = memo(function Words({ writer, state, ...box }: Box & { writer: Writer; state: WriterState }) {
+  const { colors } = useTheme();
+  const { lang } = state;
+  const { fontSize, lineHeight } = useTextStyle({ preset: 'strong', lang });
+  const cells = rowCells(writer.rowOf(state), { ...box, largest: fontSize, leading: lineHeight / fontSize });
+  return cells.map(({ offer, text, width, size }, place) => (
+    <Fragment key={place}>
+      {place > 0 && <Separator />}
+      <Selectable
+        bare
+        label={offer.face}
+        cueLang={lang}
+        guardKey="sentence"
+        onSelect={() => writer.pick(offer)}
+        style={[styles.word, { width }]}
+      >
+        {({ lit }) => (
+          <KeyBackground inset={0} borderRadius={corner.control} backgroundColor="transparent">
+            <KeyLabel
+              preset="strong"
+              size={size}
+              lang={lang}
+              color={lit ? colors.onScanFill : colors.ink}
+              style={{ width: width - space.md }}
+            >
+              {text}
+            </KeyLabel>
+          </KeyBackground>
+        )}
+      </Selectable>
+    </Fragment>
+  ));
+});
+
+/** The words are worked out once the key's letter and chips have been drawn, so that they never hold those up. */
+function LatestWords(box: Box) {
+  const { writer } = useRuntime().talk;
+  return <Words {...box} writer={writer} state={useDeferredValue(useStore(writer.store))} />;
+}
+
+/** The dashed row of likely next words. Choosing one takes everything up to it. */
+export const SentenceSlot = memo(function SentenceSlot() {
   const { t } = useTranslation();
-  const { talk } = useRuntime();
-  const { writer } = talk;
   const { colors, outlineWidth } = useTheme();
   const [box, onLayout] = useBox();
-  const sentence = useStore(talk.sentence);
-  const lang = useStore(writer.store, (state) => state.lang);
-  const typed = useStore(writer.store, ({ message }) => (sentence ? message.text.trimStart().length : 0));
-  const { fontSize, lineHeight } = useTextStyle({ preset: 'body', lang });
-  const edge = { borderColor: colors.outline, borderWidth: outlineWidth };
-
-  function wording(text: string, color: string) {
-    const room = box && { width: box.width - BESIDE_TEXT, height: box.height - space.xs, maxLines: Infinity };
-    const fitted = room
-      ? fittedSize(text, { ...room, largest: fontSize, leading: lineHeight / fontSize })
-      : fontSize;
-    const look = { size: fitted, color, lang };
-    // A change of weight inside a word would break Arabic's joins.
-    const cut =
-      LANGUAGES[lang].script === 'Arab' ? text.lastIndexOf(' ', typed) + 1 : snapToGrapheme(text, typed);
-    return (
-      <Text {...look} style={flex.fill}>
-        {text.slice(0, cut)}
-        <Text {...look} face="bold">
-          {text.slice(cut)}
-        </Text>
-      </Text>
-    );
-  }
-
+  const lang = useStore(useRuntime().talk.writer.store, (state) => state.lang);
+  const paint = { borderColor: colors.outline, borderWidth: outlineWidth, backgroundColor: colors.paper };
+  const name = t('keyboard.sentence');
   return (
-    <Directional
-      direction={LANGUAGES[lang].direction}
-      style={[styles.slot, { minHeight: Math.max(size.target, fontSize * 2) }]}
-      onLayout={onLayout}
-    >
+    <Directional direction={LANGUAGES[lang].direction} style={flex.fill} onLayout={onLayout}>
+      <View style={[StyleSheet.absoluteFill, styles.edge, paint]} />
       <ScanGroup
         role="group"
-        aria-label={t('keyboard.sentence')}
+        aria-label={name}
+        cue={name}
         order={SCAN_ORDER.sentence}
-        style={sealedFill}
+        style={[sealedFill, styles.row]}
       >
-        {sentence === null ? (
-          <View style={[styles.box, styles.empty, edge]}>
-            <Icon name="history" size={size.smallIcon} />
-          </View>
-        ) : (
-          <Selectable
-            label={sentence}
-            cueLang={lang}
-            guardKey="sentence"
-            onSelect={() => writer.edit({ type: 'replace', text: sentence })}
-            style={[styles.box, edge, { backgroundColor: colors.paper }]}
-          >
-            {({ lit }) => (
-              <>
-                <Icon name="history" size={size.smallIcon} color={lit ? colors.onScanFill : colors.ink} />
-                {wording(sentence, lit ? colors.onScanFill : colors.ink)}
-              </>
-            )}
-          </Selectable>
-        )}
+        {box && <LatestWords width={box.width} height={box.height} />}
       </ScanGroup>
     </Directional>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1 },
-  box: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    borderRadius: corner.control,
-    borderStyle: 'dashed',
-  },
-  empty: { opacity: opacity.disabled },
+  edge: { borderRadius: corner.control, borderStyle: 'dashed' },
+  row: { flexDirection: 'row', borderRadius: corner.control },
+  word: { borderRadius: corner.control },
+  separator: { alignSelf: 'center', marginHorizontal: -space.md / 2, pointerEvents: 'none' },
 });

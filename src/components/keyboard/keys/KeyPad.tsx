@@ -26,7 +26,8 @@ const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
       selected={look.on}
       // A key is the same key to the repeat guard after a visit to another layer.
       guardKey={`key ${id}`}
-      onSelect={() => (typeof does === 'function' ? does(writer) : writer.press(does))}
+      locates
+      onSelect={(at) => (typeof does === 'function' ? does(writer) : writer.press(does, at))}
       style={[styles.cell, { flex: share }]}
     >
       {({ lit }) => <KeyFace {...look} lit={lit} />}

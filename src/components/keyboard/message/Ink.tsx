@@ -24,18 +24,34 @@ export function Ink({ writer, geometry, fontSize, lineHeight }: Props) {
   const { message, finished } = state;
   const { caret, composing, ahead } = message;
   const text = writer.secret ? '•'.repeat(message.text.length) : message.text;
+  const unknown = writer.unknownWords(state);
+  const unknownLook = [styles.unknown, { textDecorationColor: colors.accent }];
 
   /** A part of the text, with its share of the unfinished input and perhaps the caret. */
   function part(from: number, to: number, hasCaret: boolean) {
     if (finished) return text.slice(from, to);
     const between = (start: number, end: number) => text.slice(clamp(start, from, to), clamp(end, from, to));
+    function marked(start: number, end: number) {
+      const words = unknown.filter((word) => word.end > start && word.start < end);
+      return (
+        <>
+          {words.map((word, index) => (
+            <Fragment key={word.start}>
+              {between(words[index - 1]?.end ?? start, word.start)}
+              <Span style={unknownLook}>{between(Math.max(start, word.start), Math.min(end, word.end))}</Span>
+            </Fragment>
+          ))}
+          {between(words.at(-1)?.end ?? start, end)}
+        </>
+      );
+    }
     return (
       <>
-        {between(from, caret - composing)}
+        {marked(from, caret - composing)}
         {composing > 0 && <Span style={styles.unfinished}>{between(caret - composing, caret)}</Span>}
         {hasCaret && geometry.mark(caret === text.length)}
         {ahead > 0 && <Span style={styles.unfinished}>{between(caret, caret + ahead)}</Span>}
-        {between(caret + ahead, to)}
+        {marked(caret + ahead, to)}
       </>
     );
   }
@@ -68,4 +84,7 @@ export function Ink({ writer, geometry, fontSize, lineHeight }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ unfinished: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  unfinished: { textDecorationLine: 'underline' },
+  unknown: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createModel } from '../ranking/rank';
+import { createModel } from '../ranking/model';
 import { predict } from '../suggest/words';
 import { ngramsOf } from './ngrams';
 

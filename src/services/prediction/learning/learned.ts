@@ -11,6 +11,9 @@ const BIGRAM_WEIGHT = 0.3;
 const UNIGRAM_WEIGHT = 0.1;
 const RECENT_FACTOR = 1.2;
 const HABIT_COUNT = 3;
+/** One use takes a context's whole share, and is mostly chance. */
+const LEAST_CONFIDENCE = 0.06;
+const REPEATS_FOR_HALF = 8;
 /** Where more words than this match, only the most said after each context are scored. */
 const MOST_SCORED = 150;
 const MOST_SAID = 12;
@@ -26,6 +29,8 @@ export function contextsAfter(lowerCaseWords: readonly string[]): string[] {
 
 /** What the user's own messages say about the next word. */
 interface Expectation {
+  /** From 0 to 1: how far a word's score can be relied on, by how often it was said after these words. */
+  confidenceIn(word: string): number;
   scoreOf(word: string): number;
   /** The capitals that the user gave the word after these words, if any. */
   capitalsOf(word: string): string | undefined;
@@ -39,7 +44,13 @@ export interface Learned extends Lexicon {
   set(ngram: NGram): void;
   add(ngram: NGram): void;
   spellingOf(word: string): string | undefined;
-  after(lowerCaseWords: readonly string[], now: number): Expectation;
+  usesOf(word: string): number;
+  /** Whether a sentence has begun with the word. */
+  hasOpened(word: string): boolean;
+  /** Goes up whenever the single words change. */
+  revision(): number;
+  /** N-grams said fewer than `leastUses` times are left out. */
+  after(lowerCaseWords: readonly string[], now: number, leastUses?: number): Expectation;
 }
 
 /** One language's learned n-grams, in memory. */
@@ -49,9 +60,15 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
   const contexts = new Map([['', unigrams]]);
   /** The single words, in the order of their keys. */
   const listed: Tally[] = [];
+  let revision = 0;
   const lexicon: Lexicon = {
     all: () => ({ prefix: '', start: 0, end: listed.length, weight: 1 }),
     keyAt: (index) => listed[index].key,
+    rarityOf(start, end) {
+      let most = 0;
+      for (let index = start; index < end; index++) most = Math.max(most, listed[index].count);
+      return Math.log(unigrams.total / most);
+    },
     places: new Map(),
   };
 
@@ -61,6 +78,7 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     if (known) listed.splice(listed.indexOf(known, first), 1, ...kept);
     else listed.splice(first, 0, ...kept);
     lexicon.places.clear();
+    revision++;
   }
 
   function set({ context, word, spelling, count, lastUsed }: NGram) {
@@ -72,31 +90,35 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     if (tallies === unigrams) relist(tally, known);
   }
 
-  function after(previous: readonly string[], now: number): Expectation {
+  function after(previous: readonly string[], now: number, leastUses = 1): Expectation {
     const [, bigrams = none, trigrams = none] = contextsAfter(previous).map((text) => contexts.get(text));
     const [singles, pairs, triples] = [unigrams.byWord, bigrams.byWord, trigrams.byWord];
     const recentFrom = now - millisecondsInWeek;
 
     function scoreOf(word: string): number {
       const single = singles.get(word);
-      if (!single) return 0;
+      if (!single || single.count < leastUses) return 0;
       const pair = pairs.get(word);
       const triple = pair && triples.get(word);
       const score =
-        (triple ? (TRIGRAM_WEIGHT * triple.count) / trigrams.total : 0) +
-        (pair ? (BIGRAM_WEIGHT * pair.count) / bigrams.total : 0) +
+        (triple && triple.count >= leastUses ? (TRIGRAM_WEIGHT * triple.count) / trigrams.total : 0) +
+        (pair && pair.count >= leastUses ? (BIGRAM_WEIGHT * pair.count) / bigrams.total : 0) +
         (UNIGRAM_WEIGHT * single.count) / unigrams.total;
       return single.lastUsed >= recentFrom ? score * RECENT_FACTOR : score;
     }
 
     return {
+      confidenceIn(word) {
+        const repeats = (triples.get(word)?.count ?? 1) + (pairs.get(word)?.count ?? 1) - 2;
+        return LEAST_CONFIDENCE + ((1 - LEAST_CONFIDENCE) * repeats) / (repeats + REPEATS_FOR_HALF);
+      },
       scoreOf,
       capitalsOf(word) {
         const spelling = (triples.get(word) ?? pairs.get(word))?.spelling;
         return spelling === word ? undefined : spelling;
       },
       habit() {
-        if (previous.length < 2) return undefined;
+        if (previous.length < 2 || leastUses > HABIT_COUNT) return undefined;
         for (const { word, count } of triples.values()) {
           if (count >= HABIT_COUNT && count * 2 > trigrams.total) return word;
         }
@@ -131,5 +153,8 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
     add: (ngram) => set({ ...ngram, count: countOf(ngram) + ngram.count }),
     after,
     spellingOf: (word) => unigrams.byWord.get(word)?.spelling,
+    usesOf: (word) => unigrams.byWord.get(word)?.count ?? 0,
+    hasOpened: (word) => contexts.get(OPENING)?.byWord.has(word) ?? false,
+    revision: () => revision,
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '@/lib/text';
 import { LONGEST_WORD, type NGram } from '@/types/ngram';
 
-import type { Model } from '../ranking/rank';
+import type { Model } from '../ranking/model';
 import { segmenterFor } from '../segment';
 import { contextsAfter, OPENING } from './learned';
 

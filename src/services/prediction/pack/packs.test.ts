@@ -6,7 +6,7 @@ import { LANGUAGE_TAGS } from '@/types/enums';
 import { shippedPack, testPrediction } from '@test/prediction';
 
 import { ownSentences } from '../../../../scripts/packs/corpus';
-import { heldBackIn } from '../../../../scripts/packs/heldBack';
+import { swearingIn } from '../heldBack';
 import { lettersByUse } from '../letterOrder';
 import { openPack } from '.';
 
@@ -22,7 +22,7 @@ test.each(LANGUAGE_TAGS)('the %s pack agrees with the code', async (lang) => {
   const { start, end } = pack.all();
   const ids = Array.from({ length: end - start }, (_, index) => start + index);
   expect(ids.filter((id) => pack.keyAt(id) < pack.keyAt(id - 1)).map(pack.spellingAt)).toEqual([]);
-  expect(ids.map(pack.spellingAt).filter(heldBackIn(lang))).toEqual([]);
+  expect(ids.map(pack.spellingAt).filter(swearingIn(lang))).toEqual([]);
   expect(lettersByUse(lang).sort()).toEqual(scanLetters(lang).sort());
 });
 

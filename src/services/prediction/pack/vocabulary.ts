@@ -3,7 +3,14 @@ import type { LanguageTag } from '@/types/enums';
 import type { Lexicon } from '../ranking/lexicon';
 import { keyOf } from '../ranking/spelling';
 import { readNumber } from './bits';
-import { AFTER_READING, BITS, FIRST_WORD, WORDS_PER_BLOCK, type PackData } from './format';
+import {
+  AFTER_READING,
+  BITS,
+  FIRST_WORD,
+  PROBABILITY_OF_COST,
+  WORDS_PER_BLOCK,
+  type PackData,
+} from './format';
 
 export interface Vocabulary extends Lexicon {
   spellingAt(id: number): string;
@@ -38,6 +45,11 @@ export function openVocabulary({ alphabet, spellings, costs }: PackData, lang: L
   return {
     all: () => ({ prefix: '', start: FIRST_WORD, end: costs.length, weight: 1 }),
     keyAt: (id) => (keys[id] ??= keyOf(readingIn(entryAt(id)), lang)),
+    rarityOf(start, end) {
+      let least = costs[start];
+      for (let id = start + 1; id < end; id++) if (costs[id] < least) least = costs[id];
+      return -Math.log(PROBABILITY_OF_COST[least]);
+    },
     places: new Map(),
     spellingAt: (id) => spellingIn(entryAt(id)),
     readingAt: (id) => readingIn(entryAt(id)),

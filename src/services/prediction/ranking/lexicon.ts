@@ -2,6 +2,8 @@
 export interface Lexicon {
   all(): Span;
   keyAt(index: number): string;
+  /** How rare the commonest word from `start` up to `end` is, in nats. */
+  rarityOf(start: number, end: number): number;
   /** Where long searches have ended, by the key sought. It is emptied when the words change. */
   places: Map<string, number>;
 }

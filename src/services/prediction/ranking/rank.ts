@@ -1,25 +1,15 @@
-import { lowerCase, toHiragana } from '@/lib/text';
-import type { LanguageTag } from '@/types/enums';
+import { isCapitalised, lowerCase, toHiragana } from '@/lib/text';
 
-import { createLearned, type Learned } from '../learning/learned';
-import type { Pack } from '../pack';
 import { addLikeliest, probabilityIn } from '../pack/backOff';
 import { startingWith, type Search } from './lexicon';
+import type { Model } from './model';
 import { createShortlist } from './shortlist';
-import { isTypedByReading, keyOf, type Weigh } from './spelling';
+import { isTypedByReading, type Weigh } from './spelling';
 
 const LEARNED_WEIGHT = 0.35;
 const BUNDLED_WEIGHT = 0.65;
 /** A word that just misses both lists may still win on the sum, so each list runs a little longer. */
 const EXTRA_CANDIDATES = 3;
-
-/** All that is known of one language. */
-export interface Model {
-  lang: LanguageTag;
-  pack: Pack | null;
-  learned: Learned;
-  now(): number;
-}
 
 export interface Ranked {
   word: string;
@@ -30,19 +20,10 @@ export interface Ranked {
 
 export interface Ranker {
   /**
-   * The best words that a search finds. `weigh` is given a word's reading, or else its spelling. Words
-   * that cannot score above `floor` are passed over.
+   * The best words that a search finds. Words that cannot score above `floor` are passed over.
    */
   best(search: Search, count: number, weigh?: Weigh, floor?: number): Ranked[];
-}
-
-export function createModel(lang: LanguageTag, pack: Pack | null, now: () => number): Model {
-  const readings = isTypedByReading(lang) ? pack : null;
-  const learned = createLearned((word) => {
-    const id = readings?.idsOf(word).at(0);
-    return readings && id !== undefined ? readings.keyAt(id) : keyOf(word, lang);
-  });
-  return { lang, pack, learned, now };
+  rank(word: string): Ranked;
 }
 
 export const byScore = (a: { score: number }, b: { score: number }) => b.score - a.score;
@@ -53,10 +34,11 @@ export function distinct<Item extends { word: string }>(items: readonly Item[]):
   return items.filter(({ word }) => !seen.has(word) && seen.add(word));
 }
 
-const expectedAfter = ({ lang, learned, now }: Model, sentence: readonly string[]) =>
+const expectedAfter = ({ lang, learned, now }: Model, sentence: readonly string[], leastUses?: number) =>
   learned.after(
     sentence.slice(-2).map((word) => lowerCase(word, lang)),
     now(),
+    leastUses,
   );
 
 /** The word that the user nearly always says next, if there is one. */
@@ -64,26 +46,34 @@ export const habitAfter = (model: Model, sentence: readonly string[]): string | 
   expectedAfter(model, sentence).habit() && rankAfter(model, sentence).best(startingWith(''), 1).at(0)?.word;
 
 /** Ranks the words that may follow the opening words of a sentence, by both models together. */
-export function rankAfter(model: Model, sentence: readonly string[]): Ranker {
+export function rankAfter(model: Model, sentence: readonly string[], leastUses?: number): Ranker {
   const { lang, pack, learned } = model;
   const chain = pack?.after(sentence) ?? [];
-  const own = expectedAfter(model, sentence);
+  const own = expectedAfter(model, sentence, leastUses);
   const habit = own.habit();
   const byReading = isTypedByReading(lang);
 
+  /** Of "blue" and "Blue". Titles in the pack's sources make the context alone a poor judge. */
   function likeliestId(word: string): number | undefined {
-    const ids = pack?.idsOf(word) ?? [];
-    return [...ids].sort((a, b) => probabilityIn(chain, b) - probabilityIn(chain, a)).at(0);
+    const merit = (id: number) => probabilityIn(chain, id) * (byReading ? 1 : pack!.frequencyOf(id));
+    return [...(pack?.idsOf(word) ?? [])].sort((a, b) => merit(b) - merit(a)).at(0);
   }
 
+  function spellingOf(lower: string, id: number | undefined): string {
+    if (!pack || id === undefined) return learned.spellingOf(lower) ?? lower;
+    return pack.spellingAt(pack.spellingAt(id) === lower ? id : (likeliestId(lower) ?? id));
+  }
+
+  /** The user's messages are all that is known of a word that the pack lacks. */
+  const trustIn = (lower: string, id: number | undefined) => (id === undefined ? 1 : own.confidenceIn(lower));
+
   function rank(lower: string, id: number | undefined, weight: number): Ranked {
-    const listed = pack !== null && id !== undefined;
-    const bundled = listed ? probabilityIn(chain, id) : 0;
-    const blend = LEARNED_WEIGHT * own.scoreOf(lower) + BUNDLED_WEIGHT * bundled;
+    const bundled = id === undefined ? 0 : probabilityIn(chain, id);
+    const blend = LEARNED_WEIGHT * trustIn(lower, id) * own.scoreOf(lower) + BUNDLED_WEIGHT * bundled;
     return {
-      word: own.capitalsOf(lower) ?? (listed ? pack.spellingAt(id) : learned.spellingOf(lower)) ?? lower,
+      word: own.capitalsOf(lower) ?? spellingOf(lower, id),
       // No other word's blend reaches 1.
-      score: weight * (lower === habit ? 1 + blend : blend),
+      score: weight * (lower === habit && weight > 0.1 ? 1 + blend : blend),
       reading: byReading ? readingOf(lower, id) : undefined,
     };
   }
@@ -93,22 +83,31 @@ export function rankAfter(model: Model, sentence: readonly string[]): Ranker {
   }
 
   return {
-    best(search, count, weigh, floor) {
+    rank: (word) => rank(lowerCase(word, lang), likeliestId(word), 1),
+    best(search, count, weigh = () => 1, floor) {
       const found = new Map<string, Ranked>();
       if (pack) {
         const bundled = createShortlist<number>(count + EXTRA_CANDIDATES, floor);
-        addLikeliest(bundled, chain, search(pack), (id) => weigh?.(pack.readingAt(id)) ?? 1);
+        addLikeliest(bundled, chain, search(pack), (id) =>
+          weigh(pack.spellingAt(id), byReading ? pack.readingAt(id) : undefined),
+        );
         for (const { item: id, weight } of bundled.entries) {
           const lower = lowerCase(pack.spellingAt(id), lang);
-          if (!found.has(lower)) found.set(lower, rank(lower, id, weight));
+          // A forgotten word that is no name only loses what was learned of it.
+          if (found.has(lower) || (isCapitalised(pack.spellingAt(id)) && model.isForgotten(lower))) continue;
+          found.set(lower, rank(lower, id, weight));
         }
       }
       const used = createShortlist<string>(count + EXTRA_CANDIDATES, floor);
-      own.addBest(used, search(learned), (word) => weigh?.(byReading ? readingOf(word) : word) ?? 1);
+      own.addBest(used, search(learned), (word) => weigh(word, byReading ? readingOf(word) : undefined));
       for (const { item: word, weight } of used.entries) {
         if (!found.has(word)) found.set(word, rank(word, likeliestId(word), weight));
       }
-      return [...found.values()].sort(byScore).slice(0, count);
+      const best: Ranked[] = [];
+      for (const [lower, ranked] of [...found].sort((a, b) => byScore(a[1], b[1]))) {
+        if (best.length < count && !model.isLikelyTypo(lower)) best.push(ranked);
+      }
+      return best;
     },
   };
 }

@@ -20,7 +20,8 @@ export function isTypedByReading(lang: LanguageTag): boolean {
   return inputMethod === 'pinyin' || inputMethod === 'kana';
 }
 
-export type Weigh = (word: string) => number;
+/** `reading` is given in Chinese and Japanese. */
+export type Weigh = (word: string, reading?: string) => number;
 
 /** Weighs a word whose key matches, from 0 to 1, by the marks that the key leaves out. Undefined if all weigh 1. */
 export function agreementWith(typed: string, lang: LanguageTag): Weigh | undefined {
@@ -30,7 +31,7 @@ export function agreementWith(typed: string, lang: LanguageTag): Weigh | undefin
   // These add a letter's mark after it, so the last letter may not be finished.
   const settled = inputMethod === 'kana' || inputMethod === 'vietnamese' ? lower.slice(0, -1) : lower;
   const apostrophe = lower.indexOf("'");
-  return (word) => {
+  return (spelling, word = spelling) => {
     const written = lowerCase(word, lang);
     if (written.startsWith(lower)) return 1;
     if (!fitsTyped(word, typed, lang) || (apostrophe >= 0 && written[apostrophe] !== "'")) return 0;

@@ -1,6 +1,6 @@
 import { wordAtCaret, wordsOf } from '@/lib/text';
 
-import type { Model } from '../ranking/rank';
+import type { Model } from '../ranking/model';
 import { segmenterFor } from '../segment';
 
 /** Enough for the longest context, so that a long note costs no more than a short message. */

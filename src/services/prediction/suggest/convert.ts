@@ -3,7 +3,8 @@ import { toKatakana } from '@/lib/text';
 
 import { AFTER_SYLLABLE } from '../pack/format';
 import { oncePerLexicon } from '../ranking/lexicon';
-import { byScore, distinct, rankAfter, type Model, type Ranked, type Ranker } from '../ranking/rank';
+import type { Model } from '../ranking/model';
+import { byScore, distinct, rankAfter, type Ranked, type Ranker } from '../ranking/rank';
 import { agreementWith, alternativesOf } from '../ranking/spelling';
 import type { Candidate, Presses, Query } from '../types';
 import { wordsBefore } from './caret';

@@ -1,7 +1,8 @@
 import type { LanguageTag } from '@/types/enums';
 
 import { exactly, hasWords, narrowEach, oncePerLexicon, type Search, type Span } from '../ranking/lexicon';
-import { rankAfter, type Model } from '../ranking/rank';
+import type { Model } from '../ranking/model';
+import { rankAfter } from '../ranking/rank';
 import { alternativesOf, isTypedByReading, keyOf } from '../ranking/spelling';
 import type { Presses, Query, Resolution } from '../types';
 import { wordsBefore } from './caret';

@@ -1,96 +1,70 @@
 import { LANGUAGES } from '@/lib/languages';
-import { lowerCase, wordsOf } from '@/lib/text';
-import type { LanguageTag } from '@/types/enums';
+import { wordsOf } from '@/lib/text';
 
 import type { Pack } from '../pack';
 import { startingWith } from '../ranking/lexicon';
-import {
-  byScore,
-  distinct,
-  habitAfter,
-  rankAfter,
-  type Model,
-  type Ranked,
-  type Ranker,
-} from '../ranking/rank';
-import { agreementWith, isTypedByReading, keyOf } from '../ranking/spelling';
+import type { Model } from '../ranking/model';
+import { byScore, distinct, habitAfter } from '../ranking/rank';
+import { isTypedByReading, keyOf } from '../ranking/spelling';
 import { LONGEST_SEGMENT, splitRun } from '../segment';
 import type { Suggestion, WordQuery } from '../types';
 import { readCaret, wordsBefore } from './caret';
-import { oneTypoFrom } from './typos';
+import { wordsFor, type Lookup } from './match';
+import { readingsOf, type Scored } from './spaced';
 
-/** A chip that repeats what was typed saves nothing, so it takes a slot only when one is spare. */
-const ALREADY_TYPED = 1e-6;
-const SHORTEST_MENDED = 2;
-/** These join an article to any word that starts with a vowel, and no pack can list every pair. */
-const ELIDING: readonly LanguageTag[] = ['ca', 'fr', 'it'];
-
-const replacing = (ranked: readonly Ranked[], { length }: string) =>
-  ranked.map(({ word, score }) => ({ word, score, replaces: length }));
-
-function complete(ranker: Ranker, typed: string, { lang, count }: WordQuery) {
-  const agreement = agreementWith(typed, lang);
-  const lower = lowerCase(typed, lang);
-  const weigh = (word: string) =>
-    word === typed || word === lower ? ALREADY_TYPED : (agreement?.(word) ?? 1);
-  return replacing(ranker.best(startingWith(keyOf(typed, lang)), count, weigh), typed);
-}
-
-function mend(ranker: Ranker, typed: string, { lang, count, neighbours }: WordQuery) {
-  const key = keyOf(typed, lang);
-  if (key.length < SHORTEST_MENDED || /\p{N}/u.test(key)) return [];
-  const around = neighbours && ((letter: string) => Array.from(neighbours(letter), (it) => keyOf(it, lang)));
-  return replacing(ranker.best(oneTypoFrom(key, around), count), typed);
-}
-
-function predictSpaced(model: Model, context: string[], typed: string, query: WordQuery): Suggestion[] {
-  const ranker = rankAfter(model, context);
-  const found = complete(ranker, typed, query);
-  if (typed === '') return found;
-
-  const afterArticle = ELIDING.includes(model.lang) && /['’](.+)/.exec(typed)?.[1];
-  if (afterArticle && found.length < query.count) {
-    const article = typed.slice(0, -afterArticle.length).replace('’', "'");
-    const joined = complete(ranker, afterArticle, query).map(({ word, score }) => ({
-      word: lowerCase(article, model.lang) + word,
-      score,
-    }));
-    found.push(...replacing(joined, typed));
-  }
-
-  const habit = habitAfter(model, [...context, ...wordsOf(typed, model.lang)]);
-  if (habit) return [{ word: habit, replaces: 0 }, ...found];
-  return found.length > 0 ? found : mend(ranker, typed, query);
-}
+/** How many of the places where a Thai word may have begun are searched for mistakes too. */
+const MOST_CORRECTED_STARTS = 3;
+const SHORTEST_CORRECTED = 3;
 
 /** With no spaces, the word being typed may have begun at any of the last letters, or not yet. */
-function predictUnspaced(model: Model, pack: Pack, context: string[], run: string, query: WordQuery) {
+function readUnspaced(model: Model, pack: Pack, context: string[], run: string, lookup: Lookup): Scored[] {
   const { costs, wordsUpTo } = splitRun(pack, run);
-  const found: (Ranked & Suggestion)[] = [];
-  for (let start = Math.max(0, run.length - LONGEST_SEGMENT); start <= run.length; start++) {
+  let end = 0;
+  const corrected = wordsUpTo(run.length)
+    .map((word) => (end += word.length) - word.length)
+    .filter((start) => start <= run.length - SHORTEST_CORRECTED)
+    .slice(-MOST_CORRECTED_STARTS);
+  const from = Math.max(0, run.length - LONGEST_SEGMENT);
+  const least = Math.min(...costs.slice(from));
+  const found: Scored[] = [];
+  for (let start = from; start <= run.length; start++) {
     if (costs[start] === Infinity) continue;
     const typed = run.slice(start);
     const search = startingWith(keyOf(typed, model.lang));
-    if (search(pack).length + search(model.learned).length === 0) continue;
-    for (const option of complete(rankAfter(model, [...context, ...wordsUpTo(start)]), typed, query)) {
-      if (option.word !== typed) found.push({ ...option, score: Math.log(option.score) - costs[start] });
+    const exact = !corrected.includes(start);
+    if (exact && search(pack).length + search(model.learned).length === 0) continue;
+    for (const { word, score } of wordsFor(model, [...context, ...wordsUpTo(start)], typed, {
+      ...lookup,
+      exact,
+    })) {
+      if (word !== typed)
+        found.push({ word, replaces: typed.length, score: score * Math.exp(least - costs[start]) });
     }
   }
   return found.sort(byScore);
 }
 
-function suggest(model: Model, query: WordQuery): Suggestion[] {
+/** The words for the caret, best first. `other` is the user's other language. */
+export function scoredWords(model: Model, lookup: Lookup, other?: Model): Scored[] {
   const { lang, pack } = model;
-  const { context, typed } = readCaret(model, query.before);
-  if (LANGUAGES[lang].spaced || /^\p{Script=Latin}/u.test(typed)) {
-    return predictSpaced(model, context, typed, query);
-  }
-  if (pack && !isTypedByReading(lang)) return predictUnspaced(model, pack, context, typed, query);
-  return complete(rankAfter(model, wordsBefore(model, query.before)), '', query);
+  const { context, typed } = readCaret(model, lookup.before);
+  if (LANGUAGES[lang].spaced || /^\p{Script=Latin}/u.test(typed))
+    return distinct(readingsOf(model, context, typed, lookup, other));
+  if (pack && !isTypedByReading(lang)) return distinct(readUnspaced(model, pack, context, typed, lookup));
+  return wordsFor(model, wordsBefore(model, lookup.before), '', lookup).map((it) => ({ ...it, replaces: 0 }));
 }
 
-export function predict(model: Model, query: WordQuery): Suggestion[] {
-  return distinct(suggest(model, query))
+/** A habit is offered before the space is typed, so that "I want" shows "tea". */
+function habitAt(model: Model, before: string): Suggestion[] {
+  const { context, typed } = readCaret(model, before);
+  const ended = typed !== '' && LANGUAGES[model.lang].spaced;
+  const word = ended && habitAfter(model, [...context, ...wordsOf(typed, model.lang)]);
+  return word ? [{ word, replaces: 0 }] : [];
+}
+
+export function predict(model: Model, query: WordQuery, other?: Model): Suggestion[] {
+  if (query.count === 0) return [];
+  return distinct([...habitAt(model, query.before), ...scoredWords(model, query, other)])
     .slice(0, query.count)
-    .map(({ word, replaces }) => ({ word, replaces }));
+    .map(({ word, replaces, lang }) => ({ word, replaces, ...(lang && { lang }) }));
 }

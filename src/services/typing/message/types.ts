@@ -78,6 +78,7 @@ export interface Chip {
   text: string;
   /** For a word that is not in the writer's language. */
   lang?: LanguageTag;
+  stretches?: Passage['stretches'];
   /** How much of the text before the caret it stands for. With 0 it is the next word. */
   replaces?: number;
   /** How many letters or presses at the start of the unfinished input it stands for. The rest stay. */

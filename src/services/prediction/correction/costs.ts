@@ -1,0 +1,42 @@
+/** How unlikely each mistake is, in nats: a word that needs it is less likely by e to this power. */
+export const COSTS = {
+  pressedLate: 3,
+  keyBeside: 4.2,
+  keyAboveOrBelow: 5.2,
+  vowelForVowel: 3.8,
+  soundAlike: 3.2,
+  otherLetter: 6.5,
+  swapped: 3.6,
+
+  missingDouble: 1.8,
+  missingVowel: 2.6,
+  missingLetter: 3.3,
+  missingSpace: 3.5,
+
+  extraDouble: 3,
+  extraE: 3.5,
+  extraVowel: 4.8,
+  extraNeighbour: 5,
+  extraLetter: 5.6,
+
+  /** Added to a mistake of spelling at the start of a word, where few are made. */
+  atFirstLetter: 1.8,
+  /** The most that is added when a word needs both mending and finishing. */
+  unfinished: 3.5,
+  free: 1.5,
+  slope: 2,
+  short: 4,
+  bonus: 1,
+  soundFirst: 0.6,
+  beam: 60,
+  width: 11,
+};
+
+/** By letter, the cost of having meant it. */
+export type Slips = Readonly<Partial<Record<string, number>>>;
+
+/** One typed letter, folded, and the other keys that it may have been aimed at. */
+export interface Stroke {
+  letter: string;
+  slips: Slips;
+}

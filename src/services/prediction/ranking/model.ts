@@ -1,0 +1,117 @@
+import { LANGUAGES } from '@/lib/languages';
+import { isCapitalised, lowerCase } from '@/lib/text';
+import type { LanguageTag } from '@/types/enums';
+
+import type { Stroke } from '../correction/costs';
+import { createSearcher } from '../correction/search';
+import { createSpeller, type Speller } from '../correction/speller';
+import { heldBackIn } from '../heldBack';
+import { createLearned, type Learned } from '../learning/learned';
+import type { Pack } from '../pack';
+import type { Lexicon, Search } from './lexicon';
+import { isTypedByReading, keyOf } from './spelling';
+
+/** All that is known of one language. */
+export interface Model {
+  lang: LanguageTag;
+  pack: Pack | null;
+  learned: Learned;
+  now(): number;
+  strokesOf: Speller['strokesOf'];
+  /** The words that these strokes may begin, or with `whole` may be, in spite of mistakes. */
+  near(strokes: readonly Stroke[], whole?: boolean): Search;
+  // These take a word in lower case.
+  isHeldBack(word: string): boolean;
+  /** The user had it forgotten, and has not used it since. */
+  isForgotten(word: string): boolean;
+  /** Said once, unknown to the pack and close to a word that it does know. It waits for a second use. */
+  isLikelyTypo(word: string): boolean;
+}
+
+/** The probability that someone means a word of this length that no model knows. */
+export const chanceOfNewWord = ({ length }: string) => Math.exp(-TUNE.newA - TUNE.newB * length);
+export const TUNE = {
+  newA: 7,
+  newB: 1.7,
+  lam: 0.35,
+  k: 4,
+  k0: 300,
+  base: 0.5,
+  passed: 0.15,
+  typed: 1e-5,
+  floor: 1e-5,
+  rowIn: 0.1,
+  rowNext: 1,
+  rowN: 4,
+  corr: 0.05,
+};
+
+function remembered(test: (word: string) => boolean) {
+  const answers = new Map<string, boolean>();
+  return (word: string) => answers.get(word) ?? answers.set(word, test(word)).get(word)!;
+}
+
+export function createModel(
+  lang: LanguageTag,
+  pack: Pack | null,
+  now: () => number,
+  wasForgotten: (word: string) => boolean = () => false,
+): Model {
+  const readings = isTypedByReading(lang) ? pack : null;
+  const learned = createLearned((word) => {
+    const id = readings?.idsOf(word).at(0);
+    return readings && id !== undefined ? readings.keyAt(id) : keyOf(word, lang);
+  });
+
+  // Each of these is made when it is first needed, which keeps it out of start-up.
+  let speller: Speller | undefined;
+  let heldBack: ((word: string) => boolean) | undefined;
+  const searchers = new Map<Lexicon, { revision: number; search: ReturnType<typeof createSearcher> }>();
+
+  function searcherOf(lexicon: Lexicon) {
+    const revision = lexicon === learned ? learned.revision() : 0;
+    if (searchers.get(lexicon)?.revision !== revision)
+      searchers.set(lexicon, {
+        revision,
+        search: createSearcher(lexicon, (speller ??= createSpeller(lang))),
+      });
+    return searchers.get(lexicon)!.search;
+  }
+
+  const isNearMiss = remembered((word) => {
+    const known = model.pack!;
+    if (known.idsOf(word).length > 0) return false;
+    const spans = model.near(model.strokesOf(word), true)(known);
+    const least = chanceOfNewWord(word);
+    return spans.some(({ start, end, weight }) => weight * Math.exp(-known.rarityOf(start, end)) > least);
+  });
+  const isName = (word: string) => isCapitalised(learned.spellingOf(word) ?? '') && !learned.hasOpened(word);
+
+  const model: Model = {
+    lang,
+    pack,
+    learned,
+    now,
+    strokesOf: (typed, pressed) => (speller ??= createSpeller(lang)).strokesOf(typed, pressed),
+    near: (strokes, whole) => (lexicon) => searcherOf(lexicon)(strokes, whole),
+    isHeldBack: remembered((word) => (heldBack ??= heldBackIn(lang))(word)),
+    isForgotten: (word) =>
+      word.split("'").some((part) => wasForgotten(part) && learned.usesOf(part) === 0) &&
+      learned.usesOf(word) === 0,
+    isLikelyTypo: (word) =>
+      learned.usesOf(word) === 1 &&
+      model.pack !== null &&
+      LANGUAGES[lang].spaced &&
+      !isName(word) &&
+      !model.isHeldBack(word) &&
+      isNearMiss(word),
+  };
+  return model;
+}
+
+/** Whether the pack has a word, or the user has made it their own. */
+export function knows(model: Model, word: string): boolean {
+  const lower = lowerCase(word, model.lang);
+  if (model.pack?.idsOf(word).length) return true;
+  return model.learned.usesOf(lower) > 0 && !model.isLikelyTypo(lower);
+}

@@ -1,0 +1,50 @@
+import { lowerCase } from '@/lib/text';
+
+import { TUNE, type Model } from '../ranking/model';
+import type { Ranked } from '../ranking/rank';
+import type { Row, RowQuery } from '../types';
+import { readCaret, wordsBefore } from './caret';
+import { wordsFor, type Lookup } from './match';
+import { scoredWords } from './words';
+
+/** The row ends where the model has no better idea than this of what comes next. */
+const LEAST_LIKELY = 0.015;
+
+/**
+ * The likeliest run of next words. It begins with the word that promises to save most, by itself or through the
+ * word after it, and goes on with the likeliest word each time.
+ */
+export function predictRow(model: Model, query: RowQuery): Row {
+  const { before, lang, count } = query;
+  // Bystanders can read the row. It must not spell out a message said once, or any message before a key is pressed.
+  const lookup: Lookup = { ...query, keepsTyped: true, leastUses: before.trim() ? 2 : Infinity };
+  const next = (sentence: readonly string[]): Ranked | undefined =>
+    wordsFor(model, sentence, '', { ...lookup, count: 1, floor: LEAST_LIKELY }).at(0);
+
+  const { typed } = readCaret(model, before);
+  const chips = query.chips.map((word) => lowerCase(word, lang));
+  let best = { worth: 0, replaces: 0, context: [] as string[], words: [] as string[] };
+  for (const { word, replaces, score } of scoredWords(model, {
+    ...lookup,
+    count: chips.length + TUNE.rowN,
+  })) {
+    const lower = lowerCase(word, lang);
+    const isTyped = lower === lowerCase(typed, lang);
+    const alone = isTyped || chips.includes(lower) ? 0 : query.passedOver?.has(lower) ? TUNE.rowIn : 1;
+    // Only a chip, which is one word to read, changes a word that has been ended.
+    if (replaces > typed.length || score * (alone + TUNE.rowNext) <= best.worth) continue;
+    const context = wordsBefore(model, before.slice(0, before.length - replaces));
+    const second = next([...context, ...word.split(' ')]);
+    const worth = score * (alone + TUNE.rowNext * (second?.score ?? 0) * (alone === TUNE.rowIn ? alone : 1));
+    if (worth > best.worth) best = { worth, replaces, context, words: second ? [word, second.word] : [word] };
+  }
+
+  const { words, context, replaces } = best;
+  while (words.length > 1 && words.length < count) {
+    const word = next([...context, ...words.flatMap((it) => it.split(' '))])?.word;
+    // The likeliest word each time can lead round in a circle.
+    if (!word || words.some((it, at) => it === word && words[at - 1] === words.at(-1))) break;
+    words.push(word);
+  }
+  return { words: words.slice(0, count), replaces };
+}
