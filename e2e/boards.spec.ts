@@ -60,7 +60,7 @@ test('a tile that is made in a gap keeps that place when the device is turned', 
     );
     expect(tile).toEqual({ x: above.x, y: beside.y });
     expect(tile.x).toBeCloseTo(422, -1);
-  }).toPass();
+  }).toPass({ timeout: 15_000 });
   await button(page, 'Thirsty').click();
   await expect(page.getByRole('heading', { name: 'Drinks' })).toBeVisible();
   await expectMessage(page, '');

@@ -16,8 +16,9 @@ test('someone with one switch plays a phrase on page 3, and creates one', async 
   for (const text of ['Salt', 'Pepper', 'Bread', 'Butter', 'The bill, please']) await addPhrase(page, text);
   const { pick, wait } = await startScanning(page);
 
+  // Food is still open.
   await pick(page.getByRole('tab', { name: 'Phrases' }));
-  for (const name of ['Food', 'Next page', 'Next page', 'The bill, please']) await pick(name);
+  for (const name of ['Next page', 'Next page', 'The bill, please']) await pick(name);
   await expect(page.getByText('3 of 3')).toBeVisible();
   await expect(button(page, 'The bill, please')).toBeInViewport({ ratio: 1 });
   expect(await spokenTexts(page)).toEqual(['The bill, please']);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -7,7 +7,12 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 
 export async function openBoard(page: Page) {
   await page.getByRole('tab', { name: 'Phrases' }).click();
-  await heading(page, 'Phrases').waitFor();
+  // The tab opens where it was left, and goes to the board when it is chosen again.
+  await page.waitForURL(/\/phrases/);
+  await expect(async () => {
+    if (!page.url().endsWith('/phrases')) await page.getByRole('tab', { name: 'Phrases' }).click();
+    await heading(page, 'Phrases').waitFor({ timeout: 2000 });
+  }).toPass();
 }
 
 export async function openCategory(page: Page, name: string) {

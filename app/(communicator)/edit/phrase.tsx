@@ -4,10 +4,10 @@ import { PhraseEditorScreen, type PhraseAddress } from '@/components/phrases/edi
 import { WhenLoaded } from '@/components/phrases/WhenLoaded';
 
 export default function EditPhraseRoute() {
-  const { id, category, offered } = useLocalSearchParams<PhraseAddress>();
+  const { id, category, cell, offered } = useLocalSearchParams<PhraseAddress>();
   return (
     <WhenLoaded>
-      <PhraseEditorScreen {...{ id, category, offered }} />
+      <PhraseEditorScreen {...{ id, category, cell, offered }} />
     </WhenLoaded>
   );
 }

@@ -93,3 +93,14 @@ test('a double tap on Record leaves nothing to rescue', async () => {
   await press('Stop');
   expect(device.media.world.remnants.size).toBe(0);
 });
+
+test('with only Unsorted, Edit leads to its phrases, whose colour can go back to the category’s', async () => {
+  const { press } = await start('/phrases');
+  for (const name of ['Edit', 'Unsorted', 'Tack']) await press(name);
+  await press('Pink', 'radio');
+  for (const name of ['Save', 'Tack']) await press(name);
+  expect(screen.getByRole('radio', { name: 'Pink' })).toBeChecked();
+  await press('The category’s colour', 'radio');
+  for (const name of ['Save', 'Tack']) await press(name);
+  expect(screen.getByRole('radio', { name: 'The category’s colour' })).toBeChecked();
+});

@@ -14,14 +14,24 @@ export interface Sheet {
   cells: readonly Cell[];
 }
 
-/** Columns and rows. Tiles that flow take the first that holds them all, or else the last. */
+/** Columns and rows. Tiles that flow take the first that holds them all, or else the last that leaves their words legible. */
 // prettier-ignore
 const GRIDS = [[3, 2], [4, 2], [4, 3], [5, 4]];
 const MOST_FIXED_ROWS = 8;
 
-function gridOf(count: number, fixedColumns?: number | null) {
-  if (!fixedColumns)
-    return GRIDS.find(([columns, rows]) => columns * rows >= count) ?? GRIDS[GRIDS.length - 1];
+/** About how many letters of legible text a page of pictured tiles holds. */
+const LETTERS_ON_A_PAGE = 2000;
+
+function gridOf({ category, phrases }: Section, count: number) {
+  const fixedColumns = category?.columns;
+  if (!fixedColumns) {
+    const longest = phrases.reduce(
+      (most, { label, text }) => Math.max(most, text.length + (label?.length ?? 0)),
+      0,
+    );
+    const legible = GRIDS.filter(([columns, rows]) => columns * rows * longest <= LETTERS_ON_A_PAGE);
+    return legible.find(([columns, rows]) => columns * rows >= count) ?? legible.at(-1) ?? GRIDS[0];
+  }
   const allRows = count / fixedColumns;
   const evenRows = Math.ceil(allRows / Math.ceil(allRows / MOST_FIXED_ROWS));
   return [fixedColumns, Math.max(evenRows, Math.ceil(fixedColumns / 3))];
@@ -30,7 +40,7 @@ function gridOf(count: number, fixedColumns?: number | null) {
 export function sheetsOf(section: Section): Sheet[] {
   const cells = cellsOf(section);
   if (cells.length === 0) return [];
-  const [columns, rows] = gridOf(cells.length, section.category?.columns);
+  const [columns, rows] = gridOf(section, cells.length);
   const perPage = columns * rows;
   return Array.from({ length: Math.ceil(cells.length / perPage) }, (_, page) => ({
     ...{ section, columns, rows },

@@ -28,7 +28,7 @@ export const ROOM = { width: 920, height: 570 };
 
 const LEADING = 1.45;
 
-/** Text at the largest size that fits the box. It is never shortened, since paper has no way to show the rest. */
+/** Text at the largest size that fits the box. */
 export function fitted(
   text: string,
   lang: LanguageTag,
@@ -51,7 +51,7 @@ h1 { font-size: 2.6cqw; font-weight: inherit; overflow: hidden; text-overflow: e
 p { overflow-wrap: anywhere; flex: none; max-width: 100%; }
 .tiles, .keys { flex: 1; display: grid; gap: 0.8cqw; grid-auto-rows: minmax(0, 1fr); }
 .tile, .key { display: flex; flex-direction: column; align-items: center; justify-content: center; text-align: center; border: 0.15cqw solid #2B2620; border-radius: 0.8cqw; }
-.tile { padding: 0.5cqw; }
+.tile { padding: 0.5cqw; overflow: hidden; justify-content: safe center; }
 .tile img { flex: 1; height: 0; width: 100%; object-fit: contain; }
 .keys, .row { gap: 0.5cqw; }
 .row { display: flex; }

@@ -69,7 +69,7 @@ export function MessageText({ writer, label, readOnly, fontSize, lineHeight, roo
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(0, room) % lineHeight }]}
     >
       <View {...geometry.area} aria-label={label} style={flex.grow}>
-        {!empty && !readOnly && (
+        {!empty && (!readOnly || reading !== '') && (
           <Selectable
             safeToLookAt
             label={reading === '' ? t('keyboard.cursor.move') : t('access.tools.read')}
