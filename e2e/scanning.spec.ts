@@ -91,7 +91,7 @@ test('someone with two switches and no sight holds the same conversation by the 
   const cues = (await spokenTexts(page)).slice(beforeTyping).flatMap((cue) => cue.split(', '));
   expect(cues.filter((cue) => cue.split(' ').length > 3)).toEqual([]);
 
-  await find('Speak', 'Speak or correct');
+  await find('Speak');
   await find('Phrases', 'Screens');
   await find('Greetings');
   for (let pages = 0; pages < 2; pages++) await find('Next page', 'Pages');
@@ -100,7 +100,7 @@ test('someone with two switches and no sight holds the same conversation by the 
   await expect.poll(sounds).toContain('call');
   await user.wait(10_000);
   await find('Keyboard', 'Screens');
-  await find('Svenska', 'Speak or correct');
+  await find('Svenska', 'Delete or hold');
   await find('å');
   expect((await spoken(page)).findLast(({ text }) => text === 'å')).toMatchObject({ voice: 'sv-voice' });
   expect(await aloud()).toEqual(['Hi', 'Thank you']);

@@ -1,6 +1,6 @@
 import { expectMessage, messageBar, say, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { shortcut, shortcutBar, shortcutToggle, turnOnShortcuts } from './support/shortcuts';
+import { pinnedPhrases, shortcut, shortcutBar, shortcutToggle, turnOnShortcuts } from './support/shortcuts';
 import { startScanning } from './support/switch';
 import { button, expect, openSettings, test } from './support/test';
 import { spokenTexts } from './support/voices';
@@ -33,8 +33,9 @@ test('the bar takes eight in the order chosen, each large enough on the smallest
 
   await page.goto('/');
   const buttons = shortcutBar(page).getByRole('button');
-  await expect(buttons).toContainText(['Yes', 'No', ...others]);
-  for (const one of await buttons.all()) {
+  await expect(buttons).toContainText(others);
+  await expect(pinnedPhrases(page)).toHaveText(['Yes', 'No']);
+  for (const one of await buttons.or(pinnedPhrases(page)).all()) {
     const { width, height } = (await one.boundingBox())!;
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
   }
@@ -54,7 +55,7 @@ test('quick replies, Say again, Copy and a browser with no share sheet all leave
   await turnOnShortcuts(page, 'Yes', 'No', "Wait, I'm typing", 'Say again', 'Copy', 'Share');
   await say(page, 'Good morning');
   await typeText(page, 'I wan');
-  for (const name of ['Yes', 'No', "Wait, I'm typing", 'Say again']) await shortcut(page, name).click();
+  for (const name of ['Yes', 'No', "Wait, I'm typing", 'Say again']) await button(page, name).click();
   await expect
     .poll(() => spokenTexts(page))
     .toEqual(['Good morning', 'Yes', 'No', "Wait, I'm typing", 'Good morning']);

@@ -35,7 +35,7 @@ export async function renderApp({ url = '/', onboarded = true, screens, prepare 
   const advance = (ms = 0) => act(() => clock.advance(ms));
   await advance();
   await advance();
-  return { device, clock, advance };
+  return { app, device, clock, advance };
 }
 
 /** Nothing is measured under Jest, and grids and sheets wait to know their room. */

@@ -8,6 +8,9 @@ export const shortcutBar = (page: Page) => page.getByRole('group', { name: 'Shor
 export const shortcut = (page: Page, name: string) =>
   shortcutBar(page).getByRole('button', { name, exact: true });
 
+export const pinnedPhrases = (page: Page) =>
+  page.getByRole('group', { name: 'Pinned phrases', exact: true }).getByRole('button');
+
 export const shortcutToggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 
 /** From any tab. Ends on the Keyboard. */

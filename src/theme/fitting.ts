@@ -92,11 +92,17 @@ export interface FitBox {
  */
 export function fittedSize(text: string, { width, height, largest, leading, maxLines }: FitBox): number {
   const runs = runsOf(text);
-  for (let size = Math.floor(largest); size > SMALLEST; size -= Math.ceil(size / 24)) {
+  const fits = (size: number) => {
     const { lines } = wrap(runs, width / size);
-    if (lines <= maxLines && lines * size * leading <= height) return size;
+    return lines <= maxLines && lines * size * leading <= height;
+  };
+  let [fitting, untried] = [SMALLEST, Math.floor(largest)];
+  while (fitting < untried) {
+    const size = Math.ceil((fitting + untried) / 2);
+    if (fits(size)) fitting = size;
+    else untried = size - 1;
   }
-  return SMALLEST;
+  return fitting;
 }
 
 /** As `fittedSize`, but a word that would be too small to read goes over several lines, if the box has them. */

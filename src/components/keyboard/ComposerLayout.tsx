@@ -75,7 +75,9 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
         <View style={[styles.top, { minHeight: plan.leastSheetHeight }]}>
           <View style={styles.sheet}>
             {parts.sheet}
-            {sideWidth > 0 && conversation?.hasHeld && <View style={rowStyle}>{conversation.resume}</View>}
+            {sideWidth > 0 && !scanning && conversation?.hasHeld && (
+              <View style={rowStyle}>{conversation.resume}</View>
+            )}
           </View>
           {rows.besideSheet}
         </View>

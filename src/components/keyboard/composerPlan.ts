@@ -67,17 +67,19 @@ export function planComposer(needs: ComposerNeeds) {
       ? clamp(inside - MESSAGE_PANE, inside * KEYS_PANE.least, inside * KEYS_PANE.most)
       : inside - (side ? sideWidth + space.md : 0);
   const mainWidth = scanning ? Math.round(keysWidth * MAIN_SHARE) : 0;
-  const grid = needs.chips && chipGridOf(needs.chips, keysWidth - mainWidth, scanning);
 
   const bar = needs.barHeight + gap;
   const room = needs.height - space.md - gap;
-  const underChips = room - (grid ? heightOf(grid) + gap : 0);
   // Under scanning, Hold stands with the edits, and on a tablet on its side the dashed row does too.
   const oneBar = scanning && window.tablet && window.landscape;
   const bars =
     (shape === 'wide' ? 0 : bar) +
     (needs.conversation && !side && !scanning ? bar : 0) +
     (needs.shortcutsHeight > 0 && !side ? needs.shortcutsHeight + gap : 0);
+  const aroundKeys = shape === 'panes' ? 0 : bars + SHEET_HEIGHT.oneLine + (scanning && needs.pins ? bar : 0);
+  const low = room - aroundKeys - keyRows * KEY_HEIGHT.cramped < 2 * (size.target + gap);
+  const grid = needs.chips && chipGridOf(needs.chips, keysWidth - mainWidth, { scanning, low });
+  const underChips = room - (grid ? heightOf(grid) + gap : 0);
   const usualKeys = keyRows * size.target;
   let forSheet = (shape === 'panes' ? room : underChips - usualKeys - gap) - bars;
 
@@ -89,7 +91,8 @@ export function planComposer(needs: ComposerNeeds) {
   if (sentence) forSheet -= sentenceHeight;
 
   const tallestKeys = keyRows * (window.tablet ? KEY_HEIGHT.tablet : KEY_HEIGHT.phone);
-  const leastSheet = clamp(forSheet, SHEET_HEIGHT.oneLine, SHEET_HEIGHT.twoLines);
+  const nearlyTwoLines = forSheet >= SHEET_HEIGHT.twoLines - space.md;
+  const leastSheet = nearlyTwoLines ? SHEET_HEIGHT.twoLines : Math.max(forSheet, SHEET_HEIGHT.oneLine);
   const wantedSheet =
     forSheet >= SHEET_HEIGHT.threeLines + size.target ? SHEET_HEIGHT.threeLines : leastSheet;
   const forKeys = shape === 'panes' ? underChips : usualKeys + forSheet - wantedSheet;
@@ -97,7 +100,7 @@ export function planComposer(needs: ComposerNeeds) {
   const ampleKeys = keyRows * Math.max(size.target, ampleKeyHeight(keysWidth, needs.keyColumns));
   // With no keys, the chips grow only beside a sheet that has far more room than it needs.
   const spare = keyRows > 0 ? keysHeight - ampleKeys : Math.min(size.row, forSheet - 2 * wantedSheet);
-  const chips = grid && enlarged(grid, Math.max(0, spare) + needs.freedHeight);
+  const chips = grid && enlarged(grid, Math.max(0, spare), needs.freedHeight);
   const taken = grid && chips ? heightOf(chips) - heightOf(grid) : 0;
   return {
     shape,

@@ -29,15 +29,15 @@ export interface Parts extends Record<
   conversation?: Conversation;
 }
 
-/** The place after Hold on a phone: a waiting message, and the pinned phrases if they have no row. */
+/** The place after Hold: a waiting message, and the pinned phrases if they have no room of their own. */
 function afterHold({ resume, pinned, hasHeld, hasPins }: Conversation, { pinsRow, sideWidth }: ComposerPlan) {
+  const apart = pinsRow || sideWidth > 0;
+  const shared = hasHeld && hasPins && !apart;
   return (
-    sideWidth === 0 && (
-      <>
-        {(hasHeld || pinsRow) && resume}
-        {!pinsRow && (hasPins || !hasHeld) && pinned}
-      </>
-    )
+    <>
+      {(hasHeld || apart) && <View style={shared ? styles.single : styles.resume}>{resume}</View>}
+      {!apart && (hasPins || !hasHeld) && pinned}
+    </>
   );
 }
 
@@ -123,10 +123,10 @@ export function scanRows(parts: Parts, plan: ComposerPlan, extras: ReactNode, ed
     belowKeys: (
       <>
         <View style={bar}>
-          <ScanGroup order={SCAN_ORDER.undo} style={styles.single}>
+          <ScanGroup order={SCAN_ORDER.undo} style={styles.undo}>
             {parts.undo}
           </ScanGroup>
-          {plan.sentence && <View style={styles.sentenceInBar}>{parts.sentence}</View>}
+          {plan.sentence && <View style={flex.fill}>{parts.sentence}</View>}
           {oneBar && edits}
         </View>
         {!oneBar && <View style={bar}>{edits}</View>}
@@ -141,12 +141,13 @@ const styles = StyleSheet.create({
   cells: { margin: -space.xs / 2 },
   row: { flexDirection: 'row', gap: space.xs, borderRadius: corner.control },
   single: { flexDirection: 'row', minWidth: size.row },
+  resume: { flex: 1.5, flexDirection: 'row', minWidth: size.target },
+  undo: { flexDirection: 'row', flexBasis: '15%', maxWidth: size.target * 2 },
   beside: { width: '38%', minWidth: size.target * 7.5, gap: space.sm },
   half: { width: '50%', alignSelf: 'flex-end' },
   // Set apart, so that a finger that misses it erases nothing.
   main: { flexGrow: 2.2, flexBasis: 0, minWidth: size.row, marginStart: space.md },
   sentence: { height: size.target },
-  sentenceInBar: { flex: 1.4 },
 });
 
 export const { cells: cellsStyle, row: rowStyle } = styles;

@@ -7,7 +7,13 @@ import { MAX_SHORTCUTS, SHORTCUT_TYPES } from '@/types/records';
 import { barOf, createBarEdits } from './bar';
 
 function start() {
-  const library = createLibrary({ initial: [], persist: async () => {}, now: () => 1, uuid: () => 'edit' });
+  const library = createLibrary({
+    initial: [],
+    persist: async () => {},
+    now: () => 1,
+    uuid: () => 'edit',
+    author: () => 'device',
+  });
   return { library, ...createBarEdits(library), bar: () => barOf(living(library.store.getState().shortcut)) };
 }
 

@@ -35,7 +35,7 @@ export const PLACEMENT: readonly string[] = [
 ] satisfies FieldName<'phrase'>[];
 
 /** Nobody is told, or asked, about a difference in these. */
-export const MINOR_FIELDS = [...PLACEMENT, 'wentBackTo', 'wentBackFrom'];
+export const MINOR_FIELDS = [...PLACEMENT, 'pinOrder', 'wentBackTo', 'wentBackFrom'];
 
 export const contentFieldsOf = (kind: RecordKind): readonly string[] => CONTENT[kind] ?? [];
 

@@ -10,10 +10,10 @@ export interface ChipNeeds {
   /** As in Tamil, whose words are about twice as wide as English ones. */
   wideWords: boolean;
   fontSize: number;
-  lineHeight: number;
+  leading: number;
 }
 
-export interface ChipGrid extends Pick<ChipNeeds, 'fontSize' | 'lineHeight'> {
+export interface ChipGrid extends Pick<ChipNeeds, 'fontSize' | 'leading'> {
   count: number;
   columns: number;
   /** Of one cell. */
@@ -34,37 +34,43 @@ export const heightOf = ({ count, columns, height }: ChipGrid) => Math.ceil(coun
 
 /**
  * How chips stand in a width, whatever the font size. A scan gets six, which saves it the most steps, and at
- * most four on the line that Speak ends.
+ * most four on the line that Speak ends. A window too `low` for two rows gets no more than one row holds.
  */
-export function chipGridOf(needs: ChipNeeds, width: number, scanning = false): ChipGrid {
-  const { tablet, wideWords, fontSize, lineHeight } = needs;
-  const count = needs.count ?? (tablet || scanning ? TABLET_CHIPS : PHONE_CHIPS - Number(wideWords));
-  const narrow = width / count < (wideWords ? LEAST_WIDTH.wideWords : LEAST_WIDTH.usual);
-  const twoRows = count > 3 && (narrow || (scanning && count > PHONE_CHIPS));
+export function chipGridOf(
+  needs: ChipNeeds,
+  width: number,
+  { scanning = false, low = false } = {},
+): ChipGrid {
+  const { tablet, wideWords, fontSize, leading } = needs;
+  const inOneRow = Math.floor(width / (wideWords ? LEAST_WIDTH.wideWords : LEAST_WIDTH.usual));
+  const usual = tablet || scanning ? TABLET_CHIPS : PHONE_CHIPS;
+  const count = needs.count ?? (low ? clamp(inOneRow, 3, PHONE_CHIPS) : usual);
+  const twoRows = count > 3 && (count > inOneRow || (scanning && count > PHONE_CHIPS));
   const columns = twoRows ? Math.ceil(count / 2) : count;
   const height = size.target + (twoRows ? 0 : space.sm) + (tablet ? space.sm : 0);
-  return { count, columns, width: width / columns, height, fontSize, lineHeight };
+  return { count, columns, width: width / columns, height, fontSize, leading };
 }
 
-/** Uses up to `spare` more height for large text: first a second row, then taller chips. */
-export function enlarged(grid: ChipGrid, spare: number): ChipGrid {
-  const { count, width, fontSize, lineHeight } = grid;
-  const room = heightOf(grid) + spare;
+/** Takes the `freed` height, and up to `spare` more for large text: first a second row, then taller chips. */
+export function enlarged(grid: ChipGrid, spare: number, freed = 0): ChipGrid {
+  const { count, width, fontSize, leading } = grid;
+  const room = heightOf(grid) + freed + spare;
+  const lowest = grid.height + freed / Math.ceil(count / grid.columns);
   const cramped = count > 3 && grid.columns === count && width < fontSize * LEAST_EMS;
   const splits = cramped && room / 2 >= Math.max(size.target, width * LEAST_ASPECT);
   const columns = splits ? Math.ceil(count / 2) : grid.columns;
   const tallest = Math.floor(room / Math.ceil(count / columns));
-  const height = Math.min(tallest, Math.max(grid.height, lineHeight + space.xl));
+  const height = Math.min(tallest, Math.max(lowest, Math.ceil(fontSize * leading) + space.xl));
   return { ...grid, columns, height, width: (width * grid.columns) / columns };
 }
 
 type Cell = Omit<ChipGrid, 'count' | 'columns'>;
 
-export const chipTextSize = (word: string, { width, height, fontSize, lineHeight }: Cell, han = false) =>
+export const chipTextSize = (word: string, { width, height, fontSize, leading }: Cell, han = false) =>
   legibleSize(word, {
     width: width - space.sm,
     height: height - space.xs,
     largest: fontSize * (han ? MOST_GROWTH : clamp(width / ROOMY_CHIP, 1, MOST_GROWTH)),
-    leading: lineHeight / fontSize,
+    leading,
     maxLines: Infinity,
   });

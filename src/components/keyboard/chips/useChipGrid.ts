@@ -1,17 +1,22 @@
 import { useTextStyle, useWindowShape } from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 import { size } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
 
 import { chipGridOf, enlarged, type ChipNeeds } from './chipGrid';
 
+/** The leading is read at one size, so that its rounding cannot shrink a word as the setting grows. */
+export const useChipFont = (lang?: LanguageTag) => ({
+  fontSize: useTextStyle({ preset: 'tile', lang }).fontSize,
+  leading: useTextStyle({ preset: 'tile', lang, size: 100 }).lineHeight / 100,
+});
+
 export function useChipNeeds(): ChipNeeds {
-  const { fontSize, lineHeight } = useTextStyle({ preset: 'tile' });
   return {
     count: useSettings('appearance').predictionCount,
     tablet: useWindowShape().tablet,
     wideWords: useSettings('profile').primaryLang === 'ta',
-    fontSize,
-    lineHeight,
+    ...useChipFont(),
   };
 }
 

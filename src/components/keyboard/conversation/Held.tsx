@@ -26,6 +26,7 @@ import { StickyNote } from './StickyNote';
 
 /** Enough for its writer to know which message it is. */
 const OPENING = 60;
+const ROOM_FOR_LIST = size.target * 3;
 
 const titleOf = ({ message }: HeldMessage) => openingOf(message.text.trim(), OPENING);
 
@@ -57,8 +58,8 @@ function ResumeFace({ held, color }: { held?: HeldMessage; color: string }) {
   const { t } = useTranslation();
   const [box, onLayout] = useBox();
   const name = t('keyboard.held.resume');
-  const nameWidth = widthInEms(name) * useTextStyle({ preset: 'label' }).fontSize;
-  const narrow = box !== null && box.width < nameWidth + size.target;
+  const fontSize = useTextStyle({ preset: 'small' }).fontSize + 2;
+  const narrow = box !== null && box.width < widthInEms(name) * fontSize + size.target;
   return (
     <View style={[styles.face, !narrow && styles.line]} onLayout={onLayout}>
       <Icon name="resume" color={color} />
@@ -68,10 +69,17 @@ function ResumeFace({ held, color }: { held?: HeldMessage; color: string }) {
         </FitText>
       ) : (
         <>
-          <Text preset="label" color={color}>
+          <Text preset="label" size={fontSize} color={color}>
             {name}
           </Text>
-          <Text preset="caption" color={color} lang={held?.lang} numberOfLines={1} style={flex.shrink}>
+          <Text
+            preset="caption"
+            size={fontSize}
+            color={color}
+            lang={held?.lang}
+            numberOfLines={1}
+            style={flex.shrink}
+          >
             {held && titleOf(held)}
           </Text>
         </>
@@ -80,7 +88,7 @@ function ResumeFace({ held, color }: { held?: HeldMessage; color: string }) {
   );
 }
 
-/** Brings back the message that was set aside last, and lists them all if there are more. For a row to hold. */
+/** Brings back the message that was set aside last, and lists them all if there are more and it has the room. */
 export function Resume() {
   const { t } = useTranslation();
   const { held } = useRuntime().talk;
@@ -88,6 +96,7 @@ export function Resume() {
   const { number } = useFormat();
   const waiting = useStore(held.store);
   const [listing, setListing] = useState(false);
+  const [box, onLayout] = useBox();
   const next = waiting.at(0);
   const name = t('keyboard.held.resume');
 
@@ -98,7 +107,7 @@ export function Resume() {
   }
 
   return (
-    <>
+    <View style={styles.resume} onLayout={onLayout}>
       <StickyNote
         label={next ? `${name}: ${titleOf(next)}` : name}
         guardKey="resume"
@@ -108,16 +117,15 @@ export function Resume() {
       >
         {(ink) => <ResumeFace held={next} color={ink} />}
       </StickyNote>
-      {waiting.length > 1 && (
-        <View style={styles.count}>
-          <Button
-            shape="stacked"
-            icon="list"
-            label={`${t('keyboard.held.all')}: ${number(waiting.length)}`}
-            caption={number(waiting.length)}
-            onSelect={() => setListing(true)}
-          />
-        </View>
+      {waiting.length > 1 && box && box.width >= ROOM_FOR_LIST && (
+        <Button
+          icon="list"
+          preset="small"
+          label={`${t('keyboard.held.all')}: ${number(waiting.length)}`}
+          caption={number(waiting.length)}
+          style={styles.count}
+          onSelect={() => setListing(true)}
+        />
       )}
       {listing && (
         <Sheet title={t('keyboard.held.all')} onClose={() => setListing(false)}>
@@ -137,12 +145,13 @@ export function Resume() {
           />
         </Sheet>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   face: { position: 'absolute', inset: space.xs / 2, alignItems: 'center' },
   line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
-  count: { flexDirection: 'row', width: size.target },
+  resume: { flex: 1, flexDirection: 'row', gap: space.xs },
+  count: { gap: space.xs, paddingHorizontal: space.sm },
 });

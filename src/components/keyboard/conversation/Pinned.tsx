@@ -12,6 +12,7 @@ import {
   PagedRows,
   ScanGroup,
   Sheet,
+  Text,
   useBox,
   useWindowShape,
 } from '@/components/ui';
@@ -156,6 +157,11 @@ export function Pinned() {
             style={[styles.offer, { borderColor: colors.outline }]}
             onSelect={() => router.navigate('/settings/pinned')}
           />
+        )}
+        {tablet && pins.length === 0 && (
+          <Text preset="small" face="regular" tone="softInk" align="center">
+            {t('keyboard.pinned.advice')}
+          </Text>
         )}
       </ScanGroup>
     </View>

@@ -113,15 +113,16 @@ describe('timed scanning', () => {
     expect(app.redrawn).toEqual(['a', 'b']);
   });
 
-  test('the Back stop and the pass limit both leave a wrong row, and resume at it', async () => {
+  test('the Back stop and the pass limit both leave a wrong row, and resume at the one before it', async () => {
     const app = await startScanning({ firstStopExtraMs: 0 });
     await app.wait(1000);
     await app.press('Space', 0, 3000);
     expect(app.lit()).toBe('back');
     await app.press();
-    expect(app.lit()).toBe('[d+e+f]');
+    expect(app.lit()).toBe('[a+b+c]');
+    await app.wait(1000);
     await app.press('Space', 0, 4000);
-    expect([app.lit(), app.chosen]).toEqual(['[d+e+f]', []]);
+    expect([app.lit(), app.chosen]).toEqual(['[a+b+c]', []]);
   });
 
   test('a control that is often wanted twice keeps the highlight for one step', async () => {

@@ -65,11 +65,17 @@ export const fromTop = (state: ScanState, context: ScanContext, extraMs?: number
 
 const pause = (state: ScanState, context: ScanContext) => withTone('pause', enter(state, 'paused'), context);
 
-/** Returns to the row just left, because the wanted one is likely to be beside it. */
+/**
+ * Returns to the row just left, because the wanted one is likely to be beside it. A timer returns to the
+ * row before that, which is the one that a late press meant.
+ */
 export function leave(state: ScanState, context: ScanContext): ScanTransition {
   const outer = state.levels.slice(0, -1);
-  const outcome =
-    outer.length > 0 ? arrive({ ...state, staying: false }, outer, context) : fromTop(state, context);
+  const left = outer.at(-1);
+  const back = context.options.advanceSource === 'timer' ? 1 : 0;
+  const outcome = left
+    ? arrive({ ...state, staying: false }, movedTo(outer, Math.max(0, left.index - back)), context)
+    : fromTop(state, context);
   return withTone('leave', outcome, context);
 }
 
