@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useTextStyle, type Box } from '@/components/ui';
+import { type Box } from '@/components/ui';
 import { openingOf } from '@/lib/text/graphemes';
 import { hasCandidates } from '@/services/talk';
 import { corner, opacity, space, useTheme } from '@/theme';
@@ -8,6 +8,7 @@ import type { LanguageTag } from '@/types/enums';
 
 import { KeyLabel, KeyBackground } from '../keyParts';
 import { chipTextSize } from './chipGrid';
+import { useChipFont } from './useChipGrid';
 
 interface Props extends Box {
   word: string;
@@ -24,10 +25,9 @@ const LONGEST = 48;
 /** A word on a yellow chip, in a cell of the given size. */
 export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, width, height }: Props) {
   const { colors, shadow } = useTheme();
-  const { fontSize, lineHeight } = useTextStyle({ preset: 'tile', lang });
   const shown = word.length > LONGEST ? openingOf(word, LONGEST / 2) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
-  const cell = { width, height: height - (hint ? space.md : 0), fontSize, lineHeight };
+  const cell = { width, height: height - (hint ? space.md : 0), ...useChipFont(lang) };
   const size = chipTextSize(shown, cell, hasCandidates(lang));
   return (
     <KeyBackground
