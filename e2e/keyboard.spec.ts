@@ -33,7 +33,7 @@ test('acceptance check 2: "tea" is the first prediction after it has been spoken
     await key(page, 'Backspace').click();
     await chip(page, 'tea').click();
     await typeText(page, '.');
-    await expectMessage(page, 'I want tea. ');
+    await expectMessage(page, 'I want tea.');
     await typeText(page, 'n');
     await expectMessage(page, 'I want tea. N');
   });

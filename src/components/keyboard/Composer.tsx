@@ -15,7 +15,7 @@ import type { Conversation } from './composerRows';
 import { EditButton, LanguageToggle } from './EditButtons';
 import { KeyPad } from './keys/KeyPad';
 import { MessageInput } from './message/MessageInput';
-import { directionOf, MessageLanguage, typefaceLangOf } from './message/MessageLanguage';
+import { directionOf, hasOtherLanguage, MessageLanguage, typefaceLangOf } from './message/MessageLanguage';
 import { MessageText } from './message/MessageText';
 import { RuledPaper } from './message/RuledPaper';
 import { SCAN_ORDER } from './scanOrder';
@@ -79,12 +79,15 @@ export function Composer(props: Props) {
   const { direction } = LANGUAGES[lang];
   const messageDirection = useStore(writer.store, directionOf);
   const typefaceLang = useStore(writer.store, typefaceLangOf);
-  const language =
-    spoken && otherLang ? [<MessageLanguage key="language" {...{ writer, otherLang, onToggle }} />] : [];
+  const mixed = useStore(writer.store, hasOtherLanguage);
+  const language = spoken && otherLang && (
+    <MessageLanguage key="language" {...{ writer, otherLang, onToggle }} />
+  );
+  const paperTools = language && mixed ? { tools: [...tools, language] } : { tools, spareTool: language };
   const sheet = (
     <Directional direction={messageDirection} style={flex.fill}>
       <ScanGroup cue={toolsCue} order={SCAN_ORDER.sheet} style={styles.sheet}>
-        <RuledPaper lang={typefaceLang} tools={[...tools, ...language]}>
+        <RuledPaper lang={typefaceLang} {...paperTools}>
           {(ruling) =>
             layout ? (
               <MessageText {...ruling} writer={writer} label={label} />

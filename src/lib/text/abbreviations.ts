@@ -48,6 +48,6 @@ export function endsInAbbreviation(text: string, lang: LanguageTag): boolean {
   if (/^(?:\d\d?\.)?\d\d?$/.test(word)) return DOTTED_ORDINALS.includes(lang);
   return (
     DOTTED_LETTERS.test(word) ||
-    [EVERYWHERE, SHORT_FORMS[lang]].some((forms) => forms?.split(' ').includes(word))
+    [EVERYWHERE, SHORT_FORMS[lang]].some((forms) => forms && ` ${forms} `.includes(` ${word} `))
   );
 }

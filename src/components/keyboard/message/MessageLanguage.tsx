@@ -20,6 +20,16 @@ export function typefaceLangOf({ message: { langs }, lang }: WriterState): Langu
 export const reversesNumbers = (state: WriterState) =>
   directionOf(state) === 'rtl' || hasRightToLeft(state.message.text);
 
+/** An invisible mark that holds a caret at the end of words that run against the message's direction, or ''. */
+export function markAfterCaret(state: WriterState): string {
+  const { direction } = LANGUAGES[state.message.langs.at(-1)?.lang ?? state.lang];
+  return direction === directionOf(state) ? '' : { ltr: '\u200e', rtl: '\u200f' }[direction];
+}
+
+/** Some of the message is not in the keyboard's language. */
+export const hasOtherLanguage = ({ message, lang }: WriterState) =>
+  message.langs.some((run) => run.lang !== lang);
+
 interface Props {
   writer: Writer;
   otherLang: LanguageTag;
@@ -31,9 +41,7 @@ export function MessageLanguage({ writer, otherLang, onToggle }: Props) {
   const { t } = useTranslation();
   const { notices } = useShell();
   const empty = useStore(writer.store, ({ message }) => message.langs.length === 0);
-  const meant = useStore(writer.store, ({ message, lang }) =>
-    message.langs.every((run) => run.lang === lang) ? otherLang : lang,
-  );
+  const meant = useStore(writer.store, (state) => (hasOtherLanguage(state) ? state.lang : otherLang));
 
   function correct() {
     writer.edit({ type: 'language', lang: meant });

@@ -27,6 +27,8 @@ interface Props {
   lang: LanguageTag;
   /** Icon buttons down the far edge. On a low sheet they take more columns. */
   tools?: readonly ReactNode[];
+  /** One more, which is left out where a narrow sheet has all its tools side by side. */
+  spareTool?: ReactNode;
   children(ruling: Ruling): ReactNode;
 }
 
@@ -71,16 +73,19 @@ const Rules = memo(function Rules({
 });
 
 /** A taped sheet of ruled paper that fills its parent. */
-export function RuledPaper({ lang, tools = [], children }: Props) {
+export function RuledPaper({ lang, tools: needed = [], spareTool, children }: Props) {
   const { plain, shadow, outlineWidth } = useTheme();
   const { tablet } = useWindowShape();
   const [box, onLayout] = useBox();
   const [scroll] = useState(() => createStore(() => 0));
   const text = useTextStyle({ preset: 'message', lang });
 
-  const height = box?.height ?? tools.length * size.target;
+  const height = box?.height ?? (needed.length + (spareTool ? 1 : 0)) * size.target;
+  const perColumn = Math.max(1, Math.floor(height / size.target));
+  const spareFits = tablet || perColumn > 1 || needed.length === 0;
+  const tools = spareTool && spareFits ? [...needed, spareTool] : needed;
   const room = height - space.xs - outlineWidth * 2;
-  const toolColumns = Math.ceil(tools.length / Math.max(1, Math.floor(height / size.target)));
+  const toolColumns = Math.ceil(tools.length / perColumn);
   const leading = Math.max(1 + LEAST_LINE_GAP / text.fontSize, text.lineHeight / text.fontSize);
   const oneLine = box ? room / leading : Infinity;
   const oneWord = box

@@ -5,6 +5,7 @@ import { ORDER_MARKS, withoutOrderMarks } from '@/lib/text';
 
 import type { UseGeometry } from './geometryTypes';
 import { lineOf, positionIn } from './lines';
+import { markAfterCaret } from './MessageLanguage';
 
 /** A phone reports whole lines only. The caret is a view in the text, and counts there as one character. */
 export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => {
@@ -31,15 +32,18 @@ export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => 
         reveal(lineOf(lines.current, caret()));
       },
     },
-    mark: () => (
-      <View
-        style={{
-          width: look.width,
-          height: look.fontSize,
-          backgroundColor: look.color,
-          transform: [{ translateY: look.fontSize / 6 }],
-        }}
-      />
+    mark: (atEnd) => (
+      <>
+        <View
+          style={{
+            width: look.width,
+            height: look.fontSize,
+            backgroundColor: look.color,
+            transform: [{ translateY: look.fontSize / 6 }],
+          }}
+        />
+        {atEnd && markAfterCaret(store.getState())}
+      </>
     ),
     leftToRight: (number) => (
       <>

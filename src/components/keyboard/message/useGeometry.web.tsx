@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import type { UseGeometry } from './geometryTypes';
+import { markAfterCaret } from './MessageLanguage';
 
 /** The position in an element's text that is nearest to a point: on its line first, then along it. */
 function positionAt(element: HTMLElement, x: number, y: number, lineHeight: number): number {
@@ -54,10 +55,16 @@ export const useGeometry: UseGeometry = ({ store }, look, direction, reveal) => 
     },
     text: directed,
     mark: (atEnd) => (
-      <span
-        ref={mark}
-        style={{ position: 'relative', fontFamily: 'sans-serif', ...(atEnd ? last : between) }}
-      />
+      <>
+        <span
+          ref={mark}
+          style={{ position: 'relative', fontFamily: 'sans-serif', ...(atEnd ? last : between) }}
+        />
+        {/* Generated content, so that it is no part of the text. */}
+        {atEnd && markAfterCaret(store.getState()) !== '' && (
+          <q style={{ quotes: `"" "${markAfterCaret(store.getState())}"` }} />
+        )}
+      </>
     ),
     leftToRight: (number) => <bdo dir="ltr">{number}</bdo>,
     takeTouch() {

@@ -18,9 +18,8 @@ export function passageIn({ text, langs }: Message, lang: LanguageTag): Passage 
   if (langs.length === 0) return { text, lang };
   let last = 0;
   const starts = langs.map((run, index) => {
-    const word = wordAround(text, run.start);
-    const splitsIt = index > 0 && word.end > run.start && sameScript(run.lang, langs[index - 1].lang);
-    return (last = splitsIt ? Math.max(last, word.start) : run.start);
+    const word = index > 0 && sameScript(run.lang, langs[index - 1].lang) && wordAround(text, run.start);
+    return (last = word && word.end > run.start ? Math.max(last, word.start) : run.start);
   });
   return passageOf(
     langs.map((run, index) => ({ lang: run.lang, text: text.slice(starts[index], starts[index + 1]) })),
