@@ -5,6 +5,7 @@ import { onTestFinished, vi } from 'vitest';
 import { encodeWav } from '@/lib/wav';
 import { createBoot } from '@/runtime/boot';
 import { createShell } from '@/runtime/shell';
+import { createWebPlatform } from '@/runtime/webPlatform';
 import type { Api } from '@/services/api';
 import { living } from '@/services/library';
 import type { SignInReply } from '@/types/api';
@@ -105,6 +106,22 @@ async function install(serverApi: Api, trueTime: () => number, skew = 0) {
   return phone;
 }
 
+/** The web platform, open on the account. */
+async function openWebPlatform(api: Api, { email }: Pick<SignInReply, 'email'>) {
+  const clock = fakeClock();
+  const shell = createShell({ clock, device: fakeDevice(clock), api });
+  const platform = createWebPlatform(shell);
+  await platform.signIn(await api.login({ email, password: PASSWORD }));
+  const { library, media, refresh } = platform.store.getState().account!;
+  await refresh();
+  return {
+    ...{ library, media, refresh },
+    edit: (id: string, fields: Partial<FieldsOf<'phrase'>>) => library.save([{ kind: 'phrase', id, fields }]),
+    phrase: (id: string) => library.store.getState().phrase.get(id),
+    notice: () => shell.notices.store.getState().latest?.text,
+  };
+}
+
 /** A server with one account, the true time, and any number of devices. It lasts as long as the test. */
 export async function startWorld(options: TestServerOptions = {}) {
   let time = NOW;
@@ -118,6 +135,7 @@ export async function startWorld(options: TestServerOptions = {}) {
     account,
     now,
     newPhone,
+    supporter: () => openWebPlatform(server.api, account),
     pass: (ms: number) => void (time += ms),
     onServer: async (token = account.token) => (await pullAll(server.api, token)).records,
     async signedInPhone(skew?: number) {

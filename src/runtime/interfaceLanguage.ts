@@ -21,6 +21,15 @@ export async function followInterfaceLanguage(
   const { i18n, languages, library } = needs;
   await adoptDeviceLanguage(needs).catch(needs.reportStorageFailure);
 
+  // Starting to talk in a language chooses it, even the default. Otherwise a carer's phone would fill the gap with its own.
+  function chooseLanguage() {
+    if (!needs.onboarded.getState()) return;
+    const { primaryLang } = library.settings('profile');
+    library.saveSettings('profile', { primaryLang }, { keepStamp: true }).catch(needs.reportStorageFailure);
+  }
+  needs.onboarded.subscribe(chooseLanguage);
+  if (library.store.getState().profile.size === 0) chooseLanguage();
+
   let shown = i18n.language;
   async function show() {
     const lang = languages.interfaceLang.getState() ?? library.settings('profile').primaryLang;

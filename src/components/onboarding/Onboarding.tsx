@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
@@ -107,6 +108,14 @@ export function Onboarding({ signInStep }: Props) {
       </Column>
       {content}
       {first && <SwitchHint />}
+      {first && (
+        <Button
+          tone="quiet"
+          icon="restore"
+          label={t('backup.restore.offer')}
+          onSelect={() => router.push('/settings/restore')}
+        />
+      )}
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ export function NoCategories() {
       />
       <Button label={t('phrases.empty.starters')} onSelect={() => router.push('/edit/starters')} />
       <Button label={t('phrases.empty.import')} onSelect={() => router.push('/settings/import')} />
+      <Button label={t('backup.restore.offer')} onSelect={() => router.push('/settings/restore')} />
     </EmptyState>
   );
 }

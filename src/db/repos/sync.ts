@@ -54,9 +54,10 @@ export async function withholdDeletions(db: SqlWriter): Promise<void> {
   );
 }
 
+/** A choice made during onboarding is no edit. */
 export async function countUnsentEdits(db: SqlReader): Promise<number> {
   const rows = await db.getAllAsync<{ edits: number }>(
-    `SELECT count(*) AS edits FROM records WHERE ${EDITED}`,
+    `SELECT count(*) AS edits FROM records WHERE ${EDITED} AND data ->> 'updatedAt' > 0`,
     [],
   );
   return rows.at(0)?.edits ?? 0;

@@ -1,29 +1,112 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { phrase } from '@test/contract/records';
+import { DEFAULT_SETTINGS, recordSchema } from '@/types/records';
+import { NOW, phrase } from '@test/contract/records';
 
-import { mergeRecords } from './mergeRecords';
+import { blankTombstone, mergeRecords, overruledIn, stampChanges } from '.';
 
-const base = phrase();
-const version = fc
-  .record({
-    updatedAt: fc.integer({ min: 1, max: 3 }),
-    editId: fc.constantFrom('a', 'b'),
+const KEY = 'a'.repeat(64);
+
+const edited = (before, fields, later, by = `device${later}`) =>
+  stampChanges(before, recordSchema.parse({ ...before, ...fields, updatedAt: NOW + later, editId: by }), {
+    at: NOW + later,
+    by,
+    names: Object.keys(fields),
+  });
+const bothWays = (one, other) => [mergeRecords(one, other), mergeRecords(other, one)];
+
+test('in whatever order edits arrive, from either release, each field has its last and the count its largest', () => {
+  const edit = fc.record({
+    field: fc.constantFrom('text', 'label', 'fromNewerApp'),
     useCount: fc.nat(9),
-  })
-  .map((fields) => ({ ...base, ...fields, text: `${fields.updatedAt}${fields.editId}` }));
-
-test('in whatever order versions arrive, the latest edit and the largest count remain', () => {
+    wholeRecord: fc.boolean(),
+    arrival: fc.nat(),
+  });
   fc.assert(
-    fc.property(fc.array(version, { minLength: 1 }), (versions) => {
-      expect(versions.reduce((held, sent) => mergeRecords(held, sent))).toMatchObject({
-        text: versions
-          .map(({ text }) => text)
-          .sort()
-          .at(-1),
-        useCount: Math.max(...versions.map(({ useCount }) => useCount)),
+    fc.property(fc.array(edit, { minLength: 1 }), (edits) => {
+      const start = phrase();
+      const versions = edits.map(({ field, useCount, wholeRecord, arrival }, turn) => {
+        const fields = { [field]: `Edit ${turn}`, useCount };
+        const stamp = { updatedAt: NOW + turn, editId: `old${turn}` };
+        return {
+          arrival,
+          record: wholeRecord ? { ...start, ...fields, ...stamp } : edited(start, fields, turn),
+        };
       });
+      versions.sort((a, b) => a.arrival - b.arrival);
+      const merged = versions.reduce((held, { record }) => mergeRecords(held, record), start);
+      expect(merged).toMatchObject({
+        ...Object.fromEntries(edits.map(({ field }, turn) => [field, `Edit ${turn}`])),
+        useCount: Math.max(...edits.map(({ useCount }) => useCount)),
+      });
+      for (const { record } of versions) expect(mergeRecords(merged, record)).toBe(merged);
     }),
   );
+});
+
+const anyOf = (choices) =>
+  fc.record(
+    Object.fromEntries(Object.entries(choices).map(([field, values]) => [field, fc.constantFrom(...values)])),
+    { requiredKeys: [] },
+  );
+
+test.each([
+  ['phrase', phrase({ audioKey: KEY }), { text: ['', 'Tea'], audioKey: [null, KEY], label: ['One', 'Two'] }],
+  [
+    'access method',
+    DEFAULT_SETTINGS.access,
+    {
+      advanceSource: ['timer', 'switch', 'gesture'],
+      selectSource: ['dwell', 'switch', 'gesture'],
+      swipeNext: ['up', 'left'],
+      swipeSelect: ['up', 'left'],
+      longPress: ['off', 'back'],
+      switchHoldMs: [0, 1000],
+    },
+  ],
+])('two valid edits of a %s merge into a valid one, on which both sides settle', (_name, start, choices) => {
+  const change = anyOf(choices).filter((fields) => recordSchema.safeParse({ ...start, ...fields }).success);
+  fc.assert(
+    fc.property(change, change, (first, second) => {
+      const versions = [edited(start, first, 1), edited(start, second, 2)];
+      for (const merged of bothWays(...versions)) {
+        expect(recordSchema.safeParse(merged).error).toBeUndefined();
+        for (const version of versions) expect(mergeRecords(merged, version)).toBe(merged);
+      }
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('of two edits that cannot both stand, the earlier gives way in that field alone', () => {
+  const start = phrase({ audioKey: KEY });
+  const earlier = edited(start, { text: '', label: 'Tea' }, 1);
+  for (const merged of bothWays(earlier, edited(start, { audioKey: null }, 2))) {
+    expect(merged).toMatchObject({ text: start.text, audioKey: null, label: 'Tea' });
+    expect(overruledIn(earlier, merged)).toEqual(['text']);
+  }
+});
+
+test('a later change to what describes the old words neither undoes the new ones nor sticks to them', () => {
+  const start = phrase();
+  const versions = [edited(start, { text: 'Hej' }, 1), edited(start, { stretches: 'a en:7 sv:3' }, 2)];
+  for (const { text, stretches } of bothWays(...versions))
+    expect([text, stretches]).toEqual(['Hej', undefined]);
+});
+
+test('settings of 1.0.0 that have never met keep the choices of both', () => {
+  const account = { ...DEFAULT_SETTINGS.profile, secondaryLang: 'sv', updatedAt: NOW, editId: 'a' };
+  for (const updatedAt of [NOW - 1, NOW + 1]) {
+    const device = { ...DEFAULT_SETTINGS.profile, speechRate: 1.5, updatedAt, editId: 'b' };
+    const onServer = mergeRecords(account, mergeRecords(account, device, { unrelated: true }));
+    expect(onServer).toMatchObject({ secondaryLang: 'sv', speechRate: 1.5 });
+  }
+});
+
+test('a blank tombstone holds no field but its place, nor a fingerprint of one', () => {
+  const written = edited(phrase(), { text: 'Private', audioKey: KEY, fromNewerApp: 'Private' }, 1);
+  const tombstone = blankTombstone(edited(written, { deleted: true }, 2));
+  expect(JSON.stringify(tombstone)).not.toMatch(/Private|aaaaaaaa/);
+  expect(Object.keys(tombstone.edits.fields)).toEqual(['deleted']);
 });

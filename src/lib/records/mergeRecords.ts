@@ -12,8 +12,8 @@ interface Options {
   unrelated?: boolean;
 }
 
-/** The fields that `sent` wins, in groups that are taken whole or not at all. */
-function wonBy(sent: SyncedRecord, held: SyncedRecord, { unrelated }: Options): string[][] {
+/** The fields whose value, or only whose stamp, is later in `sent`. */
+function wonBy(sent: SyncedRecord, held: SyncedRecord, { unrelated }: Options): string[] {
   const { kind } = sent;
   const defaults = unrelated && kind in DEFAULT_SETTINGS && DEFAULT_SETTINGS[kind as SettingsKind];
 
@@ -33,14 +33,11 @@ function wonBy(sent: SyncedRecord, held: SyncedRecord, { unrelated }: Options): 
     return (stampOf(sent, field).by || sent.editId) > (stampOf(held, field).by || held.editId);
   }
 
-  const groups = new Map<string, string[]>();
-  for (const field of fieldsIn(sent, held)) {
-    if (!differ(sent, held, field) && !editsOf(sent).fields[field]) continue;
+  return fieldsIn(sent, held).filter((field) => {
+    if (!differ(sent, held, field) && !editsOf(sent).fields[field]) return false;
     const main = mainFieldOf(kind, field);
-    const decider = differ(sent, held, main) ? main : field;
-    if (isNewer(decider)) groups.set(decider, [...(groups.get(decider) ?? []), field]);
-  }
-  return [...groups.values()];
+    return isNewer(differ(sent, held, main) ? main : field);
+  });
 }
 
 /** `held` with these fields of `sent`, as a version that follows both. */
@@ -69,28 +66,34 @@ function taking(fields: readonly string[], sent: SyncedRecord, held: SyncedRecor
 
 const isValid = (record: SyncedRecord) => recordSchema.safeParse(record).success;
 
+/**
+ * Edits that are each fine can clash, as when one removes the text and the other the recording. The
+ * later version then stands, with as much of the other as agrees with it. Gives the fields to take.
+ */
+function withoutClashes(won: readonly string[], sent: SyncedRecord, held: SyncedRecord): string[] {
+  const differing = differingFields(held, sent);
+  const sentStands = isLater(sent, held);
+  const mainOf = (field: string) => mainFieldOf(sent.kind, field);
+  const wonByEarlier = differing.filter((field) => won.includes(field) !== sentStands);
+  let taken = sentStands ? differing : [];
+  for (const main of new Set(wonByEarlier.map(mainOf))) {
+    const group = wonByEarlier.filter((field) => mainOf(field) === main);
+    const next = sentStands ? taken.filter((field) => !group.includes(field)) : [...taken, ...group];
+    if (isValid(taking(next, sent, held))) taken = next;
+  }
+  return [...taken, ...won.filter((field) => !differing.includes(field))];
+}
+
 function mergeFields(asHeld: SyncedRecord, asSent: SyncedRecord, options: Options): SyncedRecord {
   const [held, sent] =
     options.unrelated && asHeld.kind in DEFAULT_SETTINGS
       ? [asHeld, asSent]
       : [stampWholeRecordEdit(asHeld, asSent), stampWholeRecordEdit(asSent, asHeld)];
-  const groups = wonBy(sent, held, options);
-  if (groups.length === 0) return asHeld;
-  const merged = taking(groups.flat(), sent, held);
+  const won = wonBy(sent, held, options);
+  if (won.length === 0) return asHeld;
+  const merged = taking(won, sent, held);
   if (differingFields(merged, asSent).length === 0 || isValid(merged)) return merged;
-
-  // Edits that are each fine can clash, as when one removes the text and the other the recording.
-  // The later version then stands, with as much of the other as agrees with it.
-  const differing = differingFields(held, sent);
-  const startsFromSent = isLater(sent, held);
-  const mainOf = (field: string) => mainFieldOf(sent.kind, field);
-  const ofOther = differing.filter((field) => groups.flat().includes(field) !== startsFromSent);
-  let taken = startsFromSent ? differing : [];
-  for (const main of new Set(ofOther.map(mainOf))) {
-    const group = ofOther.filter((field) => mainOf(field) === main);
-    const next = startsFromSent ? taken.filter((field) => !group.includes(field)) : [...taken, ...group];
-    if (isValid(taking(next, sent, held))) taken = next;
-  }
+  const taken = withoutClashes(won, sent, held);
   return taken.length === 0 ? asHeld : taking(taken, sent, held);
 }
 

@@ -1,14 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { living } from '@/services/library';
-import { boardOf } from '@/services/phrases';
+import { living, restoring } from '@/services/library';
+import { addingStarters, boardOf, STARTER_SETS } from '@/services/phrases';
 import { THEME_NAMES } from '@/types/enums';
 import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/backup';
-import { FIXTURES, picture, zipOf } from '@test/packages';
+import { clip, FIXTURES, picture, zipOf } from '@test/packages';
 import { startRuntime } from '@test/runtime';
 
 import { writeBackup } from '.';
@@ -89,6 +90,45 @@ describe('restoring merges', () => {
     const { history, learned } = await everythingIn(app);
     expect(history).toHaveLength(2);
     expect(learned).toContainEqual(expect.objectContaining({ context: '', word: 'tea', count: 2 }));
+  });
+
+  test('a phrase edited since is left and listed, and the backup’s can be taken without losing it', async () => {
+    const app = await withPhrases({ text: 'Tea' }, { text: 'Toast' });
+    const file = await backUp(app);
+    await edit(app, phrasesIn(app)[0], { text: 'Coffee' });
+    await edit(app, phrasesIn(app)[1], { order: 9 });
+
+    const { differences } = (await bring(app, file)).report;
+    expect(differences).toMatchObject([{ record: { text: 'Tea' }, fields: ['text'] }]);
+    await app.library.save(restoring(differences, app.library.store.getState(), app.device.crypto.uuid));
+    expect(phrasesIn(app)[0].text).toBe('Tea');
+    expect(await app.phrases.recentlyDeleted.list()).toMatchObject([{ record: { text: 'Coffee' } }]);
+  });
+
+  test('words that a later backup replaces can be restored, and other edits here stay', async () => {
+    const [from, to] = [await withPhrases({ text: 'Tea' }), await startRuntime()];
+    await bring(to, await backUp(from));
+    await edit(to, phrasesIn(to)[0], { text: 'Mint tea', label: 'Cuppa' });
+    await from.clock.advance(1000);
+    await edit(from, phrasesIn(from)[0], { text: 'Green tea' });
+
+    await bring(to, await backUp(from));
+    expect(phrasesIn(to)).toMatchObject([{ text: 'Green tea', label: 'Cuppa' }]);
+    expect((await to.phrases.recentlyDeleted.list()).map(({ record }) => record.text)).toContain('Mint tea');
+  });
+
+  test('starter phrases that were added on both devices do not double, and gain their recordings', async () => {
+    const [from, to] = [await startRuntime(), await startRuntime()];
+    for (const { library, i18n } of [from, to])
+      await library.save(addingStarters([], [STARTER_SETS[0]], { lang: 'en', t: i18n.t, uuid: randomUUID }));
+    const audioKey = await from.media.add({ bytes: clip(1), type: 'audio/wav' });
+    await edit(from, phrasesIn(from)[0], { audioKey });
+    const file = await backUp(from);
+
+    for (const phrases of [1, 0])
+      expect((await bring(to, file)).report).toMatchObject({ phrases, differences: [] });
+    const shown = (app) => phrasesIn(app).map(({ text, audioKey }) => [text, audioKey]);
+    expect([shown(to), to.library.store.getState().category.size]).toEqual([shown(from), 1]);
   });
 
   test('of two backups the later edit wins, in either order', async () => {
