@@ -8,8 +8,14 @@ import { canUndo, type Layout } from '@/services/typing';
 
 const control = (id: string, text: string, stays?: boolean): ScanNode => ({ id, cue: { text }, stays });
 
-/** Fills the Keyboard's scan tree as a fresh install's screen does, without drawing it. */
-export function keyboardTree(screen: WriterState, layout: Layout, chipColumns: number, t: TFunction) {
+/** Fills the Keyboard's scan tree as a fresh install on a tablet does, without drawing it. */
+export function keyboardTree(
+  screen: WriterState,
+  layout: Layout,
+  chipColumns: number,
+  t: TFunction,
+  nextWords: readonly string[] = [],
+) {
   const chips = screen.offers.map(({ face }, slot) => control(`chip ${slot}`, face));
   const chipsIn = (part: string) => chips.filter((_, slot) => partOfChip(slot, chipColumns) === part);
   const ifWritten = (...names: string[]) =>
@@ -23,11 +29,11 @@ export function keyboardTree(screen: WriterState, layout: Layout, chipColumns: n
       children: row.map(({ id, label, stays }) => control(`key ${id}`, label, stays)),
     })),
     undo: canUndo(screen.message) ? [control('undo', t('common.undo'), true)] : [],
+    sentence: nextWords.map((word, place) => control(`next ${place}`, word)),
     deleteWord: ifWritten(t('keyboard.deleteWord')),
     clear: ifWritten(t('common.clear')),
     hold: ifWritten(t('keyboard.held.hold')),
-    // With nothing held or pinned, the offer stands in Resume's place.
-    resume: [control('offer', t('keyboard.pinned.offer'))],
-    tools: ifWritten(t('keyboard.showLarge'), t('keyboard.saveAsPhrase')),
+    pinned: [control('offer', t('keyboard.pinned.offer'))],
+    tools: ifWritten(t('keyboard.cursor.move'), t('keyboard.showLarge'), t('keyboard.saveAsPhrase')),
   });
 }

@@ -16,12 +16,15 @@ import {
   Text,
   useFormat,
 } from '@/components/ui';
+import { openingOf } from '@/lib/text/graphemes';
 import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 import type { HistoryEntry } from '@/types/history';
 
 /** The speaker and More, with their gaps. */
 const BESIDE_TEXT = size.icon + size.target + space.xl;
+/** A scan waits for each cue, and an entry may be a whole speech. */
+const LONGEST_CUE = 120;
 
 function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const { t } = useTranslation();
@@ -46,6 +49,7 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
     >
       <Selectable
         label={text}
+        cue={openingOf(text, LONGEST_CUE)}
         cueLang={lang}
         onSelect={playing ? speech.stop : () => talk.say(entry, { tag: id })}
         style={[rowStyles.row, flex.fill, playing && { backgroundColor: colors.accentWash }]}

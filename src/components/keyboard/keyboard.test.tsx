@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { cuesOf, arrange } from '@/services/access/scanning/scanner';
+import { arrange, cuesOf } from '@/services/access/scanning/scanner';
 import { keysFor } from '@/services/talk';
 import { keyboardTree } from '@test/keyboardTree';
 import { placeViews } from '@test/placement';

@@ -1,4 +1,4 @@
-import { lowerCase, slicePassage, splitSentences, type Passage } from '@/lib/text';
+import { lowerCase, slicePassage, splitSentences, stretchesOf, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
 import type { MediaStore } from '@/services/media';
 import type { Speech, SpeechOutcome } from '@/services/speech';
@@ -29,12 +29,19 @@ function wordingOf({ text, lang }: Passage) {
   return { key: `${lang} ${words}`, marks: text.slice(end).trim() };
 }
 
+/** Each is in the language that it begins in. */
 function sentencesOf(passage: Passage) {
-  let end = 0;
-  return splitSentences(passage.text, passage.lang).map((text) => {
+  const stretches = stretchesOf(passage);
+  let { lang } = passage;
+  let [end, stretchEnd, next] = [0, 0, 0];
+  return splitSentences(passage.text, lang).map((text) => {
     const start = end;
     end += text.length;
-    return { start, end, ...wordingOf(slicePassage(passage, start, end)) };
+    for (; stretchEnd <= start && next < stretches.length; next++) {
+      stretchEnd += stretches[next].text.length;
+      lang = stretches[next].lang;
+    }
+    return { start, end, ...wordingOf({ text, lang }) };
   });
 }
 
@@ -45,48 +52,61 @@ const agree = (written: Sentence | undefined, recorded: Sentence) =>
   written?.key === recorded.key &&
   (written.marks === '' || QUESTION_MARK.test(written.marks) === QUESTION_MARK.test(recorded.marks));
 
-/** The recorded phrases by their first sentence: the longest first, then statements, then the most used. */
-function indexOf(phrases: Iterable<Phrase>) {
-  const index = new Map<string, { phrase: Phrase; sentences: Sentence[] }[]>();
-  const asks = ({ text }: Phrase) => Number(QUESTION_MARK.test(text));
-  const recorded = [...phrases]
-    .filter(({ deleted, audioKey, opensOnly, text }) => !deleted && audioKey && !opensOnly && text.trim())
-    .map((phrase) => ({ phrase, sentences: sentencesOf(phrase) }))
-    .sort(
-      (a, b) =>
-        b.sentences.length - a.sentences.length ||
-        asks(a.phrase) - asks(b.phrase) ||
-        b.phrase.useCount - a.phrase.useCount,
-    );
-  for (const entry of recorded) {
-    const { key } = entry.sentences[0];
-    if (!index.get(key)?.push(entry)) index.set(key, [entry]);
-  }
-  return index;
+interface Recorded {
+  phrase: Phrase;
+  sentences: Sentence[];
 }
 
 /** Says words in the user's own voice wherever they have recorded them. */
 export function createOwnVoice({ library, media, speech, onNotDownloaded }: OwnVoiceDeps) {
-  let known: { table: unknown; index: ReturnType<typeof indexOf> } | undefined;
+  // Records are replaced when they change, so each is cut into sentences once.
+  const recordedOf = new WeakMap<Phrase, Recorded>();
+  const byFirstSentence = new Map<string, Recorded[]>();
+  let indexed: unknown;
+
+  function refreshIndex() {
+    const table = library.store.getState().phrase;
+    if (table === indexed) return;
+    indexed = table;
+    byFirstSentence.clear();
+    for (const phrase of table.values()) {
+      if (!phrase.audioKey || phrase.deleted || phrase.opensOnly || phrase.text.trim() === '') continue;
+      const recorded = recordedOf.get(phrase) ?? { phrase, sentences: sentencesOf(phrase) };
+      recordedOf.set(phrase, recorded);
+      const { key } = recorded.sentences[0];
+      if (!byFirstSentence.get(key)?.push(recorded)) byFirstSentence.set(key, [recorded]);
+    }
+  }
+
+  /** Of the recordings that start at a sentence: the longest, then one written just so, a statement, the most used. */
+  function bestAt(sentences: readonly Sentence[], at: number, text: string): Recorded | undefined {
+    const exact = ({ phrase, sentences: { length } }: Recorded) =>
+      Number(phrase.text === text.slice(sentences[at].start, sentences[at + length - 1].end).trim());
+    const asks = ({ phrase }: Recorded) => Number(QUESTION_MARK.test(phrase.text));
+    return byFirstSentence
+      .get(sentences[at].key)
+      ?.filter((recorded) => recorded.sentences.every((one, step) => agree(sentences[at + step], one)))
+      .sort(
+        (a, b) =>
+          b.sentences.length - a.sentences.length ||
+          exact(b) - exact(a) ||
+          asks(a) - asks(b) ||
+          b.phrase.useCount - a.phrase.useCount,
+      )[0];
+  }
 
   /** Cuts a passage round each run of whole sentences that a recorded phrase says. */
   function partsOf(passage: Passage): Part[] {
-    const table = library.store.getState().phrase;
-    if (known?.table !== table) known = { table, index: indexOf(table.values()) };
-    const sentences = known.index.size > 0 ? sentencesOf(passage) : [];
+    refreshIndex();
+    const sentences = byFirstSentence.size > 0 ? sentencesOf(passage) : [];
     const parts: Part[] = [];
     let done = 0;
-    for (const [at, { key, start }] of sentences.entries()) {
-      const matches = (known.index.get(key) ?? [])
-        .filter((it) => start >= done && it.sentences.every((one, step) => agree(sentences[at + step], one)))
-        .map((it) => ({ ...it.phrase, end: sentences[at + it.sentences.length - 1].end }))
-        .filter(({ end }, _, [longest]) => end === longest.end);
-      if (matches.length === 0) continue;
-      const written = slicePassage(passage, start, matches[0].end);
-      const { audioKey, end } = matches.find(({ text }) => text === written.text.trim()) ?? matches[0];
+    for (const [at, { start }] of sentences.entries()) {
+      const match = start >= done && bestAt(sentences, at, passage.text);
+      if (!match) continue;
       if (start > done) parts.push(slicePassage(passage, done, start));
-      parts.push({ ...written, audioKey });
-      done = end;
+      done = sentences[at + match.sentences.length - 1].end;
+      parts.push({ ...slicePassage(passage, start, done), audioKey: match.phrase.audioKey });
     }
     if (done === 0) return [passage];
     return done < passage.text.length ? [...parts, slicePassage(passage, done)] : parts;

@@ -62,6 +62,6 @@ export function usePins(): Pin[] {
 }
 
 export function useHasPins() {
-  const pinned = useStore(useRuntime().library.store, ({ phrase }) => pinnedIn(phrase).length > 0);
+  const pinned = useStore(useRuntime().shortcuts.hasPinned);
   return barOf(useRecords('shortcut')).some(isQuickReply) || pinned;
 }
