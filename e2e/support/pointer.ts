@@ -10,6 +10,7 @@ const LEAVING_MS = 400;
 /** Someone who can only move a pointer. The page's time must be stopped. */
 export function pointerUser(page: Page) {
   async function lookAt(target: Locator, ms: number) {
+    await (await target.elementHandle())!.waitForElementState('stable');
     const { x, y } = await middleOf(target);
     await page.mouse.move(x, y);
     await pass(page, ms);

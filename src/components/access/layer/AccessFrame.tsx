@@ -13,7 +13,7 @@ import {
   type Session,
 } from '@/services/access';
 
-import { PointerStatus, PointerTools } from '../pointer/PointerTools';
+import { PointerTools, RestingStatus, SoundWarning } from '../pointer/PointerTools';
 import { ScreenSwitch } from './ScreenSwitch';
 import { Corner, HOLD_MS, SupporterCorner } from './SupporterCorner';
 import { ScanStatus, ToolBar } from './ToolBar';
@@ -63,11 +63,12 @@ export function AccessFrame({
         <Keys keepsFocus={hearsKeys(options)} />
         {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
         <View collapsable={false} style={flex.fill}>
+          {needs.hover && <SoundWarning />}
           <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
             {children}
           </View>
           {cover}
-          {needs.hover ? <PointerStatus /> : <ScanStatus selector={selector} />}
+          {needs.hover ? <RestingStatus /> : <ScanStatus selector={selector} />}
         </View>
         {needs.hover && pointerTools}
         {needs.scanOrder && (

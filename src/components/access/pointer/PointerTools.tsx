@@ -46,13 +46,19 @@ export function PointerTools({ onCall, canRest = true }: Props) {
   );
 }
 
-/** Says why pointing does nothing, or would make no sound. */
-export function PointerStatus() {
+export function RestingStatus() {
   const { t } = useTranslation();
-  const resting = useStore(useSelector().pointer.resting);
-  const silent = useSilentUntilPress();
-  if (resting) return <StatusLine icon="rest" text={t('access.pointer.resting')} />;
-  return silent && <StatusLine icon="warning" text={t('access.pointer.clickForSound')} />;
+  return (
+    useStore(useSelector().pointer.resting) && <StatusLine icon="rest" text={t('access.pointer.resting')} />
+  );
+}
+
+/** It may stay for as long as nobody comes to click, so it hides nothing. */
+export function SoundWarning() {
+  const { t } = useTranslation();
+  return (
+    useSilentUntilPress() && <StatusLine takesRoom icon="warning" text={t('access.pointer.clickForSound')} />
+  );
 }
 
 // Trackers are least exact at the edge of the screen.
