@@ -38,7 +38,7 @@ const SMALLEST = 8;
 const BROKEN_SIZE = 12;
 
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
-const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\-\u3000-\u9fff]+-?\s*|[\s-]/g;
+const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\u200b\-\u3000-\u9fff]+-?\s*|[\s-]/g;
 
 /** About how wide the text is drawn, in ems. */
 export function widthInEms(text: string): number {

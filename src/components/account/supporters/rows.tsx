@@ -20,6 +20,9 @@ interface Changing {
   change: WithToken;
 }
 
+/** As one long word, an address would shrink until it could not be read. */
+const breakable = (email: string) => email.replace(/(?=[.@])/g, '\u200b');
+
 export function SupporterRow({ id, email, seesNotes, lastChangeAt, change }: Supporter & Changing) {
   const { t } = useTranslation();
   const { api, dialogs, notices } = useShell();
@@ -45,9 +48,15 @@ export function SupporterRow({ id, email, seesNotes, lastChangeAt, change }: Sup
 
   return (
     <>
-      <ListRow icon="account" title={email} setting={detail} onSelect={() => setOpen(true)} />
+      <ListRow
+        icon="account"
+        title={breakable(email)}
+        label={email}
+        setting={detail}
+        onSelect={() => setOpen(true)}
+      />
       {open && (
-        <Sheet title={email} onClose={() => setOpen(false)}>
+        <Sheet title={breakable(email)} onClose={() => setOpen(false)}>
           <SpokenText>{activity}</SpokenText>
           <RowCard>
             <ToggleRow
