@@ -15,13 +15,11 @@ export function useHistoryActions(onDeleted: () => void) {
 
   async function remove(entry: HistoryEntry) {
     const forget = { id: 'forget', label: t('history.deleteAndForget'), tone: 'danger' } as const;
+    const taught = await history.hasTaught(entry).catch(() => entry.taught);
     const choice = await dialogs.ask({
       title: t('history.deleteQuestion'),
-      body: entry.taught ? t('history.stillSuggested') : undefined,
-      choices: [
-        { id: 'delete', label: t('common.delete'), tone: 'danger' },
-        ...(entry.taught ? [forget] : []),
-      ],
+      body: taught ? t('history.stillSuggested') : undefined,
+      choices: [{ id: 'delete', label: t('common.delete'), tone: 'danger' }, ...(taught ? [forget] : [])],
     });
     if (choice)
       await attempt(() => history.remove(entry, { forget: choice === 'forget' }).finally(onDeleted));

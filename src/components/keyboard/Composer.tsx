@@ -36,6 +36,8 @@ interface Props {
   spoken?: boolean;
   tools?: readonly ReactNode[];
   toolsCue?: string;
+  /** Lies over the message's top edge. */
+  badge?: ReactNode;
   sentence?: ReactNode;
   conversation?: Conversation;
   /** Without it, Enter starts a new line. */
@@ -53,6 +55,7 @@ export function Composer(props: Props) {
     focused = true,
     tools = [],
     toolsCue,
+    badge,
     otherLang,
     onToggle,
     spoken = true,
@@ -103,6 +106,7 @@ export function Composer(props: Props) {
             )
           }
         </RuledPaper>
+        {badge}
       </ScanGroup>
     </Directional>
   );

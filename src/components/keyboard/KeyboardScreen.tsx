@@ -15,6 +15,7 @@ import { CallButton } from './CallButton';
 import { SentenceSlot } from './chips/SentenceSlot';
 import { Composer } from './Composer';
 import { HoldButton, Resume } from './conversation/Held';
+import { PausedBadge } from './conversation/PausedBadge';
 import { Pinned } from './conversation/Pinned';
 import { useHasPins } from './conversation/usePins';
 import { MainButton } from './MainButton';
@@ -85,7 +86,7 @@ function ComposerWithToggle(props: Omit<ComponentProps<typeof Composer>, 'otherL
 export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
   const { t } = useTranslation();
   const { talk, speech } = useRuntime();
-  const { suggestSentences } = useSettings('typing');
+  const { learningPaused, suggestSentences } = useSettings('typing');
   const saveAsPhrase = useSaveAsPhrase();
   const recorded = useStore(talk.recording, (state) => state !== 'none');
   const hasHeld = useStore(talk.held.store, (waiting) => waiting.length > 0);
@@ -109,6 +110,7 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
         ...(recorded ? [<RecordingToggle key="recording" />] : []),
       ]}
       toolsCue={t('keyboard.messageTools')}
+      badge={learningPaused && <PausedBadge />}
       sentence={suggestSentences && <SentenceSlot />}
       conversation={{
         hold: <HoldButton />,

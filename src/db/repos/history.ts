@@ -9,6 +9,8 @@ export interface HistoryQuery {
   search?: string;
   /** That entry alone. */
   id?: string;
+  /** Those whose whole text is this, whatever the capitals and accents. */
+  wording?: string;
   /** All of them, if left out. */
   limit?: number;
   offset?: number;
@@ -29,16 +31,18 @@ const MAX_SEARCH_WORDS = 20;
 const CACHE_KILOBYTES = 24_000;
 const ROWS_PER_INSERT = 1000;
 
-function matching(search = '') {
+function matching({ search = '', id, wording }: HistoryQuery) {
+  if (id !== undefined) return { words: [id], where: 'id = ?' };
+  if (wording !== undefined) return { words: [searchFold(wording)], where: 'folded = ?' };
   const words = searchTermsOf(search).slice(0, MAX_SEARCH_WORDS);
   return { words, where: words.map(() => 'instr(folded, ?)').join(' AND ') || 'TRUE' };
 }
 
 export async function listHistory(
   db: SqlReader,
-  { search, id, limit = -1, offset = 0 }: HistoryQuery = {},
+  { limit = -1, offset = 0, ...query }: HistoryQuery = {},
 ): Promise<HistoryEntry[]> {
-  const { words, where } = id === undefined ? matching(search) : { words: [id], where: 'id = ?' };
+  const { words, where } = matching(query);
   const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
     `SELECT id, text, lang, stretches, phrase_id AS phraseId, spoken_at AS spokenAt, taught FROM history
      WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
@@ -59,7 +63,7 @@ export async function makeRoomForSearch(db: SqlReader): Promise<void> {
 
 /** It always reads the search index, so that opening History makes the first search quick. */
 export async function countHistory(db: SqlReader, search?: string): Promise<number> {
-  const { words, where } = matching(search);
+  const { words, where } = matching({ search });
   const rows = await db.getAllAsync<{ total: number }>(
     `SELECT count(*) AS total FROM history INDEXED BY history_by_time WHERE ${where}`,
     words,
@@ -103,9 +107,12 @@ export async function addHistory(db: SqlWriter, entries: readonly HistoryEntry[]
   }
 }
 
-/** False if it had gone already. */
-export async function deleteHistoryEntry(db: SqlWriter, id: string): Promise<boolean> {
-  return (await db.runAsync('DELETE FROM history WHERE id = ?', [id])).changes > 0;
+/** False if they had gone already. */
+export async function deleteHistory(db: SqlWriter, entries: readonly HistoryEntry[]): Promise<boolean> {
+  const ids = JSON.stringify(entries.map(({ id }) => id));
+  return (
+    (await db.runAsync('DELETE FROM history WHERE id IN (SELECT value FROM json_each(?))', [ids])).changes > 0
+  );
 }
 
 export async function clearHistory(db: SqlWriter): Promise<void> {

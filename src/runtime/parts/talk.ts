@@ -29,8 +29,8 @@ export function startTalk(
   );
   const { writer } = talk;
   needs.onClose(languages.store.subscribe(({ active }) => writer.setLang(active)));
-  needs.onClose(history.onCleared(writer.forgetPast));
-  needs.onClose(history.onCleared(talk.held.forgetPast));
+  needs.onClose(history.onDeleted(talk.forget));
+  needs.onClose(library.store.subscribe((now, before) => now.typing !== before.typing && talk.followPause()));
   needs.onClose(library.store.subscribe(talk.findRecording));
   for (const { store } of [prediction, history, library]) needs.onClose(store.subscribe(writer.refresh));
   return talk;

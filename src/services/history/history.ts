@@ -1,12 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import type { Database, SqlWriter } from '@/db/database';
+import type { Database, SqlReader, SqlWriter } from '@/db/database';
 import {
   addHistory,
   clearHistory,
   countHistory,
-  deleteHistoryEntry,
+  deleteHistory,
   listHistory,
   makeRoomForSearch,
   recentSentences,
@@ -15,7 +16,6 @@ import {
 } from '@/db/repos/history';
 import type { Clock } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
-import pLimit from 'p-limit';
 import { searchFold, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
 import type { Prediction } from '@/services/prediction/types';
@@ -53,6 +53,9 @@ const repeats = (entry: HistoryEntry, earlier: HistoryEntry) =>
   entry.phraseId === earlier.phraseId &&
   entry.spokenAt - earlier.spokenAt < millisecondsInHour;
 
+/** Accents count: Swedish "far" is no copy of "får". */
+const sameWording = (one: string, other: string) => one.trim().toLowerCase() === other.trim().toLowerCase();
+
 /** Suggestions come from this many of the latest messages, so that years of history slow nothing. */
 const RECENT_MESSAGES = 5000;
 
@@ -64,7 +67,7 @@ export function createHistory(deps: HistoryDeps) {
   const pick = createSuggester(prediction);
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = pLimit(1);
-  const cleared = createListeners<void>();
+  const deleted = createListeners<(text: string) => boolean>();
   let sentences: SentenceRow[] = [];
   let unstored: HistoryEntry[] = [];
   let suggesting = false;
@@ -109,6 +112,11 @@ export function createHistory(deps: HistoryDeps) {
     publish();
   }
 
+  async function copiesOf({ text }: HistoryEntry, sql: SqlReader) {
+    const alike = [...unstored, ...(await listHistory(sql, { wording: text }))];
+    return alike.filter((other) => sameWording(other.text, text));
+  }
+
   revise().catch(reportStorageFailure);
   deps.onRetry(() => void inTurn(storeUnstored));
 
@@ -147,9 +155,20 @@ export function createHistory(deps: HistoryDeps) {
     page: (query: PageQuery) => inTurn(() => readPage(db, query)),
     count: (search?: string) => makeRoomForSearch(db).then(() => inTurn(() => countHistory(db, search))),
 
+    /** Whether prediction learned from any time that this was said. */
+    hasTaught: async (entry: HistoryEntry) =>
+      (await inTurn(() => copiesOf(entry, db))).some(({ taught }) => taught),
+
+    /** Deletes it for every time that it was said. */
     async remove(entry: HistoryEntry, { forget = false } = {}) {
-      const removed = await revise((sql) => deleteHistoryEntry(sql, entry.id));
-      if (removed && forget && entry.taught) await prediction.unlearn([entry]);
+      const removed = await revise(async (sql) => {
+        const copies = await copiesOf(entry, sql);
+        await deleteHistory(sql, copies);
+        unstored = unstored.filter((other) => !copies.includes(other));
+        return copies;
+      });
+      deleted.tell((text) => sameWording(text, entry.text));
+      if (removed && forget) await prediction.unlearn(removed.filter(({ taught }) => taught));
     },
 
     /** Gives the latest entry these languages, if it has this text. */
@@ -158,18 +177,25 @@ export function createHistory(deps: HistoryDeps) {
       const entry = (newest = { ...newest, lang, stretches });
       store.setState({ last: entry });
       if (library.settings('typing').learningPaused) return;
-      await revise(async (sql) => (await deleteHistoryEntry(sql, entry.id)) && addHistory(sql, [entry]));
+      await revise(async (sql) => (await deleteHistory(sql, [entry])) && addHistory(sql, [entry]));
     },
 
     async clear({ forget = false } = {}) {
       if (forget) await prediction.forgetAll();
+      // A damaged table must not stand in the way of emptying it.
+      await inTurn(readSentences).catch(() => undefined);
+      const said = new Set([
+        ...sentences.map(([, folded]) => folded),
+        ...[...unstored, newest].map((entry) => entry && searchFold(entry.text)),
+      ]);
       await revise((sql) => {
         unstored = [];
         return clearHistory(sql);
       });
-      cleared.tell();
+      deleted.tell((text) => said.has(searchFold(text.trim())));
     },
-    onCleared: cleared.add,
+    /** A listener is given a test of whether a text is one of those deleted. */
+    onDeleted: deleted.add,
 
     /** Oldest first. */
     exportAll: () => inTurn(async () => (await listHistory(db)).reverse()),

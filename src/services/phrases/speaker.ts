@@ -20,7 +20,7 @@ export function createPhraseSpeaker({ library, talk, unnamed, reportStorageFailu
 
   async function countUse(id: string) {
     const phrase = library.store.getState().phrase.get(id);
-    if (phrase)
+    if (phrase && !library.settings('typing').learningPaused)
       await library.save([{ kind: 'phrase', id, fields: { useCount: phrase.useCount + 1 } }], {
         keepStamp: true,
       });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { LocalValues } from '@/services/localValues';
-import { EMPTY_MESSAGE, messageSchema } from '@/services/typing';
+import { EMPTY_MESSAGE, messageSchema, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
@@ -12,8 +12,13 @@ export type HeldMessage = z.infer<typeof heldSchema>;
 
 export const canHold = ({ message }: WriterState) => message.text.trim() !== '';
 
+interface Options {
+  switchTo(lang: LanguageTag): void;
+  storable(message: Message): Message;
+}
+
 /** Messages set aside in mid-sentence, each with its caret, its keyboard's language and its Undo. */
-export function createHeld(local: LocalValues, writer: Writer, switchTo: (lang: LanguageTag) => void) {
+export function createHeld(local: LocalValues, writer: Writer, { switchTo, storable }: Options) {
   const { set, ...store } = local.define('held', z.array(heldSchema), []);
 
   /** Whatever else waits, without a second copy of this text. */
@@ -27,7 +32,7 @@ export function createHeld(local: LocalValues, writer: Writer, switchTo: (lang: 
     hold() {
       const state = writer.store.getState();
       if (!canHold(state)) return;
-      void set([{ message: state.message, lang: state.lang }, ...besides(state)]);
+      void set([{ message: storable(state.message), lang: state.lang }, ...besides(state)]);
       writer.open(EMPTY_MESSAGE);
     },
 
@@ -37,15 +42,17 @@ export function createHeld(local: LocalValues, writer: Writer, switchTo: (lang: 
       const state = writer.store.getState();
       const unsaid = canHold(state) && !state.finished;
       const queue = unsaid
-        ? [...besides(state), { message: state.message, lang: state.lang }]
+        ? [...besides(state), { message: storable(state.message), lang: state.lang }]
         : store.getState();
       switchTo(held.lang);
       writer.open(held.message);
       void set(queue.filter((other) => other !== held));
     },
 
-    /** Empties their Undo, which could bring back earlier messages. */
-    forgetPast: () =>
-      void set(store.getState().map(({ message, lang }) => ({ message: { ...message, past: [] }, lang }))),
+    /** Drops these messages, and the Undo of the others, which could bring them back. */
+    forget(wasDeleted: (text: string) => boolean) {
+      const others = store.getState().filter(({ message }) => !wasDeleted(message.text));
+      void set(others.map(({ message, lang }) => ({ message: { ...message, past: [] }, lang })));
+    },
   };
 }

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Cancel } from '@/lib/clock';
@@ -6,11 +5,12 @@ import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import { createScatter, type Prediction } from '@/services/prediction';
-import { EMPTY_MESSAGE, messageSchema, passageIn, type Insertion } from '@/services/typing';
+import { EMPTY_MESSAGE, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
 import type { WordSources } from './chips';
+import { createDraft } from './draft';
 import { createHeld } from './held';
 import { createSaying, type SayingDeps } from './saying';
 import { createWriter, type Writer, type WriterSetup } from './writer';
@@ -25,23 +25,11 @@ interface TalkDeps extends SayingDeps {
   refuse(reason: 'nothingToSay' | 'tooLong'): void;
 }
 
-const draftSchema = z.object({
-  message: messageSchema,
-  finished: z.boolean(),
-  /** What this draft has taught the predictor, so that repeating it teaches nothing more. */
-  taught: z.string().nullable(),
-});
-
 /** The Keyboard's message: a writer whose text is kept, spoken and learned from. */
 export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const { library, prediction, history, speech } = deps;
-  const draft = deps.local.define('draft', draftSchema, {
-    message: EMPTY_MESSAGE,
-    finished: false,
-    taught: null,
-  });
-  const keep = (changes: Partial<z.infer<typeof draftSchema>>) =>
-    void draft.set({ ...draft.getState(), ...changes });
+  const draft = createDraft(deps.local);
+  const isPaused = () => library.settings('typing').learningPaused;
 
   const sources: WordSources = {
     prediction,
@@ -58,10 +46,11 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   };
   const newWriter = (setup: Omit<WriterSetup, 'sources'>) =>
     createWriter({ ...setup, sources, onTooLong: () => deps.refuse('tooLong') });
-  const writer = newWriter({ ...draft.getState(), lang: startLang });
+  const writer = newWriter({ ...draft.get(), lang: startLang });
   const { say, isRecorded, ...largeText } = createSaying(deps);
   const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
   const inFront = createStore(() => writer);
+  const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, storable: draft.storable });
   let latestSaying: Promise<unknown> | undefined;
 
   function findRecording() {
@@ -72,8 +61,10 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   writer.store.subscribe(({ message, finished }, before) => {
     if (message !== before.message) findRecording();
-    if (message !== before.message || finished !== before.finished) keep({ message, finished });
+    if (message !== before.message || finished !== before.finished) draft.update({ message, finished });
   });
+
+  writer.onChange(draft.followEdit);
 
   function chooseRecording(wanted: boolean) {
     if (recording.getState() !== 'none') recording.setState(wanted ? 'plays' : 'declined', true);
@@ -82,13 +73,14 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   writer.onChange((change) => {
     // Writing the same words again is saying them again, which does count.
     if (change.before.text === '' && change.edit.type !== 'undo') {
-      keep({ taught: null });
+      draft.update({ taught: null });
       chooseRecording(true);
     }
     const { speakAsTyped } = library.settings('typing');
     const { lang } = writer.store.getState();
     const ended = speakAsTyped !== 'off' && justEnded(speakAsTyped, change, lang);
     if (!ended) return;
+    if (isPaused()) draft.doNotKeep(change.after);
     const recorded = speakAsTyped === 'sentence' && recording.getState() === 'plays' && isRecorded(ended);
     void (recorded
       ? say(ended)
@@ -100,7 +92,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     if (before.text !== after.text || before.langs === after.langs || before.langs.length === 0) return;
     const [wrong, meant] = [before, after].map((message) => passageIn(message, writer.store.getState().lang));
     history.correctLanguages(meant).catch(deps.reportStorageFailure);
-    if (draft.getState().taught !== meant.text.trim()) return;
+    if (draft.get().taught !== meant.text.trim()) return;
     prediction
       .unlearn([wrong])
       .then(() => prediction.learn(meant.text, meant.lang, meant.stretches))
@@ -114,12 +106,11 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     return { ...passageIn(message, lang), text: message.text.trim() };
   }
 
-  const teaches = ({ text }: Passage) =>
-    !library.settings('typing').learningPaused && draft.getState().taught !== text;
+  const teaches = ({ text }: Passage) => !isPaused() && draft.get().taught !== text;
 
   function learn(passage: Passage) {
     if (!teaches(passage)) return;
-    keep({ taught: passage.text });
+    draft.update({ taught: passage.text });
     prediction.learn(passage.text, passage.lang, passage.stretches).catch(deps.reportStorageFailure);
   }
 
@@ -132,11 +123,27 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     writer.setFinished(true);
 
     const { message } = writer.store.getState();
+    if (isPaused()) draft.doNotKeep(message);
     const outcome = await saying;
     if (saying !== latestSaying || writer.store.getState().message !== message) return;
     // Someone who stops a message has usually not finished writing it.
     if (outcome === 'stopped') writer.setFinished(false);
     if (outcome === 'spoken' && library.settings('typing').clearAfterSpeaking) writer.edit({ type: 'clear' });
+  }
+
+  /** Takes messages that were deleted from History out of everywhere else that could bring them back. */
+  function forget(wasDeleted: (text: string) => boolean) {
+    if (wasDeleted(writer.store.getState().message.text)) writer.open(EMPTY_MESSAGE);
+    else writer.forgetPast();
+    if (wasDeleted(draft.get().taught ?? '')) draft.update({ taught: null });
+    held.forget(wasDeleted);
+  }
+
+  /** When a pause ends, Undo is stored again, so it first loses what was said meanwhile. */
+  function followPause() {
+    if (isPaused() || !draft.hasUnkept()) return;
+    writer.forgetPast();
+    draft.forgetUnkept();
   }
 
   return {
@@ -153,7 +160,9 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     findRecording,
     /** Holds for this message only. */
     chooseRecording,
-    held: createHeld(deps.local, writer, deps.switchTo),
+    held,
+    forget,
+    followPause,
     /** Adds text to the message at the caret, as one step of Undo. */
     insert: (text: string, { lang, stretches }: Omit<Insertion, 'text'> = {}) =>
       writer.edit({ type: 'insert', text: text.trim(), lang, stretches }),
