@@ -110,6 +110,8 @@ test('phrases are reordered without dragging, moved and deleted several at once,
   await answer('Delete');
   await button(page, 'Back').click();
   await button(page, 'Restore').click();
+  await button(page, 'Good morning · Goodbye').click();
+  await answer('Show each one');
   await button(page, 'Goodbye').click();
   await answer('Restore');
   await expect(page.getByText('Restored')).toBeVisible();

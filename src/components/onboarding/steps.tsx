@@ -15,7 +15,7 @@ import type { FieldsOf, Profile } from '@/types/records';
 const PROVISIONAL = { keepStamp: true };
 
 /** The height that each step needs besides its list. */
-const FRAME = { primary: 535, secondary: 350, voices: 520 };
+const FRAME = { primary: 590, secondary: 350, voices: 520 };
 
 function useProfile() {
   const { library } = useRuntime();

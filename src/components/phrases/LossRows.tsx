@@ -83,7 +83,7 @@ export function LossRows({ groups, leading = [], onRestore, onPlay }: Props) {
     });
     const total = new Set(group.map(({ record }) => record.id)).size;
     return {
-      title: openingOf([...words].join('\n')),
+      title: openingOf([...words].join('\n')).replace(/ ·…$/, '…'),
       detail: total > 1 ? `${when} · ${t('phrases.deleted.total', { total })}` : when,
     };
   }

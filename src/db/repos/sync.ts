@@ -40,6 +40,10 @@ export const listUnsent = (db: SqlReader) => gather<RecordRef>(db, REF, 'records
 export const listShared = (db: SqlReader) =>
   gather<RecordRef>(db, REF, `records WHERE server_edit_id IS NOT NULL AND NOT (${EDITED})`);
 
+/** The records that the server once held, and that have been edited here since. */
+export const listEditedSinceShared = (db: SqlReader) =>
+  gather<RecordRef>(db, REF, `records WHERE server_edit_id IS NOT NULL AND ${EDITED}`);
+
 /** The ids of those of the records that are here, and that the server is not known to have had. */
 export const listNeverShared = async (db: SqlReader, refs: readonly RecordRef[]): Promise<string[]> =>
   refs.length === 0

@@ -105,7 +105,7 @@ test('use counts merge by maximum, and a use beats no edit', async () => {
 });
 
 test.each([0, 31])(
-  'a phrase deleted elsewhere %i days ago is not revived by a use, and can be restored',
+  'a phrase deleted elsewhere %i days ago is not revived by a use or a move, and can be restored',
   async (days) => {
     const { first, second, tea, pass, now, server } = await twoPhones();
     await first.edit(tea, { deleted: true });
@@ -113,6 +113,7 @@ test.each([0, 31])(
     pass(days * DAY);
     await server.purge(now());
     await second.use(tea);
+    await second.edit(tea, { order: 7 });
     await syncInTurn(second, first);
     expect([first.texts(), second.texts()]).toEqual([['Water'], ['Water']]);
 

@@ -12,7 +12,10 @@ export function TurnedDown({ draft }: DraftProps) {
   const { t } = useTranslation();
   return (
     draft.tryAgain && (
-      <Callout icon="restore" text={t('access.trial.wentBack')}>
+      <Callout
+        icon="restore"
+        text={draft.onDevice ? t('access.trial.wentBack') : t('webPlatform.accessNotKept')}
+      >
         <Button label={t('common.tryAgain')} onSelect={draft.tryAgain} />
       </Callout>
     )

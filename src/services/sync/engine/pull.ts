@@ -3,6 +3,7 @@ import { eraseRecords } from '@/db/repos/records';
 import {
   eraseUnreadable,
   forgetUploaded,
+  listEditedSinceShared,
   listShared,
   listUnreadable,
   listUploaded,
@@ -12,7 +13,7 @@ import {
 } from '@/db/repos/sync';
 import { keepLosses, lossesIn, recordAt, type LibraryState } from '@/services/library';
 import type { PullQuery } from '@/types/api';
-import { DEFAULT_SETTINGS, recordKey } from '@/types/records';
+import { DEFAULT_SETTINGS, recordKey, type RecordRef, type SyncedRecord } from '@/types/records';
 
 import { pullPages, queryAfter } from '../protocol';
 import type { SyncContext } from '../types';
@@ -27,17 +28,25 @@ const SHARE_OF_LIBRARY = 1 / 8;
 interface FullPass {
   seen: Set<string>;
   restored: boolean;
+  /** The server's time at the pull before. */
+  since: number;
 }
+
+/** When it was last restored, or given new words or media. An edit by 1.0.0 may have been either. */
+const lastWantedAt = ({ edits, updatedAt }: SyncedRecord) =>
+  edits?.upTo === updatedAt ? (edits.fields.deleted?.at ?? edits.since) : updatedAt;
 
 /** Deals with the records that the server once had, and no longer lists. */
 async function settleUnseen(
   { clock }: SyncContext,
   sql: SqlWriter,
   tables: LibraryState,
-  { seen, restored }: FullPass,
+  { seen, restored, since }: FullPass,
 ): Promise<Changes> {
   const isUnseen = (record: { kind: string; id: string }) => !seen.has(recordKey(record));
-  const unseen = (await listShared(sql)).filter(isUnseen).flatMap((ref) => recordAt(tables, ref) ?? []);
+  const unseenAmong = (refs: RecordRef[]) =>
+    refs.filter(isUnseen).flatMap((ref) => recordAt(tables, ref) ?? []);
+  const unseen = unseenAmong(await listShared(sql));
   await forgetUploaded(sql, await listUploaded(sql));
 
   // An account with nothing in it is far likelier to have been lost than emptied.
@@ -47,7 +56,10 @@ async function settleUnseen(
   }
 
   // They were deleted elsewhere, and their tombstones purged. Nobody can delete settings.
-  const gone = unseen.filter(({ kind }) => !(kind in DEFAULT_SETTINGS));
+  const rearranged = unseenAmong(await listEditedSinceShared(sql)).filter(
+    (record) => lastWantedAt(record) < since,
+  );
+  const gone = [...unseen, ...rearranged].filter(({ kind }) => !(kind in DEFAULT_SETTINGS));
   const deletion = { deleted: true, updatedAt: clock.now() };
   const losses = gone.flatMap((before) => lossesIn({ before, after: { ...before, ...deletion } }));
   await markMissingOnServer(sql, unseen);
@@ -59,7 +71,9 @@ async function settleUnseen(
 
 /** Takes in every change since the last pull. Broken off anywhere, it can simply be run again. */
 export async function pull(context: SyncContext): Promise<void> {
-  let query = (await readPosition(context.db))?.query ?? {};
+  const start = await readPosition(context.db);
+  const since = start?.serverTime ?? 0;
+  let query = start?.query ?? {};
   let fullPass: FullPass | undefined;
   let fetched = 0;
   const fetchPage = (next: PullQuery) =>
@@ -75,7 +89,8 @@ export async function pull(context: SyncContext): Promise<void> {
     );
     more = page.more;
     query = queryAfter(page);
-    if (page.reset) fullPass = { seen: new Set(), restored: page.restored || Boolean(fullPass?.restored) };
+    if (page.reset)
+      fullPass = { seen: new Set(), since, restored: page.restored || Boolean(fullPass?.restored) };
     for (const record of [...page.records, ...page.unreadable]) fullPass?.seen.add(recordKey(record));
 
     await commit(context, async (sql, tables) => {
