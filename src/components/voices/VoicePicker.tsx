@@ -12,6 +12,7 @@ import {
   Sheet,
   TextField,
   useAttempt,
+  useSystemUiWarning,
   type IconName,
 } from '@/components/ui';
 import { searchByName, searchNamesOf } from '@/lib/languages/search';
@@ -53,9 +54,11 @@ function PersonalVoiceOffer({ lang, onChange }: Pick<Props, 'lang' | 'onChange'>
   const { speech, device, dialogs } = useRuntime();
   const { attempt } = useAttempt();
   const { voices } = useVoices(lang);
+  const mayAsk = useSystemUiWarning();
   if (!device.sound.requestPersonalVoice || voices.some(isPersonalVoice)) return null;
 
   async function request() {
+    if (!(await mayAsk())) return;
     const found = await speech.voices.requestPersonal();
     if (found.length === 0)
       return dialogs.ask({ title: t('speech.personal.notFound'), body: t('speech.personal.advice') });
