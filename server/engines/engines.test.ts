@@ -62,6 +62,19 @@ describe('the chat engine', () => {
     expect(await outcome(api.assist(token, { prompt: 'tea' }))).toBe('engineFailed');
   });
 
+  test('has the whole 20 seconds to answer', async () => {
+    let answer;
+    const chat = await chatServer(
+      (_request, response) => (answer = () => response.json(completion({ suggestions: ['Tea, please.'] }))),
+    );
+    const { api, clock, token } = await serveWith({ CHAT_URL: chat.url, CHAT_MODEL: 'small' });
+    const asked = api.assist(token, { prompt: 'tea' });
+    await expect.poll(() => answer, { timeout: 30_000 }).toBeDefined();
+    await clock.advance(19_999);
+    answer();
+    expect(await asked).toEqual(['Tea, please.']);
+  });
+
   test.each(['engineTimeout', 'cancelled'])('is hung up on when the call ends as %s', async (ending) => {
     let hungUp = false;
     const chat = await chatServer((_request, response) => response.once('close', () => (hungUp = true)));
@@ -71,7 +84,7 @@ describe('the chat engine', () => {
     await expect.poll(() => chat.posts, { timeout: 30_000 }).toHaveLength(1);
 
     if (ending === 'cancelled') cancel.abort();
-    else await clock.advance(18_000);
+    else await clock.advance(20_000);
     expect(await asked).toBe(ending);
     await expect.poll(() => hungUp, { timeout: 30_000 }).toBe(true);
   });

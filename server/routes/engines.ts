@@ -17,8 +17,6 @@ import { createLimiter } from '../http/rateLimits';
 import { accountOf, createAccountGate, signedIn } from '../http/signedIn';
 import { isRefusal, refusal } from '../refusal';
 
-/** Inside the app's own timeout, so that it hears why. */
-const DEADLINE_MS = ENGINE_TIMEOUT_MS - 2000;
 export const SPEECH_GATE = { running: 4, each: 3, waiting: 200 };
 const MODEL_GATE = { running: 16, each: 2, waiting: 200 };
 
@@ -30,7 +28,7 @@ export function engineRoutes(
   async function inTime<Answer>(response: Response, ask: (signal: AbortSignal) => Promise<Answer>) {
     const controller = new AbortController();
     const { signal } = controller;
-    const cancel = clock.after(DEADLINE_MS, () => controller.abort());
+    const cancel = clock.after(ENGINE_TIMEOUT_MS, () => controller.abort());
     if (response.closed) controller.abort();
     response.once('close', () => controller.abort());
     try {

@@ -1,5 +1,3 @@
-import { LANGUAGES } from '@/lib/languages';
-
 import { finishWord } from './capitals';
 import { beforeAutoSpace, beforeCaret, rewrite, withAutoSpace } from './splice';
 import type { EditOptions, Message } from './types';
