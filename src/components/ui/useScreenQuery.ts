@@ -1,11 +1,15 @@
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useQuery,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useState } from 'react';
+
+// By default an answer waits for a timer, which costs a busy page a frame or more.
+notifyManager.setScheduler((show) => void Promise.resolve().then(show));
 
 /**
  * What `read` gives, read again whenever `key` changes. The last value stays on screen until the next
