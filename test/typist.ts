@@ -77,7 +77,13 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
   const screen = () => writer.store.getState();
 
   function replay() {
-    const fresh = createWriter({ lang, plain: typist.plain, sources: sources!, secret: !sources });
+    // A secret text asks nothing of its sources.
+    const fresh = createWriter({
+      lang,
+      plain: typist.plain,
+      sources: sources ?? ({} as WordSources),
+      secret: !sources,
+    });
     fresh.setChipCount(chips);
     fresh.setLayout(layout ?? null);
     selections.forEach(({ make }) => make(fresh));
@@ -125,7 +131,7 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
 
   /**
    * Types on past its misses in the hope of a correction. If none has come by the end of the word, it deletes back
-   * to the first miss, and then takes each miss back at once. So it does with a touch that types no letter.
+   * to the first miss. On the third try it takes each miss back at once, as it always does a touch that types nothing.
    */
   function touchWord(done: number, aim: NonNullable<Typist['hand']>, rows: Key[][]): boolean {
     const wanted = Array.from(text.slice(done).split(' ', 1)[0], (it) =>
@@ -135,7 +141,11 @@ export function typeOut(text: string, typist: Typist): { typed: string; selectio
       return false;
     const typed = () => screen().message.text.length - done;
     const takeBack = () => select('backspace', ({ edit }) => edit({ type: 'backspace' }));
-    for (const careful of [false, true]) {
+    for (const careful of [false, false, true]) {
+      const right = wanted.findIndex(
+        ({ id }, at) => id !== lowerCase(screen().message.text.charAt(done + at), lang),
+      );
+      if (typed() > right * 2 + 1) select('delete word', ({ edit }) => edit({ type: 'deleteWord' }));
       while (reach() < 0) takeBack();
       while (typed() < wanted.length) {
         if (takeBest(onShow(), done + 1)) return true;

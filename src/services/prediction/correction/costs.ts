@@ -5,6 +5,7 @@ export const COSTS = {
   keyAboveOrBelow: 5.2,
   vowelForVowel: 3.8,
   soundAlike: 3.2,
+  firstSoundAlike: 3.8,
   otherLetter: 6.5,
   swapped: 3.6,
 
@@ -21,16 +22,12 @@ export const COSTS = {
 
   /** Added to a mistake of spelling at the start of a word, where few are made. */
   atFirstLetter: 1.8,
-  /** The most that is added when a word needs both mending and finishing. */
+  /** Added when a word needs both mending and finishing, and more while only a letter or two are typed. */
   unfinished: 3.5,
-  free: 1.5,
-  slope: 2,
-  short: 4,
-  bonus: 1,
-  soundFirst: 0.6,
-  beam: 60,
-  width: 11,
-};
+  barelyBegun: 4,
+  /** Taken off for a whole word of three letters or more, since what is typed is by then often all of it. */
+  finished: 1,
+} as const;
 
 /** By letter, the cost of having meant it. */
 export type Slips = Readonly<Partial<Record<string, number>>>;

@@ -5,14 +5,26 @@ import type { Speller } from './speller';
 import { descend, grow, nodeOf, type Node } from './tree';
 
 const MOST_COST = 17;
+/** In nats: how much worse than the best a guess may be. */
+const BEAM_WIDTH = 11;
 const LONGEST_SOUND = 4;
 /** The word under way, that word joined to the one before, and the parts of two words run together. */
 const TRAILS_KEPT = 6;
 
-/** The beginnings of words that the strokes up to this one may have meant, each with the cost of its mistakes. */
+/** A beginning of words that the strokes may have meant. */
+interface Guess {
+  node: Node;
+  cost: number;
+  /** The part of the cost that is the hand's usual scatter, which says nothing against a longer word. */
+  scatter: number;
+  /** The cost and the node's rarity together. */
+  total: number;
+}
+
 interface Step {
   stroke: Stroke;
-  guesses: { node: Node; cost: number }[];
+  /** Best first. */
+  guesses: Guess[];
 }
 
 function extraCost({ letter }: Stroke, previous: Stroke, isVowel: boolean): number {
@@ -25,24 +37,31 @@ function extraCost({ letter }: Stroke, previous: Stroke, isVowel: boolean): numb
 }
 
 /** One step of a beam search down the tree of words. */
-function advance(lexicon: Lexicon, trail: readonly Step[], stroke: Stroke, speller: Speller): Step {
+function advance(
+  lexicon: Lexicon,
+  trail: readonly Step[],
+  stroke: Stroke,
+  speller: Speller,
+  beam: number,
+): Step {
   const { letter, slips } = stroke;
   const last = trail[trail.length - 1];
   const vowels = VOWELS.find((group) => group.includes(letter)) ?? '';
-  const { vowelForVowel, otherLetter, atFirstLetter, width } = COSTS;
-  const found = new Map<Node, number>();
-  /** What a guess's cost and rarity must stay under. */
+  const { vowelForVowel, otherLetter, atFirstLetter, keyBeside } = COSTS;
+  const found = new Map<Node, Guess>();
+  /** What a guess's total must stay under. The letters as they stand are kept whatever theirs. */
   let limit = Infinity;
 
-  function keep(node: Node | undefined, cost: number) {
-    if (!node || cost > MOST_COST || cost >= (found.get(node) ?? Infinity)) return;
-    if (cost > 0 && cost + node.rarity > limit) return;
-    found.set(node, cost);
-    if (cost + node.rarity + width < limit) limit = cost + node.rarity + width;
+  function keep(node: Node | undefined, cost: number, scatter: number) {
+    if (!node || cost > MOST_COST) return;
+    const total = cost + node.rarity;
+    if ((cost > 0 && total > limit) || cost >= (found.get(node)?.cost ?? Infinity)) return;
+    found.set(node, { node, cost, scatter, total });
+    if (total + BEAM_WIDTH < limit) limit = total + BEAM_WIDTH;
   }
 
   /** Takes the stroke for each next letter, and again after leaving that letter out. */
-  function spread(node: Node, cost: number) {
+  function spread(node: Node, cost: number, scatter: number) {
     const children = node.children ?? grow(lexicon, node);
     const surcharge = node.prefix === '' ? atFirstLetter : 0;
     for (let index = 0; index < children.length; index++) {
@@ -50,95 +69,88 @@ function advance(lexicon: Lexicon, trail: readonly Step[], stroke: Stroke, spell
       const room = limit - cost - child.rarity;
       if (room < 0) break;
       const meant = child.letter;
-      const misspelt =
-        meant === letter ? 0 : surcharge + (vowels && vowels.includes(meant) ? vowelForVowel : otherLetter);
-      const slip = slips[meant] ?? misspelt;
-      const added = slip < misspelt ? slip : misspelt;
-      if (added <= room) keep(child, cost + added);
-      if (child.missing <= room) spread(child, cost + child.missing);
+      const slip = meant === letter ? 0 : (slips[meant] ?? Infinity);
+      const misspelt = surcharge + (vowels && vowels.includes(meant) ? vowelForVowel : otherLetter);
+      if (slip < misspelt && slip <= room)
+        keep(child, cost + slip, slip < keyBeside ? scatter + slip : scatter);
+      else if (misspelt <= room) keep(child, cost + misspelt, scatter);
+      if (child.missing <= room) spread(child, cost + child.missing, scatter);
+    }
+  }
+
+  /** The latest so many strokes stand for any of these spellings. */
+  function respell(length: number, spellings: readonly string[], added: number) {
+    for (const { node, cost, scatter, total } of trail[trail.length - length].guesses) {
+      if (total + added > limit) break;
+      for (const spelling of spellings) keep(descend(lexicon, node, spelling), cost + added, scatter);
     }
   }
 
   const extra = extraCost(stroke, last.stroke, vowels !== '');
   // The likeliest go first, which lowers the limit for the rest.
-  for (const { node, cost } of last.guesses) {
-    if (cost + node.rarity > limit && cost > 0) continue;
-    keep(descend(lexicon, node, letter), cost);
-    keep(node, cost + extra);
+  for (const { node, cost, scatter, total } of last.guesses) {
+    if (total > limit && cost > 0) continue;
+    keep(descend(lexicon, node, letter), cost, scatter);
+    keep(node, cost + extra, scatter);
   }
-  for (const { node, cost } of last.guesses) if (cost + node.rarity < limit) spread(node, cost);
-
-  /** The latest so many strokes stand for any of these spellings. */
-  function respell(length: number, spellings: readonly string[], added: number) {
-    for (const { node, cost } of trail[trail.length - length].guesses) {
-      if (cost + added + node.rarity > limit) break;
-      for (const spelling of spellings) keep(descend(lexicon, node, spelling), cost + added);
-    }
-  }
+  for (const { node, cost, scatter, total } of last.guesses) if (total < limit) spread(node, cost, scatter);
   if (trail.length > 1) respell(2, [letter + last.stroke.letter], COSTS.swapped);
   for (let length = 1, typed = letter; length <= Math.min(LONGEST_SOUND, trail.length); length++) {
     const spellings = speller.soundAlikes.get(typed);
     if (spellings)
-      respell(length, spellings, COSTS.soundAlike + (length === trail.length ? COSTS.soundFirst : 0));
+      respell(length, spellings, length === trail.length ? COSTS.firstSoundAlike : COSTS.soundAlike);
     typed = trail[trail.length - length].stroke.letter + typed;
   }
 
-  const guesses = Array.from(found, ([node, cost]) => ({ node, cost }))
-    .sort((a, b) => a.cost + a.node.rarity - b.cost - b.node.rarity)
-    .filter(({ cost }, place) => place < COSTS.beam || cost === 0);
+  const guesses = [...found.values()]
+    .sort((a, b) => a.total - b.total)
+    .filter(({ cost }, place) => place < beam || cost === 0);
   return { stroke, guesses };
 }
 
+/** The words that the guesses begin. With `whole`, the word has ended, so a longer one is a mistake too. */
+function spansOf(lexicon: Lexicon, guesses: readonly Guess[], typed: number, whole: boolean): Span[] {
+  const spans: Span[] = [];
+  const add = ({ prefix, start }: Node, end: number, cost: number) =>
+    start < end && spans.push({ prefix, start, end, weight: Math.exp(-cost) });
+  const unfinished = COSTS.unfinished + COSTS.barelyBegun / typed ** 2;
+  for (const { node, cost, scatter } of guesses) {
+    if (whole) {
+      add(node, node.wholeEnd, cost);
+      for (const child of node.children ?? grow(lexicon, node))
+        add(child, child.wholeEnd, cost + child.missing);
+    } else if (cost === scatter) add(node, node.end, cost);
+    else {
+      if (typed > 1) add(node, node.wholeEnd, typed > 2 ? cost - COSTS.finished : cost);
+      add(node, node.end, cost + unfinished);
+    }
+  }
+  // A word that is in two spans is scored by the first.
+  return spans.sort((a, b) => b.weight - a.weight);
+}
+
 /**
- * Finds the words that some strokes may have been meant to begin, weighted by how well each explains them.
- * It keeps its latest searches, so that a key costs one step however long the word is.
+ * Finds the words that some strokes may have been meant for, weighted by how well each explains them. It follows
+ * `beam` guesses, and keeps its latest searches, so that a key costs one step however long the word is.
  */
-export function createSearcher(lexicon: Lexicon, speller: Speller) {
+export function createSearcher(lexicon: Lexicon, speller: Speller, beam: number) {
   const root = nodeOf(lexicon, lexicon.all());
-  const start: Step[] = [{ stroke: { letter: '', slips: {} }, guesses: [{ node: root, cost: 0 }] }];
+  const first: Step = {
+    stroke: { letter: '', slips: {} },
+    guesses: [{ node: root, cost: 0, scatter: 0, total: 0 }],
+  };
   let trails: Step[][] = [];
 
-  function follow(strokes: readonly Stroke[]): Step {
-    let trail = start;
+  return (strokes: readonly Stroke[], whole = false): Span[] => {
+    let trail = [first];
     for (const earlier of trails) {
       let shared = 1;
       while (shared < earlier.length && earlier[shared].stroke === strokes[shared - 1]) shared++;
       if (shared > trail.length) trail = shared === earlier.length ? earlier : earlier.slice(0, shared);
     }
-    const others = trails.filter((earlier) => earlier !== trail);
+    trails = [trail, ...trails.filter((earlier) => earlier !== trail)].slice(0, TRAILS_KEPT);
     for (const stroke of strokes.slice(trail.length - 1))
-      trail = [...trail, advance(lexicon, trail, stroke, speller)];
-    trails = [trail, ...others].slice(0, TRAILS_KEPT);
-    return trail[strokes.length];
-  }
-
-  /** With `whole`, the word has ended, so longer ones are mistakes too. */
-  return (strokes: readonly Stroke[], whole = false): Span[] => {
-    const spans: Span[] = [];
-    function addWhole(node: Node, cost: number) {
-      if (lexicon.keyAt(node.start) !== node.prefix) return;
-      if (!node.children) grow(lexicon, node);
-      spans.push({ prefix: node.prefix, start: node.start, end: node.wholeEnd, weight: Math.exp(-cost) });
-    }
-    for (const { node, cost } of root.start < root.end ? follow(strokes).guesses : []) {
-      const unfinished = Math.max(
-        0,
-        Math.min((cost - COSTS.free) * COSTS.slope, COSTS.unfinished + COSTS.short / strokes.length ** 2),
-      );
-      if (whole) addWhole(node, cost);
-      else if (unfinished > 0 && strokes.length > 1)
-        addWhole(node, Math.max(0, cost - (strokes.length > 2 ? COSTS.bonus : 0)));
-      if (whole)
-        for (const child of node.children ?? grow(lexicon, node)) addWhole(child, cost + child.missing);
-      else
-        spans.push({
-          prefix: node.prefix,
-          start: node.start,
-          end: node.end,
-          weight: Math.exp(-cost - unfinished),
-        });
-    }
-    // A word that is in two spans is scored by the first.
-    return spans.sort((a, b) => b.weight - a.weight);
+      trail.push(advance(lexicon, trail, stroke, speller, beam));
+    return spansOf(lexicon, trail[strokes.length].guesses, strokes.length, whole);
   };
 }

@@ -18,8 +18,8 @@ interface Press extends Stroke {
 }
 
 /** Standard deviations, in keys. */
-const FIRST_SCATTER = { x: 0.45, y: 0.35 };
-const LEAST_SCATTER = 0.2;
+const FIRST_SCATTER = { x: 0.45, y: 0.3 };
+const LEAST_SCATTER = { x: 0.25, y: 0.15 };
 /** The first guess weighs as much as this many touches, and the estimate follows about the latest so many. */
 const FIRST_WEIGHT = 3;
 const MOST_WEIGHT = 60;
@@ -44,8 +44,8 @@ export function createScatter() {
       for (const axis of ['x', 'y'] as const) variance[axis] += (miss[axis] ** 2 - variance[axis]) / weight;
     },
     deviation: (): Point => ({
-      x: Math.max(LEAST_SCATTER, Math.sqrt(variance.x)),
-      y: Math.max(LEAST_SCATTER, Math.sqrt(variance.y)),
+      x: Math.max(LEAST_SCATTER.x, Math.sqrt(variance.x)),
+      y: Math.max(LEAST_SCATTER.y, Math.sqrt(variance.y)),
     }),
   };
 }

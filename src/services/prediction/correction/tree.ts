@@ -1,4 +1,4 @@
-import { branches, type Lexicon, type Span } from '../ranking/lexicon';
+import { branches, exactly, type Lexicon, type Span } from '../ranking/lexicon';
 import { COSTS } from './costs';
 import { VOWELS } from './sounds';
 
@@ -19,7 +19,8 @@ export interface Node extends Omit<Span, 'weight'> {
   wholeEnd: number;
 }
 
-export function nodeOf(lexicon: Lexicon, { prefix, start, end }: Span): Node {
+export function nodeOf(lexicon: Lexicon, span: Span): Node {
+  const { prefix, start, end } = span;
   const letter = prefix.slice(-1);
   const single = ANY_VOWEL.includes(letter) ? COSTS.missingVowel : COSTS.missingLetter;
   const missing = letter === prefix.at(-2) ? COSTS.missingDouble : single;
@@ -32,14 +33,13 @@ export function nodeOf(lexicon: Lexicon, { prefix, start, end }: Span): Node {
     missing: missing + (prefix.length === 1 ? COSTS.atFirstLetter : 0),
     children: null,
     letters: '',
-    wholeEnd: start,
+    wholeEnd: exactly(lexicon, span).end,
   };
 }
 
 export function grow(lexicon: Lexicon, node: Node): Node[] {
   const spans = branches(lexicon, { prefix: node.prefix, start: node.start, end: node.end, weight: 1 });
   const children = spans.map((span) => nodeOf(lexicon, span)).sort((a, b) => a.rarity - b.rarity);
-  node.wholeEnd = spans.at(0)?.start ?? node.end;
   node.letters = children.map(({ letter }) => letter).join('');
   return (node.children = children);
 }

@@ -11,6 +11,13 @@ import type { Pack } from '../pack';
 import type { Lexicon, Search } from './lexicon';
 import { isTypedByReading, keyOf } from './spelling';
 
+/** How many guesses a search follows. */
+const PACK_BEAM = 60;
+const LEARNED_BEAM = 16;
+/** In nats. */
+const NEW_WORD_COST = 7;
+const NEW_LETTER_COST = 1.7;
+
 /** All that is known of one language. */
 export interface Model {
   lang: LanguageTag;
@@ -29,22 +36,7 @@ export interface Model {
 }
 
 /** The probability that someone means a word of this length that no model knows. */
-export const chanceOfNewWord = ({ length }: string) => Math.exp(-TUNE.newA - TUNE.newB * length);
-export const TUNE = {
-  newA: 7,
-  newB: 1.7,
-  lam: 0.35,
-  k: 4,
-  k0: 300,
-  base: 0.5,
-  passed: 0.15,
-  typed: 1e-5,
-  floor: 1e-5,
-  rowIn: 0.1,
-  rowNext: 1,
-  rowN: 4,
-  corr: 0.05,
-};
+export const chanceOfNewWord = ({ length }: string) => Math.exp(-NEW_WORD_COST - NEW_LETTER_COST * length);
 
 function remembered(test: (word: string) => boolean) {
   const answers = new Map<string, boolean>();
@@ -73,7 +65,11 @@ export function createModel(
     if (searchers.get(lexicon)?.revision !== revision)
       searchers.set(lexicon, {
         revision,
-        search: createSearcher(lexicon, (speller ??= createSpeller(lang))),
+        search: createSearcher(
+          lexicon,
+          (speller ??= createSpeller(lang)),
+          lexicon === learned ? LEARNED_BEAM : PACK_BEAM,
+        ),
       });
     return searchers.get(lexicon)!.search;
   }

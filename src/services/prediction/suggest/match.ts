@@ -2,7 +2,7 @@ import { lowerCase } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
 import { startingWith } from '../ranking/lexicon';
-import { TUNE, type Model } from '../ranking/model';
+import type { Model } from '../ranking/model';
 import { rankAfter, type Ranked } from '../ranking/rank';
 import { agreementWith, keyOf } from '../ranking/spelling';
 import type { WordQuery } from '../types';
@@ -16,11 +16,18 @@ export interface Lookup extends WordQuery {
   exact?: boolean;
   /** The word has ended. */
   whole?: boolean;
-  /** A word that is already typed in full keeps its rank. */
-  keepsTyped?: boolean;
+  /** The word comes with others or with its language: it helps even if typed in full, and must not be held back. */
+  joined?: boolean;
 }
 
 const LONGEST_CORRECTED = 32;
+/** A chip that repeats what was typed saves nothing, so it gives way to any likely word. */
+const ALREADY_TYPED = 1e-5;
+/** A word that was on show, and that the next letter does not fit, was probably not wanted. */
+const PASSED_OVER = 0.04;
+/** An accent or apostrophe that the word lacks. It says more while the word is only begun. */
+const STRAY_MARK = Math.exp(-COSTS.soundAlike);
+const STRAY_MARK_SO_FAR = STRAY_MARK * Math.exp(-COSTS.extraLetter);
 
 /** The likeliest words for what has been typed of one, completions and corrections alike. */
 export function wordsFor(
@@ -42,15 +49,15 @@ export function wordsFor(
     const begun = exact || lower.startsWith(typedLower) || keyOf(word, lang).startsWith(key);
     if (model.isHeldBack(lower)) {
       const asked = learned.usesOf(lower) > 0 || key.length * 2 > keyOf(word, lang).length;
-      if (!begun || !asked || lookup.whole || lookup.keepsTyped || agreement?.(word) === 0) return 0;
+      if (!begun || !asked || lookup.whole || lookup.joined || agreement?.(word) === 0) return 0;
     }
-    if (!begun) return lookup.passedOver?.has(lower) && !lookup.whole ? TUNE.passed : 1;
-    if (word === typed || word === typedLower) return lookup.keepsTyped ? 1 : TUNE.typed;
-    // An accent or apostrophe that the word lacks is a mistake like any other.
-    return (
-      (agreement?.(word) ?? 1) ||
-      Math.exp(-COSTS.soundAlike - (word.length > typed.length ? COSTS.extraLetter : 0))
-    );
+    if (word === typed || word === typedLower) return lookup.joined ? 1 : ALREADY_TYPED;
+    if (begun)
+      return (agreement?.(word) ?? 1) || (word.length > typed.length ? STRAY_MARK_SO_FAR : STRAY_MARK);
+    // Someone who types a word to its end may not be looking at the chips.
+    const typedOut = lookup.whole || (key.length > 2 && word.length <= key.length + 2);
+    const strayMark = typed.includes("'") && !word.includes("'") && !lookup.strokes?.length;
+    return (!typedOut && lookup.passedOver?.has(lower) ? PASSED_OVER : 1) * (strayMark ? STRAY_MARK : 1);
   }
 
   const search = exact ? startingWith(key) : model.near(model.strokesOf(typed, lookup.strokes), lookup.whole);

@@ -1,6 +1,6 @@
 import { lowerCase } from '@/lib/text';
 
-import { TUNE, type Model } from '../ranking/model';
+import type { Model } from '../ranking/model';
 import type { Ranked } from '../ranking/rank';
 import type { Row, RowQuery } from '../types';
 import { readCaret, wordsBefore } from './caret';
@@ -9,6 +9,10 @@ import { scoredWords } from './words';
 
 /** The row ends where the model has no better idea than this of what comes next. */
 const LEAST_LIKELY = 0.015;
+const BEYOND_THE_CHIPS = 4;
+/** What a first word is worth by itself if a chip has it too, and at all if it has been on show before. */
+const ON_A_CHIP = 0.1;
+const PASSED_OVER = 0.1;
 
 /**
  * The likeliest run of next words. It begins with the word that promises to save most, by itself or through the
@@ -17,7 +21,7 @@ const LEAST_LIKELY = 0.015;
 export function predictRow(model: Model, query: RowQuery): Row {
   const { before, lang, count } = query;
   // Bystanders can read the row. It must not spell out a message said once, or any message before a key is pressed.
-  const lookup: Lookup = { ...query, keepsTyped: true, leastUses: before.trim() ? 2 : Infinity };
+  const lookup: Lookup = { ...query, joined: true, leastUses: before.trim() ? 2 : Infinity };
   const next = (sentence: readonly string[]): Ranked | undefined =>
     wordsFor(model, sentence, '', { ...lookup, count: 1, floor: LEAST_LIKELY }).at(0);
 
@@ -26,16 +30,16 @@ export function predictRow(model: Model, query: RowQuery): Row {
   let best = { worth: 0, replaces: 0, context: [] as string[], words: [] as string[] };
   for (const { word, replaces, score } of scoredWords(model, {
     ...lookup,
-    count: chips.length + TUNE.rowN,
+    count: chips.length + BEYOND_THE_CHIPS,
   })) {
     const lower = lowerCase(word, lang);
     const isTyped = lower === lowerCase(typed, lang);
-    const alone = isTyped || chips.includes(lower) ? 0 : query.passedOver?.has(lower) ? TUNE.rowIn : 1;
-    // Only a chip, which is one word to read, changes a word that has been ended.
-    if (replaces > typed.length || score * (alone + TUNE.rowNext) <= best.worth) continue;
+    const passed = query.passedOver?.has(lower) && !isTyped ? PASSED_OVER : 1;
+    const alone = isTyped || chips.includes(lower) ? ON_A_CHIP : 1;
+    if (score * passed * (alone + 1) <= best.worth || !/[\p{L}\p{M}]$/u.test(word)) continue;
     const context = wordsBefore(model, before.slice(0, before.length - replaces));
     const second = next([...context, ...word.split(' ')]);
-    const worth = score * (alone + TUNE.rowNext * (second?.score ?? 0) * (alone === TUNE.rowIn ? alone : 1));
+    const worth = score * passed * (alone + (second?.score ?? 0));
     if (worth > best.worth) best = { worth, replaces, context, words: second ? [word, second.word] : [word] };
   }
 

@@ -2,7 +2,7 @@ import { isLearnable, lowerCase, wordsOf } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
 import { startingWith } from '../ranking/lexicon';
-import { chanceOfNewWord, knows, TUNE, type Model } from '../ranking/model';
+import { chanceOfNewWord, knows, type Model } from '../ranking/model';
 import { byScore, rankAfter, type Ranked } from '../ranking/rank';
 import { keyOf } from '../ranking/spelling';
 import type { Suggestion } from '../types';
@@ -18,6 +18,8 @@ const SHORTEST_FOREIGN = 3;
 const MOST_SPLITS = 2;
 /** An article's word, by its probability without the article. */
 const AFTER_ARTICLE = 0.05;
+/** A correction is worth a chip even when it is this much less likely than that the word was meant as typed. */
+const NEW_WORD_DOUBT = 0.05;
 /** After the space, a correction this much less likely than the best gives its place to a next word. */
 const WEAKEST_CORRECTION = 0.004;
 /** The marks and the space with which a word has just ended. */
@@ -67,7 +69,7 @@ function runTogether(model: Model, context: string[], typed: string, lookup: Loo
         ...lookup,
         count: 1,
         floor,
-        keepsTyped: true,
+        joined: true,
       });
       const pairs = seconds.map(({ word, score }) => ({
         word: `${first.word} ${word}`,
@@ -118,7 +120,7 @@ function reachingBack(model: Model, typed: string, lookup: Lookup, other?: Model
     ...lookup,
     strokes: strokes?.slice(0, -gap.length),
     whole: true,
-    floor: asTyped * TUNE.corr,
+    floor: asTyped * NEW_WORD_DOUBT,
   };
   const corrections = [
     ...wordsFor(model, context, word, ended),
@@ -127,7 +129,10 @@ function reachingBack(model: Model, typed: string, lookup: Lookup, other?: Model
   const likely = corrections
     .filter(({ score }) => score > corrections[0].score * WEAKEST_CORRECTION)
     .map((it) => ({ ...it, word: it.word + mark }));
-  return [...found, ...replacing(likely.slice(0, Math.max(1, count - 1)), length, 1 / asTyped / TUNE.corr)];
+  return [
+    ...found,
+    ...replacing(likely.slice(0, Math.max(1, count - 1)), length, 1 / asTyped / NEW_WORD_DOUBT),
+  ];
 }
 
 /** Every reading of the letters before the caret, in one ranking: the language model times how well it explains them. */
@@ -138,7 +143,7 @@ export function readingsOf(model: Model, context: string[], typed: string, looku
   if (typed && !beginsAWord(model, typed)) {
     found.push(...runTogether(model, context, typed, rest));
     if (other && typed.length >= SHORTEST_FOREIGN && beginsAWord(other, typed)) {
-      const foreign = wordsFor(other, context, typed, { ...lookup, count: 2, exact: true, keepsTyped: true });
+      const foreign = wordsFor(other, context, typed, { ...lookup, count: 2, exact: true, joined: true });
       found.push(
         ...replacing(foreign, typed.length, OTHER_LANGUAGE).map((it) => ({ ...it, lang: other.lang })),
       );
