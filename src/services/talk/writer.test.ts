@@ -15,7 +15,7 @@ describe('chips', () => {
     expect(app.text()).toBe('Thank you ');
   });
 
-  test('nothing learned in one language is offered in the other', async () => {
+  test('a word learned in one language keeps it when it is offered under the other', async () => {
     const app = await startTalking({ langs: ['en', 'sv'] });
     app.type('zorbleflux');
     await app.speak();
@@ -23,7 +23,8 @@ describe('chips', () => {
     expect(app.chips()).toContain('Zorbleflux');
     app.languages.toggle();
     expect(app.text()).toBe('Zorbl');
-    expect(app.chips()).not.toContain('Zorbleflux');
+    app.pick('Zorbleflux');
+    expect(app.talk.current()).toEqual({ text: 'Zorbleflux', lang: 'en' });
   });
 
   test('an abbreviation is offered first, as a whole word, in its language and on ten-key too', async () => {
