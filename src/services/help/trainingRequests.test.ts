@@ -54,6 +54,17 @@ test('a failed request outlasts a restart, and resending books it once', async (
   expect(state()).toMatchObject({ current: { topic: '', status: 'draft' }, sent: [FIELDS] });
 });
 
+test('a request resent with a new date after a lost reply is booked once', async () => {
+  const { change, send } = await open();
+  await change(FIELDS);
+  await server.setFault('drop-reply');
+  await send().catch(failureOf);
+  await server.setFault('none');
+  await change({ preferredDate: '2027-01-21' });
+  await send();
+  expect(await received()).toMatchObject([{ preferredDate: '2027-01-21' }]);
+});
+
 test('a request on its way cannot change or go twice, and closing the app leaves it to be resent', async () => {
   let calls = 0;
   const bookTraining = () => new Promise(() => calls++);
