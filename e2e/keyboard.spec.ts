@@ -5,8 +5,8 @@ import {
   key,
   messageBar,
   pressKeys,
+  rowWord,
   say,
-  sentenceSuggestion,
   typeText,
 } from './support/keyboard';
 import { onboard } from './support/onboarding';
@@ -121,12 +121,11 @@ test('an earlier sentence is suggested, shown large, flipped and saved as a phra
   await onboard(page);
   await say(page, sentence);
   await button(page, 'Clear').click();
-  await expect(sentenceSuggestion(page)).toBeHidden();
   const spaceBar = await key(page, 'space').boundingBox();
-  await typeText(page, 'co');
-  await expect(sentenceSuggestion(page)).toHaveAccessibleName(sentence);
+  await typeText(page, 'could you open');
+  await expect(rowWord(page, 'the window?')).toBeVisible();
   expect(await key(page, 'space').boundingBox()).toEqual(spaceBar);
-  await sentenceSuggestion(page).click();
+  await rowWord(page, 'the window?').click();
 
   await button(page, 'Show large').click();
   const large = page.getByRole('dialog').getByText(sentence);

@@ -21,7 +21,9 @@ export const chips = (page: Page) => group(page, 'Suggestions').getByRole('butto
 export const chip = (page: Page, name: string) =>
   group(page, 'Suggestions').getByRole('button', { name, exact: true });
 
-export const sentenceSuggestion = (page: Page) => group(page, 'Suggested sentence').getByRole('button');
+/** A word of the dashed row, by all the text that it inserts. */
+export const rowWord = (page: Page, name: string) =>
+  group(page, 'Suggested sentence').getByRole('button', { name, exact: true });
 
 export const messageBar = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
 

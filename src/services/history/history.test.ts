@@ -89,8 +89,8 @@ describe('history', () => {
 
 describe('the sentence suggestion', () => {
   it('needs something typed and something to add, in the same language', async () => {
-    const { history, library } = await startWith('I want tea.');
-    expect(history.suggest('i  W', 'en')).toBe('I want tea.');
+    const { history, library } = await startWith('I want tea.', 'I want tea.');
+    expect(history.suggest('i  W', 'en')).toMatchObject({ text: 'want tea.', replaces: 1 });
     for (const typed of ['', ' ', 'want', 'I want tea']) expect(history.suggest(typed, 'en')).toBeNull();
     expect(history.suggest('I', 'sv')).toBeNull();
     await library.saveSettings('typing', { suggestSentences: false });
@@ -98,30 +98,32 @@ describe('the sentence suggestion', () => {
   });
 
   it('goes by frequency, then lets old habits fade, also after a restart', async () => {
-    const app = await startWith('I want tea', 'I want tea', 'I want tea', 'I want coffee');
-    expect(app.history.suggest('I', 'en')).toBe('I want tea');
+    const app = await startWith('I want tea', 'I want tea', 'I want tea', 'I want coffee', 'I want coffee');
+    expect(app.history.suggest('I', 'en').text).toBe('want tea');
     await app.clock.advance(30 * DAY);
-    await app.history.add('I want juice', 'en');
+    for (let times = 0; times < 2; times++) await app.history.add('I want juice', 'en');
     for (const { history } of [app, await startRuntime(app)]) {
       // The first question starts the reading of earlier messages.
       history.suggest('', 'en');
       await settle();
-      expect([history.suggest('I', 'en'), history.suggest('I want c', 'en')]).toEqual([
-        'I want juice',
-        'I want coffee',
+      expect(['I', 'I want c'].map((typed) => history.suggest(typed, 'en').text)).toEqual([
+        'want juice',
+        'coffee',
       ]);
     }
   });
 
   it('keeps apart the letters that the language keeps apart', async () => {
     const { history } = await startWith();
-    await history.add('Är du här?', 'sv');
-    await history.add('Écoute-moi', 'fr');
-    expect([history.suggest('a', 'sv'), history.suggest('ä', 'sv'), history.suggest('ec', 'fr')]).toEqual([
-      null,
-      'Är du här?',
-      'Écoute-moi',
-    ]);
+    for (let times = 0; times < 2; times++) {
+      await history.add('Är du här?', 'sv');
+      await history.add('Écoute-moi', 'fr');
+    }
+    expect([
+      history.suggest('a', 'sv'),
+      history.suggest('ä', 'sv').text,
+      history.suggest('ec', 'fr').text,
+    ]).toEqual([null, 'Är du här?', 'Écoute-moi']);
   });
 
   it('offers saved phrases until they are deleted', async () => {
@@ -130,7 +132,7 @@ describe('the sentence suggestion', () => {
     await library.save([
       { ...phrase, fields: { categoryId: UNSORTED_ID, text: 'Please turn me', lang: 'en', order: 0 } },
     ]);
-    expect(history.suggest('Pl', 'en')).toBe('Please turn me');
+    expect(history.suggest('Pl', 'en').text).toBe('Please turn me');
     await library.save([{ ...phrase, fields: { deleted: true } }]);
     expect(history.suggest('Pl', 'en')).toBeNull();
   });

@@ -45,7 +45,7 @@ test.each([
 test('a saved phrase is offered as the sentence suggestion', async () => {
   const app = await startBoard();
   await app.addPhrase(UNSORTED_ID, { text: 'Please open the window' });
-  expect(app.history.suggest('Please op', 'en')).toBe('Please open the window');
+  expect(app.history.suggest('Please op', 'en')).toMatchObject({ text: 'open the window', replaces: 2 });
 });
 
 test('Stop silences a recording that is still being looked up', async () => {

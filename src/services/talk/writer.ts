@@ -24,7 +24,7 @@ import {
 import type { LanguageTag } from '@/types/enums';
 import { MAX_NOTE_TEXT } from '@/types/records';
 
-import { chipsFor, unknownWordsIn, type WordSources } from './chips';
+import { chipsFor, reachesBack, unknownWordsIn, type WordSources } from './chips';
 import { ROW_WORDS, rowFor } from './row';
 import { createTypingTrail, type KeyPress } from './typingTrail';
 
@@ -34,6 +34,8 @@ export interface Offer {
   face: string;
   /** Where the caret stood when it was offered. */
   caret: number;
+  /** It takes the place of a word that has been ended. */
+  corrects?: boolean;
 }
 
 export interface OfferRow {
@@ -122,7 +124,12 @@ export function createWriter({
 
   function offersOf(writing: Writing, chips: Chip[]): Offer[] {
     const open = atEndOfReading(openMessage(writing));
-    return chips.map((chip) => ({ chip, face: chipFace(open, chip, optionsOf(writing)), caret: open.caret }));
+    return chips.map((chip) => ({
+      chip,
+      face: chipFace(open, chip, optionsOf(writing)),
+      caret: open.caret,
+      corrects: reachesBack(open, chip),
+    }));
   }
 
   const offersFor = (writing: Writing, count: number) =>

@@ -7,6 +7,7 @@ import { corner, opacity, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { KeyLabel, KeyBackground } from '../keyParts';
+import { UNKNOWN_MARK } from '../keyParts/types';
 import { chipTextSize } from './chipGrid';
 import { useChipFont } from './useChipGrid';
 
@@ -16,6 +17,8 @@ interface Props extends Box {
   /** The physical key that picks it. */
   hint?: string;
   lit?: boolean;
+  /** It gets the mark of the unknown word that it would replace. */
+  corrects?: boolean;
 }
 
 const SHAPE = { inset: space.xs / 2, borderRadius: corner.paper };
@@ -23,7 +26,7 @@ const SHAPE = { inset: space.xs / 2, borderRadius: corner.paper };
 const LONGEST = 48;
 
 /** A word on a yellow chip, in a cell of the given size. */
-export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, width, height }: Props) {
+export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, corrects, width, height }: Props) {
   const { colors, shadow } = useTheme();
   const shown = word.length > LONGEST ? openingOf(word, LONGEST / 2) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
@@ -40,7 +43,13 @@ export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, width, h
           {hint}
         </KeyLabel>
       )}
-      <KeyLabel preset="tile" size={size} color={color} lang={lang}>
+      <KeyLabel
+        preset="tile"
+        size={size}
+        color={color}
+        lang={lang}
+        style={corrects ? UNKNOWN_MARK : undefined}
+      >
         {shown}
       </KeyLabel>
     </KeyBackground>

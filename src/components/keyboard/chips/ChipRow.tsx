@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,12 +25,13 @@ interface ChipProps extends Box {
   writer: Writer;
   slot: number;
   columns: number;
+  t: TFunction;
   lang: LanguageTag;
   hint?: string;
 }
 
 /** One slot, which follows its own word, so that a letter does not redraw the row. */
-function Chip({ writer, slot, columns, ...face }: ChipProps) {
+function Chip({ writer, slot, columns, t, ...face }: ChipProps) {
   const offer = useStore(writer.store, ({ offers }) => offers.at(slot));
   const cell = [
     styles.cell,
@@ -46,13 +48,15 @@ function Chip({ writer, slot, columns, ...face }: ChipProps) {
     <Selectable
       bare
       label={offer.face}
-      cueLang={face.lang}
+      {...(offer.corrects
+        ? { cue: t('keyboard.correctTo', { word: offer.face }) }
+        : { cueLang: offer.chip.lang ?? face.lang })}
       order={orderAmongChips(partOfChip(slot, columns))}
       guardKey={`chip ${slot}`}
       onSelect={() => writer.pick(offer)}
       style={cell}
     >
-      {({ lit }) => <ChipFace {...face} word={offer.face} lit={lit} />}
+      {({ lit }) => <ChipFace {...face} word={offer.face} corrects={offer.corrects} lit={lit} />}
     </Selectable>
   );
 }
@@ -67,7 +71,7 @@ export const ChipRow = memo(function ChipRow({ writer, hints, count, columns, he
     <Directional direction={LANGUAGES[lang].direction} style={styles.row}>
       <View role="group" aria-label={t('keyboard.suggestions')} style={styles.chips}>
         {Array.from({ length: count }, (_, slot) => (
-          <Chip key={slot} {...{ writer, slot, lang, columns, width, height }} hint={hints[slot]} />
+          <Chip key={slot} {...{ writer, slot, lang, columns, width, height, t }} hint={hints[slot]} />
         ))}
       </View>
       {hasCandidates(lang) && <MoreCandidates writer={writer} />}

@@ -14,7 +14,15 @@ export interface KeyBackgroundProps {
   children?: ReactNode;
 }
 
+export const UNKNOWN_MARK = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' } as const;
+
 export interface KeyLabelProps extends Omit<TextLook, 'align'> {
-  style?: { width?: number; lineHeight?: number; position?: 'absolute'; top?: number; left?: number };
+  style?: {
+    width?: number;
+    lineHeight?: number;
+    position?: 'absolute';
+    top?: number;
+    left?: number;
+  } & Partial<typeof UNKNOWN_MARK>;
   children: string;
 }

@@ -8,6 +8,7 @@ import { isTypedByReading, type Weigh } from './spelling';
 
 const LEARNED_WEIGHT = 0.35;
 const BUNDLED_WEIGHT = 0.65;
+const RARE_WORD = 4e-6;
 /** A word that just misses both lists may still win on the sum, so each list runs a little longer. */
 const EXTRA_CANDIDATES = 3;
 
@@ -64,8 +65,11 @@ export function rankAfter(model: Model, sentence: readonly string[], leastUses?:
     return pack.spellingAt(pack.spellingAt(id) === lower ? id : (likeliestId(lower) ?? id));
   }
 
-  /** The user's messages are all that is known of a word that the pack lacks. */
-  const trustIn = (lower: string, id: number | undefined) => (id === undefined ? 1 : own.confidenceIn(lower));
+  /** The rarer a word is in the pack, the more a single use of it says. */
+  function trustIn(lower: string, id: number | undefined): number {
+    const frequency = pack && id !== undefined ? pack.frequencyOf(id) : 0;
+    return Math.max(own.confidenceIn(lower), RARE_WORD / (RARE_WORD + frequency));
+  }
 
   function rank(lower: string, id: number | undefined, weight: number): Ranked {
     const bundled = id === undefined ? 0 : probabilityIn(chain, id);

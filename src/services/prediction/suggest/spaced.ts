@@ -143,7 +143,14 @@ export function readingsOf(model: Model, context: string[], typed: string, looku
   if (typed && !beginsAWord(model, typed)) {
     found.push(...runTogether(model, context, typed, rest));
     if (other && typed.length >= SHORTEST_FOREIGN && beginsAWord(other, typed)) {
-      const foreign = wordsFor(other, context, typed, { ...lookup, count: 2, exact: true, joined: true });
+      // What was learned in one language stays in it.
+      const foreign = wordsFor(other, context, typed, {
+        ...lookup,
+        leastUses: Infinity,
+        count: 2,
+        exact: true,
+        joined: true,
+      });
       found.push(
         ...replacing(foreign, typed.length, OTHER_LANGUAGE).map((it) => ({ ...it, lang: other.lang })),
       );

@@ -41,7 +41,7 @@ describe('chips', () => {
 
   test('a typed accent or apostrophe is respected', () => {
     for (const word of chips('é', 'fr')) expect(word).toMatch(/^[éÉ]/);
-    for (const word of chips("we'")) expect(word).toMatch(/^we'/);
+    for (const word of chips("we'", 'en', 4)) expect(word).toMatch(/^we'/);
   });
 
   test('an elided article takes no plural and no consonant', () => {
