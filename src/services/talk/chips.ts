@@ -53,13 +53,11 @@ function predicted({ prediction }: WordSources, message: Message, query: ChipQue
   const around = message.inWord ? wordAround(message.text, message.caret) : null;
   const unknown = around && prediction.isUnknown(around.text, query.lang, query.otherLang);
   const rest = unknown ? message.text.slice(message.caret, around.end) : '';
-  return prediction
-    .predict({ ...query, before: before + rest })
-    .map(({ word, replaces, ...foreign }) => ({
-      ...foreign,
-      text: word,
-      replaces: Math.max(0, replaces - rest.length),
-    }));
+  return prediction.predict({ ...query, before: before + rest }).map(({ word, replaces, ...foreign }) => ({
+    ...foreign,
+    text: word,
+    replaces: Math.max(0, replaces - rest.length),
+  }));
 }
 
 /** What to offer at the caret. An abbreviation was typed on purpose, so its text comes first. */
@@ -72,6 +70,11 @@ export function chipsFor(sources: WordSources, message: Message, query: ChipQuer
     (word) => !expansions.some(({ text }) => text === word.text),
   );
   return [...expansions, ...words].slice(0, query.count);
+}
+
+/** Whether a chip replaces more than the word under way. */
+export function reachesBack(message: Message, { replaces = 0 }: Chip): boolean {
+  return replaces > 0 && message.composing === 0 && /[\s.,?!]/.test(inputOf(message).before.slice(-replaces));
 }
 
 /** The finished words that may be mistakes. */

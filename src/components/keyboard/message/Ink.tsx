@@ -8,6 +8,7 @@ import { groupedNumbers } from '@/lib/text';
 import type { Writer } from '@/services/talk';
 import { useTheme } from '@/theme';
 
+import { UNKNOWN_MARK } from '../keyParts/types';
 import type { TextGeometry } from './geometryTypes';
 import { directionOf, reversesNumbers, typefaceLangOf } from './MessageLanguage';
 import type { Ruling } from './RuledPaper';
@@ -25,7 +26,7 @@ export function Ink({ writer, geometry, fontSize, lineHeight }: Props) {
   const { caret, composing, ahead } = message;
   const text = writer.secret ? '•'.repeat(message.text.length) : message.text;
   const unknown = writer.unknownWords(state);
-  const unknownLook = [styles.unknown, { textDecorationColor: colors.accent }];
+  const unknownLook = [UNKNOWN_MARK, { textDecorationColor: colors.accent }];
 
   /** A part of the text, with its share of the unfinished input and perhaps the caret. */
   function part(from: number, to: number, hasCaret: boolean) {
@@ -86,5 +87,4 @@ export function Ink({ writer, geometry, fontSize, lineHeight }: Props) {
 
 const styles = StyleSheet.create({
   unfinished: { textDecorationLine: 'underline' },
-  unknown: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
 });
