@@ -62,7 +62,10 @@ export function stampChanges(
   { at, by, names }: { at: number; by: string; names: readonly string[] },
 ): SyncedRecord {
   const after = edited as SyncedRecord;
-  const before = previous ?? (after.kind in DEFAULT_SETTINGS && unchosen(after.kind as SettingsKind));
+  // One that brings stamps is being restored, and must beat a tombstone that another device still has.
+  const tombstone = copied && { ...after, deleted: true };
+  const before =
+    previous ?? (after.kind in DEFAULT_SETTINGS ? unchosen(after.kind as SettingsKind) : tombstone);
   if (!before) return after;
 
   const { since, fields } = editsOf(before);
