@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, legibleWidthOf, useTextStyle, type ButtonProps } from '@/components/ui';
+import { Button, legibleWidthOf, type ButtonProps } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { size, useTheme } from '@/theme';
 
@@ -11,9 +11,8 @@ export function CallButton({ style, order }: Pick<ButtonProps, 'style' | 'order'
   const { speech } = useRuntime();
   const theme = useTheme();
   const caption = t('access.tools.call');
-  const { fontSize } = useTextStyle({ preset: 'small' });
   const look = {
-    minWidth: Math.max(size.row, legibleWidthOf(caption, theme, fontSize)),
+    minWidth: Math.max(size.row, legibleWidthOf(caption, theme)),
     borderColor: theme.colors.accent,
     borderWidth: Math.max(2, theme.outlineWidth),
   };

@@ -9,6 +9,7 @@ import { corner, size, space, useTheme } from '@/theme';
 import { useChipNeeds } from './chips/useChipGrid';
 import { planComposer, type ComposerNeeds } from './composerPlan';
 import { cellsStyle, rowStyle, scanRows, touchRows, type Parts } from './composerRows';
+import { useEditsWidth } from './EditButtons';
 import { SCAN_ORDER } from './scanOrder';
 
 type Props = Parts & Pick<ComposerNeeds, 'keyRows' | 'keyColumns' | 'scanning'>;
@@ -28,7 +29,7 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
   const plan = planComposer({
     ...{ window, freedHeight, keyRows, keyColumns, scanning },
     height: (box?.height ?? window.height - tabHeight) - freedHeight,
-    barHeight: Math.max(size.action, size.icon + twoLines + 2 * (useTheme().outlineWidth + 1)),
+    barHeight: Math.max(size.action, space.xl + twoLines + 2 * (useTheme().outlineWidth + 1)),
     shortcutsHeight: conversation?.shortcuts ? (shortcutsBox?.height ?? size.action) : 0,
     chips: parts.chips ? chipNeeds : null,
     sentence: Boolean(parts.sentence),
@@ -50,7 +51,12 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
     </>
   );
   const editsCue = conversation ? t('keyboard.correctOrHold') : t('keyboard.correct');
-  const rows = scanning ? scanRows(parts, plan, extras, editsCue) : touchRows(parts, plan, extras);
+  const rowWidth =
+    plan.shape === 'panes' ? (box ?? window).width - plan.keysWidth - space.xl : plan.keysWidth;
+  const crowded = useEditsWidth() + (parts.language ? size.target : 0) + size.row + space.md > rowWidth;
+  const rows = scanning
+    ? scanRows(parts, { ...plan, crowded }, extras, editsCue)
+    : touchRows(parts, { ...plan, crowded }, extras);
   const chipsAndKeys = (
     <>
       {rows.chips}

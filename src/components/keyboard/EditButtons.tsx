@@ -15,6 +15,13 @@ const EDITS = {
   undo: { label: 'common.undo', stays: true, flexGrow: 1 },
 } as const;
 
+/** The least width in which all three can be read, with their gaps. */
+export function useEditsWidth() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return Object.values(EDITS).reduce((sum, { label }) => sum + legibleWidthOf(t(label), theme) + space.xs, 0);
+}
+
 export function EditButton({ writer, type }: { writer: Writer; type: keyof typeof EDITS }) {
   const { t } = useTranslation();
   const { label, stays, flexGrow } = EDITS[type];

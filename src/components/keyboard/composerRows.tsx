@@ -29,6 +29,9 @@ export interface Parts extends Record<
   conversation?: Conversation;
 }
 
+/** With `crowded`, the labels are too long for one row to hold all the actions. */
+type RowPlan = ComposerPlan & { crowded: boolean };
+
 /** The place after Hold: a waiting message, and the pinned phrases if they have no room of their own. */
 function afterHold({ resume, pinned, hasHeld, hasPins }: Conversation, { pinsRow, sideWidth }: ComposerPlan) {
   const apart = pinsRow || sideWidth > 0;
@@ -42,13 +45,14 @@ function afterHold({ resume, pinned, hasHeld, hasPins }: Conversation, { pinsRow
 }
 
 /** For a finger or a pointer: the actions stay by the message, and the words by the keys. */
-export function touchRows(parts: Parts, plan: ComposerPlan, extras: ReactNode) {
+export function touchRows(parts: Parts, plan: RowPlan, extras: ReactNode) {
   const { conversation } = parts;
   const bar = [styles.row, { height: plan.barHeight }];
   const onTablet = plan.sideWidth > 0;
+  const toggleAbove = plan.crowded && conversation !== undefined && !onTablet;
   const edits = (
     <>
-      {parts.language}
+      {!toggleAbove && parts.language}
       {parts.clear}
       {parts.deleteWord}
       {parts.undo}
@@ -58,7 +62,7 @@ export function touchRows(parts: Parts, plan: ComposerPlan, extras: ReactNode) {
   const actions = (
     <View style={bar}>
       {edits}
-      <View style={styles.main}>{parts.main}</View>
+      <View style={[styles.main, plan.crowded && !toggleAbove && styles.squeezed]}>{parts.main}</View>
     </View>
   );
   const stacked = (
@@ -73,6 +77,7 @@ export function touchRows(parts: Parts, plan: ComposerPlan, extras: ReactNode) {
       <>
         {conversation && !onTablet && (
           <View style={bar}>
+            {toggleAbove && <View style={styles.row}>{parts.language}</View>}
             <View style={styles.single}>{conversation.hold}</View>
             {afterHold(conversation, plan)}
             {conversation.call}
@@ -89,7 +94,7 @@ export function touchRows(parts: Parts, plan: ComposerPlan, extras: ReactNode) {
 }
 
 /** For a scan: the rows stand in the order of `SCAN_TREE`. */
-export function scanRows(parts: Parts, plan: ComposerPlan, extras: ReactNode, editsCue: string) {
+export function scanRows(parts: Parts, plan: RowPlan, extras: ReactNode, editsCue: string) {
   const { conversation } = parts;
   const bar = [styles.row, { height: plan.barHeight }];
   const members = {
@@ -104,7 +109,7 @@ export function scanRows(parts: Parts, plan: ComposerPlan, extras: ReactNode, ed
       ))}
     </ScanGroup>
   );
-  const oneBar = plan.oneBar || !plan.sentence;
+  const oneBar = plan.oneBar || !(plan.sentence || plan.crowded);
   return {
     besideSheet: null,
     aboveKeys: null,
@@ -142,11 +147,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs, borderRadius: corner.control },
   single: { flexDirection: 'row', minWidth: size.row },
   resume: { flex: 1.5, flexDirection: 'row', minWidth: size.target },
-  undo: { flexDirection: 'row', flexBasis: '15%', maxWidth: size.target * 2 },
+  undo: { flexDirection: 'row', minWidth: '15%' },
   beside: { width: '38%', minWidth: size.target * 7.5, gap: space.sm },
   half: { width: '50%', alignSelf: 'flex-end' },
   // Set apart, so that a finger that misses it erases nothing.
   main: { flexGrow: 2.2, flexBasis: 0, minWidth: size.row, marginStart: space.md },
+  squeezed: { minWidth: size.target, marginStart: 0 },
   sentence: { height: size.target },
 });
 

@@ -34,6 +34,7 @@ export function ShortcutBar({ types }: { types: readonly Tool[] }) {
   };
   return (
     <BarRows
+      strip
       role="group"
       aria-label={t('settings.titles.shortcuts')}
       style={{ backgroundColor: colors.functionKey, borderRadius: corner.control }}

@@ -20,7 +20,8 @@ test('a held message comes back after an answer and a restart, with its caret an
   resume(app);
   app.type('x');
   expect([app.text(), waiting(app)]).toEqual(['When we xget there', []]);
-  for (const _ of 'xe') app.writer.edit({ type: 'undo' });
+  app.writer.edit({ type: 'undo' });
+  app.writer.edit({ type: 'undo' });
   expect(app.text()).toBe('When we get ther');
 });
 

@@ -78,6 +78,9 @@ export function createOwnVoice({ library, media, speech, onNotDownloaded }: OwnV
     }
   }
 
+  // Each use of a tile changes the table. Catching up then keeps the work out of the next one's way.
+  library.store.subscribe(() => indexed && refreshIndex());
+
   /** Of the recordings that start at a sentence: the longest, then one written just so, a statement, the most used. */
   function bestAt(sentences: readonly Sentence[], at: number, text: string): Recorded | undefined {
     const exact = ({ phrase, sentences: { length } }: Recorded) =>

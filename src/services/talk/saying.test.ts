@@ -101,7 +101,7 @@ describe('History', () => {
   test('holds tiles, notes and replies, once for each run of repeats, and learns from none', async () => {
     const app = await start();
     const tile = await app.save({ text: 'More rooibos' });
-    for (const _ of [1, 2]) await app.hear(app.phrases.say(tile));
+    for (const same of [tile, tile]) await app.hear(app.phrases.say(same));
     await app.hear(app.shortcuts.readOut({ text: 'A note', lang: 'en' }));
     await app.hear(app.shortcuts.reply('no'));
     expect([await app.kept(), await app.timesLearned('rooibos')]).toEqual([
