@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -13,10 +14,11 @@ import { budgetOf } from './recipe';
 const USAGE = 'usage: npm run make:packs -- FOLDER [TAG...], where FOLDER/TAG holds .txt or .txt.gz files';
 const PACKS = join(__dirname, '../../assets/packs');
 
-function saveLetters(lang: LanguageTag, letters: string[]) {
-  const file = join(PACKS, 'letters.json');
-  const orders = { ...JSON.parse(readFileSync(file, 'utf8')), [lang]: letters.join('') };
-  writeFileSync(file, `${JSON.stringify(orders, [...LANGUAGE_TAGS], 2)}\n`);
+/** Sets a language's entry in one of the tables beside the packs. */
+function saveEntry(table: string, lang: LanguageTag, value: string) {
+  const file = join(PACKS, table);
+  const entries = { ...JSON.parse(readFileSync(file, 'utf8')), [lang]: value };
+  writeFileSync(file, `${JSON.stringify(entries, [...LANGUAGE_TAGS], 2)}\n`);
 }
 
 async function main([root, ...named]: string[]) {
@@ -32,7 +34,8 @@ async function main([root, ...named]: string[]) {
     const file = await buildPack({ lang, texts, stockNames: stockNamesIn(folder), budget: budgetOf(lang) });
     const pack = await openPack(file, lang);
     writeFileSync(join(PACKS, `${lang}.pack`), file);
-    saveLetters(lang, await rankLetters(file, texts, lang));
+    saveEntry('checksums.json', lang, createHash('sha256').update(file).digest('hex'));
+    saveEntry('letters.json', lang, (await rankLetters(file, texts, lang)).join(''));
     console.log(JSON.stringify({ lang, words: pack.all().end - pack.all().start, bytes: file.length }));
   }
 }

@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+
+import checksums from '@assets/packs/checksums.json';
 import { expect, test } from 'vitest';
 
 import { lowerCase } from '@/lib/text';
@@ -14,6 +17,14 @@ test('English is within 4 MB, and all 43 within 32 MB', async () => {
   const files = await Promise.all(LANGUAGE_TAGS.map(shippedPack));
   expect((await shippedPack('en')).length).toBeLessThanOrEqual(4_000_000);
   expect(files.reduce((bytes, file) => bytes + file.length, 0)).toBeLessThanOrEqual(32_000_000);
+});
+
+test.each(LANGUAGE_TAGS)('the %s pack has the checksum that the app expects', async (lang) => {
+  expect(
+    createHash('sha256')
+      .update(await shippedPack(lang))
+      .digest('hex'),
+  ).toBe(checksums[lang]);
 });
 
 // A failure here means that folding, the keys or the held-back words have changed: build the pack again.
