@@ -44,6 +44,10 @@ module.exports = defineConfig([
     rules: { 'import/namespace': 'off', 'import/default': 'off', 'import/no-named-as-default-member': 'off' },
   },
   { files: ['scripts/web/offline.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['scripts/web/updateLanguages.js'],
+    languageOptions: { globals: { ...globals.serviceworker, LANGUAGE_FILES: 'readonly' } },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -26,5 +26,7 @@ export function memorySqlite(): Sqlite {
       files.set(name, connection);
       return connection;
     },
+    remove: async (name) => void files.delete(name),
+    restartIfStalled: () => false,
   };
 }

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 
 import { generateSW } from 'workbox-build';
 
 const DIST = 'dist';
+const LANGUAGE_FILE = /\.(pack|ttf)$/;
 
 /** The web app talks to the server that serves it, whatever address .env holds for phones. */
 const OWN_ORIGIN = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' };
@@ -19,6 +20,18 @@ function exportApp() {
   );
 }
 
+/** Lets a release bring its own version of each pack and font that a browser has stored. */
+async function addLanguageUpdates() {
+  const files = (await readdir(DIST, { recursive: true }))
+    .filter((file) => LANGUAGE_FILE.test(file))
+    .map((file) => `/${file.replaceAll('\\', '/')}`);
+  const script = await readFile('scripts/web/updateLanguages.js', 'utf8');
+  await writeFile(
+    `${DIST}/updateLanguages.js`,
+    `const LANGUAGE_FILES = ${JSON.stringify(files)};\n${script}`,
+  );
+}
+
 /**
  * The app is stored at once. Prediction packs and the fonts of other scripts are stored when first
  * used. A new release waits until every tab has closed, so it never reloads in mid-message.
@@ -30,6 +43,7 @@ async function addServiceWorker() {
     page,
     (await readFile(page, 'utf8')).replace('</body>', '<script src="/offline.js" defer></script></body>'),
   );
+  await addLanguageUpdates();
   const { count, size, warnings } = await generateSW({
     globDirectory: DIST,
     swDest: `${DIST}/sw.js`,
@@ -46,11 +60,12 @@ async function addServiceWorker() {
     navigateFallbackDenylist: [/^\/(health|videos)\b/],
     runtimeCaching: [
       {
-        urlPattern: /\.(pack|ttf)$/,
+        urlPattern: LANGUAGE_FILE,
         handler: 'CacheFirst',
         options: { cacheName: 'languages', expiration: { maxEntries: 40 } },
       },
     ],
+    importScripts: ['updateLanguages.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

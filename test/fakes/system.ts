@@ -18,6 +18,7 @@ function fakeSignal() {
 
 export function fakeSystem() {
   const secrets = new Map<string, string>();
+  const markers = new Map<string, string>();
   return {
     platform: 'phone' as 'phone' | 'browser',
     secrets: {
@@ -25,7 +26,15 @@ export function fakeSystem() {
       set: async (name: string, value: string) => void secrets.set(name, value),
       remove: async (name: string) => void secrets.delete(name),
     },
+    markers: {
+      get: (name: string) => markers.get(name) ?? null,
+      set: (name: string, value: string) => void markers.set(name, value),
+    },
     crypto: {
+      hashPassword: async (password: string, salt: string) =>
+        createHash('sha256')
+          .update(salt + password)
+          .digest('hex'),
       uuid: (): string => randomUUID(),
       sha256: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
     },

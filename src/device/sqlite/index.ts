@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Sqlite } from './types';
 
@@ -7,4 +7,6 @@ export const createSqlite = (): Sqlite => ({
   claim: async () => undefined,
   // Android's shared handle closes, for everyone, when any earlier wrapper of it is collected.
   open: (name) => openDatabaseAsync(name, { useNewConnection: true }),
+  remove: deleteDatabaseAsync,
+  restartIfStalled: () => false,
 });

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Sqlite } from './types';
 
@@ -24,5 +24,20 @@ export function createSqlite(): Sqlite {
     onHeldElsewhere();
     await holdLock({});
   };
-  return { claim: (onHeldElsewhere) => (claimed ??= claim(onHeldElsewhere)), open: openDatabaseAsync };
+  // expo-sqlite's worker starts only once. That fails while the last page's worker still has the files.
+  let stalled = false;
+  return {
+    claim: (onHeldElsewhere) => (claimed ??= claim(onHeldElsewhere)),
+    async open(name) {
+      stalled = true;
+      const connection = await openDatabaseAsync(name);
+      stalled = false;
+      return connection;
+    },
+    remove: deleteDatabaseAsync,
+    restartIfStalled() {
+      if (stalled) location.reload();
+      return stalled;
+    },
+  };
 }

@@ -17,4 +17,8 @@ export interface Sqlite {
   /** Resolves once this copy of the app is the only one using the files. */
   claim(onHeldElsewhere: () => void): Promise<void>;
   open(name: string): Promise<SqlConnection>;
+  /** The file must be closed. */
+  remove(name: string): Promise<void>;
+  /** Starts the app again if SQLite could not otherwise recover from a failure to open, and says so. */
+  restartIfStalled(): boolean;
 }

@@ -5,9 +5,10 @@ import { getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
 import { loadFonts } from './loadFonts';
+import { markers } from './markers';
 import { watchOnline } from './online';
 import { readAsset } from './readAsset';
-import { secrets } from './secrets';
+import { hashPassword, secrets } from './secrets';
 import type { System } from './types';
 
 /** Many devices cannot vibrate, and a selection must not fail with them. */
@@ -16,10 +17,12 @@ const feel = (effect: Promise<void>) => void effect.catch(() => undefined);
 export const createSystem = (): System => ({
   platform: Platform.OS === 'web' ? 'browser' : 'phone',
   secrets,
+  markers,
   readAsset,
   loadFonts,
   crypto: {
     uuid: randomUUID,
+    hashPassword,
     sha256: async (bytes) =>
       toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>))),
   },

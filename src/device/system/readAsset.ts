@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
+/** Nothing needs reading afresh: at each launch, expo-asset checks its copy against the app's own. */
 export async function readAsset(module: number): Promise<Uint8Array> {
   const asset = await Asset.fromModule(module).downloadAsync();
   return new File(asset.localUri ?? asset.uri).bytes();

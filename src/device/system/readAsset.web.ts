@@ -1,7 +1,10 @@
 import { Asset } from 'expo-asset';
 
-export async function readAsset(module: number): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(module).uri);
+export async function readAsset(module: number, { afresh = false } = {}): Promise<Uint8Array> {
+  const { uri } = Asset.fromModule(module);
+  // The cache in which the service worker keeps packs.
+  if (afresh) await (await caches.open('languages')).delete(uri, { ignoreVary: true });
+  const response = await fetch(uri, { cache: afresh ? 'reload' : 'default' });
   if (!response.ok) throw new Error(`${response.url} answered ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
 }

@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 
 import type { Secrets } from './types';
@@ -7,3 +8,7 @@ export const secrets: Secrets = {
   set: (name, value) => SecureStore.setItemAsync(name, value),
   remove: (name) => SecureStore.deleteItemAsync(name),
 };
+
+/** It need not be slow: the keychain keeps it from anyone who would guess. */
+export const hashPassword = (password: string, salt: string) =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, salt + password);

@@ -1,8 +1,19 @@
 import { PACK_FILES } from '@assets/packs';
+import checksums from '@assets/packs/checksums.json';
 
 import { createPrediction } from '@/services/prediction';
+import type { LanguageTag } from '@/types/enums';
 
 import type { Needs } from '../types';
+
+/** A pack is decoded with no checks, so a damaged one could keep a key press busy for ever. */
+async function readIntactPack({ device }: Needs<'device'>, lang: LanguageTag) {
+  for (const afresh of [false, true]) {
+    const file = await device.readAsset(PACK_FILES[lang], { afresh });
+    if ((await device.crypto.sha256(file)) === checksums[lang]) return file;
+  }
+  throw new Error('The word pack is damaged');
+}
 
 export function startPrediction(
   needs: Needs<
@@ -22,7 +33,7 @@ export function startPrediction(
     db,
     clock,
     local: needs.local,
-    readPack: (lang) => device.readAsset(PACK_FILES[lang]),
+    readPack: (lang) => readIntactPack(needs, lang),
     onStorageFailure: needs.reportStorageFailure,
   });
 
