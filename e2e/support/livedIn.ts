@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { PAGES } from '../../src/components/webPlatform/pages';
-import { STARTER_SETS } from '../../src/services/phrases/starters';
+import { EMERGENCIES, EVERYDAY_SETS } from '../../src/services/phrases/starters/everyday';
 import { TILE_COLORS } from '../../src/theme/tokens';
 import type { LanguageTag } from '../../src/types/enums';
 import { registerAccount, submitCredentials } from './account';
@@ -13,30 +13,35 @@ import { visit } from './routes';
 import { stringsOf } from './strings';
 import { button } from './test';
 
+const SETS = [...EVERYDAY_SETS, EMERGENCIES];
 const COLORS = Object.values(TILE_COLORS);
 const SHORTCUTS = ['notes', 'share', 'translate', 'aiChat', 'draw', 'yes', 'wait', 'sayAgain'];
 
 function recordsIn(lang: LanguageTag) {
   const said = stringsOf(lang).phrases.starter;
-  const categories = STARTER_SETS.map(({ name, icon }, order) => ({
+  const wording = (key: string | number) =>
+    said[String(key).replace('phrases.starter.', '') as keyof typeof said];
+  const categories = SETS.map(({ name, icon }, order) => ({
     kind: 'category',
     id: randomUUID(),
-    name: said[name],
+    name: wording(name),
     icon,
     color: COLORS[order],
     order,
   }));
-  const phrases = STARTER_SETS.flatMap((set, place) =>
-    set.phrases.map(([name, symbol], order) => ({
-      kind: 'phrase',
-      id: randomUUID(),
-      categoryId: categories[place].id,
-      text: said[name],
-      lang,
-      symbol: order === 3 ? null : symbol,
-      color: COLORS[order % COLORS.length],
-      order,
-    })),
+  const phrases = SETS.flatMap((set, place) =>
+    set.tiles
+      .filter((tile) => tile !== null)
+      .map(({ text, symbol }, order) => ({
+        kind: 'phrase',
+        id: randomUUID(),
+        categoryId: categories[place].id,
+        text: wording(text),
+        lang,
+        symbol: order === 3 ? null : symbol,
+        color: COLORS[order % COLORS.length],
+        order,
+      })),
   );
   const notes = [[said.pain, said.position, said.medicine], [said.understand]].map((lines) => ({
     kind: 'note',

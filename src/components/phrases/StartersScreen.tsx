@@ -1,18 +1,29 @@
 import type { Href } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Field, goBack, ListRow, RowCard, Screen, useAttempt } from '@/components/ui';
 import { stringsIn } from '@/i18n';
 import { useRuntime, useShell, useWorkspace } from '@/runtime/context';
-import { addingStarters, colorAt, STARTER_SETS, type StarterSet } from '@/services/phrases';
+import { addingStarters, STARTER_SETS, textOf, topicsOf, type StarterSet } from '@/services/phrases/starters';
 import type { LanguageTag } from '@/types/enums';
 
 import { LanguageBox } from './editor/LanguageBox';
 import { Picture } from './tiles/pictures';
 import { useBoard } from './useBoard';
 
-const PREVIEW_PHRASES = 3;
+const PREVIEW_TILES = 3;
+
+/** A set's first tiles, and on a line of their own the categories that come with it. */
+const previewOf = (set: StarterSet, t: TFunction) =>
+  [
+    set.tiles.slice(0, PREVIEW_TILES).flatMap((tile) => (tile ? textOf(tile, t) : [])),
+    topicsOf(set).map(({ name }) => t(name)),
+  ]
+    .map((line) => line.join(' · '))
+    .filter(Boolean)
+    .join('\n+ ');
 
 /** The starter sets, offered first in `firstLang`. It needs only a workspace. */
 export function Starters({ firstLang, parent }: { firstLang: LanguageTag; parent: Href }) {
@@ -49,17 +60,14 @@ export function Starters({ firstLang, parent }: { firstLang: LanguageTag; parent
       }
     >
       <RowCard>
-        {STARTER_SETS.map((set, place) => (
+        {STARTER_SETS.map((set) => (
           <ListRow
             key={set.name}
             role="checkbox"
             checked={chosen.includes(set)}
-            leading={<Picture symbol={set.icon} color={colorAt(place)} />}
-            title={t(`phrases.starter.${set.name}`)}
-            detail={set.phrases
-              .slice(0, PREVIEW_PHRASES)
-              .map(([key]) => t(`phrases.starter.${key}`))
-              .join(' · ')}
+            leading={<Picture symbol={set.icon} color={set.color} />}
+            title={t(set.name)}
+            detail={previewOf(set, t)}
             onSelect={() => toggle(set)}
           />
         ))}

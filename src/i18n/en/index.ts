@@ -15,6 +15,7 @@ import print from './print.json';
 import settings from './settings.json';
 import shortcuts from './shortcuts.json';
 import speech from './speech.json';
+import starters from './starters.json';
 import supporters from './supporters.json';
 import webPlatform from './webPlatform.json';
 import words from './words.json';
@@ -38,6 +39,7 @@ export const en = {
   settings,
   shortcuts,
   speech,
+  starters,
   supporters,
   webPlatform,
   words,

@@ -6,7 +6,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { living, restoring } from '@/services/library';
-import { addingStarters, boardOf, STARTER_SETS } from '@/services/phrases';
+import { boardOf } from '@/services/phrases';
+import { addingStarters, STARTER_SETS } from '@/services/phrases/starters';
 import { THEME_NAMES } from '@/types/enums';
 import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/backup';
 import { clip, FIXTURES, picture, zipOf } from '@test/packages';

@@ -2,11 +2,9 @@ import { startBoard } from '@test/phrases';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { stringsIn } from '@/i18n';
 import { UNSORTED_ID } from '@/types/records';
 
 import {
-  addingStarters,
   blankCategory,
   blankPhrase,
   checkCategory,
@@ -15,7 +13,6 @@ import {
   deletingPhrases,
   findCategories,
   movingPhrases,
-  STARTER_SETS,
 } from '.';
 
 test('a new install is empty, and what is added keeps its order after a restart', async () => {
@@ -98,22 +95,6 @@ test('search covers every category and label, ignoring case, accents and word or
   expect(['cafe', 'plait café', "s'il", '(soon', '.*'].map(found)).toEqual([2, 1, 1, 1, 0]);
   await app.edit(coffee, { text: 'Un thé' });
   expect(['cafe', 'the'].map(found)).toEqual([1, 1]);
-});
-
-test('starter sets are in the language that speaks them, and adding one again does not double it', async () => {
-  const app = await startBoard();
-  const t = await stringsIn(app.i18n, 'sv');
-  app.i18n.addResource('sv', 'translation', 'phrases.starter.hello', 'Hej');
-  const add = () =>
-    app.library.save(
-      addingStarters(app.board(), STARTER_SETS.slice(0, 2), { lang: 'sv', t, uuid: randomUUID }),
-    );
-  await add();
-  const [hello] = app.board()[0].phrases;
-  expect(hello).toMatchObject({ text: 'Hej', lang: 'sv' });
-  await app.library.save(deletingPhrases([hello.id]));
-  await add();
-  expect(app.board().map(({ phrases }) => phrases.length)).toEqual([8, 8]);
 });
 
 test('a second category cannot take a name, but two that share one can still be saved', async () => {

@@ -72,7 +72,8 @@ export function checkPhrase(draft: Phrase): Checked<Phrase> {
   });
 }
 
-const plainName = ({ name }: Category) => name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
+export const plainName = ({ name }: Pick<Category, 'name'>) =>
+  name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
 
 /** Two categories that came to share a name, as by sync, can each still be saved under it. */
 export function checkCategory(draft: Category, categories: readonly Category[] = []): Checked<Category> {

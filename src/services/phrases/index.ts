@@ -29,7 +29,6 @@ export { cellsOf, keepingPlaces, movingToCell, positionAt, type Cell, type Gap }
 export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';
 export { createPhraseSearch, findCategories } from './search';
 export { createPhraseSpeaker } from './speaker';
-export { addingStarters, STARTER_SETS, type StarterSet } from './starters';
 export { createTakes } from './takes';
 export { createTiles } from './tiles';
 export { createTrail } from './trail';

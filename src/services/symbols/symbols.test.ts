@@ -2,7 +2,7 @@ import { fakeSystem } from '@test/fakes/system';
 import { basename } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
-import { STARTER_SETS } from '@/services/phrases';
+import { STARTER_SETS, topicsOf } from '@/services/phrases/starters';
 import { LANGUAGE_TAGS } from '@/types/enums';
 import { symbolId } from '@/types/records/fields';
 
@@ -24,7 +24,8 @@ test('there are over 1,000 symbols, in every group, each with a drawing, and the
   expect(ids.size).toBeGreaterThan(1000);
   expect([...new Set(entries.map(({ group }) => group))]).toEqual(SYMBOL_GROUPS);
   for (const id of ids) expect(await symbols.draw(id)).toMatch(/^<svg [^>]+>(<[^>]+>){2,}$/);
-  const used = STARTER_SETS.flatMap(({ icon, phrases }) => [icon, ...phrases.map(([, symbol]) => symbol)]);
+  const sets = [...STARTER_SETS, ...STARTER_SETS.flatMap(topicsOf)];
+  const used = sets.flatMap(({ icon, tiles }) => [icon, ...tiles.flatMap((tile) => tile?.symbol ?? [])]);
   expect(used.filter((id) => !ids.has(id))).toEqual([]);
 });
 
