@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { say } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { startScanning } from './support/switch';
+import { litNames, startScanning } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { spokenTexts } from './support/voices';
 
@@ -62,4 +62,34 @@ test('the PIN can be given, and a forgotten one cleared, with one switch', async
   await expect(button(page, 'Keep PIN')).toBeVisible();
   await page.clock.fastForward('10:00');
   await expect(button(page, 'Settings lock')).toContainText('Off');
+});
+
+test('the lock shuts by itself on Settings, and Help needs no PIN', async ({ page }) => {
+  await page.clock.install();
+  await setPin(page);
+  await expect(button(page, 'Appearance')).toBeVisible();
+  await page.clock.fastForward('03:01');
+  await expect(asked(page)).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Help' }).click();
+  await expect(page.getByRole('heading', { name: 'Tutorials' })).toBeVisible();
+  await button(page, 'Back').click();
+  await enter(page, '2468');
+  await expect(asked(page)).toBeHidden();
+});
+
+test('Clear all in History is scanned late, and needs the PIN', async ({ page }) => {
+  await setPin(page);
+  await openTab(page, 'Keyboard');
+  await say(page, 'help');
+  await openTab(page, 'Settings');
+  await enter(page, '2468');
+  const user = await startScanning(page);
+  await user.pick(page.getByRole('tab', { name: 'History' }));
+  await expect
+    .poll(() => user.wait(20).then(() => litNames(page)))
+    .toEqual([expect.stringMatching(/^Search/)]);
+  await user.pick('Clear all');
+  await expect(asked(page)).toBeVisible();
+  for (const digit of '2468') await user.pick(digit);
+  await expect(page.getByRole('dialog', { name: 'Clear all history?' })).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLockedAction } from '@/components/lock/LockGate';
 import {
   Button,
   Callout,
@@ -32,6 +33,7 @@ export function HistoryScreen() {
   const { learningPaused } = useSettings('typing');
   const { found, failed, reload, paging, search, setSearch } = useHistoryPage(useRowsThatFit(FRAME_HEIGHT));
   const actions = useHistoryActions(reload);
+  const clearAll = useLockedAction(actions.clearAll);
   const [opened, setOpened] = useState<HistoryEntry | null>(null);
   const pager = paging.pages > 1 && <Pager {...paging} />;
 
@@ -62,10 +64,9 @@ export function HistoryScreen() {
       title={t('common.tabs.history')}
       actions={
         found &&
-        !found.empty && (
-          <TitleButton icon="delete" label={t('history.clearAll')} onSelect={actions.clearAll} />
-        )
+        !found.empty && <TitleButton icon="delete" label={t('history.clearAll')} onSelect={clearAll.start} />
       }
+      actionsLast
       footer={!short && pager}
     >
       {learningPaused && (
@@ -75,6 +76,7 @@ export function HistoryScreen() {
       )}
       {content()}
       {opened && <EntrySheet entry={opened} actions={actions} onClose={() => setOpened(null)} />}
+      {clearAll.pinPad}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, Callout, Screen } from '@/components/ui';
+import { Button, Callout, flex, Row, Screen } from '@/components/ui';
 import { minutesAndSeconds } from '@/lib/minutesAndSeconds';
 import { useRuntime, useShell } from '@/runtime/context';
 
@@ -33,14 +34,22 @@ function Wait({
   );
 }
 
-export function UnlockScreen({ onCancel }: { onCancel(): void }) {
+export interface UnlockProps {
+  onCancel(): void;
+  onOpened?(): void;
+}
+
+export function UnlockScreen({ onCancel, onOpened }: UnlockProps) {
   const { t } = useTranslation();
   const { lock, dialogs, notices } = useRuntime();
   const { pausedUntil, clearsAt } = useStore(lock.status);
 
   async function tryPin(pin: string) {
-    if (!(await lock.tryPin(pin))) notices.problem(t('lock.wrong'));
+    if (await lock.tryPin(pin)) onOpened?.();
+    else notices.problem(t('lock.wrong'));
   }
+
+  const openHelp = () => router.push('/help');
 
   async function forget() {
     const sure = await dialogs.confirm({
@@ -66,7 +75,18 @@ export function UnlockScreen({ onCancel }: { onCancel(): void }) {
           </Wait>
         )}
       </PinPad>
-      {clearsAt === null && <Button tone="quiet" label={t('lock.forgot')} onSelect={forget} />}
+      <Row wrap>
+        <Button
+          tone="quiet"
+          icon="help"
+          label={t('settings.titles.help')}
+          style={flex.grow}
+          onSelect={openHelp}
+        />
+        {clearsAt === null && (
+          <Button tone="quiet" label={t('lock.forgot')} style={flex.grow} onSelect={forget} />
+        )}
+      </Row>
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ const PAUSE_MS = 60_000;
 const FORGOT_WAIT_MS = 10 * 60_000;
 /** Long enough to go from one editor to the next without the PIN. */
 const GRACE_MS = 60_000;
+/** With nothing chosen on a guarded screen for this long, whoever gave the PIN has gone. */
+const IDLE_MS = 3 * 60_000;
 
 const statusSchema = z.object({
   /** Kept in the database, so a fresh install ignores a hash that the keychain kept from an earlier one. */
@@ -60,11 +62,17 @@ export function createLock({ local, clock, crypto, secrets, secretName }: Depend
   followWaits();
 
   let holders = 0;
-  let cancelGrace: Cancel | undefined;
+  let cancelShutting: Cancel | undefined;
   const shut = () => opened.setState(false);
+
+  function shutLater() {
+    cancelShutting?.();
+    if (opened.getState()) cancelShutting = clock.after(holders > 0 ? IDLE_MS : GRACE_MS, shut);
+  }
 
   async function admit() {
     opened.setState(true);
+    shutLater();
     await status.set({ ...NO_PIN, enabled: true });
   }
 
@@ -96,17 +104,19 @@ export function createLock({ local, clock, crypto, secrets, secretName }: Depend
     startForgetting: () => change({ clearsAt: clock.now() + FORGOT_WAIT_MS }),
     cancelForgetting: () => change({ clearsAt: null }),
 
-    /** Keeps the lock open while a guarded screen shows. It shuts soon after the last one goes. */
+    /** Keeps the lock open while a guarded screen is in use. It shuts soon after the last one goes. */
     hold(): Cancel {
       holders++;
-      cancelGrace?.();
+      shutLater();
       return () => {
-        if (--holders === 0) cancelGrace = clock.after(GRACE_MS, shut);
+        holders--;
+        shutLater();
       };
     },
+    noteUse: shutLater,
 
     dispose() {
-      for (const cancel of [...waits, cancelGrace]) cancel?.();
+      for (const cancel of [...waits, cancelShutting]) cancel?.();
     },
   };
 }

@@ -77,14 +77,27 @@ test('a lock whose hash is gone lets its owner in', async () => {
   expect(await app.lock.tryPin('2468')).toBe(true);
 });
 
-test('it stays open while a guarded screen shows, and shuts a minute after', async () => {
+test('it stays open while a guarded screen is used, and shuts a minute after', async () => {
   const { lock, clock } = await locked();
   await lock.tryPin('2468');
   const release = lock.hold();
-  await clock.advance(3_600_000);
+  for (let minutes = 0; minutes < 60; minutes += 2) {
+    await clock.advance(120_000);
+    lock.noteUse();
+  }
   release();
   expect(lock.opened.getState()).toBe(true);
   await clock.advance(60_000);
+  expect(lock.opened.getState()).toBe(false);
+});
+
+test('it shuts on a guarded screen that is left alone for three minutes', async () => {
+  const { lock, clock } = await locked();
+  lock.hold();
+  await lock.tryPin('2468');
+  await clock.advance(179_999);
+  expect(lock.opened.getState()).toBe(true);
+  await clock.advance(1);
   expect(lock.opened.getState()).toBe(false);
 });
 

@@ -23,6 +23,8 @@ interface Props {
   back?: Href | (() => void);
   /** Controls at the end of the title row. */
   actions?: ReactNode;
+  /** Scans the title row after the rest, for an action that a stray press must not reach. */
+  actionsLast?: boolean;
   /** Stays in view under the content. */
   footer?: ReactNode;
   /** False for content that fits itself to the room, such as a paged grid. */
@@ -32,7 +34,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, back, actions, footer, scroll = true, wide, children }: Props) {
+export function Screen({ title, back, actions, actionsLast, footer, scroll = true, wide, children }: Props) {
   const { t } = useTranslation();
   const edge = useWindowShape().short ? space.xs : space.md;
   const noticePlace = useNoticePlace();
@@ -42,7 +44,7 @@ export function Screen({ title, back, actions, footer, scroll = true, wide, chil
     <View style={flex.fill}>
       {title !== undefined && (
         <View style={[column, { paddingTop: edge }]}>
-          <Row style={styles.header}>
+          <Row order={actionsLast ? 1 : 0} style={styles.header}>
             {back !== undefined && (
               <Button
                 shape="icon"
