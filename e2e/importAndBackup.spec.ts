@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { chooseFile, openFilesScreen, sampleBank } from './support/importAndBackup';
+import {
+  chooseFile,
+  confirmPreview,
+  importFile,
+  openFilesScreen,
+  sampleBank,
+} from './support/importAndBackup';
 import { chip, say } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { openBoard, openCategory } from './support/phrases';
@@ -46,7 +52,7 @@ test('acceptance check 10: three rows with one file missing give two phrases tha
   await onboard(page);
   await openBoard(page);
   await page.getByRole('button', { name: /^Import/ }).click();
-  await chooseFile(page, sampleBank('01-check-10.zip'));
+  await importFile(page, sampleBank('01-check-10.zip'));
   await expect(page.getByText('2 phrases added')).toBeVisible();
   await expect(page.getByText('Skipped: 1')).toBeVisible();
   await expect(page.getByText('Row 2 · tea.wav')).toBeVisible();
@@ -56,11 +62,11 @@ test('acceptance check 10: three rows with one file missing give two phrases tha
   await expect(button(page, 'Thanks')).toBeVisible();
   await expectClip(page, 'Hello');
 
-  await openFilesScreen(page, 'Export a category');
+  await openFilesScreen(page, 'Export');
   const exported = await download(page, '01-check-10');
   await button(page, 'Back').click();
   await button(page, 'Restore').click();
-  await chooseFile(page, exported);
+  await importFile(page, exported);
   await expect(page.getByText('It is all here already')).toBeVisible();
 });
 
@@ -79,10 +85,40 @@ test('files are judged by content, and a refusal names its cause and changes not
   await expect(page.getByText('No categories yet')).toBeVisible();
 
   await openFilesScreen(page, 'Import file');
-  for (const name of ['05-excel-bom-crlf', '06-semicolons', '12-macos']) {
-    await chooseFile(page, { name, mimeType: 'text/plain', buffer: readFileSync(sampleBank(`${name}.zip`)) });
-    await expect(page.getByRole('status').filter({ hasText: name })).toContainText('2 phrases added');
-  }
+  const buffer = readFileSync(sampleBank('12-macos.zip'));
+  await importFile(page, { name: 'attachment', mimeType: 'text/plain', buffer });
+  await expect(page.getByRole('status').filter({ hasText: 'attachment' })).toContainText('2 phrases added');
+});
+
+test('the preview asks which column has the words, plays a clip, and names the category', async ({
+  page,
+}) => {
+  await onboard(page);
+  await openFilesScreen(page, 'Import file');
+  await chooseFile(page, 'test/fixtures/field/german-headings.zip');
+  await expect(button(page, 'Add phrases')).toBeDisabled();
+  await button(page, 'What it says').click();
+  await page.getByRole('radio', { name: 'Nachricht' }).click();
+  await expectClip(page, 'Play “Einen Tee, bitte”');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Meine Stimme');
+  await confirmPreview(page);
+  await expect(page.getByRole('status').filter({ hasText: 'Meine Stimme' })).toContainText('2 phrases added');
+});
+
+test('a voice note is converted and plays, and a list can be pasted', async ({ page }) => {
+  await onboard(page);
+  await openFilesScreen(page, 'Import file');
+  await button(page, 'Paste a list').click();
+  await page.getByRole('textbox').fill('• My glasses, please\n• Too warm');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'My glasses, please')).toBeVisible();
+  await confirmPreview(page);
+  await expect(page.getByText('2 phrases added')).toBeVisible();
+
+  await importFile(page, 'test/fixtures/field/voice-notes.zip');
+  await page.getByText('1 phrase added').waitFor();
+  await button(page, 'Show phrases').click();
+  await expectClip(page, 'Happy birthday');
 });
 
 test('Cancel leaves nothing, and an import whose screen is left goes on and keeps its report', async ({
@@ -96,7 +132,7 @@ test('Cancel leaves nothing, and an import whose screen is left goes on and keep
       crypto.subtle.digest = (...given) => promise.then(() => digest(...given));
       return resolve;
     });
-    await chooseFile(page, sampleBank('17-no-manifest.zip'));
+    await importFile(page, sampleBank('17-no-manifest.zip'));
     await expect(page.getByText('0 of 3')).toBeVisible();
     return () => letGo.evaluate((resolve) => resolve());
   }
@@ -129,7 +165,7 @@ test.describe(() => {
     await goOffline(page);
     await say(page, 'I want rooibos');
     await openFilesScreen(page, 'Import file');
-    await chooseFile(page, sampleBank('02-json-array.zip'));
+    await importFile(page, sampleBank('02-json-array.zip'));
     await page.getByText('2 phrases added').waitFor();
     await button(page, 'Back').click();
     await button(page, 'Back up').click();

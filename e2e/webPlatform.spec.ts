@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expectSynced, signIn, submitCredentials, syncNow } from './support/account';
-import { chooseFile, sampleBank } from './support/importAndBackup';
+import { importFile, sampleBank } from './support/importAndBackup';
 import { onboard } from './support/onboarding';
 import { field, openCategory, record } from './support/phrases';
 import { lit } from './support/switch';
@@ -201,7 +201,7 @@ test('on a phone, from onboarding: paste a list, arrange it, and import a messag
     if (request.method() === 'GET' && /\/media\/\w{64}$/.test(request.url())) downloads.push(request.url());
   });
   await goTo(page, 'Import');
-  await chooseFile(page, sampleBank('01-check-10.zip'));
+  await importFile(page, sampleBank('01-check-10.zip'));
   await expect(page.getByText('2 phrases added')).toBeVisible();
   await expect(page.getByText('Skipped: 1')).toBeVisible();
   await button(page, 'Show phrases').click();

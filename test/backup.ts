@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { pickedBlob } from '@/device/files/pickedBlob';
 import { importOrRestore, writeBackup, type Written } from '@/services/backup';
+import type { Placement, Reading } from '@/services/import';
 import { LANGUAGE_TAGS } from '@/types/enums';
 
 import { clip, picture } from './packages';
@@ -9,13 +10,20 @@ import type { startRuntime } from './runtime';
 
 type App = Awaited<ReturnType<typeof startRuntime>>;
 
-/** Gives a file to Import or Restore. */
-export const bring = (app: App, file: File, job = {}) =>
+/** Gives files to Import or Restore. */
+export const offer = (app: App, files: File | File[], job = {}) =>
   importOrRestore(
-    pickedBlob(file.name, file),
+    [files].flat().map((file) => pickedBlob(file.name, file)),
     { ...app, ...app.backup },
     { wantsOlderSettings: async () => false, ...job },
   );
+
+/** The same, and confirms the preview after making these choices in it. */
+export async function bring(app: App, files: File | File[], job = {}, choices: Reading & Placement = {}) {
+  const outcome = await offer(app, files, job);
+  if (outcome.kind !== 'preview') return outcome;
+  return outcome.pending.add(await outcome.pending.read(choices), choices, job);
+}
 
 export async function savedFile(app: App, { file }: Written) {
   await file.save();

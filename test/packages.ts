@@ -8,16 +8,24 @@ import {
   type ZipWriterConstructorOptions,
 } from '@zip.js/zip.js/index-native.cjs';
 
+import { encodeWav } from '@/lib/wav';
+
 export const FIXTURES = join(__dirname, 'fixtures');
 
-export const sampleBank = (name: string) =>
-  new File([readFileSync(join(FIXTURES, 'message-banks', name))], name);
+const fixture = (folder: string) => (name: string) =>
+  new File([readFileSync(join(FIXTURES, folder, name))], name);
+export const sampleBank = fixture('message-banks');
+export const fieldSample = fixture('field');
 
 const bytesOf = (content: string | Uint8Array) =>
   typeof content === 'string' ? new TextEncoder().encode(content) : content;
 
 /** Files that pass for a recording and a picture, each different for a different mark. */
-export const clip = (mark: string | number) => bytesOf(`RIFF....WAVEfmt ${mark}`);
+export const clip = (mark: string | number) =>
+  encodeWav(
+    Float32Array.from(bytesOf(`${mark}`), (byte) => byte / 256),
+    8000,
+  );
 export const picture = (mark: string | number) => Uint8Array.of(0x89, ...bytesOf(`PNG\r\n${mark}`));
 
 export async function zipOf(

@@ -4,10 +4,7 @@ import { button, openSettings } from './test';
 
 export const sampleBank = (name: string) => `test/fixtures/message-banks/${name}`;
 
-export async function openFilesScreen(
-  page: Page,
-  name: 'Import file' | 'Back up' | 'Restore' | 'Export a category',
-) {
+export async function openFilesScreen(page: Page, name: 'Import file' | 'Back up' | 'Restore' | 'Export') {
   await openSettings(page, 'Account and Sync');
   await button(page, name).click();
 }
@@ -23,3 +20,10 @@ export async function openPicker(page: Page) {
 /** On the Import or Restore screen. */
 export const chooseFile = async (page: Page, file: Parameters<FileChooser['setFiles']>[0]) =>
   (await openPicker(page)).setFiles(file);
+
+export const confirmPreview = (page: Page) => button(page, 'Add phrases').click();
+
+export async function importFile(page: Page, file: Parameters<typeof chooseFile>[1]) {
+  await chooseFile(page, file);
+  await confirmPreview(page);
+}

@@ -1,12 +1,13 @@
 import { pickedBlob } from '@/device/files/pickedBlob';
-import type { AddToZip } from '@/device/files/types';
+import type { AddToZip, Files } from '@/device/files/types';
 
 /** The browser's zip code on files in memory. A test sets `disk.chosen` and reads `disk.saved`. */
 export function fakeFiles() {
-  const disk = { chosen: null as File | null, saved: [] as File[], free: Infinity };
+  const disk = { chosen: [] as File[], saved: [] as File[], free: Infinity };
   return {
     disk,
-    pick: async () => disk.chosen && pickedBlob(disk.chosen.name, disk.chosen),
+    pick: async () => disk.chosen.map((file) => pickedBlob(file.name, file)),
+    decodeAudio: null as Files['decodeAudio'],
     freeSpace: async () => disk.free,
     async writeZip(name: string, fill: (add: AddToZip) => Promise<void>) {
       const { writeBlobZip } = await import('@/device/files/blobZip');

@@ -13,6 +13,7 @@ export function fakeSharing() {
     hasSheet: true,
     shareText: open,
     sharePicture: open,
+    paste: async (): Promise<string> => sharing.clipboard,
     async copy(text: string) {
       sharing.clipboard = text;
     },

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobProgress, StoppageNote, useJobState } from '@/components/import/JobProgress';
 import { Totals } from '@/components/import/Totals';
 import { Button, Callout, Screen, useAttempt, useSystemUiWarning, type IconName } from '@/components/ui';
-import { useShell } from '@/runtime/context';
+import { RuntimeContext, useShell } from '@/runtime/context';
 import type * as Backups from '@/services/backup';
 import type { Job } from '@/services/import';
 import { createLongJob } from '@/stores/longJob';
@@ -45,7 +45,8 @@ interface Props {
 export function SaveFileScreen({ title, icon, writing: { job, handOver, busy }, children, footer }: Props) {
   const { t } = useTranslation();
   const { running, result, stoppage } = useJobState(job);
-  const screen = { title, back: '/settings/account' } as const;
+  // On the web platform, which has no runtime, it is a page of the navigation.
+  const screen = { title, back: use(RuntimeContext) ? '/settings/account' : undefined } as const;
 
   if (running) {
     return (

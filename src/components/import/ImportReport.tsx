@@ -18,7 +18,7 @@ export function LimitsNote() {
   );
 }
 
-function Skipped({ issues }: { issues: readonly ImportIssue[] }) {
+export function Skipped({ issues }: { issues: readonly ImportIssue[] }) {
   const { t } = useTranslation();
   return (
     <ImportIssues
@@ -29,10 +29,21 @@ function Skipped({ issues }: { issues: readonly ImportIssue[] }) {
   );
 }
 
+export function ToCheck({ warnings, unlisted }: Pick<Report, 'warnings' | 'unlisted'>) {
+  const { t } = useTranslation();
+  const issues = [...warnings, ...unlisted.map((file) => ({ file, reason: 'unlisted' as const }))];
+  return (
+    <ImportIssues
+      heading={t('import.report.toCheck', { total: issues.length })}
+      icon="info"
+      issues={issues}
+    />
+  );
+}
+
 function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted }: Report) {
   const { t } = useTranslation();
   const only = categories.length === 1 ? categories[0] : undefined;
-  const toCheck = [...warnings, ...unlisted.map((file) => ({ file, reason: 'unlisted' as const }))];
   return (
     <>
       <Totals
@@ -43,11 +54,7 @@ function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted 
         <TotalLine label={t('import.report.alreadyHere')} value={alreadyHere} />
       </Totals>
       <Skipped issues={skipped} />
-      <ImportIssues
-        heading={t('import.report.toCheck', { total: toCheck.length })}
-        icon="info"
-        issues={toCheck}
-      />
+      <ToCheck warnings={warnings} unlisted={unlisted} />
     </>
   );
 }
@@ -88,7 +95,7 @@ function Refused({ reason, skipped = [], ...place }: Refusal) {
   );
 }
 
-export function ImportReport({ outcome }: { outcome: ImportOutcome }) {
+export function ImportReport({ outcome }: { outcome: Exclude<ImportOutcome, { kind: 'preview' }> }) {
   if (outcome.kind === 'imported') return <Imported {...outcome.report} />;
   if (outcome.kind === 'restored') return <Restored {...outcome.report} />;
   return <Refused {...outcome.refusal} />;

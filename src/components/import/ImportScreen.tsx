@@ -3,12 +3,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, flex, Row, Screen, useAttempt, useSystemUiWarning } from '@/components/ui';
+import type { PickedFile } from '@/device/files/types';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { ImportOutcome, Personal } from '@/services/backup';
+import type { Job } from '@/services/import';
 import { createLongJob, type LongJob } from '@/stores/longJob';
 
+import { ImportPreview } from './ImportPreview';
 import { LimitsNote, ImportReport } from './ImportReport';
 import { JobProgress, StoppageNote, useJobState } from './JobProgress';
+import { PasteSheet } from './PasteSheet';
 
 interface Props {
   /** Chooses the wording only. What happens depends on the file. */
@@ -23,7 +27,7 @@ interface Props {
   toServer?: boolean;
 }
 
-/** Choose a file, follow its progress, read the report. It needs a workspace and no runtime. */
+/** Choose files, check the preview, follow the progress, read the report. It needs a workspace and no runtime. */
 export function ImportScreen({
   purpose = 'import',
   back,
@@ -40,6 +44,8 @@ export function ImportScreen({
   const [ownJob] = useState(createLongJob<ImportOutcome>);
   const job = incoming ?? ownJob;
   const { running, result, stoppage } = useJobState(job);
+  const [pasting, setPasting] = useState(false);
+  const [pasted, setPasted] = useState('');
 
   const watching = useRef(false);
   useEffect(() => {
@@ -47,7 +53,8 @@ export function ImportScreen({
     return () => {
       watching.current = false;
       ownJob.cancel();
-      job.dismiss();
+      // A preview waits for its user to come back.
+      if (job.store.getState().result?.kind !== 'preview') job.dismiss();
     };
   }, [job, ownJob]);
 
@@ -59,18 +66,52 @@ export function ImportScreen({
       dismissLabel: t('backup.restore.keepSettings'),
     });
 
-  async function choose() {
-    if (!(await mayOpenPicker())) return;
-    const file = await device.files.pick();
-    if (!file) return;
-    await job.run(async (steps) => {
+  async function run(work: (steps: Job) => Promise<ImportOutcome>) {
+    const outcome = await job.run(work);
+    if (outcome?.kind === 'imported') setPasted('');
+    if (!incoming || watching.current || job.store.getState().stoppage === 'cancelled') return;
+    notices.done(outcome?.kind === 'preview' ? t('import.preview.waiting') : t('import.report.waiting'));
+  }
+
+  const open = (picked: PickedFile[]) =>
+    run(async (steps) => {
       const { importOrRestore } = await import('@/services/backup');
-      const files = toServer ? { freeSpace: async () => Infinity } : device.files;
+      const files = toServer ? { ...device.files, freeSpace: async () => Infinity } : device.files;
       const destination = { library, media, personal, device: { ...device, files } };
-      return importOrRestore(file, destination, { ...steps, wantsOlderSettings });
+      return importOrRestore(picked, destination, {
+        ...steps,
+        wantsOlderSettings,
+        sharedName: t('import.severalFilesCategory'),
+      });
     });
-    const cancelled = job.store.getState().stoppage === 'cancelled';
-    if (incoming && !watching.current && !cancelled) notices.done(t('import.report.waiting'));
+
+  async function choose() {
+    const picked = (await mayOpenPicker()) ? await device.files.pick() : [];
+    if (picked.length > 0) await open(picked);
+  }
+
+  function openPasted() {
+    const bytes = new TextEncoder().encode(pasted);
+    const name = `${t('import.paste.category')}.txt`;
+    setPasting(false);
+    void open([
+      { name, size: bytes.length, bytes: async () => bytes, openZip: async () => null, release() {} },
+    ]);
+  }
+
+  if (result?.kind === 'preview') {
+    const { pending } = result;
+    return (
+      <ImportPreview
+        pending={pending}
+        back={back}
+        onAdd={(draft, placement) => void run((steps) => pending.add(draft, placement, steps))}
+        onCancel={() => {
+          pending.release();
+          job.dismiss();
+        }}
+      />
+    );
   }
 
   const categories = result?.kind === 'imported' ? result.report.categories : [];
@@ -93,6 +134,9 @@ export function ImportScreen({
         label={t('import.chooseFile')}
         onSelect={() => void attempt(choose)}
       />
+      {purpose === 'import' && !succeeded && (
+        <Button style={flex.grow} label={t('import.paste.title')} onSelect={() => setPasting(true)} />
+      )}
     </Row>
   );
 
@@ -115,6 +159,14 @@ export function ImportScreen({
         </EmptyState>
       ) : (
         <EmptyState icon="restore" title={t('backup.restore.detail')} body={t('backup.restore.body')} />
+      )}
+      {pasting && (
+        <PasteSheet
+          value={pasted}
+          onChange={setPasted}
+          onContinue={openPasted}
+          onClose={() => setPasting(false)}
+        />
       )}
     </Screen>
   );

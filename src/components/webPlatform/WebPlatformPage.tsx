@@ -2,6 +2,8 @@ import { Redirect, router } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import { AppearanceScreen } from '@/components/appearance/AppearanceScreen';
+import { BackupScreen } from '@/components/backup/BackupScreen';
+import { ExportScreen } from '@/components/backup/ExportScreen';
 import { ImportScreen } from '@/components/import/ImportScreen';
 import { NotesManager } from '@/components/notes/NotesManager';
 import { Starters } from '@/components/phrases/StartersScreen';
@@ -47,6 +49,8 @@ const SCREENS: Record<PageName, ComponentType> = {
   appearance: AppearanceScreen,
   shortcuts: ShortcutsPage,
   import: ImportPage,
+  export: ExportScreen,
+  backup: BackupScreen,
   keyboard: KeyboardPage,
   print: PrintScreen,
   deleted: DeletedPage,

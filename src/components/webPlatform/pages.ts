@@ -9,6 +9,8 @@ export const PAGES = [
   { name: 'appearance', icon: 'appearance', label: 'settings.titles.appearance' },
   { name: 'shortcuts', icon: 'shortcuts', label: 'settings.titles.shortcuts' },
   { name: 'import', icon: 'import', label: 'webPlatform.pages.import' },
+  { name: 'export', icon: 'export', label: 'backup.export.title' },
+  { name: 'backup', icon: 'backup', label: 'backup.title' },
   { name: 'keyboard', icon: 'keyboardTab', label: 'common.tabs.keyboard' },
   { name: 'print', icon: 'print', label: 'print.title' },
   { name: 'deleted', icon: 'delete', label: 'phrases.deleted.title' },

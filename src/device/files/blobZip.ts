@@ -8,7 +8,6 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/index-native.cjs';
 
-import { fromCodePage850 } from './codePage850';
 import type { AddToZip, Zip } from './types';
 
 const MAX_READ_AHEAD = 8 * 1024 * 1024;
@@ -50,7 +49,8 @@ export async function openBlobZip(blob: Blob): Promise<Zip | null> {
   const files = listed.filter((entry) => !entry.directory);
   return {
     entries: files.map((file) => ({
-      name: file.filenameUTF8 ? file.filename : fromCodePage850(file.rawFilename),
+      name: file.filename,
+      oldName: !file.filenameUTF8 && file.rawFilename.some((byte) => byte > 0x7f),
       size: file.uncompressedSize,
       encrypted: file.encrypted,
     })),

@@ -13,26 +13,29 @@ async function copyToChosenFolder(file: File) {
   // The picker rejects when its user backs out.
   const folder = await Directory.pickDirectoryAsync().catch(() => null);
   if (!folder) return;
-  const taken = new Set(folder.list().map(({ name }) => name));
-  const stem = unusedName(Paths.parse(file).name, (candidate) => taken.has(`${candidate}.zip`));
-  if (taken.has(file.name)) await file.move(fileIn(file.parentDirectory, `${stem}.zip`));
+  const taken = new Set(folder.list().map((item) => item.name));
+  const { name, ext } = Paths.parse(file);
+  const stem = unusedName(name, (candidate) => taken.has(candidate + ext));
+  if (taken.has(file.name)) await file.move(fileIn(file.parentDirectory, stem + ext));
   await file.copy(folder);
 }
 
 export const createFiles = (): Files => ({
   async pick() {
     // Any type may be picked: a filter greys out files that a mail or cloud app has mislabelled.
-    const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-    if (!picked) return null;
-    const copy = new File(picked.uri);
-    return {
-      name: picked.name,
-      size: copy.size,
-      bytes: () => copy.bytes(),
-      openZip: () => openNativeZip(copy),
-      release: () => remove(copy),
-    };
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, multiple: true });
+    return (assets ?? []).map(({ name, uri }) => {
+      const copy = new File(uri);
+      return {
+        name,
+        size: copy.size,
+        bytes: () => copy.bytes(),
+        openZip: () => openNativeZip(copy),
+        release: () => remove(copy),
+      };
+    });
   },
+  decodeAudio: null,
   freeSpace: async () => Paths.availableDiskSpace,
   async writeZip(name, fill) {
     const file = await writeNativeZip(name, fill);

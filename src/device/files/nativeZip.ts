@@ -2,17 +2,28 @@ import type { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
 
-import { fromCodePage850 } from './codePage850';
 import { createScratchFolder, fileIn, pathOf, remove } from './scratch';
 import type { AddToZip, Zip } from './types';
 
-/** iOS reads a Windows name as Latin-1, where its accented letters are controls or stray signs. */
-const MISREAD_ON_IOS = /[\x80-\x9f]|^[ -~]*[a-z][\xa0-\xa5][ -~\xa0-\xa5]*$/i;
+/** What an entry takes in the zip's directory beside its name, generously. */
+const DIRECTORY_BYTES = 200;
+const MAX_COMMENT_BYTES = 65_535;
 
-const nameOf = (listed: string) =>
-  Platform.OS === 'ios' && MISREAD_ON_IOS.test(listed)
-    ? fromCodePage850(Array.from(listed, (character) => character.charCodeAt(0)))
-    : listed;
+const beyondAscii = (name: string) => /[^\0-\x7f]/.test(name);
+
+/** iOS lists a name that is not UTF-8 as Latin-1, and does not tell. The directory, which ends the zip, does. */
+function isListedAsLatin1(file: File, names: readonly string[]): boolean {
+  const doubtful = names.find(beyondAscii);
+  if (Platform.OS !== 'ios' || !doubtful) return false;
+  const length = names.reduce((sum, name) => sum + DIRECTORY_BYTES + 3 * name.length, MAX_COMMENT_BYTES);
+  const handle = file.open();
+  try {
+    handle.offset = Math.max(0, file.size - length);
+    return !new TextDecoder().decode(handle.readBytes(Math.min(file.size, length))).includes(doubtful);
+  } finally {
+    handle.close();
+  }
+}
 
 /** Android unpacks a backslash as a folder, and iOS as part of the name. */
 const unpackedPath = (listed: string) => (Platform.OS === 'ios' ? listed : listed.replaceAll('\\', '/'));
@@ -21,7 +32,7 @@ async function list(source: string) {
   const listed = await listContents(source, 'UTF-8');
   // Read as UTF-8, Windows' "här" and "hör" become one name, and one would overwrite the other.
   return Platform.OS === 'android' && listed.some(({ path }) => path.includes('\ufffd'))
-    ? { charset: 'IBM850', listed: await listContents(source, 'IBM850') }
+    ? { charset: 'IBM437', listed: await listContents(source, 'IBM437') }
     : { charset: 'UTF-8', listed };
 }
 
@@ -29,10 +40,17 @@ export async function openNativeZip(file: File): Promise<Zip | null> {
   const contents = await list(pathOf(file)).catch(() => null);
   if (!contents) return null;
   const files = contents.listed.filter((entry) => !entry.isDirectory);
+  const oldNames =
+    contents.charset !== 'UTF-8' ||
+    isListedAsLatin1(
+      file,
+      contents.listed.map(({ path }) => path),
+    );
 
   return {
     entries: files.map(({ path, size, isEncrypted }) => ({
-      name: nameOf(path),
+      name: path,
+      oldName: oldNames && beyondAscii(path),
       size,
       encrypted: isEncrypted,
     })),

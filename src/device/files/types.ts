@@ -1,6 +1,8 @@
 interface ZipEntry {
   /** As the zip spells it, with either kind of slash. */
   name: string;
+  /** The name is not UTF-8 but in an old code page, and a zip does not say which. */
+  oldName: boolean;
   /** In bytes, unpacked. */
   size: number;
   encrypted: boolean;
@@ -35,8 +37,10 @@ export interface WrittenFile {
 }
 
 export interface Files {
-  /** Null if the user chose nothing. A browser opens its picker only straight after a press. */
-  pick(): Promise<PickedFile | null>;
+  /** Empty if the user chose nothing. A browser opens its picker only straight after a press. */
+  pick(): Promise<PickedFile[]>;
+  /** A recording's samples, in one channel. Rejects if it cannot be decoded. Null on a phone, which has no decoder to offer. */
+  decodeAudio: ((bytes: Uint8Array, sampleRate: number) => Promise<Float32Array>) | null;
   /** In bytes. */
   freeSpace(): Promise<number>;
   /** Builds a zip from what `fill` adds, one file at a time. If `fill` rejects, nothing is kept. */

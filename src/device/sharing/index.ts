@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -23,4 +23,5 @@ export const createSharing = (): Sharing => ({
   async copy(text) {
     if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
   },
+  paste: () => getStringAsync(),
 });

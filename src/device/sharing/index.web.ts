@@ -37,4 +37,5 @@ export const createSharing = (): Sharing => ({
     return (await openSheet({ files: [file] })) ?? save(file);
   },
   copy,
+  paste: async () => navigator.clipboard.readText(),
 });

@@ -8,4 +8,6 @@ export interface Sharing {
   shareText(text: string): Promise<ShareOutcome>;
   sharePicture(png: Uint8Array): Promise<ShareOutcome>;
   copy(text: string): Promise<void>;
+  /** The text on the clipboard. The system may first ask its user. */
+  paste(): Promise<string>;
 }

@@ -1,10 +1,18 @@
 import { safeFileName, unusedName } from '@/lib/fileName';
 import type { Job } from '@/services/import';
-import { BANK_MANIFEST, type BankManifest } from '@/types/backup';
+import {
+  BANK_MANIFEST,
+  exportedCategorySchema,
+  exportedPhraseSchema,
+  type BankManifest,
+  type ExportedCategory,
+} from '@/types/exported';
 import type { Phrase } from '@/types/records';
 
 import { packMedia } from './packMedia';
 import type { Origin, Written } from './types';
+
+export type CategoryToExport = ExportedCategory & { phrases: readonly Phrase[] };
 
 /** Names each file after its words, since some apps read no manifest and speak the name. */
 function stemsOf(phrases: readonly Phrase[]): Map<string, string> {
@@ -26,13 +34,13 @@ function stemsOf(phrases: readonly Phrase[]): Map<string, string> {
 
 /** Writes a category as a message bank with a JSON manifest. */
 export async function exportCategory(
-  { name, icon, color, phrases }: BankManifest['category'] & { phrases: readonly Phrase[] },
+  { phrases, ...category }: CategoryToExport,
   { media, device }: Origin,
   job: Job,
 ): Promise<Written> {
   const stems = stemsOf(phrases);
   let missingMedia = 0;
-  const file = await device.files.writeZip(`${safeFileName(name)}.zip`, async (add) => {
+  const file = await device.files.writeZip(`${safeFileName(category.name)}.zip`, async (add) => {
     const paths = await packMedia(stems, media, add, job);
     const pathOf = (key: string | null) => (key && paths.get(key)) ?? null;
     missingMedia = stems.size - paths.size;
@@ -40,16 +48,11 @@ export async function exportCategory(
     const manifest: BankManifest = {
       format: 'sayleaf-message-bank',
       version: 1,
-      category: { name, icon, color },
-      messages: phrases.map(({ label, text, audioKey, imageKey, lang, symbol, link, color }) => ({
-        label,
-        text,
-        file: pathOf(audioKey),
-        image: pathOf(imageKey),
-        lang,
-        symbol,
-        link,
-        color,
+      category: exportedCategorySchema.parse(category),
+      messages: phrases.map((phrase) => ({
+        ...exportedPhraseSchema.parse(phrase),
+        file: pathOf(phrase.audioKey),
+        image: pathOf(phrase.imageKey),
       })),
     };
     await add(BANK_MANIFEST, new TextEncoder().encode(JSON.stringify(manifest, null, 2)));

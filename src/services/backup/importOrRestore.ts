@@ -1,9 +1,10 @@
 import type { PickedFile } from '@/device/files/types';
 import {
-  importPackage,
   openPackage,
+  openPreview,
   refusalOf,
   type Destination,
+  type Preview,
   type Refusal,
   type Report,
 } from '@/services/import';
@@ -12,32 +13,51 @@ import { loadedTables } from '@/services/library';
 import { readBackup, restoreBackup, type RestoreJob } from './restoreBackup';
 import type { Personal, RestoreReport } from './types';
 
+/** An import that waits for its user. It holds the picked files until `add` ends, or until `release`. */
+export interface PendingImport extends Omit<Preview, 'add'> {
+  add(...choices: Parameters<Preview['add']>): Promise<ImportOutcome>;
+  release(): void;
+}
+
 export type ImportOutcome =
+  | { kind: 'preview'; pending: PendingImport }
   | { kind: 'imported'; report: Report }
   | { kind: 'restored'; report: RestoreReport }
   | { kind: 'refused'; refusal: Refusal };
 
 /**
- * Restores a backup, and imports anything else, whichever the user set out to do.
+ * Restores a backup, and previews anything else, whichever the user set out to do.
  * Rejects if the job is cancelled or storage fails.
  */
-export async function importOrRestore(
-  file: PickedFile,
+export function importOrRestore(
+  files: readonly PickedFile[],
   destination: Destination & { personal?: Personal },
-  job: RestoreJob,
+  job: RestoreJob & { sharedName?: string },
 ): Promise<ImportOutcome> {
-  try {
-    await loadedTables(destination.library);
-    const source = await openPackage(file, job.signal);
-    const backup = await readBackup(source);
-    return backup
-      ? { kind: 'restored', report: await restoreBackup(backup, source, destination, job) }
-      : { kind: 'imported', report: await importPackage(source, destination, job) };
-  } catch (error) {
-    const refusal = refusalOf(error);
-    if (!refusal) throw error;
-    return { kind: 'refused', refusal };
-  } finally {
-    file.release();
+  const release = () => files.forEach((file) => file.release());
+
+  async function outcomeOf(work: () => Promise<ImportOutcome>): Promise<ImportOutcome> {
+    try {
+      const outcome = await work();
+      if (outcome.kind !== 'preview') release();
+      return outcome;
+    } catch (error) {
+      release();
+      const refusal = refusalOf(error);
+      if (!refusal) throw error;
+      return { kind: 'refused', refusal };
+    }
   }
+
+  return outcomeOf(async () => {
+    await loadedTables(destination.library);
+    const source = await openPackage(files, job);
+    const backup = await readBackup(source);
+    if (backup) return { kind: 'restored', report: await restoreBackup(backup, source, destination, job) };
+
+    const preview = await openPreview(source, destination);
+    const add: PendingImport['add'] = (...choices) =>
+      outcomeOf(async () => ({ kind: 'imported', report: await preview.add(...choices) }));
+    return { kind: 'preview', pending: { ...preview, add, release } };
+  });
 }

@@ -1,4 +1,5 @@
-export { importOrRestore, type ImportOutcome } from './importOrRestore';
+export { importOrRestore, type ImportOutcome, type PendingImport } from './importOrRestore';
+export { exportBoards } from './exportBoards';
 export { exportCategory } from './exportCategory';
 export { readBackup } from './restoreBackup';
 export type * from './types';

@@ -58,7 +58,7 @@ export function restoreBackup(
       !isSetting(change) || (withSettings && !replacing.some(({ id }) => id === change.id));
     const changes = [...merged.changes.filter(isWanted), ...replacing];
     await library.save(changes);
-    if (withSettings) personal?.trySwitchKeys(backup.switchKeys);
+    if (withSettings && !backup.fromWebPlatform) personal?.trySwitchKeys(backup.switchKeys);
     await personal?.merge(backup);
 
     return {

@@ -5,14 +5,14 @@ import type { Job } from '@/services/import';
 import { everyRecord, type Library } from '@/services/library';
 import { loadedTables } from '@/services/library';
 import { BACKUP_DATA, BACKUP_VERSION, type Backup } from '@/types/backup';
-import { mediaKeysOf } from '@/types/records';
+import { mediaKeysOf, switchKeysSchema } from '@/types/records';
 
 import { packMedia } from './packMedia';
 import type { Origin, Personal, Written } from './types';
 
 interface Everything extends Origin {
   library: Library;
-  personal: Personal;
+  personal?: Personal;
   clock: Clock;
 }
 
@@ -27,7 +27,9 @@ export async function writeBackup(
     version: BACKUP_VERSION,
     createdAt: new Date(clock.now()).toISOString(),
     records: everyRecord(tables).filter(({ deleted }) => !deleted),
-    ...(await personal.collect()),
+    ...(personal
+      ? await personal.collect()
+      : { fromWebPlatform: true, history: [], learned: [], switchKeys: switchKeysSchema.parse({}) }),
   };
   const stems = new Map(backup.records.flatMap(mediaKeysOf).map((key) => [key, `media/${key}`]));
 

@@ -1,9 +1,9 @@
 import type { PickedFile, Zip } from '@/device/files/types';
 
-import { tidyPath } from './paths';
+import { isWorkbook, packageName, tidyPath } from './paths';
 import { LIMITS, MB, refuse, stopIfCancelled } from './refusal';
 import { decodeText } from './text';
-import type { Entry, Package } from './types';
+import type { Entry, Job, Package } from './types';
 
 /** What a Mac adds to every zip that it makes, and Excel beside a file that is open. */
 const CLUTTER = /(^|\/)(__MACOSX\/|(\._|~\$)[^/]*$|\.DS_Store$)/;
@@ -12,15 +12,21 @@ const LEAVES_ITS_FOLDER = /(^|[\\/])\.\.[\\/]/;
 /** One is unpacked while the last is stored, so two are all of a package that is ever in memory. */
 const BATCH = { entries: 32, bytes: 3 * MB };
 
+/** A phone goes through the zip's whole directory for each batch, and a set can have thousands of small boards. */
+const TEXT_BATCH_ENTRIES = 500;
+
 export const sizeOf = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 
-function* batchesOf(entries: readonly Entry[]) {
+function* batchesOf(entries: readonly Entry[], most: number) {
   let batch: Entry[] = [];
+  let bytes = 0;
   for (const entry of entries) {
     batch.push(entry);
-    if (batch.length === BATCH.entries || sizeOf(batch) >= BATCH.bytes) {
+    bytes += entry.size;
+    if (batch.length === most || bytes >= BATCH.bytes) {
       yield batch;
       batch = [];
+      bytes = 0;
     }
   }
   if (batch.length > 0) yield batch;
@@ -33,38 +39,48 @@ const allEnded = <const Jobs extends readonly Promise<unknown>[]>(jobs: Jobs) =>
 function entriesOf(zip: Zip): Entry[] {
   if (zip.entries.some(({ encrypted }) => encrypted)) refuse('encrypted');
   if (zip.entries.some(({ name }) => LEAVES_ITS_FOLDER.test(name))) refuse('damaged');
-  const entries = zip.entries
-    .map(({ name, size }, source) => ({ path: tidyPath(name), size, source }))
+  return zip.entries
+    .map(({ name, size, oldName }, source) => ({ path: tidyPath(name), size, source, oldName }))
     .filter(({ path }) => !CLUTTER.test(path));
-  if (entries.length > LIMITS.entries || sizeOf(entries) > LIMITS.unpackedBytes) refuse('too_large');
-  return entries;
 }
 
-async function loneEntry(file: PickedFile): Promise<Entry> {
-  if (file.size > LIMITS.textBytes) refuse(/\.obf$/i.test(file.name) ? 'too_large' : 'damaged');
-  return { path: tidyPath(file.name), size: file.size, source: await file.bytes() };
-}
+const looseEntry = ({ name, size, bytes }: PickedFile): Entry => ({
+  path: tidyPath(name),
+  size,
+  source: bytes,
+});
 
-/** Lists a zip and checks its limits, unpacking nothing. Any other file is a package of one entry. */
-export async function openPackage(file: PickedFile, signal?: AbortSignal): Promise<Package> {
-  const zip = await file.openZip();
+/**
+ * Lists a zip and checks its limits, unpacking nothing. Any other file is a package of one entry, and
+ * files that were picked together are one package, called `sharedName`.
+ */
+export async function openPackage(
+  files: readonly PickedFile[],
+  { signal, sharedName }: Pick<Job, 'signal'> & { sharedName?: string } = {},
+): Promise<Package> {
+  const [first, second] = files;
+  const zip = second || isWorkbook(first.name) ? null : await first.openZip();
+  const listed = zip ? entriesOf(zip) : files.map(looseEntry);
+  if (listed.length > LIMITS.entries || sizeOf(listed) > LIMITS.unpackedBytes) refuse('too_large');
 
   async function unpack(batch: readonly Entry[]) {
     const positions = batch.map(({ source }) => source).filter((source) => typeof source === 'number');
     const unpacked =
       zip && positions.length > 0 ? await zip.read(positions).catch(() => refuse('damaged')) : [];
-    return batch.map(({ source }) =>
-      typeof source === 'number' ? unpacked[positions.indexOf(source)] : source,
+    return Promise.all(
+      batch.map(({ source }) =>
+        typeof source === 'number' ? unpacked[positions.indexOf(source)] : source(),
+      ),
     );
   }
 
   return {
-    name: file.name.normalize('NFC').replace(/(\S)\s*\.(zip|obz|obf)$/i, '$1'),
+    name: (second && sharedName) || packageName(first.name),
     zipped: zip !== null,
-    entries: zip ? entriesOf(zip) : [await loneEntry(file)],
-    async each(entries, visit) {
+    entries: listed,
+    async each(entries, visit, batchEntries = BATCH.entries) {
       let visiting: Promise<unknown> = Promise.resolve();
-      for (const batch of batchesOf(entries)) {
+      for (const batch of batchesOf(entries, batchEntries)) {
         const [, contents] = await allEnded([visiting, unpack(batch)]);
         stopIfCancelled(signal);
         visiting = allEnded(batch.map(async (entry, at) => visit(entry, contents[at])));
@@ -83,9 +99,13 @@ export async function parseEach<Parsed>(
 ): Promise<Parsed[]> {
   if (sizeOf(entries) > LIMITS.textBytes) refuse('too_large');
   const results: Parsed[] = [];
-  await source.each(entries, (entry, bytes) => {
-    const parsed = parse(decodeText(bytes), entry);
-    if (parsed) results.push(parsed);
-  });
+  await source.each(
+    entries,
+    (entry, bytes) => {
+      const parsed = parse(decodeText(bytes), entry);
+      if (parsed) results.push(parsed);
+    },
+    TEXT_BATCH_ENTRIES,
+  );
   return results;
 }

@@ -16,3 +16,12 @@ export const baseName = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 
 export const isRecording = (path: string) => AUDIO_EXTENSION.test(path);
 export const recordingName = (path: string) => baseName(path).replace(AUDIO_EXTENSION, '');
+
+export const isWorkbook = (path: string) => /\.xls[xm]$/i.test(path);
+export const isList = (path: string) => /\.(json|csv|tsv|txt)$/i.test(path) || isWorkbook(path);
+
+export const packageName = (fileName: string) =>
+  recordingName(fileName.normalize('NFC')).replace(
+    /(\S)\s*\.(zip|obz|obf|gridset|grd|json|csv|tsv|txt|xls[xm])$/i,
+    '$1',
+  ) || fileName;

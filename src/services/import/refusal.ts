@@ -10,6 +10,8 @@ export const LIMITS = {
   /** Counts links and the like as well as phrases. */
   buttons: 50_000,
   manifestBytes: 16 * MB,
+  /** A spreadsheet's cells, unpacked. */
+  workbookBytes: 32 * MB,
   /** All the boards or lists of a package together, or the data of a backup. */
   textBytes: 128 * MB,
   unpackedBytes: 8 * GB,

@@ -1,120 +1,89 @@
+import { groupBy } from '@/lib/groupBy';
 import { living, type RecordChange } from '@/services/library';
 import { colorAt, ordersAfter } from '@/services/phrases';
-import type { Category, Phrase } from '@/types/records';
 
+import { findHomes } from './recognise';
 import { stopIfCancelled } from './refusal';
-import type { Destination, Draft, Report, UnpackedPhrase } from './types';
+import { categoryName } from './text';
+import type { Destination, Draft, DraftCategory, Placement, Report, UnpackedPhrase } from './types';
 
-const contentOf = ({
-  text,
-  label,
-  audioKey,
-  imageKey,
-}: Pick<Phrase, 'text' | 'label' | 'audioKey' | 'imageKey'>) =>
-  JSON.stringify([text, label, audioKey, imageKey]);
-
-/** Numbers repeats, so that two identical rows stay two phrases. */
-function numbered(contents: readonly string[]): string[] {
-  const seen = new Map<string, number>();
-  return contents.map((content) => {
-    const count = (seen.get(content) ?? 0) + 1;
-    seen.set(content, count);
-    return `${count} ${content}`;
-  });
+/** In one category, places and links between the package's boards mean nothing, and a repeated button is one. */
+function merged(categories: DraftCategory<UnpackedPhrase>[]): DraftCategory<UnpackedPhrase>[] {
+  const phrases = categories
+    .flatMap((category) => category.phrases)
+    .filter(({ fields }) => !fields.opensOnly)
+    .map(({ opens, fields: { position, opensCategoryId, ...fields }, ...phrase }) => ({ ...phrase, fields }));
+  const alike = groupBy(phrases, ({ fields, audioKey }) =>
+    JSON.stringify([fields.text, fields.label, audioKey]),
+  );
+  return [{ ...categories[0], phrases: Array.from(alike.values(), ([first]) => first) }];
 }
 
-/** A browser calls a second download "bank (1)". */
-const withoutCopyNumber = (name: string) => name.replace(/\s*\(\d+\)$/, '');
-
-function contentsOfEach(categories: readonly Category[], phrases: readonly Phrase[]) {
-  const byCategory = new Map(categories.map(({ id }) => [id, [] as Phrase[]]));
-  for (const phrase of phrases) byCategory.get(phrase.categoryId)?.push(phrase);
-  return categories.map(({ id, name }) => {
-    const held = byCategory.get(id) ?? [];
-    return { id, name, held, contents: new Set(numbered(held.map(contentOf))) };
-  });
-}
-
-/**
- * Saves a package's categories and phrases in one transaction, leaving out what is here already.
- *
- * Ids come from content. A phrase is therefore recognised after it has been edited or moved, and
- * two devices that import the same package agree when they sync.
- */
+/** Saves a package's categories and phrases in one transaction, leaving out what is here already. */
 export async function saveDraft(
   draft: Draft<UnpackedPhrase>,
-  { library, device }: Destination,
+  placement: Placement,
+  destination: Destination,
   signal?: AbortSignal,
 ): Promise<Report> {
-  async function idOf(identity: string) {
-    const hash = await device.crypto.sha256(new TextEncoder().encode(identity));
-    return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-  }
-
+  const { library } = destination;
   const tables = library.store.getState();
-  const present = living(tables.category);
-  const unclaimed = new Set(contentsOfEach(present, living(tables.phrase)));
-  const placed: Pick<Category, 'order'>[] = [...present];
+  const present = new Map(living(tables.category).map((category) => [category.id, category]));
+  // It may have been deleted on another device while the recordings were unpacked.
+  const chosenId = present.get(placement.categoryId ?? '')?.id;
+  const categories = chosenId ? merged(draft.categories) : draft.categories;
+  const homes = await findHomes({ ...draft, categories }, chosenId, destination);
+  const idsByOrigin = new Map(categories.map(({ origin }, at) => [origin, homes[at].categoryId]));
+  const opened = new Set(
+    categories.flatMap(({ phrases }, at) =>
+      phrases.map(({ opens }, index) => !homes[at].phrases[index].here && opens),
+    ),
+  );
+
+  const held = groupBy(living(tables.phrase), ({ categoryId }) => categoryId);
+  const categoryOrder = ordersAfter([...present.values()]);
   const { primaryLang } = library.settings('profile');
-  const { skipped, warnings, unlisted } = draft;
-  const report: Report = { categories: [], added: 0, alreadyHere: 0, skipped, warnings, unlisted };
+  const warnings = [...draft.warnings];
+  const report = { categories: [] as Report['categories'], added: 0, alreadyHere: 0 };
   const changes: RecordChange[] = [];
 
-  // A board of nothing but links would be an empty category: one more stop for a switch user.
-  const categories = draft.categories
-    .filter(({ phrases }) => phrases.length > 0)
-    .map(({ phrases: unpacked, ...category }) => {
-      const phrases = unpacked.map(({ fields, audioKey, imageKey }) => ({ ...fields, audioKey, imageKey }));
-      return { ...category, phrases, contents: numbered(phrases.map(contentOf)) };
-    });
-  const identities = numbered(categories.map(({ origin, contents }) => [origin, ...contents].join('\n')));
-
-  for (const [at, { fields, phrases, contents }] of categories.entries()) {
-    const ownId = await idOf(identities[at]);
-    // A bank that has grown joins its earlier self. A name alone is not enough to go by.
-    const existing =
-      [...unclaimed].find(({ id }) => id === ownId) ??
-      [...unclaimed].find(
-        (other) =>
-          withoutCopyNumber(other.name) === withoutCopyNumber(fields.name) &&
-          contents.some((content) => other.contents.has(content)),
-      );
-    if (existing) unclaimed.delete(existing);
-
-    const { id: categoryId = ownId, name = fields.name, held = [] } = existing ?? {};
-    const ids = await Promise.all(contents.map((content) => idOf(categoryId + content)));
-    const isHere = (index: number) =>
-      tables.phrase.get(ids[index])?.deleted === false || existing?.contents.has(contents[index]);
-    const orderOf = ordersAfter(held);
-    const additions = phrases.flatMap(({ lang = primaryLang, ...phrase }, index): RecordChange[] =>
-      isHere(index)
-        ? []
-        : [
-            {
-              kind: 'phrase',
-              id: ids[index],
-              fields: { ...phrase, lang, categoryId, order: orderOf(index), deleted: false },
-            },
-          ],
-    );
-
-    if (!existing && additions.length > 0) {
+  for (const [at, { fields, origin, phrases }] of categories.entries()) {
+    const { categoryId, phrases: found } = homes[at];
+    const existing = present.get(categoryId);
+    const name =
+      existing?.name ?? ((categories.length === 1 && categoryName(placement.name ?? '')) || fields.name);
+    const isNew = !existing && (found.some(({ here }) => !here) || opened.has(origin));
+    if (isNew) {
       const category = {
-        color: colorAt(placed.length),
+        color: colorAt(present.size + at),
         ...fields,
-        order: ordersAfter(placed)(0),
+        name,
+        order: categoryOrder(at),
         deleted: false,
       };
-      placed.push(category);
       changes.push({ kind: 'category', id: categoryId, fields: category });
     }
-    if (existing || additions.length > 0) report.categories.push({ id: categoryId, name });
-    changes.push(...additions);
-    report.added += additions.length;
-    report.alreadyHere += phrases.length - additions.length;
+    if (existing || isNew) report.categories.push({ id: categoryId, name });
+
+    const orderOf = ordersAfter(held.get(categoryId) ?? []);
+    for (const [index, { place, fields: own, opens, audioKey, imageKey }] of phrases.entries()) {
+      const { id, here } = found[index];
+      report[here ? 'alreadyHere' : 'added']++;
+      if (here) {
+        if (here.text !== own.text) warnings.push({ ...place, label: here.text, reason: 'reworded' });
+        continue;
+      }
+      const link = opens !== undefined && { opensCategoryId: idsByOrigin.get(opens) };
+      const placed = { categoryId, order: orderOf(index), deleted: false };
+      changes.push({
+        kind: 'phrase',
+        id,
+        fields: { ...own, ...link, ...placed, lang: own.lang ?? primaryLang, audioKey, imageKey },
+      });
+    }
   }
 
   stopIfCancelled(signal);
   await library.save(changes);
-  return report;
+  return { ...report, skipped: draft.skipped, warnings, unlisted: draft.unlisted };
 }

@@ -25,3 +25,16 @@ export const cut = (text: string, max: number) =>
   text.length <= max ? text : [...text.slice(0, max * 2)].slice(0, max).join('');
 
 export const categoryName = (name: string) => cut(tidyText(name), MAX_CATEGORY_NAME).trim();
+
+/** A browser calls a second download "bank (1)". */
+export const withoutCopyNumber = (name: string) => name.replace(/ ?\(\d+\)$/, '');
+
+/** Numbers repeats, so that two identical rows or boards stay two. */
+export function numbered(contents: readonly string[]): string[] {
+  const seen = new Map<string, number>();
+  return contents.map((content) => {
+    const count = (seen.get(content) ?? 0) + 1;
+    seen.set(content, count);
+    return `${count} ${content}`;
+  });
+}

@@ -1,9 +1,9 @@
 import { RESERVED_BYTES } from '@/db/problems';
 import type { MediaFile } from '@/device/media/types';
-import { isAudio, isImage, isUnplayableAudio, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType';
+import { isAudio, isImage, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType';
 
 import { sizeOf } from './package';
-import { refuse } from './refusal';
+import { refuse, stopIfCancelled } from './refusal';
 import type { Destination, Entry, Job, MediaProblem, Package } from './types';
 
 export interface MediaSink extends Job {
@@ -22,11 +22,21 @@ export interface UnpackedMedia {
 /** A zip is quickest to read from front to back. */
 const positionOf = ({ source }: Entry) => (typeof source === 'number' ? source : -1);
 
+/** The file to store for a recording, or why there is none. */
+export type AcceptAudio = (bytes: Uint8Array) => Promise<MediaFile | MediaProblem>;
+
+/** A backup's records name their files by content, so those are stored as they are. */
+const unchanged: AcceptAudio = async (bytes) => {
+  const type = mediaTypeOf(bytes);
+  return type && isAudio(type) ? { bytes, type } : 'not_audio';
+};
+
 /** Stores the entries whose first bytes show them to be what they are wanted as, each once. */
 export async function unpackMedia(
   source: Package,
   wanted: Record<'audio' | 'images', ReadonlySet<Entry | undefined>>,
-  { add, freeSpace, onProgress }: MediaSink,
+  { add, freeSpace, onProgress, signal }: MediaSink,
+  acceptAudio = unchanged,
 ): Promise<UnpackedMedia> {
   const { audio, images, problems }: UnpackedMedia = {
     audio: new Map(),
@@ -44,9 +54,11 @@ export async function unpackMedia(
   let done = 0;
   onProgress?.({ done, total: fitting.length });
   await source.each(fitting, async (entry, bytes) => {
+    stopIfCancelled(signal);
     const type = mediaTypeOf(bytes);
-    if (type && isAudio(type) && wanted.audio.has(entry)) audio.set(entry, await add({ bytes, type }));
-    else problems.set(entry, isUnplayableAudio(bytes) ? 'unsupported_audio' : 'not_audio');
+    const recording = wanted.audio.has(entry) ? await acceptAudio(bytes) : 'not_audio';
+    if (typeof recording === 'string') problems.set(entry, recording);
+    else audio.set(entry, await add(recording));
     if (type && isImage(type) && wanted.images.has(entry)) images.set(entry, await add({ bytes, type }));
     onProgress?.({ done: ++done, total: fitting.length });
   });

@@ -1,3 +1,4 @@
+import { listLines } from '@/lib/text/listLines';
 import { MAX_SYNC_RECORDS } from '@/types/api';
 import { phraseSchema } from '@/types/records';
 
@@ -17,30 +18,14 @@ export interface PastedList {
   problem: ListProblem | null;
 }
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u2028\u2029]/;
-/** Word's bullets are private characters of the Symbol and Wingdings fonts. */
-const BULLET = /^(?:[•◦▪‣●○■\uF0B7\uF0A7]\s*|[-–*·](?:\s+|$)|o\t)/;
-const NUMBER = /^(\d{1,3})[.)]\s+/;
-
-const numberOf = (text = '') => Number(NUMBER.exec(text)?.[1]);
-
-/** Reads one phrase from each line, as a word processor, an email or a spreadsheet's column gives them. */
+/** Reads one phrase from each line, and checks that all can be saved. */
 export function readPastedList(pasted: string, present: readonly string[] = []): PastedList {
-  const lines = pasted
-    .split(LINE_BREAK)
-    .map((text, index) => ({ text: text.trim().replace(BULLET, '').trim(), line: index + 1 }))
-    .filter(({ text }) => text !== '');
+  const lines = listLines(pasted);
   const seen = new Set(present);
   const texts: string[] = [];
   const refuse = (problem: ListProblem) => ({ texts: [], repeats: 0, problem });
 
-  for (const [index, { text: written, line }] of lines.entries()) {
-    // A number is a list's only if its neighbour counts on from it: "3. Mai" is a date.
-    const number = numberOf(written);
-    const counted =
-      numberOf(lines[index - 1]?.text) === number - 1 || numberOf(lines[index + 1]?.text) === number + 1;
-    const text = counted ? written.replace(NUMBER, '') : written;
-
+  for (const { text, line } of lines) {
     if (text.includes('\t')) return refuse({ reason: 'columns', line });
     const [issue] = phraseSchema.shape.text.safeParse(text).error?.issues ?? [];
     if (issue) return refuse({ reason: issue.message as ListProblem['reason'], line });

@@ -19,7 +19,7 @@ export interface ClipPlayer {
 }
 
 /** For a host with no speech service. */
-function useDevicePlayer(): ClipPlayer {
+export function useDevicePlayer(): ClipPlayer {
   const { t } = useTranslation();
   const { device, notices } = useShell();
   return {

@@ -1,46 +1,22 @@
-import type { FindFile } from '../fileFinder';
-import { parseEach } from '../package';
-import { folderOf } from '../paths';
+import { readRows, refuseIfTooMany } from '../lists/columns';
+import { askedOnce } from '../lists/readLists';
+import { readTables, refuseIfFaulty } from '../lists/tables';
+import { folderOf, isList, isRecording, recordingName, tidyPath } from '../paths';
 import { LIMITS, refuse } from '../refusal';
-import type { Entry, FileProblem, Package, ImportIssue } from '../types';
-import type { Row } from './columns';
-import { jsonRows } from './jsonRows';
-import { tableRows } from './tableRows';
+import type { Entry, ImportIssue, Package, Reading } from '../types';
+import { createFileFinder } from './fileFinder';
 
-interface MatchedRow extends Row {
-  match: Entry | FileProblem;
-}
-
-interface Manifest {
-  entry: Entry;
-  rows: MatchedRow[];
+interface Candidate {
+  headed: boolean;
   files: Set<Entry>;
-  guessed: boolean;
-}
-
-function parseManifest(text: string, entry: Entry, find: FindFile): Manifest | null {
-  const file = entry.path;
-  const isJson = /\.json$/i.test(file);
-  const listed = isJson || /^\s*[[{]/.test(text) ? jsonRows(text, file) : null;
-  const table = listed || isJson ? { rows: listed ?? [], guessed: false } : tableRows(text, file);
-  if (!table || table.rows.length === 0) return null;
-  if (table.rows.length > LIMITS.phrases) refuse('too_large');
-
-  const rows = table.rows.map((row) => ({ ...row, match: find(row.file, folderOf(file)) }));
-  const files = new Set(rows.map(({ match }) => match).filter((match) => typeof match !== 'string'));
-  // A recorder's own data may list paths, and a read-me may mention a recording in passing.
-  if (files.size === 0 && rows.every((row) => row.text + row.label === '')) return null;
-  if (table.guessed && files.size * 2 <= rows.length) return null;
-  if (text.includes('\ufffd')) refuse('not_unicode', { file });
-  return { entry, rows, files, guessed: table.guessed };
 }
 
 /**
  * Folders may each have a manifest, and all of those count. Of manifests that name the same
  * recording, such as an old copy and a new one, only the fullest does.
  */
-function choose(manifests: readonly Manifest[]): Manifest[] {
-  const bestFirst = [...manifests].sort((a, b) => +a.guessed - +b.guessed || b.files.size - a.files.size);
+function choose<Manifest extends Candidate>(manifests: readonly Manifest[]): Manifest[] {
+  const bestFirst = [...manifests].sort((a, b) => +b.headed - +a.headed || b.files.size - a.files.size);
   const chosen = new Set<Manifest>();
   const named = new Set<Entry>();
   for (const manifest of bestFirst) {
@@ -52,30 +28,61 @@ function choose(manifests: readonly Manifest[]): Manifest[] {
   return manifests.filter((manifest) => chosen.has(manifest));
 }
 
-/** The rows of a bank's manifests, and a warning for each list that was guessed at or passed over. */
-export async function readManifests(source: Package, find: FindFile) {
-  const candidates = source.entries.filter(({ path }) => /\.(json|csv|tsv|txt)$/i.test(path));
-  const readable = candidates.filter(({ size }) => size <= LIMITS.manifestBytes);
-  // Tabs tell Excel's "Unicode Text" from a read-me.
-  const tabbed = new Set<string>();
-  const found = await parseEach(source, readable, (text, entry) => {
-    if (/\S\t\S/.test(text)) tabbed.add(entry.path);
-    return parseManifest(text, entry, find);
-  });
-  if (found.length === 0 && readable.length < candidates.length) refuse('too_large');
+/** The rows of a bank's manifests with their recordings, and a warning for each list that was passed over. */
+export async function readManifests(source: Package, recordings: readonly Entry[], reading: Reading) {
+  const lists = source.entries.filter(({ path }) => isList(path));
+  const readable = lists.filter(({ size }) => size <= LIMITS.manifestBytes);
+  const tables = await readTables(source, readable);
 
+  const names = new Set(recordings.map(({ path }) => recordingName(path).toLowerCase()));
+  const isPresent = (name: string) => names.has(recordingName(tidyPath(name)).toLowerCase());
+  const listings = tables.flatMap((table) => {
+    const options = { file: table.entry.path, isPresent };
+    // What the user says about its columns does not change whether a table is a manifest.
+    const plain = readRows(table.lines, { ...options, answers: undefined });
+    // A recorder's own data may list paths, and a read-me may mention a recording in passing.
+    const naming = plain.rows.filter(({ file }) => isRecording(file) || isPresent(file));
+    if (!plain.hasFiles || (!plain.headed && naming.length * 2 <= plain.rows.length)) return [];
+    refuseIfFaulty(table);
+    if (!plain.hasWords || plain.rows.length === 0) return [];
+    if (naming.length === 0 && plain.question.settledBy !== 'headings') return [];
+
+    const { rows, question } = reading.columns
+      ? readRows(table.lines, { ...options, answers: reading.columns })
+      : plain;
+    refuseIfTooMany(rows);
+    const listFolder = folderOf(table.entry.path);
+    const mentions = rows.map((row) => ({ ...row, written: row.file, listFolder }));
+    return { entry: table.entry, listFolder, headed: plain.headed, question, mentions };
+  });
+  if (listings.length === 0 && readable.length < lists.length) refuse('too_large');
+
+  const findFiles = createFileFinder(
+    source.entries,
+    listings.map(({ listFolder }) => listFolder),
+  );
+  const found = listings.map((listing) => ({
+    ...listing,
+    files: new Set(findFiles(listing.mentions).filter((match) => typeof match !== 'string')),
+  }));
   const chosen = choose(found);
+  const used = new Set(chosen.map(({ entry }) => entry));
+  // Columns tell Excel's "Unicode Text" from a read-me.
+  const tabular = new Set(tables.filter(({ lines }) => lines[0]?.length > 1).map(({ entry }) => entry));
   const passedOver =
     found.length > 0
-      ? found.filter((manifest) => !chosen.includes(manifest)).map(({ entry }) => entry)
+      ? found.map(({ entry }) => entry).filter((entry) => !used.has(entry))
       : source.entries.filter(
-          ({ path }) => tabbed.has(path) || /\.(json|csv|tsv|xlsx?|ods|numbers)$/i.test(path),
+          (entry) => tabular.has(entry) || /\.(json|csv|tsv|xlsx?|ods|numbers)$/i.test(entry.path),
         );
   const warnings = [
     ...chosen
-      .filter(({ guessed }) => guessed)
+      .filter(({ headed, question: { settledBy } }) => !headed && settledBy && settledBy !== 'user')
       .map(({ entry }): ImportIssue => ({ file: entry.path, reason: 'no_header' })),
     ...passedOver.map(({ path }): ImportIssue => ({ file: path, reason: 'list_not_used' })),
   ];
-  return { rows: chosen.flatMap(({ rows }) => rows), warnings };
+
+  const mentions = chosen.flatMap((manifest) => manifest.mentions);
+  const rows = findFiles(mentions).map((match, at) => ({ ...mentions[at], match }));
+  return { rows, warnings, questions: askedOnce(chosen.map(({ question }) => question)) };
 }

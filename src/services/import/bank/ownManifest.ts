@@ -1,18 +1,17 @@
-import { safeFileName } from '@/lib/fileName';
-import { BANK_MANIFEST, bankManifestSchema } from '@/types/backup';
+import { BANK_MANIFEST, bankManifestSchema } from '@/types/exported';
 
-import type { FindFile } from '../fileFinder';
 import { parseEach } from '../package';
 import { baseName, folderOf } from '../paths';
 import { LIMITS } from '../refusal';
-import { categoryName, parseJson } from '../text';
+import { parseJson } from '../text';
 import type { Package, ImportIssue } from '../types';
+import { createFileFinder } from './fileFinder';
 
 /**
  * Sayleaf's own export also carries phrases with no recording, pictures, links and colours.
  * Null for any other bank, and for one edited out of shape, which the general reader then takes.
  */
-export async function readOwnManifest(source: Package, find: FindFile) {
+export async function readOwnManifest(source: Package) {
   const entries = source.entries.filter(({ path }) => baseName(path) === BANK_MANIFEST);
   if (entries.length !== 1 || entries[0].size > LIMITS.manifestBytes) return null;
   const [manifest] = await parseEach(
@@ -23,20 +22,23 @@ export async function readOwnManifest(source: Package, find: FindFile) {
   if (!manifest) return null;
 
   const { category, messages } = manifest;
-  const locate = (path: string | null) => (path === null ? undefined : find(path, folderOf(entries[0].path)));
+  const listFolder = folderOf(entries[0].path);
+  const findFiles = createFileFinder(source.entries, [listFolder]);
+  const [recordings, images] = (['file', 'image'] as const).map((kind) =>
+    findFiles(messages.map((message) => ({ written: message[kind] ?? '', listFolder }))),
+  );
   const warnings: ImportIssue[] = [];
-  const rows = messages.map(({ file, image: imagePath, ...fields }, index) => {
-    const image = locate(imagePath);
-    if (typeof image === 'string') warnings.push({ row: index + 1, reason: 'picture_left_out' });
+  const rows = messages.map(({ id, file, image: imagePath, ...fields }, index) => {
+    const image = images[index];
+    if (imagePath && typeof image === 'string') warnings.push({ row: index + 1, reason: 'picture_left_out' });
     return {
+      id,
       file: file ?? '',
-      match: locate(file),
+      match: file === null ? undefined : recordings[index],
       image: typeof image === 'string' ? undefined : image,
+      category: category.name,
       fields,
     };
   });
-
-  // A file's name cannot hold every character that a category's can.
-  const renamed = source.name !== safeFileName(category.name);
-  return { category: renamed ? { ...category, name: categoryName(source.name) } : category, rows, warnings };
+  return { category, rows, warnings, questions: [] };
 }

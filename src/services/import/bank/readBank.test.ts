@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { describePackage } from '../../../../scripts/describePackage';
 
-const inspect = (file: File) => describePackage(file.name, file);
+const inspect = (file: File, columns?) => describePackage(file.name, file, { columns });
 const clips = { 'a.wav': clip('a'), 'b.wav': clip('b') };
 const read = async (files, options?) => inspect(await zipOf({ ...clips, ...files }, options));
 const spoken = ({ phrases }) => phrases.map(({ text, file }) => `${file}: ${text}`);
@@ -65,6 +65,7 @@ describe('manifests as people write them', () => {
     ['decorated headings', 'File name (.wav),Phrase:\na,Hello there\nb,Thank you'],
     ['a translation first', 'Text (Spanish),file,Text\nHola,a.wav,Hello there\nGracias,b.wav,Thank you'],
     ['paths copied from Explorer', 'text,file\nHello there,"""C:\\Jo\\a.wav"""\nThank you,C:\\Jo\\b.wav'],
+    ['longer headings', 'Message text,Topic,WAV file\nHello there,Family,a.wav\nThank you,Family,b.wav'],
     ['many blank rows first', `${',,\n'.repeat(30)}${CLEAN}`],
     [
       'the earliest listed column name',
@@ -77,11 +78,9 @@ describe('manifests as people write them', () => {
   });
 
   test.each([
-    'Hi,Hello there,a.wav\nTa,Thank you,b.wav',
     'a.wav\tHello there\t2.5\nb.wav\tThank you\t1.0',
     'Filnamn;Etikett;Text\na.wav;Hi;Hello there\nb.wav;Ta;Thank you',
-    'Message text,Topic,WAV file\nHello there,Family,a.wav\nThank you,Family,b.wav',
-    'Label,Spoken text,File\nHi,Hello there,a.wav\nTa,Thank you,b.wav',
+    'Datei;Satz\na;Hello there\nb;Thank you',
     'Fil;Meddelande\na.wav;Hello there\nb.wav;Thank you',
   ])('a clear table with no known header is read, with a warning: %j', async (list) => {
     const result = await read({ 'list.csv': list });
@@ -90,12 +89,20 @@ describe('manifests as people write them', () => {
   });
 
   test.each([
-    ['list.csv', 'a.wav,Hi,Hello there\nb.wav,Ta,Thank you'],
-    ['list.csv', 'file,speaker\na.wav,Me\nb.wav,Me'],
+    ['list.csv', 'a.wav,Hello there,Hi\nb.wav,Thank you,Ta'],
+    ['list.csv', 'file,words\na.wav,Hello there\nb.wav,Thank you'],
+    ['list.txt', 'Datei\tSatz\tKurz\na.wav\tHello there\tHi\nb.wav\tThank you\tTa'],
+  ])('of an unclear %s, the user is asked which column has the words', async (name, list) => {
+    const file = await zipOf({ ...clips, [name]: list });
+    expect(await inspect(file)).toEqual({ refused: 'columns_unknown' });
+    expect(spoken(await inspect(file, { text: 1 }))).toEqual(BOTH);
+  });
+
+  test.each([
     ['list.xlsx', 'PK'],
-    ['list.txt', 'Datei\tKurz\tSatz\na.wav\tHallo\tHallo du'],
+    ['list.csv', 'date,speaker\nMonday,Me'],
     ['recorder.json', '[{"path": "cover.png"}]'],
-  ])('an unclear %s is named in the report, and file names are used', async (file, list) => {
+  ])('an unusable %s is named in the report, and file names are used', async (file, list) => {
     const result = await read({ [file]: list });
     expect(spoken(result)).toEqual(['a.wav: a', 'b.wav: b']);
     expect(result.warnings).toEqual([{ file, reason: 'list_not_used' }]);
@@ -117,6 +124,22 @@ describe('manifests as people write them', () => {
       'Monday/007.wav': clip('c'),
     });
     expect(spoken(result)).toEqual(['a.wav: Hi']);
+  });
+
+  test.each([
+    ['its folder is absent', ['Tue/1.wav'], ['Mon/1.wav']],
+    ['only the last folder is the same', ['Week 1/Mon/1.wav'], ['Week 2/Mon/1.wav']],
+    ['it is a full path', ['C:\\Jo\\Tue\\1.wav', 'C:\\Jo\\Mon\\2.wav'], ['Mon/1.wav', 'Mon/2.wav']],
+    ['another row has the extension', ['1.mp3', '1.wav'], ['1.wav']],
+    ['another row has the zeros', ['1.wav', '01.wav'], ['01.wav']],
+    ['another row has the folder', ['1.wav', 'Mon/1.wav'], ['Mon/1.wav']],
+    ['two folders were poured into one', ['Tue/1.wav', 'Mon/1.wav'], ['1.wav']],
+  ])('a row takes no other message’s recording when %s', async (_, written, files) => {
+    const { skipped } = await read({
+      'l.csv': ['file,text', ...written.map((file) => `${file},Words`), 'a.wav,Hi'].join('\n'),
+      ...Object.fromEntries(files.map((file) => [file, clip(file)])),
+    });
+    expect(skipped[0]).toMatchObject({ row: 1, reason: expect.stringMatching(/_file$/) });
   });
 
   test('commas typed into a last column of text stay in it', async () => {
@@ -173,10 +196,13 @@ describe('several manifests', () => {
   });
 });
 
-test('outside a zip, a recording is a bank of one and a list has nothing to import', async () => {
+test('outside a zip, a recording is a bank of one and a manifest is a plain list', async () => {
   expect(spoken(await inspect(new File([clip(1)], 'Good_night.wav')))).toEqual([
     'Good_night.wav: Good night',
   ]);
-  expect(await inspect(new File([CLEAN], 'list.csv'))).toEqual({ refused: 'nothing_to_import' });
+  expect(await inspect(new File([CLEAN], 'list.csv'))).toMatchObject({
+    phrases: [{ text: 'Hello there' }, { text: 'Thank you' }],
+    warnings: [{ reason: 'sound_left_out' }, { reason: 'sound_left_out' }],
+  });
   expect(await inspect(new File([], 'empty.zip'))).toEqual({ refused: 'damaged' });
 });

@@ -1,60 +1,79 @@
-import { isRecording, recordingName } from '../paths';
-import { categoryName, tidyText } from '../text';
-import type { Draft, DraftCategory, DraftPhrase, Entry, FileProblem, Package, ImportIssue } from '../types';
-import { createFileFinder } from '../fileFinder';
+import type { ExportedCategory } from '@/types/exported';
+
+import { inCategories } from '../lists/readLists';
+import { baseName, isRecording, recordingName } from '../paths';
+import { tidyText } from '../text';
+import type { Draft, DraftPhrase, Entry, ImportIssue, Package, Reading } from '../types';
+import type { Match } from './fileFinder';
 import { readManifests } from './manifests';
 import { readOwnManifest } from './ownManifest';
 
-interface BankRow extends Pick<DraftPhrase, 'fields' | 'image'> {
+interface BankRow extends Pick<DraftPhrase, 'id' | 'fields' | 'image'> {
   file: string;
+  category: string;
   /** Undefined for a phrase of Sayleaf's own export that has no recording. */
-  match?: Entry | FileProblem;
+  match?: Match | 'old_file_names';
 }
 
-interface Listing {
-  category: DraftCategory['fields'];
+interface Listing extends Pick<Draft, 'warnings' | 'questions'> {
+  category?: ExportedCategory;
   rows: BankRow[];
-  warnings: ImportIssue[];
 }
 
 const spokenName = (path: string) => tidyText(recordingName(path).replaceAll('_', ' '));
+const beyondAscii = (name: string) => /[^ -~]/.test(name);
 
-async function readListing(source: Package, recordings: readonly Entry[]): Promise<Listing> {
-  const find = createFileFinder(source.entries);
-  const own = await readOwnManifest(source, find);
-  if (own) return own;
+async function readListing(
+  source: Package,
+  recordings: readonly Entry[],
+  reading: Reading,
+): Promise<Listing> {
+  const { rows: listed, ...listing } = await readManifests(source, recordings, reading);
+  const hasOldNames = recordings.some(({ oldName }) => oldName);
+  const unlisted = () =>
+    recordings.map((match) => ({ file: match.path, text: '', label: '', category: '', match }));
 
-  const { rows: listed, warnings } = await readManifests(source, find);
-  const named = () =>
-    recordings.map(({ path }) => ({ file: path, text: spokenName(path), label: '', match: find(path, '') }));
-  const rows = (listed.length > 0 ? listed : named()).map(({ file, match, text, label }) => {
-    // A laugh or a sigh has no words, but its tile needs some.
-    const caption = label || (text === '' && typeof match !== 'string' ? spokenName(match.path) : '');
-    return { file, match, fields: { text, label: caption || null } };
-  });
-  return { category: { name: categoryName(source.name) }, rows, warnings };
+  const rows = (listed.length > 0 ? listed : unlisted()).map(
+    ({ file, match, text, label, category }): BankRow => {
+      const row = { file, match, category: category || source.name, fields: { text, label: label || null } };
+      // A name in an old code page is sure only where a list spells it the same way.
+      if (typeof match === 'string')
+        return hasOldNames && beyondAscii(file) ? { ...row, match: 'old_file_names' } : row;
+      if (text || label) return row;
+      const name = spokenName(match.path);
+      // A laugh or a sigh has no words, but its tile needs some.
+      if (listed.length > 0) return { ...row, fields: { text, label: name || null } };
+      if (match.oldName && beyondAscii(baseName(file))) return { ...row, match: 'old_file_names' };
+      return { ...row, fields: { text: name, label: null } };
+    },
+  );
+  return { ...listing, rows };
 }
 
-/** One category named after the package, and one phrase for each row. */
-export async function readBank(source: Package): Promise<Draft> {
+/** One category named after the package, and one phrase for each row. Null with neither recordings nor a manifest. */
+export async function readBank(source: Package, reading: Reading): Promise<Draft | null> {
   const recordings = source.entries.filter(({ path }) => isRecording(path));
-  const { category, rows, warnings } = await readListing(source, recordings);
+  const { category, rows, warnings, questions }: Listing =
+    (await readOwnManifest(source)) ?? (await readListing(source, recordings, reading));
+  if (rows.length === 0) return null;
 
-  const phrases: DraftPhrase[] = [];
   const skipped: ImportIssue[] = [];
-  for (const [index, { file, match, ...phrase }] of rows.entries()) {
+  const phrases = rows.flatMap(({ file, match, ...phrase }, index) => {
     const place = { row: index + 1, file };
-    if (typeof match === 'string') skipped.push({ ...place, reason: match });
-    else phrases.push({ ...phrase, place, audio: match });
-  }
+    if (typeof match !== 'string') return { ...phrase, place, audio: match };
+    skipped.push({ ...place, reason: match });
+    return [];
+  });
+  const exported = ({ id, ...fields }: ExportedCategory) => [{ id, fields, origin: fields.name, phrases }];
 
-  const named = new Set(phrases.map(({ audio }) => audio));
-  const origin = source.entries.map(({ path, size }) => `${path} ${size}`).join('\n');
+  const named = new Set(rows.map(({ match }) => match));
+  const isUnlisted = (entry: Entry) => !named.has(entry) && (category || questions.length > 0);
   return {
     format: 'bank',
-    categories: [{ fields: category, origin, phrases }],
+    categories: category ? exported(category) : inCategories(phrases),
     skipped,
     warnings,
-    unlisted: recordings.filter((entry) => !named.has(entry)).map(({ path }) => path),
+    unlisted: recordings.filter(isUnlisted).map(({ path }) => path),
+    questions,
   };
 }

@@ -3,10 +3,13 @@ import { expect, test } from 'vitest';
 
 import { pickedBlob } from '@/device/files/pickedBlob';
 
-import { openPackage, readPackage } from '..';
+import { openPackage, playableWith, readPackage, unpackDraft } from '..';
 
 const sink = { add: async ({ type }) => type, freeSpace: async () => Infinity };
-const read = async (file: File) => readPackage(await openPackage(pickedBlob(file.name, file)), sink);
+async function read(file: File, reading = {}) {
+  const source = await openPackage([pickedBlob(file.name, file)]);
+  return unpackDraft(source, await readPackage(source, reading), sink, playableWith(null));
+}
 const readBoard = (board, name = 'board.obf') => read(new File([JSON.stringify(board)], name));
 const fieldsIn = ({ phrases }) => phrases.map(({ fields }) => fields);
 const inline = (bytes) => `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
@@ -31,13 +34,13 @@ test('buttons come in grid order, and say their vocalization or else their label
   });
   expect(categories[0].fields.name).toBe('Drinks');
   expect(fieldsIn(categories[0])).toEqual([
-    { text: 'Kaffe, tack', label: 'Kaffe', lang: 'sv', color: '#c8c8c8' },
-    { text: 'Te', label: null, lang: 'sv', color: '#80ff80' },
+    { text: 'Kaffe, tack', label: 'Kaffe', lang: 'sv', color: '#c8c8c8', position: { row: 0, column: 0 } },
+    { text: 'Te', label: null, lang: 'sv', color: '#80ff80', position: { row: 1, column: 0 } },
     { text: '7', label: null, lang: 'sv', color: null },
   ]);
 });
 
-test('links, hidden buttons and buttons that edit, spell or say nothing are reported', async () => {
+test('dead links, hidden buttons and buttons that edit, spell or say nothing are reported', async () => {
   const buttons = [
     { label: 'Yes', actions: [], load_board: null },
     { label: 'Food', load_board: { id: 9 } },
@@ -95,4 +98,102 @@ test('a board that is cut short is refused by name', async () => {
   await expect(read(await zipOf({ 'home.obf': '{"buttons": [' }))).rejects.toMatchObject({
     refusal: { reason: 'damaged', file: 'home.obf' },
   });
+});
+
+test('a button keeps its own words and its web address, and a link to nothing but keys is no dead end', async () => {
+  const buttons = [
+    { label: 'I need help', action: ':speak' },
+    { label: 'I am fine', action: ':speak' },
+    { label: 'Want', actions: ['+I want', ':space'] },
+    { label: 'News', url: 'https://example.com/news' },
+    { label: 'Trick', url: 'javascript:alert(1)' },
+    { label: 's', vocalization: '+s' },
+    { label: 'Keyboard', load_board: { id: 'keys' } },
+  ];
+  const keys = {
+    id: 'keys',
+    buttons: [
+      { label: 'a', action: '+a' },
+      { label: 'Home', action: ':home' },
+    ],
+  };
+  const { categories, skipped } = await read(
+    await zipOf({ 'a.obf': JSON.stringify({ buttons }), 'b.obf': JSON.stringify(keys) }),
+  );
+  expect(categories.flatMap(fieldsIn).map(({ text, link }) => link ?? text)).toEqual([
+    'I need help',
+    'I am fine',
+    'I want',
+    'https://example.com/news',
+    'Trick',
+  ]);
+  expect(skipped.map(({ label }) => label)).toEqual(['s', 'Keyboard', 'a', 'Home']);
+});
+
+test('a Grid 3 cell keeps its runs of words, place, picture, colour and jump, and a word list fills its cells', async () => {
+  const start = `<?xml version="1.0"?><Grid><Cells>
+    <Cell><Content><ContentType>Workspace</ContentType><ContentSubType>Chat</ContentSubType></Content></Cell>
+    <Cell X="2" Y="1"><Content>
+      <Commands>
+        <Command ID="Jump.To"><Parameter Key="grid">drinks</Parameter></Command>
+        <Command ID="Action.InsertText"><Parameter Key="text"><p>
+          <s><r>I&#8217;d</r></s>
+          <s><r><![CDATA[ ]]></r></s>
+          <s><r>like</r></s>
+        </p></Parameter></Command>
+      </Commands>
+      <CaptionAndImage><Caption>007</Caption><Image>.png</Image></CaptionAndImage>
+      <Style><BackColour>#FF0000FF</BackColour></Style>
+    </Content></Cell></Cells></Grid>`;
+  const drinks = `<Grid><Cells><Cell Y="1"><Content><ContentSubType>WordList</ContentSubType></Content></Cell></Cells>
+    <WordList><Items>${['tea', 'G &amp; T'].map((word) => `<WordListItem><Text><s><r>${word}</r></s></Text></WordListItem>`).join('')}</Items></WordList></Grid>`;
+  const { categories } = await read(
+    await zipOf({
+      'Grids/Drinks/grid.xml': drinks,
+      'Grids/Start/grid.xml': start,
+      'Grids/Start/2-1.png': picture(1),
+      'Settings0/settings.xml': '<GridSetSettings><StartGrid>Start</StartGrid></GridSetSettings>',
+    }),
+  );
+  expect(categories[0].phrases).toMatchObject([
+    {
+      fields: { text: 'I’d like', label: '007', color: '#ff0000', position: { row: 1, column: 2 } },
+      opens: categories[1].origin,
+      imageKey: 'image/png',
+    },
+  ]);
+  expect(fieldsIn(categories[1])).toMatchObject([
+    { text: 'tea', position: { row: 1, column: 0 } },
+    { text: 'G & T' },
+  ]);
+  await expect(read(await zipOf({ 'Grids/Start/grid.xml': picture(1) }))).rejects.toThrow('protected_grids');
+});
+
+test('an AsTeRICS grid is read in its own language, or in the one chosen if it has that too', async () => {
+  const gridElements = [
+    { label: { en: 'I', de: 'Ich', es: 'yo' }, x: 1, y: 0, actions: [{ modelName: 'GridActionSpeak' }] },
+  ];
+  const file = new File(
+    [JSON.stringify({ grids: [{ gridElements }], metadata: { localeConfig: { contentLang: 'de' } } })],
+    'a.grd',
+  );
+  expect(fieldsIn((await read(file)).categories[0])).toMatchObject([{ text: 'Ich', lang: 'de' }]);
+  expect(fieldsIn((await read(file, { lang: 'es' })).categories[0])).toMatchObject([
+    { text: 'yo', lang: 'es' },
+  ]);
+});
+
+test('a Cboard folder only opens its board, and a tile with only a key is named after it, with a warning', async () => {
+  const { categories, warnings } = await readBoard(
+    [
+      { id: 'chat', name: 'Chat', tiles: [{ labelKey: 'cboard.symbol.thankYou' }] },
+      { id: 'root', name: 'Home', tiles: [{ label: 'Talk', loadBoard: 'chat' }] },
+    ],
+    'boards.json',
+  );
+  expect(categories.flatMap(fieldsIn)).toMatchObject([
+    { text: 'Talk', opensOnly: true },
+    { text: 'thank you', lang: 'en' },
+  ]);
+  expect(warnings).toMatchObject([{ reason: 'label_from_key' }]);
 });

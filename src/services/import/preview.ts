@@ -1,0 +1,36 @@
+import { MAX_MEDIA_BYTES } from '@/lib/mediaType';
+
+import { playableWith } from './playable';
+import { isUnsettled, readPackage, refuseIfEmpty, unpackDraft } from './readPackage';
+import { saveDraft } from './saveDraft';
+import type { Destination, Draft, Entry, Job, Package, Placement, Reading } from './types';
+import { withMediaSink, type AcceptAudio } from './unpackMedia';
+
+/** A package that has been read, and of which nothing is stored until `add`. */
+export async function openPreview(source: Package, destination: Destination) {
+  const acceptAudio = playableWith(destination.device.files.decodeAudio);
+  const draft = await readPackage(source);
+  if (!isUnsettled(draft)) refuseIfEmpty(draft);
+
+  return {
+    draft,
+    read: (reading: Reading) => readPackage(source, reading),
+
+    /** A recording as it would be stored, or why it would not be. */
+    async clip(entry: Entry) {
+      let clip: Awaited<ReturnType<AcceptAudio>> | undefined;
+      if (entry.size <= MAX_MEDIA_BYTES)
+        await source.each([entry], async (_, bytes) => (clip = await acceptAudio(bytes)));
+      return clip ?? 'file_too_large';
+    },
+
+    /** Adds all that can be used of the draft or, on failure, nothing. */
+    add(chosen: Draft, placement: Placement, job: Job) {
+      return withMediaSink(destination, job, async (sink) =>
+        saveDraft(await unpackDraft(source, chosen, sink, acceptAudio), placement, destination, job.signal),
+      );
+    },
+  };
+}
+
+export type Preview = Awaited<ReturnType<typeof openPreview>>;
