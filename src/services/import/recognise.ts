@@ -96,17 +96,20 @@ export async function findHomes(
   }
   if (chosenId) return Promise.all(categories.map((category) => homeIn(chosenId, category)));
 
-  /** The category that has the most of these phrases. */
-  const fullest = (index: Map<string, Phrase[]>, prefix: string, { phrases }: Incoming) =>
-    commonest(
-      phrases
-        .map((phrase) => recorded.get(phrase) ?? index.get(prefix + incomingContent(phrase)) ?? [])
-        .flatMap((found) => (Array.isArray(found) && found.length > MOST_HOLDERS ? [] : found))
-        .map(({ categoryId }) => categoryId)
-        .filter((id) => alive(tables.category.get(id)) && !claimed.has(id)),
-    );
-
   const claimed = new Set<string>();
+
+  /** Of the unclaimed categories, or of those that have this name, the one with the most of these phrases. */
+  function fullest({ phrases }: Incoming, name?: string) {
+    const alike = phrases.flatMap((phrase) => {
+      const found =
+        (name === undefined ? holders : namedHolders).get((name ?? '') + incomingContent(phrase)) ?? [];
+      return recorded.get(phrase) ?? (found.length > MOST_HOLDERS ? [] : found);
+    });
+    const fits = (id: string) =>
+      alive(tables.category.get(id)) && !claimed.has(id) && (name ?? nameOf(id)) === nameOf(id);
+    return commonest(alike.map(({ categoryId }) => categoryId).filter(fits));
+  }
+
   const homes = new Map<Incoming, Home>();
   type Overlap = { shared: number; incoming: number; there: number };
 
@@ -146,11 +149,8 @@ export async function findHomes(
     () => true,
   );
   await settle((_, at) => byOrigin[at], related);
-  await settle(
-    (category) => fullest(namedHolders, withoutCopyNumber(category.fields.name), category),
-    related,
-  );
-  await settle((category) => fullest(holders, '', category), same);
+  await settle((category) => fullest(category, withoutCopyNumber(category.fields.name)), related);
+  await settle((category) => fullest(category), same);
 
   return Promise.all(
     categories.map((category, at) => {
