@@ -3,12 +3,14 @@ import pLimit from 'p-limit';
 
 import { MIGRATIONS } from './migrations';
 import { newerDatabaseError, writeError } from './problems';
+import { isDamaged } from './salvage';
 
 export type { SqlReader, SqlWriter };
 
 export interface Database extends SqlReader {
   /** Runs the job in a transaction of its own, after every earlier one. */
   write<Result>(job: (sql: SqlWriter) => Promise<Result>): Promise<Result>;
+  isDamaged(): Promise<boolean>;
   close(): Promise<void>;
 }
 
@@ -25,11 +27,12 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
   }
 }
 
+/** How many migrations the file has had. */
+export const versionOf = async (sql: SqlReader) =>
+  (await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []))[0].user_version;
+
 async function migrate(connection: SqlConnection, migrations: readonly string[]) {
-  const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    [],
-  );
+  const version = await versionOf(connection);
   if (version > migrations.length) throw newerDatabaseError();
   // Otherwise cleared history and forgotten words stay readable in the file's free pages.
   await connection.execAsync('PRAGMA secure_delete = ON');
@@ -51,6 +54,7 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
   return {
     getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
     write: (job) => queue(() => inTransaction(connection, job)),
+    isDamaged: () => queue(() => isDamaged(connection)),
     close: () => queue(() => connection.closeAsync()),
   };
 }
@@ -62,5 +66,10 @@ export function unsavedDatabase(): Database {
     execAsync: async () => undefined,
     runAsync: async () => ({ changes: 0 }),
   };
-  return { getAllAsync: nothing.getAllAsync, write: (job) => job(nothing), close: async () => undefined };
+  return {
+    getAllAsync: nothing.getAllAsync,
+    write: (job) => job(nothing),
+    isDamaged: async () => false,
+    close: async () => undefined,
+  };
 }

@@ -1,16 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 
-import { openDatabase, type Database } from '@/db/database';
+import type { Database } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
+import { isSpaceDamaged, openSpaceFile, repairSpace } from '@/services/rescue';
 
 import { createRuntime, unsavedSpace } from './createRuntime';
 import type { Shell } from './shell';
 import type { Runtime } from './types';
 
-export type BootProblem = StorageProblem | 'elsewhere';
+export type BootProblem = StorageProblem | 'elsewhere' | 'damaged';
 
 export type BootState =
-  { phase: 'opening' } | { phase: 'stuck'; problem: BootProblem } | { phase: 'ready'; runtime: Runtime };
+  | { phase: 'opening' }
+  | { phase: 'repairing' }
+  | { phase: 'stuck'; problem: BootProblem }
+  | { phase: 'ready'; runtime: Runtime };
 
 const CURRENT_SPACE = 'sayleaf.space';
 const FIRST_SPACE = 'sayleaf';
@@ -29,29 +33,56 @@ export function createBoot(shell: Shell) {
     show({ phase: 'ready', runtime });
   }
 
+  const currentSpace = async () => (await secrets.get(CURRENT_SPACE)) ?? FIRST_SPACE;
+
+  async function problemOf(error: unknown): Promise<BootProblem> {
+    const problem = storageProblemOf(error);
+    if (problem === 'newer') return problem;
+    const damaged = await currentSpace()
+      .then((name) => isSpaceDamaged(shell.device, name))
+      .catch(() => false);
+    return damaged ? 'damaged' : problem;
+  }
+
   async function open() {
     let db: Database | undefined;
     try {
       await sqlite.claim(() => show({ phase: 'stuck', problem: 'elsewhere' }));
       // Someone who chose to talk without saving is not interrupted when the other tab closes.
       if (store.getState().phase === 'ready') return;
-      const name = (await secrets.get(CURRENT_SPACE)) ?? FIRST_SPACE;
-      db = await openDatabase(await sqlite.open(`${name}.db`));
+      const name = await currentSpace();
+      db = await openSpaceFile(shell.device, name);
       start(await createRuntime(shell, { name, db, durable: true, switchTo }));
     } catch (error) {
       await db?.close().catch(() => undefined);
-      show({ phase: 'stuck', problem: storageProblemOf(error) });
+      show({ phase: 'stuck', problem: await problemOf(error) });
     }
   }
 
-  async function close() {
+  async function close(phase: 'opening' | 'repairing' = 'opening') {
     const state = store.getState();
-    show({ phase: 'opening' });
+    show({ phase });
     if (state.phase === 'ready') await state.runtime.close();
   }
 
   async function reopen() {
     await close();
+    await open();
+  }
+
+  async function tryAgain() {
+    if (!sqlite.restartIfStalled()) await reopen();
+  }
+
+  /** Sets a damaged file aside, and goes on with what can be read of it. */
+  async function repair() {
+    if (store.getState().phase === 'repairing') return;
+    await close('repairing');
+    try {
+      await repairSpace(shell.device, await currentSpace(), shell.clock.now());
+    } catch (error) {
+      return show({ phase: 'stuck', problem: storageProblemOf(error) });
+    }
     await open();
   }
 
@@ -71,7 +102,7 @@ export function createBoot(shell: Shell) {
   }
 
   void open();
-  return { store, close, reopen, talkWithoutSaving };
+  return { store, close: () => close(), reopen, tryAgain, repair, talkWithoutSaving };
 }
 
 export type Boot = ReturnType<typeof createBoot>;

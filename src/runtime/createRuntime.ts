@@ -19,6 +19,7 @@ import { startLock } from './parts/lock';
 import { startMedia } from './parts/media';
 import { startPhrases } from './parts/phrases';
 import { startPrediction } from './parts/prediction';
+import { recoverAccessMethod, startRescue } from './parts/rescue';
 import { startShortcuts } from './parts/shortcuts';
 import { startSpeech } from './parts/speech';
 import { openStorage } from './parts/storage';
@@ -47,6 +48,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
   const languages = startLanguages(base);
   if (borrowed) await library.exclusively(async (publish) => publish(borrowed.records));
   else await followInterfaceLanguage({ ...base, languages, onboarded });
+  await recoverAccessMethod(base).catch(base.reportStorageFailure);
 
   const keptDrafts = createKeptDrafts(base);
   const media = startMedia({ ...base, keptDrafts });
@@ -76,6 +78,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
     storageAtRisk: guardAgainstEviction({ ...base, account, onboarded }),
     lock: startLock(base),
     backup: startBackup({ ...base, access, history, prediction }),
+    rescue: startRescue({ ...base, access, media, onboarded }),
     shortcuts: startShortcuts({ ...base, access, history, phrases, speech, talk }),
     assistant: createAssistant({ ...base, withToken: account.withToken }),
     drawing: local.define('sketch', drawingSchema, EMPTY_DRAWING),

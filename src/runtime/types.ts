@@ -8,9 +8,11 @@ import type { Drawing } from '@/services/drawing';
 import type { History } from '@/services/history';
 import type { Library } from '@/services/library';
 import type { LocalValue, LocalValues } from '@/services/localValues';
+import type { SettledTime } from '@/services/localValues/settledTime';
 import type { DeviceMediaStore, MediaStore } from '@/services/media';
 import type { BoardTables, KeptDrafts, Section } from '@/services/phrases';
 import type { Prediction } from '@/services/prediction';
+import type { DamageStore } from '@/services/rescue';
 import type { Speech } from '@/services/speech';
 import type { createKeyboardType, Talk } from '@/services/talk';
 
@@ -21,6 +23,7 @@ import type { startHelp } from './parts/help';
 import type { startLanguages } from './parts/languages';
 import type { startLock } from './parts/lock';
 import type { startPhrases } from './parts/phrases';
+import type { startRescue } from './parts/rescue';
 import type { startShortcuts } from './parts/shortcuts';
 import type { Shell } from './shell';
 
@@ -41,6 +44,10 @@ export interface Storage {
   local: LocalValues;
   library: Library;
   serverTimeOffset: LocalValue<number>;
+  settledTime: SettledTime;
+  /** The file has bad pages, and needs `boot.repair`. */
+  fileDamaged: StoreApi<boolean>;
+  damage: DamageStore;
   storageProblem: StoreApi<StorageProblem | null>;
   /** For a write that no form is waiting for. The user is told, and can go on talking. */
   reportStorageFailure(error: unknown): void;
@@ -75,6 +82,7 @@ export interface Runtime extends Shell, Storage, Workspace {
   storageAtRisk: StoreApi<boolean>;
   lock: ReturnType<typeof startLock>;
   backup: ReturnType<typeof startBackup>;
+  rescue: ReturnType<typeof startRescue>;
   shortcuts: ReturnType<typeof startShortcuts>;
   assistant: ReturnType<typeof createAssistant>;
   /** The drawing in progress. Like the draft, it outlasts its screen and a restart. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { FilesSection } from '@/components/backup/FilesSection';
+import { RescueOffer } from '@/components/rescue/RescueOffer';
 import { Button, Screen, useAttempt } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
@@ -43,6 +44,7 @@ export function AccountScreen() {
   const signedIn = useStore(account.store, ({ userId }) => userId !== null);
   return (
     <Screen title={t('settings.titles.account')} back="/settings">
+      <RescueOffer />
       <SyncCard>
         {signedIn ? (
           <Button tone="primary" icon="sync" label={t('account.syncNow')} onSelect={account.syncNow} />

@@ -14,17 +14,32 @@ export function BootProblemScreen({ problem, boot }: { problem: BootProblem; boo
   useEffect(() => void i18n.changeLanguage(preferredLanguage(device.locales())), [device, i18n]);
 
   const waiting = problem === 'elsewhere';
+  const damaged = problem === 'damaged';
   return (
     <ScanScope>
       <Ground />
       <Screen title={APP_NAME}>
         <EmptyState
           icon={waiting ? 'copy' : 'warning'}
-          title={waiting ? t('common.storage.elsewhereTitle') : t('common.storage.title')}
-          body={t(`common.storage.${problem}`)}
+          title={
+            damaged
+              ? t('rescue.damaged.title')
+              : waiting
+                ? t('common.storage.elsewhereTitle')
+                : t('common.storage.title')
+          }
+          body={damaged ? t('rescue.damaged.body') : t(`common.storage.${problem}`)}
         >
+          {damaged && (
+            <Button tone="primary" icon="restore" label={t('rescue.damaged.repair')} onSelect={boot.repair} />
+          )}
           {!waiting && (
-            <Button tone="primary" icon="restore" label={t('common.tryAgain')} onSelect={boot.reopen} />
+            <Button
+              tone={damaged ? undefined : 'primary'}
+              icon="sync"
+              label={t('common.tryAgain')}
+              onSelect={boot.tryAgain}
+            />
           )}
           <Button
             icon="keyboardTab"

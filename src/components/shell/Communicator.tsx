@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { AccessLayer } from '@/components/access/AccessLayer';
 import { Themed } from '@/components/appearance/Themed';
 import { KeyboardLayers } from '@/components/keyboard/KeyboardLayers';
-import { Ground } from '@/components/ui';
+import { RescueQuestions } from '@/components/rescue/RescueOffer';
+import { Ground, Loading } from '@/components/ui';
 import { RuntimeContext, useApp, WorkspaceContext } from '@/runtime/context';
 
 import { BootProblemScreen } from './BootProblemScreen';
@@ -18,6 +19,13 @@ export function Communicator({ children }: { children: ReactNode }) {
   const state = useStore(boot.store);
 
   if (state.phase === 'opening') return <Ground />;
+  if (state.phase === 'repairing')
+    return (
+      <Stage>
+        <Ground />
+        <Loading />
+      </Stage>
+    );
   if (state.phase === 'stuck') {
     return (
       <Stage>
@@ -37,6 +45,7 @@ export function Communicator({ children }: { children: ReactNode }) {
             <AccessLayer>
               <Layers>
                 <StorageWarning />
+                <RescueQuestions />
                 <SoundStatus />
                 {children}
                 <KeyboardLayers />

@@ -14,6 +14,8 @@ export interface HistoryQuery {
   /** All of them, if left out. */
   limit?: number;
   offset?: number;
+  /** Goes by the order in which they were stored, which no wrong clock can upset. */
+  asStored?: boolean;
 }
 
 /** One wording, however often it was said. */
@@ -40,12 +42,12 @@ function matching({ search = '', id, wording }: HistoryQuery) {
 
 export async function listHistory(
   db: SqlReader,
-  { limit = -1, offset = 0, ...query }: HistoryQuery = {},
+  { limit = -1, offset = 0, asStored = false, ...query }: HistoryQuery = {},
 ): Promise<HistoryEntry[]> {
   const { words, where } = matching(query);
   const rows = await db.getAllAsync<Omit<HistoryEntry, 'taught'> & { taught: number }>(
     `SELECT id, text, lang, stretches, phrase_id AS phraseId, spoken_at AS spokenAt, taught FROM history
-     WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+     WHERE ${where} ${asStored ? 'ORDER BY seq DESC' : NEWEST_FIRST} LIMIT ? OFFSET ?`,
     [...words, limit, offset],
   );
   return rows.map((row) => ({

@@ -1,11 +1,12 @@
 import type { SqlReader, SqlWriter } from '../database';
 
+/** A value that is not JSON comes as NaN, which fits no schema. */
 export async function readLocalValues(db: SqlReader): Promise<Map<string, unknown>> {
-  const rows = await db.getAllAsync<{ name: string; data: string }>(
-    'SELECT name, data FROM local_values',
+  const rows = await db.getAllAsync<{ name: string; data: string | null }>(
+    'SELECT name, iif(json_valid(data), data, NULL) AS data FROM local_values',
     [],
   );
-  return new Map(rows.map(({ name, data }) => [name, JSON.parse(data)]));
+  return new Map(rows.map(({ name, data }) => [name, data === null ? NaN : JSON.parse(data)]));
 }
 
 export async function putLocalValue(db: SqlWriter, name: string, value: unknown): Promise<void> {

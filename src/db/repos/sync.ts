@@ -34,6 +34,9 @@ export async function putPosition(db: SqlWriter, position: SyncPosition): Promis
   await db.runAsync('INSERT OR REPLACE INTO sync_position VALUES (1, ?)', [JSON.stringify(position)]);
 }
 
+/** The next pull then brings everything. */
+export const forgetPosition = (db: SqlWriter) => db.execAsync('DELETE FROM sync_position');
+
 export const listUnsent = (db: SqlReader) => gather<RecordRef>(db, REF, 'records WHERE unsent');
 
 /** The records whose present version the server once held. */

@@ -12,6 +12,7 @@ import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import phrases from './phrases.json';
 import print from './print.json';
+import rescue from './rescue.json';
 import settings from './settings.json';
 import shortcuts from './shortcuts.json';
 import speech from './speech.json';
@@ -36,6 +37,7 @@ export const en = {
   permissions,
   phrases,
   print,
+  rescue,
   settings,
   shortcuts,
   speech,

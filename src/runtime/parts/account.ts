@@ -1,5 +1,5 @@
-import { openDatabase } from '@/db/database';
 import { createAccountSession, createSpaces, signIn } from '@/services/account';
+import { openSpaceFile } from '@/services/rescue';
 import { createSync } from '@/services/sync';
 import type { SignInReply } from '@/types/api';
 
@@ -24,6 +24,7 @@ export function startAccount(
     | 'onClose'
     | 'reportStorageFailure'
     | 'serverTimeOffset'
+    | 'settledTime'
     | 'space'
   >,
 ) {
@@ -35,7 +36,7 @@ export function startAccount(
     ...parts,
     owner,
     capacity: device.platform === 'browser' ? SPACES_IN_A_BROWSER : Infinity,
-    openSpace: async (name) => openDatabase(await device.sqlite.open(`${name}.db`)),
+    openSpace: (name) => openSpaceFile(device, name),
     accessInForce: () => access.method.getState().options,
   });
   const wakers = [device.online, device.foreground];

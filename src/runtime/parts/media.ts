@@ -4,11 +4,14 @@ import { mediaKeysOf } from '@/types/records';
 
 import type { Needs } from '../types';
 
-export function startMedia(needs: Needs<'db' | 'device' | 'keptDrafts' | 'library' | 'space'>) {
+export function startMedia(
+  needs: Needs<'damage' | 'db' | 'device' | 'fileDamaged' | 'keptDrafts' | 'library' | 'space'>,
+) {
   const { db, device, keptDrafts, library, space } = needs;
   return createDeviceMediaStore({
     folder: device.media.folder(space.name),
     sha256: device.crypto.sha256,
+    mayRemove: () => needs.damage.getState() === null && !needs.fileDamaged.getState(),
     withKeysInUse: (job) =>
       library.exclusively(async () => {
         const { loaded, phrase, note } = library.store.getState();

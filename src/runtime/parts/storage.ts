@@ -8,7 +8,9 @@ import type { Cancel } from '@/lib/clock';
 import { createListeners } from '@/lib/listeners';
 import { createLibrary, keepLosses, lossesIn } from '@/services/library';
 import { loadLocalValues } from '@/services/localValues';
-import { recordSchema, SETTINGS_KINDS } from '@/types/records';
+import { createSettledTime } from '@/services/localValues/settledTime';
+import { createDamage, mendRecords, watchForDamage } from '@/services/rescue';
+import { SETTINGS_KINDS } from '@/types/records';
 
 import type { Needs, Space, Storage } from '../types';
 
@@ -18,9 +20,10 @@ const RETRY_MS = 15_000;
 
 export async function openStorage(
   { clock, device }: Needs<'clock' | 'device'>,
-  { db: opened, ...space }: Space,
+  { db: file, ...space }: Space,
 ): Promise<Storage> {
   const storageProblem = createStore<StorageProblem | null>(() => null);
+  const { db: opened, fileDamaged, check } = watchForDamage(file, clock);
   let failedAt = -Infinity;
   let cancelRetry: Cancel | undefined;
   let closed = false;
@@ -29,6 +32,7 @@ export async function openStorage(
     cancelRetry ??= clock.after(RETRY_MS, retry);
     failedAt = clock.elapsed();
     storageProblem.setState(storageProblemOf(error));
+    check();
   }
   const db: Database = {
     ...opened,
@@ -44,14 +48,16 @@ export async function openStorage(
     loadLocalValues(db, reportStorageFailure),
     listRecords(db, [...SETTINGS_KINDS, 'shortcut', 'substitution']),
   ]);
+  const damage = createDamage(local);
   const serverTimeOffset = local.define('serverTimeOffset', z.int(), 0);
   const author = local.define('author', z.string(), '');
+  const settledTime = createSettledTime(local, clock);
   const library = createLibrary({
     // Parsing gives a setting that is newer than the stored record its default.
-    initial: early.map((record) => recordSchema.parse(record)),
+    initial: mendRecords(early, { db, damage, reportStorageFailure }),
     persist: (revisions) =>
       db.write(async (sql) => {
-        await keepLosses(sql, revisions.flatMap(lossesIn), clock.now());
+        await keepLosses(sql, revisions.flatMap(lossesIn), settledTime.startOfAge());
         await putRecords(
           sql,
           revisions.map(({ after }) => after),
@@ -84,6 +90,9 @@ export async function openStorage(
     local,
     library,
     serverTimeOffset,
+    settledTime,
+    fileDamaged,
+    damage,
     storageProblem,
     reportStorageFailure,
     onRetry: retries.add,

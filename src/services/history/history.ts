@@ -51,13 +51,15 @@ interface Details extends Partial<Pick<HistoryEntry, 'taught' | 'stretches' | 'p
 const repeats = (entry: HistoryEntry, earlier: HistoryEntry) =>
   entry.text === earlier.text &&
   entry.phraseId === earlier.phraseId &&
-  entry.spokenAt - earlier.spokenAt < millisecondsInHour;
+  Math.abs(entry.spokenAt - earlier.spokenAt) < millisecondsInHour;
 
 /** Accents count: Swedish "far" is no copy of "får". */
 const sameWording = (one: string, other: string) => one.trim().toLowerCase() === other.trim().toLowerCase();
 
 /** Suggestions come from this many of the latest messages, so that years of history slow nothing. */
 const RECENT_MESSAGES = 5000;
+
+const LAST_SAID = { limit: 1, asStored: true };
 
 export function createHistory(deps: HistoryDeps) {
   const { db, clock, library, prediction, uuid, reportStorageFailure } = deps;
@@ -90,7 +92,7 @@ export function createHistory(deps: HistoryDeps) {
     const addedBefore = added;
     return inTurn(async () => {
       const result = job && (await db.write(job));
-      const [stored = null] = await listHistory(db, { limit: 1 });
+      const [stored = null] = await listHistory(db, LAST_SAID);
       if (job) await readSentences();
       // A message spoken meanwhile is newer than anything in the table.
       if (added === addedBefore) newest = stored;
@@ -200,7 +202,13 @@ export function createHistory(deps: HistoryDeps) {
     /** Oldest first. */
     exportAll: () => inTurn(async () => (await listHistory(db)).reverse()),
     /** Adds the entries that are not here yet. */
-    merge: (entries: readonly HistoryEntry[]) => revise((sql) => addHistory(sql, entries)),
+    merge: (entries: readonly HistoryEntry[]) =>
+      revise(async (sql) => {
+        // What was last said here stays last.
+        const last = await listHistory(sql, LAST_SAID);
+        await deleteHistory(sql, last);
+        await addHistory(sql, [...entries.filter(({ id }) => id !== last.at(0)?.id), ...last]);
+      }),
 
     /** The rest of a phrase or an earlier message. Bystanders can read it, so nothing typed gives none. */
     suggest(typed: string, lang: LanguageTag): Completion | null {

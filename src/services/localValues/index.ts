@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
 import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
+import { createListeners } from '@/lib/listeners';
+import { whatFits } from '@/lib/whatFits';
 
 /** A value that belongs to this device and never syncs. `useStore(value)` follows it. */
 export interface LocalValue<Value> extends Omit<StoreApi<Value>, 'setState'> {
@@ -11,8 +13,18 @@ export interface LocalValue<Value> extends Omit<StoreApi<Value>, 'setState'> {
 }
 
 export interface LocalValues {
-  /** Call once for each name. */
-  define<Value>(name: string, schema: z.ZodType<Value>, fallback: Value): LocalValue<Value>;
+  /** Call once for each name. A stored value that fails the schema keeps what fits, or what `mend` makes of it. */
+  define<Value>(
+    name: string,
+    schema: z.ZodType<Value>,
+    fallback: Value,
+    mend?: (damaged: unknown) => Value,
+  ): LocalValue<Value>;
+  onMended(listener: () => void): void;
+  /** What is stored, unchecked. */
+  peek(name: string): unknown;
+  /** Changes a value that has yet to be defined. */
+  replace(name: string, value: unknown): Promise<void>;
   /** Writes again each value whose last write failed. */
   retry(): void;
 }
@@ -23,11 +35,24 @@ export async function loadLocalValues(
 ): Promise<LocalValues> {
   const stored = await readLocalValues(db);
   const retries = new Map<string, () => unknown>();
+  const mended = createListeners<void>();
   return {
+    onMended: mended.add,
+    peek: (name) => stored.get(name),
+    replace(name, value) {
+      stored.set(name, value);
+      return db.write((sql) => putLocalValue(sql, name, value)).catch(onFailure);
+    },
     retry: () => retries.forEach((retry) => retry()),
-    define<Value>(name: string, schema: z.ZodType<Value>, fallback: Value) {
+    define<Value>(
+      name: string,
+      schema: z.ZodType<Value>,
+      fallback: Value,
+      mend = (damaged: unknown) => whatFits(schema, damaged, fallback),
+    ) {
       const parsed = stored.has(name) ? schema.safeParse(stored.get(name)) : undefined;
-      const { setState, ...store } = createStore<Value>(() => (parsed?.success ? parsed.data : fallback));
+      const first = !parsed ? fallback : parsed.success ? parsed.data : mend(stored.get(name));
+      const { setState, ...store } = createStore<Value>(() => first);
       // Changes made while a write waits for its turn ride along with it.
       let waiting: Promise<void> | null = null;
       const write = (): Promise<void> =>
@@ -42,6 +67,10 @@ export async function loadLocalValues(
             retries.set(name, write);
             onFailure(error);
           }));
+      if (parsed?.error) {
+        mended.tell();
+        void write();
+      }
       return {
         ...store,
         set(value: Value) {

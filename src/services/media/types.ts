@@ -26,6 +26,8 @@ export interface MediaStore {
 /** The media store on a communicator's device. */
 export interface DeviceMediaStore extends MediaStore {
   keys(): Promise<string[]>;
+  /** The files that `sweep` would remove. */
+  unused(): Promise<string[]>;
   /** Removes the files that nothing needs, except those added since the app started. */
   sweep(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Clock } from '@/lib/clock';
 import type { Library } from '@/services/library';
 import type { LocalValue, LocalValues } from '@/services/localValues';
+import type { SettledTime } from '@/services/localValues/settledTime';
 import type { Recorded } from '@/services/media';
 import { categorySchema, phraseSchema, type Category, type Phrase } from '@/types/records';
 
@@ -42,13 +43,14 @@ interface Dependencies {
   local: LocalValues;
   library: Library;
   clock: Clock;
+  settledTime: SettledTime;
 }
 
 /** One draft for each record, newest first. */
 function keepDrafts<Draft extends Phrase | Category>(
   drafts: LocalValue<KeptDraft<Draft>[]>,
   stored: (id: string) => Draft | undefined,
-  clock: Clock,
+  { clock, settledTime }: Dependencies,
 ) {
   const list = drafts.getState;
   const opened = new Set<string>();
@@ -108,22 +110,25 @@ function keepDrafts<Draft extends Phrase | Category>(
     },
 
     forgetExpired: () =>
-      forgetWhere(({ edited, keptAt }) => !opened.has(edited.id) && keptAt < oldestKeptAt(clock.now())),
+      forgetWhere(
+        ({ edited, keptAt }) => !opened.has(edited.id) && keptAt < oldestKeptAt(settledTime.read()),
+      ),
   };
 }
 
 /** What the Phrase Editor holds and has not saved, and under `categories` what the Category Editor does. */
-export function createKeptDrafts({ local, library, clock }: Dependencies) {
+export function createKeptDrafts(deps: Dependencies) {
+  const { local, library } = deps;
   const tables = library.store.getState;
   const phrases = keepDrafts<Phrase>(
     local.define('phraseDrafts', draftsOf<Phrase>(unfinishedPhraseSchema), []),
     (id) => tables().phrase.get(id),
-    clock,
+    deps,
   );
   const categories = keepDrafts<Category>(
     local.define('categoryDrafts', draftsOf<Category>(unfinishedCategorySchema), []),
     (id) => tables().category.get(id),
-    clock,
+    deps,
   );
   return {
     ...phrases,

@@ -9,9 +9,15 @@ import { recordKey } from '@/types/records';
 import type { SyncParts } from './types';
 
 /** Erases old tombstones, which frees their files. A deletion that an account has yet to hear of stays. */
-export const eraseOldTombstones = ({ clock, db, library, serverTimeOffset }: SyncParts, hasOwner: boolean) =>
+export const eraseOldTombstones = (
+  { db, library, serverTimeOffset, settledTime }: SyncParts,
+  hasOwner: boolean,
+) =>
   library.exclusively(async (publish) => {
-    const oldestKept = subDays(clock.now() + serverTimeOffset.getState(), TOMBSTONE_DAYS).getTime();
+    const oldestKept = subDays(
+      settledTime.read() + Math.min(0, serverTimeOffset.getState()),
+      TOMBSTONE_DAYS,
+    ).getTime();
     const old = everyRecord(library.store.getState()).filter(
       ({ deleted, updatedAt }) => deleted && updatedAt < oldestKept,
     );

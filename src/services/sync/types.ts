@@ -4,6 +4,7 @@ import type { Clock } from '@/lib/clock';
 import type { Api, ApiFailure, WithToken } from '@/services/api';
 import type { Library } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
+import type { SettledTime } from '@/services/localValues/settledTime';
 import type { DeviceMediaStore } from '@/services/media';
 import type { Progress } from '@/types/progress';
 
@@ -42,6 +43,7 @@ export interface SyncState extends Backlog {
 export interface SyncParts {
   api: Api;
   clock: Clock;
+  settledTime: SettledTime;
   db: Database;
   library: Library;
   media: DeviceMediaStore;

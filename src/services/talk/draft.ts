@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { LocalValues } from '@/services/localValues';
-import { EMPTY_MESSAGE, messageSchema, type Message } from '@/services/typing';
+import { EMPTY_MESSAGE, messageSchema, messageWordsSchema, type Message } from '@/services/typing';
 
 import type { Change } from './writer';
 
@@ -17,7 +17,10 @@ const EMPTY_DRAFT: Draft = { message: EMPTY_MESSAGE, finished: false, taught: nu
 
 /** Keeps the Keyboard's message through a restart, apart from what was said while history was paused. */
 export function createDraft(local: LocalValues) {
-  const stored = local.define('draft', draftSchema, EMPTY_DRAFT);
+  const stored = local.define('draft', draftSchema, EMPTY_DRAFT, (damaged) => ({
+    ...EMPTY_DRAFT,
+    ...z.object({ message: messageWordsSchema }).safeParse(damaged).data,
+  }));
   let draft = stored.getState();
   /** What was said under the pause, and each text that it has since been edited into. */
   const unkept = new Set<string>();

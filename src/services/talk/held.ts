@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
+import { whatFits } from '@/lib/whatFits';
 import type { LocalValues } from '@/services/localValues';
-import { EMPTY_MESSAGE, messageSchema, type Message } from '@/services/typing';
+import { EMPTY_MESSAGE, messageSchema, messageWordsSchema, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
@@ -19,7 +20,9 @@ interface Options {
 
 /** Messages set aside in mid-sentence, each with its caret, its keyboard's language and its Undo. */
 export function createHeld(local: LocalValues, writer: Writer, { switchTo, storable }: Options) {
-  const { set, ...store } = local.define('held', z.array(heldSchema), []);
+  const { set, ...store } = local.define('held', z.array(heldSchema), [], (damaged) =>
+    whatFits(z.array(heldSchema.extend({ message: messageSchema.or(messageWordsSchema) })), damaged, []),
+  );
 
   /** Whatever else waits, without a second copy of this text. */
   const besides = ({ message }: HeldMessage) =>

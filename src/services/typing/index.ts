@@ -7,7 +7,7 @@ export { applyEdit, reworded } from './message/applyEdit';
 export { chipFace } from './message/chips';
 export { languageAt, passageIn } from './message/languages';
 export { endsAClause } from './message/punctuation';
-export { EMPTY_MESSAGE, messageOf, messageSchema } from './message/types';
+export { EMPTY_MESSAGE, messageOf, messageSchema, messageWordsSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Insertion, Message } from './message/types';
 export { canUndo, remember } from './message/undo';
 export { atEndOfReading, hasCandidates, inputOf } from './message/unfinished';

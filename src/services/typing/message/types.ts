@@ -133,3 +133,8 @@ export interface EditOptions {
   /** Finds the words of Chinese, Japanese and Thai. Without it, each character counts as one. */
   segment?: Segmenter;
 }
+
+/** The words of a stored message that is otherwise damaged. */
+export const messageWordsSchema = z
+  .object({ text: z.string() })
+  .transform(({ text }): Message => ({ ...EMPTY_MESSAGE, text, caret: text.length }));
