@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { RuntimeContext, useRuntime, useShell } from '@/runtime/context';
 import { createFallbackAccess, type FallbackAccess } from '@/runtime/fallbackAccess';
 
+import { UrgentCover } from './call/UrgentCover';
 import { AccessFrame } from './layer/AccessFrame';
 import { RestingCover } from './layer/RestingCover';
 import { ScanTools } from './layer/ScanTools';
@@ -15,17 +16,18 @@ interface Props {
 }
 
 function WithRuntime({ children }: Props) {
-  const { access, onboarded, speech } = useRuntime();
+  const { access, onboarded } = useRuntime();
   const trial = useStore(access.trial);
+  const calling = useStore(access.calling);
   const resting = useStore(access.selector.scan, (scan) => scan.resting);
   const isNewcomer = !useStore(onboarded);
   return (
     <AccessFrame
       session={access}
       onFirstPress={isNewcomer ? access.startBySwitch : undefined}
-      cover={trial ? <TrialCover endsAt={trial.endsAt} /> : resting && <RestingCover />}
-      pointerTools={<PointerTools onCall={speech.call} canRest={!trial} />}
-      scanTools={<ScanTools mode={trial ? 'callOnly' : resting ? 'none' : 'all'} />}
+      cover={calling ? <UrgentCover /> : trial ? <TrialCover {...trial} /> : resting && <RestingCover />}
+      pointerTools={<PointerTools onCall={access.call} canRest={!trial && !calling} />}
+      scanTools={<ScanTools mode={trial || calling ? 'callOnly' : resting ? 'none' : 'all'} />}
     >
       {children}
     </AccessFrame>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack, ListRow, RowCard, Screen } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
-import { METHOD_TITLES, useAccessSummary } from './describe';
+import { METHOD_TITLES, useAccessSummary, useReview } from './describe';
 import { ApplyButton } from './settings/ApplyButton';
 import { TurnedDown } from './settings/DraftScreen';
 import { PreviewForm } from './settings/PreviewForm';
@@ -17,6 +17,7 @@ export function AccessScreen() {
   const { access, dialogs } = useRuntime();
   const draft = useAccessDraft(access.edits);
   const summary = useAccessSummary(draft.options);
+  const { advice } = useReview();
   useEffect(() => () => access.edits.setState({}, true), [access]);
 
   async function leave() {
@@ -37,6 +38,12 @@ export function AccessScreen() {
             onSelect={() => router.push(`/settings/${name}`)}
           />
         ))}
+        <ListRow
+          icon="speed"
+          title={t('access.tuneUp.title')}
+          detail={t(advice ? 'access.tuneUp.ready' : 'access.tuneUp.about')}
+          onSelect={() => router.push('/settings/tune-up')}
+        />
       </RowCard>
       <PreviewForm draft={draft} />
       <TouchForm draft={draft} />

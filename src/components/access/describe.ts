@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useFormat } from '@/components/ui';
-import { methodOf, needsTwo, presetOf, takesTwoTouches } from '@/services/access';
-import { longPressOf, type AccessOptions } from '@/types/records';
+import { useRuntime } from '@/runtime/context';
+import { DEFAULT_METHOD, methodOf, needsTwo, presetOf, review, takesTwoTouches } from '@/services/access';
+import { callHoldOf, callWayOf, longPressOf, type AccessOptions } from '@/types/records';
 
 /** The methods that can be turned on in place of direct touch. */
 export const METHOD_TITLES = [
@@ -48,6 +50,8 @@ export function useInstructions(options: AccessOptions): string {
   if (scans && longPressOf(options) === 'back') sentences.push(t('access.sentences.longBack', longPress));
   if (name === 'touch' && takesTwoTouches(options)) sentences.push(t('access.preview.twoTouches'));
   if (holdMs > 0) sentences.push(t('access.sentences.hold', { time: seconds(holdMs) }));
+  if (callWayOf(options) === 'hold')
+    sentences.push(t('access.call.howToHold', { time: seconds(callHoldOf(options)) }));
   return sentences.join(' ');
 }
 
@@ -67,4 +71,11 @@ export function useAccessSummary(options: AccessOptions): string {
     },
   }[methodOf(options).name];
   return ms > 0 ? `${name}, ${seconds(ms)}` : name;
+}
+
+/** How the confirmed settings are serving their user. It does not follow each press, so a screen holds still. */
+export function useReview() {
+  const { access, keyboardType } = useRuntime();
+  const { options } = useStore(access.confirmed) ?? DEFAULT_METHOD;
+  return { options, ...review(access.attempts(), options, useStore(keyboardType) === 'qwerty') };
 }

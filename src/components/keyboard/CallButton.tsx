@@ -8,7 +8,7 @@ import { size, useTheme } from '@/theme';
 /** Sounds for attention. It looks the same on the Keyboard and in any screen's header. */
 export function CallButton({ style, order }: Pick<ButtonProps, 'style' | 'order'>) {
   const { t } = useTranslation();
-  const { speech } = useRuntime();
+  const { access } = useRuntime();
   const theme = useTheme();
   const caption = t('access.tools.call');
   const look = {
@@ -26,7 +26,7 @@ export function CallButton({ style, order }: Pick<ButtonProps, 'style' | 'order'
       caption={caption}
       order={order}
       style={[styles.ownWidth, look, style]}
-      onSelect={speech.call}
+      onSelect={access.call}
     />
   );
 }

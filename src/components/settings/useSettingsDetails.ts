@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useAccessSummary } from '@/components/access/describe';
+import { useAccessSummary, useReview } from '@/components/access/describe';
 import { useSyncSummary } from '@/components/account/useSyncSummary';
 import { useFormat } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
@@ -19,7 +19,10 @@ export function useSettingsDetails() {
   const shortcuts = useRecords('shortcut').filter(({ enabled }) => enabled).length;
   return {
     languages: listed(LANGUAGES[primaryLang].ownName, secondaryLang && LANGUAGES[secondaryLang].ownName),
-    access: useAccessSummary(useStore(access.method).options),
+    access: listed(
+      useAccessSummary(useStore(access.method).options),
+      useReview().advice && t('access.tuneUp.ready'),
+    ),
     keyboard: t(`keyboard.types.${useStore(keyboardType)}`),
     appearance: listed(t(`settings.appearance.themes.${theme}`), format.percent(fontScale)),
     shortcuts: shortcuts === 0 ? t('common.off') : t('settings.details.shortcuts', { number: shortcuts }),

@@ -3,21 +3,26 @@ import { createStore } from 'zustand/vanilla';
 import type { Cancel } from '@/lib/clock';
 import { cancelAll } from '@/lib/listeners';
 import {
+  adjusted,
   askAboutSwitches,
+  createAttemptLog,
   createSelector,
   createSession,
   createTrials,
+  DEFAULT_METHOD,
   firstMethod,
   followDraft,
   methodOf,
   recallMethod,
   rememberMethod,
+  tuningKeyOf,
   turnOn,
+  type Adjustment,
   type MethodEdits,
   type PreviewVoice,
 } from '@/services/access';
 import type { LanguageTag } from '@/types/enums';
-import { switchKeysSchema } from '@/types/records';
+import { callWayOf, switchKeysSchema } from '@/types/records';
 
 import type { Needs } from '../types';
 
@@ -56,20 +61,63 @@ export function startAccess(
   const voice = previewVoiceOf(needs);
   const draft = followDraft(needs.talk.inFront, clock, t);
   needs.onClose(draft.close);
+  const calling = createStore(() => false);
   let isResting = () => false;
 
   const { close, confirmed, ...trials } = createTrials({
     ...needs,
-    isBusy: () => voice.isSpeaking() || draft.isBeingWritten() || isResting() || !device.foreground.get(),
+    isBusy: () =>
+      voice.isSpeaking() ||
+      draft.isBeingWritten() ||
+      calling.getState() ||
+      isResting() ||
+      !device.foreground.get(),
     onWentBack: () => notices.problem(t('access.trial.wentBack')),
     onFailure: needs.reportStorageFailure,
   });
   needs.onClose(close);
   const { method } = trials;
   const methodNeeds = () => methodOf(method.getState().options).needs;
-  const selector = createSelector({ clock, haptics: device.haptics, t, method, voice });
+  const attempts = createAttemptLog({
+    ...needs,
+    settingsKey: () =>
+      `${tuningKeyOf((confirmed.getState() ?? DEFAULT_METHOD).options)} ${library.settings('profile').keyboardType}`,
+  });
+  needs.onClose(
+    cancelAll([
+      attempts.close,
+      draft.onEdit(attempts.edited),
+      ...[confirmed, library.store].map((source) => source.subscribe(attempts.settingsChanged)),
+    ]),
+  );
+  const selector = createSelector({
+    clock,
+    haptics: device.haptics,
+    t,
+    method,
+    voice,
+    call,
+    observe: (event) => trials.trial.getState() || attempts.observe(event),
+  });
   const session = createSession(selector, device);
   isResting = selector.isResting;
+
+  /** Sounds the call. Someone who has a quick way to call is then offered their urgent phrases. */
+  function call() {
+    void needs.speech.call();
+    if (callWayOf(method.getState().options) === 'off') return;
+    calling.setState(true);
+    selector.wake();
+  }
+
+  /** A change from the scan's own bar. One that makes the scan harder to follow is a trial, so a spasm cannot keep it. */
+  function adjust(change: Adjustment) {
+    const { options } = method.getState();
+    const changes = adjusted(options, change);
+    if (trials.trial.getState()) return;
+    if (change === 'slower' || change === 'louder') trials.adopt(changes);
+    else trials.propose({ options: { ...options, ...changes } }).catch(needs.reportStorageFailure);
+  }
 
   /** With no database, or the empty one of another account, the user still needs their own method. */
   async function carryOver() {
@@ -99,7 +147,7 @@ export function startAccess(
     const stops = [
       session.run(),
       method.subscribe(offerOwnKeyboard),
-      draft.onEdit((echo) => {
+      draft.onEdit((_, echo) => {
         if (method.getState().options.auditoryPreview && !secretCue()) selector.announce(...echo());
       }),
       notices.store.subscribe(({ latest }) => latest && selector.announce(latest)),
@@ -111,7 +159,10 @@ export function startAccess(
   async function startBySwitch(code: string) {
     const before = method.getState();
     method.setState(firstMethod(code));
-    const wanted = await askAboutSwitches({ t, dialogs, input: device.input }, code);
+    const wanted = await askAboutSwitches(
+      { t, dialogs, input: device.input, usualPressMs: selector.usualPressMs },
+      code,
+    );
     method.setState(before);
     if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(needs.reportStorageFailure);
   }
@@ -138,11 +189,17 @@ export function startAccess(
     ...session,
     /** Resolves once a method that is carried over from the keychain is in force. */
     ready,
+    confirmed,
     voice,
     /** The one draft of Access and the screens under it. */
     edits: createStore<MethodEdits>(() => ({})),
     /** For Try again. The record remembers only the options. */
     keysLastTried,
+    /** Whether the urgent phrases are on offer. */
+    calling,
+    call,
+    adjust,
+    attempts: attempts.read,
     run,
     startBySwitch,
     startByPointer,

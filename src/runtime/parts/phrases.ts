@@ -104,6 +104,6 @@ export function startPhrases(
     recentlyDeleted,
     takes,
     /** Words on their way to the Phrase Editor. In its address, a reload would send them to the server. */
-    offered: createStore<(Passage & Pick<Phrase, 'pinOrder' | 'reply'>) | null>(() => null),
+    offered: createStore<(Passage & Pick<Phrase, 'pinOrder' | 'reply' | 'urgent'>) | null>(() => null),
   };
 }

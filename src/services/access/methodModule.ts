@@ -7,6 +7,7 @@ import type { AccessOptions } from '@/types/records';
 
 import type { Preview, PreviewVoice } from './auditory/preview';
 import type { Registry } from './registry';
+import type { AttemptEvent } from './tuneUp/attempts';
 import type { AccessMethod, Control, Point } from './types';
 
 export type MethodName = 'touch' | 'scanning' | 'pointer';
@@ -43,6 +44,12 @@ export interface MethodContext {
   choose(control: Control, at?: Point): void;
   /** Has auditory preview name a control, at once. */
   name(control: Control): void;
+  /** Calls for help, whatever is on the screen. */
+  call(): void;
+  /** Whether holding on will call. */
+  warnOfCall(on: boolean): void;
+  /** Tells Tune-up how an attempt went. */
+  observe(event: AttemptEvent): void;
 }
 
 /** Turns a method's input into choices. */

@@ -4,7 +4,7 @@ import { distanceTo } from './geometry';
 import type { Cue, ScanNode } from './scanning/scanner';
 import type { Control, Entry, Group, Point, Announcement, Scope, ScrollArea } from './types';
 
-/** The parent of groups that are scanned after the topmost scope, whichever that is. */
+/** The parent of groups that are scanned after the topmost scope, or with a negative order before it. */
 export const EVERY_SCOPE = 'everyScope';
 
 const DOCUMENT_POSITION_FOLLOWING = 4;
@@ -81,10 +81,12 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
 
     const top = scopes().at(-1);
     const own = top ? nodesIn(top.id) : [];
+    const tools = nodesIn(EVERY_SCOPE);
+    const leading = top?.silent ? 0 : tools.filter(({ id }) => (entries.get(id)?.order ?? 0) < 0).length;
     // A screen that is still loading is not yet itself, so it is scanned from its start once it is there.
     const tree = {
       id: top && own.length > 0 ? top.id : EVERY_SCOPE,
-      children: [...own, ...nodesIn(EVERY_SCOPE)],
+      children: [...tools.slice(0, leading), ...own, ...tools.slice(leading)],
     };
 
     const announcements = new Map<string, Cue>();

@@ -15,7 +15,7 @@ import { createRegistry, type Reach } from './registry';
 import type { Cue } from './scanning/scanner';
 import type { AccessMethod, Control, Point, Readable } from './types';
 
-interface Dependencies {
+interface Dependencies extends Partial<Pick<MethodContext, 'call' | 'observe'>> {
   clock: Clock;
   haptics: Haptics;
   t: TFunction;
@@ -38,12 +38,13 @@ const onlyIn = (these: Reach['announcements'], those: Reach['announcements']) =>
   [...these].filter(([key]) => !those.has(key)).map(([, cue]) => cue);
 
 /** Everything between a person's touches and switches and the controls on screen. */
-export function createSelector({ clock, haptics, t, method, voice }: Dependencies) {
+export function createSelector({ clock, haptics, t, method, voice, call, observe }: Dependencies) {
   const options = () => method.getState().options;
   const isSurveyed = () => methodOf(options()).needs.handsFree || options().auditoryPreview;
   const optionsInScope = (): AccessOptions =>
     isSurveyed() && registry.reach().silent ? { ...options(), ...STILL } : options();
   const choices = createStore(() => 0);
+  const aboutToCall = createStore(() => false);
   let running = false;
   let byMethod = false;
   let surveyDue = false;
@@ -123,6 +124,16 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     optionsInScope,
     choose: (control, at) => choose(control, at, true),
     name: (control) => sayNow(cueOf(control)),
+    observe: (event) => observe?.(event),
+    warnOfCall(on) {
+      if (on && optionsInScope().auditoryPreview) void voice.tone('pause', options());
+      aboutToCall.setState(on);
+    },
+    call() {
+      // An open microphone is closed first, since a phone that is recording plays only faintly.
+      if (registry.reach().silent) registry.controls().at(0)?.onSelect();
+      call?.();
+    },
   };
 
   function chooseByTouch(touched: Control, at?: Point) {
@@ -151,6 +162,8 @@ export function createSelector({ clock, haptics, t, method, voice }: Dependencie
     touches: drivers.touch,
     scan: drivers.scanning.state,
     lastPress: drivers.scanning.lastPress,
+    usualPressMs: drivers.scanning.usualPressMs,
+    aboutToCall,
     screen: drivers.scanning.screen,
     pointer: drivers.pointer,
     /** What could be reached after the last render. It stands still under plain touch. */

@@ -1,6 +1,8 @@
 import { expect, it, vi } from 'vitest';
 
 import { apiError, createApi } from '@/services/api';
+import { DEFAULT_SETTINGS } from '@/types/records';
+import { DEFAULT_SETTINGS } from '@/types/records';
 import { settle } from '@test/fakes/clock';
 import { deviceVoice } from '@test/fakes/sound';
 import { startRuntime } from '@test/runtime';
@@ -38,7 +40,7 @@ it('leaves the server alone until an online voice is chosen', async () => {
   expect(api.voices).not.toHaveBeenCalled();
   await choose('en');
   await Promise.all([speech.speak('Hello', 'en'), clock.advance(500)]);
-  await Promise.all([speech.cue('a', 'en'), clock.advance(500)]);
+  await Promise.all([speech.cue('a', 'en', DEFAULT_SETTINGS.access), clock.advance(500)]);
   expect(api.tts.mock.calls.map(([request]) => request)).toEqual([
     { text: 'Hello', voiceId: 'piper:en', rate: 1 },
   ]);

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { passageOf } from '@/lib/text';
 import { createBarEdits } from '@/services/shortcuts';
+import { DEFAULT_SETTINGS } from '@/types/records';
 import { fakeClock, settle } from '@test/fakes/clock';
 import { fakeDevice } from '@test/fakes/device';
 import { deviceVoice } from '@test/fakes/sound';
@@ -126,7 +127,7 @@ describe('tone', () => {
   it('sets the pitch and volume of messages, and leaves cues alone', async () => {
     const { speech, sound, clock } = await start(undefined, { speechPitch: 0.8, speechVolume: 0.5 });
     await Promise.all([speech.speak('Hello', 'en'), clock.advance(500)]);
-    void speech.cue('a', 'en');
+    void speech.cue('a', 'en', DEFAULT_SETTINGS.access);
     expect(sound.said).toMatchObject([
       { pitch: 0.8, volume: 0.5 },
       { pitch: 1, volume: 0.6 },
@@ -254,7 +255,7 @@ describe('voices', () => {
 
   it('sends nothing to a network voice until it is chosen', async () => {
     const { speech, heard, question } = await start([cloud]);
-    await speech.cue('a', 'en');
+    await speech.cue('a', 'en', DEFAULT_SETTINGS.access);
     void speech.speak('Private', 'en');
     await settle();
     expect(heard()).toEqual([]);
@@ -262,7 +263,7 @@ describe('voices', () => {
     question().answer('yes');
     await settle();
     speech.stop();
-    await speech.cue('b', 'en');
+    await speech.cue('b', 'en', DEFAULT_SETTINGS.access);
     expect(heard()).toEqual(['Cloud: Private']);
   });
 });
@@ -304,7 +305,7 @@ describe('an engine that misbehaves', () => {
       const outcome = speech.speak('Yes', 'en');
       await clock.advance(10_000);
       expect([await outcome, notice()]).toEqual(['unspoken', 'The voice did not respond']);
-      const cue = speech.cue('a', 'en').then(() => 'over');
+      const cue = speech.cue('a', 'en', DEFAULT_SETTINGS.access).then(() => 'over');
       await clock.advance(1500);
       expect(await cue).toBe('over');
 
@@ -320,8 +321,8 @@ describe('cues, tones and recordings', () => {
   it('cues in the preview voice for its own language only, and never queues', async () => {
     const { speech, sound, library } = await start([anna, ben, deviceVoice('Alva', 'sv_SE')]);
     await library.saveSettings('access', { previewVoiceId: 'Ben' });
-    const first = speech.cue('a', 'en');
-    void speech.cue('å', 'sv');
+    const first = speech.cue('a', 'en', library.settings('access'));
+    void speech.cue('å', 'sv', library.settings('access'));
     await first;
     expect(sound.said).toMatchObject([
       { voice: { id: 'Ben' }, rate: 1.2, volume: 0.6, at: 0 },
@@ -332,7 +333,7 @@ describe('cues, tones and recordings', () => {
 
   it('cues in another offline voice, rather than not at all, when a language has none', async () => {
     const { speech, clock, heard } = await start([anna]);
-    void speech.cue('Haa', 'so');
+    void speech.cue('Haa', 'so', DEFAULT_SETTINGS.access);
     await clock.advance(1000);
     expect(heard()).toEqual(['Anna: Haa']);
   });
@@ -340,8 +341,8 @@ describe('cues, tones and recordings', () => {
   it('keeps cues and tones off the message', async () => {
     const { speech, sound, clock, heard } = await start();
     const outcome = speech.speak('Listen', 'en');
-    await speech.cue('a', 'en');
-    await speech.tone('wrap');
+    await speech.cue('a', 'en', DEFAULT_SETTINGS.access);
+    await speech.tone('wrap', DEFAULT_SETTINGS.access);
     speech.stopCue();
     await clock.advance(500);
     expect([await outcome, heard(), sound.played]).toEqual(['spoken', ['en-voice: Listen'], []]);

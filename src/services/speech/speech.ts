@@ -125,12 +125,7 @@ export function createSpeech(deps: SpeechDeps) {
     restoreAudioMode,
 
     /** Resolves when the cue has ended, been replaced or been given up on. */
-    cue: (
-      text: string,
-      lang: LanguageTag,
-      preview: Preview = library.settings('access'),
-      stretches?: Passage['stretches'],
-    ) =>
+    cue: (text: string, lang: LanguageTag, preview: Preview, stretches?: Passage['stretches']) =>
       privately(async (signal) => {
         for (const passage of prepare({ text, lang, stretches })) {
           const voice = voices.cueVoiceFor(passage.lang, preview.previewVoiceId);
@@ -138,7 +133,7 @@ export function createSpeech(deps: SpeechDeps) {
             return;
         }
       }),
-    tone: (tone: Tone, preview: Preview = library.settings('access')) =>
+    tone: (tone: Tone, preview: Preview) =>
       privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(preview), rate: 1 }, signal)),
     stopCue() {
       if (!channel.isSounding()) channel.stop();

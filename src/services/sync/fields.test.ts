@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
-import { withPace } from '@/services/access';
 import { restoring, stillLost } from '@/services/library';
 import { deletionsIn } from '@/services/webPlatform';
 import { recording, startWorld } from '@test/sync';
@@ -107,7 +106,7 @@ describe('settings', () => {
       () => supporter.library.saveSettings('access', { debounceMs: 400 }),
       () => library.saveSettings('profile', { speechRate: 0.8 }),
       () => library.saveSettings('typing', { speakAsTyped: 'word' }),
-      () => access.adopt(withPace(access.method.getState().options, 'slower')),
+      () => access.adjust('slower'),
       phone.sync,
       supporter.refresh,
     );

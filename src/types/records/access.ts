@@ -8,10 +8,12 @@ export const SELECT_SOURCES = ['tap', 'switch', 'gesture', 'dwell'] as const;
 export const SWIPE_DIRECTIONS = ['right', 'left', 'down', 'up'] as const;
 export const POINTER_SELECTS = ['dwell', 'switch'] as const;
 const LONG_PRESS_USES = ['off', 'select', 'back'] as const;
+const CALL_WAYS = ['off', 'hold', 'firstStop'] as const;
 
 export type ScanPattern = (typeof SCAN_PATTERNS)[number];
 export type SwipeDirection = (typeof SWIPE_DIRECTIONS)[number];
 export type LongPressUse = (typeof LONG_PRESS_USES)[number];
+export type CallWay = (typeof CALL_WAYS)[number];
 
 export const ACCESS_RANGES = {
   holdMs: { min: 0, max: 2000, step: 100 },
@@ -28,10 +30,14 @@ export const ACCESS_RANGES = {
   longPressMs: { min: 300, max: 4000, step: 100 },
   swipeDistance: { min: 30, max: 180, step: 15 },
   pointerDwellMs: { min: 300, max: 4000, step: 100 },
+  lateMs: { min: 0, max: 1000, step: 50 },
+  callHoldMs: { min: 1500, max: 8000, step: 500 },
 };
 
 /** A long press must outlast the shortest press that counts by this much. */
 const LONG_PRESS_MARGIN_MS = 300;
+/** A hold that calls must outlast any press that selects by this much. */
+const CALL_MARGIN_MS = 1500;
 
 const within = (name: keyof typeof ACCESS_RANGES) =>
   z.number().min(ACCESS_RANGES[name].min).max(ACCESS_RANGES[name].max);
@@ -76,6 +82,11 @@ export const accessOptionsSchema = touchOptionsSchema.extend({
   pointerEnabled: z.boolean().default(false),
   pointerSelect: z.enum(POINTER_SELECTS).default('dwell'),
   pointerDwellMs: within('pointerDwellMs').int().default(1000),
+  /** A press this soon after the timer has moved the highlight goes to the item before. */
+  lateMs: within('lateMs').int().default(0),
+  /** The quick way to call for help. */
+  callBy: z.enum(CALL_WAYS).default('off'),
+  callHoldMs: within('callHoldMs').int().default(2500),
 });
 
 /** How a person works the app: the access record without what makes it a record. */
@@ -94,6 +105,31 @@ export function longPressUses(pair: SourcePair): LongPressUse[] {
 
 export const longPressOf = (options: AccessOptions): LongPressUse =>
   longPressUses(options).includes(options.longPress) ? options.longPress : 'off';
+
+/** Half of each item's time always stays its own. */
+export const lateAllowanceOf = ({ lateMs, intervalMs }: AccessOptions) => Math.min(lateMs, intervalMs / 2);
+
+/** The quick ways to call that this method leaves room for. */
+export function callWays(options: AccessOptions): CallWay[] {
+  if (!options.scanEnabled)
+    return options.pointerEnabled && options.pointerSelect === 'switch' ? ['off', 'hold'] : ['off'];
+  const onlyInputRepeats = options.holdToRepeat && options.selectSource === 'dwell';
+  return onlyInputRepeats ? ['off', 'firstStop'] : [...CALL_WAYS];
+}
+
+/** Someone who wants a quick way keeps one when another setting rules theirs out. */
+export function callWayOf(options: AccessOptions): CallWay {
+  const ways = callWays(options);
+  return ways.includes(options.callBy) ? options.callBy : ways[ways.length - 1];
+}
+
+/** How long a hold takes to call, for someone whose presses last `usualPressMs`. */
+export function callHoldOf(options: AccessOptions, usualPressMs = 0) {
+  const { max, step } = ACCESS_RANGES.callHoldMs;
+  const selectsAtMs = longPressOf(options) === 'off' ? options.switchHoldMs : options.longPressMs;
+  const clearMs = Math.max(selectsAtMs, usualPressMs) + CALL_MARGIN_MS;
+  return Math.min(max, Math.max(options.callHoldMs, Math.round(clearMs / step) * step));
+}
 
 export type ScanProblem = 'noInput' | 'sameSwipe' | 'longPressTooShort';
 

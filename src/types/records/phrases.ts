@@ -40,6 +40,9 @@ export type Position = z.infer<typeof positionSchema>;
 export const QUICK_REPLIES = ['yes', 'no', 'wait'] as const;
 export type QuickReply = (typeof QUICK_REPLIES)[number];
 
+/** What is offered after a call for help. Until it is reworded, each says the starter phrase of its name. */
+export const URGENT_PHRASES = ['help', 'breathe', 'choking', 'pain', 'position'] as const;
+
 export const linkSchema = z.url({ protocol: /^https?$/, error: 'badLink' }).pipe(text(2000));
 
 export const phraseSchema = synced('phrase', z.uuid())
@@ -68,6 +71,8 @@ export const phraseSchema = synced('phrase', z.uuid())
     pinOrder: z.int().nullish(),
     /** The quick reply that it rewords, in its language. */
     reply: z.enum(QUICK_REPLIES).nullish(),
+    /** The urgent phrase that it rewords, in its language. */
+    urgent: z.enum(URGENT_PHRASES).nullish(),
     useCount: z.int().nonnegative().default(0),
   })
   .refine((phrase) => phrase.text.trim() !== '' || phrase.audioKey !== null, {

@@ -16,7 +16,7 @@ import {
 import { PointerTools, RestingStatus, SoundWarning } from '../pointer/PointerTools';
 import { ScreenSwitch } from './ScreenSwitch';
 import { Corner, HOLD_MS, SupporterCorner } from './SupporterCorner';
-import { ScanStatus, ToolBar } from './ToolBar';
+import { CallWarning, ScanStatus, ToolBar } from './ToolBar';
 
 interface Props {
   session: Session;
@@ -68,7 +68,9 @@ export function AccessFrame({
             {children}
           </View>
           {cover}
-          {needs.hover ? <RestingStatus /> : <ScanStatus selector={selector} />}
+          <CallWarning selector={selector}>
+            {needs.hover ? <RestingStatus /> : <ScanStatus selector={selector} />}
+          </CallWarning>
         </View>
         {needs.hover && pointerTools}
         {needs.scanOrder && (

@@ -7,7 +7,7 @@ import { TopCover } from './TopCover';
 
 export function RestingCover() {
   const { t } = useTranslation();
-  const { access, speech } = useRuntime();
+  const { access } = useRuntime();
   return (
     <TopCover
       title={t('access.resting.title')}
@@ -15,7 +15,7 @@ export function RestingCover() {
       onClose={access.selector.wake}
     >
       <Button tone="primary" icon="wake" label={t('access.tools.wake')} onSelect={access.selector.wake} />
-      <Button icon="call" label={t('access.tools.call')} onSelect={speech.call} />
+      <Button icon="call" label={t('access.tools.call')} onSelect={access.call} />
     </TopCover>
   );
 }

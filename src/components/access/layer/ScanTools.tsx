@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { Button, ScanGroup, useFormat, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { paceOf, withPace, withVolume } from '@/services/access';
+import { adjusted, paceOf, type Adjustment } from '@/services/access';
 import { space } from '@/theme';
-import type { AccessOptions } from '@/types/records';
+import { callWayOf } from '@/types/records';
 
 const PACES = ['slower', 'faster'] as const;
 const VOLUMES = ['quieter', 'louder'] as const;
@@ -18,13 +18,15 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
   const { t } = useTranslation();
   const { seconds, percent } = useFormat();
   const { short } = useWindowShape();
-  const { access, speech, notices } = useRuntime();
+  const { access, notices } = useRuntime();
   const { options } = useStore(access.method);
   const [turned, setTurned] = useState(false);
   const listening = options.auditoryPreview;
+  const callLeads = !useStore(access.calling) && callWayOf(options) === 'firstStop';
 
-  function adjust(changes: Partial<AccessOptions>) {
-    access.adopt(changes);
+  function adjust(change: Adjustment) {
+    const changes = adjusted(options, change);
+    access.adjust(change);
     const ms = changes.intervalMs ?? changes.dwellMs;
     notices.done(ms ? seconds(ms) : percent(changes.previewRate ?? changes.previewVolume ?? 1));
   }
@@ -34,14 +36,14 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
     disabled: mode !== 'all',
     style: short ? styles.low : styles.narrow,
   } as const;
-  const adjuster = (change: keyof typeof ICONS, changes: Partial<AccessOptions>) => (
+  const adjuster = (change: Adjustment) => (
     <Button
       {...tool}
       key={change}
       stays
       icon={ICONS[change]}
       label={t(`access.tools.${change}`)}
-      onSelect={() => adjust(changes)}
+      onSelect={() => adjust(change)}
     />
   );
   const firstSide = (
@@ -49,41 +51,42 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
       {listening && (
         <Button {...tool} icon="listen" label={t('access.tools.read')} onSelect={access.readBack} />
       )}
-      {paceOf(options) && PACES.map((change) => adjuster(change, withPace(options, change)))}
+      {paceOf(options) && PACES.map(adjuster)}
       <Button {...tool} icon="rest" label={t('access.tools.rest')} onSelect={access.selector.rest} />
     </>
   );
   const secondSide = (
     <>
       <Button {...tool} icon="text" label={t('access.tools.spell')} onSelect={access.spellWord} />
-      {VOLUMES.map((change) => adjuster(change, withVolume(options, change)))}
+      {VOLUMES.map(adjuster)}
     </>
   );
+  const call = { ...tool, icon: 'call', label: t('access.tools.call'), onSelect: access.call } as const;
   return (
-    <ScanGroup cue={t('access.tools.title')} style={[styles.tools, !short && styles.level]}>
-      <Button
-        {...tool}
-        disabled={mode === 'none'}
-        icon="call"
-        label={t('access.tools.call')}
-        onSelect={speech.call}
-      />
-      {listening && turned ? secondSide : firstSide}
-      {listening && (
-        <Button
-          {...tool}
-          stays
-          icon="more"
-          label={t('common.moreOptions')}
-          onSelect={() => setTurned(!turned)}
-        />
-      )}
-    </ScanGroup>
+    <>
+      {callLeads && <Button {...call} disabled={false} order={-1} />}
+      <ScanGroup
+        cue={callLeads ? undefined : t('access.tools.title')}
+        style={[styles.tools, !short && styles.level]}
+      >
+        {!callLeads && <Button {...call} disabled={mode === 'none'} />}
+        {listening && turned ? secondSide : firstSide}
+        {listening && (
+          <Button
+            {...tool}
+            stays
+            icon="more"
+            label={t('common.moreOptions')}
+            onSelect={() => setTurned(!turned)}
+          />
+        )}
+      </ScanGroup>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flex: 1, gap: space.xs },
+  tools: { flex: 4, gap: space.xs },
   level: { flexDirection: 'row' },
   // Six tools and the supporter's corner must still fit the smallest phone.
   narrow: { minWidth: 0 },

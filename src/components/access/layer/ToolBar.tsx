@@ -41,6 +41,16 @@ export function ScanStatus({ selector }: { selector: Selector }) {
   return status && <StatusLine icon="undo" text={t('access.cues.leaveGroup')} />;
 }
 
+/** Takes the place of the usual status while a hold is about to call. */
+export function CallWarning({ selector, children }: { selector: Selector; children: ReactNode }) {
+  const { t } = useTranslation();
+  return useStore(selector.aboutToCall) ? (
+    <StatusLine icon="call" text={t('access.call.keepHolding')} />
+  ) : (
+    children
+  );
+}
+
 interface Props {
   label: string;
   roomForCorner?: boolean;

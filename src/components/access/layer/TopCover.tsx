@@ -7,7 +7,7 @@ import { size, space, useTheme } from '@/theme';
 
 interface Props {
   title: string;
-  body: string;
+  body?: string;
   onClose(): void;
   children: ReactNode;
 }
@@ -31,7 +31,7 @@ export function TopCover({ title, body, onClose, children }: Props) {
             <Heading preset="heading" tone="ink">
               {title}
             </Heading>
-            <SpokenText>{body}</SpokenText>
+            {body !== undefined && <SpokenText>{body}</SpokenText>}
             {children}
           </Scroller>
         </Card>

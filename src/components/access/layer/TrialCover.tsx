@@ -4,9 +4,10 @@ import { useStore } from 'zustand';
 
 import { Button, Callout, ProgressBar } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { methodOf, trialLengthMs } from '@/services/access';
+import { methodOf, trialLengthMs, type Trial } from '@/services/access';
 
 import { useInstructions } from '../describe';
+import { TenKeySample } from '../tuneUp/TenKeySample';
 import { TopCover } from './TopCover';
 
 const REDRAW_MS = 500;
@@ -19,7 +20,7 @@ function TimeLeft({ endsAt, lengthMs }: { endsAt: number; lengthMs: number }) {
   return <ProgressBar label={t('access.trial.timeLeft')} value={(endsAt - now) / lengthMs} />;
 }
 
-export function TrialCover({ endsAt }: { endsAt: number }) {
+export function TrialCover({ endsAt, keyboardType }: Trial) {
   const { t } = useTranslation();
   const { access, notices } = useRuntime();
   const { options } = useStore(access.method);
@@ -33,8 +34,15 @@ export function TrialCover({ endsAt }: { endsAt: number }) {
   }
 
   return (
-    <TopCover title={t('access.trial.title')} body={t('access.trial.body')} onClose={access.goBack}>
-      {instructions !== '' && <Callout icon={name === 'touch' ? 'access' : name} text={instructions} />}
+    <TopCover
+      title={t('access.trial.title')}
+      body={t(keyboardType ? 'access.trial.tryKeys' : 'access.trial.body')}
+      onClose={access.goBack}
+    >
+      {keyboardType && <TenKeySample />}
+      {!keyboardType && instructions !== '' && (
+        <Callout icon={name === 'touch' ? 'access' : name} text={instructions} />
+      )}
       <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
       <Button label={t('access.trial.goBack')} onSelect={access.goBack} />
       <Button tone="primary" label={t('access.trial.keep')} onSelect={keep} />

@@ -18,7 +18,7 @@ export function FineTuning({ draft }: DraftProps) {
     options.advanceSource === 'switch' ||
     (options.advanceSource === 'tap' && options.selectSource !== 'gesture');
 
-  const numberRow = (name: 'groupLoops' | 'firstStopExtraMs' | 'swipeDistance' | 'intervalMs') => (
+  const numberRow = (name: 'groupLoops' | 'firstStopExtraMs' | 'lateMs' | 'swipeDistance' | 'intervalMs') => (
     <NumberRow key={name} draft={draft} name={name} title={t(`access.numbers.${name}`)} />
   );
   const toggleRow = (
@@ -34,6 +34,7 @@ export function FineTuning({ draft }: DraftProps) {
   const repeats = canBeHeld && !options.actOnRelease && longPressOf(options) !== 'select';
   const rows = [
     timed && numberRow('firstStopExtraMs'),
+    timed && numberRow('lateMs'),
     timed && numberRow('groupLoops'),
     usesSource(options, 'gesture') && numberRow('swipeDistance'),
     presses && (

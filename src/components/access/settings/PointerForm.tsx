@@ -6,6 +6,7 @@ import { Callout, ChoiceRow, RowCard, useCovered } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import { POINTER_SELECTS } from '@/types/records';
 
+import { CallForm } from '../call/CallForm';
 import { useInstructions } from '../describe';
 import { NumberRow } from './NumberRow';
 import { PracticeCard } from './PracticeKeys';
@@ -51,9 +52,18 @@ export function PointerForm({ draft }: DraftProps) {
             detail={t('access.touch.guardDetail')}
           />
         )}
+        {pointerSelect === 'switch' && (
+          <NumberRow
+            draft={draft}
+            name="switchHoldMs"
+            title={t('access.touch.hold')}
+            detail={t('access.touch.holdDetail')}
+          />
+        )}
       </RowCard>
       {on && draft.onDevice && pointerSelect === 'switch' && <SwitchMapping draft={draft} />}
       {on && <PointerPractice draft={draft} />}
+      {on && <CallForm draft={draft} />}
     </>
   );
 }

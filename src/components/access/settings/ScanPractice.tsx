@@ -30,7 +30,9 @@ function LastPress({ selector }: { selector: Selector }) {
         <Text preset="label" tone={isCommand(press.result) ? 'ink' : 'accent'}>
           {isCommand(press.result)
             ? t(`access.commands.${press.result}`)
-            : t(`access.ignored.${press.result}`)}
+            : press.result === 'call'
+              ? t('access.tools.call')
+              : t(`access.ignored.${press.result}`)}
         </Text>
       )}
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Heading } from '@/components/ui';
 import { usesSource } from '@/types/records';
 
+import { CallForm } from '../call/CallForm';
 import { Builder } from './Builder';
 import { FineTuning } from './FineTuning';
 import { Presets } from './Presets';
@@ -21,6 +22,7 @@ export function ScanningForm({ draft }: DraftProps) {
       <Builder draft={draft} />
       {problem !== 'sameKey' && explanation}
       <ScanPractice draft={draft} />
+      <CallForm draft={draft} />
       {draft.onDevice && (usesSource(options, 'switch') || problem === 'sameKey') && (
         <>
           <Heading>{t('access.switches.title')}</Heading>

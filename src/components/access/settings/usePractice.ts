@@ -27,10 +27,11 @@ export function useBorrowedSwitches(borrowed: boolean, forMs: number, onTimeUp: 
 /** A second selector, which works a practice area by settings that are not saved yet. */
 export function usePractice(draft: AccessMethod, running: boolean): Selector {
   const { clock, device, i18n } = useShell();
-  const voice = use(RuntimeContext)?.access.voice ?? SILENT_VOICE;
+  const runtime = use(RuntimeContext);
+  const voice = runtime?.access.voice ?? SILENT_VOICE;
   const [method] = useState(() => createStore(() => draft));
   const [selector] = useState(() =>
-    createSelector({ clock, haptics: device.haptics, t: i18n.t, method, voice }),
+    createSelector({ clock, haptics: device.haptics, t: i18n.t, method, voice, call: runtime?.speech.call }),
   );
   useLayoutEffect(() => method.setState(draft), [method, draft]);
   useEffect(() => (running ? selector.run() : undefined), [selector, running]);

@@ -79,8 +79,10 @@ export function followDraft(inFront: Readable<Writer>, clock: Clock, t: TFunctio
   return {
     reading: () => readingOf(passageIn(current().message, current().lang), t),
     spelling: () => spellingOf(current().message, current().lang, t),
-    onEdit: (listener: (echo: () => Cue[]) => void): Cancel =>
-      latest.subscribe((edited) => edited && listener(() => echoOf(edited.change, current().lang, t))),
+    onEdit: (listener: (change: Change, echo: () => Cue[]) => void): Cancel =>
+      latest.subscribe(
+        (edited) => edited && listener(edited.change, () => echoOf(edited.change, current().lang, t)),
+      ),
     isBeingWritten() {
       const { message, finished } = current();
       const sinceEditMs = clock.elapsed() - (latest.getState()?.at ?? -Infinity);

@@ -11,7 +11,8 @@ interface Dependencies {
   /** `done` is from 0 to 1, or null once the control has been left. `leftMs` is given while it grows. */
   show(control: Control, done: number | null, leftMs?: number): void;
   onArrive(control: Control): void;
-  onDwelt(control: Control, at: Point): void;
+  /** `passedMs` is the longest stay on another control since the last dwell. */
+  onDwelt(control: Control, at: Point, passedMs: number): void;
 }
 
 interface Progress {
@@ -25,8 +26,10 @@ interface Progress {
 export function createDwell({ clock, neededMs, show, onArrive, onDwelt }: Dependencies) {
   const begun = new Map<string, Progress>();
   let current: { progress: Progress; since: number; at: Point } | null = null;
+  let longestPassedMs = 0;
 
-  function drop({ control, cancelTimer }: Progress) {
+  function drop({ control, ms, cancelTimer }: Progress) {
+    longestPassedMs = Math.max(longestPassedMs, ms);
     cancelTimer?.();
     begun.delete(control.id);
     show(control, null);
@@ -59,8 +62,11 @@ export function createDwell({ clock, neededMs, show, onArrive, onDwelt }: Depend
     const leftMs = neededMs() - progress.ms;
     begun.set(control.id, progress);
     progress.cancelTimer = clock.after(leftMs, () => {
+      progress.ms = 0;
       clear();
-      onDwelt(control, stay.at);
+      const passedMs = Math.round(longestPassedMs);
+      longestPassedMs = 0;
+      onDwelt(control, stay.at, passedMs);
     });
     show(control, progress.ms / neededMs(), leftMs);
     if (!isSame) onArrive(control);

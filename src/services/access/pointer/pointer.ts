@@ -18,7 +18,14 @@ const NEAR = 32;
 
 const bySwitch = (options: AccessOptions) => options.pointerSelect === 'switch';
 
-function create({ clock, registry, method, choose, name }: MethodContext) {
+const aimAt = (control: Control, spot: Point) => ({
+  target: control.id,
+  spot,
+  bounds: control.view()?.getBoundingClientRect(),
+});
+
+function create(context: MethodContext) {
+  const { clock, registry, method, choose, name, observe } = context;
   const options = () => method().options;
   const resting = createStore(() => false);
   let started = false;
@@ -26,6 +33,8 @@ function create({ clock, registry, method, choose, name }: MethodContext) {
   let pointer: { at: Point; over: Control | null; since: number } | null = null;
   /** Where the pointer has settled. Whatever is there must be left before it can be dwelt on. */
   let settled: { at: Point; control: Control | null; cancelLeaving?: Cancel } | null = null;
+  /** What was pointed at when the switch went down. The eyes may have moved on by the time that it counts. */
+  let pressedOn: { at: Point; control: Control } | null = null;
 
   const isAwake = () => started && !resting.getState();
   const switchSelects = () => started && bySwitch(options());
@@ -49,22 +58,34 @@ function create({ clock, registry, method, choose, name }: MethodContext) {
     show: (control, done, leftMs) =>
       control.showDwell(done === null || switchSelects() ? null : { look: 'ring', done, leftMs }),
     onArrive: (control) => switchSelects() || name(control),
-    onDwelt({ id, label }, at) {
+    onDwelt({ id, label }, at, passedMs) {
       settle(at);
       // A list may have moved under a pointer that kept still.
       const control = settled?.control;
       if (control?.id !== id || control.label !== label) return;
-      if (switchSelects()) name(control);
-      else choose(control, at);
+      if (switchSelects()) return name(control);
+      observe({ type: 'began', aim: aimAt(control, at), timings: { passedMs } });
+      choose(control, at);
     },
   });
 
   const presses = createInputFilter({
-    clock,
+    ...context,
     options,
-    send: (type) => type === 'select' && settled?.control && choose(settled.control, settled.at),
+    send(type) {
+      if (type !== 'select' || !pressedOn) return;
+      const now = targetAt(pressedOn.at);
+      if (now?.id === pressedOn.control.id && now.label === pressedOn.control.label)
+        choose(now, pressedOn.at);
+    },
     report: () => undefined,
   });
+
+  function press(code: string) {
+    pressedOn = settled?.control ? { at: settled.at, control: settled.control } : null;
+    observe({ type: 'began', aim: pressedOn ? aimAt(pressedOn.control, pressedOn.at) : {}, timings: {} });
+    presses.down(code, code, { press: 'select' });
+  }
 
   /** Takes the pointer's place, or null when it is lost. Being lost, as in a blink, is not leaving. */
   function point(at: Point | null) {
@@ -128,7 +149,7 @@ function create({ clock, registry, method, choose, name }: MethodContext) {
       const { first, second } = method().keys;
       if (!switchSelects() || suspended || (code !== first && code !== second)) return false;
       if (!down) presses.up(code);
-      else if (!repeat) presses.down(code, code, { press: 'select' });
+      else if (!repeat) press(code);
       return true;
     },
     // Many switches are wired as the mouse's button.

@@ -11,6 +11,7 @@ import {
   arrange,
   BACK_STOP,
   cuesOf,
+  isScanning,
   scan,
   SCAN_OFF,
   targetsOf,
@@ -29,13 +30,18 @@ interface Dependencies {
   preview: Preview;
   backCue(): Cue;
   choose(control: Control): void;
+  readyAt(): number;
+  /** The scan has gone into a row, or has left one with nothing chosen. */
+  onRow(type: 'enteredRow' | 'leftRow'): void;
 }
 
 /** Long enough for a selection's result and new predictions to be on screen. */
 const DRAWN_AFTER_MS = 50;
+const MOVES_BETWEEN_ROWS: ScanEvent['type'][] = ['select', 'back', 'timer'];
 
 /** Runs the scanner against the clock, the voice and the controls on screen. */
-export function createScanDriver({ clock, options, reach, voice, preview, backCue, choose }: Dependencies) {
+export function createScanDriver(dependencies: Dependencies) {
+  const { clock, options, reach, voice, preview, backCue, choose, readyAt, onRow } = dependencies;
   const store = createStore(() => SCAN_OFF);
   const highlight = createHighlight(reach);
   let cancelTimer: Cancel | undefined;
@@ -69,7 +75,17 @@ export function createScanDriver({ clock, options, reach, voice, preview, backCu
     if (before.phase === 'off' && event.type !== 'start') return;
     const now = clock.elapsed();
     const tree = arrange(reach().tree, options().scanPattern);
-    const { state, effects } = scan(before, event, { options: options(), tree, sound: preview.sound(), now });
+    const context = { options: options(), tree, sound: preview.sound(), now, readyAt: readyAt() };
+    const { state, effects } = scan(before, event, context);
+    const deeper = state.levels.length - before.levels.length;
+    if (
+      deeper !== 0 &&
+      MOVES_BETWEEN_ROWS.includes(event.type) &&
+      isScanning(before) &&
+      isScanning(state) &&
+      !before.staying
+    )
+      onRow(deeper > 0 ? 'enteredRow' : 'leftRow');
     if (state.ticket !== before.ticket) {
       cancelTimer?.();
       if (before.phase === 'cueing') preview.stopCue();

@@ -8,13 +8,14 @@ import type { Point, Readable } from '../types';
 import { bindingOf, needsTwo, switchOf } from './bindings';
 import { createInputFilter, type PressReport } from './inputFilter';
 import { createScanDriver } from './scanDriver';
-import type { ScanState } from './scanner';
+import { litStop, type ScanState } from './scanner';
 
 export const SCREEN_INPUT = 'screen';
 
 const TYPICAL_CUE_MS = 2000;
 
-function create({ clock, t, voice, preview, registry, method, optionsInScope, choose }: MethodContext) {
+function create(context: MethodContext) {
+  const { clock, t, voice, preview, registry, method, optionsInScope, choose, observe } = context;
   const options = () => method().options;
   const lastPress = createStore<PressReport | null>(() => null);
   const driver = createScanDriver({
@@ -25,14 +26,33 @@ function create({ clock, t, voice, preview, registry, method, optionsInScope, ch
     preview,
     backCue: () => ({ text: t('access.cues.leaveGroup') }),
     choose,
+    readyAt: (): number => input.readyAt(),
+    onRow: (type) => observe({ type }),
   });
   const input = createInputFilter({
-    clock,
+    ...context,
     options,
     send: (type, at) =>
       type === 'hold' || type === 'release' ? driver.send({ type }) : driver.command(type, at),
     report: (press) => lastPress.setState(press, true),
   });
+
+  function press(...edge: Parameters<typeof input.down>) {
+    const state = driver.store.getState();
+    const stop = litStop(state, options());
+    const now = clock.elapsed();
+    const { advanceSource, selectSource, dwellMs } = options();
+    const timings = {
+      ...(stop &&
+        advanceSource === 'timer' &&
+        state.passed && { afterMs: Math.round(now - state.passed.at) }),
+      ...(stop &&
+        selectSource === 'dwell' &&
+        state.phase === 'waiting' && { passedMs: Math.round(dwellMs - (state.due - now)) }),
+    };
+    observe({ type: 'began', aim: { target: stop?.id }, timings });
+    input.down(...edge);
+  }
 
   const dropPressesAnd = (type: 'start' | 'stop' | 'suspend') => () => {
     input.forgetAll();
@@ -53,17 +73,18 @@ function create({ clock, t, voice, preview, registry, method, optionsInScope, ch
       const binding = name && bindingOf(options(), 'switch', name);
       if (!binding) return false;
       if (!down) input.up(code);
-      else if (!repeat) input.down(code, code, binding);
+      else if (!repeat) press(code, code, binding);
       return true;
     },
 
     state: driver.store as Readable<ScanState>,
     lastPress,
+    usualPressMs: input.usualPressMs,
     soundChanged: () => driver.send({ type: 'soundChanged' }),
     /** Touches while the screen is the switch. */
     screen: {
       down: (id: string, at: Point, half: 'first' | 'second') =>
-        input.down(id, SCREEN_INPUT, bindingOf(options(), 'tap', half), at),
+        press(id, SCREEN_INPUT, bindingOf(options(), 'tap', half), at),
       up: input.up,
       cancel: input.cancel,
     },

@@ -29,7 +29,7 @@ test.each([
   await app.press(one);
   expect(app.question().title).toBe('Now press your other switch.');
   await app.press(other);
-  await app.answer('on');
+  for (const id of ['on', null]) await app.answer(id);
   expect(app.method()).toMatchObject({ keys, options: { scanEnabled: true, advanceSource: 'switch' } });
   expect(app.access.trial.getState()).not.toBeNull();
 });
@@ -37,9 +37,22 @@ test.each([
 test('a newcomer whose second switch is dead can go back and use one', async () => {
   const app = await arrive();
   await app.press('Digit2');
-  for (const id of ['twoSwitches', null, 'oneSwitch', null]) await app.answer(id);
+  for (const id of ['twoSwitches', null, 'oneSwitch', null, null]) await app.answer(id);
   for (let presses = 0; presses < 2; presses++) await app.press('Digit2');
   expect(app.chosen).toEqual(['a']);
+});
+
+test.each([
+  [100, 2500],
+  [2400, 4000],
+])('set-up offers the quick call, and presses of %i ms make its hold %i ms', async (heldMs, callHoldMs) => {
+  const app = await arrive();
+  await app.press();
+  for (const id of ['oneSwitch', null, 'hold']) {
+    await app.press('Space', heldMs);
+    await app.answer(id);
+  }
+  expect(app.method().options).toMatchObject({ callBy: 'hold', callHoldMs });
 });
 
 test('keys that a keyboard user needs are left to them, unless one is pressed three times running', async () => {

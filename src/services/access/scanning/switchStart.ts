@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Input } from '@/device/input/types';
 import type { Cancel } from '@/lib/clock';
-import type { AccessOptions, SwitchKeys } from '@/types/records';
+import { callHoldOf, type AccessOptions, type SwitchKeys } from '@/types/records';
 
 import { turnOn } from '../methods';
 import { DEFAULT_METHOD, DEFAULT_OPTIONS, PRESETS } from '../settings/presets';
@@ -51,6 +51,7 @@ export function onFirstPress(input: Input, listener: (code: string) => void): Ca
 interface Dependencies {
   t: TFunction;
   input: Input;
+  usualPressMs(): number;
   dialogs: {
     store: { getState(): { open: readonly { answer(id: null): void }[] } };
     ask<const Id extends string>(question: {
@@ -93,8 +94,19 @@ export async function askAboutSwitches(deps: Dependencies, code: string): Promis
     dismissLabel: t('common.off'),
     choices: [{ id: 'on', label: t('common.on') }],
   });
+  const callBy = await dialogs.ask({
+    title: t('access.call.question'),
+    dismissLabel: t('access.tuneUp.notNow'),
+    choices: (['hold', 'firstStop'] as const).map((id) => ({ id, label: t(`access.call.ways.${id}`) })),
+  });
   return {
-    options: { ...FIRST_SCAN, ...PRESETS[preset], auditoryPreview: spoken !== null },
+    options: {
+      ...FIRST_SCAN,
+      ...PRESETS[preset],
+      auditoryPreview: spoken !== null,
+      callBy: callBy ?? 'off',
+      callHoldMs: callHoldOf(FIRST_SCAN, deps.usualPressMs()),
+    },
     keys: other ? keysOf(code, other) : firstMethod(code).keys,
   };
 }

@@ -20,10 +20,14 @@ export function paceOf({ advanceSource, selectSource, auditoryPreview }: AccessO
   return auditoryPreview ? 'previewRate' : null;
 }
 
-export function withPace(options: AccessOptions, change: 'slower' | 'faster'): Partial<AccessOptions> {
+function withPace(options: AccessOptions, change: 'slower' | 'faster'): Partial<AccessOptions> {
   const name = paceOf(options);
   return name ? nudge(options, name, (change === 'faster') === (name === 'previewRate') ? 1 : -1) : {};
 }
 
-export const withVolume = (options: AccessOptions, change: 'quieter' | 'louder') =>
-  nudge(options, 'previewVolume', change === 'louder' ? 1 : -1);
+export type Adjustment = 'slower' | 'faster' | 'quieter' | 'louder';
+
+export const adjusted = (options: AccessOptions, change: Adjustment) =>
+  change === 'slower' || change === 'faster'
+    ? withPace(options, change)
+    : nudge(options, 'previewVolume', change === 'louder' ? 1 : -1);

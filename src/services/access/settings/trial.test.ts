@@ -6,7 +6,7 @@ import type { AccessSettings } from '@/types/records';
 import { startRuntime } from '@test/runtime';
 import { memorySqlite } from '@test/sqlite';
 
-import { DEFAULT_METHOD, DEFAULT_OPTIONS, trialLengthMs, wentBack, withPace } from '..';
+import { DEFAULT_METHOD, DEFAULT_OPTIONS, trialLengthMs, wentBack } from '..';
 
 type App = Awaited<ReturnType<typeof startRuntime>>;
 
@@ -120,20 +120,24 @@ test('Slower leaves alone a supporter’s tuning that is still waiting', async (
   app.access.adopt({ scanEnabled: true });
   app.talk.insert('Help');
   await arrive(app, { debounceMs: 400 });
-  app.access.adopt(withPace(inForce(app), 'slower'));
+  app.access.adjust('slower');
   await app.clock.advance(0);
   expect(stored(app)).toMatchObject({ intervalMs: 1200, debounceMs: 400 });
 });
 
-test('Slower and Faster are stored without a trial, and stop at the ends of the range', async () => {
+test('Slower is stored without a trial, and Faster once it is kept, up to the end of the range', async () => {
   const app = await startRuntime();
   app.access.adopt({ scanEnabled: true });
-  const change = (way: 'slower' | 'faster') => app.access.adopt(withPace(inForce(app), way));
+  const change = app.access.adjust;
   change('slower');
   change('slower');
   await app.clock.advance(0);
   expect([stored(app).intervalMs, onTrial(app)]).toEqual([1400, false]);
-  for (let times = 0; times < 20; times++) change('faster');
+  for (let times = 0; times < 20; times++) {
+    change('faster');
+    app.access.keep();
+    await app.clock.advance(0);
+  }
   const again = await restart(app);
   expect([inForce(again).intervalMs, onTrial(again)]).toEqual([300, false]);
 });
@@ -157,3 +161,17 @@ test('the confirmed method is offered again on the empty database of another acc
   const other = await startRuntime({ ...app, device: { ...app.device, sqlite: memorySqlite() } });
   expect([inForce(other).scanEnabled, onTrial(other), stored(other).updatedAt]).toEqual([true, true, 0]);
 });
+
+test.each(['faster', 'quieter'] as const)(
+  'five presses on %s, as in a spasm, leave nothing behind',
+  async (change) => {
+    const app = await startRuntime();
+    app.access.adopt({ scanEnabled: true, auditoryPreview: true });
+    await app.clock.advance(0);
+    for (let presses = 0; presses < 5; presses++) app.access.adjust(change);
+    expect(inForce(app)).toMatchObject(change === 'faster' ? { intervalMs: 800 } : { previewVolume: 0.5 });
+    await app.clock.advance(60_000);
+    for (const options of [inForce(app), stored(app)])
+      expect(options).toMatchObject({ intervalMs: 1000, previewVolume: 0.6 });
+  },
+);

@@ -5,6 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Cancel, Clock } from '@/lib/clock';
 import type { Library, SaveOptions } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
+import type { KeyboardType } from '@/types/enums';
 import {
   accessOptionsSchema,
   accessSchema,
@@ -31,6 +32,12 @@ interface Dependencies {
 }
 
 export const methodSchema = z.object({ options: accessOptionsSchema, keys: switchKeysSchema });
+
+export interface Trial {
+  endsAt: number;
+  /** A keyboard that is being tried, in place of a change of method. */
+  keyboardType?: KeyboardType;
+}
 
 const SHORTEST_TRIAL_MS = 30_000;
 const TRIAL_PASSES = 3;
@@ -82,7 +89,7 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
   );
   const lastGood = () => confirmed.getState() ?? DEFAULT_METHOD;
   const method = createStore(lastGood);
-  const trial = createStore<{ endsAt: number } | null>(() => null);
+  const trial = createStore<Trial | null>(() => null);
   const changeWaiting = createStore(() => false);
   let cancelDeadline: Cancel | undefined;
   let cancelWait: Cancel | undefined;
@@ -126,9 +133,16 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     );
   }
 
-  const keep = () => confirm(method.getState(), proposed.getState(), howToSave);
+  const keepMethod = () => confirm(method.getState(), proposed.getState(), howToSave);
+
+  function keep() {
+    const keyboardType = trial.getState()?.keyboardType;
+    if (keyboardType) library.saveSettings('profile', { keyboardType }).catch(onFailure);
+    keepMethod();
+  }
 
   function goBack() {
+    if (trial.getState()?.keyboardType) return settle(lastGood());
     const [wentBackFrom, how] = [wantedOptions(), howToSave];
     const options = { ...declined.getState().options, ...offered() };
     if (!isEmpty(offered())) void declined.set({ options, untilAskedAgain: true });
@@ -143,11 +157,16 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     if (shallow(wanted.options, method.getState().options) && shallow(wanted.keys, method.getState().keys))
       return;
     method.setState(wanted);
-    if (shallow(risksOf(wanted), risksOf(lastGood()))) return keep();
-    cancelDeadline?.();
-    cancelDeadline = clock.after(trialLengthMs(wanted.options), goBack);
-    trial.setState({ endsAt: clock.elapsed() + trialLengthMs(wanted.options) }, true);
+    if (shallow(risksOf(wanted), risksOf(lastGood()))) return keepMethod();
+    ask();
     void unfinished.set(true);
+  }
+
+  function ask(keyboardType?: KeyboardType) {
+    const lengthMs = trialLengthMs(method.getState().options);
+    cancelDeadline?.();
+    cancelDeadline = clock.after(lengthMs, goBack);
+    trial.setState({ endsAt: clock.elapsed() + lengthMs, keyboardType }, true);
   }
 
   function stopWaiting() {
@@ -194,6 +213,7 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     changeWaiting,
     keep,
     goBack,
+    tryKeyboard: (type: KeyboardType) => ask(type),
     /** Adds keys to the trial under way, or starts one. */
     trySwitchKeys: (keys: SwitchKeys) => void (sharesAKey(keys) || begin(keys)),
     /** Tries options and switch keys. The options that differ from today's are saved if they are kept. */

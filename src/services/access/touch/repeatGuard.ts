@@ -1,4 +1,5 @@
 import type { Clock } from '@/lib/clock';
+import { ACCESS_RANGES } from '@/types/records';
 
 import { distanceBetween, distanceTo } from '../geometry';
 import type { Control, Point, Rect } from '../types';
@@ -25,14 +26,19 @@ export function createRepeatGuard({ clock, guardMs, controlAt }: Dependencies) {
   let recent: { key: string; bounds?: Rect; at: number }[] = [];
   let lastChoice: { control: Control; spot: Point; time: number } | null = null;
 
+  /** How long ago it was last touched, if lately. So is its place: a second knock must not reach what the first opened. */
+  function gapMs(control: Control, spot: Point) {
+    recent = recent.filter(({ at }) => clock.elapsed() - at < ACCESS_RANGES.repeatGuardMs.max);
+    const last = recent.findLast(
+      ({ key, bounds }) => key === keyOf(control) || (bounds && distanceTo(bounds, spot) === 0),
+    );
+    return last && Math.floor(clock.elapsed() - last.at);
+  }
+
   return {
-    /** By Ignore repeats. The place is guarded too: a second knock must not reach what the first opened. */
-    isRepeat(control: Control, spot: Point) {
-      recent = recent.filter(({ at }) => clock.elapsed() - at < guardMs());
-      return recent.some(
-        ({ key, bounds }) => key === keyOf(control) || (bounds && distanceTo(bounds, spot) === 0),
-      );
-    },
+    gapMs,
+    /** By Ignore repeats. */
+    isRepeat: (control: Control, spot: Point) => (gapMs(control, spot) ?? Infinity) < guardMs(),
     noteTouch: (control: Control, bounds?: Rect) =>
       void recent.push({ key: keyOf(control), bounds, at: clock.elapsed() }),
 

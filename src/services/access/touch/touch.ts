@@ -3,7 +3,7 @@ import { touchOptionsSchema } from '@/types/records';
 import type { MethodContext, MethodModule } from '../methodModule';
 import { createTouchFilter } from './touchFilter';
 
-function create({ clock, haptics, registry, inUse, optionsInScope, choose, name }: MethodContext) {
+function create({ clock, haptics, registry, inUse, optionsInScope, choose, name, observe }: MethodContext) {
   const filter = createTouchFilter({
     clock,
     options: optionsInScope,
@@ -12,6 +12,7 @@ function create({ clock, haptics, registry, inUse, optionsInScope, choose, name 
     controlAt: registry.controlAt,
     refuse: haptics.refused,
     preview: name,
+    observe,
   });
   const nothing = () => undefined;
   // It is never switched off: a supporter's finger works beside every other method.

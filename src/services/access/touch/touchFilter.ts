@@ -2,6 +2,7 @@ import type { Cancel, Clock } from '@/lib/clock';
 import type { AccessOptions } from '@/types/records';
 
 import { distanceBetween, distanceTo, middleOf } from '../geometry';
+import type { AttemptEvent, Timings } from '../tuneUp/attempts';
 import type { Contact, Control, Point, Rect, TouchMark } from '../types';
 import { createRepeatGuard } from './repeatGuard';
 
@@ -14,6 +15,7 @@ interface Dependencies {
   isInUse(): boolean;
   refuse(): void;
   preview(control: Control): void;
+  observe(event: AttemptEvent): void;
 }
 
 interface Touch {
@@ -56,13 +58,13 @@ export const takesTwoTouches = ({ auditoryPreview, holdMs, releaseSelect }: Acce
 
 /** Decides which direct touches choose a control. Each finger is judged by itself. */
 export function createTouchFilter(dependencies: Dependencies) {
-  const { clock, options, isInUse, controlAt, choose, refuse, preview } = dependencies;
+  const { clock, options, isInUse, controlAt, choose, refuse, preview, observe } = dependencies;
   const touches = new Map<string, Touch>();
   const fading = new Map<string, Cancel>();
   const guard = createRepeatGuard({ clock, controlAt, guardMs: () => options().repeatGuardMs });
   let heard: Control | null = null;
   /** The finger that has chosen by holding, and is still down. */
-  let lingering: { id: string; onLift?(): void } | null = null;
+  let lingering: { id: string; touch: Touch; onLift?(): void } | null = null;
 
   const rulesFor = ({ filtered, control }: Touch) =>
     filtered ? options() : { holdMs: control?.holdMs ?? 0, releaseSelect: false };
@@ -86,8 +88,21 @@ export function createTouchFilter(dependencies: Dependencies) {
     refuse();
   }
 
+  /** Only on keys and chips does it show whether a touch was meant, and they are rarely a supporter's. */
+  const isTimed = ({ control, bouncedOn }: Touch) => isInUse() && Boolean(control?.guardKey) && !bouncedOn;
+  const heldMsOf = ({ reached }: Touch) => Math.floor(clock.elapsed() - reached);
+
+  function noteTimings(touch: Touch, control: Control, refused?: Timings['refused']) {
+    if (!isTimed(touch)) return;
+    const spot = spotOf(touch);
+    const timings = { heldMs: heldMsOf(touch), gapMs: guard.gapMs(control, spot), refused };
+    observe({ type: 'began', aim: { target: control.guardKey, spot, bounds: touch.bounds }, timings });
+  }
+
   function end(id: string) {
     if (lingering?.id === id) {
+      if (isTimed(lingering.touch))
+        observe({ type: 'ended', timings: { heldMs: heldMsOf(lingering.touch) } });
       lingering.onLift?.();
       lingering = null;
     }
@@ -98,15 +113,14 @@ export function createTouchFilter(dependencies: Dependencies) {
     show(touch.control, null);
   }
 
-  const isUnmeant = (touch: Touch, control: Control) =>
-    touch.bouncedOn === control.id || (touch.filtered && guard.isRepeat(control, spotOf(touch)));
-
   function accept(touch: Touch, control: Control, time: number) {
     for (const other of touches.values()) {
       other.isPalm ||= touch.began - other.began >= PALM_AFTER_MS;
       if (other.isPalm) show(other.control, null);
     }
-    if (isUnmeant(touch, control)) return ignore(control);
+    const isRepeat = touch.filtered && guard.isRepeat(control, spotOf(touch));
+    noteTimings(touch, control, isRepeat ? 'tooSoon' : undefined);
+    if (isRepeat || touch.bouncedOn === control.id) return ignore(control);
     if (touch.filtered) guard.noteTouch(control, touch.bounds);
     if (touch.filtered && takesTwoTouches(options())) {
       const isSecond = heard?.id === control.id && heard.label === control.label;
@@ -140,7 +154,7 @@ export function createTouchFilter(dependencies: Dependencies) {
     if (holdMs > 0 && !releaseSelect) {
       touch.cancelTimer = clock.after(holdMs, () => {
         end(id);
-        lingering = { id };
+        lingering = { id, touch };
         accept(touch, control, timeOf(touch.at));
       });
     } else if (control.onLongPress && isInUse() && allowsLongPress(options())) {
@@ -196,8 +210,15 @@ export function createTouchFilter(dependencies: Dependencies) {
     const slip = slipOf(touch);
     if (touch.control && clock.elapsed() - touch.reached >= holdMs) accept(touch, touch.control, timeOf(at));
     else if (slip && holdMs > 0 && slip.heldMs >= holdMs && distanceTo(slip.bounds, at) <= SLIDE_ALLOWANCE)
-      accept({ ...touch, bounds: slip.bounds, at: middleOf(slip.bounds) }, slip.control, timeOf(at));
-    else if (touch.control) ignore(touch.control);
+      accept(
+        { ...touch, bounds: slip.bounds, at: middleOf(slip.bounds), reached: slip.at - slip.heldMs },
+        slip.control,
+        timeOf(at),
+      );
+    else if (touch.control) {
+      noteTimings(touch, touch.control, 'tooShort');
+      ignore(touch.control);
+    }
   }
 
   return {

@@ -1,3 +1,5 @@
+import { lateAllowanceOf } from '@/types/records';
+
 import { BACK_STOP, litStop, movedTo, placeOf, relocate } from './position';
 import type { ScanTransition, ScanContext, ScanEffect, ScanPhase, ScanState, ScanTone } from './types';
 
@@ -7,6 +9,10 @@ const REST_TIMEOUT_MS = 10_000;
 const NAMED_AFTER_MS = 600;
 /** Nobody answers a cue sooner than this, so the press was meant for the stop before. */
 const LATE_PRESS_MS = 250;
+/** Nobody presses again sooner than this, so a guard this short takes no time from them. */
+const QUICKEST_REPEAT_MS = 100;
+/** The most of a dwell that is kept clear of the guard. */
+const CLEAR_DWELL_MS = 1000;
 
 export const unchanged = (state: ScanState, ...effects: ScanEffect[]): ScanTransition => ({ state, effects });
 
@@ -31,9 +37,17 @@ export function wait(previous: ScanState, now: number): ScanTransition {
   return unchanged({ ...state, due: now + waitMs }, { type: 'timer', ticket, ms: waitMs });
 }
 
+const timeToPress = ({ advanceSource, intervalMs, dwellMs }: ScanContext['options']) =>
+  (advanceSource === 'timer' ? intervalMs : Math.min(dwellMs, CLEAR_DWELL_MS)) - QUICKEST_REPEAT_MS;
+
+/** A stop's time is no use while the switch is still down or ignored, so the stop stays this much longer. */
+export const timeOwed = ({ options, now, readyAt = -Infinity }: ScanContext) =>
+  timeToPress(options) - Math.max(0, now - readyAt);
+
 function timeFor({ lit, resting }: ScanState, { options }: ScanContext, extraMs: number) {
   if (options.advanceSource === 'timer') return options.intervalMs + extraMs;
-  if (options.selectSource === 'dwell' && lit) return options.dwellMs;
+  if (options.selectSource === 'dwell' && lit)
+    return Math.max(options.dwellMs, options.debounceMs + timeToPress(options));
   return resting ? REST_TIMEOUT_MS : null;
 }
 
@@ -108,12 +122,12 @@ export function choose(state: ScanState, context: ScanContext): ScanTransition {
 export function select(state: ScanState, at: number, context: ScanContext): ScanTransition {
   const { options, tree } = context;
   const { naming, passed, phase } = state;
-  if (naming && at < naming.until && phase !== 'announcing') {
-    const meant = passed && at - naming.from < LATE_PRESS_MS && relocate(passed, tree, options);
-    if (meant && meant.found) return choose({ ...state, levels: meant.levels }, context);
-    if (!litStop(state, options)?.children)
-      return phase === 'cueing' ? unchanged(state) : wait(state, context.now);
-  }
+  const unnamed = naming && at < naming.until && phase !== 'announcing';
+  const lateMs = Math.max(lateAllowanceOf(options), unnamed ? LATE_PRESS_MS : 0);
+  const meant = passed && at - passed.at < lateMs && relocate(passed.levels, tree, options);
+  if (meant && meant.found) return choose({ ...state, levels: meant.levels }, context);
+  if (unnamed && !litStop(state, options)?.children)
+    return phase === 'cueing' ? unchanged(state) : wait(state, context.now);
   return phase === 'cueing' && options.waitForCue ? unchanged(state) : choose(state, context);
 }
 

@@ -1,5 +1,17 @@
 import { BOUNCE_MS } from '../../touch/repeatGuard';
-import { carryOn, enter, fromTop, leave, move, present, select, timeUp, unchanged, wait } from './moves';
+import {
+  carryOn,
+  enter,
+  fromTop,
+  leave,
+  move,
+  present,
+  select,
+  timeOwed,
+  timeUp,
+  unchanged,
+  wait,
+} from './moves';
 import { isScanning, relocate } from './position';
 import type { Command, ScanTransition, ScanContext, ScanEvent, ScanState } from './types';
 
@@ -84,7 +96,9 @@ export function scan(state: ScanState, event: ScanEvent, context: ScanContext): 
     case 'rest':
       return enter({ ...state, resting: true }, 'paused');
     case 'wake':
-      return fromTop({ ...state, resting: false }, context);
+      return state.phase === 'suspended'
+        ? unchanged({ ...state, resting: false })
+        : fromTop({ ...state, resting: false }, context);
     case 'hold':
       return freeze(state, context.now);
     case 'release': {
@@ -96,8 +110,11 @@ export function scan(state: ScanState, event: ScanEvent, context: ScanContext): 
     case 'soundChanged':
       return followSound(state, context);
     case 'timer': {
+      const waitMs = timeOwed(context);
+      if (waitMs >= 1) return wait({ ...state, waitMs }, context.now);
       const next = timeUp(state, context);
-      return { ...next, state: { ...next.state, passed: state.lit ? state.levels : null } };
+      const passed = state.lit ? { levels: state.levels, at: context.now } : null;
+      return { ...next, state: { ...next.state, passed } };
     }
     case 'cued': {
       const naming = state.naming && { ...state.naming, until: Math.min(state.naming.until, context.now) };

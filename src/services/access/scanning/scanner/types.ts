@@ -58,8 +58,8 @@ export interface ScanState {
   due: number;
   /** When the lit stop's cue began, and when enough of it had been said to know the stop by. */
   naming: { from: number; until: number } | null;
-  /** Where the highlight was, if it was the timer that moved it here. */
-  passed: readonly Level[] | null;
+  /** Where the highlight was, if it was the timer that moved it here, and when. */
+  passed: { levels: readonly Level[]; at: number } | null;
   /** Null until the first selection. */
   chosenAt: number | null;
   /** Numbers the current timer or cue. An answer with an older number is dropped. */
@@ -91,6 +91,8 @@ export interface ScanContext {
   sound: 'message' | 'announcement' | null;
   /** Monotonic milliseconds. */
   now: number;
+  /** From when a new press would count. It is infinite while the last one is still held. */
+  readyAt?: number;
 }
 
 export interface ScanTransition {
