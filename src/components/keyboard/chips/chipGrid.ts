@@ -47,7 +47,7 @@ export function chipGridOf(
   const count = needs.count ?? (low ? clamp(inOneRow, 3, PHONE_CHIPS) : usual);
   const twoRows = count > 3 && (count > inOneRow || (scanning && count > PHONE_CHIPS));
   const columns = twoRows ? Math.ceil(count / 2) : count;
-  const height = size.target + (twoRows || low ? 0 : space.sm) + (tablet ? space.sm : 0);
+  const height = size.target + (twoRows || (low && !scanning) ? 0 : space.sm) + (tablet ? space.sm : 0);
   return { count, columns, width: width / columns, height, fontSize, leading };
 }
 

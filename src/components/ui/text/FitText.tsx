@@ -15,10 +15,9 @@ interface Props extends TextLook {
 /** Text that wraps and shrinks to fit its box, and is never cut off. */
 export function FitText({ children, maxLines = Infinity, style, align = 'center', ...look }: Props) {
   const [box, onLayout] = useBox();
-  const { fontSize: largest, lineHeight } = useTextStyle(look);
-  const size = box
-    ? fittedSize(children, { ...box, largest, leading: lineHeight / largest, maxLines })
-    : largest;
+  const largest = useTextStyle(look).fontSize;
+  const leading = useTextStyle({ ...look, size: 100 }).lineHeight / 100;
+  const size = box ? fittedSize(children, { ...box, largest, leading, maxLines }) : largest;
   return (
     <View style={style ?? styles.remainingRoom} onLayout={onLayout}>
       <View style={[styles.content, !box && styles.unmeasured]}>
