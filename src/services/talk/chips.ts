@@ -21,6 +21,22 @@ export interface WordSources {
   sentence?(typed: string, lang: LanguageTag): Completion | null;
 }
 
+export interface Offer {
+  chip: Chip;
+  /** The word as it would be inserted. */
+  face: string;
+  /** Where the caret stood when it was offered. */
+  caret: number;
+  /** It takes the place of a word that has been ended. */
+  corrects?: boolean;
+}
+
+export interface OfferRow {
+  offers: readonly Offer[];
+  /** The rest of a phrase or an earlier message, which may have any number of words. */
+  saved: boolean;
+}
+
 export type ChipQuery = Omit<WordQuery, 'before'>;
 
 /** Words further than this from the caret are not checked, so that a long note costs no more than a message. */

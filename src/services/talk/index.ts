@@ -1,18 +1,10 @@
 export { hasCandidates } from '@/services/typing';
 
-export type { WordSources } from './chips';
+export type { Offer, OfferRow, WordSources } from './chips';
 export { canHold, type HeldMessage } from './held';
 export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';
 export { ROW_WORDS } from './row';
 export { createTalk, type Talk } from './talk';
-export {
-  createWriter,
-  PHONE_CHIPS,
-  TABLET_CHIPS,
-  type Offer,
-  type OfferRow,
-  type Writer,
-  type WriterState,
-} from './writer';
+export { createWriter, PHONE_CHIPS, TABLET_CHIPS, type Writer, type WriterState } from './writer';
 export { editFromField } from './fieldChange';
 export { typeStroke } from './physicalKeys';

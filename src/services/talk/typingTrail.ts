@@ -22,11 +22,14 @@ interface Screen {
 export function createTypingTrail({ prediction, scatter }: WordSources) {
   const touches = createTouchModel(scatter);
   const passedOver = new Set<string>();
+  let firstInRow: Chip | undefined;
 
   function follow(edit: Edit, before: Message, after: Message, { lang, offers }: Screen, press?: KeyPress) {
     const typed = edit.type === 'key' || edit.type === 'physical' ? edit.text : '';
     const inWord = /^[\p{L}\p{M}']/u.test(typed);
-    if (inWord) for (const { chip } of offers) passedOver.add(lowerCase(chip.text, lang));
+    const shown = offers.map(({ chip }) => chip).concat(firstInRow ?? []);
+    firstInRow = undefined;
+    if (inWord) for (const { text } of shown) passedOver.add(lowerCase(text, lang));
     else passedOver.clear();
 
     if (edit.type === 'backspace') return touches.backspace();
@@ -39,5 +42,9 @@ export function createTypingTrail({ prediction, scatter }: WordSources) {
     touches.press(press.key, press.rows, lang, press.at);
   }
 
-  return { follow, evidence: () => ({ strokes: touches.strokes(), passedOver }) };
+  return {
+    follow,
+    noteRow: (first?: Chip) => void (firstInRow = first),
+    evidence: () => ({ strokes: touches.strokes(), passedOver }),
+  };
 }

@@ -24,25 +24,9 @@ import {
 import type { LanguageTag } from '@/types/enums';
 import { MAX_NOTE_TEXT } from '@/types/records';
 
-import { chipsFor, reachesBack, unknownWordsIn, type WordSources } from './chips';
+import { chipsFor, reachesBack, unknownWordsIn, type Offer, type OfferRow, type WordSources } from './chips';
 import { ROW_WORDS, rowFor } from './row';
 import { createTypingTrail, type KeyPress } from './typingTrail';
-
-export interface Offer {
-  chip: Chip;
-  /** The word as it would be inserted. */
-  face: string;
-  /** Where the caret stood when it was offered. */
-  caret: number;
-  /** It takes the place of a word that has been ended. */
-  corrects?: boolean;
-}
-
-export interface OfferRow {
-  offers: readonly Offer[];
-  /** The rest of a phrase or an earlier message, which may have any number of words. */
-  saved: boolean;
-}
 
 interface Writing {
   lang: LanguageTag;
@@ -198,6 +182,7 @@ export function createWriter({
         queryOf(state, ROW_WORDS),
         shown,
       );
+      trail.noteRow(chips.at(0));
       return { offers: offersOf(state, chips), saved };
     },
 

@@ -4,7 +4,8 @@ import { VOWELS } from './sounds';
 import type { Speller } from './speller';
 import { descend, grow, nodeOf, type Node } from './tree';
 
-const MOST_COST = 17;
+/** By the number of strokes. A word that needs more mending than this has nothing to do with them. */
+const MOST_COST = [0, 7, 10, 13, 16, 17];
 /** In nats: how much worse than the best a guess may be. */
 const BEAM_WIDTH = 11;
 const LONGEST_SOUND = 4;
@@ -48,12 +49,13 @@ function advance(
   const last = trail[trail.length - 1];
   const vowels = VOWELS.find((group) => group.includes(letter)) ?? '';
   const { vowelForVowel, otherLetter, atFirstLetter, keyBeside } = COSTS;
+  const mostCost = MOST_COST[Math.min(trail.length, MOST_COST.length - 1)];
   const found = new Map<Node, Guess>();
   /** What a guess's total must stay under. The letters as they stand are kept whatever theirs. */
   let limit = Infinity;
 
   function keep(node: Node | undefined, cost: number, scatter: number) {
-    if (!node || cost > MOST_COST) return;
+    if (!node || cost > mostCost) return;
     const total = cost + node.rarity;
     if ((cost > 0 && total > limit) || cost >= (found.get(node)?.cost ?? Infinity)) return;
     found.set(node, { node, cost, scatter, total });
