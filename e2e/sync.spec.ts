@@ -8,6 +8,7 @@ import {
   submitCredentials,
   syncNow,
 } from './support/account';
+import { spaceOutTaps } from './support/fingers';
 import { expectMessage, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import {
@@ -43,6 +44,7 @@ test('a guest’s phrase, photo and recording reach a second device that signs i
 
   const second = await browser.newPage();
   await installVoices(second);
+  await spaceOutTaps(second);
   await second.goto('/');
   for (let step = 1; step <= 4; step++) {
     await second.getByText(`Step ${step} of 5`).waitFor();
@@ -85,7 +87,7 @@ const withOwnServer = test.extend<{ own: { url: string; setReachable(reachable: 
     const server = spawnServer({ DATABASE_URL, PORT: '0' });
     const url = await server.url();
     await context.route(
-      ({ pathname }) => /^\/(auth\/|sync$)/.test(pathname),
+      ({ pathname }) => /^\/(auth\/|supporters|sync$)/.test(pathname),
       async (route) => {
         const { pathname, search } = new URL(route.request().url());
         await route.fulfill({ response: await route.fetch({ url: url + pathname + search }) });

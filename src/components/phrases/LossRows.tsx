@@ -77,7 +77,9 @@ export function LossRows({ groups, leading = [], onRestore, onPlay }: Props) {
   const [unfolded, setUnfolded] = useState<ReadonlySet<string>>(new Set());
 
   function describe(group: readonly DeletedEntry[]) {
-    const words = new Set(group.slice(0, NAMED_IN_GROUP).map((entry) => openingOf(wordsOf(entry, t))));
+    // A category stands for the phrases that went with it.
+    const named = group.slice(0, NAMED_IN_GROUP).filter(({ record }) => record.kind === group[0].record.kind);
+    const words = new Set(named.map((entry) => openingOf(wordsOf(entry, t))));
     const when = t(`phrases.deleted.kinds.${kindOf(group[0])}`, {
       date: format.dateTime(group[0].removedAt),
     });
