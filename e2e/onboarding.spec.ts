@@ -59,6 +59,7 @@ test('one switch is enough to set up, answer a voice’s question and say a mess
   for (const name of [
     'One switch',
     'Off',
+    'Not now',
     'Keep',
     'Continue',
     'العربية, Arabic',

@@ -108,7 +108,7 @@ test('a newcomer with nothing but a switch sets up scanning and starts talking',
   await stopTime(page);
   const user = switchUser(page);
   await user.select();
-  for (const name of ['One switch', 'Off']) await user.pick(name);
+  for (const name of ['One switch', 'Off', 'Hold the switch']) await user.pick(name);
   await button(page, 'Keep').waitFor();
   for (const name of ['Keep', 'Start talking now']) await user.pick(name);
   await user.pick(key(page, 'a'));

@@ -2,7 +2,6 @@ import { expect, it, vi } from 'vitest';
 
 import { apiError, createApi } from '@/services/api';
 import { DEFAULT_SETTINGS } from '@/types/records';
-import { DEFAULT_SETTINGS } from '@/types/records';
 import { settle } from '@test/fakes/clock';
 import { deviceVoice } from '@test/fakes/sound';
 import { startRuntime } from '@test/runtime';
