@@ -1,3 +1,6 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+
 import sqlite from 'node-sqlite3-wasm';
 
 import { openDatabase } from '@/db/database';
@@ -30,3 +33,10 @@ export function memorySqlite(): Sqlite {
     restartIfStalled: () => false,
   };
 }
+
+/** Real files, which a test can damage. */
+export const fileSqlite = (folder: string): Sqlite => ({
+  ...memorySqlite(),
+  open: async (name) => connect(join(folder, name)),
+  remove: async (name) => rmSync(join(folder, name)),
+});

@@ -74,7 +74,9 @@ async function install(serverApi: Api, trueTime: () => number, skew = 0) {
         if (open) phone.asked.push(open.title);
         open?.answer(answer);
       });
-      await phone.app.account.signIn(await phone.server.login({ email, password: PASSWORD })).finally(stop);
+      await phone.app.account
+        .signIn(await phone.server.login({ email, password: PASSWORD }), PASSWORD)
+        .finally(stop);
       await opened();
       await (phone.state().status === 'syncing' ? phone.atRest() : phone.sync());
     },

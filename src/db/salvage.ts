@@ -27,7 +27,7 @@ export async function isDamaged(sql: SqlWriter): Promise<boolean> {
 const KEYS: Record<string, string[]> = { ngrams: ['lang', 'context', 'word'] };
 
 /** Reads around a table's bad pages, in no set order. Resolves to whether that was all of the table. */
-export async function readAroundDamage(
+async function readAroundDamage(
   db: SqlReader,
   table: string,
   take: (rows: Row[]) => unknown,
@@ -70,6 +70,12 @@ export async function readAroundDamage(
     jump = 1;
   }
   return false;
+}
+
+export async function readableRows(db: SqlReader, table: SalvagedTable): Promise<Row[]> {
+  const all: Row[] = [];
+  await readAroundDamage(db, table, (rows) => all.push(...rows));
+  return all;
 }
 
 /** Where sync stood is left behind, so that an account fills the gaps. */

@@ -58,7 +58,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
   const talk = startTalk({ ...base, history, languages, media, prediction, speech });
   const access = borrowed?.access ?? startAccess({ ...base, speech, talk });
   const phrases = startPhrases({ ...base, access, keptDrafts, languages, media, speech, talk });
-  const account = startAccount({ ...base, access, media });
+  const account = startAccount({ ...base, access, history, media, prediction });
 
   return {
     ...base,

@@ -16,15 +16,16 @@ interface Props {
 }
 
 function WithRuntime({ children }: Props) {
-  const { access, onboarded } = useRuntime();
+  const { access, damage, onboarded } = useRuntime();
   const trial = useStore(access.trial);
   const calling = useStore(access.calling);
   const resting = useStore(access.selector.scan, (scan) => scan.resting);
   const isNewcomer = !useStore(onboarded);
+  const lostMethod = useStore(damage)?.lost.includes('access');
   return (
     <AccessFrame
       session={access}
-      onFirstPress={isNewcomer ? access.startBySwitch : undefined}
+      onFirstPress={isNewcomer || lostMethod ? access.startBySwitch : undefined}
       cover={calling ? <UrgentCover /> : trial ? <TrialCover {...trial} /> : resting && <RestingCover />}
       pointerTools={<PointerTools onCall={access.call} canRest={!trial && !calling} />}
       scanTools={<ScanTools mode={trial || calling ? 'callOnly' : resting ? 'none' : 'all'} />}

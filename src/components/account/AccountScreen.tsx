@@ -5,10 +5,11 @@ import { useStore } from 'zustand';
 
 import { FilesSection } from '@/components/backup/FilesSection';
 import { RescueOffer } from '@/components/rescue/RescueOffer';
-import { Button, Screen, useAttempt } from '@/components/ui';
+import { Button, Screen } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 import { AccountActions } from './AccountActions';
+import { HiddenData } from './HiddenData';
 import { SignInButtons } from './SignInButtons';
 import { SyncCard } from './SyncCard';
 
@@ -39,8 +40,6 @@ function SignedInActions() {
 export function AccountScreen() {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  const { openSeparate } = account;
-  const { attempt } = useAttempt();
   const signedIn = useStore(account.store, ({ userId }) => userId !== null);
   return (
     <Screen title={t('settings.titles.account')} back="/settings">
@@ -53,9 +52,7 @@ export function AccountScreen() {
         )}
       </SyncCard>
       {signedIn && <SignedInActions />}
-      {!signedIn && openSeparate && (
-        <Button icon="swap" label={t('account.openSeparate')} onSelect={() => attempt(openSeparate)} />
-      )}
+      {!signedIn && <HiddenData />}
       <FilesSection />
     </Screen>
   );

@@ -17,8 +17,8 @@ export function SignInButtons({ tone, onSignedIn }: Props) {
   const [open, setOpen] = useState(false);
   const { title, form, codeSheet, setWay } = useSignInForm({
     email: account.store.getState().email,
-    async onSignedIn(reply) {
-      await account.signIn(reply);
+    async onSignedIn(reply, password) {
+      await account.signIn(reply, password);
       setOpen(false);
       // Otherwise the user cancelled, or another space has opened in place of this one.
       if (account.store.getState().userId !== null) onSignedIn?.();

@@ -19,7 +19,7 @@ export type SignInWay = 'signIn' | 'create' | 'recover';
 interface Options {
   email?: string | null;
   /** Called after any new recovery code has been shown. A rejection is shown in the form. */
-  onSignedIn(reply: SignInReply): unknown;
+  onSignedIn(reply: SignInReply, password: string): unknown;
 }
 
 /**
@@ -33,10 +33,10 @@ export function useSignInForm({ email, onSignedIn }: Options) {
   const [typed, setTyped] = useState<Typed>({ email: email ?? '' });
   const [shown, setShown] = useState<{ code: string; onKept(): void } | null>(null);
 
-  async function showCodeFirst({ recoveryCode, ...reply }: RecoveryCodeReply) {
+  async function showCodeFirst({ recoveryCode, ...reply }: RecoveryCodeReply, password: string) {
     await new Promise<void>((onKept) => setShown({ code: recoveryCode, onKept }));
     setShown(null);
-    await onSignedIn(reply);
+    await onSignedIn(reply, password);
   }
 
   const title = t(`account.ways.${way}`);
@@ -47,7 +47,7 @@ export function useSignInForm({ email, onSignedIn }: Options) {
         <AccountForm
           {...shared}
           schema={loginRequestSchema}
-          onSubmit={(request) => api.login(request).then(onSignedIn)}
+          onSubmit={(request) => api.login(request).then((reply) => onSignedIn(reply, request.password))}
         />
       )}
       {way === 'create' && (
@@ -55,14 +55,18 @@ export function useSignInForm({ email, onSignedIn }: Options) {
           {...shared}
           schema={registerRequestSchema}
           choosing="password"
-          onSubmit={(request) => api.register(request).then(showCodeFirst)}
+          onSubmit={(request) =>
+            api.register(request).then((reply) => showCodeFirst(reply, request.password))
+          }
         />
       )}
       {way === 'recover' && (
         <AccountForm
           {...shared}
           schema={recoverRequestSchema}
-          onSubmit={(request) => api.recover(request).then(showCodeFirst)}
+          onSubmit={(request) =>
+            api.recover(request).then((reply) => showCodeFirst(reply, request.newPassword))
+          }
         />
       )}
       {way === 'signIn' ? (

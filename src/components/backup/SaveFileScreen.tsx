@@ -81,6 +81,7 @@ export function SaveFileScreen({ title, icon, writing: { job, handOver, busy }, 
   return (
     <Screen {...screen} footer={ways}>
       <Totals title={t('backup.written.title')} subject={name} advice={t('backup.written.body')} />
+      {result.incomplete && <Callout tone="problem" text={t('rescue.backupIncomplete')} />}
       {result.missingMedia > 0 && (
         <Callout tone="problem" text={t('backup.missingMedia', { total: result.missingMedia })} />
       )}

@@ -59,7 +59,15 @@ function Imported({ categories, added, alreadyHere, skipped, warnings, unlisted 
   );
 }
 
-function Restored({ phrases, notes, settings, personal, missingMedia, differences }: RestoreReport) {
+function Restored({
+  phrases,
+  notes,
+  settings,
+  personal,
+  personalFailed,
+  missingMedia,
+  differences,
+}: RestoreReport) {
   const { t } = useTranslation();
   return (
     <>
@@ -72,6 +80,7 @@ function Restored({ phrases, notes, settings, personal, missingMedia, difference
       {missingMedia > 0 && (
         <Callout tone="problem" text={t('backup.missingMedia', { total: missingMedia })} />
       )}
+      {personalFailed && <Callout tone="problem" text={t('rescue.historyNotRestored')} />}
       <BackupDifferences differences={differences} />
     </>
   );

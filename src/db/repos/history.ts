@@ -3,6 +3,7 @@ import type { LanguageTag } from '@/types/enums';
 import type { HistoryEntry } from '@/types/history';
 
 import type { SqlReader, SqlWriter } from '../database';
+import { readableRows } from '../salvage';
 
 export interface HistoryQuery {
   /** Every word of it must occur, whatever the capitals and accents. */
@@ -57,6 +58,17 @@ export async function listHistory(
     taught: row.taught === 1,
   }));
 }
+
+/** What can be read of a damaged table, oldest first. */
+export const readableHistory = async (db: SqlReader) =>
+  (await readableRows(db, 'history'))
+    .sort((a, b) => Number(a.seq) - Number(b.seq))
+    .map(({ id, text, lang, stretches, ...row }) => ({
+      ...{ id, text, lang, stretches },
+      phraseId: row.phrase_id ?? undefined,
+      spokenAt: row.spoken_at,
+      taught: row.taught === 1,
+    })) as HistoryEntry[];
 
 /** A search reads the whole index, which outgrows SQLite's usual 2 MB of cache. A browser's files are slow. */
 export async function makeRoomForSearch(db: SqlReader): Promise<void> {

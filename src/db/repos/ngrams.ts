@@ -2,6 +2,7 @@ import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
 
 import type { SqlReader, SqlWriter } from '../database';
+import { readableRows } from '../salvage';
 
 /** Small enough to take in between two key presses. */
 const PAGE_SIZE = 1500;
@@ -36,6 +37,13 @@ export const pageOfNGrams = (db: SqlReader, lang: LanguageTag, after?: NGram) =>
   ]);
 
 export const listNGrams = (db: SqlReader) => select(db, '', []);
+
+/** What can be read of a damaged table. */
+export const readableNGrams = async (db: SqlReader) =>
+  (await readableRows(db, 'ngrams')).map(({ last_used: lastUsed, ...row }) => ({
+    ...row,
+    lastUsed,
+  })) as NGram[];
 
 export const listSingleWords = (db: SqlReader, lang: LanguageTag) =>
   select(db, "WHERE lang = ? AND context = ''", [lang]);

@@ -1,5 +1,6 @@
-import { createAccountSession, createSpaces, signIn } from '@/services/account';
-import { openSpaceFile } from '@/services/rescue';
+import * as z from 'zod';
+
+import { createAccountSession, createSpaces, signIn, TO_ADD } from '@/services/account';
 import { createSync } from '@/services/sync';
 import type { SignInReply } from '@/types/api';
 
@@ -16,12 +17,14 @@ export function startAccount(
     | 'db'
     | 'device'
     | 'dialogs'
+    | 'history'
     | 'i18n'
     | 'library'
     | 'local'
     | 'media'
     | 'notices'
     | 'onClose'
+    | 'prediction'
     | 'reportStorageFailure'
     | 'serverTimeOffset'
     | 'settledTime'
@@ -36,7 +39,6 @@ export function startAccount(
     ...parts,
     owner,
     capacity: device.platform === 'browser' ? SPACES_IN_A_BROWSER : Infinity,
-    openSpace: (name) => openSpaceFile(device, name),
     accessInForce: () => access.method.getState().options,
   });
   const wakers = [device.online, device.foreground];
@@ -53,6 +55,15 @@ export function startAccount(
   needs.onClose(close);
   const unowned = spaces.ownedBy(null);
 
+  const toAdd = needs.local.define(TO_ADD, z.string().nullable(), null);
+  async function addWaitingSpace() {
+    const name = toAdd.getState();
+    if (name === null) return;
+    await (await import('@/services/backup')).copySpace(name, needs);
+    await toAdd.set(null);
+  }
+  addWaitingSpace().catch(needs.reportStorageFailure);
+
   return {
     store,
     syncNow,
@@ -61,7 +72,10 @@ export function startAccount(
     deleteAccount,
     noteEmail,
     refreshEmail,
-    signIn: (reply: SignInReply) => signIn({ ...needs, session, spaces, t: i18n.t }, reply),
+    signIn: (reply: SignInReply, password: string) =>
+      signIn({ ...needs, session, spaces, t: i18n.t }, reply, password),
+    /** Opens an account's data without its server. Null if no other account has any here. */
+    openHidden: spaces.hasHidden ? spaces.unlock : null,
     /** Opens the data that was kept out of an account. Null if there is none. */
     openSeparate: unowned === undefined ? null : () => spaces.moveTo(unowned),
   };

@@ -1,19 +1,39 @@
+import { readableHistory } from '@/db/repos/history';
+import { readableNGrams } from '@/db/repos/ngrams';
 import type { ImportOutcome, Personal } from '@/services/backup';
 import { createLongJob } from '@/stores/longJob';
 
 import type { Needs } from '../types';
 
-export function startBackup(needs: Needs<'access' | 'history' | 'onClose' | 'prediction'>) {
-  const { access, history, prediction } = needs;
+/** The local values that a user would miss on a new device. */
+const BACKED_UP_LISTS = ['held', 'forgottenWords', 'tutorialsDone'];
+
+export function startBackup(
+  needs: Needs<'access' | 'db' | 'history' | 'local' | 'onClose' | 'prediction' | 'reportStorageFailure'>,
+) {
+  const { access, db, history, local, prediction } = needs;
   const personal: Personal = {
-    collect: async () => ({
-      history: await history.exportAll(),
-      learned: await prediction.exportNGrams(),
-      switchKeys: access.method.getState().keys,
-    }),
+    async collect(onUnreadable) {
+      const around =
+        <Item>(read: (from: typeof db) => Promise<Item[]>) =>
+        () =>
+          read(db).finally(onUnreadable);
+      return {
+        history: await history.exportAll().catch(around(readableHistory)),
+        learned: await prediction.exportNGrams().catch(around(readableNGrams)),
+        switchKeys: access.method.getState().keys,
+        local: local.exportLists(BACKED_UP_LISTS),
+      };
+    },
     async merge(data) {
-      await history.merge(data.history);
-      await prediction.mergeNGrams(data.learned);
+      const outcomes = await Promise.allSettled([
+        history.merge(data.history),
+        prediction.mergeNGrams(data.learned),
+        ...BACKED_UP_LISTS.map((name) => local.addToList(name, data.local?.[name] ?? [])),
+      ]);
+      const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+      if (failure) needs.reportStorageFailure(failure.reason);
+      return !failure;
     },
     trySwitchKeys: access.trySwitchKeys,
   };

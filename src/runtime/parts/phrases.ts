@@ -36,14 +36,15 @@ export function startPhrases(
     | 'notices'
     | 'onClose'
     | 'reportStorageFailure'
+    | 'settledTime'
     | 'space'
     | 'speech'
     | 'symbols'
     | 'talk'
   >,
 ) {
-  const { clock, db, device, dialogs, i18n, keptDrafts, library, media, notices } = needs;
-  const recentlyDeleted = createRecentlyDeleted({ db, library, now: clock.now, uuid: device.crypto.uuid });
+  const { clock, device, dialogs, i18n, keptDrafts, media, notices } = needs;
+  const recentlyDeleted = createRecentlyDeleted({ ...needs, now: clock.now, uuid: device.crypto.uuid });
   const takes = createTakes({ ...needs, keepTake: recentlyDeleted.keepTake });
 
   /** Tells the user of whatever the Phrase Editor held when the app was last ended. */

@@ -1,3 +1,3 @@
 export { createAccountSession, type AccountSession } from './session';
 export { signIn } from './signIn';
-export { createSpaces } from './spaces';
+export { createSpaces, TO_ADD } from './spaces';

@@ -9,13 +9,14 @@ import type { Library } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import type { PasswordRequest, SignInReply } from '@/types/api';
 
-const ownerSchema = z.object({ id: z.string(), email: z.string(), signedIn: z.boolean() });
+export const ownerSchema = z.object({ id: z.string(), email: z.string(), signedIn: z.boolean() });
 
 /** Whose data a space holds. Signing out does not change that. */
 export type Owner = z.infer<typeof ownerSchema>;
 
 export const OWNER = 'owner';
 export const tokenNameIn = (space: string) => `${space}.token`;
+export const passwordNameIn = (space: string) => `${space}.password`;
 export const ownerFrom = ({ accountId, email }: SignInReply): Owner => ({
   id: accountId,
   email,
@@ -104,6 +105,7 @@ export function createAccountSession({ api, db, library, local, secrets, space }
     async deleteAccount(request: PasswordRequest) {
       await withToken((token) => api.deleteAccount(token, request));
       await end(null);
+      await secrets.remove(passwordNameIn(space.name)).catch(() => undefined);
     },
   };
 }

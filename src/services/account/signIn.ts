@@ -24,41 +24,57 @@ interface Dependencies {
 }
 
 /** Null if the user thinks better of it. */
-async function choosePlace({ session, spaces, library, dialogs, t }: Dependencies, reply: SignInReply) {
+async function choosePlace(
+  { session, library, dialogs, t }: Dependencies,
+  reply: SignInReply,
+  hasHome: boolean,
+) {
   const owner = session.owner.getState();
   if (owner?.id === reply.accountId) return 'here';
-  // The same address with a new id is an account made again, and nothing else could ever open its data.
+  const add = { id: 'here', label: t('account.merge.add') } as const;
+  // The same address with a new id is an account made again.
   if (owner && owner.email !== reply.email) {
-    return dialogs.ask({
+    const place = await dialogs.ask({
       title: t('account.change.title'),
       body: t('account.change.body', { email: owner.email }),
-      choices: [{ id: 'apart', label: t('common.continue'), tone: 'primary' }],
+      choices: [{ id: 'apart', label: t('common.continue'), tone: 'primary' }, add],
+    });
+    if (place !== 'here') return place;
+    // One missed press must not send someone's words to another person's account.
+    return dialogs.ask({
+      title: t('account.change.sameUser'),
+      body: t('account.change.sameUserBody', { from: owner.email, to: reply.email }),
+      choices: [{ id: 'here', label: t('account.change.sameUserYes') }],
     });
   }
-  if (spaces.ownedBy(reply.accountId)) return 'apart';
 
   const untouched = await library.exclusively(async () => {
     const tables = library.store.getState();
     return tables.loaded && everyRecord(tables).every(({ updatedAt }) => updatedAt === 0);
   });
-  if (untouched) return 'here';
+  if (untouched) return hasHome ? 'apart' : 'here';
   return dialogs.ask({
     title: t('account.merge.title'),
     body: t('account.merge.body', { email: reply.email }),
     choices: [
-      { id: 'here', label: t('account.merge.add'), tone: 'primary' },
+      { ...add, tone: 'primary' },
       { id: 'apart', label: t('account.merge.separate') },
     ],
   });
 }
 
 /** Takes up a sign-in that the server has accepted, unless the user cancels it. */
-export async function signIn(deps: Dependencies, reply: SignInReply): Promise<void> {
+export async function signIn(deps: Dependencies, reply: SignInReply, password: string): Promise<void> {
   const { session, spaces, dialogs, t } = deps;
-  const place = await choosePlace(deps, reply);
-  if (place === 'here') return session.begin(reply);
-  if (place === 'apart' && spaces.hasRoomFor(reply.accountId)) {
-    await spaces.enterAs(reply);
+  const hasHome =
+    session.owner.getState()?.id !== reply.accountId && (await spaces.homeOf(reply)) !== undefined;
+  const place = await choosePlace(deps, reply, hasHome);
+  if (place === 'here' && !hasHome) {
+    await spaces.lockWith({ email: reply.email, password });
+    return session.begin(reply);
+  }
+  if (place !== null && (hasHome || spaces.hasRoom)) {
+    await spaces.enterAs(reply, password, { adding: place === 'here' });
     // The app starts again on the Keyboard, which does not show whose it is.
     return void dialogs.ask({ title: t('account.signedIn'), body: reply.email });
   }

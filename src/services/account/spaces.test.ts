@@ -1,8 +1,11 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { failureOf } from '@/services/api';
+import { repairSpace } from '@/services/rescue';
 import { DEFAULT_SETTINGS } from '@/types/records';
 import { phrase } from '@test/contract/records';
-import { photo, startWorld } from '@test/sync';
+import { PASSWORD } from '@test/server';
+import { photo, startWorld, until } from '@test/sync';
 
 async function changeTo(phone, account) {
   await phone.app.account.signOut();
@@ -66,8 +69,76 @@ test('what is kept separate is not sent, and can be opened again', async () => {
   await phone.app.account.openSeparate();
   await phone.restart();
   expect(phone.texts()).toEqual(['Guest']);
-  await phone.signIn(account);
+  await phone.signIn(account, 'apart');
   expect(phone.texts()).toEqual(['Member']);
+});
+
+test('what was kept separate can join the account later, with its pictures and history', async () => {
+  const { account, newPhone, onServer } = await startWorld();
+  const phone = await newPhone();
+  const imageKey = await phone.app.media.add(photo());
+  await phone.add('Guest', { imageKey });
+  await phone.app.history.add('As a guest', 'en');
+  await phone.signIn(account, 'apart');
+  await phone.add('Member');
+  await phone.app.history.add('As a member', 'en');
+
+  await phone.app.account.signOut();
+  await phone.app.account.openSeparate();
+  await phone.signIn(account, 'here');
+  await until(async () => (await phone.app.history.list()).length === 2);
+  await phone.sync();
+  expect([phone.texts(), await phone.app.media.keys()]).toEqual([['Guest', 'Member'], [imageKey]]);
+  expect((await onServer()).filter(({ kind }) => kind === 'phrase')).toHaveLength(2);
+});
+
+describe('the data of an account that was deleted elsewhere', () => {
+  async function orphaned() {
+    const world = await startWorld();
+    const phone = await world.signedInPhone();
+    await phone.add('My voice');
+    await phone.sync();
+    await world.server.api.deleteAccount(world.account.token, { password: PASSWORD });
+    await phone.sync();
+    return { ...world, phone, email: world.account.email, next: await world.server.signUp() };
+  }
+
+  test('joins a new account, after a second question', async () => {
+    const { phone, next, onServer } = await orphaned();
+    await phone.signIn(next, 'here');
+    expect(phone.asked).toEqual(['Change to another account?', 'Are both accounts the same person’s?']);
+    expect(await onServer(next.token)).toMatchObject([{ text: 'My voice' }]);
+  });
+
+  test('once hidden, opens only with its own email and password, and can then join the new account', async () => {
+    const { phone, next, email } = await orphaned();
+    await phone.signIn(next, 'apart');
+    await phone.app.account.signOut();
+    expect(phone.app.account.openSeparate).toBeNull();
+    for (const wrong of [
+      { email, password: 'a guess' },
+      { email: next.email, password: PASSWORD },
+    ])
+      expect(await phone.app.account.openHidden(wrong).catch(failureOf)).toBe('wrongCredentials');
+
+    await phone.app.account.openHidden({ email, password: PASSWORD });
+    await phone.restart();
+    expect([phone.texts(), phone.state().status]).toEqual([['My voice'], 'signedOut']);
+    await phone.signIn(next, 'here');
+    await until(() => phone.texts().includes('My voice'));
+    expect(phone.state().email).toBe(next.email);
+  });
+
+  test.each([
+    ['stays hidden from', false, []],
+    ['with no password kept, as under 1.0.0, goes to', true, ['My voice']],
+  ])('%s whoever registers its address again', async (_, passwordless, texts) => {
+    const { phone, next, email, server } = await orphaned();
+    await phone.signIn(next, 'apart');
+    if (passwordless) await phone.device.secrets.remove('sayleaf.password');
+    await changeTo(phone, await server.signUp(email));
+    expect(phone.texts()).toEqual(texts);
+  });
 });
 
 test('a switch user goes on scanning in a new space, and in an old one that was worked by touch', async () => {
@@ -119,4 +190,20 @@ test('a database that will not close does not keep the next account from opening
   const other = await server.signUp();
   await changeTo(phone, other);
   expect(phone.state()).toMatchObject({ email: other.email, status: 'idle' });
+});
+
+test('after a repair, the account brings back the phrases that the damage took', async () => {
+  const { signedInPhone } = await startWorld();
+  const phone = await signedInPhone();
+  const id = await phone.add('Lost');
+  await phone.sync();
+  await phone.add('Unsent');
+  await phone.app.db.write((sql) =>
+    sql.runAsync('UPDATE records SET data = substr(data, 9) WHERE id = ?', [id]),
+  );
+  await repairSpace(phone.device, 'sayleaf', 0);
+  await phone.restart();
+  expect(phone.texts()).toEqual(['Unsent']);
+  await phone.sync();
+  expect(phone.texts()).toEqual(['Lost', 'Unsent']);
 });

@@ -1,42 +1,61 @@
 import * as z from 'zod';
 
-import type { Database, SqlWriter } from '@/db/database';
+import type { Database, SqlReader, SqlWriter } from '@/db/database';
 import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { putStartingRecords } from '@/db/repos/records';
-import type { Secrets } from '@/device/system/types';
+import { forgetServer } from '@/db/repos/sync';
+import type { Device } from '@/device/types';
 import { methodOf } from '@/services/access';
+import { apiError } from '@/services/api';
 import type { Library } from '@/services/library';
 import type { LocalValue, LocalValues } from '@/services/localValues';
-import type { SignInReply } from '@/types/api';
+import { isSpaceDamaged, openSpaceFile } from '@/services/rescue';
+import type { Credentials, SignInReply } from '@/types/api';
 import { DEFAULT_SETTINGS, type AccessOptions } from '@/types/records';
 
-import { OWNER, ownerFrom, tokenNameIn, type Owner } from './session';
+import { OWNER, ownerFrom, ownerSchema, passwordNameIn, tokenNameIn, type Owner } from './session';
 
 interface Dependencies {
   db: Database;
   library: Library;
   local: LocalValues;
-  secrets: Secrets;
-  space: { name: string; switchTo(name: string): Promise<void> };
+  device: Device;
+  space: { name: string; durable: boolean; switchTo(name: string): Promise<void> };
   owner: LocalValue<Owner | null>;
   /** How many spaces the device can hold. */
   capacity: number;
-  openSpace(name: string): Promise<Database>;
   accessInForce(): AccessOptions;
-  uuid(): string;
 }
 
 const OWNERS = 'spaceOwners';
+const OWNERS_MARKER = 'sayleaf.owners';
+/** A local value: the space whose data this one has yet to add to its own. */
+export const TO_ADD = 'spaceToAdd';
 const ACCESS_METHOD = 'confirmedAccess';
 /** The local values that a new space starts with: how the device is worked, and nothing that was said. */
 const INHERITED = [ACCESS_METHOD, 'onboarded', 'interfaceLang', 'bluetoothKeyboard'];
 
+const ownerIn = async (sql: SqlReader) => ownerSchema.safeParse((await readLocalValues(sql)).get(OWNER)).data;
+
 /** The spaces on this device. Each one that is left tells the next whose they all are. */
 export function createSpaces(deps: Dependencies) {
-  const { db, library, local, secrets, space, owner } = deps;
+  const { db, library, local, device, space, owner } = deps;
+  const { crypto, markers, secrets } = device;
   const told = local.define(OWNERS, z.record(z.string(), z.string().nullable()), {});
-  const others = () => Object.entries(told.getState()).filter(([name]) => name !== space.name);
+  const known = { ...markedOwners(), ...told.getState() };
+  const others = () => Object.entries(known).filter(([name]) => name !== space.name);
   const owners = () => ({ ...Object.fromEntries(others()), [space.name]: owner.getState()?.id ?? null });
+
+  /** The copy that outlasts a damaged database. */
+  function markedOwners(): Record<string, string | null> {
+    try {
+      return space.durable ? JSON.parse(markers.get(OWNERS_MARKER) ?? '{}') : {};
+    } catch {
+      return {};
+    }
+  }
+
+  const hidden = () => others().flatMap(([name, id]) => (id === null ? [] : [name]));
 
   /** Another space that belongs to this account or, given null, to nobody. */
   const ownedBy = (accountId: string | null) => others().find(([, id]) => id === accountId)?.[0];
@@ -44,7 +63,7 @@ export function createSpaces(deps: Dependencies) {
   function nameFor(accountId: string) {
     // A name that follows from the account can be found again when the keychain is lost.
     const usual = `sayleaf-${accountId}`;
-    return ownedBy(accountId) ?? (usual in owners() ? `sayleaf-${deps.uuid()}` : usual);
+    return usual in owners() ? `sayleaf-${crypto.uuid()}` : usual;
   }
 
   /** Whoever is at the device must be able to go on working it. The space's own method comes as a trial. */
@@ -62,28 +81,78 @@ export function createSpaces(deps: Dependencies) {
     );
   }
 
-  async function moveTo(name: string, arriving?: Owner) {
-    const target = await deps.openSpace(name);
-    await target
-      .write(async (sql) => {
-        await handOverControls(sql);
-        await putLocalValue(sql, OWNERS, owners());
-        if (arriving) await putLocalValue(sql, OWNER, arriving);
-      })
-      .finally(target.close);
+  async function moveTo(name: string, prepare?: (sql: SqlWriter) => Promise<void>) {
+    markers.set(OWNERS_MARKER, JSON.stringify(owners()));
+    try {
+      const target = await openSpaceFile(device, name);
+      await target
+        .write(async (sql) => {
+          await handOverControls(sql);
+          await putLocalValue(sql, OWNERS, owners());
+          await prepare?.(sql);
+        })
+        .finally(target.close);
+    } catch (error) {
+      // A damaged space can be repaired only once it is the open one.
+      if (!(await isSpaceDamaged(device, name))) throw error;
+    }
     await space.switchTo(name);
+  }
+
+  const hashOf = async ({ email, password }: Credentials, salt: string) =>
+    `${salt}:${await crypto.hashPassword(password, salt + email)}`;
+
+  /** Lets these credentials open the space when its account, or its server, is gone. */
+  const lockWith = async (credentials: Credentials, name = space.name) =>
+    secrets.set(passwordNameIn(name), await hashOf(credentials, crypto.uuid()));
+
+  /** A space of this address that no password opens: one from before they were kept, or whose keychain is lost. */
+  async function passwordlessSpaceOf(email: string) {
+    for (const name of hidden()) {
+      if ((await secrets.get(passwordNameIn(name))) !== null) continue;
+      const theirs = await openSpaceFile(device, name)
+        .then((file) => ownerIn(file).finally(file.close))
+        .catch(() => undefined);
+      if (theirs?.email === email) return name;
+    }
+  }
+
+  const homeOf = async ({ accountId, email }: SignInReply) =>
+    ownedBy(accountId) ?? passwordlessSpaceOf(email);
+
+  async function opens(name: string, credentials: Credentials) {
+    const stored = await secrets.get(passwordNameIn(name));
+    return stored !== null && stored === (await hashOf(credentials, stored.split(':')[0]));
   }
 
   return {
     ownedBy,
+    homeOf,
     moveTo,
-    hasRoomFor: (accountId: string) =>
-      ownedBy(accountId) !== undefined || others().length + 1 < deps.capacity,
-    /** Opens the account's own space, signed in. This runtime closes. */
-    async enterAs(reply: SignInReply) {
-      const name = nameFor(reply.accountId);
+    lockWith,
+    hasHidden: hidden().length > 0,
+    hasRoom: others().length + 1 < deps.capacity,
+
+    /** Opens, signed out, the space that was last signed in to with these. */
+    async unlock(credentials: Credentials) {
+      for (const name of hidden()) if (await opens(name, credentials)) return moveTo(name);
+      const earlier =
+        (await opens(space.name, credentials)) && (await passwordlessSpaceOf(credentials.email));
+      if (earlier) return moveTo(earlier);
+      throw apiError('wrongCredentials');
+    },
+
+    /** Opens the account's own space, signed in, and has it copy this one's data if asked. This runtime closes. */
+    async enterAs(reply: SignInReply, password: string, { adding }: { adding: boolean }) {
+      const name = (await homeOf(reply)) ?? nameFor(reply.accountId);
       await secrets.set(tokenNameIn(name), reply.token);
-      await moveTo(name, ownerFrom(reply));
+      await lockWith({ email: reply.email, password }, name);
+      await moveTo(name, async (sql) => {
+        const earlier = await ownerIn(sql);
+        if (earlier && earlier.id !== reply.accountId) await forgetServer(sql);
+        await putLocalValue(sql, OWNER, ownerFrom(reply));
+        if (adding) await putLocalValue(sql, TO_ADD, space.name);
+      });
     },
   };
 }

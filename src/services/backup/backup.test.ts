@@ -203,7 +203,7 @@ test('a recording that has not reached the device is counted, and its phrase is 
 });
 
 test('a backup from a newer release is refused, and says why', async () => {
-  const file = await zipOf({ 'unzipped/sayleaf-backup.json': '{"format":"sayleaf-backup","version":2}' });
+  const file = await zipOf({ 'unzipped/sayleaf-backup.json': '{"format":"sayleaf-backup","version":3}' });
   expect(await bring(await startRuntime(), file)).toEqual({
     kind: 'refused',
     refusal: { reason: 'newer_backup' },

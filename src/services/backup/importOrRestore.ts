@@ -10,7 +10,8 @@ import {
 } from '@/services/import';
 import { loadedTables } from '@/services/library';
 
-import { readBackup, restoreBackup, type RestoreJob } from './restoreBackup';
+import { readBackup } from './dataFiles';
+import { restoreBackup, type RestoreJob } from './restoreBackup';
 import type { Personal, RestoreReport } from './types';
 
 /** An import that waits for its user. It holds the picked files until `add` ends, or until `release`. */

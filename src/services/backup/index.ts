@@ -1,6 +1,7 @@
 export { importOrRestore, type ImportOutcome, type PendingImport } from './importOrRestore';
 export { exportBoards } from './exportBoards';
 export { exportCategory } from './exportCategory';
-export { readBackup } from './restoreBackup';
+export { copySpace } from './copySpace';
+export { readBackup } from './dataFiles';
 export type * from './types';
 export { writeBackup } from './writeBackup';

@@ -1,9 +1,5 @@
 import {
   baseName,
-  isObject,
-  parseEach,
-  parseJson,
-  refuse,
   stopIfCancelled,
   unpackMedia,
   withMediaSink,
@@ -12,7 +8,7 @@ import {
   type Package,
 } from '@/services/import';
 import type { RecordChange } from '@/services/library';
-import { BACKUP_DATA, BACKUP_VERSION, backupSchema, type Backup } from '@/types/backup';
+import type { Backup } from '@/types/backup';
 import { mediaKeysOf } from '@/types/records';
 
 import { isSetting, planRestore } from './planRestore';
@@ -21,16 +17,6 @@ import type { Personal, RestoreReport } from './types';
 export interface RestoreJob extends Job {
   /** Asked only if settings here have been changed since the backup was made. */
   wantsOlderSettings(): Promise<boolean>;
-}
-
-/** The data of a backup, checked in full. Null if the package is something else. */
-export async function readBackup(source: Package): Promise<Backup | null> {
-  // Safari unzips downloads, and zipping the folder again puts everything one level down.
-  const entry = source.entries.find(({ path }) => baseName(path) === BACKUP_DATA);
-  if (!entry) return null;
-  const [json] = await parseEach(source, [entry], parseJson);
-  if (isObject(json) && Number(json.version) > BACKUP_VERSION) refuse('newer_backup');
-  return backupSchema.safeParse(json).data ?? refuse('damaged');
 }
 
 export function restoreBackup(
@@ -59,13 +45,16 @@ export function restoreBackup(
     const changes = [...merged.changes.filter(isWanted), ...replacing];
     await library.save(changes);
     if (withSettings && !backup.fromWebPlatform) personal?.trySwitchKeys(backup.switchKeys);
-    await personal?.merge(backup);
+    // The records are in by now, and a history that is damaged or full does not undo that.
+    const personalFailed = personal ? !(await personal.merge(backup)) : false;
 
     return {
       phrases: changes.filter(({ kind }) => kind === 'phrase').length,
       notes: changes.filter(({ kind }) => kind === 'note').length,
       settings: changes.some(isSetting),
-      personal: personal !== undefined && backup.history.length + backup.learned.length > 0,
+      personalFailed,
+      personal:
+        personal !== undefined && !personalFailed && backup.history.length + backup.learned.length > 0,
       differences: merged.differences,
       missingMedia: [...needed].filter((key) => !stored.has(key)).length,
     };

@@ -5,9 +5,9 @@ import type { PersonalData } from '@/types/backup';
 
 /** What only a communicator's device has. The web platform restores without it. */
 export interface Personal {
-  collect(): Promise<PersonalData>;
-  /** Adds to the history, and keeps the larger of two counts. */
-  merge(data: PersonalData): Promise<void>;
+  collect(onUnreadable?: () => void): Promise<PersonalData>;
+  /** Adds to the history, and keeps the larger of two counts. False if it could not all be stored. */
+  merge(data: PersonalData): Promise<boolean>;
   /** Puts the switch keys on trial, along with the access settings. */
   trySwitchKeys(keys: PersonalData['switchKeys']): void;
 }
@@ -21,6 +21,8 @@ export interface Written {
   file: WrittenFile;
   /** Pictures and recordings that have not reached this device yet. */
   missingMedia: number;
+  /** Damage kept something from being read. */
+  incomplete?: boolean;
 }
 
 /** A record as the backup has it, and the fields in which the one here was left to differ. */
@@ -33,6 +35,7 @@ export interface RestoreReport {
   settings: boolean;
   /** Whether the backup had history or learned words, and they were merged. */
   personal: boolean;
+  personalFailed: boolean;
   missingMedia: number;
   differences: Difference[];
 }

@@ -4,9 +4,9 @@ import type { Clock } from '@/lib/clock';
 import type { Job } from '@/services/import';
 import { everyRecord, type Library } from '@/services/library';
 import { loadedTables } from '@/services/library';
-import { BACKUP_DATA, BACKUP_VERSION, type Backup } from '@/types/backup';
 import { mediaKeysOf, switchKeysSchema } from '@/types/records';
 
+import { writeData } from './dataFiles';
 import { packMedia } from './packMedia';
 import type { Origin, Personal, Written } from './types';
 
@@ -22,13 +22,13 @@ export async function writeBackup(
   job: Job,
 ): Promise<Written> {
   const tables = await loadedTables(library);
-  const backup: Backup = {
-    format: 'sayleaf-backup',
-    version: BACKUP_VERSION,
+  let incomplete = false;
+  const backup = {
+    format: 'sayleaf-backup' as const,
     createdAt: new Date(clock.now()).toISOString(),
     records: everyRecord(tables).filter(({ deleted }) => !deleted),
     ...(personal
-      ? await personal.collect()
+      ? await personal.collect(() => (incomplete = true))
       : { fromWebPlatform: true, history: [], learned: [], switchKeys: switchKeysSchema.parse({}) }),
   };
   const stems = new Map(backup.records.flatMap(mediaKeysOf).map((key) => [key, `media/${key}`]));
@@ -36,8 +36,8 @@ export async function writeBackup(
   let missingMedia = 0;
   const name = `Sayleaf backup ${lightFormat(clock.now(), 'yyyy-MM-dd HH.mm')}.zip`;
   const file = await device.files.writeZip(name, async (add) => {
-    await add(BACKUP_DATA, new TextEncoder().encode(JSON.stringify(backup)));
+    if (!(await writeData(backup, add))) incomplete = true;
     missingMedia = stems.size - (await packMedia(stems, media, add, job)).size;
   });
-  return { file, missingMedia };
+  return { file, missingMedia, incomplete };
 }

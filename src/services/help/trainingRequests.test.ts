@@ -91,7 +91,7 @@ test('a sent request stays as it was, and the next one starts with its address',
 
 test('an account needs no address, until the server signs it out', async () => {
   const { app, change, check, send, startAnother, state } = await open();
-  await app.account.signIn(await server.signUp('me@example.com'));
+  await app.account.signIn(await server.signUp('me@example.com'), 'a password');
   const fields = { ...FIELDS, contact: '' };
   await change(fields);
   await send();

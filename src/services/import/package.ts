@@ -1,6 +1,7 @@
 import type { PickedFile, Zip } from '@/device/files/types';
+import { BACKUP_DATA } from '@/types/backup';
 
-import { isWorkbook, packageName, tidyPath } from './paths';
+import { baseName, isWorkbook, packageName, tidyPath } from './paths';
 import { LIMITS, MB, refuse, stopIfCancelled } from './refusal';
 import { decodeText } from './text';
 import type { Entry, Job, Package } from './types';
@@ -61,7 +62,10 @@ export async function openPackage(
   const [first, second] = files;
   const zip = second || isWorkbook(first.name) ? null : await first.openZip();
   const listed = zip ? entriesOf(zip) : files.map(looseEntry);
-  if (listed.length > LIMITS.entries || sizeOf(listed) > LIMITS.unpackedBytes) refuse('too_large');
+  // Whatever Back up wrote must restore, so only the free space limits a backup.
+  const isBackup = listed.some(({ path }) => baseName(path) === BACKUP_DATA);
+  if (!isBackup && (listed.length > LIMITS.entries || sizeOf(listed) > LIMITS.unpackedBytes))
+    refuse('too_large');
 
   async function unpack(batch: readonly Entry[]) {
     const positions = batch.map(({ source }) => source).filter((source) => typeof source === 'number');

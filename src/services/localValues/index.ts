@@ -25,6 +25,10 @@ export interface LocalValues {
   peek(name: string): unknown;
   /** Changes a value that has yet to be defined. */
   replace(name: string, value: unknown): Promise<void>;
+  /** These values, each of which is a list. */
+  exportLists(names: readonly string[]): Record<string, unknown[]>;
+  /** Adds to a list those of the items that fit it, and that it lacks. */
+  addToList(name: string, items: readonly unknown[]): Promise<void>;
   /** Writes again each value whose last write failed. */
   retry(): void;
 }
@@ -36,7 +40,15 @@ export async function loadLocalValues(
   const stored = await readLocalValues(db);
   const retries = new Map<string, () => unknown>();
   const mended = createListeners<void>();
+  const lists = new Map<string, { get(): unknown[]; set(items: unknown[]): Promise<void> }>();
   return {
+    exportLists: (names) => Object.fromEntries(names.map((name) => [name, lists.get(name)?.get() ?? []])),
+    async addToList(name, items) {
+      const list = lists.get(name);
+      await list?.set([
+        ...new Map([...list.get(), ...items].map((item) => [JSON.stringify(item), item])).values(),
+      ]);
+    },
     onMended: mended.add,
     peek: (name) => stored.get(name),
     replace(name, value) {
@@ -71,13 +83,19 @@ export async function loadLocalValues(
         mended.tell();
         void write();
       }
-      return {
-        ...store,
-        set(value: Value) {
-          setState(() => value, true);
-          return write();
-        },
-      };
+      function set(value: Value) {
+        setState(() => value, true);
+        return write();
+      }
+      if (Array.isArray(fallback)) {
+        // Parsing puts an item's fields in one order, so that equal items read alike.
+        const fitting = (items: unknown) => whatFits(schema, items, fallback);
+        lists.set(name, {
+          get: () => fitting(store.getState()) as unknown[],
+          set: (items) => set(fitting(items)),
+        });
+      }
+      return { ...store, set };
     },
   };
 }

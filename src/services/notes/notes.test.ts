@@ -120,7 +120,7 @@ test('a note and its drawing sync to another device', async ({ onTestFinished })
     async (...apps) => {
       for (const { account, dialogs } of apps) {
         dialogs.store.subscribe(({ open: [question] }) => question?.answer(question.choices[0].id));
-        await account.signIn(reply);
+        await account.signIn(reply, 'a password');
         await account.syncNow();
       }
     },

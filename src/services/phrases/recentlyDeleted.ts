@@ -8,6 +8,7 @@ import {
   type DeletedEntry,
 } from '@/db/repos/recentlyDeleted';
 import { keepLosses, restoring, stillLost, withCategories, type Library } from '@/services/library';
+import type { SettledTime } from '@/services/localValues/settledTime';
 import type { Phrase } from '@/types/records';
 
 import { checkPhrase } from './drafts';
@@ -21,11 +22,12 @@ export const oldestKeptAt = (now: number) => subDays(now, KEPT_DAYS).getTime();
 interface Dependencies {
   db: Database;
   library: Library;
+  settledTime: SettledTime;
   now(): number;
   uuid(): string;
 }
 
-export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) {
+export function createRecentlyDeleted({ db, library, settledTime, now, uuid }: Dependencies) {
   /** What each action lost, newest first. */
   const groups = () =>
     library.exclusively(async () => {
@@ -57,9 +59,13 @@ export function createRecentlyDeleted({ db, library, now, uuid }: Dependencies) 
     keepTake(draft: Phrase) {
       const record = checkPhrase(draft).record ?? { ...draft, text: '', label: null, link: null };
       return db.write((sql) =>
-        keepLosses(sql, [{ lost: 'replaced', record, fields: ['audioKey'], editedAt: now() }], now()),
+        keepLosses(
+          sql,
+          [{ lost: 'replaced', record, fields: ['audioKey'], editedAt: now() }],
+          settledTime.startOfAge(),
+        ),
       );
     },
-    forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKeptAt(now()))),
+    forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKeptAt(settledTime.read()))),
   };
 }

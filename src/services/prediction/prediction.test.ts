@@ -177,6 +177,20 @@ describe('loading', () => {
     expect(prediction.store.getState().packs).toEqual({ en: 'ready' });
   });
 
+  test.each([
+    ['is fetched again', true, 'ready'],
+    ['is never opened', false, 'failed'],
+  ])('a pack with one wrong bit %s', async (_, mendable, status) => {
+    const { device, clock, close } = await startRuntime();
+    await close();
+    const file = await shippedPack('en');
+    const damaged = Uint8Array.from(file);
+    damaged[50_000] ^= 1;
+    device.readAsset = async (_file, options) => (mendable && options?.afresh ? file : damaged);
+    const { prediction } = await startRuntime({ device, clock });
+    expect(prediction.store.getState().packs).toEqual({ en: status });
+  });
+
   test('the app starts without waiting for a pack, and reads only the chosen one', async () => {
     const { device, clock, close } = await startRuntime();
     await close();
