@@ -5,10 +5,11 @@ import { turnOn } from '@/services/access';
 
 import { METHOD_TITLES } from './describe';
 import { TurnedDown } from './settings/DraftScreen';
-import { PointerForm } from './settings/PointerForm';
+import { PointerForm, PointerPractice } from './settings/PointerForm';
 import { PreviewForm } from './settings/PreviewForm';
 import { ScanningForm } from './settings/ScanningForm';
-import { TouchForm } from './settings/TouchForm';
+import { ScanPractice } from './settings/ScanPractice';
+import { TouchForm, TouchPractice } from './settings/TouchForm';
 import type { DraftProps } from './settings/useAccessDraft';
 
 /** Every access setting as one form, for the web platform. It needs only a workspace. */
@@ -29,10 +30,12 @@ export function AccessEditor({ draft }: DraftProps) {
           />
         ))}
       </RowCard>
-      {(scans || draft.problem !== null) && <ScanningForm draft={draft} />}
-      {draft.name === 'pointer' && <PointerForm draft={draft} />}
+      {(scans || draft.problem !== null) && (
+        <ScanningForm draft={draft} practice={<ScanPractice draft={draft} />} />
+      )}
+      {draft.name === 'pointer' && <PointerForm draft={draft} practice={<PointerPractice draft={draft} />} />}
       <PreviewForm draft={draft} />
-      <TouchForm draft={draft} />
+      <TouchForm draft={draft} practice={<TouchPractice draft={draft} />} />
     </Column>
   );
 }

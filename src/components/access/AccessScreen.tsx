@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack, ListRow, RowCard, Screen } from '@/components/ui';
+import { goBack, ListRow, RowCard, Screen, useMethodNeeds, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 import { METHOD_TITLES, useAccessSummary, useReview } from './describe';
 import { ApplyButton } from './settings/ApplyButton';
 import { TurnedDown } from './settings/DraftScreen';
 import { PreviewForm } from './settings/PreviewForm';
-import { TouchForm } from './settings/TouchForm';
+import { TouchForm, TouchPractice } from './settings/TouchForm';
 import { useAccessDraft } from './settings/useAccessDraft';
 
 export function AccessScreen() {
@@ -18,6 +18,8 @@ export function AccessScreen() {
   const draft = useAccessDraft(access.edits);
   const summary = useAccessSummary(draft.options);
   const { advice } = useReview();
+  const { twoPanes } = useWindowShape();
+  const practice = !useMethodNeeds().handsFree && <TouchPractice draft={draft} />;
   useEffect(() => () => access.edits.setState({}, true), [access]);
 
   async function leave() {
@@ -26,7 +28,12 @@ export function AccessScreen() {
   }
 
   return (
-    <Screen title={t('settings.titles.access')} back={leave} footer={<ApplyButton draft={draft} />}>
+    <Screen
+      title={t('settings.titles.access')}
+      back={leave}
+      aside={practice}
+      footer={<ApplyButton draft={draft} />}
+    >
       <TurnedDown draft={draft} />
       <RowCard>
         {METHOD_TITLES.map(({ name, title }) => (
@@ -46,7 +53,7 @@ export function AccessScreen() {
         />
       </RowCard>
       <PreviewForm draft={draft} />
-      <TouchForm draft={draft} />
+      <TouchForm draft={draft} practice={!twoPanes && practice} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { PassageText } from '@/components/shortcuts/PassageText';
-import { ListRow, RowCard, Sheet, useFormat } from '@/components/ui';
+import { Card, ListRow, RowCard, ScanGroup, Sheet, Text, useFormat } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
+import { space } from '@/theme';
 import type { HistoryEntry } from '@/types/history';
 
 import type { HistoryActions } from './useHistoryActions';
@@ -13,10 +14,8 @@ interface Props {
   onClose(): void;
 }
 
-/** One message in full, with what can be done with it. */
-export function EntrySheet({ entry, actions, onClose }: Props) {
+function EntryActions({ entry, actions, onClose }: Props) {
   const { t } = useTranslation();
-  const { dateTime } = useFormat();
   const { talk } = useRuntime();
   const synthetic = {
     icon: 'sample',
@@ -36,13 +35,38 @@ export function EntrySheet({ entry, actions, onClose }: Props) {
   }
 
   return (
-    <Sheet title={dateTime(entry.spokenAt)} onClose={onClose}>
-      <PassageText text={entry.text} lang={entry.lang} preset="input" />
-      <RowCard>
-        {rows.map(({ act, ...row }) => (
-          <ListRow key={row.icon} {...row} trailing={null} onSelect={() => choose(act)} />
-        ))}
-      </RowCard>
+    <RowCard>
+      {rows.map(({ act, ...row }) => (
+        <ListRow key={row.icon} {...row} trailing={null} onSelect={() => choose(act)} />
+      ))}
+    </RowCard>
+  );
+}
+
+/** One message in full, with what can be done with it. */
+export function EntrySheet(props: Props) {
+  const { text, lang, spokenAt } = props.entry;
+  return (
+    <Sheet title={useFormat().dateTime(spokenAt)} onClose={props.onClose}>
+      <PassageText text={text} lang={lang} preset="input" />
+      <EntryActions {...props} />
     </Sheet>
+  );
+}
+
+/** The same beside the list. The scan comes to it first once the user has `asked` for it. */
+export function EntryPane({ asked, ...props }: Props & { asked: boolean }) {
+  const { t } = useTranslation();
+  const { text, lang, spokenAt } = props.entry;
+  return (
+    <ScanGroup cue={t('common.moreOptions')} order={asked ? -1 : 0} style={{ gap: space.md }}>
+      <Card taped>
+        <Text preset="caption" tone="softInk">
+          {useFormat().dateTime(spokenAt)}
+        </Text>
+        <PassageText text={text} lang={lang} preset="message" />
+      </Card>
+      <EntryActions {...props} />
+    </ScanGroup>
   );
 }

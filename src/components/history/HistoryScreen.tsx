@@ -18,7 +18,7 @@ import {
 import { useSettings } from '@/runtime/context';
 import type { HistoryEntry } from '@/types/history';
 
-import { EntrySheet } from './EntrySheet';
+import { EntryPane, EntrySheet } from './EntrySheet';
 import { HistoryDay } from './HistoryDay';
 import { ReadFailure } from './ReadFailure';
 import { useHistoryActions } from './useHistoryActions';
@@ -29,12 +29,14 @@ const FRAME_HEIGHT = 420;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { short } = useWindowShape();
+  const { short, twoPanes } = useWindowShape();
   const { learningPaused } = useSettings('typing');
   const { found, failed, reload, paging, search, setSearch } = useHistoryPage(useRowsThatFit(FRAME_HEIGHT));
   const actions = useHistoryActions(reload);
   const clearAll = useLockedAction(actions.clearAll);
   const [opened, setOpened] = useState<HistoryEntry | null>(null);
+  const close = () => setOpened(null);
+  const beside = opened ?? found?.days[0]?.[0];
   const pager = paging.pages > 1 && <Pager {...paging} />;
 
   function content() {
@@ -67,6 +69,14 @@ export function HistoryScreen() {
         !found.empty && <TitleButton icon="delete" label={t('history.clearAll')} onSelect={clearAll.start} />
       }
       actionsLast
+      aside={
+        found &&
+        !found.empty && (
+          <>
+            {beside && <EntryPane entry={beside} asked={opened !== null} actions={actions} onClose={close} />}
+          </>
+        )
+      }
       footer={!short && pager}
     >
       {learningPaused && (
@@ -75,7 +85,7 @@ export function HistoryScreen() {
         </Callout>
       )}
       {content()}
-      {opened && <EntrySheet entry={opened} actions={actions} onClose={() => setOpened(null)} />}
+      {opened && !twoPanes && <EntrySheet entry={opened} actions={actions} onClose={close} />}
       {clearAll.pinPad}
     </Screen>
   );

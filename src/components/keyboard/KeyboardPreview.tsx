@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Directional, Text, useBox, useInterfaceLang, useTextStyle } from '@/components/ui';
 import { keysFor } from '@/services/talk';
+import type { Arrangement } from '@/services/typing';
 import { size, space, widthInEms } from '@/theme';
 
 import { ChipFace } from './chips/ChipFace';
@@ -12,8 +13,14 @@ import { KeyFace } from './keys/KeyFace';
 import { useKeyRoom } from './keys/useKeyRoom';
 import { RuledPaper } from './message/RuledPaper';
 
+interface Props {
+  /** At most this many rows of keys. */
+  keyRows?: number;
+  arrangement?: Arrangement;
+}
+
 /** A picture of the Keyboard as the workspace's Appearance draws it. It needs no runtime. */
-export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
+export function KeyboardPreview({ keyRows = 1, arrangement = 'standard' }: Props) {
   const { t } = useTranslation();
   const lang = useInterfaceLang();
   const [box, onLayout] = useBox();
@@ -23,10 +30,10 @@ export function KeyboardPreview({ keyRows = 1 }: { keyRows?: number }) {
   const { count, columns, height } = useChipGrid(width);
   const chip = { width: Math.floor(width / columns), height };
   const state = { lang, capital: false, layer: 'letters', shift: 'off' } as const;
-  const rows = keysFor(lang, 'standard')
+  const rows = keysFor(lang, arrangement)
     .letters.slice(0, keyRows)
     .map((row) => row.map((key) => capOf(key, state, t)));
-  const roomOf = useKeyRoom(rows, { width, height: keyRows * size.row });
+  const roomOf = useKeyRoom(rows, { width, height: rows.length * size.row });
   const message = t('keyboard.preview.message');
   const words = t('keyboard.preview.words').split('|').slice(0, count);
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { OwnKeyboardCard } from '@/components/appearance/PreviewCard';
 import { ListRow, RowCard, Screen, useAttempt } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
@@ -13,7 +14,7 @@ export function KeyboardSettings() {
   const { attempt } = useAttempt();
   const value = useStore(keyboardType);
   return (
-    <Screen title={t('settings.titles.keyboard')} back="/settings">
+    <Screen title={t('settings.titles.keyboard')} back="/settings" aside={<OwnKeyboardCard />}>
       <KeyboardForm onDevice={{ value, onChange: (type) => attempt(() => keyboardType.set(type)) }} />
       <RowCard>
         <ListRow

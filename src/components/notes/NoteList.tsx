@@ -35,11 +35,13 @@ function NoteTile({ note, ...control }: TileControl & { note: Note }) {
 
 interface Props {
   back?: Href;
+  /** The note that is open beside the list. */
+  openId?: string;
   /** A new note has an id that no record has yet. */
   onOpen(id: string): void;
 }
 
-const Pinboard = memo(function Pinboard({ notes, back, onOpen }: Props & { notes: readonly Note[] }) {
+const Pinboard = memo(function Pinboard({ notes, back, openId, onOpen }: Props & { notes: readonly Note[] }) {
   const { t } = useTranslation();
   const { device } = useShell();
   const [query, setQuery] = useState('');
@@ -73,7 +75,13 @@ const Pinboard = memo(function Pinboard({ notes, back, onOpen }: Props & { notes
           listKey={query}
           items={found}
           renderTile={(note, box) => (
-            <NoteTile key={note.id} note={note} box={box} onSelect={() => onOpen(note.id)} />
+            <NoteTile
+              key={note.id}
+              note={note}
+              box={box}
+              selected={openId === undefined ? undefined : note.id === openId}
+              onSelect={() => onOpen(note.id)}
+            />
           )}
         />
       )}

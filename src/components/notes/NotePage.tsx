@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,13 +14,14 @@ import { NoteDrawing } from './NoteDrawing';
 
 interface Props {
   note: Note;
+  back?: Href;
   onEdit(): void;
   remove(): void;
   removeDrawing(): void;
 }
 
 /** A note to read, with all that can be done with it. */
-export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
+export function NotePage({ note, back, onEdit, remove, removeDrawing }: Props) {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const { height, short } = useWindowShape();
@@ -92,7 +93,7 @@ export function NotePage({ note, onEdit, remove, removeDrawing }: Props) {
   return (
     <Screen
       title={t('shortcuts.notes.note')}
-      back="/notes"
+      back={back}
       scroll={false}
       wide={short}
       actions={

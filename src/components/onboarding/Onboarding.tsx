@@ -6,14 +6,15 @@ import { BackHandler, StyleSheet } from 'react-native';
 
 import { PointerHint } from '@/components/access/pointer/PointerHint';
 import { SwitchHint } from '@/components/access/SwitchHint';
+import { OwnKeyboardCard } from '@/components/appearance/PreviewCard';
 import {
   Button,
   Column,
   flex,
   LeafMark,
-  SpokenText,
   Row,
   Screen,
+  SpokenText,
   Text,
   Title,
   useMethodNeeds,
@@ -34,7 +35,7 @@ const MARK_SIZE = 64;
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
-  const { short } = useWindowShape();
+  const { short, twoPanes } = useWindowShape();
   const { handsFree } = useMethodNeeds();
   // The web platform has no scanning or dwell, so their users could not come back from it.
   const offersWebPlatform = device.platform === 'browser' && !handsFree;
@@ -81,7 +82,18 @@ export function Onboarding({ signInStep }: Props) {
   );
 
   return (
-    <Screen key={index} footer={footer}>
+    <Screen
+      key={index}
+      footer={footer}
+      aside={
+        <Column gap="xl" style={styles.preview}>
+          <Column style={styles.greeting}>
+            <LeafMark size={MARK_SIZE * 2} />
+          </Column>
+          <OwnKeyboardCard />
+        </Column>
+      }
+    >
       <Row style={styles.top}>
         {!first && (
           <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => goTo(index - 1)} />
@@ -102,7 +114,7 @@ export function Onboarding({ signInStep }: Props) {
         )}
       </Row>
       <Column gap="xs" style={styles.greeting}>
-        {first && !short && <LeafMark size={MARK_SIZE} />}
+        {first && !short && !twoPanes && <LeafMark size={MARK_SIZE} />}
         <Title centered>{t(`onboarding.titles.${name}`)}</Title>
         <SpokenText align="center">{t(`onboarding.prompts.${name}`)}</SpokenText>
       </Column>
@@ -123,5 +135,6 @@ export function Onboarding({ signInStep }: Props) {
 const styles = StyleSheet.create({
   top: { alignItems: 'center', minHeight: size.target },
   link: { flexShrink: 1, paddingHorizontal: 0 },
+  preview: { flexGrow: 1, justifyContent: 'center' },
   greeting: { alignItems: 'center' },
 });

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard, ScanGroup, Screen } from '@/components/ui';
+import { flex, ListRow, Panes, RowCard, ScanGroup, Screen, useWindowShape } from '@/components/ui';
+import { LanguagesScreen } from '@/components/voices/LanguagesScreen';
+import { useTheme } from '@/theme';
 
 import { EvictionAdvice } from './EvictionAdvice';
 import { useSettingsDetails } from './useSettingsDetails';
@@ -24,7 +27,23 @@ const GROUPS = [
   ],
 ] as const;
 
-export function SettingsHome() {
+type Section = (typeof GROUPS)[number][number]['page'];
+
+/** The pages that stand beside the list, by their row in it. The others have a preview as their second pane. */
+const PAGES_OF: Partial<Record<Section, readonly string[]>> = {
+  languages: ['languages'],
+  keyboard: ['words', 'abbreviations', 'pronunciations'],
+  shortcuts: ['shortcuts', 'pinned'],
+  account: ['account', 'supporters', 'import', 'backup', 'restore', 'export'],
+  lock: ['lock'],
+  about: ['about'],
+};
+
+/** `current` is the row of the page beside it. With `replaces`, another page takes that one's place. */
+function SettingsList({ current, replaces }: { current?: string; replaces?: boolean }) {
+  const { colors } = useTheme();
+  const open = (page: Section) =>
+    page === 'help' ? router.push('/help') : (replaces ? router.replace : router.push)(`/settings/${page}`);
   const { t } = useTranslation();
   const details = useSettingsDetails();
   return (
@@ -39,7 +58,9 @@ export function SettingsHome() {
                 icon={icon}
                 detail={details[page]}
                 title={t(`settings.titles.${page}`)}
-                onSelect={() => router.push(page === 'help' ? '/help' : `/settings/${page}`)}
+                selected={current === undefined ? undefined : page === current}
+                style={page === current && { backgroundColor: colors.accentWash }}
+                onSelect={() => open(page)}
               />
             ))}
           </RowCard>
@@ -47,4 +68,25 @@ export function SettingsHome() {
       ))}
     </Screen>
   );
+}
+
+export function SettingsHome() {
+  if (!useWindowShape().twoPanes) return <SettingsList />;
+  return (
+    <Panes list={<SettingsList current="languages" />}>
+      <LanguagesScreen first />
+    </Panes>
+  );
+}
+
+/** Keeps the list beside a page of Settings. It is one stop of the scan, after the page. */
+export function SettingsPanes({ page, children }: { page: string; children: ReactNode }) {
+  const [current] = Object.entries(PAGES_OF).find(([, pages]) => pages.includes(page)) ?? [];
+  const { t } = useTranslation();
+  const list = current && (
+    <ScanGroup cue={t('common.tabs.settings')} order={1} style={flex.fill}>
+      <SettingsList current={current} replaces />
+    </ScanGroup>
+  );
+  return <Panes list={list}>{children}</Panes>;
 }

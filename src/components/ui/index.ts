@@ -15,6 +15,7 @@ export { NoticeHost } from './overlays/NoticeHost';
 export { OverlayHost, useCovered } from './overlays/Overlay';
 export { PagedRows, Pager, usePages, type Paging } from './controls/Pager';
 export { Divider, Ground, StickyStrip } from './layout/paper';
+export { Inert, Panes } from './layout/Panes';
 export { goBack, Screen } from './layout/Screen';
 export { Scroller } from './layout/Scroller';
 export * from './select';

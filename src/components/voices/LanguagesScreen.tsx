@@ -19,7 +19,8 @@ function MessageVoiceRow({ lang }: { lang: LanguageTag }) {
   return <VoiceRow icon="thought" title={title} anyLanguage {...useVoiceChoice(lang)} />;
 }
 
-export function LanguagesScreen() {
+/** `first` is for the Settings tab, which opens on this page and has nothing to go back to. */
+export function LanguagesScreen({ first = false }) {
   const { t } = useTranslation();
   const { languages, speech } = useRuntime();
   const interfaceLang = useStore(languages.interfaceLang);
@@ -34,7 +35,7 @@ export function LanguagesScreen() {
   }
 
   return (
-    <Screen title={t('settings.titles.languages')} back="/settings">
+    <Screen title={t('settings.titles.languages')} back={first ? undefined : '/settings'}>
       <LanguagesForm
         voiceRow={(lang) => <MessageVoiceRow lang={lang} />}
         sampleRow={

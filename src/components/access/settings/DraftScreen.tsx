@@ -1,7 +1,7 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, Screen, Toggle } from '@/components/ui';
+import { Button, Callout, Screen, Toggle, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { turnOn, type MethodName } from '@/services/access';
 
@@ -22,15 +22,21 @@ export function TurnedDown({ draft }: DraftProps) {
   );
 }
 
+/** A form shows its practice area in its midst, unless that has a pane of its own. */
+export type FormProps = DraftProps & { practice: ReactNode };
+
 interface Props {
   name: MethodName;
   title: string;
-  Form: ComponentType<DraftProps>;
+  Form: ComponentType<FormProps>;
+  Practice: ComponentType<DraftProps>;
 }
 
 /** One method's settings. They are part of Access's draft, so Back loses nothing. */
-export function MethodScreen({ name, title, Form }: Props) {
+export function MethodScreen({ name, title, Form, Practice }: Props) {
   const draft = useAccessDraft(useRuntime().access.edits);
+  const { twoPanes } = useWindowShape();
+  const practice = <Practice draft={draft} />;
   const toggle = (
     <Toggle
       label={title}
@@ -39,9 +45,15 @@ export function MethodScreen({ name, title, Form }: Props) {
     />
   );
   return (
-    <Screen title={title} back="/settings/access" actions={toggle} footer={<ApplyButton draft={draft} />}>
+    <Screen
+      title={title}
+      back="/settings/access"
+      actions={toggle}
+      aside={practice}
+      footer={<ApplyButton draft={draft} />}
+    >
       <TurnedDown draft={draft} />
-      <Form draft={draft} />
+      <Form draft={draft} practice={!twoPanes && practice} />
     </Screen>
   );
 }

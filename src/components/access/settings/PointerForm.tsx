@@ -1,34 +1,38 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout, ChoiceRow, RowCard, useCovered } from '@/components/ui';
 import { useShell } from '@/runtime/context';
+import { turnOn } from '@/services/access';
 import { POINTER_SELECTS } from '@/types/records';
 
 import { CallForm } from '../call/CallForm';
 import { useInstructions } from '../describe';
+import type { FormProps } from './DraftScreen';
 import { NumberRow } from './NumberRow';
 import { PracticeCard } from './PracticeKeys';
 import { SwitchMapping } from './SwitchMapping';
 import type { DraftProps } from './useAccessDraft';
 import { useKeyListener, usePractice } from './usePractice';
 
-function PointerPractice({ draft }: DraftProps) {
+export function PointerPractice({ draft }: DraftProps) {
   const { input } = useShell().device;
   const covered = useCovered();
   const running = useIsFocused() && !covered && !draft.onTrial;
-  const selector = usePractice(draft.method, running);
+  const { options, keys } = draft;
+  const byPointer = useMemo(() => ({ options: { ...options, ...turnOn('pointer') }, keys }), [options, keys]);
+  const selector = usePractice(byPointer, running);
   useEffect(
     () => (running ? input.onPointer(selector.pointer.point) : undefined),
     [input, running, selector],
   );
   // Off the practice keys, the same switch may be the user's way about the screen.
   useKeyListener((edge) => selector.key(edge) && selector.pointer.isAimed(), running);
-  return <PracticeCard selector={selector} hint={useInstructions(draft.options)} />;
+  return <PracticeCard selector={selector} hint={useInstructions(byPointer.options)} />;
 }
 
-export function PointerForm({ draft }: DraftProps) {
+export function PointerForm({ draft, practice }: FormProps) {
   const { t } = useTranslation();
   const { pointerSelect } = draft.options;
   const on = draft.name === 'pointer';
@@ -62,7 +66,7 @@ export function PointerForm({ draft }: DraftProps) {
         )}
       </RowCard>
       {on && draft.onDevice && pointerSelect === 'switch' && <SwitchMapping draft={draft} />}
-      {on && <PointerPractice draft={draft} />}
+      {on && practice}
       {on && <CallForm draft={draft} />}
     </>
   );

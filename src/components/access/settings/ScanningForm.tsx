@@ -5,13 +5,12 @@ import { usesSource } from '@/types/records';
 
 import { CallForm } from '../call/CallForm';
 import { Builder } from './Builder';
+import type { FormProps } from './DraftScreen';
 import { FineTuning } from './FineTuning';
 import { Presets } from './Presets';
-import { ScanPractice } from './ScanPractice';
 import { SwitchMapping } from './SwitchMapping';
-import type { DraftProps } from './useAccessDraft';
 
-export function ScanningForm({ draft }: DraftProps) {
+export function ScanningForm({ draft, practice }: FormProps) {
   const { t } = useTranslation();
   const { options, problem } = draft;
   const explanation = problem && <Callout tone="problem" text={t(`access.problems.${problem}`)} />;
@@ -21,7 +20,7 @@ export function ScanningForm({ draft }: DraftProps) {
       {draft.name !== 'scanning' && <Callout icon="scanning" text={t('access.builder.off')} />}
       <Builder draft={draft} />
       {problem !== 'sameKey' && explanation}
-      <ScanPractice draft={draft} />
+      {practice}
       <CallForm draft={draft} />
       {draft.onDevice && (usesSource(options, 'switch') || problem === 'sameKey') && (
         <>

@@ -1,23 +1,23 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Heading, RowCard, ToggleRow, useMethodNeeds } from '@/components/ui';
+import { Heading, RowCard, ToggleRow } from '@/components/ui';
 import { turnOn } from '@/services/access';
 
+import type { FormProps } from './DraftScreen';
 import { NumberRow } from './NumberRow';
 import { PracticeCard } from './PracticeKeys';
 import type { DraftProps } from './useAccessDraft';
 import { usePractice } from './usePractice';
 
-function TouchPractice({ draft: { options, keys } }: DraftProps) {
+export function TouchPractice({ draft: { options, keys } }: DraftProps) {
   const { t } = useTranslation();
   const byTouch = useMemo(() => ({ options: { ...options, ...turnOn('touch') }, keys }), [options, keys]);
   return <PracticeCard selector={usePractice(byTouch, true)} hint={t('access.touch.practiceHint')} />;
 }
 
-export function TouchForm({ draft }: DraftProps) {
+export function TouchForm({ draft, practice }: FormProps) {
   const { t } = useTranslation();
-  const { handsFree } = useMethodNeeds();
   return (
     <>
       <Heading>{t('access.touch.title')}</Heading>
@@ -41,7 +41,7 @@ export function TouchForm({ draft }: DraftProps) {
           onChange={(releaseSelect) => draft.change({ releaseSelect })}
         />
       </RowCard>
-      {!handsFree && <TouchPractice draft={draft} />}
+      {practice}
     </>
   );
 }

@@ -6,9 +6,11 @@ import { categoriesOf, checkCategory, type DraftKeeper } from '@/services/phrase
 import { TILE_COLORS } from '@/theme';
 import { MAX_CATEGORY_NAME, MAX_COLUMNS, type Category } from '@/types/records';
 
+import { Tile } from '../tiles/Tile';
 import { useBoard } from '../useBoard';
 import { EditorFrame, type EditorHost } from './EditorFrame';
 import { PictureRow } from './PictureRow';
+import { TilePreview, useLookBeside } from './TilePreview';
 import { useDraft } from './useDraft';
 
 interface Props extends EditorHost {
@@ -40,23 +42,46 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
     return edited !== null && onSave(original, edited, place);
   }
 
+  const beside = useLookBeside(host);
+  const picture = (
+    <Field label={t('phrases.editor.picture')}>
+      <PictureRow symbol={draft.icon} color={draft.color} onSymbol={(icon) => change({ icon })} />
+    </Field>
+  );
+  const colors = (
+    <Swatches
+      label={t('phrases.editor.color')}
+      colors={TILE_COLORS}
+      value={draft.color}
+      onChange={(color) => change({ color })}
+    />
+  );
+  const look = (
+    <>
+      <TilePreview>
+        {(control) => <Tile {...control} label={draft.name || '…'} symbol={draft.icon} color={draft.color} />}
+      </TilePreview>
+      {picture}
+      {colors}
+    </>
+  );
+
   return (
-    <EditorFrame {...host} unsaved={changed || place !== undefined} onSave={save} onSettled={keeper?.forget}>
+    <EditorFrame
+      aside={beside && look}
+      {...host}
+      unsaved={changed || place !== undefined}
+      onSave={save}
+      onSettled={keeper?.forget}
+    >
       <TextField
         label={t('phrases.category.name')}
         value={draft.name}
         error={errorOf('name')}
         onChange={(name) => change({ name })}
       />
-      <Field label={t('phrases.editor.picture')}>
-        <PictureRow symbol={draft.icon} color={draft.color} onSymbol={(icon) => change({ icon })} />
-      </Field>
-      <Swatches
-        label={t('phrases.editor.color')}
-        colors={TILE_COLORS}
-        value={draft.color}
-        onChange={(color) => change({ color })}
-      />
+      {!beside && picture}
+      {!beside && colors}
       <RowCard>
         <ToggleRow
           title={t('phrases.category.addsToMessage')}

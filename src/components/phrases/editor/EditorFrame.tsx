@@ -31,10 +31,21 @@ interface Props extends EditorHost {
   onSave(): Promise<boolean>;
   /** The changes have been saved or given up. The editor waits for this before it closes. */
   onSettled?(): Promise<void>;
+  aside?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorFrame({ title, unsaved, onSave, onSettled, onDelete, onClose, ref, children }: Props) {
+export function EditorFrame({
+  title,
+  unsaved,
+  onSave,
+  onSettled,
+  onDelete,
+  onClose,
+  ref,
+  aside,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { dialogs } = useShell();
   const navigation = useNavigation();
@@ -76,6 +87,7 @@ export function EditorFrame({ title, unsaved, onSave, onSettled, onDelete, onClo
     <Screen
       title={title}
       back={back}
+      aside={aside}
       footer={
         <Row wrap>
           {onDelete && (

@@ -10,13 +10,14 @@ import { reworded } from '@/services/typing';
 import { TILE_COLORS } from '@/theme';
 import { MAX_PHRASE_TEXT, type Phrase } from '@/types/records';
 
-import { useTileColor } from '../tiles/RecordTiles';
+import { PhraseTile, useTileColor } from '../tiles/RecordTiles';
 import { CategoryBox } from './CategoryPicker';
 import { EditorFrame, type EditorHost } from './EditorFrame';
 import { LanguageBox } from './LanguageBox';
 import { OpensField } from './OpensField';
 import { PictureField } from './PictureField';
 import { RecordingField, type ClipPlayer } from './RecordingField';
+import { TilePreview, useLookBeside } from './TilePreview';
 import { useDraft } from './useDraft';
 import { useRecording } from './useRecording';
 
@@ -66,8 +67,40 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
     return edited !== null && onSave(original, edited);
   }
 
+  const beside = useLookBeside(host);
+  const picture = <PictureField draft={draft} onChange={change} />;
+  const colors = (
+    <Swatches
+      label={t('phrases.editor.color')}
+      colors={TILE_COLORS}
+      value={draft.color}
+      automatic={{
+        color: categoryColor,
+        label: t('phrases.editor.categoryColor'),
+        onSelect: () => change({ color: null }),
+      }}
+      onChange={(color) => change({ color })}
+    />
+  );
+  const look = (
+    <>
+      <TilePreview>
+        {(control) => (
+          <PhraseTile
+            {...control}
+            silent
+            phrase={draft.audioKey ? draft : { ...draft, text: draft.text || '…' }}
+          />
+        )}
+      </TilePreview>
+      {picture}
+      {colors}
+    </>
+  );
+
   return (
     <EditorFrame
+      aside={beside && look}
       {...host}
       unsaved={changed || recording.state === 'busy'}
       onSave={save}
@@ -89,7 +122,7 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
           <LanguageBox value={draft.lang} onChange={(lang) => change({ lang, stretches: null })} />
         </Field>
       </Row>
-      <PictureField draft={draft} onChange={change} />
+      {!beside && picture}
       <RecordingField
         {...{ recording, player }}
         audioKey={draft.audioKey}
@@ -113,17 +146,7 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
       <TextField {...bound('label')} lang={draft.lang} />
       <OpensField draft={draft} onChange={change} />
       <TextField {...bound('link')} kind="url" placeholder={LINK_EXAMPLE} />
-      <Swatches
-        label={t('phrases.editor.color')}
-        colors={TILE_COLORS}
-        value={draft.color}
-        automatic={{
-          color: categoryColor,
-          label: t('phrases.editor.categoryColor'),
-          onSelect: () => change({ color: null }),
-        }}
-        onChange={(color) => change({ color })}
-      />
+      {!beside && colors}
     </EditorFrame>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../controls/Button';
 import { useNoticePlace } from '../overlays/NoticeHost';
 import { Title } from '../text/Title';
 import { flex, Row, useWindowShape } from './flex';
+import { Panes } from './Panes';
 import { Scroller } from './Scroller';
 
 /** Leaves the screen. After a deep link or a reload there is nothing behind it, so it goes to `parent`. */
@@ -27,6 +28,8 @@ interface Props {
   actionsLast?: boolean;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** A second pane, such as a form's live preview. It shows only where there is room. */
+  aside?: ReactNode;
   /** False for content that fits itself to the room, such as a paged grid. */
   scroll?: boolean;
   /** Uses the whole window, not a readable width. */
@@ -34,11 +37,23 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, back, actions, actionsLast, footer, scroll = true, wide, children }: Props) {
+export function Screen({
+  title,
+  back,
+  actions,
+  actionsLast,
+  footer,
+  aside,
+  scroll = true,
+  wide,
+  children,
+}: Props) {
   const { t } = useTranslation();
-  const edge = useWindowShape().short ? space.xs : space.md;
+  const { short, twoPanes } = useWindowShape();
+  const split = twoPanes && Boolean(aside);
+  const edge = short ? space.xs : space.md;
   const noticePlace = useNoticePlace();
-  const column = [styles.column, !wide && styles.readable];
+  const column = [styles.column, !wide && !split && styles.readable];
   const content = [column, styles.content, { paddingVertical: Math.max(edge, space.sm) }];
   return (
     <View style={flex.fill}>
@@ -60,16 +75,20 @@ export function Screen({ title, back, actions, actionsLast, footer, scroll = tru
           </Row>
         </View>
       )}
-      {scroll ? (
-        <Scroller style={flex.fill} contentContainerStyle={[content, flex.grow]}>
-          {children}
-        </Scroller>
-      ) : (
-        <View style={[content, flex.fill]}>{children}</View>
-      )}
-      {footer && (
-        <View style={[styles.column, styles.readable, styles.footer, { paddingBottom: edge }]}>{footer}</View>
-      )}
+      <Panes aside={split && <Scroller contentContainerStyle={[content, styles.aside]}>{aside}</Scroller>}>
+        {scroll ? (
+          <Scroller style={flex.fill} contentContainerStyle={[content, flex.grow]}>
+            {children}
+          </Scroller>
+        ) : (
+          <View style={[content, flex.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.column, !split && styles.readable, styles.footer, { paddingBottom: edge }]}>
+            {footer}
+          </View>
+        )}
+      </Panes>
     </View>
   );
 }
@@ -80,5 +99,6 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', minHeight: size.target },
   title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   content: { gap: space.md },
+  aside: { flexGrow: 1, paddingStart: space.sm },
   footer: { gap: space.sm, paddingTop: space.sm },
 });

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -26,14 +27,22 @@ export function Column({ gap = 'md', style, ...view }: ViewProps & Gap) {
 
 const TABLET_SIDE = 600;
 const SHORT_HEIGHT = 480;
+const TWO_PANES_WIDTH = 900;
+
+export const PaneWidthContext = createContext<number | null>(null);
 
 export function useWindowShape() {
-  const { width, height } = useWindowDimensions();
+  const { width: whole, height } = useWindowDimensions();
+  const width = use(PaneWidthContext) ?? whole;
+  const tablet = Math.min(whole, height) >= TABLET_SIDE;
   return {
+    /** Inside a pane, the pane's. */
     width,
     height,
-    tablet: Math.min(width, height) >= TABLET_SIDE,
-    landscape: width > height,
+    tablet,
+    landscape: whole > height,
+    /** There is room for a second pane, and this is not inside one already. */
+    twoPanes: tablet && width === whole && whole >= TWO_PANES_WIDTH,
     /** A phone on its side. */
     short: height < SHORT_HEIGHT,
   };
