@@ -12,8 +12,9 @@ import {
 import { chip, say } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { openBoard, openCategory } from './support/phrases';
-import { button, expect, openTab, test } from './support/test';
+import { button, expect, openTab } from './support/test';
 import { installVoices, spokenTexts } from './support/voices';
+import { accountWithFood, goTo, openWebPlatform, test } from './support/webPlatform';
 
 /** Selects a tile, and waits for a recording to play to its end with no voice in its place. */
 async function expectClip(page: Page, tile: string) {
@@ -151,6 +152,25 @@ test('Cancel leaves nothing, and an import whose screen is left goes on and keep
   await page.getByText('Open Import file to see the report.').waitFor({ state: 'attached' });
   await button(page, 'Import file').click();
   await expect(page.getByText('3 phrases added')).toBeVisible();
+});
+
+test('what a supporter exports and backs up on the web platform opens on a device', async ({
+  page,
+  supporter,
+}) => {
+  await openWebPlatform(supporter, await accountWithFood(page));
+  await goTo(supporter, 'Export');
+  const boards = await download(supporter, 'Food');
+  expect(boards.name).toBe('Food.obz');
+  await goTo(supporter, 'Back up');
+  const backup = await download(supporter, 'Back up now');
+
+  await onboard(page);
+  await openFilesScreen(page, 'Import file');
+  await chooseFile(page, backup);
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await importFile(page, boards);
+  await expect(page.getByText('It is all here already')).toBeVisible();
 });
 
 test.describe(() => {

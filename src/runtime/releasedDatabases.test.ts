@@ -117,7 +117,10 @@ describe('the database that release 1.0.0 wrote', () => {
   test('keeps what was recently deleted, and every file that it needs, through the sweep', async () => {
     const { clock, device, media, phrases } = await startOn('1.0.0');
     const keys = [];
-    for (const bytes of [clip('unused'), clip('tea'), clip('first take'), picture('cup')]) {
+    const clips = ['unused', 'tea', 'first take'].map((mark) =>
+      new TextEncoder().encode(`RIFF....WAVEfmt ${mark}`),
+    );
+    for (const bytes of [...clips, picture('cup')]) {
       keys.push(await device.crypto.sha256(bytes));
       await device.media.folder('sayleaf').write(keys.at(-1), { bytes, type: '' });
     }

@@ -113,6 +113,8 @@ describe('plain lists', () => {
     ['list.csv', 'Phrase\nMy glasses, please\nToo warm'],
     ['list.csv', 'My glasses, please;;\nToo warm;;'],
     ['list.csv', 'Ward 4\n\nNo.,Text\n1,"My glasses, please"\n2,Too warm'],
+    ['list.csv', '```csv\nText\nMy glasses, please\nToo warm\n```'],
+    ['other.csv', 'Category,Text\nlist,"My glasses, please"\nLIST.,Too warm'],
     ['list.tsv', 'Label\tText\nGlasses\tMy glasses, please\nWarm\tToo warm'],
     ['list.json', '["My glasses, please", "Too warm"]'],
   ])('%s: %j', async (name, list) => {
@@ -168,6 +170,11 @@ describe('plain lists', () => {
   test.each([
     ['not_unicode', 'list.txt', Buffer.from('Café', 'latin1')],
     ['too_large', 'list.txt', Array.from({ length: 20_001 }, (_, at) => `Phrase ${at}`).join('\n')],
+    [
+      'too_large',
+      'corner.xlsx',
+      zipSync({ 'sheet.xml': strToU8('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>') }),
+    ],
     ['nothing_to_import', 'list.csv', ''],
     ['unknown_kind', 'settings.json', '{"volume": 3}'],
     ['unknown_kind', 'letter.docx', zipSync({ '[Content_Types].xml': strToU8('<Types/>') })],

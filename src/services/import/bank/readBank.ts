@@ -1,3 +1,4 @@
+import { MAX_MEDIA_BYTES } from '@/lib/mediaType';
 import type { ExportedCategory } from '@/types/exported';
 
 import { inCategories } from '../lists/readLists';
@@ -60,8 +61,9 @@ export async function readBank(source: Package, reading: Reading): Promise<Draft
   const skipped: ImportIssue[] = [];
   const phrases = rows.flatMap(({ file, match, ...phrase }, index) => {
     const place = { row: index + 1, file };
-    if (typeof match !== 'string') return { ...phrase, place, audio: match };
-    skipped.push({ ...place, reason: match });
+    if (typeof match !== 'string' && (match?.size ?? 0) <= MAX_MEDIA_BYTES)
+      return { ...phrase, place, audio: match };
+    skipped.push({ ...place, reason: typeof match === 'string' ? match : 'file_too_large' });
     return [];
   });
   const exported = ({ id, ...fields }: ExportedCategory) => [{ id, fields, origin: fields.name, phrases }];

@@ -84,6 +84,7 @@ function buttonsOf(grid: XmlElement, colors: Map<string | undefined, string>, be
 
 /** The grids of a Grid 3 grid set, the start grid first. */
 export async function readGridset(source: Package, locate: Locate): Promise<Board[]> {
+  if (/\.gridsetx$/i.test(source.name)) refuse('protected_grids');
   const entriesLike = (pattern: RegExp) => source.entries.filter(({ path }) => pattern.test(path));
   const grids = entriesLike(GRID);
   if (grids.length === 0) return [];

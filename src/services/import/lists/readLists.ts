@@ -7,11 +7,18 @@ import type { ColumnQuestion, Draft, DraftCategory, DraftPhrase, Package, Readin
 import { readRows, refuseIfTooMany } from './columns';
 import { readTables, refuseIfFaulty } from './tables';
 
+/** People who type a category in each row do not always type it the same way. */
+const spellingOf = (category: string) =>
+  withoutCopyNumber(category)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.:]/g, '');
+
 /** A category for each name that the rows give, in the order in which they first give it. */
 export const inCategories = (phrases: readonly (DraftPhrase & { category: string })[]): DraftCategory[] =>
   Array.from(
-    groupBy(phrases, ({ category }) => categoryName(category)),
-    ([name, held]) => ({ fields: { name }, origin: withoutCopyNumber(name), phrases: held }),
+    groupBy(phrases, ({ category }) => spellingOf(category)),
+    ([origin, held]) => ({ fields: { name: categoryName(held[0].category) }, origin, phrases: held }),
   );
 
 export const askedOnce = (questions: readonly ColumnQuestion[]) =>
@@ -50,7 +57,7 @@ export async function readLists(source: Package, reading: Reading): Promise<Draf
       category = row.category || category;
       const text = row.text || row.label;
       const place = { row: index + 1, ...(tables.length > 1 && { board: listName }), label: text };
-      const content = JSON.stringify([category, text, row.label]);
+      const content = JSON.stringify([spellingOf(category), text, row.label]);
       if (text === '' || seen.has(content)) {
         if (text || !row.category) draft.skipped.push({ ...place, reason: text ? 'repeated' : 'no_text' });
         return [];

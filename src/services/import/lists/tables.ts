@@ -21,6 +21,8 @@ export interface Table {
 }
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+/** Excel's line that names the delimiter, and a program's comments. */
+const PREAMBLE = /^(?:(?:"?sep=."?|# .*)\n){1,20}/i;
 const TOP_CHARACTERS = 100_000;
 
 /** A spreadsheet can save every one of its 1,048,576 rows, however empty. */
@@ -71,7 +73,7 @@ function closeUpQuotes(text: string, delimiter: string): string {
 }
 
 function textLines(written: string, file: string): Pick<Table, 'lines' | 'fault'> {
-  const text = written.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
+  const text = written.replace(/\r\n?/g, '\n').replace(PREAMBLE, '');
   if (text.split('\n', MAX_LINES).length === MAX_LINES) refuse('too_large');
   const most = TOP_ROWS + LIMITS.phrases + 1;
   const isProse = /\.txt$/i.test(file);
@@ -110,7 +112,8 @@ async function tablesIn(entry: Entry, bytes: Uint8Array): Promise<Table[]> {
     if (typeof sheets === 'string') return [{ entry, lines: [], fault: { reason: sheets } }];
     return sheets.map(({ sheet, lines }) => ({ entry, lines, sheet: sheets.length > 1 ? sheet : undefined }));
   }
-  const text = decodeText(bytes);
+  // A list that was copied from a chat or a web page may have a code fence around it.
+  const text = decodeText(bytes).replace(/^```\w*$/gm, '');
   const isJson = /\.json$/i.test(file);
   const listed = isJson || /^\s*(\[\s*)?{/.test(text) ? jsonLines(text, file) : null;
   const table = listed ?? (isJson ? null : textLines(text, file));

@@ -1,5 +1,21 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook, { type Row } from 'read-excel-file/universal';
+
+const MOST_CELLS = 5_000_000;
+const ROW_OR_FILLED_CELL = /\br=["'](?:(\d+)["']|([A-Z]+)\d+["'][^<>]*>\s*<(?:\w+:)?[vif])/g;
+
+/** The reader fills in every cell up to the furthest, so one stray key in a far corner would use up the memory. */
+function areaOf(sheet: Uint8Array): number {
+  let [rows, columns] = [1, 1];
+  for (const [, row = 0, letters = ''] of strFromU8(sheet).matchAll(ROW_OR_FILLED_CELL)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(
+      columns,
+      [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0),
+    );
+  }
+  return rows * columns;
+}
 
 const cellText = (cell: Row[number]) =>
   cell instanceof Date ? cell.toISOString().slice(0, 'yyyy-mm-dd'.length) : String(cell ?? '');
@@ -11,7 +27,8 @@ export async function sheetsOf(bytes: Uint8Array, mostBytes: number) {
     const parts = unzipSync(bytes, {
       filter: ({ name, originalSize }) => /\.(xml|rels)$/.test(name) && (size += originalSize) <= mostBytes,
     });
-    if (size > mostBytes) return 'too_large';
+    if (size > mostBytes || Object.values(parts).reduce((sum, part) => sum + areaOf(part), 0) > MOST_CELLS)
+      return 'too_large';
     // The reader unpacks a large part in a worker, which a phone lacks, so it is handed them uncompressed.
     const sheets = await readWorkbook(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);
     return sheets
