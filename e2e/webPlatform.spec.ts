@@ -223,7 +223,7 @@ test('Enter keeps the category editor open, and a deleted category comes back af
 
   await page.goto('/manage/deleted');
   await button(page, 'Food').click();
-  await button(page, 'Restore').click();
+  await button(page, 'Restore all').click();
   await expect(page.getByText('Nothing to restore')).toBeVisible();
   expect(await account.texts()).toEqual(['A cup of tea', 'Some water']);
 });
