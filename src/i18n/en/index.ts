@@ -8,9 +8,11 @@ import importing from './import.json';
 import keyboard from './keyboard.json';
 import keys from './keys.json';
 import lock from './lock.json';
+import myVoice from './myVoice.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import phrases from './phrases.json';
+import present from './present.json';
 import print from './print.json';
 import rescue from './rescue.json';
 import settings from './settings.json';
@@ -18,6 +20,7 @@ import shortcuts from './shortcuts.json';
 import speech from './speech.json';
 import starters from './starters.json';
 import supporters from './supporters.json';
+import voiceScript from './voiceScript.json';
 import webPlatform from './webPlatform.json';
 import words from './words.json';
 
@@ -33,9 +36,11 @@ export const en = {
   keyboard,
   keys,
   lock,
+  myVoice,
   onboarding,
   permissions,
   phrases,
+  present,
   print,
   rescue,
   settings,
@@ -43,6 +48,7 @@ export const en = {
   speech,
   starters,
   supporters,
+  voiceScript,
   webPlatform,
   words,
 };
