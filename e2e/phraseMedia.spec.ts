@@ -143,7 +143,7 @@ test('acceptance check 5: a denied microphone is explained with a settings link,
 
   await button(page, 'Symbol').click();
   await page.getByLabel('Search symbols').fill('tea');
-  await button(page, 'hot beverage').click();
+  await button(page, 'tea').click();
   await finishAdding(page);
   await expect(button(page, 'A cup of tea').locator('img')).toBeVisible();
   await button(page, 'A cup of tea').click();

@@ -25,7 +25,7 @@ test('someone with one switch plays a phrase on page 3, and creates one', async 
 
   for (const name of ['Edit', 'Add', 'What it says']) await pick(name);
   for (const letter of 'tea') await pick(key(page, letter));
-  for (const name of ['Done', 'Symbol', 'hot face', 'Save', 'Done', 'Tea']) await pick(name);
+  for (const name of ['Done', 'Symbol', 'want', 'Save', 'Done', 'Tea']) await pick(name);
   await wait(100);
   expect(await spokenTexts(page)).toEqual(['The bill, please', 'Tea']);
 });

@@ -1,6 +1,9 @@
 import type { SymbolGroup } from '@/services/symbols/packs';
 
-export interface OpenMoji {
+import { readPackageFile } from './packageFile';
+import { COMPOUNDS, WORDS } from './words';
+
+interface OpenMoji {
   emoji: string;
   hexcode: string;
   group: string;
@@ -9,6 +12,9 @@ export interface OpenMoji {
   openmoji_tags: string;
   skintone: string;
 }
+
+const ALL: OpenMoji[] = JSON.parse(readPackageFile('openmoji/data/openmoji.json'));
+export const OPENMOJI = new Map(ALL.map((symbol) => [symbol.hexcode, symbol]));
 
 const GROUPS: Record<string, SymbolGroup | undefined> = {
   'smileys-emotion': 'faces',
@@ -52,9 +58,18 @@ export const BORROWED: Record<string, string | undefined> = {
   E0B2: '🧼👐', E0B4: '🧤', E097: '🔌🔋', E141: '🪑',
 };
 
-export function groupOf({ hexcode, group, subgroups, annotation, skintone }: OpenMoji): SymbolGroup | null {
+function groupOf({ hexcode, group, subgroups, annotation, skintone }: OpenMoji): SymbolGroup | null {
   if (BORROWED[hexcode]) return 'care';
   if (!GROUPS[group] || skintone || REPEATS.test(hexcode)) return null;
   if (CARE.test(annotation)) return 'care';
   return SUBGROUPS[subgroups] === undefined ? GROUPS[group] : SUBGROUPS[subgroups];
 }
+
+/** Core and care words lead their group. */
+export const membersOf = (group: SymbolGroup) => [
+  ...new Set([
+    ...[...WORDS.values()].filter((word) => word.group === group).map(({ symbol }) => symbol),
+    ...(group === 'care' ? COMPOUNDS.keys() : []),
+    ...ALL.filter((symbol) => groupOf(symbol) === group).map(({ hexcode }) => hexcode),
+  ]),
+];

@@ -1,12 +1,18 @@
-/** Builds assets/symbols from the openmoji and cldr-annotations-full packages. */
+/** Builds assets/symbols from words.csv, our own drawings and the openmoji and cldr-annotations-full packages. */
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { optimize } from 'svgo';
 
-import { DRAWING_PACKS, drawingPackOf, SYMBOL_GROUPS } from '@/services/symbols/packs';
+import {
+  DRAWING_PACKS,
+  drawingPackOf,
+  idsOf,
+  SYMBOL_GROUPS,
+  type CataloguePack,
+} from '@/services/symbols/packs';
 import { LANGUAGE_TAGS } from '@/types/enums';
 
-import { groupOf, type OpenMoji } from './choose';
+import { membersOf } from './choose';
+import { drawingOf, OWN_DRAWINGS } from './drawings';
 import { keywordsOf } from './keywords';
 import { readPackageFile } from './packageFile';
 
@@ -17,9 +23,10 @@ const CREDIT = `# Symbols
 Built by \`npm run make:symbols\`.
 
 - \`drawings/\`: [OpenMoji](https://openmoji.org), the open-source emoji and icon project, under
-  [CC BY-SA 4.0](https://creativecommons.org/licenses/by-sa/4.0/). A selection, minified.
+  [CC BY-SA 4.0](https://creativecommons.org/licenses/by-sa/4.0/). A selection, minified. Those from F100
+  on are model-drawn for Sayleaf, some from OpenMoji's parts, and have the same licence.
 - \`keywords/\`: the emoji annotations of [Unicode CLDR](https://cldr.unicode.org), under the licence in
-  \`keywords/LICENSE\`, and OpenMoji's English tags.
+  \`keywords/LICENSE\`, and OpenMoji's English tags. The core and care words are model-translated.
 `;
 
 function write(name: string, content: string) {
@@ -38,31 +45,17 @@ function writePack(name: string, content: unknown) {
   return identifier;
 }
 
-function drawingOf({ hexcode }: OpenMoji) {
-  const source = readPackageFile(`openmoji/color/svg/${hexcode}.svg`);
-  const { data } = optimize(source, { multipass: true, floatPrecision: 2 });
-  const inside = /^<svg [^>]*viewBox="0 0 72 72"[^>]*>(.*)<\/svg>$/s.exec(data);
-  if (!inside) throw new Error(`${hexcode} is not drawn on OpenMoji's 72-point square`);
-  // A few files have stray letters between their tags, which a phone would try to show as text.
-  return [hexcode, inside[1].replace(/(^|>)[^<]+/g, '$1')];
-}
-
-const all: OpenMoji[] = JSON.parse(readPackageFile('openmoji/data/openmoji.json'));
-const groups = SYMBOL_GROUPS.map((group) => ({
-  group,
-  members: all.filter((symbol) => groupOf(symbol) === group),
-}));
-const symbols = groups.flatMap(({ members }) => members);
+const groups = Object.fromEntries(SYMBOL_GROUPS.map((group) => [group, membersOf(group)])) as CataloguePack;
+const symbols = idsOf(groups);
+const unnamed = [...OWN_DRAWINGS.keys()].filter((id) => !symbols.includes(id));
+if (unnamed.length > 0) throw new Error(`words.csv has no row for ${unnamed.join(', ')}`);
 
 rmSync(FOLDER, { recursive: true, force: true });
-const catalogue = writePack(
-  'catalogue',
-  Object.fromEntries(groups.map(({ group, members }) => [group, members.map(({ hexcode }) => hexcode)])),
-);
+const catalogue = writePack('catalogue', groups);
 const drawings = Array.from({ length: DRAWING_PACKS }, (_, pack) =>
   writePack(
     `drawings/${pack}`,
-    Object.fromEntries(symbols.filter(({ hexcode }) => drawingPackOf(hexcode) === pack).map(drawingOf)),
+    Object.fromEntries(symbols.filter((id) => drawingPackOf(id) === pack).map((id) => [id, drawingOf(id)])),
   ),
 );
 const keywords = LANGUAGE_TAGS.map(

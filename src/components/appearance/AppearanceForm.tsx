@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChipGrid } from '@/components/keyboard/chips/useChipGrid';
-import { ChoiceRow, RowCard, StepperRow, Swatches, useEditableSettings, useFormat } from '@/components/ui';
+import {
+  ChoiceRow,
+  RowCard,
+  StepperRow,
+  Swatches,
+  ToggleRow,
+  useEditableSettings,
+  useFormat,
+} from '@/components/ui';
 import { buildTheme, size, SURFACE_COLORS } from '@/theme';
 import { TILE_SIZES } from '@/types/enums';
 import { FONT_SCALE, KEY_SPACING, PREDICTION_COUNT } from '@/types/records';
@@ -43,6 +51,11 @@ export function AppearanceForm() {
           value={appearance.predictionCount ?? chips.count}
           format={format.number}
           onChange={(predictionCount) => change({ predictionCount })}
+        />
+        <ToggleRow
+          title={t('settings.appearance.chipSymbols')}
+          value={appearance.chipSymbols}
+          onChange={(chipSymbols) => change({ chipSymbols })}
         />
         <ChoiceRow
           title={t('settings.appearance.tileSize')}

@@ -6,7 +6,7 @@ import { keysFor } from '@/services/talk';
 import type { Arrangement } from '@/services/typing';
 import { size, space, widthInEms } from '@/theme';
 
-import { ChipFace } from './chips/ChipFace';
+import { ChipFace, SymbolChipFace } from './chips/ChipFace';
 import { useChipGrid } from './chips/useChipGrid';
 import { capOf } from './keys/caps';
 import { KeyFace } from './keys/KeyFace';
@@ -27,7 +27,8 @@ export function KeyboardPreview({ keyRows = 1, arrangement = 'standard' }: Props
   const { lineHeight } = useTextStyle({ preset: 'message', lang });
 
   const width = box?.width ?? size.dialog;
-  const { count, columns, height } = useChipGrid(width);
+  const { count, columns, height, symbols } = useChipGrid(width);
+  const Face = symbols ? SymbolChipFace : ChipFace;
   const chip = { width: Math.floor(width / columns), height };
   const state = { lang, capital: false, layer: 'letters', shift: 'off' } as const;
   const rows = keysFor(lang, arrangement)
@@ -62,7 +63,7 @@ export function KeyboardPreview({ keyRows = 1, arrangement = 'standard' }: Props
       <View style={[styles.row, styles.wrap]}>
         {words.map((word) => (
           <View key={word} style={chip}>
-            <ChipFace word={word} lang={lang} {...chip} />
+            <Face word={word} lang={lang} {...chip} />
           </View>
         ))}
       </View>

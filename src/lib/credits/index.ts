@@ -12,7 +12,8 @@ export interface Credit {
 const ARTWORK: readonly Credit[] = [
   {
     name: 'OpenMoji',
-    credit: 'All symbols designed by OpenMoji, the open-source emoji and icon project',
+    credit:
+      'Symbols designed by OpenMoji, the open-source emoji and icon project, some adapted or added for Sayleaf',
     licence: 'CC BY-SA 4.0',
     address: 'https://openmoji.org',
   },

@@ -1,6 +1,7 @@
 /** What the builder writes and the app reads. Every pack is JSON. */
 
 export const SYMBOL_GROUPS = [
+  'words',
   'care',
   'faces',
   'people',
@@ -13,11 +14,15 @@ export const SYMBOL_GROUPS = [
 ] as const;
 export type SymbolGroup = (typeof SYMBOL_GROUPS)[number];
 
-/** The ids in each group. */
+/** The ids in each group. A symbol can be in two. */
 export type CataloguePack = Record<SymbolGroup, string[]>;
 
-/** One language's name and further keywords for each symbol, in the catalogue's order. */
-export type KeywordPack = [name: string, keywords: string][];
+export const idsOf = (catalogue: CataloguePack) => [
+  ...new Set(SYMBOL_GROUPS.flatMap((group) => catalogue[group])),
+];
+
+/** In the order of `idsOf`: each symbol's name, its further keywords and any core or care words that it stands for. */
+export type KeywordPack = [name: string, keywords: string, words?: string[]][];
 
 /** What stands inside each symbol's `<svg>`, by id. */
 export type DrawingPack = Record<string, string>;

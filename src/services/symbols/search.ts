@@ -1,41 +1,51 @@
 import { searchFold, searchTermsOf } from '@/lib/text';
 
-import { SYMBOL_GROUPS, type CataloguePack, type KeywordPack, type SymbolGroup } from './packs';
+import { idsOf, type CataloguePack, type KeywordPack } from './packs';
 
 export interface SymbolEntry {
   id: string;
-  group: SymbolGroup;
   name: string;
-  /** Its names in each language, folded, and then all its words. Each has a space on both sides. */
+  /** The core and care words that it stands for. These, and all below, are folded and have a space on both sides. */
+  meanings: string[];
   names: string[];
-  words: string;
+  keywords: string;
 }
 
 const padded = (text: string) => searchFold(` ${text} `);
 
 /** Names come from the first language. Searching uses them all. */
 export const entriesOf = (catalogue: CataloguePack, languages: readonly KeywordPack[]): SymbolEntry[] =>
-  SYMBOL_GROUPS.flatMap((group) => catalogue[group].map((id) => ({ id, group }))).map((symbol, index) => ({
-    ...symbol,
+  idsOf(catalogue).map((id, index) => ({
+    id,
     name: languages[0][index][0],
+    meanings: languages.flatMap((pack) => pack[index][2] ?? []).map(padded),
     names: languages.map((pack) => padded(pack[index][0])),
-    words: padded(languages.flatMap((pack) => pack[index]).join(' ')),
+    keywords: padded(languages.flatMap((pack) => pack[index].flat()).join(' ')),
   }));
 
-/** Best first: the very name, then whole words, then beginnings, so "tea" puts the cup before the teacher. */
+/** One or two letters of an alphabet are inside hundreds of keywords, so they must be a whole one or begin a name. */
+const TOO_SHORT = /^\p{Ll}{1,2}$/u;
+
+/** Best first: the very word, the very name, whole words, then beginnings, so "tea" puts the pot before the teacher. */
 export function searchSymbols(entries: readonly SymbolEntry[], query: string): SymbolEntry[] {
   const terms = searchTermsOf(query);
   const whole = padded(query);
-  const rankOf = ({ names, words }: SymbolEntry) =>
+  const has = ({ names, keywords }: SymbolEntry, term: string) =>
+    TOO_SHORT.test(term)
+      ? keywords.includes(` ${term} `) || names.some((name) => name.includes(` ${term}`))
+      : keywords.includes(term);
+  const rankOf = ({ meanings, names, keywords }: SymbolEntry) =>
     [
-      names.includes(whole),
-      names.some((name) => name.includes(whole)),
-      terms.every((term) => words.includes(` ${term} `)),
-      terms.every((term) => words.includes(` ${term}`)),
+      meanings.includes(whole) && names.includes(whole),
+      meanings.includes(whole) || names.includes(whole),
+      [...names, ...meanings].some((name) => name.includes(whole)),
+      terms.every((term) => keywords.includes(` ${term} `)),
+      names.some((name) => name.startsWith(whole.trimEnd())),
+      terms.every((term) => keywords.includes(` ${term}`)),
       true,
     ].indexOf(true);
   return entries
-    .filter(({ words }) => terms.every((term) => words.includes(term)))
+    .filter((entry) => terms.every((term) => has(entry, term)))
     .map((entry) => ({ entry, rank: rankOf(entry) }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ entry }) => entry);

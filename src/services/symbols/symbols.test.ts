@@ -1,4 +1,5 @@
 import { fakeSystem } from '@test/fakes/system';
+import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
@@ -17,12 +18,14 @@ function setUp() {
   };
 }
 
+const search = async (lang, query) => searchSymbols((await setUp().symbols.list([lang])).entries, query);
+
 test('there are over 1,000 symbols, in every group, each with a drawing, and the starter sets use only those', async () => {
   const { symbols } = setUp();
-  const entries = await symbols.list(['en']);
+  const { catalogue, entries } = await symbols.list(['en']);
   const ids = new Set(entries.map(({ id }) => symbolId.parse(id)));
   expect(ids.size).toBeGreaterThan(1000);
-  expect([...new Set(entries.map(({ group }) => group))]).toEqual(SYMBOL_GROUPS);
+  expect(SYMBOL_GROUPS.filter((group) => catalogue[group].length > 50)).toEqual(SYMBOL_GROUPS);
   for (const id of ids) expect(await symbols.draw(id)).toMatch(/^<svg [^>]+>(<[^>]+>){2,}$/);
   const sets = [...STARTER_SETS, ...STARTER_SETS.flatMap(topicsOf)];
   const used = sets.flatMap(({ icon, tiles }) => [icon, ...tiles.flatMap((tile) => tile?.symbol ?? [])]);
@@ -31,9 +34,9 @@ test('there are over 1,000 symbols, in every group, each with a drawing, and the
 
 test('every language has its own names for nearly all of them', async () => {
   const { symbols } = setUp();
-  const english = await symbols.list(['en']);
+  const { entries: english } = await symbols.list(['en']);
   for (const lang of LANGUAGE_TAGS.filter((tag) => tag !== 'en')) {
-    const own = (await symbols.list([lang])).filter(
+    const own = (await symbols.list([lang])).entries.filter(
       ({ name }, index) => name && name !== english[index].name,
     );
     expect(own.length / english.length, lang).toBeGreaterThan(0.85);
@@ -51,8 +54,58 @@ test.each([
   ['so', 'tufaax', '1F34E'],
   ['nb', 'eple', '1F34E'],
 ] as const)('in %s, %s is among the first found', async (lang, query, id) => {
-  const found = searchSymbols(await setUp().symbols.list([lang]), query);
+  const found = await search(lang, query);
   expect(found.slice(0, 6).map((entry) => entry.id)).toContain(id);
+});
+
+test('every symbol of release 1.0.0 is still there', async () => {
+  const released = readFileSync('test/fixtures/symbols-1.0.0.txt', 'utf8').trim().split(/\s+/);
+  const ids = new Set((await setUp().symbols.list(['en'])).entries.map(({ id }) => id));
+  expect([released.length, released.filter((id) => !ids.has(id))]).toEqual([1409, []]);
+});
+
+test.each(['want', 'more', 'finished', 'different', 'mum', 'suction', 'go', 'I', 'no', 'mask'])(
+  'searching for %s finds that word first',
+  async (word) => expect((await search('en', ` ${word} `))[0].name).toBe(word),
+);
+
+test('a short word does not find every symbol that has those letters in a keyword', async () => {
+  expect((await search('en', 'go')).map(({ name }) => name).join()).not.toMatch(/blood|crown|dragon/);
+});
+
+test('in every language, each of 250 core and care words finds its symbol among the first three', async () => {
+  const { symbols } = setUp();
+  for (const lang of LANGUAGE_TAGS) {
+    const { entries } = await symbols.list([lang]);
+    const words = entries.filter(({ meanings }) => meanings.length > 0);
+    const missed = words.filter((word) => !searchSymbols(entries, word.name).slice(0, 3).includes(word));
+    expect([words.length >= 250, missed.map(({ name }) => name)], lang).toEqual([true, []]);
+  }
+});
+
+test.each([
+  ['en', 'A cup of tea, please', 'tea'],
+  ['en', 'I need SUCTION now!', 'suction'],
+  ['en', 'I’m short of breath', 'short of breath'],
+  ['en', 'Where are my pillows?', 'pillow'],
+  ['en', 'Thank you', 'thank you'],
+  ['en', 'Zxq … 😀', undefined],
+  ['fr', "De l'eau, s'il vous plaît", 'eau'],
+  ['sv', 'Jag behöver medicinen', 'medicin'],
+  ['ko', '물을 주세요', '물'],
+  ['zh', '我需要吸痰', '吸痰'],
+  ['th', 'ฉันอยากดื่มน้ำผลไม้', 'น้ำผลไม้'],
+  ['ar', 'أريد ماء', 'ماء'],
+] as const)('in %s, "%s" suggests %s', async (lang, text, name) => {
+  expect((await setUp().symbols.loadLookup(lang)).forText(text).at(0)?.name).toBe(name);
+});
+
+test('a chip gets the symbol of its very word, or none', async () => {
+  const { symbols } = setUp();
+  const [en, es] = [await symbols.loadLookup('en'), await symbols.loadLookup('es')];
+  const names = (lookup, words) => words.map((word) => lookup.forWord(word)?.name);
+  expect(names(en, ['Wanted', "don't", 'the', 'wanton'])).toEqual(['want', 'not', undefined, undefined]);
+  expect(names(es, ['sí', 'si'])).toEqual(['sí', undefined]);
 });
 
 test('a tile reads one pack, and the picker only the languages in use', async () => {

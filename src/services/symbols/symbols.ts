@@ -1,15 +1,17 @@
 import type { System } from '@/device/system/types';
 import type { LanguageTag } from '@/types/enums';
 
+import { createLookup, type SymbolLookup } from './lookup';
 import { drawingPackOf, svgOf, type CataloguePack, type DrawingPack, type KeywordPack } from './packs';
 import { entriesOf } from './search';
 
 const assets = () => import('@assets/symbols');
 
-/** The bundled OpenMoji. Nothing is read until a symbol is wanted. */
+/** The bundled symbols. Nothing is read until a symbol is wanted. */
 export function createSymbols(readAsset: System['readAsset']) {
   const reads = new Map<number, Promise<unknown>>();
   const drawings: (DrawingPack | undefined)[] = [];
+  const lookups = new Map<LanguageTag, SymbolLookup>();
 
   function read<Pack>(asset: number) {
     if (!reads.has(asset)) {
@@ -18,6 +20,14 @@ export function createSymbols(readAsset: System['readAsset']) {
       pack.catch(() => reads.delete(asset));
     }
     return reads.get(asset) as Promise<Pack>;
+  }
+
+  async function readKeywords(languages: readonly LanguageTag[]) {
+    const { CATALOGUE, KEYWORDS } = await assets();
+    return Promise.all([
+      read<CataloguePack>(CATALOGUE),
+      Promise.all([...new Set(languages)].map((lang) => read<KeywordPack>(KEYWORDS[lang]))),
+    ]);
   }
 
   /** The symbol as SVG, if its pack has been read. */
@@ -35,12 +45,16 @@ export function createSymbols(readAsset: System['readAsset']) {
       return drawn(id);
     },
     async list(languages: readonly LanguageTag[]) {
-      const { CATALOGUE, KEYWORDS } = await assets();
-      const [catalogue, keywords] = await Promise.all([
-        read<CataloguePack>(CATALOGUE),
-        Promise.all([...new Set(languages)].map((lang) => read<KeywordPack>(KEYWORDS[lang]))),
-      ]);
-      return entriesOf(catalogue, keywords);
+      const [catalogue, keywords] = await readKeywords(languages);
+      return { catalogue, entries: entriesOf(catalogue, keywords) };
+    },
+    /** The language's lookup, if it has been loaded. */
+    lookup: (lang: LanguageTag) => lookups.get(lang),
+    async loadLookup(lang: LanguageTag) {
+      const [catalogue, [pack]] = await readKeywords([lang]);
+      const lookup = lookups.get(lang) ?? createLookup(catalogue, pack, lang);
+      lookups.set(lang, lookup);
+      return lookup;
     },
     /** Fetches a language's keywords, so that a browser has them when it is offline. */
     prefetch: async (lang: LanguageTag) => void (await read((await assets()).KEYWORDS[lang])),

@@ -15,6 +15,7 @@ export const appearanceSchema = settings('appearance').extend({
   bgColor: hexColor.nullable().default(null),
   /** Null is 4 on a phone and 6 on a tablet. */
   predictionCount: z.int().min(PREDICTION_COUNT.min).max(PREDICTION_COUNT.max).nullable().default(null),
+  chipSymbols: z.boolean().default(false),
   keySpacing: z.int().min(KEY_SPACING.min).max(KEY_SPACING.max).default(4),
   tileSize: z.enum(TILE_SIZES).default('medium'),
 });

@@ -1,9 +1,10 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 
+import { Picture, useSymbolLookup } from '@/components/phrases/tiles/pictures';
 import { type Box } from '@/components/ui';
 import { openingOf } from '@/lib/text/graphemes';
 import { hasCandidates } from '@/services/talk';
-import { corner, opacity, space, useTheme } from '@/theme';
+import { corner, opacity, space, TILE_COLORS, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { KeyLabel, KeyBackground } from '../keyParts';
@@ -19,14 +20,27 @@ interface Props extends Box {
   lit?: boolean;
   /** It gets the mark of the unknown word that it would replace. */
   corrects?: boolean;
+  /** Stands above the word. `height` is then what it leaves. */
+  picture?: ReactNode;
 }
 
 const SHAPE = { inset: space.xs / 2, borderRadius: corner.paper };
 /** Only an abbreviation's text is longer than this, and its owner knows how it goes on. */
 const LONGEST = 48;
+/** The part of a chip's height that its symbol takes. */
+const SYMBOL_SHARE = 0.52;
 
 /** A word on a yellow chip, in a cell of the given size. */
-export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, corrects, width, height }: Props) {
+export const ChipFace = memo(function ChipFace({
+  word,
+  lang,
+  hint,
+  lit,
+  corrects,
+  width,
+  height,
+  picture,
+}: Props) {
   const { colors, shadow } = useTheme();
   const shown = word.length > LONGEST ? openingOf(word, LONGEST / 2) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
@@ -43,6 +57,7 @@ export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, corrects
           {hint}
         </KeyLabel>
       )}
+      {picture}
       <KeyLabel
         preset="tile"
         size={size}
@@ -54,6 +69,20 @@ export const ChipFace = memo(function ChipFace({ word, lang, hint, lit, corrects
       </KeyLabel>
     </KeyBackground>
   );
+});
+
+/** A chip with its word's symbol, if it has one. `wordLang` is for a word of the other language. */
+export const SymbolChipFace = memo(function SymbolChipFace({
+  wordLang,
+  ...face
+}: Props & { wordLang?: LanguageTag }) {
+  const symbol = useSymbolLookup(wordLang ?? face.lang)?.forWord(face.word);
+  if (!symbol) return <ChipFace {...face} />;
+  const side = Math.round((face.height - (face.hint ? space.md : 0)) * SYMBOL_SHARE);
+  const picture = (
+    <Picture symbol={symbol.id} color={TILE_COLORS.yellow} style={{ width: side, height: side }} />
+  );
+  return <ChipFace {...face} height={face.height - side} picture={picture} />;
 });
 
 /** Keeps the place of a slot that has no word. */

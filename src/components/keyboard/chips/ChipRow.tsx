@@ -11,7 +11,7 @@ import { corner, size, space } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { orderAmongChips, partOfChip } from '../scanOrder';
-import { BlankChip, ChipFace } from './ChipFace';
+import { BlankChip, ChipFace, SymbolChipFace } from './ChipFace';
 import type { ChipGrid } from './chipGrid';
 import { MoreCandidates } from './MoreCandidates';
 
@@ -28,10 +28,11 @@ interface ChipProps extends Box {
   t: TFunction;
   lang: LanguageTag;
   hint?: string;
+  symbols?: boolean;
 }
 
 /** One slot, which follows its own word, so that a letter does not redraw the row. */
-function Chip({ writer, slot, columns, t, ...face }: ChipProps) {
+function Chip({ writer, slot, columns, t, symbols, ...face }: ChipProps) {
   const offer = useStore(writer.store, ({ offers }) => offers.at(slot));
   const cell = [
     styles.cell,
@@ -44,6 +45,7 @@ function Chip({ writer, slot, columns, t, ...face }: ChipProps) {
       </View>
     );
   }
+  const look = { ...face, word: offer.face, corrects: offer.corrects };
   return (
     <Selectable
       bare
@@ -56,12 +58,26 @@ function Chip({ writer, slot, columns, t, ...face }: ChipProps) {
       onSelect={() => writer.pick(offer)}
       style={cell}
     >
-      {({ lit }) => <ChipFace {...face} word={offer.face} corrects={offer.corrects} lit={lit} />}
+      {({ lit }) =>
+        symbols ? (
+          <SymbolChipFace {...look} wordLang={offer.chip.lang} lit={lit} />
+        ) : (
+          <ChipFace {...look} lit={lit} />
+        )
+      }
     </Selectable>
   );
 }
 
-export const ChipRow = memo(function ChipRow({ writer, hints, count, columns, height, ...cell }: Props) {
+export const ChipRow = memo(function ChipRow({
+  writer,
+  hints,
+  count,
+  columns,
+  height,
+  symbols,
+  ...cell
+}: Props) {
   const { t } = useTranslation();
   const lang = useStore(writer.store, (state) => state.lang);
   useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
@@ -71,7 +87,11 @@ export const ChipRow = memo(function ChipRow({ writer, hints, count, columns, he
     <Directional direction={LANGUAGES[lang].direction} style={styles.row}>
       <View role="group" aria-label={t('keyboard.suggestions')} style={styles.chips}>
         {Array.from({ length: count }, (_, slot) => (
-          <Chip key={slot} {...{ writer, slot, lang, columns, width, height, t }} hint={hints[slot]} />
+          <Chip
+            key={slot}
+            {...{ writer, slot, lang, columns, width, height, symbols, t }}
+            hint={hints[slot]}
+          />
         ))}
       </View>
       {hasCandidates(lang) && <MoreCandidates writer={writer} />}

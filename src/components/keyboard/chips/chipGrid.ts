@@ -9,11 +9,13 @@ export interface ChipNeeds {
   tablet: boolean;
   /** As in Tamil, whose words are about twice as wide as English ones. */
   wideWords: boolean;
+  /** Each word has its symbol above it. */
+  symbols?: boolean;
   fontSize: number;
   leading: number;
 }
 
-export interface ChipGrid extends Pick<ChipNeeds, 'fontSize' | 'leading'> {
+export interface ChipGrid extends Pick<ChipNeeds, 'fontSize' | 'leading' | 'symbols'> {
   count: number;
   columns: number;
   /** Of one cell. */
@@ -41,14 +43,18 @@ export function chipGridOf(
   width: number,
   { scanning = false, low = false } = {},
 ): ChipGrid {
-  const { tablet, wideWords, fontSize, leading } = needs;
+  const { tablet, wideWords, fontSize, leading, symbols } = needs;
   const inOneRow = Math.floor(width / (wideWords ? LEAST_WIDTH.wideWords : LEAST_WIDTH.usual));
   const usual = tablet || scanning ? TABLET_CHIPS : PHONE_CHIPS;
   const count = needs.count ?? (low ? clamp(inOneRow, 3, PHONE_CHIPS) : usual);
   const twoRows = count > 3 && (count > inOneRow || (scanning && count > PHONE_CHIPS));
   const columns = twoRows ? Math.ceil(count / 2) : count;
-  const height = size.target + (twoRows || (low && !scanning) ? 0 : space.sm) + (tablet ? space.sm : 0);
-  return { count, columns, width: width / columns, height, fontSize, leading };
+  const height =
+    size.target +
+    (twoRows || (low && !scanning) ? 0 : space.sm) +
+    (tablet ? space.sm : 0) +
+    (symbols && !low ? space.md : 0);
+  return { count, columns, width: width / columns, height, fontSize, leading, symbols };
 }
 
 /** Takes the `freed` height, and up to `spare` more for large text: first a second row, then taller chips. */

@@ -12,8 +12,10 @@ export const useChipFont = (lang?: LanguageTag) => ({
 });
 
 export function useChipNeeds(): ChipNeeds {
+  const { predictionCount, chipSymbols } = useSettings('appearance');
   return {
-    count: useSettings('appearance').predictionCount,
+    count: predictionCount,
+    symbols: chipSymbols,
     tablet: useWindowShape().tablet,
     wideWords: useSettings('profile').primaryLang === 'ta',
     ...useChipFont(),

@@ -45,7 +45,12 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
   const beside = useLookBeside(host);
   const picture = (
     <Field label={t('phrases.editor.picture')}>
-      <PictureRow symbol={draft.icon} color={draft.color} onSymbol={(icon) => change({ icon })} />
+      <PictureRow
+        text={draft.name}
+        symbol={draft.icon}
+        color={draft.color}
+        onSymbol={(icon) => change({ icon })}
+      />
     </Field>
   );
   const colors = (

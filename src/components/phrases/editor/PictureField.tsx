@@ -51,6 +51,8 @@ export function PictureField({ draft, onChange }: Props) {
       <PictureRow
         symbol={draft.symbol}
         imageKey={draft.imageKey}
+        text={draft.text || (draft.label ?? '')}
+        lang={draft.lang}
         color={useTileColor(draft)}
         onSymbol={(symbol) => onChange({ symbol, imageKey: null })}
       >

@@ -6,31 +6,29 @@ import {
   Button,
   Callout,
   ChoiceSheet,
-  flex,
   Loading,
   PickerBox,
   Row,
-  Selectable,
   Sheet,
   Text,
   TextField,
   useInterfaceLang,
-  useRaised,
   useScreenQuery,
   useWindowShape,
 } from '@/components/ui';
 import { useSettings, useShell } from '@/runtime/context';
-import { searchSymbols, SYMBOL_GROUPS, type SymbolGroup } from '@/services/symbols';
-import { corner, size, space, useTheme } from '@/theme';
+import { searchSymbols, SYMBOL_GROUPS, type NamedSymbol, type SymbolGroup } from '@/services/symbols';
+import { size, SURFACE_COLORS, useTheme } from '@/theme';
 
 import { NothingFound } from '../emptyStates';
 import { idealWidthOf } from '../tiles/geometry';
 import { Picture } from '../tiles/pictures';
+import { Tile } from '../tiles/Tile';
 import { TileGrid } from '../tiles/TileGrid';
 
 // prettier-ignore
 const GROUP_SYMBOLS: Record<SymbolGroup, string> = {
-  care: '1FA7A', faces: '1F60A', people: '1F44B', food: '1F34E', things: '1F4F1',
+  words: 'F133', care: '1FA7A', faces: '1F60A', people: '1F44B', food: '1F34E', things: '1F4F1',
   places: '1F3E0', activities: '26BD', nature: '1F333', signs: '2757',
 };
 
@@ -44,24 +42,29 @@ function useSymbolEntries() {
 }
 
 interface Props {
+  /** These lead the page that the sheet opens on. */
+  suggested: readonly NamedSymbol[];
   onPick(symbol: string): void;
   onClose(): void;
 }
 
-export function SymbolSheet({ onPick, onClose }: Props) {
+export function SymbolSheet({ suggested, onPick, onClose }: Props) {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const { short } = useWindowShape();
-  const raised = useRaised();
-  const { data: entries, isError: failed, refetch: reload } = useSymbolEntries();
+  const { data, isError: failed, refetch: reload } = useSymbolEntries();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<SymbolGroup>(SYMBOL_GROUPS[0]);
   const [choosingGroup, setChoosingGroup] = useState(false);
   const searching = query.trim() !== '';
+  const [leading] = useState(() => suggested.map(({ id }) => id));
   const shown = useMemo(() => {
-    if (!entries) return [];
-    return searching ? searchSymbols(entries, query) : entries.filter((entry) => entry.group === group);
-  }, [entries, group, query, searching]);
+    if (!data) return [];
+    if (searching) return searchSymbols(data.entries, query);
+    const byId = new Map(data.entries.map((entry) => [entry.id, entry]));
+    const ids = new Set([...(group === SYMBOL_GROUPS[0] ? leading : []), ...data.catalogue[group]]);
+    return [...ids].flatMap((id) => byId.get(id) ?? []);
+  }, [data, group, leading, query, searching]);
   const groupLook = (name: SymbolGroup) => ({
     title: t(`phrases.symbols.groups.${name}`),
     leading: <Picture symbol={GROUP_SYMBOLS[name]} />,
@@ -91,7 +94,7 @@ export function SymbolSheet({ onPick, onClose }: Props) {
           />
         )}
       </Row>
-      {!entries && !failed ? (
+      {!data && !failed ? (
         <Loading />
       ) : failed ? (
         <Callout tone="problem" text={t('phrases.symbols.failed')}>
@@ -105,9 +108,14 @@ export function SymbolSheet({ onPick, onClose }: Props) {
           items={shown}
           idealWidth={idealWidthOf('symbol', fontScale)}
           renderTile={({ id, name }, box) => (
-            <Selectable key={id} label={name} onSelect={() => pick(id)} style={[styles.cell, raised, box]}>
-              <Picture symbol={id} style={flex.fill} />
-            </Selectable>
+            <Tile
+              key={id}
+              label={name}
+              symbol={id}
+              color={SURFACE_COLORS.white}
+              box={box}
+              onSelect={() => pick(id)}
+            />
           )}
         />
       )}
@@ -131,5 +139,4 @@ export function SymbolSheet({ onPick, onClose }: Props) {
 
 const styles = StyleSheet.create({
   filter: { flexGrow: 1, flexShrink: 1, flexBasis: size.dialog / 2 },
-  cell: { borderRadius: corner.key, padding: space.xs },
 });

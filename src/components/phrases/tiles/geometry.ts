@@ -4,7 +4,7 @@ import { fittedSize, type FitBox } from '@/theme/fitting';
 import { size } from '@/theme/tokens';
 import type { TileSize } from '@/types/enums';
 
-const TILE_WIDTHS: Record<TileSize | 'symbol', number> = { symbol: 72, small: 108, medium: 170, large: 250 };
+const TILE_WIDTHS: Record<TileSize | 'symbol', number> = { symbol: 96, small: 108, medium: 170, large: 250 };
 const TILE_SHAPE = 0.95;
 /** A tablet stands further from the eye and the hand, so its tiles are larger. */
 const TABLET = { pageWidth: 700, growth: 1.3 };

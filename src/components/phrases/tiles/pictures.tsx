@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { flex } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import { corner, space, SURFACE_COLORS } from '@/theme';
+import type { LanguageTag } from '@/types/enums';
 
 import { Drawing } from './Drawing';
 
@@ -29,16 +30,25 @@ export function useMediaUri(key: string | null): string | null | undefined {
   return found?.key === key ? found.uri : undefined;
 }
 
-const SymbolDrawing = memo(function SymbolDrawing({ id }: { id: string }) {
+/** A failure is let pass, since whatever shows a symbol works without it. */
+function whenLoaded(loading: Promise<unknown>, onLoaded: () => void) {
+  loading.then(onLoaded, () => undefined);
+  return () => undefined;
+}
+
+/** Finds the symbols for a language's words. Undefined until they have been read, and if they cannot be. */
+export function useSymbolLookup(lang: LanguageTag) {
   const { symbols } = useShell();
   const load = useCallback(
-    (onLoaded: () => void) => {
-      // A tile works without its symbol.
-      symbols.draw(id).then(onLoaded, () => undefined);
-      return () => undefined;
-    },
-    [id, symbols],
+    (onLoaded: () => void) => whenLoaded(symbols.loadLookup(lang), onLoaded),
+    [lang, symbols],
   );
+  return useSyncExternalStore(load, () => symbols.lookup(lang));
+}
+
+const SymbolDrawing = memo(function SymbolDrawing({ id }: { id: string }) {
+  const { symbols } = useShell();
+  const load = useCallback((onLoaded: () => void) => whenLoaded(symbols.draw(id), onLoaded), [id, symbols]);
   const svg = useSyncExternalStore(load, () => symbols.drawn(id));
   return <View style={[flex.fill, styles.margin]}>{svg && <Drawing svg={svg} />}</View>;
 });

@@ -49,12 +49,18 @@ test('Core words say "I want more juice" with the four words, one tile to open D
   expect(await app.say('Core words', 'I', 'feel', 'tired')).toEqual(['I feel tired']);
 });
 
-test('Pain says where it hurts, what kind of pain it is and how bad', async () => {
+test('Pain calls out its opening words at once, and then says where it hurts, how and how much', async () => {
   const app = await start();
   await app.add(['Pain']);
-  expect(await app.say('Pain', 'It hurts in my', 'left', 'hip')).toEqual(['It hurts in my left hip']);
-  expect(await app.say('Pain', 'The pain is', 'sharp')).toEqual(['The pain is sharp']);
-  expect(await app.say('Pain', 'Out of 10, my pain is', '7')).toEqual(['Out of 10, my pain is 7']);
+  expect(await app.say('Pain', 'It hurts in my', 'left', 'hip')).toEqual([
+    'It hurts in my',
+    'It hurts in my left hip',
+  ]);
+  expect(await app.say('Pain', 'The pain is', 'sharp')).toEqual(['The pain is', 'The pain is sharp']);
+  expect(await app.say('Pain', 'Out of 10, my pain is', '7')).toEqual([
+    'Out of 10, my pain is',
+    'Out of 10, my pain is 7',
+  ]);
   expect(app.cells('Pain from 0 to 10').filter(Boolean).join()).toBe('0,1,2,3,4,5,6,7,8,9,10');
 });
 
