@@ -87,7 +87,7 @@ const withOwnServer = test.extend<{ own: { url: string; setReachable(reachable: 
     const server = spawnServer({ DATABASE_URL, PORT: '0' });
     const url = await server.url();
     await context.route(
-      ({ pathname }) => /^\/(auth\/|supporters|sync$)/.test(pathname),
+      ({ pathname }) => /^\/(auth\/|account$|supporters|sync$)/.test(pathname),
       async (route) => {
         const { pathname, search } = new URL(route.request().url());
         await route.fulfill({ response: await route.fetch({ url: url + pathname + search }) });
