@@ -35,7 +35,7 @@ export type Advice = { reason: Reason; setting: TunedSetting; to: number } | { r
 /** Fewer would give advice by chance. */
 export const ENOUGH_ATTEMPTS = 100;
 /** The shares of all attempts that must go wrong in one way before a change is worth its cost. */
-const WORTH = { filter: 0.04, late: 0.04, slower: 0.08, dwell: 0.08, keys: 0.15 };
+const WORTH = { filter: 0.03, late: 0.04, slower: 0.08, dwell: 0.03, keys: 0.1 };
 /** A quicker pace must be felt, and must not be a shock. */
 const QUICKER = { least: 0.85, most: 0.7, floorMs: 500 };
 const MARGIN_MS = 100;
@@ -134,12 +134,11 @@ function dwellAdvice(attempts: readonly Attempt[], options: AccessOptions) {
   const setting = methodOf(options).name === 'pointer' ? 'pointerDwellMs' : 'dwellMs';
   const stays = attempts.flatMap(({ passedMs }) => passedMs ?? []);
   if (stays.length < ENOUGH_ATTEMPTS / 4) return null;
-  const longestMs = quantile(stays, 0.97);
-  if (shareOf(attempts, ({ meant }) => !meant) < WORTH.dwell)
-    return quicker('shorterDwell', setting, options, longestMs + MARGIN_MS);
-  // Unless some stays come close to selecting, the mistakes have another cause.
-  if (longestMs < options[setting] * QUICKER.most) return null;
-  return advise('longerDwell', setting, options[setting] * LONGER_DWELL);
+  // Unless many stays come close to selecting, any mistakes have another cause.
+  const isHurried = quantile(stays, 0.92) >= options[setting] * QUICKER.least;
+  return isHurried && shareOf(attempts, ({ meant }) => !meant) >= WORTH.dwell
+    ? advise('longerDwell', setting, options[setting] * LONGER_DWELL)
+    : quicker('shorterDwell', setting, options, quantile(stays, 0.97) + MARGIN_MS);
 }
 
 /** How the attempts have gone, and the one change most likely to make their user faster. */

@@ -56,7 +56,10 @@ export function present(place: ScanState, context: ScanContext, extraMs = 0): Sc
   if (context.sound === 'message') return enter(place, 'speaking');
   if (context.sound === 'announcement') return enter(place, 'announcing');
   const waitMs = timeFor(place, context, extraMs);
-  const { state } = enter({ ...place, waitMs, naming: null, passed: null }, 'cueing');
+  const { state } = enter(
+    { ...place, waitMs, naming: null, passed: null, litWhileHeld: place.held },
+    'cueing',
+  );
   const stop = context.options.auditoryPreview && litStop(state, context.options);
   if (!stop) return wait(state, context.now);
   const naming = { from: context.now, until: context.now + NAMED_AFTER_MS };

@@ -23,6 +23,7 @@ export const SCAN_OFF: ScanState = {
   staying: false,
   resting: false,
   held: false,
+  litWhileHeld: false,
   waitMs: null,
   due: 0,
   naming: null,
@@ -38,7 +39,7 @@ const AWAITED_IN = { timer: 'waiting', cued: 'cueing', drawn: 'recovering' };
 
 function obey(before: ScanState, command: Command, at: number, heard: ScanContext): ScanTransition {
   const { options } = heard;
-  const state = { ...before, held: false, idleSteps: 0 };
+  const state = { ...before, held: false, litWhileHeld: false, idleSteps: 0 };
   // Any press cuts an announcement short.
   const context = heard.sound === 'announcement' ? { ...heard, sound: null } : heard;
   if (state.phase === 'paused') return fromTop(state, context);
@@ -51,7 +52,7 @@ function obey(before: ScanState, command: Command, at: number, heard: ScanContex
   if (!isScanning(state)) return unchanged(state);
   if (command === 'back') return leave(state, context);
   if (command !== 'select') return move(state, command === 'next' ? 1 : -1, context);
-  return select(state, at, context);
+  return before.litWhileHeld ? present(state, context, options.firstStopExtraMs) : select(state, at, context);
 }
 
 function followTree(state: ScanState, context: ScanContext): ScanTransition {
@@ -102,7 +103,7 @@ export function scan(state: ScanState, event: ScanEvent, context: ScanContext): 
     case 'hold':
       return freeze(state, context.now);
     case 'release': {
-      const released = { ...state, held: false };
+      const released = { ...state, held: false, litWhileHeld: false };
       return state.held && state.phase === 'waiting' ? wait(released, context.now) : unchanged(released);
     }
     case 'treeChanged':

@@ -53,6 +53,8 @@ export interface ScanState {
   resting: boolean;
   /** A press is being judged, and the timer waits for the verdict. */
   held: boolean;
+  /** The lit stop came while that press was down, so the press was not meant for it. */
+  litWhileHeld: boolean;
   /** How long the lit stop has, or had left when the timer was frozen. Null is for ever. */
   waitMs: number | null;
   due: number;

@@ -1,0 +1,105 @@
+import { expect, test } from 'vitest';
+
+import { putLocalValue } from '@/db/repos/localValues';
+import { startRuntime } from '@test/runtime';
+import { mountRows, startAccess, startScanning } from '@test/scanning';
+
+import { EVERY_SCOPE, PRESETS } from '..';
+
+const isCalling = (app) =>
+  app.speech.store.getState().sounding?.kind === 'call' && app.access.calling.getState();
+const holding = (options = {}) => startScanning({ callBy: 'hold', scanPattern: 'linear', ...options });
+
+test.each([
+  ['in mid-scan', {}, (app) => app.wait(1200)],
+  ['paused', {}, (app) => app.wait(60_000)],
+  ['resting', {}, (app) => app.selector.rest()],
+  ['in a dialog', {}, (app) => mountRows(app.selector, [['cancel', 'delete']], 'dialog')],
+  ['while a message is spoken', {}, (app) => void app.talk.say({ text: 'Long '.repeat(50), lang: 'en' })],
+  ['while repeats are ignored', { debounceMs: 2000, scanPattern: 'rowColumn' }, (app) => app.press()],
+  ['by ear', { auditoryPreview: true }, () => undefined],
+  ['with short and long presses', PRESETS.shortAndLong, () => undefined],
+  ['with step and wait', PRESETS.stepAndWait, () => undefined],
+])('a hold calls within three seconds and chooses nothing, %s', async (_, options, before) => {
+  const app = await holding(options);
+  const dialog = await before(app);
+  await app.press('Space', 2600);
+  expect([isCalling(app), app.chosen, dialog?.chosen ?? []]).toEqual([true, [], []]);
+  app.speech.stop();
+  expect(['waiting', 'cueing']).toContain(app.selector.scan.getState().phase);
+});
+
+test('holding the screen calls, and so does the switch of a resting pointer', async () => {
+  const tapper = await holding(PRESETS.screenTap);
+  tapper.selector.screen.down('hand', { x: 0, y: 0 }, 'first');
+  await tapper.wait(2500);
+  const gazer = await startAccess({ pointerEnabled: true, pointerSelect: 'switch', callBy: 'hold' });
+  gazer.selector.rest();
+  await gazer.press('Space', 2500);
+  expect([isCalling(tapper), isCalling(gazer), gazer.selector.isResting()]).toEqual([true, true, false]);
+});
+
+test('a long press that selects always has time to spare before it calls', async () => {
+  const app = await holding({ ...PRESETS.shortAndLong, longPressMs: 3000 });
+  await app.press('Space', 4400);
+  expect([isCalling(app), app.chosen]).toEqual([false, ['a']]);
+});
+
+test('a switch that is held to keep moving never calls, and the other one does', async () => {
+  const app = await holding({ ...PRESETS.twoSwitches, holdToRepeat: true });
+  await app.press('Space', 5000);
+  expect([app.access.calling.getState(), app.lit()]).toEqual([false, 'g']);
+  await app.press('Enter', 2500);
+  expect([isCalling(app), app.chosen]).toEqual([true, []]);
+});
+
+test('the hold grows with the presses of a user who is tiring', async () => {
+  const app = await holding();
+  for (const heldMs of [1500, 1800, 2100, 2400, 2700, 3000]) await app.press('Space', heldMs);
+  expect([app.access.calling.getState(), app.chosen.length]).toEqual([false, 6]);
+  await app.press('Space', 4000);
+  expect(isCalling(app)).toBe(true);
+});
+
+test('a press to stop a message, which ends by itself before the press does, chooses nothing', async () => {
+  const app = await holding();
+  void app.talk.say({ text: 'Long '.repeat(50), lang: 'en' });
+  await app.wait(100);
+  app.device.input.down('Space');
+  app.speech.stop();
+  await app.wait(800);
+  app.device.input.up('Space');
+  expect([app.lit(), app.chosen]).toEqual(['a', []]);
+});
+
+test('a tool with a negative order is the first stop of every screen, but not of a recording', async () => {
+  const app = await startScanning({ callBy: 'firstStop' });
+  const { registry } = app.selector;
+  registry.put({
+    ...app.controls.a,
+    id: 'call',
+    parentId: EVERY_SCOPE,
+    order: -1,
+    onSelect: app.access.call,
+  });
+  await app.wait(0);
+  await app.press();
+  expect(isCalling(app)).toBe(true);
+  registry.put({ kind: 'scope', id: 'screen', parentId: null, view: () => null, silent: true });
+  expect(registry.controls()[0].id).toBe('a');
+});
+
+test('a method that 1.0.0 confirmed starts no trial, selects at once, and never calls', async () => {
+  const old = await startScanning();
+  const { callBy, callHoldMs, lateMs, ...options } = old.access.method.getState().options;
+  await old.db.write((sql) => putLocalValue(sql, 'confirmedAccess', { options, keys: {} }));
+  await old.close();
+  const { access } = await startRuntime(old);
+  expect([access.trial.getState(), access.changeWaiting.getState()]).toEqual([null, false]);
+
+  const app = await startScanning({ ...access.method.getState().options, scanPattern: 'linear' });
+  app.device.input.down('Space');
+  expect(app.chosen).toEqual(['a']);
+  await app.wait(10_000);
+  expect(app.device.sound.played).toEqual([]);
+});
