@@ -79,3 +79,18 @@ export function finishWav(bytes: Uint8Array): Uint8Array | null {
   view.setUint32(start - 4, finished.length - start, true);
   return finished;
 }
+
+/** A file of what sounds between two times. Null if nothing does, or the file is compressed. */
+export function sliceWav(bytes: Uint8Array, startMs: number, endMs: number): Uint8Array | null {
+  const [wav, format, data] = [readWav(bytes), chunk(bytes, 'fmt '), chunk(bytes, 'data')];
+  if (!wav || !format || !data) return null;
+  const header = data.byteOffset - bytes.byteOffset;
+  const [start, end] = [startMs, endMs].map(
+    (ms) =>
+      header + Math.min(wav.length, Math.round((ms * wav.sampleRate) / 1000)) * format.getUint16(12, true),
+  );
+  if (end <= start) return null;
+  const slice = new Uint8Array(bytes.subarray(start - header, end));
+  slice.set(bytes.subarray(0, header));
+  return finishWav(slice);
+}

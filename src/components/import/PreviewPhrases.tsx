@@ -6,6 +6,7 @@ import { Column, Heading, ListRow, PagedRows, useSpoken } from '@/components/ui'
 import { RuntimeContext, useSettings, useShell, useWorkspace } from '@/runtime/context';
 import type { PendingImport } from '@/services/backup';
 import type { Draft, DraftPhrase } from '@/services/import';
+import { playableOf } from '@/services/media';
 import { captionOf } from '@/services/phrases';
 
 /** Plays a phrase's recording straight from its package or, on a device, speaks one that has none. */
@@ -27,15 +28,16 @@ function useListening(clip: PendingImport['clip']) {
   const onLeave = useEffectEvent(stop);
   useEffect(() => () => onLeave(), []);
 
-  async function sound({ audio, fields: { text, lang = primaryLang } }: DraftPhrase, turn: number) {
+  async function sound({ audio, fields: { text, trim, lang = primaryLang } }: DraftPhrase, turn: number) {
     if (!audio) return speech?.speak(text, lang);
     const file = await clip(audio);
     if (typeof file === 'string') return notices.problem(t(`import.reasons.${file}`));
     const key = await media.add(file);
     try {
-      const uri = await media.uri(key);
-      if (!uri) throw new Error('The recording has no address');
-      if (turn === turns.current) await (speech ? speech.play({ uri, text: '', lang }) : player.play(uri));
+      const source = await playableOf(media, { audioKey: key, trim });
+      if (!source) throw new Error('The recording has no address');
+      if (turn === turns.current)
+        await (speech ? speech.play({ source, text: '', lang }) : player.play(source));
     } finally {
       await media.discard([key]);
     }

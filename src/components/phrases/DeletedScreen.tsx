@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { EmptyState, ListRow, Loading, Screen, Text, useFormat, useScreenQuery } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
+import { playableOf } from '@/services/media';
 import { openingOf } from '@/services/notes';
 import type { DeletedEntry, KeptDraft } from '@/services/phrases';
 
@@ -56,8 +57,8 @@ function DeletedList() {
             leading={drafts.map(draftRow)}
             groups={groups.filter((group) => !group.every(isInDraft))}
             onRestore={(entries) => phrases.recentlyDeleted.restore(entries).then(() => reload())}
-            onPlay={({ audioKey, lang }) =>
-              audioKey && speech.play({ uri: media.uri(audioKey), text: '', lang })
+            onPlay={(phrase) =>
+              speech.play({ source: playableOf(media, phrase), text: '', lang: phrase.lang })
             }
           />
         </>

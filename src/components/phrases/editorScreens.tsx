@@ -73,7 +73,7 @@ function KeptPhraseEditor({ id = '', category = '', cell, offered }: PhraseAddre
       onClose={leave}
       keeper={keeper}
       startTake={phrases.takes.start}
-      player={{ play: (uri) => speech.play({ uri, text: '', lang: phrase.lang }), stop: speech.stop }}
+      player={{ play: (source) => speech.play({ source, text: '', lang: phrase.lang }), stop: speech.stop }}
     />
   );
 }

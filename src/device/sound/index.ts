@@ -8,14 +8,15 @@ import { systemClock, type Cancel } from '@/lib/clock';
 import { cancelAll, createListeners } from '@/lib/listeners';
 
 import { createSynthesizer } from './synthesizer';
-import { appleRate, type Clip, type Sound } from './types';
+import { appleRate, bytesOf, type Clip, type Sound } from './types';
 
 /** The player takes no bytes, so they go through a file that lasts as long as the clip. */
 function open(clip: Clip): { source: AudioSource; close?: Cancel } {
   if ('asset' in clip) return { source: clip.asset };
   if ('uri' in clip) return { source: clip };
-  const file = new File(Paths.cache, `speech-${randomUUID()}.wav`);
-  file.write(clip.wav);
+  const { bytes, format } = bytesOf(clip);
+  const file = new File(Paths.cache, `speech-${randomUUID()}.${format}`);
+  file.write(bytes);
   return { source: { uri: file.uri }, close: () => file.exists && file.delete() };
 }
 

@@ -4,7 +4,7 @@ import type { Cancel } from '@/lib/clock';
 import { encodeWav } from '@/lib/wav';
 
 import { watchAutoplay } from './autoplay';
-import { appleRate, type Clip, type PlaybackListener, type Sound } from './types';
+import { appleRate, bytesOf, type Clip, type PlaybackListener, type Sound } from './types';
 
 /** Firefox on Linux calls these remote, although speech-dispatcher runs on the same computer. */
 const SPEECH_DISPATCHER = 'urn:moz-tts:speechd:';
@@ -13,7 +13,10 @@ const SILENCE = { samples: 400, sampleRate: 8000 };
 function open(clip: Clip): { address: string; close?: Cancel } {
   if ('asset' in clip) return { address: Asset.fromModule(clip.asset).uri };
   if ('uri' in clip) return { address: clip.uri };
-  const address = URL.createObjectURL(new Blob([clip.wav as Uint8Array<ArrayBuffer>], { type: 'audio/wav' }));
+  const { bytes, format } = bytesOf(clip);
+  const address = URL.createObjectURL(
+    new Blob([bytes as Uint8Array<ArrayBuffer>], { type: `audio/${format}` }),
+  );
   return { address, close: () => URL.revokeObjectURL(address) };
 }
 

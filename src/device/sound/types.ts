@@ -32,8 +32,16 @@ export interface Utterance extends Delivery {
 /** The rate to give Apple's engine, on whose scale 2 is about four times the normal speed. */
 export const appleRate = (rate: number) => (rate > 1 ? 1 + (rate - 1) / 3 : rate);
 
-/** A file by its address, a bundled file, or a WAV file in memory. */
-export type Clip = { uri: string } | { asset: number } | { wav: Uint8Array };
+/** A file by its address, a bundled file, or a file in memory. */
+export type Clip = { uri: string } | { asset: number } | { wav: Uint8Array } | { aac: Uint8Array };
+
+/** A clip, or just a file's address. */
+export type Playable = Clip | string;
+
+export const clipOf = (source: Playable): Clip => (typeof source === 'string' ? { uri: source } : source);
+
+export const bytesOf = (clip: { wav: Uint8Array } | { aac: Uint8Array }) =>
+  'wav' in clip ? { bytes: clip.wav, format: 'wav' } : { bytes: clip.aac, format: 'aac' };
 
 /** Any of these may come late, twice or never. */
 export interface PlaybackListener {

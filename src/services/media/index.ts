@@ -1,4 +1,5 @@
-export { createRecorder, MAX_RECORDING_MS, type Recorder } from './recorder';
+export { createRecorder, MAX_RECORDING_MS, type Clip, type Recorder } from './recorder';
 export { createDeviceMediaStore } from './mediaStore';
+export { judgeTake, playableOf, TAKE_BARS, trimOf } from './trim';
 export type * from './types';
-export { WAVEFORM_BARS, waveformOf } from './waveform';
+export { barsOf, WAVEFORM_BARS, waveformOf } from './waveform';

@@ -24,6 +24,8 @@ interface RecorderState {
 export interface Clip extends Pick<GuardedTake, 'close'> {
   file: MediaFile;
   waveform: Waveform;
+  /** All the meter's readings, from 0 to 100. */
+  readings: readonly number[];
 }
 
 interface Dependencies {
@@ -76,7 +78,8 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
         for (const cancel of watches) cancel();
         const { ms, levels } = store.getState();
         const waveform = { ms, levels: barsOf(levels) };
-        if (ms >= SHORTEST_MS) return { file: await take.stop(), waveform, close: take.close };
+        if (ms >= SHORTEST_MS)
+          return { file: await take.stop(), waveform, readings: levels, close: take.close };
       }
       released = abandon(opening);
       return null;

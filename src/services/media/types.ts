@@ -2,7 +2,7 @@ import type { MediaFile, Take } from '@/device/media/types';
 import type { Cancel } from '@/lib/clock';
 import type { Phrase } from '@/types/records';
 
-export type Recorded = Pick<Phrase, 'audioKey' | 'waveform'>;
+export type Recorded = Pick<Phrase, 'audioKey' | 'waveform' | 'trim'>;
 
 /** A take that may be guarded against a crash. */
 export interface GuardedTake extends Take {

@@ -13,9 +13,9 @@ export const levelOf = (decibels: number) =>
   decibels > SILENCE_DECIBELS ? Math.round(100 * Math.min(1, 1 - decibels / SILENCE_DECIBELS)) : 0;
 
 /** Fits a meter's readings to the bars, keeping the peaks. */
-export const barsOf = (levels: readonly number[]) =>
-  Array.from({ length: WAVEFORM_BARS }, (_, bar) => {
-    const share = levels.length / WAVEFORM_BARS;
+export const barsOf = (levels: readonly number[], bars = WAVEFORM_BARS) =>
+  Array.from({ length: bars }, (_, bar) => {
+    const share = levels.length / bars;
     return Math.max(0, ...levels.slice(Math.floor(bar * share), Math.ceil((bar + 1) * share)));
   });
 

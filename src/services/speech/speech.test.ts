@@ -142,7 +142,7 @@ describe('tone', () => {
     for (const volume of volumes) {
       speech.loudness.next();
       void speech.speak('Hello', 'en');
-      void speech.play({ uri: 'clip', text: 'Tea', lang: 'en' });
+      void speech.play({ source: 'clip', text: 'Tea', lang: 'en' });
       void speech.call();
       expect([sound.said.at(-1), ...sound.played.slice(-2)]).toMatchObject([
         { volume },
@@ -351,18 +351,18 @@ describe('cues, tones and recordings', () => {
   it('plays a whole minute of recording in place of its text', async () => {
     const { speech, sound, clock } = await start();
     sound.durationMs = 60_000;
-    const outcome = speech.play({ uri: Promise.resolve('clip'), text: 'Tea', lang: 'en' });
+    const outcome = speech.play({ source: Promise.resolve('clip'), text: 'Tea', lang: 'en' });
     await clock.advance(59_000);
     expect(speech.store.getState().sounding).not.toBeNull();
     await clock.advance(1000);
     expect([await outcome, sound.played, sound.said]).toMatchObject(['spoken', [{ uri: 'clip' }], []]);
   });
 
-  it.each(['clip', null])('speaks the text of a recording that will not play (%s)', async (uri) => {
+  it.each(['clip', null])('speaks the text of a recording that will not play (%s)', async (source) => {
     const { speech, sound, heard, notice } = await start();
     sound.behaviourOf = (what) => ('uri' in what ? 'fails' : 'works');
-    expect(await speech.play({ uri, text: '', lang: 'en' })).toBe('unspoken');
-    void speech.play({ uri, text: 'Tea', lang: 'en' });
+    expect(await speech.play({ source, text: '', lang: 'en' })).toBe('unspoken');
+    void speech.play({ source, text: 'Tea', lang: 'en' });
     await settle();
     expect([heard(), notice()]).toEqual([['en-voice: Tea'], 'The sound could not be played.']);
   });

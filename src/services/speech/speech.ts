@@ -3,6 +3,7 @@ import leave from '@assets/sounds/leave.wav';
 import pause from '@assets/sounds/pause.wav';
 import wrap from '@assets/sounds/wrap.wav';
 
+import { clipOf } from '@/device/sound/types';
 import { stringsIn } from '@/i18n';
 import { LANGUAGES } from '@/lib/languages';
 import pLimit from 'p-limit';
@@ -82,15 +83,15 @@ export function createSpeech(deps: SpeechDeps) {
 
   /** Plays a recording, or speaks its text if it cannot be played. */
   async function play(
-    { uri, text, lang, stretches, onMissing }: Recording,
+    { source, text, lang, stretches, onMissing }: Recording,
     { tag }: SpeakOptions = {},
   ): Promise<SpeechOutcome> {
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
-      const address = uri === null || typeof uri === 'string' ? uri : await uri.catch(() => null);
+      const found = source instanceof Promise ? await source.catch(() => null) : source;
       if (signal.aborted) return 'stopped';
-      return address === null
+      return found === null
         ? 'missing'
-        : output.play({ uri: address }, { ...ALOUD, volume: loudness.volume() }, signal);
+        : output.play(clipOf(found), { ...ALOUD, volume: loudness.volume() }, signal);
     });
     if (ending === 'ended') return 'spoken';
     if (ending === 'stopped') return ending;

@@ -1,3 +1,4 @@
+import type { Playable } from '@/device/sound/types';
 import type { Passage } from '@/lib/text';
 import type { Api } from '@/services/api';
 import type { LanguageTag } from '@/types/enums';
@@ -36,7 +37,7 @@ export type { Passage };
 
 export interface Recording extends Passage {
   /** Null if the file is not on this device. */
-  uri: string | null | Promise<string | null>;
+  source: Playable | null | Promise<Playable | null>;
   /** Tells the user so, in place of the notice that it cannot be played. */
   onMissing?(): void;
 }

@@ -3,6 +3,7 @@ export { hasCandidates } from '@/services/typing';
 export type { Offer, OfferRow, WordSources } from './chips';
 export { canHold, type HeldMessage } from './held';
 export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';
+export { wordingKey } from './ownVoice';
 export { ROW_WORDS } from './row';
 export { createTalk, type Talk } from './talk';
 export { createWriter, PHONE_CHIPS, TABLET_CHIPS, type Writer, type WriterState } from './writer';

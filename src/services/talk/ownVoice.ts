@@ -1,15 +1,15 @@
 import { lowerCase, slicePassage, splitSentences, stretchesOf, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
-import type { MediaStore } from '@/services/media';
+import { playableOf, type MediaStore } from '@/services/media';
 import type { Speech, SpeechOutcome } from '@/services/speech';
 import type { Phrase } from '@/types/records';
 
 /** Words to say, with the recording that says them if there is one. */
-export type Part = Passage & Partial<Pick<Phrase, 'audioKey' | 'label'>>;
+export type Part = Passage & Partial<Pick<Phrase, 'audioKey' | 'trim' | 'label'>>;
 
 export interface OwnVoiceDeps {
   library: Library;
-  media: Pick<MediaStore, 'uri'>;
+  media: Pick<MediaStore, 'read' | 'uri'>;
   speech: Pick<Speech, 'speak' | 'play'>;
   onNotDownloaded(): void;
 }
@@ -27,6 +27,12 @@ function wordingOf({ text, lang }: Passage) {
     .replace(/[\s¿¡]+/g, ' ')
     .trim();
   return { key: `${lang} ${words}`, marks: text.slice(end).trim() };
+}
+
+/** The same for two messages that one recording would say. */
+export function wordingKey(passage: Passage) {
+  const { key, marks } = wordingOf(passage);
+  return QUESTION_MARK.test(marks) ? `${key}?` : key;
 }
 
 /** Each is in the language that it begins in. */
@@ -109,16 +115,26 @@ export function createOwnVoice({ library, media, speech, onNotDownloaded }: OwnV
       if (!match) continue;
       if (start > done) parts.push(slicePassage(passage, done, start));
       done = sentences[at + match.sentences.length - 1].end;
-      parts.push({ ...slicePassage(passage, start, done), audioKey: match.phrase.audioKey });
+      const { audioKey, trim } = match.phrase;
+      parts.push({ ...slicePassage(passage, start, done), audioKey, trim });
     }
     if (done === 0) return [passage];
     return done < passage.text.length ? [...parts, slicePassage(passage, done)] : parts;
   }
 
   /** A clip takes its turn before it is found, so that Stop or later words overrule it. */
-  const soundOne = ({ audioKey, text, lang, stretches }: Part, tag?: string) =>
+  const soundOne = ({ audioKey, trim, text, lang, stretches }: Part, tag?: string) =>
     audioKey
-      ? speech.play({ uri: media.uri(audioKey), text, lang, stretches, onMissing: onNotDownloaded }, { tag })
+      ? speech.play(
+          {
+            source: playableOf(media, { audioKey, trim }),
+            text,
+            lang,
+            stretches,
+            onMissing: onNotDownloaded,
+          },
+          { tag },
+        )
       : speech.speak(text, lang, { tag, stretches });
 
   /** A part that cannot be said does not silence the rest. */

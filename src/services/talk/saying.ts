@@ -49,6 +49,8 @@ export function createSaying(deps: SayingDeps) {
 
   return {
     say,
+    /** Cuts words round the recordings that would say them. */
+    partsOf,
     /** Whether saying it would play a recording. */
     isRecorded: (utterance: Utterance) => partsOf(utterance).some(({ audioKey }) => audioKey),
     /** What fills the screen for a listener to read. */

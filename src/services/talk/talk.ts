@@ -47,7 +47,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const newWriter = (setup: Omit<WriterSetup, 'sources'>) =>
     createWriter({ ...setup, sources, onTooLong: () => deps.refuse('tooLong') });
   const writer = newWriter({ ...draft.get(), lang: startLang });
-  const { say, isRecorded, ...largeText } = createSaying(deps);
+  const { say, partsOf, isRecorded, ...largeText } = createSaying(deps);
   const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
   const inFront = createStore(() => writer);
   const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, storable: draft.storable });
@@ -154,6 +154,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     current,
     speak,
     say,
+    partsOf,
     isRecorded,
     /** Whether Speak will play a recording of the message, or of a sentence in it. */
     recording,

@@ -12,6 +12,7 @@ const BELONGS_WITH: { [Kind in RecordKind]?: Partial<Record<FieldName<Kind>, Fie
   phrase: {
     stretches: 'text',
     waveform: 'audioKey',
+    trim: 'audioKey',
     order: 'categoryId',
     position: 'categoryId',
     opensOnly: 'opensCategoryId',

@@ -29,6 +29,13 @@ const waveformSchema = z.object({
 });
 export type Waveform = z.infer<typeof waveformSchema>;
 
+/** The part of a recording that is played. It names its file, since 1.0.0 would leave it beside a new one. */
+const trimSchema = z.object({
+  audioKey: mediaKey,
+  startMs: z.int().nonnegative(),
+  endMs: z.int().nonnegative(),
+});
+
 /** From 0. Columns count from the side on which a line of the interface starts. */
 const positionSchema = z.object({
   row: z.int().nonnegative().lt(MAX_ROWS),
@@ -57,6 +64,7 @@ export const phraseSchema = synced('phrase', z.uuid())
     imageKey: mediaKey.nullable().default(null),
     audioKey: mediaKey.nullable().default(null),
     waveform: waveformSchema.nullish(),
+    trim: trimSchema.nullish(),
     link: linkSchema.nullable().default(null),
     /** Null takes the category's colour. */
     color: hexColor.nullable().default(null),

@@ -44,7 +44,7 @@ export function EditorScene({ tutorial }: SceneProps) {
       }}
       // Closing with no save is the browser's Back.
       onClose={() => tutorial.store.getState().scene === 'editor' && leaveTutorial()}
-      player={{ play: (uri) => speech.play({ uri, text: '', lang: phrase.lang }), stop: speech.stop }}
+      player={{ play: (source) => speech.play({ source, text: '', lang: phrase.lang }), stop: speech.stop }}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { flex, Text, useScreenQuery, useRaised } from '@/components/ui';
 import { minutesAndSeconds } from '@/lib/minutesAndSeconds';
 import { useWorkspace } from '@/runtime/context';
-import { MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } from '@/services/media';
+import { barsOf, MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } from '@/services/media';
 import { corner, size, space, useTheme } from '@/theme';
 import type { Waveform } from '@/types/records';
 
@@ -57,7 +57,12 @@ export function ClipLevels({ audioKey, waveform, awaited }: ClipProps) {
   const shape = waveform ?? measured;
   if (awaited) return <Levels text={t('phrases.notDownloaded')} />;
   if (!shape) return <Levels text={t('phrases.recording')} />;
-  return <Levels levels={shape.levels} text={minutesAndSeconds(Math.max(1, Math.round(shape.ms / 1000)))} />;
+  return (
+    <Levels
+      levels={barsOf(shape.levels)}
+      text={minutesAndSeconds(Math.max(1, Math.round(shape.ms / 1000)))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -127,7 +127,8 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
         {...{ recording, player }}
         audioKey={draft.audioKey}
         waveform={draft.waveform}
-        onDelete={() => change({ audioKey: null, waveform: null })}
+        trim={draft.trim}
+        onChange={change}
       />
       {!draft.opensOnly && (
         <RowCard>

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Field, flex, Row, ScanScope } from '@/components/ui';
-import { useShell } from '@/runtime/context';
-import type { Recorded } from '@/services/media';
+import { clipOf, type Playable } from '@/device/sound/types';
+import { useShell, useWorkspace } from '@/runtime/context';
+import { playableOf, trimOf, type Recorded } from '@/services/media';
 import { size } from '@/theme';
 
 import { useMediaUri } from '../tiles/pictures';
@@ -14,7 +15,7 @@ import type { Recording } from './useRecording';
 
 export interface ClipPlayer {
   /** Settles when the clip has ended, for whatever reason. */
-  play(uri: string): Promise<unknown>;
+  play(source: Playable): Promise<unknown>;
   stop(): void;
 }
 
@@ -23,9 +24,9 @@ export function useDevicePlayer(): ClipPlayer {
   const { t } = useTranslation();
   const { device, notices } = useShell();
   return {
-    play: (uri) =>
+    play: (source) =>
       new Promise<void>((onEnd, onError) =>
-        device.sound.play({ uri }, { rate: 1, volume: 1 }, { onStart() {}, onEnd, onError }),
+        device.sound.play(clipOf(source), { rate: 1, volume: 1 }, { onStart() {}, onEnd, onError }),
       ).catch(() => notices.problem(t('speech.cannotPlay'))),
     stop: device.sound.stop,
   };
@@ -34,17 +35,20 @@ export function useDevicePlayer(): ClipPlayer {
 interface Props extends Recorded {
   recording: Recording;
   player?: ClipPlayer;
-  onDelete(): void;
+  onChange(fields: Partial<Recorded>): void;
 }
 
-export function RecordingField({ audioKey, waveform, recording, player, onDelete }: Props) {
+export function RecordingField({ audioKey, waveform, trim, recording, player, onChange }: Props) {
   const { t } = useTranslation();
+  const { media } = useWorkspace();
   const devicePlayer = useDevicePlayer();
   const { play, stop } = player ?? devicePlayer;
   const uri = useMediaUri(audioKey);
   const [playing, setPlaying] = useState(false);
+  const turns = useRef(0);
 
   function silence() {
+    turns.current++;
     if (playing) stop();
     setPlaying(false);
   }
@@ -53,7 +57,10 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
 
   async function listen() {
     setPlaying(true);
-    if (uri) await play(uri);
+    const turn = turns.current;
+    const source = await playableOf(media, { audioKey, trim }).catch(() => uri);
+    if (turn !== turns.current) return;
+    if (source) await play(source);
     setPlaying(false);
   }
 
@@ -110,11 +117,14 @@ export function RecordingField({ audioKey, waveform, recording, player, onDelete
               shape="icon"
               icon="delete"
               label={t('phrases.recorder.delete')}
-              onSelect={silently(onDelete)}
+              onSelect={silently(() => onChange({ audioKey: null, waveform: null, trim: null }))}
             />
           </>
         )}
       </Row>
+      {trimOf({ audioKey, trim }) && (
+        <Button icon="restore" label={t('myVoice.removeTrim')} onSelect={() => onChange({ trim: null })} />
+      )}
       {recording.state === 'denied' && <PermissionHelp refused="microphone" />}
     </Field>
   );

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Denied, MediaFile } from '@/device/media/types';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { createRecorder, type GuardedTake, type Recorded } from '@/services/media';
+import { createRecorder, type Clip, type GuardedTake, type Recorded } from '@/services/media';
 
 /** Makes takes and puts them in the media store. One that is cut short by leaving the editor still gets there. */
 export function useRecording(
-  onRecorded: (fields: Recorded) => void,
+  onRecorded: (fields: Recorded, clip: Clip) => unknown,
   startTake?: () => Promise<GuardedTake | Denied>,
 ) {
   const { t } = useTranslation();
@@ -46,8 +46,8 @@ export function useRecording(
     const clip = await recorder.record().catch(() => 'failed' as const);
     if (typeof clip === 'string') return setState(clip);
     const audioKey = clip && (await store(clip.file));
-    const recorded = audioKey ? { audioKey, waveform: clip.waveform } : null;
-    if (recorded) onRecorded(recorded);
+    const recorded = audioKey ? { audioKey, waveform: clip.waveform, trim: null } : null;
+    if (clip && recorded) await onRecorded(recorded, clip);
     await clip?.close?.(recorded);
     setState('ready');
   }
