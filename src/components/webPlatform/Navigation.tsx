@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, flex, Icon } from '@/components/ui';
+import { flex, Icon } from '@/components/ui';
 
 import { useOpenAccount, usePeople } from './context';
 import { hrefOf, PAGES, type PageName } from './pages';
@@ -28,7 +28,7 @@ export function Navigation({ onChosen }: { onChosen?(): void }) {
   }
 
   return (
-    <Column role="navigation" gap="xs" style={flex.grow}>
+    <View role="navigation" style={flex.grow}>
       {PAGES.filter(({ name }) => name !== 'notes' || seesNotes).map(({ name, icon, label }) => (
         <PlaceRow key={name} leading={<Icon name={icon} />} label={t(label)} {...wayTo(name)} />
       ))}
@@ -44,6 +44,6 @@ export function Navigation({ onChosen }: { onChosen?(): void }) {
       <PlaceRow leading={<Icon name="account" />} preset="label" label={email} {...wayTo('account')} />
       <PlaceRow leading={<Icon name={statusIcon} />} {...status} />
       <PlaceRow leading={<Icon name={signOutIcon} />} {...signOut} />
-    </Column>
+    </View>
   );
 }
