@@ -10,7 +10,7 @@ const trunk = (fill: string) =>
   tube('M24 31L14 46L12 63M48 31L58 46L60 63', SKIN) +
   box(25, 60, 22, 8, DEEP_BLUE) +
   shape('M25 61V38L20 33Q22 26 30 26H42Q50 26 52 33L47 38V61Z', fill);
-const FRONT = trunk(BLUE) + head(36, 14);
+const FRONT = trunk(BLUE) + head(36, 14, 'm-3 1h6');
 const LEGS =
   tube('M29 30V64H22M43 30V64H50', SKIN, 7) +
   box(24, 3, 24, 11, BLUE) +
@@ -43,7 +43,7 @@ export const BODY: Drawings = {
   /* stomach */ F167: [FRONT, mark(36, 53)],
   /* back */ F168: [trunk(SKIN), disc(36, 14, 11, GOLD), mark(36, 48, 7), line('M36 29V59M33 33h6M33 38h6M33 43h6M33 48h6M33 53h6')],
   /* bottom */ F169: [
-    tube('M27 44V66M45 44V66', SKIN, 11), box(22, 4, 28, 15, BLUE),
+    tube('M27 44V62M45 44V62', SKIN, 11), box(22, 4, 28, 15, BLUE),
     shape('M22 19H50C62 36 52 51 36 43C20 51 10 36 22 19Z', RED), line('M36 29V43'),
   ],
   /* hip */ F16A: [LEGS, mark(49, 18)],
@@ -57,7 +57,7 @@ export const BODY: Drawings = {
   /* throbbing */ F173: [
     disc(36, 36, 11, RED), line('M20 25Q14 36 20 47M52 25Q58 36 52 47M12 17Q0 36 12 55M60 17Q72 36 60 55', DEEP_RED, 3.5),
   ],
-  /* cramp */ F174: [tube('M5 48H22C52 48 56 17 36 17', RED, 7), tube('M36 17C16 17 20 48 50 48H67', RED, 7), line('M33 17.2H39', RED, 7), line('M14 18l5 4M58 18l-5 4M36 58v7')],
+  /* cramp */ F174: [tube('M9 48H22C52 48 56 17 36 17', RED, 7), tube('M36 17C16 17 20 48 50 48H63', RED, 7), line('M33 17.2H39', RED, 7), line('M14 18l5 4M58 18l-5 4M36 58v7')],
   /* tingling */ F175: [
     at(36, 41, 0.9, emoji('270B')),
     ...[[10, 20], [22, 8], [52, 9], [63, 24], [9, 42], [35, 50]].map(([x, y]) => line(`M${x - 4} ${y}h8m-4-4v8`, DEEP_RED, 2.5)),
@@ -67,7 +67,7 @@ export const BODY: Drawings = {
     shape('M23 18H49L56 52H16Z', GREY), arrow(36, 24, 36, 47, WHITE),
   ],
   /* itch */ F177: [
-    tube('M8 56H64', SKIN, 14), line('M24 52l-3 8M33 52l-3 8M42 52l-3 8', DEEP_RED, 2.5), dot(52, 54, 1.8, DEEP_RED), dot(13, 57, 1.8, DEEP_RED),
+    tube('M13 56H59', SKIN, 14), line('M24 52l-3 8M33 52l-3 8M42 52l-3 8', DEEP_RED, 2.5), dot(52, 54, 1.8, DEEP_RED), dot(13, 57, 1.8, DEEP_RED),
     at(36, 27, 0.75, emoji('1F447')), line('M14 34l4 4l-4 4M58 34l-4 4l4 4', DEEP_RED),
   ],
   /* constant */ F178: [...chart('M12 26H60'), bolt(20, 44, 0.3), bolt(36, 44, 0.3), bolt(52, 44, 0.3)],

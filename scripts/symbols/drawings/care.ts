@@ -1,6 +1,6 @@
 // prettier-ignore
 import {
-  arrow, at, BLUE, bolt, box, BROWN, DEEP_BLUE, DEEP_GREEN, DEEP_RED, disc, drop, figure, GREEN, GREY, line, PROFILE,
+  arrow, at, BLUE, bolt, box, BROWN, DEEP_BLUE, DEEP_GREEN, DEEP_RED, disc, drop, figure, GLASS, GREEN, GREY, line, PROFILE,
   PURPLE, RED, shape, SKIN, torso, tube, WHITE, type Drawings,
 } from './parts';
 
@@ -8,7 +8,7 @@ const OPEN_MOUTH = PROFILE + shape('M48 37L41 40L48 43Z', DEEP_RED);
 const hose = (d: string) =>
   tube(d, WHITE, 4) + line(d, GREY, 4).replace('stroke-linecap="round"', 'stroke-dasharray="1.5 2"');
 const CUP = hose('M56 38Q65 39 64 50V67') + shape('M47 22Q58 27 58 38Q58 46 44 48Q39 36 47 22Z', BLUE);
-const masked = (strap = DEEP_BLUE) => PROFILE + tube('M45 29L15 18M43 42L16 37', strap, 1.5) + CUP;
+const masked = (strap = DEEP_BLUE) => PROFILE + tube('M48 21L46 16L17 15M43 42L16 37', strap, 1.5) + CUP;
 const air = (d: string) => line(d, DEEP_BLUE, 2.5);
 
 const BED = tube('M5 42V66M67 50V66M5 59H67', BROWN, 2);
@@ -30,7 +30,7 @@ export const CARE: Drawings = {
     at(26, 30, 0.85, OPEN_MOUTH), tube('M50 28Q62 22 61 42', WHITE, 2), tube('M35 34L50 28', GREY, 3),
     box(51, 45, 19, 23, WHITE, 3), box(51, 56, 19, 12, BLUE, 3), box(50, 41, 21, 5, DEEP_BLUE), arrow(46, 17, 64, 10, GREEN),
   ],
-  /* wipe */ F198: [PROFILE, shape('M41 36L59 31L65 51L53 50L45 57Z', WHITE), tube('M68 64L59 48', SKIN, 6), disc(57, 44, 5.5, SKIN), line('M58 24h9m-3-3l3 3l-3 3')],
+  /* wipe */ F198: [PROFILE, shape('M41 36L59 31L65 51L53 50L45 57Z', WHITE), tube('M64 64L59 48', SKIN, 6), disc(57, 44, 5.5, SKIN), line('M58 24h9m-3-3l3 3l-3 3')],
   /* mask */ F199: [masked()],
   /* ventilator */ F19A: [
     hose('M44 55Q64 57 62 38V26'), shape('M60 4Q70 14 69 24Q60 30 51 24Q50 14 60 4Z', BLUE), box(4, 28, 42, 37, GREY, 4), box(9, 33, 32, 18, WHITE),
@@ -42,7 +42,7 @@ export const CARE: Drawings = {
   ],
   /* leak */ F19C: [masked(), air('M51 19Q51 12 56 6M55 22Q59 15 65 13M59 27Q64 23 69 24')],
   /* tight */ F19D: [masked(RED), bolt(60, 14, 0.36), line('M9 14l-5-3M8 21H3M10 38l-6 1M13 44l-5 4', DEEP_RED, 2.5)],
-  /* loose */ F19E: [at(29, 36, 1, PROFILE), tube('M52 35Q26 52 8 22M50 52Q24 62 10 38', DEEP_BLUE, 1.5), at(44, 43, 0.8, CUP)],
+  /* loose */ F19E: [at(29, 36, 1, PROFILE), tube('M52 36Q26 50 8 22M50 52Q24 62 10 38', DEEP_BLUE, 1.5), at(44, 43, 0.8, CUP)],
   /* tracheostomy */ F19F: [PROFILE, box(22, 51, 16, 5, WHITE), hose('M46 54Q64 52 64 67'), box(37, 49, 4, 10, WHITE), box(41, 50, 8, 8, DEEP_BLUE)],
   /* feeding tube */ F1A0: [
     at(22, 36, 1, torso()), tube('M25 55Q58 72 58 36', WHITE, 1.5), disc(24, 54, 3.5, PURPLE), box(48, 6, 20, 30, WHITE, 4), box(48, 17, 20, 19, BROWN, 4),
@@ -65,5 +65,10 @@ export const CARE: Drawings = {
   /* lie down */ F1A8: [FLAT_BED, figure(14, 44, 'M25 45H37', 'M40 47H62'), arrow(36, 8, 36, 33, GREEN)],
   /* up the bed */ F1A9: [FLAT_BED, box(7, 45, 12, 6, PURPLE, 3), figure(25, 44, 'M36 45H45', 'M48 47H64'), arrow(50, 25, 10, 25, GREEN)],
   /* slipping */ F1AA: [tube('M9 18V66M9 50H36V66', BROWN, 2.5), figure(18, 23, 'M24 33L36 42', 'M39 45L51 49L61 64'), arrow(42, 18, 64, 38)],
+  /* wheelchair */ F1AC: [
+    tube('M8 11H18V42H52L57 59H66M18 29H45V42', GREY, 2.5), tube('M22 17V38H50', DEEP_BLUE, 3), disc(54, 64, 4, WHITE),
+    disc(27, 51, 17, GREY), disc(27, 51, 13, WHITE), line('M14 51H40M27 38V64M18 42L36 60M36 42L18 60', '#000', 1), disc(27, 51, 2.5, RED),
+  ],
+  /* straw */ F1AD: [at(32, 46, 0.8, GLASS), tube('M29 60L38 15L57 8', RED, 3)],
   /* fall */ F1AB: [line('M4 68H68'), figure(12, 44, 'M22 52L34 60', 'M60 44L48 48L37 61L64 60', 'M23 50L28 36M21 55L13 64'), line('M30 8Q14 14 11 30M42 12Q30 16 26 26', DEEP_RED, 2.5)],
 };

@@ -26,7 +26,9 @@ const handOnChest = tube('M22 38L11 54L30 50', SKIN) + disc(33, 49, 4.5, SKIN);
 
 // prettier-ignore
 export const PEOPLE: Drawings = {
-  /* I */ F100: [at(42, 36, 1, torso()), tube('M28 38L7 48L14 56', SKIN), at(27, 52, 0.6, emoji('1F449'))],
+  /* I */ F100: [
+    at(42, 36, 1.05, torso()), tube('M26 38L9 54L26 54', SKIN), tube('M28 51L41 46', SKIN, 2.5), disc(28, 54, 5.5, SKIN),
+  ],
   /* he */ F101: pointedAt(MAN),
   /* she */ F102: pointedAt(WOMAN),
   /* we */ F103: [disc(36, 36, 32, WHITE), pawn(22, 31, GREEN), pawn(50, 31, PURPLE), pawn(36, 43, BLUE)],
@@ -64,7 +66,10 @@ export const PEOPLE: Drawings = {
   /* son */ F118: child(BOY),
   /* friend */ F119: [
     figure(19, 14, 'M19 26V40', 'M14 65L19 43L24 65', 'M15 27L8 41M23 27L35 41'),
-    figure(53, 14, 'M53 26V40', 'M48 65L53 43L58 65', 'M57 27L64 41M49 27L37 41').replaceAll(BLUE, GREEN), heart(36, 17, 0.25),
+    figure(53, 14, 'M53 26V40', 'M48 65L53 43L58 65', 'M57 27L64 41M49 27L37 41').replaceAll(BLUE, GREEN),
   ],
-  /* you */ F11A: [at(52, 38, 0.9, torso().replaceAll(BLUE, GREEN)), at(19, 48, 0.62, emoji('1F449'))],
+  /* you */ F11A: [
+    faded(at(16, 41, 0.8, torso()) + tube('M24 43H33', SKIN, 4) + tube('M35 41H42', SKIN, 1.5) + disc(34, 43, 4, SKIN)),
+    at(58, 41, 0.8, torso().replaceAll(BLUE, GREEN)), arrow(58, 2, 58, 14),
+  ],
 };

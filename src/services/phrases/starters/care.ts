@@ -77,7 +77,7 @@ export const CARE_SETS: readonly StarterSet[] = [
   { name: 'starters.categoryNames.positioning', icon: 'F1A3', color: orange, tiles: tilesOf({
     sitUp: 'F1A3', layDown: 'F1A8', ontoLeft: '21A9', ontoRight: '21AA', further: '1F90F', comfortable: '1F60C',
     ontoBack: '1F6CC', upTheBed: 'F1A9', head: 'F160', pillow: 'F15A', arms: 'F164', legs: 'F1A7',
-    slipping: 'F1AA', wheelchair: '1F9BD', hoist: 'F1A2',
+    slipping: 'F1AA', wheelchair: 'F1AC', hoist: 'F1A2',
   }, (key) => `starters.positioning.${key}`) },
   { name: 'starters.categoryNames.hospital', icon: '1F3E5', color: blue, tiles: tilesOf({
     device: '1F4F1', talkToMe: 'F133', consent: '2714', refuse: '274C', callBell: '1F514', bedpan: 'F1A4',

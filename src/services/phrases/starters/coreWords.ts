@@ -35,7 +35,7 @@ const TOPICS = {
   drinks: topic('drinks', '1F9C3', NOUN, {
     water: 'F157', juice: '1F9C3', milk: '1F95B',
     tea: '1FAD6', coffee: '2615', iceCubes: '1F9CA',
-    beer: '1F37A', wine: '1F377', drinkingStraw: '1F964',
+    beer: '1F37A', wine: '1F377', drinkingStraw: 'F1AD',
   }),
   food: topic('thingsToEat', '1F96A', NOUN, {
     bread: '1F35E', sandwich: '1F96A', soup: '1F372', pizza: '1F355',
@@ -57,7 +57,7 @@ const TOPICS = {
   things: topic('things', '1F4F1', NOUN, {
     phoneNoun: '1F4F1', television: '1F4FA', music: '1F3B5', bookNoun: '1F4D5',
     eyeglasses: '1F453', clothes: '1F455', blanket: 'F159', pillow: 'F15A',
-    wheelchair: '1F9BD', medicine: '1F48A', toothbrush: '1FAA5', charger: '1F50C',
+    wheelchair: 'F1AC', medicine: '1F48A', toothbrush: '1FAA5', charger: '1F50C',
     lightLamp: '1F4A1', door: '1F6AA', window: '1FA9F', money: '1F4B0',
   }),
   actions: topic('actions', '1F3C3', VERB, {

@@ -36,7 +36,7 @@ export const EVERYDAY_SETS = [
   }),
   set('food', '1F37D', orange, {
     tea: '2615', water: 'F157', hungry: 'F14A', smallerBites: '1F944',
-    straw: '1F964', more: '1F90F', enough: '270B', delicious: '1F60B',
+    straw: 'F1AD', more: '1F90F', enough: '270B', delicious: '1F60B',
   }),
   set('feelings', '1F60A', blue, {
     good: '1F60A', love: '2764', tired: '1F971', sad: '1F622',
