@@ -35,9 +35,13 @@ export type Advice = { reason: Reason; setting: TunedSetting; to: number } | { r
 /** Fewer would give advice by chance. */
 export const ENOUGH_ATTEMPTS = 100;
 /** The shares of all attempts that must go wrong in one way before a change is worth its cost. */
-const WORTH = { filter: 0.03, late: 0.04, slower: 0.08, dwell: 0.03, keys: 0.1 };
+const WORTH = { filter: 0.06, late: 0.04, slower: 0.08, dwell: 0.03, keys: 0.1 };
 /** A quicker pace must be felt, and must not be a shock. */
 const QUICKER = { least: 0.85, most: 0.7, floorMs: 500 };
+/** Taking a press back costs this many presses that are merely ignored. */
+const MISTAKE_COST = 2;
+/** The most of what seems meant that a hold or a guard may ignore. */
+const MOST_LOST = 0.15;
 const MARGIN_MS = 100;
 /** The usual press should come this far into an item's time. */
 const REACTION_SHARE = 0.65;
@@ -84,11 +88,18 @@ function filterAdvice(all: readonly Attempt[], options: AccessOptions, refusal: 
       ? (['heldMs', byTouch ? 'holdMs' : 'switchHoldMs', 'longerHold'] as const)
       : (['gapMs', byTouch ? 'repeatGuardMs' : 'debounceMs', 'longerGuard'] as const);
   const attempts = all.filter(({ refused = refusal }) => refused === refusal);
-  const wrongAt = (ms: number) => shareOf(attempts, (it) => it.meant !== (it[timing] ?? Infinity) >= ms);
+  const meantShare = shareOf(attempts, ({ meant }) => meant);
+  // However often the user errs, ignoring presses at random must gain nothing.
+  const mistakeCost = Math.min(MISTAKE_COST, meantShare / (1 - meantShare));
+  const passes = (attempt: Attempt, ms: number) => (attempt[timing] ?? Infinity) >= ms;
+  const lostAt = (ms: number) => shareOf(attempts, (it) => it.meant && !passes(it, ms));
+  const costAt = (ms: number) =>
+    lostAt(ms) + mistakeCost * shareOf(attempts, (it) => !it.meant && passes(it, ms));
   const { max, step } = ACCESS_RANGES[setting];
-  const wrong = Array.from({ length: max / step + 1 }, (_, steps) => wrongAt(steps * step));
-  const best = wrong.indexOf(Math.min(...wrong)) * step;
-  const gain = wrongAt(options[setting]) - wrongAt(best);
+  let best = 0;
+  for (let ms = step; ms <= max && lostAt(ms) <= meantShare * MOST_LOST; ms += step)
+    if (costAt(ms) < costAt(best)) best = ms;
+  const gain = costAt(options[setting]) - costAt(best);
   return { gain, advice: advise(best > options[setting] ? reason : 'lessFiltering', setting, best) };
 }
 

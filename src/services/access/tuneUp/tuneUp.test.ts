@@ -4,6 +4,8 @@ import { startRuntime } from '@test/runtime';
 import { startAccess, startScanning } from '@test/scanning';
 import { PEOPLE, simulate } from '@test/simulatedUsers';
 
+import { DEFAULT_OPTIONS, review } from '..';
+
 test.each([
   ['switch, a little late', 'allowLate'],
   ['switch, slow and uneven', 'slower'],
@@ -43,6 +45,14 @@ test('only timings are kept: through a restart and a trial that fails, but not a
   await access.propose({ options });
   access.keep();
   expect(access.attempts()).toEqual([]);
+});
+
+test('someone who takes most things back is not told to have every touch ignored', () => {
+  const attempts = Array.from({ length: 400 }, (_, n) => ({
+    heldMs: 100 + (n % 7) * 40,
+    meant: n % 3 === 0,
+  }));
+  expect(review(attempts, DEFAULT_OPTIONS, true).advice).toBeNull();
 });
 
 test('larger keys are a trial too', async () => {
