@@ -95,6 +95,7 @@ export function addressesOf(pattern: string, { category, phrases, note }: Home):
   const known: Record<string, string[]> = {
     '/phrases/[id]': [`/phrases/${category}`],
     '/notes/[id]': [`/notes/${note}`],
+    '/present': [pattern, `${pattern}?note=${note}`],
     '/edit/board': [pattern, `${pattern}?category=${category}`],
     '/edit/category': [`${pattern}?id=${category}`],
     '/edit/phrase': [`${pattern}?id=${phrases[2].id}`],
@@ -107,6 +108,8 @@ export function addressesOf(pattern: string, { category, phrases, note }: Home):
       'people',
       'starters',
     ].map((name) => `/manage/${name}`),
+    // With no sitting under way, it leads back to My voice.
+    '/settings/record': [],
     // It closes for good once it has been gone through.
     '/onboarding': [],
     '/+not-found': ['/nowhere'],

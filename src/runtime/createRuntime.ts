@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import { unsavedDatabase } from '@/db/database';
 import { createAssistant } from '@/services/assistant';
+import { keepSitting } from '@/services/banking';
 import { drawingSchema, EMPTY_DRAWING } from '@/services/drawing';
 import { createKeptDrafts, keepingBoard } from '@/services/phrases';
+import { createPresenting } from '@/services/present';
 import { createKeyboardType } from '@/services/talk';
 import type { SyncedRecord } from '@/types/records';
 
@@ -82,6 +84,8 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
     shortcuts: startShortcuts({ ...base, access, history, phrases, speech, talk }),
     assistant: createAssistant({ ...base, withToken: account.withToken }),
     drawing: local.define('sketch', drawingSchema, EMPTY_DRAWING),
+    presenting: createPresenting(base),
+    sitting: keepSitting({ ...base, history }),
     help: startHelp({ ...base, account }),
   };
 }

@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import type { StorageProblem } from '@/db/problems';
 import type { Cancel } from '@/lib/clock';
 import type { createAssistant } from '@/services/assistant';
+import type { Sitting } from '@/services/banking';
 import type { Drawing } from '@/services/drawing';
 import type { History } from '@/services/history';
 import type { Library } from '@/services/library';
@@ -12,6 +13,7 @@ import type { SettledTime } from '@/services/localValues/settledTime';
 import type { DeviceMediaStore, MediaStore } from '@/services/media';
 import type { BoardTables, KeptDrafts, Section } from '@/services/phrases';
 import type { Prediction } from '@/services/prediction';
+import type { Presenting } from '@/services/present';
 import type { DamageStore } from '@/services/rescue';
 import type { Speech } from '@/services/speech';
 import type { createKeyboardType, Talk } from '@/services/talk';
@@ -87,6 +89,9 @@ export interface Runtime extends Shell, Storage, Workspace {
   assistant: ReturnType<typeof createAssistant>;
   /** The drawing in progress. Like the draft, it outlasts its screen and a restart. */
   drawing: LocalValue<Drawing>;
+  presenting: Presenting;
+  /** The lines that My voice is recording. */
+  sitting: LocalValue<Sitting>;
   help: ReturnType<typeof startHelp>;
 }
 

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, flex, Row, Sheet, TextField, useSystemUiWarning } from '@/components/ui';
 import { useSettings, useShell } from '@/runtime/context';
+import type { LanguageTag } from '@/types/enums';
 
 const LINES_IN_VIEW = 6;
 
 interface Props {
   /** The screen keeps it, so closing the sheet or the preview loses nothing. */
   value: string;
+  /** If not the user's first language. */
+  lang?: LanguageTag;
+  error?: string | null;
   onChange(list: string): void;
   onContinue(): void;
   onClose(): void;
 }
 
-export function PasteSheet({ value, onChange, onContinue, onClose }: Props) {
+export function PasteSheet({ value, lang, error, onChange, onContinue, onClose }: Props) {
   const { t } = useTranslation();
   const { device } = useShell();
   const { primaryLang } = useSettings('profile');
@@ -47,10 +51,10 @@ export function PasteSheet({ value, onChange, onContinue, onClose }: Props) {
         multiline
         numberOfLines={LINES_IN_VIEW}
         label={t('webPlatform.list.text')}
-        lang={primaryLang}
+        lang={lang ?? primaryLang}
         value={value}
         onChange={onChange}
-        error={refused && value === '' ? t('import.paste.nothingCopied') : null}
+        error={refused && value === '' ? t('import.paste.nothingCopied') : error}
       />
     </Sheet>
   );

@@ -1,22 +1,35 @@
+import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Cover, Directional, FitText, flex, Pager, Row, usePages } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
-import type { Passage } from '@/services/speech/types';
+import { splitSentences, type Passage } from '@/lib/text';
+import { useRuntime } from '@/runtime/context';
 import { space, useTheme } from '@/theme';
 
 const LARGEST = 220;
 /** A page breaks between words where it can, and holds no more than can be read from across a table. */
 const PAGE = /[^]{1,240}(?:\s+|$)|[^]{1,160}\p{M}*/gu;
+/** Present shows a sentence large when it has no voice, and a tutorial's message stays in the tutorial. */
+const NO_PRESENTING = /^\/(present|help)/;
 
 /** The message as large as the screen allows. Flipped, it faces someone sitting opposite. */
-export function LargeMessage({ text, lang, onClose }: Passage & { onClose(): void }) {
+export function LargeMessage({ text, lang, stretches, onClose }: Passage & { onClose(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [flipped, setFlipped] = useState(false);
   const { shown, paging } = usePages(text.match(PAGE) ?? [''], 1, text);
+  const { presenting } = useRuntime();
+  const presentable = !NO_PRESENTING.test(usePathname()) && splitSentences(text.trim(), lang).length > 1;
+
+  function present() {
+    presenting.offered.setState({ text, lang, stretches }, true);
+    onClose();
+    router.navigate('/present');
+  }
+
   return (
     <Cover
       label={t('keyboard.showLarge')}
@@ -38,6 +51,9 @@ export function LargeMessage({ text, lang, onClose }: Passage & { onClose(): voi
           onSelect={() => setFlipped(!flipped)}
           style={flex.grow}
         />
+        {presentable && (
+          <Button icon="present" label={t('present.title')} onSelect={present} style={flex.grow} />
+        )}
       </Row>
     </Cover>
   );

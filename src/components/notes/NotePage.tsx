@@ -79,14 +79,23 @@ export function NotePage({ note, back, onEdit, remove, removeDrawing }: Props) {
           />
         )}
       </Row>
-      <Button
-        tone="primary"
-        icon="insert"
-        label={t('history.insert')}
-        order={-1}
-        disabled={!written}
-        onSelect={putInMessage}
-      />
+      <Row wrap gap="xs" order={-1}>
+        <Button
+          tone="primary"
+          icon="insert"
+          label={t('history.insert')}
+          disabled={!written}
+          style={flex.grow}
+          onSelect={putInMessage}
+        />
+        <Button
+          icon="present"
+          label={t('present.title')}
+          disabled={!written}
+          style={flex.grow}
+          onSelect={() => router.navigate({ pathname: '/present', params: { note: id } })}
+        />
+      </Row>
     </>
   );
 

@@ -16,6 +16,7 @@ const GROUPS = [
     { page: 'keyboard', icon: 'keypad' },
     { page: 'appearance', icon: 'appearance' },
     { page: 'shortcuts', icon: 'shortcuts' },
+    { page: 'voice', icon: 'record' },
   ],
   [
     { page: 'account', icon: 'synced' },
@@ -34,6 +35,7 @@ const PAGES_OF: Partial<Record<Section, readonly string[]>> = {
   languages: ['languages'],
   keyboard: ['words', 'abbreviations', 'pronunciations'],
   shortcuts: ['shortcuts', 'pinned'],
+  voice: ['voice'],
   account: ['account', 'supporters', 'import', 'backup', 'restore', 'export'],
   lock: ['lock'],
   about: ['about'],

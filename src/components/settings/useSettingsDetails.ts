@@ -26,6 +26,7 @@ export function useSettingsDetails() {
     keyboard: t(`keyboard.types.${useStore(keyboardType)}`),
     appearance: listed(t(`settings.appearance.themes.${theme}`), format.percent(fontScale)),
     shortcuts: shortcuts === 0 ? t('common.off') : t('settings.details.shortcuts', { number: shortcuts }),
+    voice: t('myVoice.summary'),
     account: useSyncSummary(),
     lock: useStore(lock.status).enabled ? t('common.on') : t('common.off'),
     help: t('settings.details.help'),

@@ -1,5 +1,5 @@
 export { deletionsIn } from './deletions';
-export { MAX_LIST_PHRASES, readPastedList } from './pastedList';
+export { explainList, readPastedList } from './pastedList';
 export { createRemoteLibrary } from './remoteLibrary';
 export { createRemoteMediaStore } from './remoteMediaStore';
 export { firstToOpen, nameOf, sortingPeople } from './people';

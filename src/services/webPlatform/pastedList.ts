@@ -1,6 +1,8 @@
+import type { TFunction } from 'i18next';
+
 import { listLines } from '@/lib/text/listLines';
 import { MAX_SYNC_RECORDS } from '@/types/api';
-import { phraseSchema } from '@/types/records';
+import { MAX_PHRASE_TEXT, phraseSchema } from '@/types/records';
 
 /** What one request holds, so that a list is added whole or not at all. */
 export const MAX_LIST_PHRASES = MAX_SYNC_RECORDS;
@@ -10,6 +12,9 @@ interface ListProblem {
   /** Counted from 1, blank lines included. */
   line: number;
 }
+
+export const explainList = ({ reason, line }: ListProblem, t: TFunction) =>
+  t(`webPlatform.list.problems.${reason}`, { line, max: MAX_PHRASE_TEXT, most: MAX_LIST_PHRASES });
 
 export interface PastedList {
   texts: string[];

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { flex, Text, useScreenQuery, useRaised } from '@/components/ui';
@@ -9,20 +9,37 @@ import { barsOf, MAX_RECORDING_MS, WAVEFORM_BARS, waveformOf, type Recorder } fr
 import { corner, size, space, useTheme } from '@/theme';
 import type { Waveform } from '@/types/records';
 
-function Levels({ levels, text, role }: { levels?: readonly number[]; text: string; role?: 'timer' }) {
+interface BarsProps {
+  levels: readonly number[];
+  /** Such a bar is drawn faintly. */
+  isTrimmed?(bar: number): boolean;
+  style: ViewStyle;
+}
+
+export function Bars({ levels, isTrimmed, style }: BarsProps) {
   const { colors } = useTheme();
   return (
+    <View aria-hidden style={[styles.bars, style]}>
+      {levels.map((level, bar) => (
+        <View
+          key={bar}
+          style={[
+            styles.bar,
+            {
+              height: `${(level * level) / 100}%`,
+              backgroundColor: isTrimmed?.(bar) ? colors.dot : colors.accent,
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Levels({ levels, text, role }: { levels?: readonly number[]; text: string; role?: 'timer' }) {
+  return (
     <View style={[styles.box, useRaised()]}>
-      {levels && (
-        <View aria-hidden style={styles.bars}>
-          {levels.map((level, bar) => (
-            <View
-              key={bar}
-              style={[styles.bar, { height: `${(level * level) / 100}%`, backgroundColor: colors.accent }]}
-            />
-          ))}
-        </View>
-      )}
+      {levels && <Bars levels={levels} style={styles.inBox} />}
       <Text role={role} preset="caption" tone="softInk" style={flex.shrink}>
         {text}
       </Text>
@@ -31,12 +48,16 @@ function Levels({ levels, text, role }: { levels?: readonly number[]; text: stri
 }
 
 /** The level meter and the countdown. */
-export function LiveLevels({ recorder }: { recorder: Recorder }) {
+export function useLiveLevels(recorder: Recorder, bars: number) {
   const { t } = useTranslation();
   const { ms, levels } = useStore(recorder.store);
-  const latest = Array.from({ length: WAVEFORM_BARS }, (_, bar) => levels.at(bar - WAVEFORM_BARS) ?? 0);
+  const latest = Array.from({ length: bars }, (_, bar) => levels.at(bar - bars) ?? 0);
   const time = minutesAndSeconds(Math.ceil((MAX_RECORDING_MS - ms) / 1000));
-  return <Levels role="timer" levels={latest} text={t('phrases.recorder.left', { time })} />;
+  return { levels: latest, text: t('phrases.recorder.left', { time }) };
+}
+
+export function LiveLevels({ recorder }: { recorder: Recorder }) {
+  return <Levels role="timer" {...useLiveLevels(recorder, WAVEFORM_BARS)} />;
 }
 
 interface ClipProps {
@@ -75,14 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: corner.control,
   },
-  bars: {
-    flex: 1,
-    minWidth: space.xxl,
-    height: space.xxl + space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 1,
-  },
+  inBox: { flex: 1, minWidth: space.xxl, height: space.xxl + space.sm },
+  bars: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 1 },
   bar: { flex: 1, maxWidth: space.xs, minHeight: space.xs, borderRadius: corner.round },
 });

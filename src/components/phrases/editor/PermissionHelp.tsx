@@ -4,7 +4,7 @@ import { Button, Callout, useSystemUiWarning } from '@/components/ui';
 import type { PictureSource } from '@/device/media/types';
 import { useShell } from '@/runtime/context';
 
-export function PermissionHelp({ refused }: { refused: 'microphone' | PictureSource }) {
+export function PermissionHelp({ refused, text }: { refused: 'microphone' | PictureSource; text?: string }) {
   const { t } = useTranslation();
   const { device, dialogs } = useShell();
   const mayOpen = useSystemUiWarning();
@@ -15,7 +15,7 @@ export function PermissionHelp({ refused }: { refused: 'microphone' | PictureSou
     else if (await mayOpen()) await openSystemSettings();
   }
   return (
-    <Callout tone="problem" text={t(`phrases.denied.${refused}`)}>
+    <Callout tone="problem" text={text ?? t(`phrases.denied.${refused}`)}>
       <Button role="link" icon="settings" label={t('phrases.denied.settings')} onSelect={open} />
     </Callout>
   );

@@ -9,8 +9,7 @@ import { Callout, Field, TextField, useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { RecordChange } from '@/services/library';
 import { ordersIn } from '@/services/phrases';
-import { MAX_LIST_PHRASES, readPastedList } from '@/services/webPlatform';
-import { MAX_PHRASE_TEXT } from '@/types/records';
+import { explainList, readPastedList } from '@/services/webPlatform';
 
 const LINES_IN_VIEW = 10;
 
@@ -37,9 +36,7 @@ export function ListEditor({ into, onAdded, ...host }: Props) {
     const present = board.find(({ id }) => id === categoryId)?.phrases.map(({ text }) => text);
     return readPastedList(pasted, present);
   }, [board, categoryId, pasted]);
-  const limits = { max: MAX_PHRASE_TEXT, most: MAX_LIST_PHRASES };
-  const error =
-    problem && t(`webPlatform.list.problems.${problem.reason}`, { ...limits, line: problem.line });
+  const error = problem && explainList(problem, t);
 
   async function save() {
     if (error) {

@@ -1,0 +1,4 @@
+import { lazy } from 'react';
+
+export const MyVoiceScreen = lazy(async () => ({ default: (await import('./MyVoiceScreen')).MyVoiceScreen }));
+export const RecordScreen = lazy(async () => ({ default: (await import('./RecordScreen')).RecordScreen }));

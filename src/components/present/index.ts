@@ -1,0 +1,3 @@
+import { lazy } from 'react';
+
+export const PresentScreen = lazy(async () => ({ default: (await import('./PresentScreen')).PresentScreen }));
