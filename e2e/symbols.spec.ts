@@ -32,6 +32,7 @@ test('chips show symbols once that is turned on', async ({ page }) => {
   await expect(chip(page, 'want').locator('img')).toHaveCount(0);
   await openSettings(page, 'Appearance');
   await page.getByRole('switch', { name: 'Symbols on word suggestions' }).click();
+  await button(page, 'Back').click();
   await openTab(page, 'Keyboard');
   await expect(chip(page, 'want').locator('img')).toBeVisible();
 });

@@ -45,6 +45,8 @@ const EMS_ACROSS = { pictured: 7.5, wordsOnly: 6.5 };
 const SIDEWAYS_SHAPE = 2;
 /** A smaller tile gives its margin to its words. */
 const ROOMY_SIDE = 84;
+/** On a note smaller than this the word makes way for the picture, which is all that some users read. */
+const SMALL_NOTE = { side: 110, wordScale: 0.78 };
 
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
   const { colors } = useTheme();
@@ -84,6 +86,7 @@ export function Tile({
 
   const side = Math.min(box.width, box.height);
   const sideways = pictured && box.width >= box.height * SIDEWAYS_SHAPE;
+  const smallNote = pictured && !framed && !sideways && side < SMALL_NOTE.side;
   const padding = side < ROOMY_SIDE ? space.xs : space.sm;
   const edge = padding + (plain ? outlineWidth : 0);
   const leading = lineHeight / fontSize;
@@ -97,7 +100,7 @@ export function Tile({
   const caption = fit(
     control.label,
     Math.max(fontSize, Math.sqrt(box.width * box.height) / EMS_ACROSS[pictured ? 'pictured' : 'wordsOnly']) *
-      (framed ? 0.9 : 1),
+      (framed ? 0.9 : smallNote ? SMALL_NOTE.wordScale : 1),
     (pictured && !sideways ? SHARES.underPicture : 1) - (detail ? SHARES.detail : 0),
   );
 
@@ -121,7 +124,13 @@ export function Tile({
             {pictured && (
               <Picture
                 {...{ symbol, imageKey, color }}
-                style={sideways ? styles.beside : framed ? styles.print : styles.icon}
+                style={
+                  sideways
+                    ? styles.beside
+                    : framed
+                      ? styles.print
+                      : [styles.icon, smallNote && { maxHeight: side * 0.62 }]
+                }
               />
             )}
             <View style={[styles.wording, sideways ? flex.fill : framed && styles.underPrint]}>
@@ -145,7 +154,11 @@ export function Tile({
             )}
             {opens && (
               <View style={[styles.opens, { top: padding / 2, end: padding }]}>
-                <Icon name="category" size={Math.max(size.smallIcon, side / 9)} color={look.color} />
+                <Icon
+                  name="category"
+                  size={Math.max(Math.min(size.smallIcon, side / 5), side / 9)}
+                  color={look.color}
+                />
               </View>
             )}
             {framed && <StickyStrip width={size.target} />}

@@ -58,6 +58,7 @@ export const CARE_SETS: readonly StarterSet[] = [
     { text: 'starters.pain.leadInToKindOfPain', symbol: 'F171', color: blue, opens: KIND_OF_PAIN },
     { text: 'starters.pain.leadInToNumber', symbol: 'F187', color: yellow, opens: PAIN_SCALE },
     ...tilesOf({ worse: 'F17A', better: 'F17B', isNew: '2757', whenMoving: 'F122' }, (key) => `starters.pain.${key}`),
+    ...tilesOf({ position: 'F1A3', nurse: 'E302' }, (key) => `phrases.starter.${key}`),
   ] },
   { name: 'starters.categoryNames.breathing', icon: '1FAC1', color: blue, columns: 3, tiles: [
     { text: 'phrases.starter.breathe', symbol: '1FAC1', color: pink },
