@@ -33,10 +33,11 @@ type Section = (typeof GROUPS)[number][number]['page'];
 /** The pages that stand beside the list, by their row in it. The others have a preview as their second pane. */
 const PAGES_OF: Partial<Record<Section, readonly string[]>> = {
   languages: ['languages'],
+  access: ['tune-up', 'urgent'],
   keyboard: ['words', 'abbreviations', 'pronunciations'],
   shortcuts: ['shortcuts', 'pinned'],
   voice: ['voice'],
-  account: ['account', 'supporters', 'import', 'backup', 'restore', 'export'],
+  account: ['account', 'supporters', 'import', 'backup', 'restore', 'export', 'rescue'],
   lock: ['lock'],
   about: ['about'],
 };
