@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button, legibleWidthOf, useSelector, useWindowShape } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { graphemes } from '@/lib/text';
 import type { Writer } from '@/services/talk';
-import { canUndo } from '@/services/typing';
+import { canUndo, type Message } from '@/services/typing';
 import { size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
+
+import { useDeferredWriter } from './useDeferredWriter';
 
 const EDITS = {
   clear: { label: 'common.clear', stays: false, flexGrow: 1 },
   deleteWord: { label: 'keyboard.deleteWord', stays: true, flexGrow: 1.5 },
   undo: { label: 'common.undo', stays: true, flexGrow: 1 },
 } as const;
+
+const hasPast = ({ message }: { message: Message }) => canUndo(message);
+const hasText = ({ message }: { message: Message }) => message.text !== '';
 
 /** The least width in which all three can be read, with their gaps. */
 export function useEditsWidth() {
@@ -25,9 +29,7 @@ export function useEditsWidth() {
 export function EditButton({ writer, type }: { writer: Writer; type: keyof typeof EDITS }) {
   const { t } = useTranslation();
   const { label, stays, flexGrow } = EDITS[type];
-  const possible = useStore(writer.store, ({ message }) =>
-    type === 'undo' ? canUndo(message) : message.text !== '',
-  );
+  const possible = useDeferredWriter(writer, type === 'undo' ? hasPast : hasText);
   return (
     <Button
       shape="stacked"

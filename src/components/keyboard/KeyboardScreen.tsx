@@ -19,6 +19,7 @@ import { PausedBadge } from './conversation/PausedBadge';
 import { Pinned } from './conversation/Pinned';
 import { useHasPins } from './conversation/usePins';
 import { MainButton } from './MainButton';
+import { isBlank, useDeferredWriter } from './useDeferredWriter';
 
 function SpeakButton() {
   const { t } = useTranslation();
@@ -56,7 +57,7 @@ function RecordingToggle() {
 /** A button on the sheet that does something with the message, if there is one. */
 function MessageTool({ onUse, ...button }: { icon: IconName; label: string; onUse(message: Passage): void }) {
   const { talk } = useRuntime();
-  const empty = useStore(talk.writer.store, ({ message }) => message.text.trim() === '');
+  const empty = useDeferredWriter(talk.writer, isBlank);
   return (
     <Button {...button} shape="icon" tone="quiet" disabled={empty} onSelect={() => onUse(talk.current())} />
   );

@@ -22,6 +22,7 @@ import { useRuntime } from '@/runtime/context';
 import { canHold, type HeldMessage } from '@/services/talk';
 import { size, space, TILE_COLORS, widthInEms } from '@/theme';
 
+import { useDeferredWriter } from '../useDeferredWriter';
 import { StickyNote } from './StickyNote';
 
 /** Enough for its writer to know which message it is. */
@@ -34,7 +35,7 @@ export function HoldButton() {
   const { t } = useTranslation();
   const { writer, held } = useRuntime().talk;
   const { announce } = useSelector();
-  const possible = useStore(writer.store, canHold);
+  const possible = useDeferredWriter(writer, canHold);
 
   function hold() {
     held.hold();

@@ -10,6 +10,7 @@ import type { Writer } from '@/services/talk';
 import type { Layout } from '@/services/typing';
 import { corner, size } from '@/theme';
 
+import { useDeferredWriter } from '../useDeferredWriter';
 import { cursorCaps, layerCaps, startsAtRight, type Cap } from './caps';
 import { KeyFace, type KeyRoom } from './KeyFace';
 import { useKeyRoom } from './useKeyRoom';
@@ -35,21 +36,19 @@ const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
   );
 });
 
+const isCapital = ({ capital }: { capital: boolean }) => capital;
+
 /** The keys. Typing redraws them only when their case or their layer changes. */
 export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer; layout: Layout }) {
   const { t } = useTranslation();
   const { width } = useWindowShape();
   const [box, onLayout] = useBox();
-  const state = useStore(
+  const shown = useStore(
     writer.store,
-    useShallow(({ lang, capital, cursorKeys, keys: { layer, shift } }) => ({
-      lang,
-      capital,
-      cursorKeys,
-      layer,
-      shift,
-    })),
+    useShallow(({ lang, cursorKeys, keys: { layer, shift } }) => ({ lang, cursorKeys, layer, shift })),
   );
+  const capital = useDeferredWriter(writer, isCapital);
+  const state = useMemo(() => ({ ...shown, capital }), [shown, capital]);
   const rows = useMemo(
     () => (state.cursorKeys ? cursorCaps(t) : layerCaps(layout, state, t)),
     [layout, state, t],

@@ -8,6 +8,8 @@ import { useShell } from '@/runtime/context';
 import type { Writer, WriterState } from '@/services/talk';
 import type { LanguageTag } from '@/types/enums';
 
+import { isBlank, useDeferredWriter } from '../useDeferredWriter';
+
 /** A message keeps the direction that it began in. */
 export const directionOf = ({ message, lang }: WriterState) =>
   LANGUAGES[message.langs.at(0)?.lang ?? lang].direction;
@@ -40,7 +42,7 @@ interface Props {
 export function MessageLanguage({ writer, otherLang, onToggle }: Props) {
   const { t } = useTranslation();
   const { notices } = useShell();
-  const empty = useStore(writer.store, ({ message }) => message.langs.length === 0);
+  const empty = useDeferredWriter(writer, isBlank);
   const meant = useStore(writer.store, (state) => (hasOtherLanguage(state) ? state.lang : otherLang));
 
   function correct() {
