@@ -4,6 +4,7 @@ import type { Needs } from '../types';
 
 export function startTalk(
   needs: Needs<
+    | 'clock'
     | 'history'
     | 'i18n'
     | 'languages'

@@ -24,13 +24,13 @@ import type { HistoryEntry } from '@/types/history';
 import { storable } from '@/types/records/fields';
 
 import { readPage, type PageQuery } from './pages';
-import { createSuggester, type Completion } from './suggestions';
+import { createSuggester, type Completion, type WordChecks } from './suggestions';
 
 interface HistoryDeps {
   db: Database;
   clock: Clock;
   library: Library;
-  prediction: Pick<Prediction, 'unlearn' | 'forgetAll' | 'isUnknown' | 'isWithheld' | 'segment'>;
+  prediction: Pick<Prediction, 'unlearn' | 'forgetAll'> & WordChecks;
   uuid(): string;
   reportStorageFailure(error: unknown): void;
   onRetry(retry: () => void): unknown;
@@ -70,7 +70,7 @@ export function createHistory(deps: HistoryDeps) {
   // Keeps what is in memory in step with the table, and lets a read see every earlier change.
   const inTurn = pLimit(1);
   const deleted = createListeners<(text: string) => boolean>();
-  let sentences: SentenceRow[] = [];
+  let sentences: readonly SentenceRow[] = [];
   let unstored: HistoryEntry[] = [];
   let suggesting = false;
   let added = 0;
@@ -103,9 +103,9 @@ export function createHistory(deps: HistoryDeps) {
 
   function remember({ text, lang, spokenAt, stretches = null }: HistoryEntry) {
     const folded = searchFold(text);
-    const index = sentences.findIndex((row) => row[1] === folded && row[2] === lang);
-    const [earlier] = index < 0 ? [] : sentences.splice(index, 1);
-    sentences.unshift([text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt, stretches]);
+    const earlier = sentences.find((row) => row[1] === folded && row[2] === lang);
+    const others = earlier ? sentences.filter((row) => row !== earlier) : sentences;
+    sentences = [[text, folded, lang, (earlier?.[3] ?? 0) + 1, spokenAt, stretches], ...others];
   }
 
   async function storeUnstored() {
@@ -214,7 +214,7 @@ export function createHistory(deps: HistoryDeps) {
     suggest(typed: string, lang: LanguageTag): Completion | null {
       if (!suggesting) startSuggesting();
       if (!/[\p{L}\p{N}]/u.test(typed) || !library.settings('typing').suggestSentences) return null;
-      return pick(typed.trimStart(), lang, sentences, library.store.getState().phrase.values(), clock.now());
+      return pick(typed.trimStart(), lang, sentences, library.store.getState().phrase, clock.now());
     },
   };
 }

@@ -54,8 +54,20 @@ function restOf(sentence: Passage, end: number, typed: string, lang: LanguageTag
   return { ...slicePassage(sentence, start), replaces: underWay(typed), found: 0 };
 }
 
+/** Finds the items that hold a text. While that text only grows, it looks only among those it found last time. */
+function createSearch<Item>(holds: (item: Item, text: string) => boolean) {
+  let last: { items: unknown; text: string; found: Item[] } | undefined;
+  return (items: { values(): Iterable<Item> }, text: string) => {
+    const among = last?.items === items && text.startsWith(last.text) ? last.found : [...items.values()];
+    last = { items, text, found: among.filter((item) => holds(item, text)) };
+    return last.found;
+  };
+}
+
+export type WordChecks = Pick<Prediction, 'isUnknown' | 'isWithheld' | 'isForgotten' | 'segment'>;
+
 /** Picks the one earlier message or saved phrase that is most likely to be what is being typed. */
-export function createSuggester(prediction: Pick<Prediction, 'isUnknown' | 'isWithheld' | 'segment'>) {
+export function createSuggester(prediction: WordChecks) {
   const phraseFolds = new WeakMap<Phrase, string>();
 
   const hasWord = (passage: Passage, test: (word: string, lang: LanguageTag) => boolean) =>
@@ -69,17 +81,22 @@ export function createSuggester(prediction: Pick<Prediction, 'isUnknown' | 'isWi
     return folded;
   }
 
+  const saidStartingWith = createSearch<SentenceRow>((row, text) => row[1].startsWith(text));
+  const phrasesWith = createSearch<Phrase>((phrase, text) => foldOf(phrase).includes(text));
+
   return (
     typed: string,
     lang: LanguageTag,
     said: readonly SentenceRow[],
-    phrases: Iterable<Phrase>,
+    phrases: ReadonlyMap<string, Phrase>,
     now: number,
   ): Completion | null => {
     const { spaced } = LANGUAGES[lang];
     const segment = (run: string) => prediction.segment(run, lang);
-    const loose = searchFold(typed);
-    const middle = ENOUGH_TO_FIND.test(typed) ? (spaced ? ` ${typed}` : typed).trimEnd() : '';
+    // This much of a long text already fits no sentence.
+    const opening = typed.slice(0, MAX_SUGGESTION + 1);
+    const loose = searchFold(opening);
+    const middle = ENOUGH_TO_FIND.test(opening) ? (spaced ? ` ${opening}` : opening).trimEnd() : '';
     const last = LAST_WORDS.exec(typed.slice(-MAX_SUGGESTION))?.[1] ?? '';
     const [looseMiddle, looseLast] = [middle, last].map(searchFold);
     /** A match at the start beats one in the middle, which beats one of the last words, whatever their merit. */
@@ -95,8 +112,8 @@ export function createSuggester(prediction: Pick<Prediction, 'isUnknown' | 'isWi
       return rest && !hasWord(rest, prediction.isUnknown) ? rest : null;
     }
 
-    for (const row of said) {
-      if (!row[1].startsWith(loose) || row[2] !== lang || row[0].length > MAX_SUGGESTION) continue;
+    for (const row of saidStartingWith(said, loose)) {
+      if (row[2] !== lang || row[0].length > MAX_SUGGESTION) continue;
       // Most messages that begin with the first letters typed were said once, and must not crowd out the rest.
       if (row[3] === 1 && spaced && !loose.includes(' ', loose.indexOf(' ') + 1)) continue;
       matches.push({ rank: 0, merit: merit(row[3], now - row[4]), complete: () => fromHistory(row) });
@@ -115,7 +132,7 @@ export function createSuggester(prediction: Pick<Prediction, 'isUnknown' | 'isWi
       return { rank, merit: merit(phrase.useCount + 1, millisecondsInWeek), complete };
     }
 
-    for (const phrase of phrases) {
+    for (const phrase of phrasesWith(phrases, (looseLast || loose).trim())) {
       if (phrase.deleted || phrase.opensOnly || phrase.lang !== lang || phrase.text.length > MAX_SUGGESTION)
         continue;
       const folded = foldOf(phrase);
@@ -124,11 +141,12 @@ export function createSuggester(prediction: Pick<Prediction, 'isUnknown' | 'isWi
       else if (looseLast && ` ${folded}`.includes(looseLast)) matches.push(matchOf(phrase, 2));
     }
 
-    for (const { complete } of matches
+    for (const { rank, complete } of matches
       .sort((a, b) => a.rank - b.rank || b.merit - a.merit)
       .slice(0, MOST_TRIED)) {
       const rest = complete();
-      if (rest && !hasWord(rest, prediction.isWithheld)) return rest;
+      // The user's own sentence may hold any word. Its end, joined to another beginning, is not their sentence.
+      if (rest && !hasWord(rest, rank < 2 ? prediction.isForgotten : prediction.isWithheld)) return rest;
     }
     return null;
   };

@@ -21,7 +21,7 @@ import { isTypedByReading } from './ranking/spelling';
 import { segmenterFor } from './segment';
 import { convert } from './suggest/convert';
 import { predictRow } from './suggest/row';
-import { isUnknown } from './suggest/spaced';
+import { isSpelledAsKnown, isUnknown } from './suggest/spaced';
 import { resolve } from './suggest/tenKey';
 import { predict } from './suggest/words';
 import type { Prediction } from './types';
@@ -59,6 +59,8 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     predictRow: (query) => predictRow(models.current(query.lang), query),
     isUnknown: (word, lang, otherLang) =>
       LANGUAGES[lang].spaced && isUnknown(models.current(lang), word, otherModel(otherLang)),
+    isSpelledAsKnown: (word, lang) => !LANGUAGES[lang].spaced || isSpelledAsKnown(models.current(lang), word),
+    isForgotten: (word, lang) => models.current(lang).isForgotten(lowerCase(word, lang)),
     isWithheld(word, lang) {
       const { isHeldBack, isForgotten } = models.current(lang);
       return isHeldBack(lowerCase(word, lang)) || isForgotten(lowerCase(word, lang));

@@ -86,8 +86,12 @@ export interface Prediction {
   predictRow(query: RowQuery): Row;
   /** Whether a word may be a mistake, because neither language has it. */
   isUnknown(word: string, lang: LanguageTag, otherLang?: LanguageTag | null): boolean;
-  /** Whether a word is held back or forgotten, so that no suggested sentence may bring it. */
+  /** Whether a word is known, and has its capital if it takes one. "jo" is not "Jo". */
+  isSpelledAsKnown(word: string, lang: LanguageTag): boolean;
+  /** Whether a word is held back or forgotten, so that no sentence that Sayleaf puts together may bring it. */
   isWithheld(word: string, lang: LanguageTag): boolean;
+  /** Whether the user had a word forgotten, and has not used it since. */
+  isForgotten(word: string, lang: LanguageTag): boolean;
   /** Ten-key: the words that a run of presses may spell. */
   resolve(query: Query & { presses: Presses }): Resolution;
   /** Chinese and Japanese: what toneless pinyin or hiragana may be written as, likeliest first. */

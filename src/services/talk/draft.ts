@@ -45,6 +45,7 @@ export function createDraft(local: LocalValues) {
     storable,
     doNotKeep,
     followEdit: ({ before, after }: Change) => void (unkept.has(before.text) && doNotKeep(after)),
+    isUnkept: ({ text }: Message) => unkept.has(text),
     hasUnkept: () => unkept.size > 0,
     /** Call once Undo is empty. Only the message on show can then still be one that is not to be kept. */
     forgetUnkept: () => unkept.forEach((text) => text !== draft.message.text && unkept.delete(text)),

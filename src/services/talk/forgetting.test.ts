@@ -77,6 +77,16 @@ describe('while history is paused', () => {
     ['cleared', (app) => app.writer.edit({ type: 'clear' })],
     ['added to', (app) => app.type(' really')],
     ['followed by a message that is held', (app) => [app.type('Next'), app.talk.held.hold()]],
+    ['put on hold', (app) => app.talk.held.hold()],
+    [
+      'resumed after the pause has ended',
+      async (app) => {
+        app.talk.held.hold();
+        await pause(app, false);
+        app.talk.held.resume(app.talk.held.store.getState()[0]);
+        expect(app.text()).toBe(SECRET);
+      },
+    ],
     ['brought back by Undo', (app) => [app.type('N'), app.writer.edit({ type: 'undo' })]],
     ['replaced after the pause has ended', (app) => pause(app, false).then(() => app.type('Next'))],
   ])('a spoken message is not stored when it is %s', async (_, then) => {

@@ -1,28 +1,47 @@
 import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
 
 import { whatFits } from '@/lib/whatFits';
 import type { LocalValues } from '@/services/localValues';
-import { EMPTY_MESSAGE, messageSchema, messageWordsSchema, type Message } from '@/services/typing';
+import { EMPTY_MESSAGE, messageSchema, messageWordsSchema } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
+import type { createDraft } from './draft';
 import type { Writer, WriterState } from './writer';
 
 const heldSchema = z.object({ message: messageSchema, lang: languageTag });
-export type HeldMessage = z.infer<typeof heldSchema>;
+export interface HeldMessage extends z.infer<typeof heldSchema> {
+  /** It was said while history was paused, so it waits in memory only. */
+  unkept?: boolean;
+}
 
 export const canHold = ({ message }: WriterState) => message.text.trim() !== '';
 
 interface Options {
   switchTo(lang: LanguageTag): void;
-  storable(message: Message): Message;
+  draft: ReturnType<typeof createDraft>;
 }
 
 /** Messages set aside in mid-sentence, each with its caret, its keyboard's language and its Undo. */
-export function createHeld(local: LocalValues, writer: Writer, { switchTo, storable }: Options) {
-  const { set, ...store } = local.define('held', z.array(heldSchema), [], (damaged) =>
+export function createHeld(local: LocalValues, writer: Writer, { switchTo, draft }: Options) {
+  const stored = local.define('held', z.array(heldSchema), [], (damaged) =>
     whatFits(z.array(heldSchema.extend({ message: messageSchema.or(messageWordsSchema) })), damaged, []),
   );
+
+  const { setState, ...store } = createStore<HeldMessage[]>(stored.getState);
+  // A restored backup adds to what is stored.
+  stored.subscribe((kept) => setState([...store.getState().filter((held) => held.unkept), ...kept], true));
+
+  function set(queue: HeldMessage[]) {
+    void stored.set(queue.filter((held) => !held.unkept));
+    setState(queue, true);
+  }
+
+  function setAside({ message, lang }: WriterState): HeldMessage {
+    const held = { message: draft.storable(message), lang };
+    return draft.isUnkept(message) ? { ...held, unkept: true } : held;
+  }
 
   /** Whatever else waits, without a second copy of this text. */
   const besides = ({ message }: HeldMessage) =>
@@ -35,7 +54,7 @@ export function createHeld(local: LocalValues, writer: Writer, { switchTo, stora
     hold() {
       const state = writer.store.getState();
       if (!canHold(state)) return;
-      void set([{ message: storable(state.message), lang: state.lang }, ...besides(state)]);
+      set([setAside(state), ...besides(state)]);
       writer.open(EMPTY_MESSAGE);
     },
 
@@ -44,18 +63,17 @@ export function createHeld(local: LocalValues, writer: Writer, { switchTo, stora
       if (!store.getState().includes(held)) return;
       const state = writer.store.getState();
       const unsaid = canHold(state) && !state.finished;
-      const queue = unsaid
-        ? [...besides(state), { message: storable(state.message), lang: state.lang }]
-        : store.getState();
+      const queue = unsaid ? [...besides(state), setAside(state)] : store.getState();
       switchTo(held.lang);
+      if (held.unkept) draft.doNotKeep(held.message);
       writer.open(held.message);
-      void set(queue.filter((other) => other !== held));
+      set(queue.filter((other) => other !== held));
     },
 
     /** Drops these messages, and the Undo of the others, which could bring them back. */
     forget(wasDeleted: (text: string) => boolean) {
       const others = store.getState().filter(({ message }) => !wasDeleted(message.text));
-      void set(others.map(({ message, lang }) => ({ message: { ...message, past: [] }, lang })));
+      set(others.map((held) => ({ ...held, message: { ...held.message, past: [] } })));
     },
   };
 }

@@ -60,6 +60,25 @@ describe('the dashed row', () => {
     expect(app.text()).toBe(text);
   });
 
+  test('offers a saved phrase with a held-back word, but joins that word to no other sentence', async () => {
+    const app = await start();
+    await app.save('I would like to die at home.');
+    expect(app.rowAfter('i would l')).toBe('like to die at home.');
+    expect(app.rowAfter('at hom')).toBe('I would like to die at home.');
+    expect(app.rowAfter('would you like to ')).not.toContain('die');
+  });
+
+  test('finds a phrase again after a letter is taken back, and one saved in mid-word', async () => {
+    const app = await start();
+    await app.save('Pass the purple quilt.');
+    expect(app.rowAfter('pass the pux')).not.toContain('quilt');
+    app.writer.edit({ type: 'backspace' });
+    expect(app.row().at(-1)).toBe('purple quilt.');
+    await app.save('Pass the puzzle book.');
+    app.type('z');
+    expect(app.row().at(-1)).toBe('puzzle book.');
+  });
+
   test('gives away no word of a message said once until three are typed', async () => {
     const app = await start();
     await app.say('my solicitor Quillon changed the will');
@@ -116,6 +135,10 @@ test('an unknown word is marked once it has ended, and changes only when its cor
   app.writer.edit({ type: 'moveTo', position: 'I go to school b'.length });
   app.pick('because');
   expect(app.text()).toBe('I go to school because it is fun');
+
+  app.rowAfter('not here (at skool) ');
+  app.pick('school)');
+  expect(app.text()).toBe('Not here (at school) ');
 });
 
 test('a word of the other language keeps its language, also when its sentence is offered again', async () => {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Cancel } from '@/lib/clock';
+import type { Cancel, Clock } from '@/lib/clock';
 import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
@@ -16,6 +16,7 @@ import { createSaying, type SayingDeps } from './saying';
 import { createWriter, type Writer, type WriterSetup } from './writer';
 
 interface TalkDeps extends SayingDeps {
+  clock: Clock;
   local: LocalValues;
   prediction: Prediction;
   /** Makes it the keyboard's language, if it is still one of the user's. */
@@ -24,6 +25,10 @@ interface TalkDeps extends SayingDeps {
   /** Tells the user why nothing happened. */
   refuse(reason: 'nothingToSay' | 'tooLong'): void;
 }
+
+/** A message longer than this is searched for recordings only after its key has been drawn. */
+const LONG_MESSAGE = 500;
+const AFTER_DRAWING_MS = 150;
 
 /** The Keyboard's message: a writer whose text is kept, spoken and learned from. */
 export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
@@ -50,8 +55,9 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const { say, partsOf, isRecorded, ...largeText } = createSaying(deps);
   const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
   const inFront = createStore(() => writer);
-  const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, storable: draft.storable });
+  const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, draft });
   let latestSaying: Promise<unknown> | undefined;
+  let cancelSearch: Cancel | undefined;
 
   function findRecording() {
     const { message, lang } = writer.store.getState();
@@ -59,8 +65,14 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     recording.setState((now) => (!found ? 'none' : now === 'none' ? 'plays' : now), true);
   }
 
+  writer.store.subscribe(({ message: { text, langs } }, { message: before }) => {
+    if (text === before.text && langs === before.langs) return;
+    cancelSearch?.();
+    if (text.length > LONG_MESSAGE) cancelSearch = deps.clock.after(AFTER_DRAWING_MS, findRecording);
+    else findRecording();
+  });
+
   writer.store.subscribe(({ message, finished }, before) => {
-    if (message !== before.message) findRecording();
     if (message !== before.message || finished !== before.finished) draft.update({ message, finished });
   });
 
@@ -78,7 +90,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     }
     const { speakAsTyped } = library.settings('typing');
     const { lang } = writer.store.getState();
-    const ended = speakAsTyped !== 'off' && justEnded(speakAsTyped, change, lang);
+    const ended = speakAsTyped !== 'off' && justEnded(speakAsTyped, change, lang, prediction);
     if (!ended) return;
     if (isPaused()) draft.doNotKeep(change.after);
     const recorded = speakAsTyped === 'sentence' && recording.getState() === 'plays' && isRecorded(ended);

@@ -1,4 +1,4 @@
-import { isLearnable, lowerCase, wordsOf } from '@/lib/text';
+import { isCapitalised, isLearnable, lowerCase, wordsOf } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
 import { startingWith } from '../ranking/lexicon';
@@ -23,7 +23,7 @@ const NEW_WORD_DOUBT = 0.05;
 /** After the space, a correction this much less likely than the best gives its place to a next word. */
 const WEAKEST_CORRECTION = 0.004;
 /** The marks and the space with which a word has just ended. */
-const ENDED_WORD = /[\p{L}\p{M}]((?:\u00a0?[.,?!:;…،؛؟۔।]+)?)( ?)$/u;
+const ENDED_WORD = /[\p{L}\p{M}]((?:\u00a0?[.,?!:;…،؛؟۔।"”»)]+)?)( ?)$/u;
 
 const replacing = (ranked: readonly Ranked[], replaces: number, factor = 1): Scored[] =>
   ranked.map(({ word, score }) => ({ word, score: score * factor, replaces }));
@@ -40,6 +40,11 @@ export function isUnknown(model: Model, written: string, other?: Model): boolean
   if (knows(model, word) || model.isHeldBack(lowerCase(word, model.lang))) return false;
   const stem = splitElision(word, model.lang)?.rest ?? word.replace(/'s$/, '');
   return !knows(model, stem) && !(other && knows(other, word));
+}
+
+export function isSpelledAsKnown(model: Model, word: string): boolean {
+  const usual = model.pack?.idsOf(word).map(model.pack.spellingAt).at(0) ?? word;
+  return !isUnknown(model, word) && (isCapitalised(word) || !isCapitalised(usual));
 }
 
 function afterArticle(model: Model, context: string[], typed: string, lookup: Lookup): Scored[] {

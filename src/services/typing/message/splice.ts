@@ -19,17 +19,25 @@ export function rewrite(message: Message, before: string, after = afterCaret(mes
   };
 }
 
+/** The greatest length, up to `most`, at which two texts agree. Halving keeps this quick in a long note. */
+function sharedLength(most: number, agree: (from: number, to: number) => boolean): number {
+  let shared = 0;
+  for (let tried = most; shared < most; tried = Math.ceil((shared + most) / 2)) {
+    if (agree(shared, tried)) shared = tried;
+    else most = tried - 1;
+  }
+  return shared;
+}
+
 /** What changed between two messages. Where repeated letters leave the place open, it ends at the caret. */
 export function differenceOf({ text }: Message, next: Message) {
   const shorter = Math.min(text.length, next.text.length);
-  let at = 0;
-  let kept = 0;
-  function keepEnd(most: number) {
-    while (kept < most && text.at(-1 - kept) === next.text.at(-1 - kept)) kept++;
-  }
-  keepEnd(Math.min(shorter, next.text.length - next.caret));
-  while (at + kept < shorter && text[at] === next.text[at]) at++;
-  keepEnd(shorter - at);
+  const startsAlike = (from: number, to: number) => text.slice(from, to) === next.text.slice(from, to);
+  const endsAlike = (from: number, to: number) =>
+    text.slice(-to, text.length - from) === next.text.slice(-to, next.text.length - from);
+  const keptAfterCaret = sharedLength(Math.min(shorter, next.text.length - next.caret), endsAlike);
+  const at = sharedLength(shorter - keptAfterCaret, startsAlike);
+  const kept = sharedLength(shorter - at, endsAlike);
   return { at, added: next.text.length - at - kept, removed: text.slice(at, text.length - kept) };
 }
 
