@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSystemUiWarning } from '@/components/ui';
 import type { Printout } from '@/device/printing/types';
-import { useShell, useWorkspace } from '@/runtime/context';
+import { RuntimeContext, useShell, useWorkspace } from '@/runtime/context';
 import { preparePrintout, type PrintChoice } from '@/services/print';
 import { useTheme } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
@@ -15,6 +15,7 @@ export function usePrinting(choice: PrintChoice) {
   const { t } = useTranslation();
   const { device, dialogs, i18n, symbols } = useShell();
   const { library, media } = useWorkspace();
+  const access = use(RuntimeContext)?.access;
   const { surface } = useTheme();
   const mayOpen = useSystemUiWarning();
   const [busy, setBusy] = useState(false);
@@ -27,7 +28,8 @@ export function usePrinting(choice: PrintChoice) {
   }
 
   async function send(output: (printout: Printout) => Promise<void>) {
-    const prepared = await preparePrintout({ i18n, library, media, symbols, readFonts, surface }, choice);
+    const deps = { access, i18n, library, media, symbols, readFonts, surface };
+    const prepared = await preparePrintout(deps, choice);
     if (prepared === 'tooManyPhotos') return void dialogs.ask({ title: t('print.tooManyPhotos') });
     const wanted =
       !prepared.picturesMissing ||

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { MediaFile } from '@/device/media/types';
 import type { Printout } from '@/device/printing/types';
 import { stringsToSay } from '@/i18n';
-import { methodOf } from '@/services/access';
+import { methodOf, type AccessMethod } from '@/services/access';
 import type { Library } from '@/services/library';
 import type { MediaStore } from '@/services/media';
 import { captionOf, targetOf, type Section } from '@/services/phrases';
@@ -21,6 +21,8 @@ import { documentOf, PAPERS, type Page, type Paper } from './page';
 export { PAPERS, usualPaper, type Paper } from './page';
 
 interface Dependencies {
+  /** The web platform has none, and goes by the account's settings. */
+  access?: { method: { getState(): AccessMethod } };
   i18n: I18n;
   library: Library;
   media: MediaStore;
@@ -71,14 +73,14 @@ export async function preparePrintout(
   deps: Dependencies,
   { paper, letterBoards, sections }: PrintChoice,
 ): Promise<{ printout: Printout; picturesMissing: boolean } | 'tooManyPhotos'> {
-  const { i18n, library } = deps;
+  const { access, i18n, library } = deps;
   const { t } = i18n;
   const lang = i18n.resolvedLanguage as LanguageTag;
   const phrases = sections.flatMap((section) => section.phrases);
   const pictures = await readPictures(deps, phrases);
   if (!pictures) return 'tooManyPhotos';
 
-  const { scanOrder } = methodOf(library.settings('access')).needs;
+  const { scanOrder } = methodOf(access?.method.getState().options ?? library.settings('access')).needs;
   const arrangement =
     arrangementOf('qwerty', library.settings('typing').letterOrder, scanOrder) ?? 'standard';
   const pages: Page[] = await Promise.all(

@@ -73,6 +73,8 @@ test('the letter board has the order of the user’s own keys', async () => {
   await app.library.saveSettings('access', turnOn('scanning'));
   const keys = keysFor('en', 'frequency').letters.flat();
   expect(await letters()).toEqual(keys.filter(({ kind }) => kind === 'letter').map(({ face }) => face));
+  app.access.goBack();
+  expect((await letters()).join('')).toMatch(/^qwerty/);
 });
 
 test('no letter of any keyboard is missing on paper', async () => {
