@@ -47,8 +47,11 @@ export function retimed(record: SyncedRecord, move: (time: number) => number): S
   };
 }
 
-const unchosen = (kind: SettingsKind): SyncedRecord => ({
-  ...DEFAULT_SETTINGS[kind],
+/** Settings that give way to any others, as defaults do. */
+export const unchosen = (settings: SyncedRecord): SyncedRecord => ({
+  ...settings,
+  updatedAt: 0,
+  editId: '',
   edits: { since: NEVER, upTo: 0, fields: {} },
 });
 
@@ -65,7 +68,8 @@ export function stampChanges(
   // One that brings stamps is being restored, and must beat a tombstone that another device still has.
   const tombstone = copied && { ...after, deleted: true };
   const before =
-    previous ?? (after.kind in DEFAULT_SETTINGS ? unchosen(after.kind as SettingsKind) : tombstone);
+    previous ??
+    (after.kind in DEFAULT_SETTINGS ? unchosen(DEFAULT_SETTINGS[after.kind as SettingsKind]) : tombstone);
   if (!before) return after;
 
   const { since, fields } = editsOf(before);

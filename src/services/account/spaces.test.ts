@@ -170,6 +170,21 @@ test('a switch user goes on scanning in a new space, and in an old one that was 
   await expectTrialToGoBack();
 });
 
+test('the settings that a new space starts with do not join those of its account', async () => {
+  const { server, signedInPhone, newPhone } = await startWorld();
+  const [phone, atHome, visitor] = [await signedInPhone(), await newPhone(), await server.signUp()];
+  await startScanning(phone);
+  await phone.app.library.saveSettings('profile', { secondaryLang: 'ar' });
+  atHome.app.access.adopt({ holdMs: 300 });
+  await atHome.app.library.saveSettings('profile', { speechRate: 0.8 });
+  await atHome.signIn(visitor);
+
+  await changeTo(phone, visitor);
+  await atHome.sync();
+  expect(atHome.app.library.settings('profile')).toMatchObject({ secondaryLang: null, speechRate: 0.8 });
+  expect(atHome.app.access.trial.getState()).toBeNull();
+});
+
 test('a browser with no room for a fifth space says so, and still opens the other four', async () => {
   const { server, account, signedInPhone } = await startWorld();
   const phone = await signedInPhone();

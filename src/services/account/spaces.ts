@@ -5,6 +5,7 @@ import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { putStartingRecords } from '@/db/repos/records';
 import { forgetServer } from '@/db/repos/sync';
 import type { Device } from '@/device/types';
+import { unchosen } from '@/lib/records';
 import { methodOf } from '@/services/access';
 import { apiError } from '@/services/api';
 import type { Library } from '@/services/library';
@@ -75,10 +76,7 @@ export function createSpaces(deps: Dependencies) {
     if (!isNew) return;
     const access = { ...DEFAULT_SETTINGS.access, ...deps.accessInForce() };
     const settings = [library.settings('profile'), library.settings('appearance'), access];
-    await putStartingRecords(
-      sql,
-      settings.map((record) => ({ ...record, updatedAt: 0, editId: '' })),
-    );
+    await putStartingRecords(sql, settings.map(unchosen));
   }
 
   async function moveTo(name: string, prepare?: (sql: SqlWriter) => Promise<void>) {
