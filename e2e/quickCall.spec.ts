@@ -20,6 +20,9 @@ test('a hold in mid-message calls, offers the user’s own wording, and leaves t
   await page.getByRole('textbox').first().fill('I need suction');
   await button(page, 'Save').click();
   await button(page, 'I need suction').waitFor();
+  const back = (await button(page, 'Back').boundingBox())!;
+  const notice = (await page.getByRole('alert').filter({ hasText: 'Saved' }).boundingBox())!;
+  expect(notice.x, 'the notice is clear of Back').toBeGreaterThanOrEqual(back.x + back.width);
   await page.goto('/');
 
   const user = await startWith(page, 'Hold the switch');

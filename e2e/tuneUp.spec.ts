@@ -73,5 +73,5 @@ test('landing one key off leads to larger keys, which can be tried before they a
     .click();
   await button(page, 'Keep').click();
   await backToSettings(page);
-  await expect(button(page, 'Keyboard')).toContainText('Ten-key');
+  await expect(button(page, 'Keyboard and prediction')).toContainText('Ten-key');
 });
