@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { historyEntrySchema } from './history';
 import { ngramSchema } from './ngram';
-import { recordSchema, switchKeysSchema } from './records';
+import { accessOptionsSchema, recordSchema, scanProblemOf, switchKeysSchema } from './records';
 
 export const BACKUP_DATA = 'sayleaf-backup.json';
 
@@ -28,10 +28,12 @@ export const backupSchema = backupListsSchema.extend({
   /** It then has no history or learned words, and its switch keys are nobody's. */
   fromWebPlatform: z.boolean().optional(),
   switchKeys: switchKeysSchema,
+  /** Those in force, which differ from the access record's where the device turned a change down. */
+  accessOptions: accessOptionsSchema.refine((options) => !scanProblemOf(options)).optional(),
   /** Local values that are lists, by name, such as held messages. */
   local: z.record(z.string(), z.array(z.unknown())).optional(),
 });
 export type Backup = z.infer<typeof backupSchema>;
 
 /** What a backup holds that never syncs. */
-export type PersonalData = Pick<Backup, 'history' | 'learned' | 'switchKeys' | 'local'>;
+export type PersonalData = Pick<Backup, 'history' | 'learned' | 'switchKeys' | 'accessOptions' | 'local'>;

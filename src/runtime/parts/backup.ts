@@ -22,6 +22,7 @@ export function startBackup(
         history: await history.exportAll().catch(around(readableHistory)),
         learned: await prediction.exportNGrams().catch(around(readableNGrams)),
         switchKeys: access.method.getState().keys,
+        accessOptions: access.method.getState().options,
         local: local.exportLists(BACKED_UP_LISTS),
       };
     },
@@ -35,7 +36,7 @@ export function startBackup(
       if (failure) needs.reportStorageFailure(failure.reason);
       return !failure;
     },
-    trySwitchKeys: access.trySwitchKeys,
+    tryMethod: (data) => access.tryBackedUp({ options: data.accessOptions, keys: data.switchKeys }),
   };
   const incoming = createLongJob<ImportOutcome>();
   needs.onClose(incoming.cancel);

@@ -132,6 +132,35 @@ describe('restoring merges', () => {
     expect([shown(to), to.library.store.getState().category.size]).toEqual([shown(from), 1]);
   });
 
+  test.each(['a backup', 'Recently deleted'])(
+    'a tile from %s takes no other tile’s place',
+    async (source) => {
+      const [first, second] = [0, 1].map((column) => ({ row: 0, column }));
+      const app = await withPhrases(
+        { text: 'Tea', position: first },
+        { text: 'Jam', position: second },
+        { text: 'Egg' },
+      );
+      const file = await backUp(app);
+      const [tea, jam, egg] = phrasesIn(app);
+      for (const phrase of [tea, jam]) await edit(app, phrase, { deleted: true });
+      await edit(app, egg, { position: first });
+
+      const { restore, list } = app.phrases.recentlyDeleted;
+      await (source === 'a backup' ? bring(app, file) : restore(await list()));
+      expect(phrasesIn(app).map(({ position }) => position)).toEqual([null, second, first]);
+    },
+  );
+
+  test('a pinned reply stays one when the backup has its twin', async () => {
+    const [from, to] = [
+      await withPhrases({ text: 'Aye' }),
+      await withPhrases({ text: 'Aye', reply: 'yes', pinOrder: 1 }),
+    ];
+    await bring(to, await backUp(from));
+    expect(phrasesIn(to)).toMatchObject([{ reply: 'yes', pinOrder: 1 }]);
+  });
+
   test('of two backups the later edit wins, in either order', async () => {
     const from = await withPhrases({ text: 'Tea' });
     const early = await backUp(from);
@@ -172,7 +201,7 @@ describe('restoring merges', () => {
 test('restored access settings and switch keys are on trial, and go back unless confirmed', async () => {
   const [from, to] = [await startRuntime(), await startRuntime()];
   await from.library.saveSettings('access', { scanEnabled: true });
-  from.access.trySwitchKeys({ ...from.access.method.getState().keys, first: 'Digit1' });
+  await from.access.propose({ keys: { ...from.access.method.getState().keys, first: 'Digit1' } });
   from.access.keep();
 
   await bring(to, await backUp(from));
@@ -185,6 +214,22 @@ test('restored access settings and switch keys are on trial, and go back unless 
     options: { scanEnabled: false },
     keys: { first: 'Space' },
   });
+});
+
+test('a backup brings the method in force, and not a change that was turned down', async () => {
+  const [from, to] = [await startRuntime(), await startRuntime()];
+  from.access.adopt({ scanEnabled: true, callBy: 'hold' });
+  await from.clock.advance(1000);
+  await from.library.saveSettings('access', { scanEnabled: false, pointerEnabled: true });
+  from.access.goBack();
+
+  await bring(to, await backUp(from));
+  to.access.keep();
+  await to.clock.advance(1000);
+  await to.close();
+  const { access, library } = await startRuntime(to);
+  expect([access.method.getState(), access.trial.getState()]).toEqual([from.access.method.getState(), null]);
+  expect(library.settings('access')).toEqual(from.library.settings('access'));
 });
 
 test('a backup holds no secret', async () => {

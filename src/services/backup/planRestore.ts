@@ -1,9 +1,15 @@
 import { differingFields, mergeRecords, retimed } from '@/lib/records';
-import type { RecordChange, RecordTables } from '@/services/library';
+import {
+  displacingNoTile,
+  living,
+  matchTwins,
+  recordAt,
+  type RecordChange,
+  type RecordTables,
+} from '@/services/library';
 import { SETTINGS_KINDS, type RecordKind, type SyncedRecord } from '@/types/records';
 import { contentFieldsOf, mainFieldOf, MINOR_FIELDS, withDependents } from '@/types/records/merging';
 
-import { matchTwins } from './twins';
 import type { Difference } from './types';
 
 const SETTINGS: readonly RecordKind[] = [...SETTINGS_KINDS, 'shortcut'];
@@ -34,10 +40,13 @@ const askedFor = (saved: SyncedRecord) => retimed(saved, (time) => (time === 0 ?
  * as `olderSettings` and `differences`, for the user to decide.
  */
 export function planRestore(backedUp: readonly SyncedRecord[], tables: RecordTables) {
-  const { records, twins } = matchTwins(
-    backedUp.filter(({ deleted }) => !deleted),
-    tables,
+  const wanted = backedUp.filter(({ deleted }) => !deleted);
+  const inBackup = new Set(wanted.map(({ id }) => id));
+  const { twinIds, renamed } = matchTwins(
+    wanted.filter((saved) => recordAt(tables, saved)?.deleted !== false),
+    [...living(tables.category), ...living(tables.phrase)].filter(({ id }) => !inBackup.has(id)),
   );
+  const twins = new Set(twinIds.values());
   const changes: RecordChange[] = [];
   const olderSettings: RecordChange[] = [];
   const differences: Difference[] = [];
@@ -52,15 +61,15 @@ export function planRestore(backedUp: readonly SyncedRecord[], tables: RecordTab
 
   /** Twins share no history. The one here keeps its own words, media and edits, and takes the rest. */
   function fieldsForTwin(saved: SyncedRecord, here: SyncedRecord) {
-    const own = [
+    const own = withDependents(here.kind, [
       ...contentFieldsOf(here.kind).filter((field) => here[field]),
       ...Object.keys(here.edits?.fields ?? {}),
-    ];
-    return differingFields(saved, here).filter((field) => !withDependents(here.kind, own).includes(field));
+    ]);
+    return differingFields(saved, here).filter((field) => field in saved && !own.includes(field));
   }
 
-  for (const saved of records) {
-    const here = tables[saved.kind].get(saved.id);
+  for (const saved of wanted.map(renamed)) {
+    const here = recordAt(tables, saved);
     if (!here) changes.push(asItWas(saved));
     else if (here.deleted || twins.has(here.id)) {
       const fields = here.deleted ? differingFields(saved, here) : fieldsForTwin(saved, here);
@@ -75,5 +84,5 @@ export function planRestore(backedUp: readonly SyncedRecord[], tables: RecordTab
       setApart(saved, merged);
     }
   }
-  return { changes, olderSettings, differences };
+  return { changes: displacingNoTile(changes, tables), olderSettings, differences };
 }

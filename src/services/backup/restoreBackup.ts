@@ -44,7 +44,7 @@ export function restoreBackup(
       !isSetting(change) || (withSettings && !replacing.some(({ id }) => id === change.id));
     const changes = [...merged.changes.filter(isWanted), ...replacing];
     await library.save(changes);
-    if (withSettings && !backup.fromWebPlatform) personal?.trySwitchKeys(backup.switchKeys);
+    if (withSettings && !backup.fromWebPlatform) personal?.tryMethod(backup);
     // The records are in by now, and a history that is damaged or full does not undo that.
     const personalFailed = personal ? !(await personal.merge(backup)) : false;
 

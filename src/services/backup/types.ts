@@ -8,8 +8,8 @@ export interface Personal {
   collect(onUnreadable?: () => void): Promise<PersonalData>;
   /** Adds to the history, and keeps the larger of two counts. False if it could not all be stored. */
   merge(data: PersonalData): Promise<boolean>;
-  /** Puts the switch keys on trial, along with the access settings. */
-  trySwitchKeys(keys: PersonalData['switchKeys']): void;
+  /** Puts the backup's access method on trial. */
+  tryMethod(data: PersonalData): void;
 }
 
 export interface Origin {

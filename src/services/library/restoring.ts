@@ -1,6 +1,6 @@
 import type { DeletedEntry, Loss } from '@/db/repos/recentlyDeleted';
 import { differingFields } from '@/lib/records';
-import { recordKey, type SyncedRecord } from '@/types/records';
+import { recordKey, type Phrase, type SyncedRecord } from '@/types/records';
 import { withDependents } from '@/types/records/merging';
 
 import { living, recordAt } from './tables';
@@ -55,6 +55,21 @@ export function withCategories<Entry extends Loss>(chosen: readonly Entry[], all
   return [...chosen, ...all.filter(({ lost, record }) => lost === 'deleted' && needed.has(record.id))];
 }
 
+const cellOf = ({ categoryId, position }: Partial<Phrase>) =>
+  position ? [categoryId, position.row, position.column].join() : null;
+
+/** The changes, except that a tile which comes back gives up a position that another has taken since. */
+export function displacingNoTile(changes: readonly RecordChange[], { phrase }: RecordTables): RecordChange[] {
+  const fieldsOf = new Map(changes.map(({ id, fields }) => [id, fields]));
+  const cellAfter = ({ id }: { id: string }) => cellOf({ ...phrase.get(id), ...fieldsOf.get(id) });
+  const taken = new Set(living(phrase).map(cellAfter).filter(Boolean));
+  return changes.map((change) =>
+    change.kind === 'phrase' && phrase.get(change.id)?.deleted !== false && taken.has(cellAfter(change))
+      ? { ...change, fields: { ...change.fields, position: null } }
+      : change,
+  );
+}
+
 /**
  * What brings the losses back. Whatever that displaces is kept in its turn. Unless asked for
  * `inPlace`, a note's earlier text becomes a note of its own, so that what was written since stays.
@@ -88,5 +103,5 @@ export function restoring(
       change(record, record.id, Object.fromEntries(values));
     }
   }
-  return [...changes.values()];
+  return displacingNoTile([...changes.values()], tables);
 }

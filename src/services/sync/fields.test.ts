@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { putRecords } from '@/db/repos/records';
 import { restoring, stillLost } from '@/services/library';
 import { deletionsIn } from '@/services/webPlatform';
 import { recording, startWorld } from '@test/sync';
@@ -92,6 +93,28 @@ describe('a supporter and the communicator change one phrase', () => {
     await inTurn(() => save(restoring(lostOn(supporter), store.getState(), randomUUID)), phone.sync);
     expect([phone.phrase(id).audioKey, await phone.app.media.keys()]).toEqual([first, [first]]);
   });
+});
+
+test('a correction that a move left unsent by 1.0.0 undoes can be restored', async () => {
+  const { phone, id, server, account, now } = await startSupporting();
+  const byRelease1 = (fields, later) => ({
+    ...phone.phrase(id),
+    ...fields,
+    updatedAt: now() + later,
+    editId: randomUUID(),
+  });
+  await server.api.push(account.token, [byRelease1({ text: 'I take 10 mg' }, 1000)]);
+  await phone.app.db.write((sql) => putRecords(sql, [byRelease1({ order: 7 }, 2000)], { unsent: true }));
+  // That release's server stored no stamps.
+  phone.line = async (send, route) => {
+    const reply = await send();
+    return route === 'pull'
+      ? { ...reply, records: reply.records.map(({ edits, ...record }) => record) }
+      : reply;
+  };
+  await phone.restart();
+  await phone.sync();
+  expect([phone.phrase(id).order, await phone.deletedTexts()]).toEqual([7, ['I take 10 mg']]);
 });
 
 describe('settings', () => {

@@ -64,7 +64,7 @@ async function play(history) {
   const note = (id, field, value) => lastEdits.set(`${id}/${field}`, { id, field, value });
 
   async function add(phone) {
-    const text = `Text ${written++}`;
+    const text = `Text ${++written}`;
     ids.push(await phone.add(text));
     note(ids.at(-1), 'text', text);
   }

@@ -53,7 +53,7 @@ test('a restart keeps what was confirmed and takes back what was not, keys inclu
   await app.access.propose({ options: { ...DEFAULT_OPTIONS, scanEnabled: true }, keys });
   app.access.keep();
   await propose(app, { intervalMs: 300 });
-  app.access.trySwitchKeys({ ...keys, first: 'F7' });
+  await app.access.propose({ keys: { ...keys, first: 'F7' } });
   expect(app.access.method.getState()).toMatchObject({ options: { intervalMs: 300 }, keys: { first: 'F7' } });
 
   app = await restart(app);

@@ -13,7 +13,6 @@ import {
   switchKeysSchema,
   type AccessOptions,
   type AccessSettings,
-  type SwitchKeys,
 } from '@/types/records';
 
 import { methodOf } from '../methods';
@@ -95,17 +94,19 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
   let cancelWait: Cancel | undefined;
   let ownWrites = 0;
   let howToSave: SaveOptions | undefined;
+  let backedUp: AccessOptions | undefined;
 
   const record = () => library.settings('access');
-  const unconfirmed = () => notIn(lastGood().options, accessOptionsSchema.parse(record()));
+  const recorded = () => accessOptionsSchema.parse(record());
+  const unconfirmed = () => notIn(lastGood().options, recorded());
   const offered = () => notIn(declined.getState().options, unconfirmed());
 
   function wantedOptions(): AccessOptions {
-    const own = { ...lastGood().options, ...proposed.getState() };
+    const own = { ...(backedUp ?? lastGood().options), ...proposed.getState() };
     const options = { ...own, ...offered(), ...proposed.getState() };
     if (!scanProblemOf(options)) return options;
     // The changes work only along with the options that they were made beside.
-    return isEmpty(proposed.getState()) ? accessOptionsSchema.parse(record()) : own;
+    return isEmpty(proposed.getState()) ? recorded() : own;
   }
 
   async function write(fields: Partial<AccessSettings>, how?: SaveOptions) {
@@ -116,7 +117,7 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
 
   function settle(on: AccessMethod) {
     cancelDeadline?.();
-    howToSave = undefined;
+    howToSave = backedUp = undefined;
     trial.setState(null, true);
     method.setState(on);
     void confirmed.set(on);
@@ -128,9 +129,8 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     settle(on);
     if (isEmpty(changes)) return;
     const nowAgrees = isEmpty(where(unconfirmed(), (name) => !(name in changes)));
-    write({ ...changes, ...((nowAgrees || isRetreat(record())) && { wentBackTo: null }) }, how).catch(
-      onFailure,
-    );
+    const fields = nowAgrees || isRetreat(record()) ? { ...changes, wentBackTo: null } : changes;
+    write(fields, how).catch(onFailure);
   }
 
   const keepMethod = () => confirm(method.getState(), proposed.getState(), howToSave);
@@ -148,7 +148,8 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     if (!isEmpty(offered())) void declined.set({ options, untilAskedAgain: true });
     settle(lastGood());
     onWentBack();
-    write({ wentBackTo: OWN_OPTIONS, wentBackFrom }, isEmpty(options) ? how : undefined).catch(onFailure);
+    const wentBackTo = record().wentBackTo ?? OWN_OPTIONS;
+    write({ wentBackTo, wentBackFrom }, isEmpty(options) ? how : undefined).catch(onFailure);
   }
 
   function begin(keys = method.getState().keys) {
@@ -214,14 +215,18 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     keep,
     goBack,
     tryKeyboard: (type: KeyboardType) => ask(type),
-    /** Adds keys to the trial under way, or starts one. */
-    trySwitchKeys: (keys: SwitchKeys) => void (sharesAKey(keys) || begin(keys)),
+    /** Tries the method that was in force where a backup was made. The record stays as it is. */
+    tryBackedUp({ options, keys }: Partial<AccessMethod>) {
+      backedUp = options;
+      if (options) void declined.set({ options: notIn(options, recorded()), untilAskedAgain: false });
+      begin(keys && sharesAKey(keys) ? undefined : keys);
+    },
     /** Tries options and switch keys. The options that differ from today's are saved if they are kept. */
     async propose({ options, keys }: Partial<AccessMethod>, how?: SaveOptions) {
       const tried = accessOptionsSchema.parse(
         accessSchema.parse({ ...record(), ...method.getState().options, ...options }),
       );
-      howToSave = how;
+      [howToSave, backedUp] = [how, undefined];
       void proposed.set(notIn(lastGood().options, tried));
       begin(keys);
     },

@@ -24,7 +24,10 @@ function lossesOfMerge(ours: SyncedRecord, theirs: SyncedRecord, merged: SyncedR
     const fields = all.filter((field) => field !== 'deleted');
     return fields.length > 0 ? [{ lost: 'overruled', record, fields, editedAt }] : [];
   };
+  // An edit left unsent by 1.0.0 does not say which fields it changed, so it can undo words that it never saw.
+  const mayUndo = ours.edits?.upTo !== ours.updatedAt;
   const losses = [
+    ...(mayUndo ? lossesIn({ before: theirs, after: merged }) : []),
     ...lossesIn({ before: ours, after: { ...merged, updatedAt: editedAt } }).filter(
       ({ fields }) => !own.includes(fields[0]),
     ),
@@ -36,7 +39,7 @@ function lossesOfMerge(ours: SyncedRecord, theirs: SyncedRecord, merged: SyncedR
 
 /** Merges the server's copies with ours. Whatever of ours survives is left unsent. */
 export async function mergePulled(
-  { clock, library }: SyncContext,
+  { library, settledTime }: SyncContext,
   sql: SqlWriter,
   tables: LibraryState,
   { records, unreadable }: Pick<PullReply, 'records' | 'unreadable'>,
@@ -73,7 +76,7 @@ export async function mergePulled(
     overruled += Number(cost.isOverruled);
   }
 
-  await keepLosses(sql, losses, clock.now());
+  await keepLosses(sql, losses, settledTime.startOfAge());
   await putRecords(sql, settled, { unsent: false });
   await putRecords(sql, stillUnsent, { unsent: true });
   return { changed, overruled };

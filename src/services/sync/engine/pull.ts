@@ -17,6 +17,7 @@ import { DEFAULT_SETTINGS, recordKey, type RecordRef, type SyncedRecord } from '
 
 import { pullPages, queryAfter } from '../protocol';
 import type { SyncContext } from '../types';
+import { joinTwins } from './joinTwins';
 import { mergePulled } from './mergePulled';
 import { askAndSetClock } from './serverClock';
 import { commit, type Changes } from './steps';
@@ -38,7 +39,7 @@ const lastWantedAt = ({ edits, updatedAt }: SyncedRecord) =>
 
 /** Deals with the records that the server once had, and no longer lists. */
 async function settleUnseen(
-  { clock }: SyncContext,
+  { clock, settledTime }: SyncContext,
   sql: SqlWriter,
   tables: LibraryState,
   { seen, restored, since }: FullPass,
@@ -63,7 +64,7 @@ async function settleUnseen(
   const deletion = { deleted: true, updatedAt: clock.now() };
   const losses = gone.flatMap((before) => lossesIn({ before, after: { ...before, ...deletion } }));
   await markMissingOnServer(sql, unseen);
-  await keepLosses(sql, losses, clock.now());
+  await keepLosses(sql, losses, settledTime.startOfAge());
   await eraseRecords(sql, gone);
   await eraseUnreadable(sql, (await listUnreadable(sql)).filter(isUnseen));
   return { gone };
@@ -76,6 +77,7 @@ export async function pull(context: SyncContext): Promise<void> {
   let query = start?.query ?? {};
   let fullPass: FullPass | undefined;
   let fetched = 0;
+  const unknown: RecordRef[][] = [];
   const fetchPage = (next: PullQuery) =>
     askAndSetClock(context, (token, options) => context.api.pull(token, next, options), {
       opensSync: fetched++ === 0,
@@ -94,6 +96,8 @@ export async function pull(context: SyncContext): Promise<void> {
     for (const record of [...page.records, ...page.unreadable]) fullPass?.seen.add(recordKey(record));
 
     await commit(context, async (sql, tables) => {
+      // A first pull that was broken off has stored some of them already.
+      unknown.push(page.records.filter((record) => !start || !recordAt(tables, record)));
       const arrived = await mergePulled(context, sql, tables, page);
       // Only a whole pass shows what is missing, so one that is broken off starts again.
       if (fullPass && page.more) return arrived;
@@ -101,4 +105,5 @@ export async function pull(context: SyncContext): Promise<void> {
       return { ...arrived, ...(fullPass && (await settleUnseen(context, sql, tables, fullPass))) };
     });
   }
+  await joinTwins(context, unknown.flat());
 }
