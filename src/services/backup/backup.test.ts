@@ -161,6 +161,17 @@ describe('restoring merges', () => {
     expect(phrasesIn(to)).toMatchObject([{ reply: 'yes', pinOrder: 1 }]);
   });
 
+  test('the same words in another tone of voice are added beside those here', async () => {
+    const [warm, cross] = ['warm', 'cross'].map((label, audio) => ({ text: 'Thank you', label, audio }));
+    const [from, to] = [await withPhrases(warm, cross), await withPhrases(cross)];
+    expect((await bring(to, await backUp(from))).report).toMatchObject({ differences: [] });
+    expect(
+      phrasesIn(to)
+        .map(({ label }) => label)
+        .sort(),
+    ).toEqual(['cross', 'warm']);
+  });
+
   test('of two backups the later edit wins, in either order', async () => {
     const from = await withPhrases({ text: 'Tea' });
     const early = await backUp(from);

@@ -1,14 +1,15 @@
 import type { SyncedRecord } from '@/types/records';
+import { contentFieldsOf } from '@/types/records/merging';
+
+/** The same words recorded twice, as in two tones of voice, are two phrases. */
+const agree = (one: SyncedRecord, other: SyncedRecord) =>
+  contentFieldsOf(one.kind).every((field) => !one[field] || !other[field] || one[field] === other[field]);
 
 /**
  * The same starter set, added in two places, has two sets of ids. This finds each record's twin among
  * the `others`: a category of the same name, and a phrase that says the same in that category.
  */
-export function matchTwins(
-  records: readonly SyncedRecord[],
-  others: readonly SyncedRecord[],
-  mayPair: (record: SyncedRecord, other: SyncedRecord) => boolean = () => true,
-) {
+export function matchTwins(records: readonly SyncedRecord[], others: readonly SyncedRecord[]) {
   const twinIds = new Map<string, string>();
   const idOf = (id: string) => twinIds.get(id) ?? id;
   const likenessOf = (record: SyncedRecord) =>
@@ -26,8 +27,9 @@ export function matchTwins(
       unmatched.set(likeness, [...(unmatched.get(likeness) ?? []), other]);
     }
     for (const record of inOrder(records)) {
-      const twin = unmatched.get(likenessOf(record))?.shift();
-      if (twin && mayPair(record, twin)) twinIds.set(record.id, twin.id);
+      const alike = unmatched.get(likenessOf(record)) ?? [];
+      const index = alike.findIndex((other) => agree(record, other));
+      if (index >= 0) twinIds.set(record.id, alike.splice(index, 1)[0].id);
     }
   }
 

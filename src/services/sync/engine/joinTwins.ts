@@ -4,16 +4,10 @@ import { differingFields } from '@/lib/records';
 import { living, matchTwins, recordAt, type RecordChange } from '@/services/library';
 import { boardOf, byOrder, keepingPlaces, ordersAfter } from '@/services/phrases';
 import type { Phrase, RecordRef, SyncedRecord } from '@/types/records';
-import { contentFieldsOf, PLACEMENT } from '@/types/records/merging';
+import { PLACEMENT } from '@/types/records/merging';
 
 import type { SyncContext } from '../types';
 import { commit } from './steps';
-
-/** Two recordings of the same words are two phrases. */
-const agree = (ours: SyncedRecord, theirs: SyncedRecord) =>
-  contentFieldsOf(ours.kind).every(
-    (field) => !ours[field] || !theirs[field] || ours[field] === theirs[field],
-  );
 
 /** The account's twin keeps its place and its edits. It takes what it lacks, and what was edited only here. */
 function addingTo(theirs: SyncedRecord, ours: SyncedRecord): RecordChange[] {
@@ -43,7 +37,6 @@ export async function joinTwins(context: SyncContext, arrived: readonly RecordRe
   const { twinIds, renamed } = matchTwins(
     all.filter(({ id }) => neverShared.has(id)),
     all.filter(({ id }) => arrivedIds.has(id)),
-    agree,
   );
   if (twinIds.size === 0) return;
 
