@@ -172,8 +172,9 @@ test.describe('stored packs', () => {
       await cache.delete(url);
       await cache.put(url.replace(/[0-9a-f]{32}/, '0'.repeat(32)), new Response('The last release’s pack'));
       await (await navigator.serviceWorker.ready).unregister();
-      await navigator.serviceWorker.register('/sw.js');
     }, current);
+    await page.reload();
+    await page.evaluate(() => void navigator.serviceWorker.register('/sw.js'));
     await expect.poll(() => storedPacks(page)).toEqual([current]);
     await goOffline(page);
     await expectPrediction(page);

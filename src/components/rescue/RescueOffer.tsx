@@ -29,7 +29,7 @@ export function RescueQuestions() {
     const { t } = i18n;
     async function tell() {
       if (lost.length === 0) return notices.done(t('rescue.nothingLost'));
-      const body = lost.map((kind) => t(`rescue.lost.${kind}`)).join(' ');
+      const body = lost.map((kind) => t(`rescue.lost.${kind}`)).join('\n');
       const answers = { label: t('rescue.title'), dismissLabel: t('rescue.later') };
       if (await dialogs.confirm({ title: t('rescue.someLost'), body, ...answers })) openRescue();
     }
@@ -45,7 +45,7 @@ export function RescueOffer() {
   const { damage, fileDamaged } = useRuntime();
   const { repair } = useApp().boot();
   const needsRepair = useStore(fileDamaged);
-  const unfinished = useStore(damage) !== null;
+  const unfinished = Boolean(useStore(damage)?.lost.length);
   if (needsRepair) {
     return (
       <Callout tone="problem" text={t('rescue.damaged.body')}>

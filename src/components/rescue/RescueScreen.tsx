@@ -43,7 +43,7 @@ export function RescueScreen() {
   return (
     <Screen title={t('rescue.title')} back="/settings/account" footer={footer}>
       {lost.length > 0 && (
-        <Callout icon="warning" text={lost.map((kind) => t(`rescue.lost.${kind}`)).join(' ')} />
+        <Callout icon="warning" text={lost.map((kind) => t(`rescue.lost.${kind}`)).join('\n')} />
       )}
       <SpokenText>{t('rescue.copies')}</SpokenText>
       <RowCard>

@@ -33,13 +33,8 @@ export function BootProblemScreen({ problem, boot }: { problem: BootProblem; boo
           {damaged && (
             <Button tone="primary" icon="restore" label={t('rescue.damaged.repair')} onSelect={boot.repair} />
           )}
-          {!waiting && (
-            <Button
-              tone={damaged ? undefined : 'primary'}
-              icon="sync"
-              label={t('common.tryAgain')}
-              onSelect={boot.tryAgain}
-            />
+          {!waiting && !damaged && (
+            <Button tone="primary" icon="restore" label={t('common.tryAgain')} onSelect={boot.tryAgain} />
           )}
           <Button
             icon="keyboardTab"

@@ -16,7 +16,7 @@ const BETWEEN_CHECKS_MS = 10 * 60_000;
 export const DAMAGE = 'damage';
 export const SET_ASIDE = 'setAside';
 
-const damageSchema = z.object({
+export const damageSchema = z.object({
   /** `device` is any local value, and `access` a confirmed method of which there was no copy. */
   lost: z.array(z.enum(['records', 'history', 'device', 'access'])),
   told: z.boolean(),

@@ -1,11 +1,11 @@
 import { openDatabase, versionOf, type Database } from '@/db/database';
 import { MIGRATIONS } from '@/db/migrations';
-import { putLocalValue } from '@/db/repos/localValues';
+import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { copyReadable, isDamaged, type SalvagedTable } from '@/db/salvage';
 import type { SqlConnection } from '@/device/sqlite/types';
 import type { Device } from '@/device/types';
 
-import { DAMAGE, SET_ASIDE, type Damage, type Lost } from './damage';
+import { DAMAGE, damageSchema, SET_ASIDE, type Damage, type Lost } from './damage';
 
 const markerOf = (space: string) => `${space}.file`;
 const fileOf = ({ markers }: Device, space: string) => markers.get(markerOf(space)) ?? `${space}.db`;
@@ -76,6 +76,8 @@ export async function repairSpace(device: Device, space: string, now: number): P
     await db
       .write(async (sql) => {
         const lost = new Set((await copyReadable(from, sql)).map((table) => LOST_WITH[table]));
+        const unfinished = damageSchema.safeParse((await readLocalValues(sql)).get(DAMAGE)).data;
+        for (const kind of unfinished?.lost ?? []) lost.add(kind);
         await putLocalValue(sql, DAMAGE, { lost: [...lost], told: false } satisfies Damage);
         await putLocalValue(sql, SET_ASIDE, { file: damaged, at: now });
       })
