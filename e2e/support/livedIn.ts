@@ -108,8 +108,6 @@ export function addressesOf(pattern: string, { category, phrases, note }: Home):
       'people',
       'starters',
     ].map((name) => `/manage/${name}`),
-    // With no sitting under way, it leads back to My voice.
-    '/settings/record': [],
     // It closes for good once it has been gone through.
     '/onboarding': [],
     '/+not-found': ['/nowhere'],

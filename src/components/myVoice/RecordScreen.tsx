@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +33,7 @@ import { openingOf } from '@/services/notes';
 import { size, space, widthInEms } from '@/theme';
 import type { Phrase } from '@/types/records';
 
+import { MyVoiceScreen } from './MyVoiceScreen';
 import { RewordSheet } from './RewordSheet';
 import { LiveTake, SavedTake } from './TakeCard';
 import { useBanking } from './useBanking';
@@ -204,9 +204,7 @@ function Lines({ banking, lines, at, next, left }: ReturnType<typeof useBanking>
 /** One line at a time: Record, Stop, and on to the next. */
 export function RecordScreen() {
   const sitting = useBanking();
-  const [begun] = useState(sitting.lines.length > 0);
-  if (!begun) return <Redirect href="/settings/voice" />;
-  return sitting.lines.length > 0 && <Lines {...sitting} />;
+  return sitting.lines.length > 0 ? <Lines {...sitting} /> : <MyVoiceScreen />;
 }
 
 const styles = StyleSheet.create({

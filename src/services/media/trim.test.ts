@@ -36,6 +36,10 @@ test.each([
   expect(judge([500, 0], [1000, peak], [500, 0]).level).toBe(level);
 });
 
+test('the clicks of a double press are no take', () => {
+  expect(judge([200, 0.5], [300, 0.01]).level).toBe('silent');
+});
+
 test('the trim never cuts into the words', () => {
   const ms = (min) => fc.integer({ min, max: 1500 });
   fc.assert(

@@ -38,6 +38,8 @@ const STEP_MS = 50;
 /** The tap on Record or Stop is heard this near an end. The margins are wider, so no word there is cut. */
 const TAP_MS = 150;
 const MARGIN_MS = { before: 200, after: 300 };
+/** Less is a slow double press, which holds only the switch's clicks. */
+const SHORTEST_LINE_MS = 600;
 const PEAK = { silent: levelOf(-54), quiet: levelOf(-26), clipped: levelOf(0) };
 /** In levels, of which ten make 6 dB. */
 const SOUND = { overTheRoom: 10, alwaysWithin: 30, neverBeyond: 70 };
@@ -58,7 +60,7 @@ export function judgeTake({ file, waveform, readings }: Pick<Clip, 'file' | 'wav
   const peaks = wav ? peaksOf(wav) : readings;
   const ms = wav ? (wav.length / wav.sampleRate) * 1000 : waveform.ms;
   const stepMs = ms / Math.max(1, peaks.length);
-  const taps = ms > 4 * TAP_MS ? Math.floor(TAP_MS / stepMs) : 0;
+  const taps = Math.floor(TAP_MS / stepMs);
   const inner = peaks.slice(taps, peaks.length - taps);
 
   const loudest = Math.max(0, ...inner);
@@ -69,7 +71,7 @@ export function judgeTake({ file, waveform, readings }: Pick<Clip, 'file' | 'wav
   const [first, last] = [inner.findIndex(isSound), inner.findLastIndex(isSound)];
 
   function level(): TakeLevel {
-    if (loudest < PEAK.silent) return 'silent';
+    if (loudest < PEAK.silent || ms < SHORTEST_LINE_MS) return 'silent';
     if (loudest < PEAK.quiet) return 'quiet';
     return inner.filter((peak) => peak >= PEAK.clipped).length > 1 ? 'clipped' : 'good';
   }

@@ -9,22 +9,38 @@ export interface Sentence extends Passage {
 /** A list's number or bullet, or a rule between paragraphs. It is not worth a selection of its own. */
 const NOTHING_TO_SAY = /^(?:\p{Nd}{1,3}\.[ \t]+|[^\p{L}\p{N}\p{So}]*)$/u;
 
+interface Span {
+  start: number;
+  end: number;
+  paragraph: number;
+}
+
+/** By halves, since each slice of a passage in two languages reads all of it. `offset` is where the passage begins. */
+function cutOut(passage: Passage, spans: readonly Span[], offset = 0): Sentence[] {
+  if (spans.length === 0) return [];
+  const [{ start, paragraph }] = spans;
+  const part = slicePassage(passage, start - offset, spans[spans.length - 1].end - offset);
+  if (spans.length === 1) return [{ ...part, paragraph }];
+  const half = spans.length >> 1;
+  return [spans.slice(0, half), spans.slice(half)].flatMap((some) => cutOut(part, some, start));
+}
+
 /** What is presented one at a time. Sentences that one recording says stay together. */
 export function sentencesIn(passage: Passage, partsOf: Talk['partsOf']): Sentence[] {
   const pieces = partsOf(passage).flatMap(({ text, lang, audioKey }) =>
     audioKey ? text : splitSentences(text, lang),
   );
-  const sentences: Sentence[] = [];
+  const spans: Span[] = [];
   let [start, end, paragraph] = [0, 0, 0];
   for (const piece of pieces) {
     end += piece.length;
     const endsLine = piece.slice(piece.trimEnd().length).includes('\n');
     if (NOTHING_TO_SAY.test(piece) && !endsLine) continue;
-    if (!NOTHING_TO_SAY.test(piece)) sentences.push({ ...slicePassage(passage, start, end), paragraph });
-    if (endsLine && sentences.at(-1)?.paragraph === paragraph) paragraph++;
+    if (!NOTHING_TO_SAY.test(piece)) spans.push({ start, end, paragraph });
+    if (endsLine && spans.at(-1)?.paragraph === paragraph) paragraph++;
     start = end;
   }
-  return sentences;
+  return cutOut(passage, spans);
 }
 
 /** A place between two sentences. It knows them by their checksums, so it holds none of the user's words. */
