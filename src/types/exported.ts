@@ -29,6 +29,7 @@ export const exportedPhraseSchema = z
     useCount: true,
     pinOrder: true,
     reply: true,
+    urgent: true,
   })
   .partial({ id: true, lang: true });
 export type ExportedPhrase = z.infer<typeof exportedPhraseSchema>;

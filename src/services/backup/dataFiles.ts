@@ -38,8 +38,7 @@ export async function writeData(backup: Omit<Backup, 'version' | 'parts'>, add: 
 
   const [first, ...parts] = files;
   const write = (name: string, data: object) => add(name, new TextEncoder().encode(JSON.stringify(data)));
-  // A release that knows nothing of parts must not restore the first file alone.
-  await write(BACKUP_DATA, { ...backup, ...first, version: parts.length > 0 ? 2 : 1, parts: parts.length });
+  await write(BACKUP_DATA, { ...backup, ...first, version: BACKUP_VERSION, parts: parts.length });
   for (const [index, part] of parts.entries()) await write(nameOfPart(index + 1), part);
   return whole;
 }
