@@ -36,6 +36,8 @@ test('a tutorial leaves the database, the media, the draft and the suggestions a
   await app.media.add(clip(1));
   type(app.talk.writer, 'half a thought about zq');
   await app.clock.advance(1000);
+  // Lets the app's own tidying after a start go by.
+  await app.clock.advance(2 * 60_000);
   const before = await everythingOf(app);
 
   const { runtime } = await startPractice(app, 'recording');
