@@ -16,6 +16,8 @@ const fixture = (folder: string) => (name: string) =>
   new File([readFileSync(join(FIXTURES, folder, name))], name);
 export const sampleBank = fixture('message-banks');
 export const fieldSample = fixture('field');
+export const releasedBackup = fixture('backups');
+export const releasedExport = fixture('exports');
 
 const bytesOf = (content: string | Uint8Array) =>
   typeof content === 'string' ? new TextEncoder().encode(content) : content;

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { listUnreadable, listUploaded, readPosition } from '@/db/repos/sync';
+import { fingerprint } from '@/lib/records';
+import { stretchesOf } from '@/lib/text';
 import { everyRecord, living } from '@/services/library';
 import { recordSchema } from '@/types/records';
 import { fakeClock } from '@test/fakes/clock';
@@ -24,7 +26,7 @@ async function startOn(release: string) {
   device.sqlite.open = async () => connect(copy);
   const app = await startBoard({ clock, device });
   onTestFinished(app.close);
-  expect(app.storageProblem.getState()).toBeNull();
+  expect([app.storageProblem.getState(), app.damage.getState()]).toEqual([null, null]);
   return app;
 }
 
@@ -129,6 +131,79 @@ describe('the database that release 1.0.0 wrote', () => {
     expect(await phrases.recentlyDeleted.list()).toMatchObject([
       { lost: 'replaced', fields: ['audioKey'], record: { label: WORDS, audioKey: keys[2] } },
       { lost: 'deleted', record: { text: `Deleted: ${WORDS}`, label: null } },
+    ]);
+  });
+});
+
+describe('the database that release 2.0.0 wrote', () => {
+  const languagesOf = (passage) => stretchesOf(passage).map(({ text, lang }) => `${lang}: ${text.trim()}`);
+
+  test('gives back places, links, pins, replies, trims and the voice, with stamps that still fit', async () => {
+    const { library, board } = await startOn('2.0.0');
+    const [core, drinks] = board();
+    expect(core).toMatchObject({
+      category: { columns: 3, addsToMessage: true },
+      phrases: [
+        { opensCategoryId: drinks.id, opensOnly: true, position: { row: 0, column: 2 } },
+        { urgent: 'help' },
+        { label: 'Och aye', reply: 'yes' },
+      ],
+    });
+    expect(drinks.phrases).toMatchObject([{ pinOrder: 0, trim: { startMs: 200, endMs: 900 } }]);
+    expect(library.settings('profile')).toMatchObject({
+      languageRates: { sv: 0.7 },
+      speechPitch: 1.2,
+      speechVolume: 0.6,
+    });
+    expect(drinks.phrases[0].edits.fields).toHaveProperty('trim');
+    for (const record of everyRecord(library.store.getState())) {
+      expect(record).toEqual(recordSchema.parse(record));
+      for (const [field, { value }] of Object.entries(record.edits?.fields ?? {}))
+        expect(fingerprint(record, field)).toBe(value);
+    }
+  });
+
+  test('knows where each text changes language', async () => {
+    const { board, history, library, talk } = await startOn('2.0.0');
+    const [tile, said] = await history.list();
+    for (const passage of [
+      board()[0].phrases[1],
+      living(library.store.getState().note)[0],
+      said,
+      talk.current(),
+    ])
+      expect(languagesOf(passage)).toEqual(['en: Please call', 'sv: mormor']);
+    expect(tile.phraseId).toBe(board()[1].phrases[0].id);
+  });
+
+  test('is worked by pointer, and does not ask again about the change that was turned down', async () => {
+    const { access, library } = await startOn('2.0.0');
+    expect(access.method.getState()).toMatchObject({
+      options: { pointerEnabled: true, pointerSelect: 'switch', callBy: 'hold', callHoldMs: 4000 },
+      keys: { first: 'KeyA' },
+    });
+    expect(library.settings('access').pointerSelect).toBe('dwell');
+    expect([access.trial.getState(), access.changeWaiting.getState()]).toEqual([null, false]);
+  });
+
+  test('gives back whatever was under way', async () => {
+    const app = await startOn('2.0.0');
+    const [note] = living(app.library.store.getState().note);
+    expect(app.talk.held.store.getState()).toMatchObject([{ message: { text: 'I was saying ' } }]);
+    expect(app.sitting.getState().lines).toMatchObject([{ text: 'Good night' }]);
+    expect(app.presenting.placeOf(note.id)).toMatchObject({ at: 7 });
+    expect(app.keptDrafts.categories.store.getState()).toMatchObject([{ edited: { name: 'Unsaved' } }]);
+    expect(app.speech.loudness.level.getState()).toBe('quiet');
+    expect(app.prediction.isWithheld('Zebulon', 'en')).toBe(true);
+    expect(app.account.store.getState()).toMatchObject({ email: 'owner@example.com', unsent: 1 });
+  });
+
+  test('keeps what was overruled, deleted and replaced', async () => {
+    const { phrases } = await startOn('2.0.0');
+    expect(await phrases.recentlyDeleted.list()).toMatchObject([
+      { lost: 'overruled', fields: ['label'], record: { label: 'Yes' } },
+      { lost: 'deleted', record: { text: 'Milk' } },
+      { lost: 'replaced', fields: ['audioKey'], record: { text: 'Tea' } },
     ]);
   });
 });

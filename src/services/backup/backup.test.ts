@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -10,7 +8,7 @@ import { boardOf } from '@/services/phrases';
 import { addingStarters, STARTER_SETS } from '@/services/phrases/starters';
 import { THEME_NAMES } from '@/types/enums';
 import { addCategory, anyCategory, anyWords, backUp, bring, everythingIn } from '@test/backup';
-import { clip, FIXTURES, picture, zipOf } from '@test/packages';
+import { clip, picture, releasedBackup, zipOf } from '@test/packages';
 import { startRuntime } from '@test/runtime';
 
 import { writeBackup } from '.';
@@ -269,7 +267,7 @@ test('a backup from a newer release is refused, and says why', async () => {
 // The fixture was written by release 1.0. Never write it again: add another for each new version.
 test('a backup of format version 1 restores whole', async () => {
   const app = await startRuntime();
-  const file = new File([readFileSync(join(FIXTURES, 'backups/version-1.zip'))], 'version-1.zip');
+  const file = releasedBackup('version-1.zip');
   expect(await bring(app, file)).toMatchObject({ kind: 'restored', report: { missingMedia: 0 } });
 
   const all = await everythingIn(app);
@@ -289,6 +287,35 @@ test('a backup of format version 1 restores whole', async () => {
   expect(app.library.settings('appearance').theme).toBe('dark');
   expect(app.library.settings('typing').clearAfterSpeaking).toBe(true);
   expect(app.library.settings('access').repeatGuardMs).toBe(500);
+});
+
+test('a backup of format version 2 restores whole', async () => {
+  const app = await startRuntime();
+  const file = releasedBackup('version-2.zip');
+  expect(await bring(app, file)).toMatchObject({ kind: 'restored', report: { missingMedia: 0 } });
+
+  const all = await everythingIn(app);
+  const mixed = { text: 'Please call mormor', stretches: expect.stringContaining('en:12 sv:6') };
+  const tea = phrasesIn(app).at(-1);
+  expect(phrasesIn(app)).toMatchObject([
+    { opensCategoryId: tea.categoryId, opensOnly: true, position: { row: 0, column: 2 } },
+    { ...mixed, urgent: 'help' },
+    { label: 'Och aye', reply: 'yes' },
+    { pinOrder: 0, trim: { audioKey: tea.audioKey, startMs: 200, endMs: 900 } },
+  ]);
+  expect(living(all.shortcut)).toMatchObject([{ id: 'loudness' }]);
+  expect(all.history).toMatchObject([mixed, { text: 'Tea', phraseId: tea.id }]);
+  expect(app.talk.held.store.getState()).toMatchObject([{ message: { text: 'I was saying ' } }]);
+  expect(app.prediction.isWithheld('Zebulon', 'en')).toBe(true);
+  expect(app.library.settings('profile')).toMatchObject({
+    languageRates: { sv: 0.7 },
+    speechPitch: 1.2,
+    speechVolume: 0.6,
+  });
+  expect(app.access.method.getState()).toMatchObject({
+    options: { pointerEnabled: true, pointerSelect: 'switch', callBy: 'hold', callHoldMs: 4000 },
+    keys: { first: 'KeyA' },
+  });
 });
 
 test('a pasted NUL costs a message no words, and does not spoil the backup', async () => {

@@ -5,7 +5,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { exportBoards, exportCategory } from '@/services/backup';
 import { boardOf } from '@/services/phrases';
 import { addCategory, anyCategory, backUp, bring, everythingIn, savedFile } from '@test/backup';
-import { clip, picture, sampleBank, zipOf } from '@test/packages';
+import { clip, picture, releasedExport, sampleBank, zipOf } from '@test/packages';
 import { startRuntime } from '@test/runtime';
 
 const boardIn = (app) => boardOf(app.library.store.getState());
@@ -191,6 +191,45 @@ test.each(Object.entries(WRITERS))(
     );
   },
 );
+
+test.each(Object.entries(WRITERS))(
+  'an exported %s pins and rewords nothing for whoever imports it',
+  async (_, write) => {
+    const [from, to] = [await startRuntime(), await startRuntime()];
+    await addCategory(from, {
+      name: 'Mine',
+      phrases: [{ text: 'Aye', pinOrder: 0, reply: 'yes', urgent: 'help' }],
+    });
+    const [{ category, phrases }] = boardIn(from);
+    await bring(to, await savedFile(from, await write({ ...category, phrases }, from)));
+    const [{ text, pinOrder, reply, urgent }] = boardIn(to)[0].phrases;
+    expect({ text, pinOrder, reply, urgent }).toEqual({ text: 'Aye' });
+  },
+);
+
+describe('what a release exported', () => {
+  const tea = { text: 'Tea', audioKey: expect.any(String), imageKey: expect.any(String) };
+  const drinks = { category: { name: 'Drinks' }, phrases: [{ ...tea, trim: { startMs: 200, endMs: 900 } }] };
+  const core = {
+    category: { name: 'Core', columns: 3, addsToMessage: true },
+    phrases: [
+      { opensOnly: true, opensCategoryId: expect.any(String), position: { row: 0, column: 2 } },
+      { text: 'Please call mormor', stretches: expect.stringContaining('sv:6') },
+      { text: 'Aye', label: 'Och aye' },
+    ],
+  };
+  const inSwedish = { text: 'Kaffe', lang: 'sv', link: 'https://example.com/' };
+
+  test.each([
+    ['1.0.0.zip', [{ ...drinks, phrases: [{ ...tea, label: 'Cuppa', symbol: '1F375' }, inSwedish] }]],
+    ['2.0.0.zip', [drinks]],
+    ['2.0.0.obz', [core, drinks]],
+  ])('imports whole: %s', async (name, board) => {
+    const app = await startRuntime();
+    await bring(app, releasedExport(name));
+    expect(boardIn(app)).toMatchObject(board);
+  });
+});
 
 test('exported boards keep their places, links and symbols, also for a reader that knows only the standard', async () => {
   const from = await startRuntime();

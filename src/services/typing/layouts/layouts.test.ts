@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, test } from 'vitest';
 
+import { keysFor } from '@/services/talk';
 import { LANGUAGE_TAGS, LETTER_ORDERS } from '@/types/enums';
 import { typeOut } from '@test/typist';
 
@@ -94,4 +97,11 @@ describe.each([...LETTER_ORDERS, 'tenKey'])('%s, in every language', (arrangemen
     for (const typist of layouts)
       expect(typeOut(ascii, { ...typist, plain: true }).typed, typist.lang).toBe(ascii);
   });
+});
+
+test('the keys that a scan goes through are where release 1.0.0 had them', () => {
+  for (const line of readFileSync('test/fixtures/scanning-keys-1.0.0.txt', 'utf8').trim().split('\n')) {
+    const [lang] = line.split(':');
+    expect(`${lang}: ${idsOf(keysFor(lang, 'frequency').letters).join(' | ')}`).toBe(line);
+  }
 });
