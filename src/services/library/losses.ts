@@ -70,8 +70,9 @@ export function entriesFor(
         : { ...last, removedAt: now };
     }
     const wasJustWritten = last.editedAt - last.record.updatedAt < WRITING_PAUSE_MS;
-    const removed = removedLength(last.record.text, loss.record.text);
-    if (wasJustWritten && removed < Math.min(LONGEST_TYPO, last.record.text.length)) needless.push(last);
+    const [earlier, later] = [last.record.text, loss.record.text];
+    const hadTypo = removedLength(earlier, later) < Math.min(LONGEST_TYPO, earlier.length);
+    if (wasJustWritten && hadTypo && later.length >= earlier.length) needless.push(last);
     return entry;
   });
   return { entries, needless };

@@ -73,6 +73,11 @@ test('1,200 phrases that were deleted together come back together', async () => 
 });
 
 test.each([
+  [
+    'erased by someone who misses Backspace',
+    ['Call the doctor', 'Call the docm', 'Call the dl', 'Call th', null],
+    ['Call the dl', 'Call the docm', 'Call the doctor'],
+  ],
   ['erased with Backspace', ['Call the doctor', 'Call the', 'Ca', null], ['Call the doctor']],
   [
     'erased and written anew',
