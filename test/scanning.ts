@@ -5,7 +5,7 @@ import { startRuntime } from './runtime';
 
 export const KEY_SIZE = 50;
 
-/** Registers rows of controls as the components would, side by side in squares of `KEY_SIZE`. */
+/** Registers rows of keys as the components would, side by side in squares of `KEY_SIZE`. */
 export function mountRows({ registry }: Selector, rows: string[][], scope = 'screen') {
   const chosen: string[] = [];
   const marks = new Map<string, ScanMark | null>();
@@ -39,6 +39,7 @@ export function mountRows({ registry }: Selector, rows: string[][], scope = 'scr
         kind: 'control',
         ...stop(label, `[${group}]`, column),
         label,
+        repeats: true,
         view: () => ({ getBoundingClientRect: bounds, compareDocumentPosition: () => 0 }),
         onSelect: () => void chosen.push(label),
         showDwell: (mark) => void dwellMarks.set(label, mark),

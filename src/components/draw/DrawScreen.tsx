@@ -63,6 +63,7 @@ export function DrawScreen({ noteId }: { noteId?: string }) {
           icon="undo"
           label={t('common.undo')}
           stays
+          repeats={false}
           disabled={blank && cleared.length === 0}
           onSelect={() => change(afterUndo)}
         />

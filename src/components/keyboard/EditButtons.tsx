@@ -37,6 +37,7 @@ export function EditButton({ writer, type }: { writer: Writer; type: keyof typeo
       icon={type}
       label={t(label)}
       stays={stays}
+      repeats={false}
       disabled={!possible}
       style={{ flexGrow }}
       onSelect={() => writer.edit({ type })}

@@ -14,7 +14,7 @@ import { size, space } from '@/theme';
 import { CallButton } from './CallButton';
 import { SentenceSlot } from './chips/SentenceSlot';
 import { Composer } from './Composer';
-import { HoldButton, Resume } from './conversation/Held';
+import { HoldButton, HoldOrResume, Resume } from './conversation/Held';
 import { PausedBadge } from './conversation/PausedBadge';
 import { Pinned } from './conversation/Pinned';
 import { useHasPins } from './conversation/usePins';
@@ -116,6 +116,7 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
       conversation={{
         hold: <HoldButton />,
         resume: <Resume />,
+        holdOrResume: <HoldOrResume />,
         call: <Call />,
         pinned: <Pinned />,
         shortcuts,

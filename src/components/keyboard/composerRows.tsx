@@ -9,7 +9,10 @@ import type { ComposerPlan } from './composerPlan';
 import { orderAmongChips, SCAN_ORDER, SCAN_TREE } from './scanOrder';
 
 /** What the Keyboard has and a field or a note does not. */
-export interface Conversation extends Record<'hold' | 'resume' | 'call' | 'pinned' | 'shortcuts', ReactNode> {
+export interface Conversation extends Record<
+  'hold' | 'resume' | 'holdOrResume' | 'call' | 'pinned' | 'shortcuts',
+  ReactNode
+> {
   hasHeld: boolean;
   hasPins: boolean;
 }
@@ -32,16 +35,16 @@ export interface Parts extends Record<
 /** With `crowded`, the labels are too long for one row to hold all the actions. */
 type RowPlan = ComposerPlan & { crowded: boolean };
 
-/** The place after Hold: a waiting message, and the pinned phrases if they have no room of their own. */
-function afterHold({ resume, pinned, hasHeld, hasPins }: Conversation, { pinsRow, sideWidth }: ComposerPlan) {
+/**
+ * Hold's place and the one after it. Pinned phrases that have no room of their own take the second, and
+ * Resume then shares the first, so that a waiting message neither hides a phrase nor moves Yes onto No.
+ */
+function holdPlaces(conversation: Conversation, { pinsRow, sideWidth }: ComposerPlan) {
+  const { hold, resume, holdOrResume, pinned, hasHeld, hasPins } = conversation;
   const apart = pinsRow || sideWidth > 0;
-  const shared = hasHeld && hasPins && !apart;
-  return (
-    <>
-      {(hasHeld || apart) && <View style={shared ? styles.single : styles.resume}>{resume}</View>}
-      {!apart && (hasPins || !hasHeld) && pinned}
-    </>
-  );
+  if (hasPins && !apart) return [holdOrResume, pinned];
+  const waiting = <View style={styles.resume}>{resume}</View>;
+  return [hold, hasHeld || apart ? waiting : pinned];
 }
 
 /** For a finger or a pointer: the actions stay by the message, and the words by the keys. */
@@ -49,6 +52,7 @@ export function touchRows(parts: Parts, plan: RowPlan, extras: ReactNode) {
   const { conversation } = parts;
   const bar = [styles.row, { height: plan.barHeight }];
   const onTablet = plan.sideWidth > 0;
+  const [hold, afterHold] = conversation ? holdPlaces(conversation, plan) : [];
   const toggleAbove = plan.crowded && conversation !== undefined && !onTablet;
   const edits = (
     <>
@@ -56,7 +60,7 @@ export function touchRows(parts: Parts, plan: RowPlan, extras: ReactNode) {
       {parts.clear}
       {parts.deleteWord}
       {parts.undo}
-      {onTablet && conversation?.hold}
+      {onTablet && hold}
     </>
   );
   const actions = (
@@ -78,8 +82,8 @@ export function touchRows(parts: Parts, plan: RowPlan, extras: ReactNode) {
         {conversation && !onTablet && (
           <View style={bar}>
             {toggleAbove && <View style={styles.row}>{parts.language}</View>}
-            <View style={styles.single}>{conversation.hold}</View>
-            {afterHold(conversation, plan)}
+            <View style={styles.single}>{hold}</View>
+            {afterHold}
             {conversation.call}
           </View>
         )}
@@ -97,11 +101,8 @@ export function touchRows(parts: Parts, plan: RowPlan, extras: ReactNode) {
 export function scanRows(parts: Parts, plan: RowPlan, extras: ReactNode, editsCue: string) {
   const { conversation } = parts;
   const bar = [styles.row, { height: plan.barHeight }];
-  const members = {
-    ...parts,
-    hold: conversation?.hold,
-    resume: conversation && afterHold(conversation, plan),
-  };
+  const [hold, resume] = conversation ? holdPlaces(conversation, plan) : [];
+  const members = { ...parts, hold, resume };
   const edits = (
     <ScanGroup cue={editsCue} order={SCAN_ORDER.edits} style={[styles.row, flex.fill]}>
       {SCAN_TREE.edits.map((name) => (

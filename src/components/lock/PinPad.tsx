@@ -47,6 +47,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
   const digitKey = (digit: string) => (
     <Button
       key={digit}
+      repeats
       label={digit}
       preset="heading"
       disabled={disabled}
@@ -93,6 +94,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
           <Button
             shape="stacked"
             even
+            repeats
             icon="backspace"
             label={t('common.delete')}
             disabled={pin === ''}

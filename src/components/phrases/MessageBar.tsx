@@ -42,6 +42,7 @@ export function MessageBar({ style }: { style?: StyleProp<ViewStyle> }) {
         icon="deleteWord"
         label={t('common.delete')}
         stays
+        repeats={false}
         disabled={empty}
         style={styles.delete}
         onSelect={phrases.tiles.deleteLast}

@@ -10,7 +10,7 @@ import { RuntimeContext, useApp, WorkspaceContext } from '@/runtime/context';
 
 import { BootProblemScreen } from './BootProblemScreen';
 import { SoundStatus } from './SoundStatus';
-import { Layers, Stage } from './Stage';
+import { DialogLayer, Stage } from './Stage';
 import { StorageWarning } from './StorageWarning';
 
 /** Opens the communicator's data, and then shows its screens. */
@@ -30,9 +30,9 @@ export function Communicator({ children }: { children: ReactNode }) {
     return (
       <Stage>
         <AccessLayer>
-          <Layers>
+          <DialogLayer>
             <BootProblemScreen problem={state.problem} boot={boot} />
-          </Layers>
+          </DialogLayer>
         </AccessLayer>
       </Stage>
     );
@@ -43,13 +43,13 @@ export function Communicator({ children }: { children: ReactNode }) {
         <Themed>
           <Stage>
             <AccessLayer>
-              <Layers>
+              <DialogLayer>
                 <StorageWarning />
                 <RescueQuestions />
                 <SoundStatus />
                 {children}
                 <KeyboardLayers />
-              </Layers>
+              </DialogLayer>
             </AccessLayer>
           </Stage>
         </Themed>

@@ -34,14 +34,21 @@ export function Stage({ children }: { children: ReactNode }) {
   );
 }
 
-/** Dialogs and notices, over the screens. */
+/** Dialogs and sheets, over the screens. */
+export function DialogLayer({ children }: { children: ReactNode }) {
+  return (
+    <OverlayHost>
+      {children}
+      <DialogHost />
+    </OverlayHost>
+  );
+}
+
+/** Dialogs and notices, for screens that have no AccessLayer to show the notices. */
 export function Layers({ children }: { children: ReactNode }) {
   return (
     <NoticeHost>
-      <OverlayHost>
-        {children}
-        <DialogHost />
-      </OverlayHost>
+      <DialogLayer>{children}</DialogLayer>
     </NoticeHost>
   );
 }

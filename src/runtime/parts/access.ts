@@ -104,6 +104,9 @@ export function startAccess(
 
   /** Sounds the call. Someone who has a quick way to call is then offered their urgent phrases. */
   function call() {
+    const { registry } = selector;
+    // An open microphone is closed first, since a phone that is recording plays only faintly.
+    if (registry.reach().silent) registry.controls().at(0)?.onSelect();
     void needs.speech.call();
     if (callWayOf(method.getState().options) === 'off') return;
     calling.setState(true);

@@ -87,6 +87,7 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
     const tree = {
       id: top && own.length > 0 ? top.id : EVERY_SCOPE,
       children: [...tools.slice(0, leading), ...own, ...tools.slice(leading)],
+      call: leading > 0 ? tools[0] : undefined,
     };
 
     const announcements = new Map<string, Cue>();

@@ -129,11 +129,7 @@ export function createSelector({ clock, haptics, t, method, voice, call, observe
       if (on && optionsInScope().auditoryPreview) void voice.tone('pause', options());
       aboutToCall.setState(on);
     },
-    call() {
-      // An open microphone is closed first, since a phone that is recording plays only faintly.
-      if (registry.reach().silent) registry.controls().at(0)?.onSelect();
-      call?.();
-    },
+    call: () => call?.(),
   };
 
   function chooseByTouch(touched: Control, at?: Point) {

@@ -79,6 +79,7 @@ export interface Control extends Registered {
   selected?: boolean;
   disabled?: boolean;
   stays?: boolean;
+  repeats?: boolean;
   /** A hold that this control needs, in place of the user's own touch filters. */
   holdMs?: number;
   /** Controls with the same key count as one for the repeat guard. */

@@ -83,6 +83,18 @@ describe('speaking', () => {
     ]);
   });
 
+  it.each([
+    ['a recording', (speech) => speech.play({ source: 'blob:tea', text: 'I want tea', lang: 'en' })],
+    ['a call', (speech) => speech.call()],
+  ])('says no leftover typed words after %s', async (_, cutIn) => {
+    const { speech, sound, clock } = await start();
+    for (const word of ['I', 'want', 'tea']) void speech.speak(word, 'en', { asTyped: true });
+    await clock.advance(100);
+    void cutIn(speech);
+    await clock.advance(20_000);
+    expect(sound.said.map(({ text }) => text)).toEqual(['I']);
+  });
+
   it('gives a run in the other script to the other voice', async () => {
     const { speech, heard, clock } = await start(undefined, { secondaryLang: 'ar' });
     void speech.speak('أريد Peter Smith الآن', 'ar');

@@ -86,6 +86,7 @@ export function createSpeech(deps: SpeechDeps) {
     { source, text, lang, stretches, onMissing }: Recording,
     { tag }: SpeakOptions = {},
   ): Promise<SpeechOutcome> {
+    typed = pLimit(1);
     const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
       const found = source instanceof Promise ? await source.catch(() => null) : source;
       if (signal.aborted) return 'stopped';
@@ -141,6 +142,7 @@ export function createSpeech(deps: SpeechDeps) {
     },
 
     async call() {
+      typed = pLimit(1);
       const ending = await channel.run({ kind: 'call', tag: null }, (signal) =>
         output.play({ asset: callSound }, ALOUD, signal),
       );

@@ -18,6 +18,8 @@ export interface HeldMessage extends z.infer<typeof heldSchema> {
 
 export const canHold = ({ message }: WriterState) => message.text.trim() !== '';
 
+export const isUnsaid = (state: WriterState) => canHold(state) && !state.finished;
+
 interface Options {
   switchTo(lang: LanguageTag): void;
   draft: ReturnType<typeof createDraft>;
@@ -62,8 +64,7 @@ export function createHeld(local: LocalValues, writer: Writer, { switchTo, draft
     resume(held: HeldMessage) {
       if (!store.getState().includes(held)) return;
       const state = writer.store.getState();
-      const unsaid = canHold(state) && !state.finished;
-      const queue = unsaid ? [...besides(state), setAside(state)] : store.getState();
+      const queue = isUnsaid(state) ? [...besides(state), setAside(state)] : store.getState();
       switchTo(held.lang);
       if (held.unkept) draft.doNotKeep(held.message);
       writer.open(held.message);

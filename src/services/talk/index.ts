@@ -1,7 +1,7 @@
 export { hasCandidates } from '@/services/typing';
 
 export type { Offer, OfferRow, WordSources } from './chips';
-export { canHold, type HeldMessage } from './held';
+export { canHold, isUnsaid, type HeldMessage } from './held';
 export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';
 export { wordingKey } from './ownVoice';
 export { ROW_WORDS } from './row';

@@ -1,3 +1,4 @@
+import type { Cancel, Clock } from '@/lib/clock';
 import { lowerCase, slicePassage, splitSentences, stretchesOf, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
 import { playableOf, type MediaStore } from '@/services/media';
@@ -8,11 +9,15 @@ import type { Phrase } from '@/types/records';
 export type Part = Passage & Partial<Pick<Phrase, 'audioKey' | 'trim' | 'label'>>;
 
 export interface OwnVoiceDeps {
+  clock: Clock;
   library: Library;
   media: Pick<MediaStore, 'read' | 'uri'>;
   speech: Pick<Speech, 'speak' | 'play'>;
   onNotDownloaded(): void;
 }
+
+/** So many phrases are indexed at a time, which leaves a key or a tile no wait that shows. */
+const BATCH = 200;
 
 /** Greek asks with a semicolon. */
 const QUESTION_MARK = /[?？؟;\u037e]/;
@@ -64,18 +69,22 @@ interface Recorded {
 }
 
 /** Says words in the user's own voice wherever they have recorded them. */
-export function createOwnVoice({ library, media, speech, onNotDownloaded }: OwnVoiceDeps) {
+export function createOwnVoice({ clock, library, media, speech, onNotDownloaded }: OwnVoiceDeps) {
   // Records are replaced when they change, so each is cut into sentences once.
   const recordedOf = new WeakMap<Phrase, Recorded>();
   const byFirstSentence = new Map<string, Recorded[]>();
   let indexed: unknown;
+  let waiting: Phrase[] = [];
+  let cancelBatch: Cancel | undefined;
 
-  function refreshIndex() {
+  function refreshIndex(most = Infinity) {
     const table = library.store.getState().phrase;
-    if (table === indexed) return;
-    indexed = table;
-    byFirstSentence.clear();
-    for (const phrase of table.values()) {
+    if (table !== indexed) {
+      indexed = table;
+      waiting = [...table.values()];
+      byFirstSentence.clear();
+    }
+    for (const phrase of waiting.splice(0, most)) {
       if (!phrase.audioKey || phrase.deleted || phrase.opensOnly || phrase.text.trim() === '') continue;
       const recorded = recordedOf.get(phrase) ?? { phrase, sentences: sentencesOf(phrase) };
       recordedOf.set(phrase, recorded);
@@ -84,8 +93,13 @@ export function createOwnVoice({ library, media, speech, onNotDownloaded }: OwnV
     }
   }
 
-  // Each use of a tile changes the table. Catching up then keeps the work out of the next one's way.
-  library.store.subscribe(() => indexed && refreshIndex());
+  /** Catches up as soon as the phrases load or change, which keeps the work out of the next tile's way. */
+  function indexAhead() {
+    cancelBatch?.();
+    refreshIndex(BATCH);
+    if (waiting.length > 0) cancelBatch = clock.after(0, indexAhead);
+  }
+  library.store.subscribe(indexAhead);
 
   /** Of the recordings that start at a sentence: the longest, then one written just so, a statement, the most used. */
   function bestAt(sentences: readonly Sentence[], at: number, text: string): Recorded | undefined {

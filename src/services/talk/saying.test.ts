@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { movingPin, pinnedIn, pinning } from '@/services/shortcuts';
 import { UNSORTED_ID } from '@/types/records';
@@ -36,6 +36,26 @@ async function start(options?) {
 }
 
 describe('their own voice', () => {
+  test('is found among many phrases without going through them, even by the first tile', async () => {
+    const app = await start();
+    const fields = { lang: 'en', categoryId: UNSORTED_ID, audioKey: await app.media.add(clip('any')) };
+    await app.library.save(
+      Array.from({ length: 500 }, (_, order) => ({
+        kind: 'phrase',
+        id: app.device.crypto.uuid(),
+        fields: { ...fields, order, text: `Line ${order}` },
+      })),
+    );
+    const last = await app.bank('Good night');
+    const tile = await app.save({ text: 'Good night' });
+    await app.clock.advance(100);
+    const looks = [vi.spyOn(app.table(), 'values'), vi.spyOn(last, 'deleted', 'get')];
+    void app.phrases.say(tile);
+    for (const look of looks) expect(look).not.toHaveBeenCalled();
+    await app.clock.advance(3000);
+    expect(app.heard()).toEqual(['[Good night]']);
+  });
+
   test.each([
     ['i love you', ['[I love you.]']],
     ["That's  FUNNY!!", ['[That’s funny]']],

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Cancel, Clock } from '@/lib/clock';
+import type { Cancel } from '@/lib/clock';
 import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
@@ -16,7 +16,6 @@ import { createSaying, type SayingDeps } from './saying';
 import { createWriter, type Writer, type WriterSetup } from './writer';
 
 interface TalkDeps extends SayingDeps {
-  clock: Clock;
   local: LocalValues;
   prediction: Prediction;
   /** Makes it the keyboard's language, if it is still one of the user's. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { flex, SelectorView, useWindowShape } from '@/components/ui';
+import { flex, NoticeHost, SelectorView, useWindowShape } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import {
   methodOf,
@@ -64,10 +64,12 @@ export function AccessFrame({
         {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
         <View collapsable={false} style={flex.fill}>
           {needs.hover && <SoundWarning />}
-          <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
-            {children}
-          </View>
-          {cover}
+          <NoticeHost>
+            <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
+              {children}
+            </View>
+            {cover}
+          </NoticeHost>
           <CallWarning selector={selector}>
             {needs.hover ? <RestingStatus /> : <ScanStatus selector={selector} />}
           </CallWarning>

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Heading, SpokenText, ScanScope, Scroller } from '@/components/ui';
+import { useNoticePlace } from '@/components/ui/overlays/NoticeHost';
 import { useDismissal } from '@/components/ui/overlays/useDismissal';
 import { size, space, useTheme } from '@/theme';
 
@@ -16,6 +17,7 @@ interface Props {
 export function TopCover({ title, body, onClose, children }: Props) {
   const { colors } = useTheme();
   const dialog = useRef<View>(null);
+  const noticePlace = useNoticePlace();
   useDismissal(dialog, onClose);
   return (
     <View
@@ -25,6 +27,7 @@ export function TopCover({ title, body, onClose, children }: Props) {
       aria-label={title}
       style={[styles.scrim, { backgroundColor: colors.scrim }]}
     >
+      <View {...noticePlace} collapsable={false} style={styles.notices} />
       <ScanScope cue={title}>
         <Card taped style={[styles.card, { backgroundColor: colors.paper }]}>
           <Scroller contentContainerStyle={styles.content}>
@@ -50,6 +53,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // At the very top, since the title of the screen beneath may lie level with a button here.
+  notices: { position: 'absolute', top: space.sm, start: space.lg, end: space.lg },
   card: { width: '100%', maxWidth: size.dialog, maxHeight: '100%', padding: space.sm },
   content: { gap: space.md, padding: space.sm },
 });

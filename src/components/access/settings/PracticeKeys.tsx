@@ -43,6 +43,7 @@ export function PracticeKeys({ disabled, onSelect }: Props) {
             {faces.map((face) => (
               <Selectable
                 key={face}
+                repeats
                 label={face === STAR ? t('access.practice.star') : face}
                 disabled={disabled}
                 onSelect={() => onSelect(face)}

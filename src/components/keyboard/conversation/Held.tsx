@@ -19,7 +19,7 @@ import {
 } from '@/components/ui';
 import { openingOf } from '@/lib/text/graphemes';
 import { useRuntime } from '@/runtime/context';
-import { canHold, type HeldMessage } from '@/services/talk';
+import { canHold, isUnsaid, type HeldMessage } from '@/services/talk';
 import { size, space, TILE_COLORS, widthInEms } from '@/theme';
 
 import { useDeferredWriter } from '../useDeferredWriter';
@@ -89,8 +89,11 @@ function ResumeFace({ held, color }: { held?: HeldMessage; color: string }) {
   );
 }
 
-/** Brings back the message that was set aside last, and lists them all if there are more and it has the room. */
-export function Resume() {
+/**
+ * Brings back the message that was set aside last, and lists them all if there are more and it has the room.
+ * `inPlaceOfHold`, it cannot be chosen again to go through them, so of several it asks which.
+ */
+export function Resume({ inPlaceOfHold }: { inPlaceOfHold?: boolean }) {
   const { t } = useTranslation();
   const { held } = useRuntime().talk;
   const { announce } = useSelector();
@@ -100,6 +103,8 @@ export function Resume() {
   const [box, onLayout] = useBox();
   const next = waiting.at(0);
   const name = t('keyboard.held.resume');
+  const listName = `${t('keyboard.held.all')}: ${number(waiting.length)}`;
+  const asks = inPlaceOfHold && waiting.length > 1;
 
   function resume(message: HeldMessage) {
     setListing(false);
@@ -110,11 +115,11 @@ export function Resume() {
   return (
     <View style={styles.resume} onLayout={onLayout}>
       <StickyNote
-        label={next ? `${name}: ${titleOf(next)}` : name}
+        label={asks ? listName : next ? `${name}: ${titleOf(next)}` : name}
         guardKey="resume"
         color={next && TILE_COLORS.orange}
         disabled={!next}
-        onSelect={() => next && resume(next)}
+        onSelect={() => (asks ? setListing(true) : next && resume(next))}
       >
         {(ink) => <ResumeFace held={next} color={ink} />}
       </StickyNote>
@@ -122,7 +127,7 @@ export function Resume() {
         <Button
           icon="list"
           preset="small"
-          label={`${t('keyboard.held.all')}: ${number(waiting.length)}`}
+          label={listName}
           caption={number(waiting.length)}
           style={styles.count}
           onSelect={() => setListing(true)}
@@ -148,6 +153,14 @@ export function Resume() {
       )}
     </View>
   );
+}
+
+/** Both in one place: Hold while a message is being written, and otherwise Resume if one waits. */
+export function HoldOrResume() {
+  const { writer, held } = useRuntime().talk;
+  const writing = useDeferredWriter(writer, isUnsaid);
+  const hasHeld = useStore(held.store, (waiting) => waiting.length > 0);
+  return hasHeld && !writing ? <Resume inPlaceOfHold /> : <HoldButton />;
 }
 
 const styles = StyleSheet.create({

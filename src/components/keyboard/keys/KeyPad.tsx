@@ -24,6 +24,7 @@ const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
       cue={cue}
       cueLang={cueLang}
       stays={stays}
+      repeats
       selected={look.on}
       // A key is the same key to the repeat guard after a visit to another layer.
       guardKey={`key ${id}`}

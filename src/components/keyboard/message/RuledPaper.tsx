@@ -14,6 +14,8 @@ import {
 import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
+import { fitLines } from './lines';
+
 /** How text is set on the paper, and how much height it has. */
 export interface Ruling {
   fontSize: number;
@@ -32,10 +34,6 @@ interface Props {
   children(ruling: Ruling): ReactNode;
 }
 
-const SMALLEST = 14;
-/** The text goes no smaller than this for the sake of a long word or a second line. */
-const COMFORTABLE = 18;
-const LEAST_LINE_GAP = 14;
 /** A line holds a long word of the language, or a low sheet would show only the end of one. */
 const LINE_EMS: Partial<Record<LanguageTag, number>> = {
   ta: 9.5,
@@ -48,7 +46,6 @@ const LINE_EMS: Partial<Record<LanguageTag, number>> = {
   uk: 7,
 };
 const USUAL_LINE_EMS = 5.5;
-const SHARE_FOR_TWO_LINES = 2 / 3;
 const TABLET_GROWTH = 1.25;
 
 const Rules = memo(function Rules({
@@ -79,6 +76,8 @@ export function RuledPaper({ lang, tools: needed = [], spareTool, children }: Pr
   const [box, onLayout] = useBox();
   const [scroll] = useState(() => createStore(() => 0));
   const text = useTextStyle({ preset: 'message', lang });
+  // Read at one size, so that its rounding cannot shrink the text as the setting grows.
+  const leading = useTextStyle({ preset: 'message', lang, size: 100 }).lineHeight / 100;
 
   const height = box?.height ?? (needed.length + (spareTool ? 1 : 0)) * size.target;
   const perColumn = Math.max(1, Math.floor(height / size.target));
@@ -86,16 +85,14 @@ export function RuledPaper({ lang, tools: needed = [], spareTool, children }: Pr
   const tools = spareTool && spareFits ? [...needed, spareTool] : needed;
   const room = height - space.xs - outlineWidth * 2;
   const toolColumns = Math.ceil(tools.length / perColumn);
-  const leading = Math.max(1 + LEAST_LINE_GAP / text.fontSize, text.lineHeight / text.fontSize);
-  const oneLine = box ? room / leading : Infinity;
   const oneWord = box
     ? (box.width - toolColumns * size.target - space.xl) / (LINE_EMS[lang] ?? USUAL_LINE_EMS)
     : Infinity;
-  const wanted = Math.min(Math.max(COMFORTABLE, oneWord), text.fontSize * (tablet ? TABLET_GROWTH : 1));
-  // One whole line always shows, and large text gives up a little of its size for a second.
-  const byHeight = oneLine / 2 >= Math.max(COMFORTABLE, wanted * SHARE_FOR_TWO_LINES) ? oneLine / 2 : oneLine;
-  const fontSize = Math.max(SMALLEST, Math.floor(Math.min(wanted, byHeight)));
-  const lineHeight = Math.floor(fontSize * leading);
+  const { fontSize, lineHeight } = fitLines(text.fontSize * (tablet ? TABLET_GROWTH : 1), {
+    leading,
+    oneWord,
+    room: box ? room : Infinity,
+  });
 
   return (
     <View style={[sealedFill, styles.sheet, useRaised(), { boxShadow: shadow.paper }]} onLayout={onLayout}>

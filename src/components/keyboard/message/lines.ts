@@ -10,6 +10,30 @@ interface Line {
   height: number;
 }
 
+const SMALLEST = 14;
+/** The text goes no smaller than this for the sake of a long word or a second line. */
+const COMFORTABLE = 18;
+const LEAST_LINE_GAP = 14;
+const SHARE_FOR_TWO_LINES = 2 / 3;
+
+interface Paper {
+  leading: number;
+  /** The size at which a long word fills a line. */
+  oneWord: number;
+  /** The height for the lines. */
+  room: number;
+}
+
+/** Sets a message as near to a size as its paper allows. What fits never depends on the size that is asked for. */
+export function fitLines(asked: number, { leading, oneWord, room }: Paper) {
+  const largestIn = (height: number) => Math.min(height - LEAST_LINE_GAP, height / leading);
+  const wanted = Math.min(Math.max(COMFORTABLE, oneWord), asked);
+  // One whole line always shows, and large text gives up a little of its size for a second.
+  const lines = largestIn(room / 2) >= Math.max(COMFORTABLE, wanted * SHARE_FOR_TWO_LINES) ? 2 : 1;
+  const fontSize = Math.max(SMALLEST, Math.floor(Math.min(wanted, largestIn(room / lines))));
+  return { fontSize, lineHeight: Math.floor(Math.max(fontSize + LEAST_LINE_GAP, fontSize * leading)) };
+}
+
 const lengthOf = (lines: readonly Line[]) => lines.reduce((sum, { text }) => sum + text.length, 0);
 
 /** The index of the line that holds a position. */

@@ -40,6 +40,8 @@ export interface SelectableProps {
   guardKey?: string;
   /** Often wanted twice running, so the scan stays here after a selection. */
   stays?: boolean;
+  /** Both halves of a double tap count, as on a key. By default they do only on a control that `stays`. */
+  repeats?: boolean;
   /** It is there to be read, so a pointer that rests on it chooses nothing. */
   safeToLookAt?: boolean;
   /** A pointer can choose it while resting, as it can Wake and Call. */

@@ -72,17 +72,54 @@ test('a press to stop a message, which ends by itself before the press does, cho
   expect([app.lit(), app.chosen]).toEqual(['a', []]);
 });
 
-test('a tool with a negative order is the first stop of every screen, but not of a recording', async () => {
-  const app = await startScanning({ callBy: 'firstStop' });
-  const { registry } = app.selector;
-  registry.put({
+async function withCallFirst(options = {}) {
+  const app = await startScanning({ callBy: 'firstStop', ...options });
+  app.selector.registry.put({
     ...app.controls.a,
     id: 'call',
     parentId: EVERY_SCOPE,
     order: -1,
     onSelect: app.access.call,
+    showScan: (mark) => app.marks.set('call', mark),
   });
   await app.wait(0);
+  return app;
+}
+
+test.each(['a', 'd', 'g'])(
+  'with Call first, two presses on the row of %s call and choose nothing',
+  async (key) => {
+    const app = await withCallFirst();
+    while (!app.isOffered(key)) await app.wait(100);
+    await app.press('Space', 0, 500);
+    await app.press();
+    expect([isCalling(app), app.chosen]).toEqual([true, []]);
+  },
+);
+
+test.each([{}, { backFirst: true }, { groupLoops: 1, loops: 1 }])(
+  'Call at the start of a row keeps no key out of reach on a screen that keeps changing, with %o',
+  async (options) => {
+    const app = await withCallFirst(options);
+    for (const key of 'afi')
+      for (let turn = 0; turn < 200 && !app.chosen.includes(key); turn++) {
+        app.selector.registry.put(app.controls.b);
+        await (app.isOffered(key) ? app.press() : app.wait(100));
+      }
+    expect([app.chosen.join(''), app.access.calling.getState()]).toEqual(['afi', false]);
+  },
+);
+
+test('Call closes an open microphone, however it is chosen', async () => {
+  const app = await startAccess({ pointerEnabled: true }, [['stop']]);
+  app.selector.registry.put({ kind: 'scope', id: 'screen', parentId: null, view: () => null, silent: true });
+  app.access.call();
+  expect(app.chosen).toEqual(['stop']);
+});
+
+test('a tool with a negative order is the first stop of every screen, but not of a recording', async () => {
+  const app = await withCallFirst();
+  const { registry } = app.selector;
   await app.press();
   expect(isCalling(app)).toBe(true);
   registry.put({ kind: 'scope', id: 'screen', parentId: null, view: () => null, silent: true });

@@ -23,10 +23,11 @@ function marksOf(state: ScanState, options: AccessOptions, { entries }: Reach): 
     // A part of a long row has no view of its own, so each of its stops is outlined.
     for (const { id } of entries.has(stop.id) ? [stop] : (stop.children ?? []))
       put(id, { look: 'lit', countdownMs });
-  } else if (state.levels.length > 1) {
-    const { id, children = [] } = state.levels[state.levels.length - 1].group;
+  }
+  const { id, children = [], call } = state.levels[state.levels.length - 1].group;
+  if (state.levels.length > 1 && (!stop || stop === BACK_STOP || stop === call)) {
     const shownOn = entries.has(wholeOf(id)) ? wholeOf(id) : children[children.length - 1].id;
-    put(shownOn, { look: stop ? 'back' : 'open', countdownMs });
+    put(shownOn, { look: stop === BACK_STOP ? 'back' : 'open', countdownMs });
   }
   return marks;
 }

@@ -17,10 +17,6 @@ interface Dependencies {
 
 const keyOf = (control: Control) => control.guardKey ?? control.id;
 
-/** A key is the same key whether or not it is on, so that two taps on Shift lock it. */
-const faceOf = ({ guardKey, label, checked, selected }: Control) =>
-  [label, guardKey ?? checked ?? selected].join();
-
 /** Tells a second touch that was meant from one that was not. */
 export function createRepeatGuard({ clock, guardMs, controlAt }: Dependencies) {
   let recent: { key: string; bounds?: Rect; at: number }[] = [];
@@ -42,11 +38,12 @@ export function createRepeatGuard({ clock, guardMs, controlAt }: Dependencies) {
     noteTouch: (control: Control, bounds?: Rect) =>
       void recent.push({ key: keyOf(control), bounds, at: clock.elapsed() }),
 
-    /** Whatever the settings: whether this is the second half of a double tap, on what the first half changed. */
+    /** Whatever the settings: whether this is the second half of a double tap that was meant as one. */
     isBounce(control: Control, spot: Point, time: number) {
       if (!lastChoice || Math.abs(time - lastChoice.time) >= BOUNCE_MS) return false;
       const chosen = lastChoice.control;
-      if (control.id === chosen.id) return !control.stays && faceOf(control) !== faceOf(chosen);
+      if (control.id === chosen.id)
+        return !(control.repeats ?? control.stays) || control.label !== chosen.label;
       // If what was chosen is still there, this is only its neighbour.
       return (
         distanceBetween(spot, lastChoice.spot) <= BOUNCE_WITHIN &&

@@ -125,11 +125,27 @@ test('a bounce is known by the time of the touch, however late a busy device rep
     [7000, false],
     [7150, true],
   ] as const) {
-    touches.down('finger', { ...controls.a, checked }, { ...middleOf('a'), time });
+    touches.down('finger', { ...controls.a, checked, repeats: undefined }, { ...middleOf('a'), time });
     touches.up('finger', { ...middleOf('a'), time: time + 40 });
     await wait(2000);
   }
   expect(chosen).toEqual(['a']);
+});
+
+test.each([
+  ['a pinned phrase', 1, { repeats: undefined }],
+  ['Delete word', 1, { stays: true, repeats: false }],
+  ['plus', 2, { stays: true, repeats: undefined }],
+])('a double tap on %s counts as %i, though its face has not changed', async (_, times, kind) => {
+  const app = await start();
+  Object.assign(app.controls.a, kind);
+  await app.tap('a');
+  await app.wait(200);
+  await app.tap('a');
+  expect(app.chosen).toHaveLength(times);
+  await app.wait(250);
+  await app.tap('a');
+  expect(app.chosen).toHaveLength(times + 1);
 });
 
 test('double letters and close neighbours type at any speed', async () => {

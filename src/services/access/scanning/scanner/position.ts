@@ -10,10 +10,16 @@ export const BACK_STOP: ScanNode = { id: 'back' };
 export const isScanning = ({ phase }: ScanState) =>
   phase === 'waiting' || phase === 'cueing' || phase === 'announcing';
 
-function stopsIn({ children = [] }: ScanNode, depth: number, options: AccessOptions): readonly ScanNode[] {
+function stopsIn(
+  { children = [], call }: ScanNode,
+  depth: number,
+  options: AccessOptions,
+): readonly ScanNode[] {
   // Where stillness selects, the top level too needs somewhere harmless to stop.
   if (depth === 0) return options.selectSource === 'dwell' ? [...children, BACK_STOP] : children;
-  return options.backFirst ? [BACK_STOP, ...children] : [...children, BACK_STOP];
+  const own = options.backFirst ? [BACK_STOP, ...children] : [...children, BACK_STOP];
+  // A timer cannot be hurried to the next pass, so any row is a way to Call.
+  return call && options.advanceSource === 'timer' ? [call, ...own] : own;
 }
 
 /** The stops of the group being scanned, and the place among them. */
@@ -43,7 +49,8 @@ export function relocate(levels: readonly Level[], tree: ScanNode, options: Acce
   // A control changes depth when its only neighbour is enabled or disabled.
   const place = placeOf(levels, options);
   const stop = place.stops.at(place.index) ?? BACK_STOP;
-  const path = stop === BACK_STOP ? [] : pathTo(stop.id, tree, 0, options);
+  const isInEveryRow = stop === BACK_STOP || stop === levels.at(-1)?.group.call;
+  const path = isInEveryRow ? [] : pathTo(stop.id, tree, 0, options);
   if (path.length > 0) return { levels: path, found: true };
 
   const kept: Level[] = [];

@@ -44,13 +44,17 @@ function tidy(node: ScanNode): ScanNode[] {
   return [{ ...node, children: splitLongRuns(node.id, children) }];
 }
 
+const withCall = (node: ScanNode, call?: ScanNode): ScanNode =>
+  call && node.children
+    ? { ...node, call, children: node.children.map((child) => withCall(child, call)) }
+    : node;
+
 /** The stops of a scope: no empty groups, no groups of one, and no long rows. */
 export function arrange(scope: ScanNode, pattern: ScanPattern): ScanNode {
   const nodes = scope.children ?? [];
-  return {
-    ...scope,
-    children: pattern === 'linear' ? nodes.flatMap(targetsOf) : splitLongRuns(scope.id, nodes.flatMap(tidy)),
-  };
+  const children =
+    pattern === 'linear' ? nodes.flatMap(targetsOf) : splitLongRuns(scope.id, nodes.flatMap(tidy));
+  return withCall({ ...scope, children }, scope.call);
 }
 
 const firstCueOf = (node: ScanNode): Cue[] =>
