@@ -1,3 +1,5 @@
+import { remembered } from '@/lib/remembered';
+
 import { size as sizes } from './tokens';
 
 /** Advance widths of the bold faces in ems, rounded up. The first match counts. */
@@ -40,10 +42,12 @@ const BROKEN_SIZE = 12;
 /** A line may break after a space or a hyphen, and after any Chinese or Japanese character. */
 const UNBREAKABLE_RUN = /[\u3000-\u9fff]|[^\s\u200b\-\u3000-\u9fff]+-?\s*|[\s-]/g;
 
+const widthOf = remembered((character) => WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH);
+
 /** About how wide the text is drawn, in ems. */
 export function widthInEms(text: string): number {
   let width = (text.match(ARABIC_TAIL)?.length ?? 0) * TAIL_WIDTH;
-  for (const character of text) width += WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? OTHER_WIDTH;
+  for (const character of text) width += widthOf(character);
   return width;
 }
 

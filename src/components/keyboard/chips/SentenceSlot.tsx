@@ -20,6 +20,7 @@ import type { Writer, WriterState } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
 
 import { KeyBackground, KeyLabel } from '../keyParts';
+import { UNKNOWN_MARK } from '../keyParts/types';
 import { SCAN_ORDER } from '../scanOrder';
 import { rowCells } from './rowCells';
 
@@ -32,17 +33,18 @@ const Separator = memo(function Separator() {
 });
 
 const Words = memo(function Words({ writer, state, ...box }: Box & { writer: Writer; state: WriterState }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { lang } = state;
   const { fontSize, lineHeight } = useTextStyle({ preset: 'strong', lang });
   const cells = rowCells(writer.rowOf(state), { ...box, largest: fontSize, leading: lineHeight / fontSize });
-  return cells.map(({ offer, text, width, size }, place) => (
+  return cells.map(({ offer, text, width, size, corrects }, place) => (
     <Fragment key={place}>
       {place > 0 && <Separator />}
       <Selectable
         bare
         label={offer.face}
-        cueLang={lang}
+        {...(cells[0].corrects ? { cue: t('keyboard.correctTo', { word: offer.face }) } : { cueLang: lang })}
         guardKey="sentence"
         onSelect={() => writer.pick(offer)}
         style={[styles.word, { width }]}
@@ -54,7 +56,7 @@ const Words = memo(function Words({ writer, state, ...box }: Box & { writer: Wri
               size={size}
               lang={lang}
               color={lit ? colors.onScanFill : colors.ink}
-              style={{ width: width - space.md }}
+              style={{ width: width - space.md, ...(corrects && UNKNOWN_MARK) }}
             >
               {text}
             </KeyLabel>
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
   edge: { borderRadius: corner.control, borderStyle: 'dashed' },
   row: { flexDirection: 'row', borderRadius: corner.control },
   word: { borderRadius: corner.control },
-  separator: { alignSelf: 'center', marginHorizontal: -space.md / 2, pointerEvents: 'none' },
+  separator: { alignSelf: 'center', marginHorizontal: -space.md / 2, pointerEvents: 'none', zIndex: 2 },
 });
