@@ -59,18 +59,23 @@ function useTakes(banking: Banking) {
   return { ...recording, failed: silent || recording.state === 'failed' };
 }
 
+/** In a lower window the line needs all of its card. */
+const PROMPT_HEIGHT = 600;
+
 function LineCard({ text, lang }: LineInUse) {
   const { t } = useTranslation();
-  const { tablet, width } = useWindowShape();
+  const { height, tablet, width } = useWindowShape();
   const largest = Math.round(useTextStyle({ preset: 'message' }).fontSize * (tablet ? 1.8 : 1.35));
   const { lineHeight } = useTextStyle({ preset: 'message', size: largest, lang });
   // About the room that the words need, which keeps the prompt close above them.
   const rows = Math.ceil((1.5 * widthInEms(text) * largest) / Math.min(width, size.readable)) + 0.5;
   return (
     <Card taped style={styles.line}>
-      <Text preset="caption" tone="softInk" align="center">
-        {t('myVoice.prompt')}
-      </Text>
+      {height >= PROMPT_HEIGHT && (
+        <Text preset="caption" tone="softInk" align="center">
+          {t('myVoice.prompt')}
+        </Text>
+      )}
       <Directional direction={LANGUAGES[lang].direction} style={[flex.shrink, { height: rows * lineHeight }]}>
         <FitText preset="message" size={largest} lang={lang}>
           {text}
