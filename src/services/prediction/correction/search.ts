@@ -8,6 +8,7 @@ import { descend, grow, nodeOf, type Node } from './tree';
 const MOST_COST = [0, 7, 10, 13, 16, 17];
 /** In nats: how much worse than the best a guess may be. */
 const BEAM_WIDTH = 11;
+const FOUND_BETWEEN_SORTS = 12;
 const LONGEST_SOUND = 4;
 /** The word under way, that word joined to the one before, and the parts of two words run together. */
 const TRAILS_KEPT = 6;
@@ -26,6 +27,8 @@ interface Step {
   stroke: Stroke;
   /** Best first. */
   guesses: Guess[];
+  /** The words that they begin. The chips and the row both ask. */
+  begun?: Span[];
 }
 
 function extraCost({ letter }: Stroke, previous: Stroke, isVowel: boolean): number {
@@ -53,13 +56,20 @@ function advance(
   const found = new Map<Node, Guess>();
   /** What a guess's total must stay under. The letters as they stand are kept whatever theirs. */
   let limit = Infinity;
+  /** The total with which each node was first found. */
+  const totals: number[] = [];
 
   function keep(node: Node | undefined, cost: number, scatter: number) {
     if (!node || cost > mostCost) return;
     const total = cost + node.rarity;
-    if ((cost > 0 && total > limit) || cost >= (found.get(node)?.cost ?? Infinity)) return;
+    if (cost > 0 && total > limit) return;
+    const earlier = found.get(node);
+    if (earlier && cost >= earlier.cost) return;
     found.set(node, { node, cost, scatter, total });
     if (total + BEAM_WIDTH < limit) limit = total + BEAM_WIDTH;
+    // Once the beam is full, nothing worse than its last guess can stay in it.
+    if (!earlier && totals.push(total) >= beam && (totals.length - beam) % FOUND_BETWEEN_SORTS === 0)
+      limit = Math.min(limit, new Float64Array(totals).sort()[beam - 1]);
   }
 
   /** Takes the stroke for each next letter, and again after leaving that letter out. */
@@ -72,7 +82,8 @@ function advance(
       if (room < 0) break;
       const meant = child.letter;
       const slip = meant === letter ? 0 : (slips[meant] ?? Infinity);
-      const misspelt = surcharge + (vowels && vowels.includes(meant) ? vowelForVowel : otherLetter);
+      const alike = room >= vowelForVowel && vowels !== '' && vowels.includes(meant);
+      const misspelt = surcharge + (alike ? vowelForVowel : otherLetter);
       if (slip < misspelt && slip <= room)
         keep(child, cost + slip, slip < keyBeside ? scatter + slip : scatter);
       else if (misspelt <= room) keep(child, cost + misspelt, scatter);
@@ -153,6 +164,8 @@ export function createSearcher(lexicon: Lexicon, speller: Speller, beam: number)
     trails = [trail, ...trails.filter((earlier) => earlier !== trail)].slice(0, TRAILS_KEPT);
     for (const stroke of strokes.slice(trail.length - 1))
       trail.push(advance(lexicon, trail, stroke, speller, beam));
-    return spansOf(lexicon, trail[strokes.length].guesses, strokes.length, whole);
+    const step = trail[strokes.length];
+    if (whole) return spansOf(lexicon, step.guesses, strokes.length, true);
+    return (step.begun ??= spansOf(lexicon, step.guesses, strokes.length, false));
   };
 }

@@ -36,7 +36,7 @@ export const SOUND_ALIKES: Partial<Record<LanguageTag, string>> = {
     t ed d, t ght bt, l le el al ul il, er a ur ir or ar ure our re ear ere, ee ea e ie ei y ey i,
     ay ai a ei ey eigh, i igh y ie uy, o oa ow oe ough, oo u ew ue ou ough o ui, u you,
     or aw au al our oor ore ough augh, ow ou, oi oy, air are ere ear eir, ood ould ud, ite ight, o au,
-    uf uff ough, wun won one`,
+    uf uff ough, dr jr, wun won one`,
   es: 'b v, s c z x, g j, c qu k, ll y i, a ha, e he, i hi, o ho, u hu, gue hue we bue, n ni, mb nb nv, x cs',
   fa: 'ز ذ ض ظ, س ص ث, ت ط, ق غ, ه ح, ا ع, خا خوا',
   fi: 'a ä, o ö, k g, t d, p b, np mp, ng nk, i j',

@@ -4,7 +4,7 @@ import type { NGram } from '@/types/ngram';
 
 import { seek, type Lexicon, type Span } from '../ranking/lexicon';
 import type { Shortlist } from '../ranking/shortlist';
-import { mostSaid, noTallies, setTally, type Tallies, type Tally } from './tallies';
+import { largestShare, mostSaid, noTallies, setTally, type Tallies, type Tally } from './tallies';
 
 const TRIGRAM_WEIGHT = 0.6;
 const BIGRAM_WEIGHT = 0.3;
@@ -16,7 +16,6 @@ const LEAST_CONFIDENCE = 0.06;
 const REPEATS_FOR_HALF = 8;
 /** Where more words than this match, only the most said after each context are scored. */
 const MOST_SCORED = 150;
-const MOST_SAID = 12;
 
 /** Stands in a context for the start of the sentence. No word can be spelled like it. */
 export const OPENING = '^';
@@ -128,11 +127,16 @@ export function createLearned(keyOfWord: (word: string) => string): Learned {
           const score = scoreOf(word);
           if (score * weight > list.bar) list.add(word, score, weight * weigh(word));
         }
+        const highest =
+          RECENT_FACTOR *
+          (TRIGRAM_WEIGHT * largestShare(trigrams, leastUses) +
+            BIGRAM_WEIGHT * largestShare(bigrams, leastUses) +
+            UNIGRAM_WEIGHT * largestShare(unigrams, leastUses));
         for (const { prefix, start, end, weight } of spans) {
-          if (weight * RECENT_FACTOR <= list.bar) continue;
+          if (weight * highest <= list.bar) continue;
           if (end - start > MOST_SCORED) {
             for (const tallies of [trigrams, bigrams, unigrams])
-              for (const word of mostSaid(tallies, prefix, MOST_SAID)) offer(word, weight);
+              for (const word of mostSaid(tallies, prefix)) offer(word, weight);
             continue;
           }
           // A word that never followed the last one scores by its count alone.

@@ -1,5 +1,7 @@
 import type { NGram } from '@/types/ngram';
 
+const MOST_SAID = 12;
+
 /** How often the user said one word after one context. */
 export type Tally = Omit<NGram, 'lang' | 'context'> & { key: string };
 
@@ -9,6 +11,8 @@ export interface Tallies {
   byWord: Map<string, Tally>;
   /** Most said first. It is made when first needed, and kept in order from then on. */
   ranked: Tally[] | null;
+  /** The answers of `mostSaid`, by prefix, since the last change. */
+  answers?: Map<string, string[]>;
 }
 
 export const noTallies = (): Tallies => ({ total: 0, byWord: new Map(), ranked: null });
@@ -27,6 +31,7 @@ function rankOf(ranked: readonly Tally[], count: number): number {
 /** A count of 0 removes the word. */
 export function setTally(tallies: Tallies, tally: Tally): void {
   const { byWord, ranked } = tallies;
+  tallies.answers?.clear();
   const before = byWord.get(tally.word);
   tallies.total += tally.count - (before?.count ?? 0);
   if (before) ranked?.splice(ranked.lastIndexOf(before, rankOf(ranked, before.count)), 1);
@@ -37,11 +42,23 @@ export function setTally(tallies: Tallies, tally: Tally): void {
   }
 }
 
-export function mostSaid(tallies: Tallies, prefix: string, limit: number): string[] {
-  const ranked = (tallies.ranked ??= [...tallies.byWord.values()].sort((a, b) => b.count - a.count));
+const rankedOf = (tallies: Tallies) =>
+  (tallies.ranked ??= [...tallies.byWord.values()].sort((a, b) => b.count - a.count));
+
+/** That of the most said word, if it was said often enough. */
+export function largestShare(tallies: Tallies, leastUses: number): number {
+  const count = rankedOf(tallies).at(0)?.count ?? 0;
+  return count < leastUses ? 0 : count / tallies.total;
+}
+
+export function mostSaid(tallies: Tallies, prefix: string): string[] {
+  const known = tallies.answers?.get(prefix);
+  if (known) return known;
+  const ranked = rankedOf(tallies);
   const words: string[] = [];
   for (let rank = 0, { length } = ranked; rank < length; rank++) {
-    if (ranked[rank].key.startsWith(prefix) && words.push(ranked[rank].word) === limit) break;
+    if (ranked[rank].key.startsWith(prefix) && words.push(ranked[rank].word) === MOST_SAID) break;
   }
+  if (ranked.length > MOST_SAID) (tallies.answers ??= new Map()).set(prefix, words);
   return words;
 }

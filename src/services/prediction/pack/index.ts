@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@/lib/languages';
+import { remembered } from '@/lib/remembered';
 import { lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
@@ -56,7 +57,7 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
   const vocabulary = openVocabulary(data, lang);
   const followersOf = openFollowers(data);
   const find = LANGUAGES[lang].spaced
-    ? searchByKey(vocabulary, lang)
+    ? remembered(searchByKey(vocabulary, lang))
     : await indexBySpelling(vocabulary, pause);
   function idsOf(word: string) {
     const ids = find(word);
@@ -71,16 +72,15 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
     return asWritten ?? ids.at(0) ?? idOfUnlisted(word);
   }
 
-  // Every letter of a word asks about the same context.
-  let last: { text: string; chain: BackOffChain } | undefined;
-  function after(sentence: readonly string[]): BackOffChain {
-    const text = sentence.join(' ');
-    if (last?.text === text) return last.chain;
-    const from = Math.max(0, sentence.length - (ORDER - 1));
-    const ids = sentence.slice(from).map((word, index) => contextId(word, from + index === 0));
-    last = { text, chain: backOffChainAfter(followersOf, from === 0 ? [SENTENCE_START, ...ids] : ids) };
-    return last.chain;
-  }
+  // Every letter of a word asks about the same few contexts.
+  const chainAfter = remembered((text) => {
+    const words = text.split(' ');
+    const opens = words[0] === '';
+    const ids = words.map((word, at) => (word === '' ? SENTENCE_START : contextId(word, opens && at === 1)));
+    return backOffChainAfter(followersOf, ids);
+  });
+  const after = (sentence: readonly string[]) =>
+    chainAfter((sentence.length < ORDER ? ['', ...sentence] : sentence.slice(1 - ORDER)).join(' '));
 
   return { ...vocabulary, idsOf, frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]], after };
 }
