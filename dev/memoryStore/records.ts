@@ -40,6 +40,11 @@ export const recordStore = (accountsById: AccountsById): RecordStore => ({
     };
   },
 
+  async tombstones(accountId, keys) {
+    const { records } = dataOf(accountsById, accountId);
+    return keys.flatMap((key) => records.get(key)?.record ?? []).filter(({ deleted }) => deleted);
+  },
+
   update: async (accountId, ...change) => update(dataOf(accountsById, accountId), ...change),
 
   async setAside(accountId, { id, part, records }, receivedAt, quota) {

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, lte, sql } from 'drizzle-orm';
 
 import { MAX_SYNC_BYTES } from '@/types/api';
 import { recordKey, type SyncedRecord } from '@/types/records';
@@ -39,6 +39,14 @@ export const recordStore = (db: Database): RecordStore => ({
       },
       ONE_SNAPSHOT,
     ),
+
+  async tombstones(accountId, keys) {
+    const found = await db
+      .select({ json: records.json })
+      .from(records)
+      .where(and(eq(records.accountId, accountId), inArray(records.key, keys), sql`${records.deleted}`));
+    return found.map(({ json }) => JSON.parse(json));
+  },
 
   update: (...change) => inTransaction(db, (tx) => updateRecords(tx, ...change)),
 

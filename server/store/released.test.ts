@@ -28,12 +28,20 @@ test('a database of 1.0.0 migrates whole', async () => {
 
   const { api, token: supporter } = await serve({ store });
   for (const { email, password, accountId, token, recoveryCode, mediaKeys, records, next } of accounts) {
-    expect((await pullAll(api, token)).records).toMatchObject(records);
+    const gone = records.find(({ deleted }) => deleted)!;
+    const blank = { id: gone.id, deleted: true, text: '-' };
+    expect((await pullAll(api, token)).records).toMatchObject(
+      records.map((record) => (record === gone ? blank : record)),
+    );
     for (const key of mediaKeys) expect(sha256((await api.getMedia(token, key)).bytes)).toBe(key);
 
     const theirs = { personId: accountId };
     const added = phrase();
     await api.acceptInvitation(supporter, await api.invite(token, { seesNotes: false }));
+    // Neither a pull nor the reply to an outdated push tells a supporter what the device deleted.
+    expect((await api.pull(supporter, {}, theirs)).records).toContainEqual(expect.objectContaining(blank));
+    const outdated = phrase({ id: gone.id, updatedAt: 1, text: 'Old' });
+    expect((await api.push(supporter, [outdated], theirs)).records).toMatchObject([blank]);
     await api.push(supporter, [added], theirs);
     expect((await pullAll(api, token, next)).records.at(-1)).toMatchObject(added);
     const [photo, drawing] = mediaKeys.map((key) => outcome(api.getMedia(supporter, key, theirs)));

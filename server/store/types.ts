@@ -88,6 +88,8 @@ export interface RecordStore {
     after: (position: SyncPosition) => number,
     limit: number,
   ): Promise<{ position: SyncPosition; changes: Change[] }>;
+  /** Those of the records under these keys that are deleted. */
+  tombstones(accountId: string, keys: string[]): Promise<SyncedRecord[]>;
   /**
    * Shows `decide` the records held under `keys`, or refuses as `tooLarge` if they pass `MAX_SYNC_BYTES`.
    * An account's writers take turns, so stamps rise in the order that they become visible.

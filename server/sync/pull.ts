@@ -1,6 +1,7 @@
 import { MAX_SYNC_BYTES, MAX_SYNC_RECORDS, type PullQuery } from '@/types/api';
 
 import type { Account, Change, RecordStore, SyncPosition } from '../store/types';
+import { fitToSend } from './deletedWords';
 
 /** Where a pull starts: at its cursor if that can be trusted, and otherwise at the beginning. */
 function startOf(query: PullQuery, { clock, floor, generation }: SyncPosition) {
@@ -42,7 +43,11 @@ export async function pull(store: RecordStore, account: Account, query: PullQuer
   const page = onePage(changes);
   const more = page.length < changes.length;
   return {
-    records: page.map(({ json }) => json),
+    records: await fitToSend(
+      store,
+      account.id,
+      page.map(({ json }) => json),
+    ),
     more,
     cursor: new Date(more ? page[page.length - 1].changedAt : position.clock),
     reset,

@@ -6,6 +6,7 @@ import { MAX_CLOCK_LEAD_MS, MAX_RECORD_BYTES, type RefusedRecord } from '@/types
 import { recordKey, recordSchema, type SyncedRecord } from '@/types/records';
 
 import type { RecordStore } from '../store/types';
+import { fitToSend, withoutDeletedWords } from './deletedWords';
 import { copyOfOverruled, recordToStore } from './recordToStore';
 
 /** Fields that we do not know are kept, but not nested so deep that serialising them would overflow the stack. */
@@ -43,7 +44,8 @@ export function merge(
   held: readonly SyncedRecord[],
   { heldBytes, quota }: { heldBytes: number; quota: number },
 ) {
-  const latest = new Map(held.map((record) => [recordKey(record), record]));
+  const latest = new Map(held.map((record) => [recordKey(record), withoutDeletedWords(record)]));
+  const unchanged = new Set(latest.values());
   const refusals = new Map<SyncedRecord, 'tooLarge' | 'recordsFull'>();
   let total = heldBytes;
   for (const record of sent) {
@@ -59,7 +61,6 @@ export function merge(
       latest.set(recordKey(record), after);
     }
   }
-  const unchanged = new Set(held);
   return { latest, refusals, changed: [...latest.values()].filter((record) => !unchanged.has(record)) };
 }
 
@@ -106,5 +107,5 @@ export async function push(
     const copy = latest.get(recordKey(record));
     return isDeepStrictEqual(copy, record) ? [] : JSON.stringify(copy);
   });
-  return { records: [...new Set(lacking)], refused };
+  return { records: await fitToSend(store, accountId, [...new Set(lacking)]), refused };
 }

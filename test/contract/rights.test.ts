@@ -142,6 +142,25 @@ onBothStores('rights', (serve) => {
     }
   });
 
+  test('what a device deletes is gone for supporters, with the earlier versions that were kept for them', async () => {
+    const { api, token, files, tea, trusted, theirs } = await household();
+    const copyOf = { id: tea.id, lost: 'replaced', fields: ['text'] };
+    const earlier = {
+      ...tea,
+      id: crypto.randomUUID(),
+      text: 'Gin',
+      editId: 'manage-1',
+      deleted: true,
+      copyOf,
+    };
+    await api.save(trusted.token, saving(earlier), theirs);
+    const pulled = async () => JSON.stringify(await api.pull(trusted.token, {}, theirs));
+    expect(await pulled()).toContain('Gin');
+
+    await api.push(token, [{ ...tea, updatedAt: NOW, deleted: true }]);
+    expect(await pulled()).not.toMatch(new RegExp(`Gin|${tea.text}|${files.photo.key}`));
+  });
+
   test('a change of rights holds from the next request, and starts the pull afresh', async () => {
     const { api, token, diary, supporter, theirs } = await household();
     let page = await api.pull(supporter.token, {}, theirs);

@@ -110,3 +110,20 @@ test('a blank tombstone holds no field but its place, nor a fingerprint of one',
   expect(JSON.stringify(tombstone)).not.toMatch(/Private|aaaaaaaa/);
   expect(Object.keys(tombstone.edits.fields)).toEqual(['deleted']);
 });
+
+test('a deletion made by 1.0.0 still beats earlier copies once it is blank, and still yields to later words', () => {
+  const start = phrase();
+  const tombstone = blankTombstone({ ...start, deleted: true, updatedAt: NOW + 2, editId: 'old' });
+  for (const earlier of [
+    start,
+    { ...start, text: 'Coffee', updatedAt: NOW },
+    edited(start, { text: 'Coffee' }, 1),
+  ])
+    expect(bothWays(earlier, tombstone)).toMatchObject([{ deleted: true }, { deleted: true }]);
+  const revived = { deleted: false, text: 'Coffee' };
+  for (const later of [
+    { ...start, text: 'Coffee', updatedAt: NOW + 3 },
+    edited(start, { text: 'Coffee' }, 3),
+  ])
+    expect(bothWays(later, tombstone)).toMatchObject([revived, revived]);
+});

@@ -1,7 +1,8 @@
 import { recordSchema, type RecordKind, type SyncedRecord } from '@/types/records';
 import { PLACEMENT } from '@/types/records/merging';
 
-import { editsOf } from './stamps';
+import { fingerprint } from './fields';
+import { editsOf, stampOf } from './stamps';
 
 /** What each schema insists on, even in a tombstone. */
 const PLACEHOLDERS: Partial<Record<RecordKind, object>> = {
@@ -26,11 +27,15 @@ export function blankTombstone(record: SyncedRecord): SyncedRecord {
   const { kind, id, updatedAt, editId } = record;
   if (!record.deleted || !PLACEHOLDERS[kind]) return record;
   const edits = editsOf(record);
+  // Release 1.0.0 stamps no fields. Without a stamp, its deletion would lose to any living copy.
+  const deletion = edits !== record.edits && {
+    deleted: { ...stampOf(record, 'deleted'), first: fingerprint({ ...record, deleted: false }, 'deleted') },
+  };
   return recordSchema.parse({
     ...{ kind, id, updatedAt, editId },
     ...PLACEHOLDERS[kind],
     ...onlyKept(record),
-    edits: { ...edits, fields: onlyKept(edits.fields), blank: true },
+    edits: { ...edits, fields: { ...onlyKept(edits.fields), ...deletion }, blank: true },
   });
 }
 
