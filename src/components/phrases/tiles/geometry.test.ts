@@ -38,10 +38,20 @@ test('fixed columns show every tile once, under the same neighbour and large eno
 });
 
 test('eight tiles fill a tablet either way up, and keep the usual size on a phone', () => {
-  expect(grownGridIn({ width: 1160, height: 630 }, 170, 8, 12)).toMatchObject({ columns: 4, rows: 2 });
+  expect(grownGridIn({ width: 1160, height: 630 }, 170, 8, 12)).toMatchObject({ columns: 5, rows: 2 });
   expect(grownGridIn({ width: 800, height: 990 }, 170, 8, 12)).toMatchObject({ columns: 3, rows: 3 });
   const phone = { width: 370, height: 650 };
   expect(grownGridIn(phone, 170, 2, 12)).toEqual(gridIn(phone, 170, 12));
+});
+
+test('however many tiles there are, each has the same row, column and page', () => {
+  fc.assert(
+    fc.property(windows, fc.nat(60), (page, count) => {
+      const [usual, grown] = [gridIn(page, 170, 12), grownGridIn(page, 170, count, 12)];
+      expect(grown.columns).toBe(usual.columns);
+      expect(grown.rows === usual.rows || grown.rows * grown.columns >= count).toBe(true);
+    }),
+  );
 });
 
 test('tiles of any size fit any window, and stay large enough to hit', () => {

@@ -30,25 +30,18 @@ export function gridIn(page: Box, phoneWidth: number, gap: number): Grid {
   return divide(page, columns, rows, gap);
 }
 
-/** No tile grows to more than this many times its usual width or height. */
-const MOST_GROWTH = 2;
-const sideOf = ({ tile }: Grid) => Math.min(tile.width, tile.height);
+/** A tile's height for each point of its width. */
+const TALLEST_SHAPE = 1.6;
 
-/** As `gridIn`, but tiles that would leave part of a tablet empty take that room. */
+/** As `gridIn`, but rows that would leave part of a tablet empty take that room. No tile changes its row or column. */
 export function grownGridIn(page: Box, phoneWidth: number, count: number, gap: number): Grid {
   const usual = gridIn(page, phoneWidth, gap);
   if (page.width <= TABLET.pageWidth) return usual;
-  let best = usual;
-  for (let columns = usual.columns; columns >= usual.columns / MOST_GROWTH; columns--) {
-    const rows = Math.ceil(Math.max(count / columns, usual.rows / MOST_GROWTH));
-    const grid = divide(page, columns, rows, gap);
-    if (rows <= usual.rows && sideOf(grid) >= sideOf(best)) best = grid;
-  }
-  return best;
+  const fewest = Math.max(1, Math.round(page.height / (usual.tile.width * TALLEST_SHAPE)));
+  const rows = Math.min(usual.rows, Math.max(fewest, Math.ceil(count / usual.columns)));
+  return divide(page, usual.columns, rows, gap);
 }
 
-/** A tile's height for each point of its width. */
-const TALLEST_SHAPE = 1.6;
 /** Where rows need several pages anyway, they are about this high. */
 const PAGED_ROW = 112;
 
