@@ -40,7 +40,7 @@ test('someone with one switch invites a supporter, sees their change and ends th
   for (const name of [own.email, 'End access', 'End access']) await pick(name);
   await passUntil(page, page.getByText('No supporters yet'));
   await expect(supporter.getByText('You no longer have access to Room 4.')).toBeVisible({ timeout: 30_000 });
-  await expect(supporter.getByText('More soup')).toBeHidden();
+  await expect(supporter.getByRole('row', { name: 'More soup' })).toBeHidden();
 });
 
 test('a supporter accepts codes made on the web platform, and moves between people', async ({
@@ -74,7 +74,7 @@ test('a supporter accepts codes made on the web platform, and moves between peop
   await supporter.getByRole('radio', { name: 'Room 4' }).click();
   await expect(button(supporter, 'Notes')).toBeVisible();
   await supporter.reload();
-  await expect(supporter.getByText('A cup of tea')).toBeVisible();
+  await expect(supporter.getByRole('row', { name: 'A cup of tea' })).toBeVisible();
 });
 
 test('the address is changed and the recovery code replaced from the app', async ({ page }) => {

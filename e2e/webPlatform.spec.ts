@@ -7,7 +7,7 @@ import { field, openCategory, record } from './support/phrases';
 import { lit } from './support/switch';
 import { button, expect, openSettings } from './support/test';
 import { spokenTexts } from './support/voices';
-import { accountWithFood, goTo, openWebPlatform, test } from './support/webPlatform';
+import { accountWithFood, editorField, goTo, openWebPlatform, test } from './support/webPlatform';
 
 const REFRESH_MS = 10_000;
 
@@ -32,8 +32,8 @@ test('acceptance check 11: a phrase edited on the web platform reaches the devic
   const before = await lastSync.innerText();
 
   await openWebPlatform(supporter, account);
-  await button(supporter, 'A cup of tea').click();
-  await field(supporter, 'What it says').fill('Green tea, please');
+  await button(supporter, 'Edit “A cup of tea”').click();
+  await editorField(supporter, 'What it says').fill('Green tea, please');
   const [chooser] = await Promise.all([
     supporter.waitForEvent('filechooser'),
     button(supporter, 'Gallery').click(),
@@ -42,7 +42,10 @@ test('acceptance check 11: a phrase edited on the web platform reaches the devic
   await button(supporter, 'Remove picture').waitFor();
   await record(supporter);
   await button(supporter, 'Save').click();
-  await expect(button(supporter, 'Green tea, please').locator('img')).toHaveJSProperty('naturalWidth', 192);
+  await expect(supporter.getByRole('row', { name: 'Green tea, please' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    192,
+  );
 
   // The time is shown to the minute.
   await device.clock.setSystemTime(Date.now() + 2 * 60_000);
@@ -139,6 +142,7 @@ test('a failed save and a 401 both keep the form, and signing out leaves nothing
   const signedIn = page.waitForResponse(/\/auth\/login$/);
   await openWebPlatform(page, account);
   const login = await signedIn;
+  await page.getByRole('radio', { name: 'Tiles' }).click();
   await button(page, 'A cup of tea').click();
   await field(page, 'What it says').fill('Tea with honey');
 

@@ -17,12 +17,17 @@ export async function registerAccount(page: Page, credentials = newCredentials()
   async function call(path: string, options: object) {
     return (await page.request.fetch(`${serverUrl()}${path}`, { ...options, failOnStatusCode: true })).json();
   }
-  const { token, recoveryCode } = await call('/auth/register', { method: 'POST', data: credentials });
+  const { token, accountId, recoveryCode } = await call('/auth/register', {
+    method: 'POST',
+    data: credentials,
+  });
   const headers = { Authorization: `Bearer ${token}` };
   return {
     ...credentials,
     token,
+    accountId,
     recoveryCode,
+    post: (path: string, data: object) => call(path, { method: 'POST', headers, data }),
     pull: async () => (await call('/sync', { headers })).records,
     /** Stamps each record as edited now. */
     async push(...edits: object[]) {

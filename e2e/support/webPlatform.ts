@@ -46,6 +46,20 @@ export async function accountWithFood(page: Page) {
   };
 }
 
+/** A new account that supports these, as Room 1 and so on, without the right to their notes. */
+export async function supporterOf(page: Page, people: Awaited<ReturnType<typeof registerAccount>>[]) {
+  const own = await registerAccount(page);
+  for (const [index, { post }] of people.entries()) {
+    const { code } = await post('/invitations', { seesNotes: false });
+    await own.post('/people', { code, name: `Room ${index + 1}` });
+  }
+  return own;
+}
+
+/** In the editor, and not in the table beside it. */
+export const editorField = (page: Page, name: string) =>
+  page.getByRole('region').getByRole('textbox', { name });
+
 export async function openWebPlatform(
   page: Page,
   credentials: { email: string; password: string },

@@ -1,4 +1,5 @@
 import { MutationObserver, QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 
 import { addressOf } from '@/device/media/blobAddress';
 import { failureOf, type ApiFailure } from '@/services/api';
@@ -11,6 +12,7 @@ import type { Shell } from './shell';
 
 const PASSING: readonly ApiFailure[] = ['noConnection', 'serverError', 'unavailable'];
 const RETRIES = 2;
+const SLOW_MS = 5000;
 
 /** Someone is waiting on a form, so a call soon fails aloud and is never paused until the network returns. */
 const PATIENCE = {
@@ -21,15 +23,34 @@ const PATIENCE = {
 
 /** One account as a supporter has it open: a workspace on the server, of which nothing is stored here. */
 export function openRemoteAccount(
-  { api, clock, device, i18n, notices }: Shell,
+  { api, clock, device }: Shell,
   session: Session,
   { personId, onNoAccess }: { personId: string | null; onNoAccess(): void },
 ) {
   const closing = new AbortController();
   const options = { signal: closing.signal, personId: personId ?? undefined };
+  const overdue = new Set<Promise<unknown>>();
+  /** True while something waits to be saved and the server has left a call unanswered for too long. */
+  const saveHangs = createStore(() => false);
+
+  function noteHanging() {
+    saveHangs.setState(overdue.size > 0 && records.savesUnderWay.getState() + queries.isMutating() > 0);
+  }
+
+  function timed<Reply>(reply: Promise<Reply>) {
+    const cancel = clock.after(SLOW_MS, () => {
+      overdue.add(reply);
+      noteHanging();
+    });
+    return reply.finally(() => {
+      cancel();
+      if (overdue.delete(reply)) noteHanging();
+    });
+  }
+
   const ask: Ask = (call) =>
     session
-      .ask((token) => call(token, options))
+      .ask((token) => timed(call(token, options)))
       .catch((error: unknown) => {
         if (failureOf(error) === 'noAccess') onNoAccess();
         throw error;
@@ -49,7 +70,7 @@ export function openRemoteAccount(
     addressOf(new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
   );
   const records = createRemoteLibrary(connection, lookForAwaited);
-  records.onOverruled(() => notices.problem(i18n.t('webPlatform.overruled')));
+  records.savesUnderWay.subscribe(noteHanging);
   const incoming = createLongJob<ImportOutcome>();
 
   /** Whether leaving now would cut a save or an import short. */
@@ -74,6 +95,7 @@ export function openRemoteAccount(
     expired: session.expired,
     refresh,
     isBusy,
+    saveHangs,
     close,
   };
 }

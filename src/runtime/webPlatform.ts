@@ -12,7 +12,10 @@ import {
   type Session,
   type SignIn,
 } from '@/services/webPlatform';
+import { createRemoteTakes } from '@/services/webPlatform/remoteTakes';
+import { sendTo, type Sending, type SendReport } from '@/services/webPlatform/sending';
 import type { AccountReply, SignInReply } from '@/types/api';
+import type { Phrase } from '@/types/records';
 
 import { openRemoteAccount, type RemoteAccount } from './remoteAccount';
 import type { Shell } from './shell';
@@ -25,11 +28,15 @@ interface WebPlatformState extends AccountReply {
   account: RemoteAccount | null;
 }
 
+export type SendOutcome = SendReport | { error: unknown };
+
+const PEOPLE_AT_ONCE = 3;
+
 const NOBODY = { email: '', hasRecords: false, people: [], account: null };
 
 /** What the web platform has in place of a communicator's runtime. It opens no database. */
 export function createWebPlatform(shell: Shell) {
-  const { api, device, dialogs, i18n } = shell;
+  const { api, device, dialogs, i18n, notices } = shell;
   const signIns = createSignIns(device.secrets);
   const store = createStore<WebPlatformState>(() => ({ ...NOBODY, ready: false }));
   const inTurn = pLimit(1);
@@ -53,6 +60,46 @@ export function createWebPlatform(shell: Shell) {
       onNoAccess: () => void refreshPeople().catch(() => undefined),
     });
 
+  function openShown(personId: string | null) {
+    const account = openWorkspace(personId);
+    account.onOverruled(() => notices.problem(i18n.t('webPlatform.overruled')));
+    return account;
+  }
+
+  /** Opens a workspace for one job, which the signal cuts short. */
+  async function inWorkspace<Result>(
+    personId: string | null,
+    job: (workspace: RemoteAccount) => Promise<Result>,
+    signal?: AbortSignal,
+  ) {
+    if (signal?.aborted) throw apiError('cancelled');
+    const workspace = openWorkspace(personId);
+    signal?.addEventListener('abort', workspace.close);
+    try {
+      await workspace.refresh();
+      return await job(workspace);
+    } finally {
+      signal?.removeEventListener('abort', workspace.close);
+      workspace.close();
+    }
+  }
+
+  const takes = () => createRemoteTakes(device, signedIn().accountId);
+
+  async function rescueTakes() {
+    const { t } = i18n;
+    for (const { personId, kept } of await takes().rescue(inWorkspace)) {
+      const whose = (await refreshPeople()).people.filter(({ id }) => id === personId).map(nameOf);
+      const path = [...whose, t('phrases.deleted.title')].join('\u00a0› ');
+      await store.getState().account?.refresh();
+      void dialogs.ask(
+        kept
+          ? { title: t('phrases.unsaved.takeKept'), body: t('phrases.unsaved.where', { path }) }
+          : { title: t('phrases.unsaved.takeLost') },
+      );
+    }
+  }
+
   function closeShown() {
     const { account } = store.getState();
     if (!account) return;
@@ -63,7 +110,7 @@ export function createWebPlatform(shell: Shell) {
   async function choose(personId: string | null) {
     if (store.getState().account?.personId === personId) return;
     closeShown();
-    store.setState({ account: openWorkspace(personId) });
+    store.setState({ account: openShown(personId) });
     await signIns.rememberPerson(personId);
   }
 
@@ -91,8 +138,9 @@ export function createWebPlatform(shell: Shell) {
     closeShown();
     session?.end();
     session = signIn && createSession({ accountId: signIn.accountId, signIns, onLeftElsewhere: showStored });
-    const opened = signIn && { email: signIn.email, account: openWorkspace(signIn.personId) };
+    const opened = signIn && { email: signIn.email, account: openShown(signIn.personId) };
     store.setState({ ...NOBODY, ...opened, ready: true });
+    if (signIn) rescueTakes().catch(() => undefined);
   }
 
   const showStored = (): Promise<void> => signIns.recall().then(show);
@@ -102,6 +150,21 @@ export function createWebPlatform(shell: Shell) {
     store,
     withToken,
     openWorkspace,
+    /** How phrases are shown, once the supporter has chosen. */
+    phraseView: createStore<'table' | 'tiles' | null>(() => null),
+    startTake: (account: RemoteAccount, draft: () => Phrase) => takes().start(account, draft),
+    /** Tells how it went for each person. One person's failure holds nobody else up. */
+    async send(
+      sending: Sending,
+      personIds: readonly (string | null)[],
+      onOutcome: (personId: string | null, outcome: SendOutcome) => void,
+      signal?: AbortSignal,
+    ) {
+      await pLimit(PEOPLE_AT_ONCE).map(personIds, async (personId) => {
+        const sent = inWorkspace(personId, (workspace) => sendTo(workspace, sending), signal);
+        onOutcome(personId, await sent.catch((error: unknown) => ({ error })));
+      });
+    },
     choose,
     refreshPeople,
     noteEmail: (email: string) => store.setState({ email }),
@@ -121,6 +184,10 @@ export function createWebPlatform(shell: Shell) {
     },
     async signOut() {
       const signIn = await signIns.recall();
+      if (session)
+        await takes()
+          .forgetAll()
+          .catch(() => undefined);
       await signIns.forget();
       show(null);
       // Offline, the token stays valid, but nobody holds it any more.

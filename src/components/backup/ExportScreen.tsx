@@ -5,20 +5,11 @@ import { useStore } from 'zustand';
 import { ChoiceList, EmptyState, ListRow, Loading, PagedRows, RowCard } from '@/components/ui';
 import { APP_NAME } from '@/lib/appName';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { colorAt, type Section } from '@/services/phrases';
+import { colorAt, reachedFrom, type Section } from '@/services/phrases';
 
 import { useWriting, SaveFileScreen } from './SaveFileScreen';
 
 const NAMES_SHOWN = 12;
-
-/** The category first, then all that its links lead to. */
-function reachedFrom(first: Section, board: readonly Section[]): Section[] {
-  const byId = new Map<unknown, Section>(board.map((section) => [section.id, section]));
-  const reached = new Set([first]);
-  for (const { phrases } of reached)
-    for (const { opensCategoryId } of phrases) reached.add(byId.get(opensCategoryId) ?? first);
-  return [...reached];
-}
 
 export function ExportScreen() {
   const { t } = useTranslation();

@@ -32,6 +32,14 @@ export function useBoardEdits() {
     savePhrase: (original: Phrase, edited: Phrase) => save(savingPhrase(tables(), original, edited)),
     saveCategory: (original: Category, edited: Category, place?: number) =>
       save(savingCategory(tables(), original, edited, place)),
+    changePhrases: (ids: readonly string[], fields: Partial<Phrase>) =>
+      save(
+        ids
+          .flatMap((id) => tables().phrase.get(id) ?? [])
+          .flatMap((phrase) =>
+            phrase.deleted ? [] : savingPhrase(tables(), phrase, { ...phrase, ...fields }),
+          ),
+      ),
     movePhrases: (ids: readonly string[], categoryId: string) =>
       save(movingPhrases(boardOf(tables()), ids, categoryId)),
     /** To an index among the category's cells. */

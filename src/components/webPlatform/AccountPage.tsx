@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountActions } from '@/components/account/AccountActions';
 import { Supporters } from '@/components/account/supporters/Supporters';
-import { Card, Screen, Text } from '@/components/ui';
+import { Callout, Card, Screen, Text } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 
 import { useOpenAccount, usePeople } from './context';
@@ -40,5 +40,15 @@ export function AccountPage() {
 }
 
 export function SupportersPage() {
-  return <Supporters withToken={useOpenAccount().platform.withToken} back="/manage/account" />;
+  const { t } = useTranslation();
+  const { account, platform } = useOpenAccount();
+  const { email } = usePeople();
+  return (
+    <Supporters withToken={platform.withToken} back="/manage/account">
+      {/* With someone else's name in the navigation, an invitation could be taken for one to them. */}
+      {account.personId !== null && (
+        <Callout icon="account" text={`${t('supporters.people.own')}: ${email}`} />
+      )}
+    </Supporters>
+  );
 }

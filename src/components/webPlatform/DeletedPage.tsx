@@ -8,11 +8,14 @@ import { useShell, useWorkspace } from '@/runtime/context';
 import { restoring, stillLost, withCategories } from '@/services/library';
 import { deletionsIn } from '@/services/webPlatform';
 
+import { usePlayRecording } from './usePlayRecording';
+
 /** The server keeps a supporter's tombstone whole, with its media, so it can be undone until that is purged. */
 export function DeletedPage() {
   const { t } = useTranslation();
   const { device } = useShell();
   const { library } = useWorkspace();
+  const play = usePlayRecording();
   const tables = useStore(library.store);
   const groups = useMemo(() => stillLost(deletionsIn(tables), tables), [tables]);
   return (
@@ -24,6 +27,7 @@ export function DeletedPage() {
       )}
       <LossRows
         groups={groups}
+        onPlay={play}
         onRestore={(entries) =>
           library.save(restoring(withCategories(entries, groups.flat()), tables, device.crypto.uuid))
         }

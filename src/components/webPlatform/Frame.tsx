@@ -3,12 +3,24 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useBrowserExit } from '@/components/phrases/editor/useBrowserExit';
-import { Button, EmptyState, flex, Loading, Row, Screen, Sheet, type IconName } from '@/components/ui';
+import {
+  Button,
+  Callout,
+  EmptyState,
+  flex,
+  Loading,
+  Row,
+  Screen,
+  Sheet,
+  useWindowShape,
+  type IconName,
+} from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import { space, useTheme } from '@/theme';
+import { size, space, useTheme } from '@/theme';
 
 import { Brand } from './Brand';
 import { useOpenAccount, usePeople } from './context';
@@ -22,15 +34,15 @@ import { useSyncStatus } from './useSyncStatus';
 const REFRESH_MS = 10_000;
 
 function Sidebar() {
+  const { short } = useWindowShape();
+  const { supportsOthers } = usePeople();
   const { colors, outlineWidth } = useTheme();
   const paint = { backgroundColor: colors.paper, borderColor: colors.outline, borderEndWidth: outlineWidth };
   return (
     <View style={[styles.sidebar, paint]}>
-      <ScrollView contentContainerStyle={styles.sidebarContent}>
-        <Brand />
-        {usePeople().supportsOthers && <PersonSwitcher />}
-        <Navigation />
-      </ScrollView>
+      {!(short && supportsOthers) && <Brand />}
+      {supportsOthers && <PersonSwitcher />}
+      <Navigation />
     </View>
   );
 }
@@ -78,6 +90,17 @@ function Setback({
   );
 }
 
+/** Over the title, where it moves nothing, for as long as it is true. */
+function HangingSave() {
+  const { t } = useTranslation();
+  if (!useStore(useOpenAccount().account.saveHangs)) return null;
+  return (
+    <View style={styles.hanging}>
+      <Callout tone="problem" icon="wait" text={t('webPlatform.slowSave')} />
+    </View>
+  );
+}
+
 /** The navigation round a page. It keeps the account's records fresh, and shows the page once they are in. */
 export function Frame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -119,6 +142,7 @@ export function Frame({ children }: { children: ReactNode }) {
         ) : (
           <Loading />
         )}
+        <HangingSave />
       </View>
     </View>
   );
@@ -126,7 +150,14 @@ export function Frame({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
-  sidebar: { width: WIDTHS.navigation },
-  sidebarContent: { flexGrow: 1, gap: space.lg, padding: space.md },
+  sidebar: { width: WIDTHS.navigation, gap: space.md, padding: space.md, paddingBottom: space.xs },
+  hanging: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.readable,
+    padding: space.md,
+    pointerEvents: 'none',
+  },
   topBar: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { flex, Icon } from '@/components/ui';
+import { Button, Divider, flex, Icon, Row } from '@/components/ui';
+import { space } from '@/theme';
 
 import { useOpenAccount, usePeople } from './context';
 import { hrefOf, PAGES, type PageName } from './pages';
@@ -16,7 +17,6 @@ export function Navigation({ onChosen }: { onChosen?(): void }) {
   const { email, supportsOthers, seesNotes } = usePeople();
   const pathname = usePathname();
   const { icon: statusIcon, ...status } = useSyncStatus();
-  const { icon: signOutIcon, ...signOut } = useSignOut();
 
   function wayTo(page: PageName) {
     const selected = hrefOf(page) === pathname;
@@ -28,22 +28,32 @@ export function Navigation({ onChosen }: { onChosen?(): void }) {
   }
 
   return (
-    <View role="navigation" style={flex.grow}>
-      {PAGES.filter(({ name }) => name !== 'notes' || seesNotes).map(({ name, icon, label }) => (
-        <PlaceRow key={name} leading={<Icon name={icon} />} label={t(label)} {...wayTo(name)} />
-      ))}
-      <View style={flex.grow} />
-      {!supportsOthers && (
-        <PlaceRow
-          leading={<Icon name="supporter" />}
-          preset="label"
-          label={t('supporters.people.title')}
-          {...wayTo('people')}
-        />
-      )}
-      <PlaceRow leading={<Icon name="account" />} preset="label" label={email} {...wayTo('account')} />
-      <PlaceRow leading={<Icon name={statusIcon} />} {...status} />
-      <PlaceRow leading={<Icon name={signOutIcon} />} {...signOut} />
+    <View role="navigation" style={[flex.grow, flex.shrink]}>
+      <ScrollView contentContainerStyle={flex.grow}>
+        {PAGES.filter(({ name }) => name !== 'notes' || seesNotes).map(({ name, icon, label }) => (
+          <PlaceRow key={name} leading={<Icon name={icon} />} label={t(label)} {...wayTo(name)} />
+        ))}
+        <View style={flex.grow} />
+        {!supportsOthers && (
+          <PlaceRow
+            leading={<Icon name="supporter" />}
+            preset="label"
+            label={t('supporters.people.title')}
+            {...wayTo('people')}
+          />
+        )}
+        <PlaceRow leading={<Icon name="account" />} preset="label" label={email} {...wayTo('account')} />
+      </ScrollView>
+      {/* Outside what scrolls, so that a laptop shows whether a change is saved. */}
+      <Divider />
+      <Row gap="xs" style={styles.foot}>
+        <View style={flex.fill}>
+          <PlaceRow leading={<Icon name={statusIcon} />} preset="label" {...status} />
+        </View>
+        <Button shape="icon" {...useSignOut()} />
+      </Row>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ foot: { alignItems: 'center', paddingTop: space.xs } });

@@ -26,12 +26,14 @@ interface Props {
 function SignedIn({ platform, account, children }: Props) {
   const expired = useStore(account.expired);
   const openForm = useRef<EditorHandle>(null);
+  const openTable = useRef<EditorHandle>(null);
   const openAccount = useMemo((): OpenAccount => {
     async function leaveForm(leave: () => unknown) {
-      if (!openForm.current || (await openForm.current.mayLeave())) leave();
+      for (const { current } of [openTable, openForm]) if (current && !(await current.mayLeave())) return;
+      leave();
     }
     const goTo: OpenAccount['goTo'] = (page) => leaveForm(() => router.push(hrefOf(page)));
-    return { platform, account, openForm, leaveForm, goTo };
+    return { platform, account, openForm, openTable, leaveForm, goTo };
   }, [account, platform]);
   return (
     <QueryClientProvider client={account.queries}>

@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import { AppearanceScreen } from '@/components/appearance/AppearanceScreen';
@@ -36,6 +36,17 @@ function NotesPage() {
   return seesNotes ? <NotesManager /> : <Redirect href="/manage" />;
 }
 
+function PrintPage() {
+  const { category } = useLocalSearchParams<{ category?: string }>();
+  return (
+    <PrintScreen
+      key={category}
+      only={category}
+      parent={category ? `/manage?category=${category}` : undefined}
+    />
+  );
+}
+
 function StartersPage() {
   return <Starters firstLang={useSettings('profile').primaryLang} parent="/manage" />;
 }
@@ -52,7 +63,7 @@ const SCREENS: Record<PageName, ComponentType> = {
   export: ExportScreen,
   backup: BackupScreen,
   keyboard: KeyboardPage,
-  print: PrintScreen,
+  print: PrintPage,
   deleted: DeletedPage,
   account: AccountPage,
   supporters: SupportersPage,

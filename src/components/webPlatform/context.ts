@@ -12,7 +12,9 @@ export interface OpenAccount {
   account: RemoteAccount;
   /** The `ref` of whichever form is open. */
   openForm: RefObject<EditorHandle | null>;
-  /** Does what takes that form away, once it has asked about any unsaved changes. */
+  /** Likewise of the table of phrases, which may be beside a form. */
+  openTable: RefObject<EditorHandle | null>;
+  /** Does what takes those away, once they have asked about any unsaved changes. */
   leaveForm(leave: () => unknown): Promise<void>;
   /** Likewise asks first. */
   goTo(page: PageName): Promise<void>;

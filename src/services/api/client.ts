@@ -39,6 +39,8 @@ import { readReply, send, type Call } from './send';
 
 export interface CallOptions {
   signal?: AbortSignal;
+  /** In milliseconds, in place of the route's own. */
+  timeout?: number;
   /** For records and media: those of this person, whom the caller supports, and not the caller's own. */
   personId?: string;
 }

@@ -53,6 +53,15 @@ export function targetOf({ opensCategoryId: id, categoryId }: Phrase, tables: Bo
   return target && !target.deleted ? target : null;
 }
 
+/** The category first, then all that its links lead to. */
+export function reachedFrom(first: Section, board: readonly Section[]): Section[] {
+  const byId = new Map<unknown, Section>(board.map((section) => [section.id, section]));
+  const reached = new Set([first]);
+  for (const { phrases } of reached)
+    for (const { opensCategoryId } of phrases) reached.add(byId.get(opensCategoryId) ?? first);
+  return [...reached];
+}
+
 const COLORS = Object.values(TILE_COLORS);
 
 /** The colour for a new category at this place on the board. */

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import { fieldProblems } from '@/lib/fieldProblems';
+import { isBlank } from '@/lib/records';
 import type { RecordChange } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 import { categorySchema, phraseSchema, type Category, type FieldsOf, type Phrase } from '@/types/records';
@@ -72,6 +73,13 @@ export function checkPhrase(draft: Phrase): Checked<Phrase> {
   });
 }
 
+/** A draft's recording as Recently deleted keeps it, with the words if they are fit to be saved. */
+export const lossOfTake = (draft: Phrase) => ({
+  lost: 'replaced' as const,
+  record: checkPhrase(draft).record ?? { ...draft, text: '', label: null, link: null },
+  fields: ['audioKey'],
+});
+
 export const plainName = ({ name }: Pick<Category, 'name'>) =>
   name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
 
@@ -96,13 +104,17 @@ export const changedFields = <Draft extends object>(original: Draft, edited: Dra
 export const hasChanged = <Draft extends object>(original: Draft, edited: Draft) =>
   Object.keys(changedFields(original, edited)).length > 0;
 
+/** A record that another device has deleted has only placeholders left. */
+const holdsFields = (record?: Phrase | Category) => record !== undefined && !isBlank(record);
+
 /**
  * Saves only the fields that the editor changed, so a form left open does not undo an edit made
  * elsewhere. If the phrase was deleted meanwhile, it comes back.
  */
 export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phrase): RecordChange[] {
-  const changed = tables.phrase.has(edited.id) ? changedFields(original, edited) : edited;
-  if (Object.keys(changed).length === 0) return [];
+  const held = tables.phrase.get(edited.id);
+  if (held && !hasChanged(original, edited)) return [];
+  const changed = holdsFields(held) ? changedFields(original, edited) : edited;
   const fields: Partial<FieldsOf<'phrase'>> = { ...changed, deleted: false };
   if (fields.categoryId) fields.order = ordersIn(boardOf(tables), fields.categoryId)(0);
   if (edited.position && edited.categoryId !== original.categoryId) fields.position = null;
@@ -122,7 +134,7 @@ export function savingCategory(
   const section = board.find((other) => other.id === id);
   const [own, ...pushed] = place === undefined ? [] : placeAt(siblings, id, place);
   const changed = {
-    ...(tables.category.has(id)
+    ...(holdsFields(tables.category.get(id))
       ? changedFields(original, edited)
       : { ...edited, order: ordersAfter(siblings)(0) }),
     ...(own && { order: own.order }),

@@ -11,7 +11,7 @@ import { keepLosses, restoring, stillLost, withCategories, type Library } from '
 import type { SettledTime } from '@/services/localValues/settledTime';
 import type { Phrase } from '@/types/records';
 
-import { checkPhrase } from './drafts';
+import { lossOfTake } from './drafts';
 
 export type { DeletedEntry };
 
@@ -57,13 +57,8 @@ export function createRecentlyDeleted({ db, library, settledTime, now, uuid }: D
     },
     /** Keeps a take from the moment it is made, in case its editor is never saved. */
     keepTake(draft: Phrase) {
-      const record = checkPhrase(draft).record ?? { ...draft, text: '', label: null, link: null };
       return db.write((sql) =>
-        keepLosses(
-          sql,
-          [{ lost: 'replaced', record, fields: ['audioKey'], editedAt: now() }],
-          settledTime.startOfAge(),
-        ),
+        keepLosses(sql, [{ ...lossOfTake(draft), editedAt: now() }], settledTime.startOfAge()),
       );
     },
     forgetExpired: () => db.write((sql) => forgetDeletedBefore(sql, oldestKeptAt(settledTime.read()))),

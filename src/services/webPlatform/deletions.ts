@@ -13,7 +13,7 @@ import { SUPPORTER_EDIT } from '@/types/records/merging';
 
 /** What supporters have deleted or replaced. What the communicator deleted is not for them to read. */
 export function deletionsIn(tables: LibraryState): DeletedEntry[] {
-  return everyRecord(tables).flatMap((tombstone): DeletedEntry[] => {
+  const entries = everyRecord(tables).flatMap((tombstone): DeletedEntry[] => {
     if (!tombstone.deleted || isBlank(tombstone) || !tombstone.editId.startsWith(SUPPORTER_EDIT)) return [];
     const { copyOf, ...kept } = tombstone;
     const { id = kept.id, lost = 'deleted', fields = [] } = copyOf ?? {};
@@ -21,6 +21,11 @@ export function deletionsIn(tables: LibraryState): DeletedEntry[] {
     if (isBlank(recordAt(tables, record) ?? record)) return [];
     return [{ id: kept.id, lost, fields, record, editedAt: kept.updatedAt, removedAt: kept.updatedAt }];
   });
+  // A take is kept when it is made, and again when it is replaced.
+  const keyOf = ({ id, fields, record }: DeletedEntry) =>
+    fields.join() === 'audioKey' ? [record.id, record.audioKey].join() : id;
+  entries.sort((a, b) => a.removedAt - b.removedAt);
+  return [...new Map(entries.map((entry) => [keyOf(entry), entry])).values()];
 }
 
 /** The records of a save. The web platform stores nothing, so what it replaces goes along as tombstones. */

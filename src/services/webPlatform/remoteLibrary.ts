@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
-import { overruledIn } from '@/lib/records';
+import { keptCopy, overruledIn } from '@/lib/records';
 import { apiError, pushBatches } from '@/services/api';
 import {
   createLibrary,
@@ -12,13 +12,17 @@ import {
   type Publish,
   type Revision,
 } from '@/services/library';
+import { lossOfTake } from '@/services/phrases';
 import { callWithClock, pullPages, queryAfter } from '@/services/sync';
 import type { PullQuery } from '@/types/api';
-import { recordKey, type SyncedRecord } from '@/types/records';
+import { recordKey, type Phrase, type SyncedRecord } from '@/types/records';
 import { SUPPORTER_EDIT } from '@/types/records/merging';
 
 import { withKeptCopies } from './deletions';
 import type { Connection } from './types';
+
+/** For the calls that a form waits on. The first pull and a large import may take as long as on a device. */
+const PROMPTLY = { timeout: 30_000 };
 
 /** The account's records, held only in memory. A save is done when the server has it. */
 export function createRemoteLibrary(
@@ -31,28 +35,35 @@ export function createRemoteLibrary(
   const unreadable = new Set<string>();
   const author = SUPPORTER_EDIT + crypto.uuid().slice(-8);
   const overruled = createListeners<void>();
+  const now = () => Math.round(serverEpoch + clock.elapsed());
+  const editId = () => SUPPORTER_EDIT + crypto.uuid();
 
-  async function persist(revisions: readonly Revision[]) {
-    const records = withKeptCopies(revisions, held.store.getState(), () => crypto.uuid());
+  async function send(records: readonly SyncedRecord[]) {
     if (records.some((record) => unreadable.has(recordKey(record)))) throw apiError('pageTooOld');
     const id = crypto.uuid();
     const batches = pushBatches(records);
     for (const [part, batch] of batches.entries()) {
       const request = { id, part, last: part === batches.length - 1, records: batch };
-      await write((token, options) => api.save(token, request, options));
+      await write((token, options) =>
+        api.save(token, request, { ...options, ...(batches.length === 1 && PROMPTLY) }),
+      );
     }
   }
+
+  const persist = (revisions: readonly Revision[]): Promise<void> =>
+    send(withKeptCopies(revisions, held.store.getState(), () => crypto.uuid()));
 
   const held = createLibrary({
     initial: [],
     persist,
-    now: () => Math.round(serverEpoch + clock.elapsed()),
-    uuid: () => SUPPORTER_EDIT + crypto.uuid(),
+    now,
+    uuid: editId,
     author: () => author,
   });
 
   async function fetchPage(query: PullQuery) {
-    const call = () => ask((token, options) => api.pull(token, query, options));
+    const patience = held.store.getState().loaded && PROMPTLY;
+    const call = () => ask((token, options) => api.pull(token, query, { ...options, ...patience }));
     const { reply, offset } = await callWithClock(call, clock.elapsed, serverEpoch);
     serverEpoch = offset;
     return reply;
@@ -118,5 +129,17 @@ export function createRemoteLibrary(
     saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
   };
 
-  return { library, changesQuery, savesUnderWay, onOverruled: overruled.add };
+  /** Keeps a take from the moment it is made, in case its editor is never saved. */
+  function keepTake(draft: Phrase) {
+    const entry = { id: crypto.uuid(), ...lossOfTake(draft) };
+    return onLatest(() =>
+      held.exclusively(async (publish) => {
+        const copy = keptCopy(entry, { updatedAt: now(), editId: editId() });
+        await send([copy]);
+        publish([copy]);
+      }),
+    );
+  }
+
+  return { library, changesQuery, savesUnderWay, keepTake, onOverruled: overruled.add };
 }

@@ -17,6 +17,8 @@ export function createRemoteMediaStore(
   const awaited = new Set<string>();
 
   const download = (key: string) => ask((token, options) => api.getMedia(token, key, options));
+  const missing = (keys: readonly string[]) =>
+    ask((token, options) => api.missingMedia(token, keys, options));
 
   function announce(key: string) {
     awaited.delete(key);
@@ -52,11 +54,9 @@ export function createRemoteMediaStore(
   async function lookForAwaited() {
     const keys = [...awaited];
     if (keys.length === 0) return;
-    const missing = new Set(
-      await ask((token, options) => api.missingMedia(token, keys, options)).catch(() => keys),
-    );
-    for (const key of keys) if (!missing.has(key)) announce(key);
+    const absent = new Set(await missing(keys).catch(() => keys));
+    for (const key of keys) if (!absent.has(key)) announce(key);
   }
 
-  return { media, lookForAwaited };
+  return { media: { ...media, missing }, lookForAwaited };
 }

@@ -16,7 +16,7 @@ const signInSchema = signInReplySchema.extend({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-/** The supporter's sign-in, which every tab shares. The web platform stores nothing else. */
+/** The supporter's sign-in, which every tab shares. */
 export function createSignIns(secrets: Secrets) {
   const keep = (signIn: SignIn) => secrets.set(NAME, JSON.stringify(signIn));
 

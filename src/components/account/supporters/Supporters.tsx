@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -24,10 +24,11 @@ interface Props {
   withToken: WithToken;
   back: Href;
   share?(link: string): unknown;
+  children?: ReactNode;
 }
 
 /** Who has access to the signed-in account, and the way to give or end it. */
-export function Supporters({ withToken, back, share }: Props) {
+export function Supporters({ withToken, back, share, children }: Props) {
   const { t } = useTranslation();
   const { api } = useShell();
   const failureText = useFailureText();
@@ -59,6 +60,7 @@ export function Supporters({ withToken, back, share }: Props) {
           />
         }
       >
+        {children}
         {isPending && <Loading />}
         {data && rows.length === 0 && (
           <EmptyState icon="supporter" title={t('supporters.nobody')} body={t('supporters.about')} />

@@ -35,6 +35,18 @@ interface Props extends EditorHost {
   children: ReactNode;
 }
 
+export function useDiscardQuestion() {
+  const { t } = useTranslation();
+  const { dialogs } = useShell();
+  return () =>
+    dialogs.confirm({
+      title: t('phrases.editor.discard'),
+      dismissLabel: t('phrases.editor.keepEditing'),
+      label: t('phrases.editor.discardChoice'),
+      tone: 'danger',
+    });
+}
+
 export function EditorFrame({
   title,
   unsaved,
@@ -47,7 +59,7 @@ export function EditorFrame({
   children,
 }: Props) {
   const { t } = useTranslation();
-  const { dialogs } = useShell();
+  const askToDiscard = useDiscardQuestion();
   const navigation = useNavigation();
   const [saving, setSaving] = useState(false);
   const settled = useRef(false);
@@ -58,15 +70,7 @@ export function EditorFrame({
     return settled.current;
   }
 
-  const mayDiscard = async () =>
-    settled.current ||
-    !unsaved ||
-    dialogs.confirm({
-      title: t('phrases.editor.discard'),
-      dismissLabel: t('phrases.editor.keepEditing'),
-      label: t('phrases.editor.discardChoice'),
-      tone: 'danger',
-    });
+  const mayDiscard = async () => settled.current || !unsaved || askToDiscard();
   const mayLeave = () => settleBy(mayDiscard);
   useImperativeHandle(ref, () => ({ mayLeave }));
   usePreventRemove(unsaved, async ({ data }) => (await mayLeave()) && navigation.dispatch(data.action));

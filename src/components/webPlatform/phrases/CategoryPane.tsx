@@ -6,19 +6,23 @@ import { NothingFound } from '@/components/phrases/emptyStates';
 import { CategoryTile, GapTile, PhraseTile } from '@/components/phrases/tiles/RecordTiles';
 import { TileGrid } from '@/components/phrases/tiles/TileGrid';
 import { useArranging } from '@/components/phrases/useArranging';
-import { useBoard } from '@/components/phrases/useBoard';
-import { Button, EmptyState, flex, Row, TextField, useBox, useWindowShape, type Box } from '@/components/ui';
+import { lookOf, useBoard } from '@/components/phrases/useBoard';
+import { Button, EmptyState, flex, Row, useWindowShape, type Box, type ButtonProps } from '@/components/ui';
 import { useSettings, useShell } from '@/runtime/context';
 import { blankPhrase, createPhraseSearch, findCategories, type Cell, type Section } from '@/services/phrases';
 import { space } from '@/theme';
 
 import { useOpenAccount } from '../context';
+import { CategoryTools, type ViewName } from './CategoryTools';
 import type { Subject } from './Panel';
+import { PhraseTable } from './table/PhraseTable';
 
 interface Props {
   section: Section;
   /** Names the category. */
   title: ReactNode;
+  /** Tiles are shown in any case while they are arranged. */
+  chosenView: ViewName;
   query: string;
   onQuery(query: string): void;
   openId?: string;
@@ -31,22 +35,18 @@ interface Props {
 }
 
 /** The communicator's own tile size is for their screen, not this one. */
-const TILE_WIDTH = 156;
-const SEARCH_WIDTH = 200;
-/** The title, the search and a button fit on one line. */
-const ONE_LINE_WIDTH = 540;
-/** In a narrower window the category's name needs its whole line. */
-const PHONE_WIDTH = 480;
+const TILE_WIDTH = 132;
+const MOST_CATEGORIES_FOUND = 4;
 
-/** The tiles of one category, or of a search through them all, and the tools that work on them. */
-export function CategoryPane({ section, title, query, onQuery, openId, addedId, onOpen, onChoose }: Props) {
+/** The phrases of one category, or of a search through them all, as a table or as tiles. */
+export function CategoryPane(props: Props) {
+  const { section, title, chosenView, query, onQuery, openId, addedId, onOpen, onChoose } = props;
   const { t } = useTranslation();
   const { uuid } = useShell().device.crypto;
-  const { leaveForm } = useOpenAccount();
+  const { account, platform, leaveForm } = useOpenAccount();
   const { primaryLang } = useSettings('profile');
-  const { short, width } = useWindowShape();
+  const { short } = useWindowShape();
   const board = useBoard();
-  const [box, onLayout] = useBox();
   const [find] = useState(createPhraseSearch);
   const searching = query.trim() !== '';
   const phrases = useMemo(
@@ -54,6 +54,7 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
     [board, find, query, searching, section],
   );
   const arranging = useArranging(phrases, searching ? null : section);
+  const view = arranging.on ? 'tiles' : chosenView;
   const found = searching && !arranging.on ? findCategories(board, query, t('phrases.unsorted')) : [];
   const items = [...found, ...arranging.grid.items];
   const open = (subject: Subject | null) => leaveForm(() => onOpen(subject));
@@ -61,6 +62,12 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
   function startArranging() {
     onOpen(null);
     arranging.turn(true);
+  }
+
+  function show(wanted: ViewName) {
+    onOpen(null);
+    arranging.turn(false);
+    platform.phraseView.setState(wanted);
   }
 
   const newPhrase = () => blankPhrase(uuid(), section.id, primaryLang);
@@ -78,92 +85,67 @@ export function CategoryPane({ section, title, query, onQuery, openId, addedId, 
   }
 
   const added = items.findIndex(({ id }) => id === addedId);
-  const addList = {
-    label: t('webPlatform.list.title'),
-    onSelect: () => open({ kind: 'list', id: section.id }),
-  };
-  const phone = width < PHONE_WIDTH;
-  const oneLine = (box?.width ?? 0) >= ONE_LINE_WIDTH;
-  const search = (
-    <TextField
-      kind="search"
-      label={t('phrases.search')}
-      value={query}
-      onChange={onQuery}
-      style={oneLine && styles.search}
-    />
+  const empty = searching ? (
+    <NothingFound />
+  ) : (
+    <EmptyState icon="thought" title={t('phrases.empty.category')} />
   );
+  const arrange: ButtonProps = {
+    icon: 'swipes',
+    label: t('phrases.arrange.select'),
+    disabled: phrases.length === 0,
+    onSelect: () => leaveForm(startArranging),
+  };
 
   return (
-    <View style={[styles.pane, short && styles.low]} onLayout={onLayout}>
-      <Row style={styles.header}>
-        <View style={flex.fill}>{title}</View>
-        {oneLine && search}
-        {arranging.on ? (
-          <Button
-            icon="check"
-            label={t('common.done')}
-            style={styles.action}
-            onSelect={() => arranging.turn(false)}
-          />
-        ) : (
-          !phone && <Button {...addList} icon="add" style={styles.action} />
-        )}
-      </Row>
-      {!oneLine && search}
-      <View style={[flex.fill, !short && styles.tiles]}>
-        {items.length > 0 ? (
-          <TileGrid
+    <CategoryTools
+      {...{ section, title, query, onQuery, view, onOpen, arrange }}
+      onView={(wanted) => leaveForm(() => show(wanted))}
+      onNewPhrase={() => open(newPhrase())}
+      arranging={arranging.on ? { tools: arranging.tools, onDone: () => arranging.turn(false) } : undefined}
+    >
+      {view === 'table' ? (
+        <>
+          {found.length > 0 && (
+            <Row wrap>
+              {found.slice(0, MOST_CATEGORIES_FOUND).map(({ id, category }) => (
+                <Button
+                  key={id}
+                  icon="category"
+                  preset="label"
+                  label={lookOf(category, t).name}
+                  onSelect={() => onChoose(id)}
+                />
+              ))}
+            </Row>
+          )}
+          <PhraseTable
+            {...{ phrases, openId, addedId }}
             listKey={query}
-            {...arranging.grid}
-            {...(!arranging.on && { follow: added })}
-            items={items}
-            idealWidth={TILE_WIDTH}
-            start={added}
-            renderTile={renderTile}
+            empty={found.length === 0 && empty}
+            // Read afresh, since its row may have been saved on the way.
+            onOpen={(id) => leaveForm(() => onOpen(account.library.store.getState().phrase.get(id) ?? null))}
           />
-        ) : searching ? (
-          <NothingFound />
-        ) : (
-          <EmptyState icon="thought" title={t('phrases.empty.category')} />
-        )}
-      </View>
-      {arranging.on ? (
-        arranging.tools
+        </>
       ) : (
-        <Row>
-          <Button
-            shape="stacked"
-            icon="add"
-            label={t('phrases.editor.newPhrase')}
-            onSelect={() => open(newPhrase())}
-          />
-          {phone && <Button {...addList} shape="stacked" icon="list" />}
-          <Button
-            shape="stacked"
-            icon="swipes"
-            label={t('phrases.arrange.select')}
-            disabled={phrases.length === 0}
-            onSelect={() => leaveForm(startArranging)}
-          />
-          <Button
-            shape="stacked"
-            icon="edit"
-            label={t('phrases.category.edit')}
-            disabled={searching || !section.category}
-            onSelect={() => open(section.category)}
-          />
-        </Row>
+        <View style={[flex.fill, !short && styles.tiles]}>
+          {items.length > 0 ? (
+            <TileGrid
+              listKey={query}
+              {...arranging.grid}
+              {...(!arranging.on && { follow: added })}
+              items={items}
+              idealWidth={TILE_WIDTH}
+              start={added}
+              renderTile={renderTile}
+            />
+          ) : (
+            empty
+          )}
+        </View>
       )}
-    </View>
+    </CategoryTools>
   );
 }
 
-const styles = StyleSheet.create({
-  pane: { flex: 1, gap: space.sm, padding: space.lg },
-  low: { paddingVertical: space.xs },
-  header: { alignItems: 'center' },
-  search: { width: SEARCH_WIDTH },
-  action: { maxWidth: '50%' },
-  tiles: { marginTop: space.md },
-});
+const styles = StyleSheet.create({ tiles: { marginTop: space.sm } });

@@ -32,7 +32,7 @@ export function Panel({ subject, beside, onShow, onClose }: Props) {
   const { t } = useTranslation();
   const { notices } = useShell();
   const edits = useBoardEdits();
-  const { openForm, leaveForm } = useOpenAccount();
+  const { account, platform, openForm, leaveForm } = useOpenAccount();
   const stored = useStore(
     useWorkspace().library.store,
     (tables) => subject.kind !== 'list' && tables[subject.kind].has(subject.id),
@@ -79,6 +79,7 @@ export function Panel({ subject, beside, onShow, onClose }: Props) {
           {...host}
           phrase={subject}
           onSave={savePhrase}
+          startTake={(draft) => platform.startTake(account, draft)}
           onDelete={stored ? () => edits.deletePhrases([subject.id]) : undefined}
         />
       )}

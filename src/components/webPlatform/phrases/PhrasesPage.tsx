@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { lookOf, useBoard } from '@/components/phrases/useBoard';
 import { Button, EmptyState, Screen, Title } from '@/components/ui';
@@ -13,6 +14,7 @@ import { useOpenAccount } from '../context';
 import { useRoom, WIDTHS } from '../useRoom';
 import { CategoryColumn, CategoryMenu } from './CategoryList';
 import { CategoryPane } from './CategoryPane';
+import type { ViewName } from './CategoryTools';
 import { Panel, type Subject } from './Panel';
 
 function EmptyBoard({ onAdd }: { onAdd(): void }) {
@@ -29,13 +31,16 @@ function EmptyBoard({ onAdd }: { onAdd(): void }) {
   );
 }
 
-/** Categories, tiles and the editor side by side. In a narrow window the editor takes their place. */
+/** Categories, phrases and the editor side by side. In a narrow window the editor takes their place. */
 export function PhrasesPage() {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const { uuid } = useShell().device.crypto;
-  const { leaveForm } = useOpenAccount();
+  const { platform, leaveForm } = useOpenAccount();
   const room = useRoom();
+  // Settled once, so that narrowing the window does not take away a row that is being typed in.
+  const [usualView] = useState<ViewName>(room.categories ? 'table' : 'tiles');
+  const view = useStore(platform.phraseView) ?? usualView;
   const board = useBoard();
   const { category } = useLocalSearchParams<{ category?: string }>();
   const [query, setQuery] = useState('');
@@ -87,6 +92,7 @@ export function PhrasesPage() {
                 <CategoryMenu {...choice} current={section} />
               )
             }
+            chosenView={view}
             query={query}
             onQuery={setQuery}
             openId={form?.subject.id}
@@ -99,7 +105,7 @@ export function PhrasesPage() {
         )}
       </View>
       {/* An empty panel keeps its room, so that choosing a tile moves no other. */}
-      {(form || (room.panel && section)) && (
+      {(form || (room.panel && section && view === 'tiles')) && (
         <View style={room.panel ? beside : StyleSheet.absoluteFill}>
           {form ? (
             <Panel
