@@ -5,10 +5,7 @@ import { DeadEnd } from '@/components/shell/DeadEnd';
 import { TUTORIAL_NAMES, VIDEO_NAMES } from '@/services/help';
 import { UNSORTED_ID } from '@/types/records';
 
-import { placeViews } from './placement';
 import { layOut, renderApp } from './renderApp';
-
-placeViews();
 
 const ID = '0b0f6f3e-5d0c-4c56-9a59-0d5f1f6f0001';
 const PARAMETERS = {

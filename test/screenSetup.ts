@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { placeViews } from './placement';
+
+placeViews();
+
 // jest-expo has no stand-in for this native module.
 jest.mock('expo-video', () => {
   const player = { status: 'loading', playing: false, addListener: () => ({ remove() {} }) };

@@ -3,10 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { PRESETS } from '@/services/access';
 import type { AccessOptions } from '@/types/records';
-import { placeViews } from '@test/placement';
 import { renderApp } from '@test/renderApp';
-
-placeViews();
 
 const startWith = (options: Partial<AccessOptions>) =>
   renderApp({

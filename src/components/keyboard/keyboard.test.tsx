@@ -3,10 +3,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { arrange, cuesOf } from '@/services/access/scanning/scanner';
 import { keysFor } from '@/services/talk';
 import { keyboardTree } from '@test/keyboardTree';
-import { placeViews } from '@test/placement';
 import { renderApp } from '@test/renderApp';
-
-placeViews();
 
 const press = (...names: string[]) => {
   for (const name of names) fireEvent.press(screen.getByRole('button', { name }));
