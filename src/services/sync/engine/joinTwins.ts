@@ -56,13 +56,13 @@ export async function joinTwins(context: SyncContext, arrived: readonly RecordRe
   }
 
   const doubles = all.filter(({ id }) => twinIds.has(id));
-  await library.save(
-    keepingPlaces(board, [
-      ...doubles.map(renamed).flatMap((ours) => addingTo(recordAt(tables, ours)!, ours)),
-      ...phrases.filter(({ id }) => !twinIds.has(id)).flatMap(followingItsCategories),
-    ]),
-  );
+  const changes = keepingPlaces(board, [
+    ...doubles.map(renamed).flatMap((ours) => addingTo(recordAt(tables, ours)!, ours)),
+    ...phrases.filter(({ id }) => !twinIds.has(id)).flatMap(followingItsCategories),
+  ]);
+  await library.save(changes.filter(({ id }) => !twinIds.has(id)));
   await commit(context, async (sql, latest) => {
+    // One that has been edited meanwhile stays.
     const gone = doubles.filter((double) => recordAt(latest, double)?.editId === double.editId);
     await eraseRecords(sql, gone);
     return { gone };
