@@ -19,7 +19,8 @@ const subtagsOf = (locale: string) => locale.toLowerCase().split(/[-_]/);
 /** Which of our languages a device's or a voice's tag means, however it is spelt. */
 export function languageOfLocale(locale: string): LanguageTag | null {
   const [code] = subtagsOf(locale);
-  return LANGUAGE_TAGS.find((tag) => tag === code || tag === OTHER_SPELLINGS[code]) ?? null;
+  const usual = OTHER_SPELLINGS[code] ?? code;
+  return LANGUAGE_TAGS.find((tag) => tag === usual) ?? null;
 }
 
 /** Written as Chinese, but spoken as Cantonese. */

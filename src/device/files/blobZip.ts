@@ -6,7 +6,11 @@ import {
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
+  type FileEntry,
 } from '@zip.js/zip.js/index-native.cjs';
+import CRC32 from 'crc-32';
+// Not fflate, since Expo loads at start-up whatever two lazy parts share.
+import { inflateRaw } from 'pako';
 
 import type { AddToZip, Zip } from './types';
 
@@ -14,6 +18,26 @@ const MAX_READ_AHEAD = 8 * 1024 * 1024;
 
 /** An entry's header, with its name, stands before its data. */
 const HEADER_ALLOWANCE = 1024;
+
+/** Up to this size, setting up the zip library's streams takes longer than unpacking. */
+const SMALL_BYTES = 32 * 1024;
+const METHODS = { stored: 0, deflated: 8 };
+const HEADER = { bytes: 30, nameLengthAt: 26, extraLengthAt: 28 };
+
+const isSmall = ({ compressedSize, uncompressedSize, compressionMethod }: FileEntry) =>
+  Math.max(compressedSize, uncompressedSize) <= SMALL_BYTES &&
+  uncompressedSize > 0 &&
+  Object.values(METHODS).includes(compressionMethod);
+
+async function unpackSmall(file: FileEntry, source: Reader<Blob>) {
+  const header = new DataView((await source.readUint8Array(file.offset, HEADER.bytes)).buffer);
+  const named = header.getUint16(HEADER.nameLengthAt, true) + header.getUint16(HEADER.extraLengthAt, true);
+  const packed = await source.readUint8Array(file.offset + HEADER.bytes + named, file.compressedSize);
+  const bytes = file.compressionMethod === METHODS.stored ? packed : inflateRaw(packed);
+  if (bytes.length !== file.uncompressedSize || CRC32.buf(bytes) >>> 0 !== file.crc32)
+    throw new Error('An entry is not what its zip declares');
+  return bytes;
+}
 
 /** In a browser each read of a file is a trip to another process, so a batch is fetched in one. */
 function createReadAhead(blob: Blob) {
@@ -59,7 +83,14 @@ export async function openBlobZip(blob: Blob): Promise<Zip | null> {
       return readAhead.holding(
         Math.min(...wanted.map(({ offset }) => offset)),
         Math.max(...wanted.map(({ offset, compressedSize }) => offset + HEADER_ALLOWANCE + compressedSize)),
-        () => Promise.all(wanted.map((file) => file.getData(new Uint8ArrayWriter()))),
+        async () => {
+          const small = new Map<FileEntry, Uint8Array>();
+          for (const file of wanted.filter(isSmall))
+            small.set(file, await unpackSmall(file, readAhead.source));
+          return Promise.all(
+            wanted.map(async (file) => small.get(file) ?? file.getData(new Uint8ArrayWriter())),
+          );
+        },
       );
     },
   };

@@ -38,5 +38,17 @@ const ARTWORK: readonly Credit[] = [
   { name: 'Ionicons', credit: '© Ionic', licence: 'MIT', address: 'https://ionic.io/ionicons' },
 ];
 
+// prettier-ignore
+const FILE_READERS = [
+  ['Mediabunny', '© 2026 Vanilagy and contributors. Used unchanged; its source is at this address.', 'MPL-2.0', 'https://github.com/Vanilagy/mediabunny'],
+  ['zip.js', '© 2023 Gildas Lormeau', 'BSD 3-Clause', 'https://github.com/gildas-lormeau/zip.js'],
+  ['fflate', '© 2026 Arjun Barrett', 'MIT', 'https://github.com/101arrowz/fflate'],
+  ['pako', '© 2014–2017 Vitaly Puzrin and Andrei Tuputcyn', 'MIT and Zlib', 'https://github.com/nodeca/pako'],
+  ['crc-32', '© 2014 SheetJS LLC', 'Apache-2.0', 'https://github.com/SheetJS/js-crc32'],
+  ['Papa Parse', '© 2015 Matthew Holt', 'MIT', 'https://github.com/mholt/PapaParse'],
+  ['read-excel-file', '© 2018 gitlab.com/catamphetamine', 'MIT', 'https://gitlab.com/catamphetamine/read-excel-file'],
+  ['fast-xml-parser', '© 2017 Amit Kumar Gupta', 'MIT', 'https://github.com/NaturalIntelligence/fast-xml-parser'],
+].map(([name, credit, licence, address]): Credit => ({ name, credit, licence, address }));
+
 /** The work of others that ships inside the app. */
-export const CREDITS: readonly Credit[] = [...ARTWORK, ...corpora];
+export const CREDITS: readonly Credit[] = [...ARTWORK, ...corpora, ...FILE_READERS];
