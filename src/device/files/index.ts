@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -22,6 +23,8 @@ async function copyToChosenFolder(file: File) {
 
 export const createFiles = (): Files => ({
   async pick() {
+    // Expo's knows only UTF-8. Mediabunny decodes a recording's tags, which are often UTF-16, to reach its codec.
+    Object.assign(globalThis, { TextDecoder });
     // Any type may be picked: a filter greys out files that a mail or cloud app has mislabelled.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, multiple: true });
     return (assets ?? []).map(({ name, uri }) => {

@@ -182,3 +182,32 @@ describe('plain lists', () => {
     expect(await inspect(new File([content], name))).toEqual({ refused });
   });
 });
+
+test.each([
+  ['words.txt', 'Sound\nLight', ['Sound', 'Light']],
+  ['me.txt', 'Name\nAge', ['Name', 'Age']],
+  ['phone.txt', 'Text\nCall', ['Text', 'Call']],
+  ['pasted.txt', 'Phrase\nPlay song.mp3', ['Play song.mp3']],
+  ['pills.txt', '# of pills\nTea', ['# of pills', 'Tea']],
+  ['blanks.txt', '{name} is my carer\nTea', ['{name} is my carer', 'Tea']],
+  ['excel.txt', '"Tea, please"\r\n"Say ""hi"""', ['Tea, please', 'Say "hi"']],
+  ['sheets.tsv', 'label\ttext\nHi\t"Hello" to you\nT\tTea', ['"Hello" to you', 'Tea']],
+])('no phrase of %s is lost or changed', async (name, content, texts) => {
+  expect((await inspect(new File([content], name))).phrases).toMatchObject(saying(...texts));
+});
+
+test('a title above one column is reported, and comes back if the heading is a phrase after all', async () => {
+  const file = new File(['Phone,,\r\n,,\r\nMessage,,\r\n"Call, please",,\r\n'], 'list.csv');
+  expect(await inspect(file)).toMatchObject({
+    phrases: saying('Call, please'),
+    skipped: [{ label: 'Phone', reason: 'title' }],
+  });
+  expect(await inspect(file, { hasHeadings: false })).toMatchObject({
+    phrases: saying('Phone', 'Message', 'Call, please'),
+    skipped: [],
+  });
+});
+
+test('a recording whose name has no extension is known by its content', async () => {
+  expect((await inspect(new File([clip(1)], 'Voice 9.30'))).phrases).toMatchObject(saying('Voice 9.30'));
+});

@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
+
 import type { PickedFile, Zip } from '@/device/files/types';
+import { isAudio, MAX_MEDIA_BYTES, MEDIA_EXTENSIONS, mediaTypeOf } from '@/lib/mediaType';
 import { BACKUP_DATA } from '@/types/backup';
 
 import { baseName, isWorkbook, packageName, tidyPath } from './paths';
@@ -45,11 +48,12 @@ function entriesOf(zip: Zip): Entry[] {
     .filter(({ path }) => !CLUTTER.test(path));
 }
 
-const looseEntry = ({ name, size, bytes }: PickedFile): Entry => ({
-  path: tidyPath(name),
-  size,
-  source: bytes,
-});
+/** Some apps hand over a recording under a name with no extension. */
+async function looseEntry({ name, size, bytes }: PickedFile): Promise<Entry> {
+  const type = !/\.\d?[a-z]\w*$/i.test(name) && size <= MAX_MEDIA_BYTES ? mediaTypeOf(await bytes()) : null;
+  const extension = type && isAudio(type) ? `.${MEDIA_EXTENSIONS[type]}` : '';
+  return { path: tidyPath(name + extension), size, source: bytes };
+}
 
 /**
  * Lists a zip and checks its limits, unpacking nothing. Any other file is a package of one entry, and
@@ -61,7 +65,7 @@ export async function openPackage(
 ): Promise<Package> {
   const [first, second] = files;
   const zip = second || isWorkbook(first.name) ? null : await first.openZip();
-  const listed = zip ? entriesOf(zip) : files.map(looseEntry);
+  const listed = zip ? entriesOf(zip) : await pLimit(1).map(files, looseEntry);
   // Whatever Back up wrote must restore, so only the free space limits a backup.
   const isBackup = listed.some(({ path }) => baseName(path) === BACKUP_DATA);
   if (!isBackup && (listed.length > LIMITS.entries || sizeOf(listed) > LIMITS.unpackedBytes))

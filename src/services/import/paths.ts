@@ -1,4 +1,5 @@
-const AUDIO_EXTENSION = /\.(wav|wave|mp3|m4a|mp4|aac|flac|wma|ogg|oga|opus|weba|webm|aiff?|caf|amr|3gp)$/i;
+const AUDIO_EXTENSION =
+  /\.(wav|wave|mp3|mpeg|mpga|m4[ab]|mp4|aac|flac|wma|ogg|oga|opus|weba|webm|aiff?|caf|amr|3gpp?)$/i;
 
 /** One spelling for a path, however Windows, a Mac or a person wrote it. */
 export function tidyPath(path: string): string {
@@ -18,6 +19,8 @@ export const isRecording = (path: string) => AUDIO_EXTENSION.test(path);
 export const recordingName = (path: string) => baseName(path).replace(AUDIO_EXTENSION, '');
 
 export const isWorkbook = (path: string) => /\.xls[xm]$/i.test(path);
+/** Typed or pasted, so its punctuation is its phrases' own. */
+export const isPlainText = (path: string) => /\.txt$/i.test(path);
 export const isList = (path: string) => /\.(json|csv|tsv|txt)$/i.test(path) || isWorkbook(path);
 
 export const packageName = (fileName: string) =>

@@ -9,12 +9,14 @@ import { withMediaSink, type AcceptAudio } from './unpackMedia';
 /** A package that has been read, and of which nothing is stored until `add`. */
 export async function openPreview(source: Package, destination: Destination) {
   const acceptAudio = playableWith(destination.device.files.decodeAudio);
-  const draft = await readPackage(source);
+  const ownLang = destination.library.settings('profile').primaryLang;
+  const read = (reading: Reading) => readPackage(source, { ownLang, ...reading });
+  const draft = await read({});
   if (!isUnsettled(draft)) refuseIfEmpty(draft);
 
   return {
     draft,
-    read: (reading: Reading) => readPackage(source, reading),
+    read,
 
     /** A recording as it would be stored, or why it would not be. */
     async clip(entry: Entry) {

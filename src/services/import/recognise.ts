@@ -25,8 +25,8 @@ const contentOf = ({
   imageKey,
 }: Pick<Phrase, 'text' | 'label' | 'audioKey' | 'imageKey'>) =>
   JSON.stringify([text, label, audioKey, imageKey]);
-const incomingContent = ({ fields, audioKey, imageKey }: UnpackedPhrase) =>
-  contentOf({ ...fields, audioKey, imageKey });
+const incomingContent = ({ fields: { text, label }, audioKey, imageKey }: UnpackedPhrase) =>
+  contentOf({ text, label, audioKey, imageKey });
 
 const commonest = (ids: readonly string[]) =>
   [...groupBy(ids, (id) => id)].sort(([, a], [, b]) => b.length - a.length).at(0)?.[0];

@@ -32,6 +32,7 @@ export type IssueReason =
   | 'hidden'
   | 'no_text'
   | 'repeated'
+  | 'title'
   | 'reworded'
   | 'text_truncated'
   | 'label_from_key'
@@ -106,6 +107,8 @@ export interface ColumnQuestion {
 /** What the user has said in the preview about how to read a package. */
 export interface Reading {
   lang?: LanguageTag;
+  /** Which to take from boards that come in several languages and name none as the one in use. */
+  ownLang?: LanguageTag;
   /** By the question's key. */
   columns?: Record<string, Partial<Columns> | undefined>;
 }

@@ -13,7 +13,8 @@ import { HOME, type Board, type Button } from './schema';
 const MOST_EMPTY_ROWS = 50;
 
 /** Tiles are opaque, so a see-through colour becomes what it looked like on white. */
-function tileColor(css = ''): string | null {
+function tileColor(css?: string): string | null {
+  if (!css) return null;
   const color = colord(css);
   const { r, g, b, a } = color.toRgb();
   if (!color.isValid() || a === 0) return null;

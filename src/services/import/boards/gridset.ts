@@ -7,7 +7,8 @@ import type { XmlElement } from './xml';
 
 const GRID = /(^|\/)Grids\/[^/]+\/grid\.xml$/i;
 const SETTINGS = /(^|\/)Settings0\/(settings|Styles\/styles)\.xml$/i;
-const SPEAKING = ['Action.InsertText', 'Speech.SpeakNow'];
+/** Of a cell that both says and writes something, the tile takes what it says. */
+const SPEAKING = ['Speech.SpeakNow', 'Action.InsertText'];
 
 /** The elements at the end of a path of names. */
 const all = (from: XmlElement | undefined, ...path: string[]) =>
@@ -60,7 +61,7 @@ function buttonsOf(grid: XmlElement, colors: Map<string | undefined, string>, be
     const own = (ending: string) => beside(`${position.column}-${position.row}${ending}`);
     const image = textAt(content, 'CaptionAndImage', 'Image');
     const sound = ids.findIndex((id) => id.endsWith('PlaySound'));
-    const said = [...new Set(parameters(SPEAKING, 'text').map(sentenceIn))].join(' ');
+    const said = SPEAKING.map((id) => parameters([id], 'text').map(sentenceIn).join(' ')).find(Boolean);
     return {
       label,
       says: said || (ids.includes('Action.InsertCellText') ? label : ''),

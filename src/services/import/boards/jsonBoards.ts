@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { languageOfLocale } from '@/lib/locales';
-import type { LanguageTag } from '@/types/enums';
 
 import { LIMITS, refuse } from '../refusal';
 import { isObject } from '../text';
+import type { Reading } from '../types';
 import { dictionary, gridSchema, HOME, inlineEntry, lenient, listOf, word } from './schema';
 import type { Board, Button } from './schema';
 
@@ -56,13 +56,13 @@ const astericsSettings = lenient(
 );
 
 /** An AsTeRICS Grid backup (.grd), in the chosen language if it has that one. */
-export function astericsBoards(json: unknown, lang: LanguageTag | undefined): Board[] {
+export function astericsBoards(json: unknown, { lang, ownLang }: Reading): Board[] {
   const file = isObject(json) ? json : {};
   const grids = boardsAmong([file.grids ?? json].flat(), 'gridElements').map((grid) =>
     astericsSchema.parse(grid),
   );
   const { homeGridId, globalGridId, localeConfig } = astericsSettings.parse(file.metadata) ?? {};
-  const wanted = [lang, languageOfLocale(localeConfig?.contentLang ?? '')];
+  const wanted = [lang, languageOfLocale(localeConfig?.contentLang ?? ''), ownLang];
 
   function wording(words: z.infer<typeof translated>) {
     const given = [...(words ?? [])].filter(([, each]) => each?.trim());

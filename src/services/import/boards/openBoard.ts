@@ -69,7 +69,7 @@ function stillTrue(own: ExportedPhrase, shown: string, says: string): Button['ex
 }
 
 function buttonsOf(board: OpenBoard, locale: string) {
-  const strings = dictionary.safeParse(board.strings?.[locale] ?? {}).data;
+  const strings = board.strings && dictionary.safeParse(board.strings[locale] ?? {}).data;
   const wording = (key = '') => strings?.get(key) ?? key;
   // One such button reads out the message. Several each say their own label.
   const speakers = board.buttons.filter(({ action, vocalization }) => action === ':speak' && !vocalization);
@@ -154,19 +154,24 @@ export async function readOpenBoards(
       (each) => lang && languageOfLocale(each) === lang,
     );
     const locale = translated ?? board.locale ?? '';
-    const buttons = buttonsOf(board, locale).map(({ button, goesHome, ...wording }): Button => {
-      const { symbol } = wording.exported ?? {};
-      return {
-        ...wording,
-        hidden: button.hidden,
-        opens: button.load_board ? targetOf(button.load_board) : goesHome ? HOME : undefined,
-        url: button.url,
-        color: button.background_color,
-        position: board.grid?.positions.get(button.id),
-        image: symbol && button.image_id === symbolImageId(symbol) ? undefined : imageOf(button.image_id),
-        audio: soundOf(button.sound_id),
-      };
-    });
+    const buttons = buttonsOf(board, locale).map(
+      ({ button, goesHome, label, says, acts, exported }): Button => {
+        const symbol = exported?.symbol;
+        return {
+          label,
+          says,
+          acts,
+          exported,
+          hidden: button.hidden,
+          opens: button.load_board ? targetOf(button.load_board) : goesHome ? HOME : undefined,
+          url: button.url,
+          color: button.background_color,
+          position: board.grid?.positions.get(button.id),
+          image: symbol && button.image_id === symbolImageId(symbol) ? undefined : imageOf(button.image_id),
+          audio: soundOf(button.sound_id),
+        };
+      },
+    );
     const name = board.name?.trim() ? board.name : packageName(baseName(path));
     const own = board.ext_sayleaf_category;
     const { name: _name, ...unnamed } = own ?? {};

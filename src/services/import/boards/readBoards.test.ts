@@ -183,6 +183,15 @@ test('an AsTeRICS grid is read in its own language, or in the one chosen if it h
   ]);
 });
 
+test('an AsTeRICS grid in several languages, with none in use, is read in the user’s own', async () => {
+  const gridElements = [
+    { label: { de: 'Durst', en: 'thirsty' }, actions: [{ modelName: 'GridActionSpeak' }] },
+  ];
+  const file = new File([JSON.stringify({ grids: [{ gridElements }] })], 'ward.grd.json');
+  expect(fieldsIn((await read(file, { ownLang: 'en' })).categories[0])).toMatchObject([{ text: 'thirsty' }]);
+  expect(fieldsIn((await read(file, { ownLang: 'sv' })).categories[0])).toMatchObject([{ lang: 'de' }]);
+});
+
 test('a Cboard folder only opens its board, and a tile with only a key is named after it, with a warning', async () => {
   const { categories, warnings } = await readBoard(
     [

@@ -9,7 +9,7 @@ import { astericsBoards, cboardBoards } from './jsonBoards';
 import { isBoardFile, readOpenBoards } from './openBoard';
 import type { Board, Locate } from './schema';
 
-async function boardsIn(source: Package, { lang }: Reading): Promise<Board[]> {
+async function boardsIn(source: Package, { lang, ownLang }: Reading): Promise<Board[]> {
   const { entries } = source;
   const exact = new Map(entries.map((entry) => [entry.path, entry]));
   const anyCase = new Map(entries.map((entry) => [entry.path.toLowerCase(), entry]));
@@ -29,7 +29,7 @@ async function boardsIn(source: Package, { lang }: Reading): Promise<Board[]> {
   const [json] = await parseEach(source, entries, parseJson);
   if (json === undefined) return isAsterics ? refuse('damaged') : [];
   if (isObject(json) && Array.isArray(json.buttons)) return readOpenBoards(source, entries, locate, lang);
-  return [...astericsBoards(json, lang), ...cboardBoards(json)];
+  return [...astericsBoards(json, { lang, ownLang }), ...cboardBoards(json)];
 }
 
 /** Boards of any app that Sayleaf reads. Null if there are none. */

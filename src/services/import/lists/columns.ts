@@ -1,4 +1,4 @@
-import { isRecording } from '../paths';
+import { isPlainText, isRecording } from '../paths';
 import { LIMITS, refuse } from '../refusal';
 import { tidyText } from '../text';
 import type { ColumnQuestion, ColumnRole, Columns, Reading } from '../types';
@@ -80,16 +80,34 @@ function layoutOf(lines: readonly string[][], isPresent: (name: string) => boole
   return { first: hasHeadings || file >= 0 ? first : 0, named, columns: { ...named, file, hasHeadings } };
 }
 
+/** Null unless all the words are in one column. Then that is the text, and only a name for text is a heading. */
+function oneColumnLayout(lines: readonly string[][], { file, firstGap }: Options) {
+  const text = lines.at(0)?.findIndex((cell) => cell.trim()) ?? -1;
+  if (!lines.every((cells) => filledIn(cells) === 1 && cells[text]?.trim())) return null;
+  const header = lines.slice(0, TOP_ROWS).findIndex((cells, at) => {
+    const named = columnsOf(cells);
+    // "Name" or "Message" may be something to say, so it must stand where a spreadsheet has its heading.
+    const mayBeSaid = named.label >= 0 || /^\s*(text|messages?)\s*$/i.test(cells[text]);
+    return mayBeSaid ? !isPlainText(file) && (at === 0 || at === firstGap) : named.text >= 0;
+  });
+  const named = { ...columnsOf([]), text };
+  return { first: Math.max(0, header), named, columns: { ...named, hasHeadings: header >= 0 } };
+}
+
 interface Options {
   file: string;
+  /** How many lines stand above the first blank one. */
+  firstGap?: number;
   answers: Reading['columns'];
   /** Whether a recording has this name without its extension. Absent if the table comes with no recordings. */
   isPresent?: (name: string) => boolean;
 }
 
 /** A table's rows, by its headings or by what the user has said. Which column holds the words is never guessed. */
-export function readRows(lines: readonly string[][], { file, answers, isPresent }: Options) {
-  const { first, named, columns: found } = layoutOf(lines, isPresent ?? (() => false));
+export function readRows(lines: readonly string[][], options: Options) {
+  const { file, answers, isPresent } = options;
+  const oneColumn = isPresent ? null : oneColumnLayout(lines, options);
+  const { first, named, columns: found } = oneColumn ?? layoutOf(lines, isPresent ?? (() => false));
   const table = lines.slice(first);
   const width = table.reduce(
     (most, cells) => Math.max(most, cells.findLastIndex((cell) => cell.trim()) + 1),
@@ -123,12 +141,15 @@ export function readRows(lines: readonly string[][], { file, answers, isPresent 
     columns,
     settledBy,
   };
-  const rows = table
+  const rows = (oneColumn && !columns.hasHeadings ? lines : table)
     .slice(Number(columns.hasHeadings))
     .map((cells): Row => byRole((role) => tidyText(cells[columns[role]] ?? '')));
   return {
     question,
     rows,
+    /** What was passed over, though it looks just like the phrases. */
+    titles:
+      oneColumn && columns.hasHeadings ? lines.slice(0, first).map((cells) => tidyText(cells.join(''))) : [],
     hasWords: byHeadings || worded.length > 0,
     hasFiles: found.file >= 0,
     /** Its file column has a heading that Sayleaf knows. */

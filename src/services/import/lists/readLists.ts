@@ -43,12 +43,17 @@ export async function readLists(source: Package, reading: Reading): Promise<Draf
     questions: [],
   };
   const seen = new Set<string>();
-  const phrases = tables.flatMap(({ entry, sheet, lines }) => {
+  const phrases = tables.flatMap(({ entry, sheet, lines, firstGap }) => {
     if (lines.length === 0) return [];
-    const { question, rows } = readRows(lines, { file: sheet ?? entry.path, answers: reading.columns });
+    const { question, rows, titles } = readRows(lines, {
+      file: sheet ?? entry.path,
+      firstGap,
+      answers: reading.columns,
+    });
     refuseIfTooMany(rows);
     draft.questions.push(question);
     if (!question.settledBy) return [];
+    for (const label of titles) draft.skipped.push({ label, reason: 'title' });
 
     const listName = sheet ?? (entries.length > 1 ? packageName(baseName(entry.path)) : source.name);
     let category = listName;

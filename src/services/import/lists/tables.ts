@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { listLines } from '@/lib/text/listLines';
 
 import { sizeOf } from '../package';
-import { isRecording, isWorkbook } from '../paths';
+import { isPlainText, isRecording, isWorkbook } from '../paths';
 import { LIMITS, refuse } from '../refusal';
 import { decodeText } from '../text';
 import type { Entry, Package, Refusal } from '../types';
@@ -16,6 +16,8 @@ export interface Table {
   /** The sheet's name, in a workbook that has several. */
   sheet?: string;
   lines: string[][];
+  /** How many lines stand above the first blank one. */
+  firstGap?: number;
   /** Why it cannot be read. That matters only if it is the list, and not a read-me beside it. */
   fault?: Refusal;
 }
@@ -29,19 +31,22 @@ const TOP_CHARACTERS = 100_000;
 const MAX_LINES = 1_100_000;
 
 /** The first `count` lines that are not blank, and the first of them with a stray quotation mark. */
-function split(text: string, delimiter: string, count: number) {
+function split(text: string, delimiter: string, count: number, quoteChar = '"') {
   const lines: string[][] = [];
   let broken = -1;
+  let firstGap = 0;
   Papa.parse<string[]>(text, {
     delimiter,
+    quoteChar,
     newline: '\n',
     step({ data: cells, errors }, parser) {
       if (errors.length > 0 && broken < 0) broken = lines.length;
       if (filledIn(cells) > 0) lines.push(cells);
+      else firstGap ||= lines.length;
       if (lines.length === count) parser.abort();
     },
   });
-  return { lines, broken };
+  return { lines, broken, firstGap };
 }
 
 /** Undefined for a list of one column, whose commas are its phrases' own. */
@@ -72,23 +77,31 @@ function closeUpQuotes(text: string, delimiter: string): string {
   return spaced ? text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2') : text;
 }
 
-function textLines(written: string, file: string): Pick<Table, 'lines' | 'fault'> {
-  const text = written.replace(/\r\n?/g, '\n').replace(PREAMBLE, '');
+/** A spreadsheet that saves as text quotes each cell that has a comma or a quotation mark. */
+const unquoted = (line: string) =>
+  /^"[^"]*(""[^"]*)*"$/.test(line) && /,|""./.test(line) ? line.slice(1, -1).replaceAll('""', '"') : line;
+
+function textLines(written: string, file: string): Omit<Table, 'entry'> {
+  const whole = written.replace(/\r\n?/g, '\n');
+  const text = whole.replace(PREAMBLE, '');
   if (text.split('\n', MAX_LINES).length === MAX_LINES) refuse('too_large');
   const most = TOP_ROWS + LIMITS.phrases + 1;
-  const isProse = /\.txt$/i.test(file);
-  const items = () => listLines(text).map((line) => [line.text]);
+  const isProse = isPlainText(file);
+  const items = () => listLines(isProse ? whole : text).map((line) => [unquoted(line.text)]);
   const delimiter = delimiterOf(text, isProse);
   if (!delimiter) {
     // Only a spreadsheet's quotation marks are its own, and it puts them around whole cells.
-    const { lines, broken } = split(text, '\0', most);
-    return { lines: isProse || broken >= 0 ? items() : lines };
+    const { lines, broken, firstGap } = split(text, '\0', most);
+    return { lines: isProse || broken >= 0 ? items() : lines, firstGap };
   }
   // A word processor puts a tab after each bullet or number.
   if (isProse && delimiter === '\t' && !items().some(([item]) => item.includes('\t')))
     return { lines: items() };
 
-  const { lines, broken } = split(closeUpQuotes(text, delimiter), delimiter, most);
+  const quoted = split(closeUpQuotes(text, delimiter), delimiter, most);
+  // Google Sheets quotes nothing between tabs, so there a quotation mark can be a phrase's own.
+  const { lines, broken, firstGap } =
+    quoted.broken >= 0 && delimiter === '\t' ? split(text, delimiter, most, '\0') : quoted;
   const header = headerAmong(lines);
   const last = (lines[header] ?? lines.find((cells) => cells.length > 1) ?? []).length - 1;
   // Someone typing the list by hand does not quote the commas in its last column.
@@ -100,6 +113,7 @@ function textLines(written: string, file: string): Pick<Table, 'lines' | 'fault'
     lines: lines.map((cells) =>
       cells[last + 1]?.trim() && !isRecording(cells[last].trim()) ? rejoined(cells) : cells,
     ),
+    firstGap,
     // A quotation mark that is not closed swallows the rows after it.
     fault: broken > header ? { reason: 'damaged', file, row: broken - header } : undefined,
   };
@@ -110,12 +124,18 @@ async function tablesIn(entry: Entry, bytes: Uint8Array): Promise<Table[]> {
   if (isWorkbook(file)) {
     const sheets = await (await import('./workbook')).sheetsOf(bytes, LIMITS.workbookBytes);
     if (typeof sheets === 'string') return [{ entry, lines: [], fault: { reason: sheets } }];
-    return sheets.map(({ sheet, lines }) => ({ entry, lines, sheet: sheets.length > 1 ? sheet : undefined }));
+    return sheets.map(({ sheet, ...table }) => ({
+      ...table,
+      entry,
+      sheet: sheets.length > 1 ? sheet : undefined,
+    }));
   }
   // A list that was copied from a chat or a web page may have a code fence around it.
   const text = decodeText(bytes).replace(/^```\w*$/gm, '');
+  // What TextEdit and WordPad save unless they are told otherwise.
+  if (text.startsWith('{\\rtf')) return [{ entry, lines: [], fault: { reason: 'unknown_kind' } }];
   const isJson = /\.json$/i.test(file);
-  const listed = isJson || /^\s*(\[\s*)?{/.test(text) ? jsonLines(text, file) : null;
+  const listed = isJson || /^\s*(\[\s*)?{[^{}]*:/.test(text) ? jsonLines(text, file) : null;
   const table = listed ?? (isJson ? null : textLines(text, file));
   if (!table) return [];
   // UTF-16 without its mark reads as letters with a NUL between them.

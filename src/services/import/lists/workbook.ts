@@ -17,8 +17,16 @@ function areaOf(sheet: Uint8Array): number {
   return rows * columns;
 }
 
-const cellText = (cell: Row[number]) =>
-  cell instanceof Date ? cell.toISOString().slice(0, 'yyyy-mm-dd'.length) : String(cell ?? '');
+/** A time with no date is kept on the first day of the workbook's calendar, which is in this year at the latest. */
+const FIRST_YEAR = 1904;
+const HALF_MINUTE_MS = 30_000;
+
+function cellText(cell: Row[number]) {
+  if (!(cell instanceof Date)) return String(cell ?? '');
+  const [day, time] = new Date(cell.getTime() + HALF_MINUTE_MS).toISOString().split(/T(\d+:\d+)/);
+  if (cell.getUTCFullYear() <= FIRST_YEAR) return time;
+  return time === '00:00' ? day : `${day} ${time}`;
+}
 
 /** The sheets of an .xlsx file that are not empty, without their blank rows. */
 export async function sheetsOf(bytes: Uint8Array, mostBytes: number) {
@@ -32,10 +40,12 @@ export async function sheetsOf(bytes: Uint8Array, mostBytes: number) {
     // The reader unpacks a large part in a worker, which a phone lacks, so it is handed them uncompressed.
     const sheets = await readWorkbook(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);
     return sheets
-      .map(({ sheet, data }) => ({
-        sheet,
-        lines: data.map((row) => row.map(cellText)).filter((cells) => cells.some(Boolean)),
-      }))
+      .map(({ sheet, data }) => {
+        const rows = data.map((row) => row.map(cellText));
+        const filled = rows.map((cells) => cells.some((cell) => cell.trim()));
+        const firstGap = filled.slice(filled.indexOf(true)).indexOf(false);
+        return { sheet, lines: rows.filter((_, at) => filled[at]), firstGap };
+      })
       .filter(({ lines }) => lines.length > 0);
   } catch {
     // One with a password, or in Excel's older format, is no zip at all.
