@@ -80,6 +80,10 @@ function wrap(runs: readonly Run[], lineWidth: number) {
   return { lines, used };
 }
 
+/** The height of the text at the smallest size that `fittedSize` gives. Infinity if a word is too wide even then. */
+export const leastHeightOf = (text: string, { width, leading }: Pick<FitBox, 'width' | 'leading'>) =>
+  wrap(runsOf(text), width / SMALLEST).lines * SMALLEST * leading;
+
 export const lastLineInEms = (text: string, lineWidth: number) => wrap(runsOf(text), lineWidth).used;
 
 export interface FitBox {

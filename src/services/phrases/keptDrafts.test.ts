@@ -97,11 +97,11 @@ test('a draft and its picture go 30 days after the user was told of them, but no
 test('an unsaved category comes back after a restart, until it is discarded', async () => {
   const before = await startBoard();
   const category = blankCategory(randomUUID(), '#F8E9A0');
-  before.keptDrafts.categories.open(category).keep({ ...category, name: 'Drin', columns: 3 });
+  before.keptDrafts.categories.open(category).keep({ ...category, name: 'Drin', columns: 3, place: 0 });
 
   const { categories } = (await restart(before)).keptDrafts;
   const keeper = categories.open(categories.begun()[0]);
-  expect(keeper.resumed).toEqual({ ...category, name: 'Drin', columns: 3 });
+  expect(keeper.resumed).toEqual({ ...category, name: 'Drin', columns: 3, place: 0 });
   await keeper.forget();
   expect(categories.begun()).toEqual([]);
 });

@@ -18,7 +18,14 @@ export const unfinishedPhraseSchema = z.looseObject({
   link: z.string().nullable(),
 });
 
-const unfinishedCategorySchema = z.looseObject({ ...categorySchema.shape, name: z.string() });
+/** `place` is where among the categories the user has put it, counted from 0. */
+export type CategoryDraft = Category & { place?: number };
+
+const unfinishedCategorySchema = z.looseObject({
+  ...categorySchema.shape,
+  name: z.string(),
+  place: z.number().optional(),
+});
 
 export interface KeptDraft<Draft = Phrase> {
   original: Draft;
@@ -125,8 +132,8 @@ export function createKeptDrafts(deps: Dependencies) {
     (id) => tables().phrase.get(id),
     deps,
   );
-  const categories = keepDrafts<Category>(
-    local.define('categoryDrafts', draftsOf<Category>(unfinishedCategorySchema), []),
+  const categories = keepDrafts<CategoryDraft>(
+    local.define('categoryDrafts', draftsOf<CategoryDraft>(unfinishedCategorySchema), []),
     (id) => tables().category.get(id),
     deps,
   );

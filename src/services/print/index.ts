@@ -14,7 +14,7 @@ import { TILE_COLORS } from '@/theme/tokens';
 import type { LanguageTag } from '@/types/enums';
 import type { Phrase } from '@/types/records';
 
-import { drawSheet, sheetsOf, type TileLook } from './categories';
+import { drawSheet, sheetsOf, type Sheet, type TileLook } from './categories';
 import { letterBoardPage } from './letterBoard';
 import { documentOf, PAPERS, type Page, type Paper } from './page';
 
@@ -94,8 +94,14 @@ export async function preparePrintout(
     sheets.map(({ section }, index) => [section.id, pages.length + index + 1] as const).reverse(),
   );
 
-  function lookOf(phrase: Phrase, { category }: Section): TileLook {
-    const page = firstPages.get(targetOf(phrase, library.store.getState())?.id ?? '');
+  const lastPages = new Map(
+    sheets.flatMap(({ cells }, index) => cells.map(({ id }) => [id, pages.length + index + 1])),
+  );
+
+  function lookOf(phrase: Phrase, { section: { category }, shortened }: Sheet): TileLook {
+    const page = shortened.has(phrase)
+      ? lastPages.get(phrase.id)
+      : firstPages.get(targetOf(phrase, library.store.getState())?.id ?? '');
     return {
       ...deps.surface(phrase.color ?? category?.color ?? TILE_COLORS.yellow),
       caption: captionOf(phrase) || t('phrases.recording'),
@@ -106,7 +112,7 @@ export async function preparePrintout(
 
   for (const sheet of sheets) {
     const title = sheet.section.category?.name ?? t('phrases.unsorted');
-    pages.push({ title, lang, html: drawSheet(sheet, (phrase) => lookOf(phrase, sheet.section)) });
+    pages.push({ title, lang, html: drawSheet(sheet, (phrase) => lookOf(phrase, sheet)) });
   }
 
   const langs = new Set<LanguageTag>(['en', lang, ...letterBoards, ...phrases.map((phrase) => phrase.lang)]);

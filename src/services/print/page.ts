@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { APP_NAME } from '@/lib/appName';
 import { LANGUAGES } from '@/lib/languages';
-import { fittedSize } from '@/theme/fitting';
+import { fittedSize, leastHeightOf } from '@/theme/fitting';
 import type { LanguageTag } from '@/types/enums';
 
 /** On their side, in points. */
@@ -28,14 +28,28 @@ export const ROOM = { width: 920, height: 570 };
 
 const LEADING = 1.45;
 
+/** With a space wherever a line may end. A script without spaces still breaks, and so does a word wider than its box. */
+function withBreaks(text: string, lang: LanguageTag, width: number) {
+  const isTooWide = (word: string) => leastHeightOf(word, { width, leading: LEADING }) === Infinity;
+  const halved = (letters: string[]): string =>
+    letters.length > 1 && isTooWide(letters.join(''))
+      ? `${halved(letters.slice(0, letters.length / 2))} ${halved(letters.slice(letters.length / 2))}`
+      : letters.join('');
+  const spaced = LANGUAGES[lang].spaced ? text : text.replace(/\S{8}/gu, '$& ');
+  return spaced.replace(/\S+/g, (word) => halved([...word]));
+}
+
+/** The lowest box of this width that `fitted` can fit the text in. */
+export const leastHeight = (text: string, lang: LanguageTag, width: number) =>
+  leastHeightOf(withBreaks(text, lang, width), { width, leading: LEADING });
+
 /** Text at the largest size that fits the box. */
 export function fitted(
   text: string,
   lang: LanguageTag,
   box: { width: number; height: number; largest: number },
 ) {
-  // A script without spaces still breaks between its words.
-  const breakable = LANGUAGES[lang].spaced ? text : text.replace(/\S{8}/gu, '$& ');
+  const breakable = withBreaks(text, lang, box.width);
   const size = fittedSize(breakable, { ...box, leading: LEADING, maxLines: Infinity });
   return `<p lang="${lang}" dir="auto" style="font-size:${length(size)}">${escapeHtml(text)}</p>`;
 }

@@ -44,6 +44,18 @@ test('every phrase of a long category is printed once, in order, on as many page
   ]);
 });
 
+test('a phrase too long for its place keeps the place, and is printed whole on the page that it names', async () => {
+  const app = await start();
+  const id = await app.addCategory('Dense');
+  await app.library.save([{ kind: 'category', id, fields: { columns: 12 } }]);
+  const text = `${'Please move my left arm a little. '.repeat(14)}Do not lift it.`;
+  await app.addPhrase(id, { text });
+  await app.addPhrase(id, { text: 'Yes' });
+  const { html } = await app.print();
+  expect(wordsIn(html)).toEqual([expect.stringMatching(/^Please move.*…$/), 'Turn to page 2', 'Yes', text]);
+  expect(countPages(app.choose())).toBe(2);
+});
+
 test('the user’s words stay text, and a label comes with what it stands for', async () => {
   const app = await start();
   await app.addPhrase(await app.addCategory('<b>Fish</b>'), { text: 'Fish & <i>chips', label: '"Tea"' });

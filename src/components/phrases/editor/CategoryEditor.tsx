@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, RowCard, StepperRow, Swatches, TextField, ToggleRow, useFormat } from '@/components/ui';
 import { categoriesOf, checkCategory, type DraftKeeper } from '@/services/phrases';
+import type { CategoryDraft } from '@/services/phrases/keptDrafts';
 import { TILE_COLORS } from '@/theme';
 import { MAX_CATEGORY_NAME, MAX_COLUMNS, type Category } from '@/types/records';
 
@@ -19,23 +19,23 @@ interface Props extends EditorHost {
   /** Resolves to whether it was saved. `place` counts from 0, and is given if the user changed it. */
   onSave(original: Category, edited: Category, place?: number): Promise<boolean>;
   /** Without it, nothing that is unsaved outlives the editor. */
-  keeper?: DraftKeeper<Category>;
+  keeper?: DraftKeeper<CategoryDraft>;
 }
 
 export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = categoriesOf(useBoard());
-  const { original, draft, changed, change, errorOf, submit } = useDraft(
+  const { original, draft, changed, change, errorOf, submit } = useDraft<CategoryDraft>(
     category,
-    (edited) => checkCategory(edited, categories),
+    ({ place, ...edited }) => checkCategory(edited, categories),
     MAX_CATEGORY_NAME,
     keeper,
   );
   // A new category starts at the end.
   const ids = [...new Set([...categories.map(({ id }) => id), draft.id])];
   const present = ids.indexOf(draft.id);
-  const [place, setPlace] = useState<number>();
+  const { place } = draft;
 
   async function save() {
     const edited = submit();
@@ -72,13 +72,7 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
   );
 
   return (
-    <EditorFrame
-      aside={beside && look}
-      {...host}
-      unsaved={changed || place !== undefined}
-      onSave={save}
-      onSettled={keeper?.forget}
-    >
+    <EditorFrame aside={beside && look} {...host} unsaved={changed} onSave={save} onSettled={keeper?.forget}>
       <TextField
         label={t('phrases.category.name')}
         value={draft.name}
@@ -105,11 +99,11 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
         />
         <StepperRow
           title={t('phrases.category.place')}
-          value={place ?? present}
+          value={Math.min(place ?? present, ids.length - 1)}
           min={0}
           max={ids.length - 1}
           format={(index) => t('common.pageOf', { page: index + 1, pages: ids.length })}
-          onChange={(index) => setPlace(index === present ? undefined : index)}
+          onChange={(index) => change({ place: index === present ? undefined : index })}
         />
       </RowCard>
     </EditorFrame>

@@ -132,6 +132,9 @@ test('each edit is confirmed, and the draft is read only on request and never al
   expect(await after(() => edit({ type: 'key', text: ' ' }))).toEqual(['tea']);
   expect(await after(app.access.spellWord)).toEqual(['t', 'e', 'a']);
   expect(await after(app.access.readBack)).toEqual(['More tea']);
+  const { text, caret } = app.talk.writer.store.getState().message;
+  await after(() => edit({ type: 'insert', text: 'thank you' }));
+  expect(await after(() => edit({ type: 'set', text, caret }))).toEqual(['Deleted', 'thank you']);
 });
 
 test('a switch in a form says what it has become, but only when the user has changed it', async () => {

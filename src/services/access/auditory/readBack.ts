@@ -51,6 +51,10 @@ function echoOf({ edit, before, after }: Change, lang: LanguageTag, t: TFunction
       return before.caret === 0 ? [word(before)] : [deleted, letter(before)];
     case 'deleteWord':
       return before.caret === 0 ? [word(before)] : [deleted, word(before)];
+    case 'set': {
+      const removed = before.text.slice(after.caret, before.caret).trim();
+      return removed && after.text.length < before.text.length ? [deleted, { text: removed, lang }] : [];
+    }
     case 'move':
       return [edit.by === 'word' ? word(after) : letter(after)];
     case 'moveTo':
