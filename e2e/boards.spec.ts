@@ -6,7 +6,8 @@ import { middleOf } from './support/fingers';
 import { expectMessage } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { field, openBoard, openCategory, startAdding } from './support/phrases';
-import { startScanning } from './support/switch';
+import { startPointing } from './support/pointer';
+import { pass, startScanning } from './support/switch';
 import { button, expect, openTab } from './support/test';
 import { spokenTexts } from './support/voices';
 import { goTo, openWebPlatform, test } from './support/webPlatform';
@@ -31,6 +32,20 @@ test('a sentence is built across two categories, and is the Keyboard’s message
   await expect.poll(() => spokenTexts(page)).toEqual(['I want more juice']);
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Core words' })).toBeVisible();
+});
+
+test('a pointer builds a sentence, and lingering on a link chooses nothing behind it', async ({ page }) => {
+  const { pick } = await startPointing(page);
+  await pick('Start talking now');
+  await pick(page.getByRole('tab', { name: 'Phrases' }));
+  await pick('Choose starter phrases');
+  await pick(page.getByRole('checkbox', { name: 'Core words' }));
+  await pick('Add');
+  for (const name of ['Core words', 'I', 'want', 'more', 'Drinks', 'juice', 'Speak']) {
+    await pick(name);
+    for (const ms of [100, 3000]) await pass(page, ms);
+  }
+  expect(await spokenTexts(page)).toEqual(['I want more juice']);
 });
 
 test('one switch builds a sentence too', async ({ page }) => {

@@ -17,7 +17,7 @@ interface Props {
   onAnswer(columns: Partial<Columns>): void;
 }
 
-/** Which column of a table is which. Each is shown by its heading and its first cell. */
+/** Which column of a table is which. Each is shown by its first two cells, since a number tells nothing by ear. */
 export function ColumnChoices({ question: { file, top, namesFiles, columns, settledBy }, onAnswer }: Props) {
   const { t } = useTranslation();
   const [first, second = []] = top.map((cells) =>
@@ -25,8 +25,8 @@ export function ColumnChoices({ question: { file, top, namesFiles, columns, sett
   );
   const options = first.map((cell, value) => ({
     value,
-    title: (columns.hasHeadings && cell) || t('import.columns.numbered', { number: value + 1 }),
-    detail: (columns.hasHeadings ? second[value] : cell) || undefined,
+    title: cell || t('import.columns.numbered', { number: value + 1 }),
+    detail: second[value] || undefined,
   }));
   const roles = (Object.keys(TITLES) as ColumnRole[]).filter(
     (role) => first.length > 1 && (role !== 'file' || namesFiles),
