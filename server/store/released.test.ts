@@ -4,28 +4,44 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { outcome, phrase, pullAll, serve } from '@test/contract/support';
 import accounts from '@test/fixtures/server/1.0.0.json';
+import supported from '@test/fixtures/server/2.0.0.json';
 import { createDatabase, query } from '@test/postgres';
 
 import { openStore } from '.';
 import { createLog } from '../log';
 import { sha256 } from '../secrets';
 
-// 1.0.0.sql is `pg_dump --inserts` of a database that the release filled, and 1.0.0.json is what its devices held.
-test('a database of 1.0.0 migrates whole', async () => {
+/** Each release's .sql is `pg_dump --inserts` of a database that it filled, and its .json is what the devices held. */
+async function migrate(release: string, rowCounts: Record<string, number>) {
   const database = await createDatabase();
   onTestFinished(database.drop);
-  const withoutPsqlCommands = readFileSync('test/fixtures/server/1.0.0.sql', 'utf8').replace(/^\\.*/gm, '');
+  const withoutPsqlCommands = readFileSync(`test/fixtures/server/${release}.sql`, 'utf8').replace(
+    /^\\.*/gm,
+    '',
+  );
   await query(database.url, withoutPsqlCommands);
-  const tables = ['accounts', 'tokens', 'records', 'save_parts', 'media', 'bookings'];
   const everyRow = () =>
-    Promise.all(tables.map((table) => query(database.url, `select * from ${table} order by 1, 2`)));
+    Promise.all(
+      Object.keys(rowCounts).map((table) => query(database.url, `select * from ${table} order by 1, 2`)),
+    );
   const before = await everyRow();
-  expect(before.map((rows) => rows.length)).toEqual([2, 2, 10, 2, 4, 2]);
+  expect(before.map((rows) => rows.length)).toEqual(Object.values(rowCounts));
 
   const store = await openStore(database.url, createLog('silent'));
   onTestFinished(store.close);
   expect(await everyRow()).toMatchObject(before);
+  return store;
+}
 
+test('a database of 1.0.0 migrates whole', async () => {
+  const store = await migrate('1.0.0', {
+    accounts: 2,
+    tokens: 2,
+    records: 10,
+    save_parts: 2,
+    media: 4,
+    bookings: 2,
+  });
   const { api, token: supporter } = await serve({ store });
   for (const { email, password, accountId, token, recoveryCode, mediaKeys, records, next } of accounts) {
     const gone = records.find(({ deleted }) => deleted)!;
@@ -50,4 +66,26 @@ test('a database of 1.0.0 migrates whole', async () => {
     expect(await api.login({ email, password })).toMatchObject({ accountId });
     expect(await outcome(api.recover({ email, recoveryCode, newPassword: password }))).toBe('ok');
   }
+});
+
+test('a database of 2.0.0 migrates whole, with its supporters and invitations', async () => {
+  const store = await migrate('2.0.0', {
+    accounts: 2,
+    tokens: 4,
+    records: 11,
+    media: 2,
+    supporters: 1,
+    invitations: 1,
+  });
+  const { api, token: invited } = await serve({ store });
+  const { owner, supporterToken, invitationCode, mediaKeys, records } = supported;
+  expect((await pullAll(api, owner.token)).records).toMatchObject(records);
+  for (const key of mediaKeys) expect(sha256((await api.getMedia(owner.token, key)).bytes)).toBe(key);
+  expect(await api.login(owner)).toMatchObject({ accountId: owner.accountId });
+
+  expect((await api.account(supporterToken)).people).toMatchObject([{ id: owner.accountId, name: 'Room 4' }]);
+  await api.acceptInvitation(invited, { code: invitationCode });
+  const seesNotes = async (token) =>
+    (await api.pull(token, {}, { personId: owner.accountId })).records.some(({ kind }) => kind === 'note');
+  expect([await seesNotes(supporterToken), await seesNotes(invited)]).toEqual([false, true]);
 });

@@ -64,12 +64,12 @@ test('tiles that the guest added to fixed columns follow the account’s, which 
   const { first, guest, meet } = await startTwo();
   const coreOn = (phone) => boardOn(phone).find(({ category }) => category.columns);
   const tilesOn = (phone) => cellsOf(coreOn(phone)).flatMap(({ text }, cell) => (text ? [[cell, text]] : []));
-  for (const phone of [first, guest]) await phone.add('Mum', { categoryId: coreOn(phone).id });
-  await guest.add('Dad', { categoryId: coreOn(guest).id, position: { row: 0, column: 0 } });
+  for (const phone of [first, guest]) await phone.add('Amal', { categoryId: coreOn(phone).id });
+  await guest.add('Bo', { categoryId: coreOn(guest).id, position: { row: 0, column: 0 } });
   const before = tilesOn(first);
   await meet();
-  expect(tilesOn(first)).toEqual([...before, [expect.any(Number), 'Dad']]);
-  expect(find(first, 'Mum')).toHaveLength(1);
+  expect(tilesOn(first)).toEqual([...before, [expect.any(Number), 'Bo']]);
+  expect(find(first, 'Amal')).toHaveLength(1);
 });
 
 test('two recordings of the same words both stay', async () => {
