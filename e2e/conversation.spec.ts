@@ -1,10 +1,10 @@
 import { expectMessage, key, say, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { field, record } from './support/phrases';
-import { pinnedPhrases } from './support/shortcuts';
+import { pinnedPhrases, turnOnShortcuts } from './support/shortcuts';
 import { litNames, startScanning } from './support/switch';
 import { button, expect, openTab, test } from './support/test';
-import { spokenTexts } from './support/voices';
+import { installVoices, spokenTexts } from './support/voices';
 
 const COUNT_CLIPS = `
   window.clips = 0;
@@ -28,6 +28,21 @@ test('messages wait on hold through an answer', async ({ page }) => {
   await button(page, 'Resume: Second').click();
   await expectMessage(page, 'Second');
   await expect(button(page, 'Resume: Firstly')).toBeVisible();
+});
+
+test('a pinned phrase is stopped on its own note, so a late Stop cannot speak the draft', async ({
+  page,
+}) => {
+  await installVoices(page, { durationMs: 60_000 });
+  await onboard(page);
+  await turnOnShortcuts(page, 'Yes');
+  await typeText(page, 'not yet');
+  await pinnedPhrases(page).click();
+  await expect.poll(() => page.evaluate('speechSynthesis.speaking')).toBe(true);
+  await expect(button(page, 'Speak')).toBeVisible();
+  await pinnedPhrases(page).click();
+  await expect.poll(() => page.evaluate('speechSynthesis.speaking')).toBe(false);
+  expect(await spokenTexts(page)).toEqual(['Yes']);
 });
 
 test('a reworded and recorded reply plays from its pin, from Speak and from History', async ({

@@ -74,10 +74,13 @@ function SettingsList({ current, replaces }: { current?: string; replaces?: bool
 }
 
 export function SettingsHome() {
+  const { t } = useTranslation();
   if (!useWindowShape().twoPanes) return <SettingsList />;
   return (
     <Panes list={<SettingsList current="languages" />}>
-      <LanguagesScreen first />
+      <ScanGroup cue={t('settings.titles.languages')} style={flex.fill}>
+        <LanguagesScreen first />
+      </ScanGroup>
     </Panes>
   );
 }

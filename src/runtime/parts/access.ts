@@ -35,7 +35,8 @@ function previewVoiceOf({ speech, i18n }: Needs<'i18n' | 'speech'>): PreviewVoic
     isSpeaking: () => speech.store.getState().sounding !== null,
     onSpeakingChange: (listener) =>
       speech.store.subscribe((now, before) => !now.sounding !== !before.sounding && listener()),
-    stopSpeaking: speech.stop,
+    // Someone who needs help may well go on pressing.
+    stopSpeaking: () => speech.store.getState().sounding?.kind === 'call' || speech.stop(),
   };
 }
 

@@ -70,7 +70,8 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
       // A list reuses its views, so a control that takes another label has become another target.
       const id = entry.kind === 'control' ? `${entry.id} ${entry.label}` : entry.id;
       entries.set(id, entry);
-      if (entry.kind === 'control') return { id, cue: cueOf(entry), stays: entry.stays };
+      if (entry.kind === 'control')
+        return { id, cue: cueOf(entry), stays: entry.stays, repeats: entry.repeats };
       const cue = entry.cue ? { text: entry.cue, lang: entry.cueLang } : undefined;
       return { id, cue, children: nodesIn(id) };
     }

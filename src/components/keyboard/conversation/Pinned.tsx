@@ -34,7 +34,13 @@ function PinNote({ pin, text, style }: { pin: Pin; text: string; style?: ViewSty
   const { speech } = useRuntime();
   const playing = useStore(speech.store, ({ sounding }) => sounding?.tag === pin.id);
   return (
-    <StickyNote label={pin.label} cueLang={pin.lang} color={pin.color} style={style} onSelect={pin.say}>
+    <StickyNote
+      label={pin.label}
+      cueLang={pin.lang}
+      color={pin.color}
+      style={style}
+      onSelect={playing ? speech.stop : pin.say}
+    >
       {(ink) => (
         <>
           <FitText preset="tile" color={ink} lang={pin.lang}>

@@ -110,6 +110,13 @@ test.each([{}, { backFirst: true }, { groupLoops: 1, loops: 1 }])(
   },
 );
 
+test('pressing on in alarm does not cut the call short', async () => {
+  const app = await holding();
+  app.access.call();
+  await app.press();
+  expect(isCalling(app)).toBe(true);
+});
+
 test('Call closes an open microphone, however it is chosen', async () => {
   const app = await startAccess({ pointerEnabled: true }, [['stop']]);
   app.selector.registry.put({ kind: 'scope', id: 'screen', parentId: null, view: () => null, silent: true });

@@ -11,6 +11,7 @@ import {
   arrange,
   BACK_STOP,
   cuesOf,
+  isBounce,
   isScanning,
   scan,
   SCAN_OFF,
@@ -99,7 +100,9 @@ export function createScanDriver(dependencies: Dependencies) {
   function command(type: Command, at?: number) {
     if (reach().silent) {
       send({ type: 'release' });
-      return activate(targetsOf(reach().tree)[0]);
+      // A double press on Record would put an empty take in place of a good one.
+      if (!isBounce(store.getState(), at ?? clock.elapsed())) activate(targetsOf(reach().tree)[0]);
+      return;
     }
     const { phase, ticket } = store.getState();
     if (phase === 'recovering') send({ type: 'drawn', ticket });

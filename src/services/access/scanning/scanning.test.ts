@@ -325,3 +325,24 @@ describe('a screen that changes', () => {
     expect(app.lit()).toBe('[a+b+c]');
   });
 });
+
+test('a double press deletes one word, and a later press another', async () => {
+  const app = await startScanning({ scanPattern: 'linear' });
+  app.selector.registry.put({ ...app.controls.a, stays: true, repeats: false });
+  await app.wait(0);
+  for (const chosen of ['a', 'a', 'aa']) {
+    await app.press('Space', 0, 300);
+    expect(app.chosen.join('')).toBe(chosen);
+  }
+});
+
+test('a double press on Record does not end the take', async () => {
+  const app = await startScanning({ scanPattern: 'linear' });
+  await app.press('Space', 0, 300);
+  const take = mountRows(app.selector, [['Stop']], 'take');
+  app.selector.registry.put({ kind: 'scope', id: 'take', parentId: null, silent: true, view: () => null });
+  for (const chosen of [[], ['Stop']]) {
+    await app.press('Space', 0, 300);
+    expect(take.chosen).toEqual(chosen);
+  }
+});

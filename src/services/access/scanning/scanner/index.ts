@@ -1,4 +1,4 @@
 export { BACK_STOP, isScanning, litStop } from './position';
-export { scan, SCAN_OFF } from './scan';
+export { isBounce, scan, SCAN_OFF } from './scan';
 export { arrange, cuesOf, leadsTo, targetsOf, wholeOf } from './tree';
 export type * from './types';

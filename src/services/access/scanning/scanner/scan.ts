@@ -12,7 +12,7 @@ import {
   unchanged,
   wait,
 } from './moves';
-import { isScanning, relocate } from './position';
+import { isScanning, litStop, relocate } from './position';
 import type { Command, ScanTransition, ScanContext, ScanEvent, ScanState } from './types';
 
 export const SCAN_OFF: ScanState = {
@@ -37,6 +37,10 @@ const SETTLING_MS = 1500;
 
 const AWAITED_IN = { timer: 'waiting', cued: 'cueing', drawn: 'recovering' };
 
+/** Whether a press that began `at` is the second half of the one that made the last selection. */
+export const isBounce = ({ chosenAt }: ScanState, at: number) =>
+  chosenAt !== null && at - chosenAt < BOUNCE_MS;
+
 function obey(before: ScanState, command: Command, at: number, heard: ScanContext): ScanTransition {
   const { options } = heard;
   const state = { ...before, held: false, litWhileHeld: false, idleSteps: 0 };
@@ -46,13 +50,15 @@ function obey(before: ScanState, command: Command, at: number, heard: ScanContex
   if (state.phase === 'speaking') {
     // Someone who selects by keeping still has only the one input to stop it with.
     const stops = command === 'select' || options.selectSource === 'dwell';
-    const isBounce = state.chosenAt !== null && at - state.chosenAt < BOUNCE_MS;
-    return stops && !isBounce ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
+    return stops && !isBounce(state, at) ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
   }
   if (!isScanning(state)) return unchanged(state);
   if (command === 'back') return leave(state, context);
   if (command !== 'select') return move(state, command === 'next' ? 1 : -1, context);
-  return before.litWhileHeld ? present(state, context, options.firstStopExtraMs) : select(state, at, context);
+  const isDoubled = state.staying && isBounce(state, at) && litStop(state, options)?.repeats === false;
+  return before.litWhileHeld || isDoubled
+    ? present(state, context, options.firstStopExtraMs)
+    : select(state, at, context);
 }
 
 function followTree(state: ScanState, context: ScanContext): ScanTransition {

@@ -17,6 +17,8 @@ export interface ScanNode {
   children?: readonly ScanNode[];
   /** Often wanted twice, so the highlight stays on it after it is chosen. */
   stays?: boolean;
+  /** False if a double press must then count as one. */
+  repeats?: boolean;
   /** Call, where it is offered first. A scope has it among its children, and a group offers it before them. */
   call?: ScanNode;
 }
