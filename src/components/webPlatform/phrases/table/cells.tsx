@@ -7,7 +7,7 @@ import { corner, size, space, useTheme } from '@/theme';
 import type { Phrase } from '@/types/records';
 
 /** In their order, each with the width of table that it needs. */
-const COLUMNS = { picture: 340, text: 0, label: 700, language: 600, recording: 500 };
+const COLUMNS = { picture: 340, text: 0, label: 680, language: 600, recording: 500 };
 export type ColumnName = keyof typeof COLUMNS;
 
 export const columnsFor = (width: number) =>
