@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** These are published only as ES modules, so Jest must transform them too. */
-const ES_MODULES = '(?!/node_modules/(p-limit|yocto-queue)/)';
+const ES_MODULES = '(?!/node_modules/(@exodus/bytes|p-limit|yocto-queue)/)';
 
 const phone = (platform) => ({
   displayName: platform,

@@ -59,7 +59,6 @@ export function MainButton({ label, detail, icon, onSelect }: Props) {
           return (
             <>
               <View style={styles.line}>
-                {' '}
                 {withIcon && <Icon name={icon} size={iconSize} color={color} />}
                 <Text
                   preset="action"
