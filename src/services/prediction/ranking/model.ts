@@ -5,7 +5,7 @@ import type { LanguageTag } from '@/types/enums';
 import type { Stroke } from '../correction/costs';
 import { createSearcher } from '../correction/search';
 import { createSpeller, type Speller } from '../correction/speller';
-import { heldBackIn } from '../heldBack';
+import { heldBackAfterIn, heldBackIn } from '../heldBack';
 import { createLearned, type Learned } from '../learning/learned';
 import type { Pack } from '../pack';
 import type { Lexicon, Search } from './lexicon';
@@ -29,6 +29,7 @@ export interface Model {
   near(strokes: readonly Stroke[], whole?: boolean): Search;
   // These take a word in lower case.
   isHeldBack(word: string): boolean;
+  heldBackAfter(previous: string): (word: string) => boolean;
   /** The user had it forgotten, and has not used it since. */
   isForgotten(word: string): boolean;
   /** Said once, unknown to the pack and close to a word that it does know. It waits for a second use. */
@@ -58,6 +59,7 @@ export function createModel(
   // Each of these is made when it is first needed, which keeps it out of start-up.
   let speller: Speller | undefined;
   let heldBack: ((word: string) => boolean) | undefined;
+  let heldBackAfter: Model['heldBackAfter'] | undefined;
   const searchers = new Map<Lexicon, { revision: number; search: ReturnType<typeof createSearcher> }>();
 
   function searcherOf(lexicon: Lexicon) {
@@ -91,6 +93,7 @@ export function createModel(
     strokesOf: (typed, pressed) => (speller ??= createSpeller(lang)).strokesOf(typed, pressed),
     near: (strokes, whole) => (lexicon) => searcherOf(lexicon)(strokes, whole),
     isHeldBack: remembered((word) => (heldBack ??= heldBackIn(lang))(word)),
+    heldBackAfter: (previous) => (heldBackAfter ??= heldBackAfterIn(lang))(previous),
     isForgotten: (word) =>
       word.split("'").some((part) => wasForgotten(part) && learned.usesOf(part) === 0) &&
       learned.usesOf(word) === 0,

@@ -1,11 +1,12 @@
 import { LANGUAGES } from '@/lib/languages';
 import { toKatakana } from '@/lib/text';
 
+import { isMostlyTyped } from '../heldBack';
 import { AFTER_SYLLABLE } from '../pack/format';
 import { oncePerLexicon } from '../ranking/lexicon';
 import type { Model } from '../ranking/model';
 import { byScore, distinct, rankAfter, type Ranked, type Ranker } from '../ranking/rank';
-import { agreementWith, alternativesOf } from '../ranking/spelling';
+import { agreementWith, alternativesOf, type Weigh } from '../ranking/spelling';
 import type { Candidate, Presses, Query } from '../types';
 import { wordsBefore } from './caret';
 import { walkKana, walkPinyin } from './readings';
@@ -99,11 +100,19 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
       reachFrom[start](lexicon).whole.forEach((spans, used) => spans.length > 0 && ends.add(start + used));
     return [...ends].sort((a, b) => b - a);
   }
+  function weighBetween(start: number, end: number): Weigh {
+    const agreement = agreementWith(kana.slice(start, end), lang);
+    return (word, read = word) => {
+      const waits = model.isHeldBack(word) && learned.usesOf(word) === 0;
+      if (waits && !isMostlyTyped(end - start, read.replaceAll(AFTER_SYLLABLE, '').length)) return 0;
+      return agreement?.(word, read) ?? 1;
+    };
+  }
   const wordsBetween: Lattice['wordsBetween'] = (ranker, start, end, most, floor) =>
     ranker.best(
       (lexicon) => reachFrom[start](lexicon).whole[end - start] ?? [],
       most,
-      agreementWith(kana.slice(start, end), lang),
+      weighBetween(start, end),
       floor,
     );
 
@@ -112,7 +121,7 @@ function conversionsOf(model: Model, query: ReadingQuery): Conversion[] {
   const singles = wordsBetween(ranker, 0, length, count);
   const needed = (singles.at(count - 1)?.score ?? 0) / COMPLETION;
   const completions = ranker
-    .best((lexicon) => reachFrom[0](lexicon).longer(), MOST_COMPLETIONS, agreementWith(kana, lang), needed)
+    .best((lexicon) => reachFrom[0](lexicon).longer(), MOST_COMPLETIONS, weighBetween(0, length), needed)
     .map(({ word, score }) => ({ word, score: score * COMPLETION }));
   const phrases = phrasesFor(model, context, singles, { length, endsFrom, wordsBetween });
   const entire = [...singles, ...phrases, ...completions].sort(byScore);

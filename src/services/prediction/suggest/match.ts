@@ -1,9 +1,10 @@
 import { lowerCase } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
+import { isMostlyTyped } from '../heldBack';
 import { startingWith } from '../ranking/lexicon';
 import type { Model } from '../ranking/model';
-import { rankAfter, type Ranked } from '../ranking/rank';
+import { habitAfter, rankAfter, type Ranked } from '../ranking/rank';
 import { agreementWith, keyOf } from '../ranking/spelling';
 import type { WordQuery } from '../types';
 
@@ -42,13 +43,16 @@ export function wordsFor(
   const typedLower = lowerCase(typed, lang);
   const agreement = agreementWith(typed, lang);
   const exact = lookup.exact || key === '' || key.length > LONGEST_CORRECTED || /\p{N}/u.test(key);
+  const endsHeldBackPair = model.heldBackAfter(context.at(-1) ?? '');
 
   function weigh(word: string): number {
     if (allows?.(word) === false) return 0;
     const lower = lowerCase(word, lang);
     const begun = exact || lower.startsWith(typedLower) || keyOf(word, lang).startsWith(key);
-    if (model.isHeldBack(lower)) {
-      const asked = learned.usesOf(lower) > 0 || key.length * 2 > keyOf(word, lang).length;
+    const alone = model.isHeldBack(lower);
+    if (alone || endsHeldBackPair(lower)) {
+      const used = alone ? learned.usesOf(lower) > 0 : habitAfter(model, context) === word;
+      const asked = used || isMostlyTyped(key.length, keyOf(word, lang).length);
       if (!begun || !asked || lookup.whole || lookup.joined || agreement?.(word) === 0) return 0;
     }
     if (word === typed || word === typedLower) return lookup.joined ? 1 : ALREADY_TYPED;

@@ -1,3 +1,4 @@
+import { lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 import { exactly, hasWords, narrowEach, oncePerLexicon, type Search, type Span } from '../ranking/lexicon';
@@ -7,6 +8,8 @@ import { alternativesOf, isTypedByReading, keyOf } from '../ranking/spelling';
 import type { Presses, Query, Resolution } from '../types';
 import { wordsBefore } from './caret';
 import { likeliestReading } from './convert';
+
+const BEHIND_ITS_RIVALS = 1e-6;
 
 function beginningOf(word: string, letters: number, lang: LanguageTag): string {
   let end = 0;
@@ -47,7 +50,13 @@ export function resolve(model: Model, { before, presses, count }: Query & { pres
       .filter(hasWords);
 
   const ranker = rankAfter(model, wordsBefore(model, before));
-  const best = (search: Search) => ranker.best(search, count + 1).map((ranked) => ranked.word);
+  // Each press stands for several letters, so a held-back word waits for them all.
+  function weigh(word: string): number {
+    const lower = lowerCase(word, lang);
+    if (!model.isHeldBack(lower) || learned.usesOf(lower) > 0) return 1;
+    return keyOf(word, lang).length > presses.length ? 0 : BEHIND_ITS_RIVALS;
+  }
+  const best = (search: Search) => ranker.best(search, count + 1, weigh).map((ranked) => ranked.word);
   const likeliest = best(begun);
   const guess = beginningOf(likeliest.at(0) ?? '', matched, lang) + firstLetters(presses.slice(matched));
   if (matched < presses.length) return { word: null, shown: guess, others: [] };
