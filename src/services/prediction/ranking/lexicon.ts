@@ -32,7 +32,8 @@ export function seek(lexicon: Lexicon, key: string, start: number, end: number):
   const known = places?.get(key);
   if (known !== undefined) return known;
   while (start < end) {
-    const middle = (start + end) >>> 1;
+    // The roundest index: all searches then read the same few keys, which open their blocks and decode fastest.
+    const middle = (end - 1) & (-1 << (31 - Math.clz32((start - 1) ^ (end - 1))));
     if (lexicon.keyAt(middle) < key) start = middle + 1;
     else end = middle;
   }

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@/lib/languages';
+import { remembered } from '@/lib/remembered';
 import { isCapitalised, lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
@@ -38,11 +39,6 @@ export interface Model {
 
 /** The probability that someone means a word of this length that no model knows. */
 export const chanceOfNewWord = ({ length }: string) => Math.exp(-NEW_WORD_COST - NEW_LETTER_COST * length);
-
-function remembered(test: (word: string) => boolean) {
-  const answers = new Map<string, boolean>();
-  return (word: string) => answers.get(word) ?? answers.set(word, test(word)).get(word)!;
-}
 
 export function createModel(
   lang: LanguageTag,

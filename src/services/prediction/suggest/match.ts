@@ -26,6 +26,8 @@ const LONGEST_CORRECTED = 32;
 const ALREADY_TYPED = 1e-5;
 /** A word that was on show, and that the next letter does not fit, was probably not wanted. */
 const PASSED_OVER = 0.04;
+/** Someone who types a word to its end may not be looking at the chips. */
+const PASSED_OVER_AT_ITS_END = 0.4;
 /** An accent or apostrophe that the word lacks. It says more while the word is only begun. */
 const STRAY_MARK = Math.exp(-COSTS.soundAlike);
 const STRAY_MARK_SO_FAR = STRAY_MARK * Math.exp(-COSTS.extraLetter);
@@ -57,11 +59,13 @@ export function wordsFor(
     }
     if (word === typed || word === typedLower) return lookup.joined ? 1 : ALREADY_TYPED;
     if (begun)
-      return (agreement?.(word) ?? 1) || (word.length > typed.length ? STRAY_MARK_SO_FAR : STRAY_MARK);
-    // Someone who types a word to its end may not be looking at the chips.
-    const typedOut = lookup.whole || (key.length > 2 && word.length <= key.length + 2);
+      return (
+        (agreement?.(word) ?? 1) ||
+        (word.length > typed.length || typed.endsWith("'") ? STRAY_MARK_SO_FAR : STRAY_MARK)
+      );
+    const passed = key.length > 2 && word.length <= key.length + 2 ? PASSED_OVER_AT_ITS_END : PASSED_OVER;
     const strayMark = typed.includes("'") && !word.includes("'") && !lookup.strokes?.length;
-    return (!typedOut && lookup.passedOver?.has(lower) ? PASSED_OVER : 1) * (strayMark ? STRAY_MARK : 1);
+    return (!lookup.whole && lookup.passedOver?.has(lower) ? passed : 1) * (strayMark ? STRAY_MARK : 1);
   }
 
   const search = exact ? startingWith(key) : model.near(model.strokesOf(typed, lookup.strokes), lookup.whole);
