@@ -25,6 +25,7 @@ test('acceptance check 11: a phrase edited on the web platform reaches the devic
 }) => {
   test.slow();
   const account = await accountWithFood(device);
+  await device.clock.install();
   await onboard(device);
   await signIn(device, account);
   await openSettings(device, 'Account and Sync');
