@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { lettersByUse } from '@/services/prediction/letterOrder';
 import { openPack } from '@/services/prediction/pack';
 import { addLikeliest, probabilityIn } from '@/services/prediction/pack/backOff';
 import { readNumber } from '@/services/prediction/pack/bits';
@@ -11,6 +12,7 @@ import { predict } from '@/services/prediction/suggest/words';
 import { buildPack } from './build';
 import { ownSentences } from './corpus';
 import { encodePack, encodeWords, writeBlocks } from './encode';
+import { letterOrder } from './letterOrder';
 
 const order = {
   lang: 'sv',
@@ -34,8 +36,12 @@ const order = {
 const file = await buildPack(order);
 const pack = await openPack(file, 'sv');
 const everyId = Array.from({ length: pack.all().end }, (_, id) => id).slice(pack.all().start);
-const chips = (before) =>
-  predict(createModel('sv', pack, Date.now), { lang: 'sv', before, count: 5 }).map(({ word }) => word);
+const packWith = async (texts) =>
+  openPack(await buildPack({ ...order, texts: new Map([...order.texts, ...Object.entries(texts)]) }), 'sv');
+/** Numbered, because a repeated line counts less. */
+const times = (count, line) => Array.from({ length: count }, (_, index) => `${line} ${index}`);
+const chips = (before, from = pack) =>
+  predict(createModel('sv', from, Date.now), { lang: 'sv', before, count: 5 }).map(({ word }) => word);
 
 test('a pack fits its budget, and the same text gives the same bytes', async () => {
   expect(file.length).toBeLessThanOrEqual(order.budget);
@@ -52,6 +58,37 @@ test('it predicts its text, with the capitals used inside a sentence', () => {
 test('stock names and swearing are left out, and a word spelled like a name is not', () => {
   const words = everyId.map(pack.spellingAt);
   expect(['tom', 'Tom', 'jävla', 'låda'].filter((word) => words.includes(word))).toEqual(['tom', 'låda']);
+});
+
+test('a character of the stories, a word of the corpus and two words run together are left out', async () => {
+  const { idsOf } = await packWith({
+    storybooks: times(4, 'Sedan gick Thandeka hem till geten.'),
+    tatoeba: [...times(4, 'Vi gillar Tatoebas meningar.'), ...times(10, 'Vi vill inte.'), 'Vi villinte.'],
+  });
+  const kept = ['Thandeka', 'Tatoebas', 'villinte', 'geten'].filter((word) => idsOf(word).length > 0);
+  expect(kept).toEqual(['geten']);
+});
+
+test('a word that only the news repeats falls behind one that people use, and can still be completed', async () => {
+  const damped = await packWith({
+    tatoeba: [...ownSentences('sv'), ...times(6, 'Sepia.')],
+    ntrex: times(60, 'Separatisterna.'),
+  });
+  expect(chips('sep', damped).slice(0, 2)).toEqual(['sepia', 'separatisterna']);
+});
+
+test('an unknown word is not followed as a stock name is', async () => {
+  const named = await packWith({ tatoeba: [...ownSentences('sv'), ...times(40, 'Nu när Tom nös.')] });
+  const chanceAfter = (word) => probabilityIn(named.after([word]), named.idsOf('nös')[0]);
+  expect(chanceAfter('okänt')).toBeLessThan(0.05);
+});
+
+test('the scanning letters keep their order, and a new letter goes last', async () => {
+  const released = lettersByUse('sv').reverse();
+  const orderFrom = (letters) => letterOrder(letters, file, new Map([['tatoeba', ['Jag har ont.']]]), 'sv');
+  expect(await orderFrom(released)).toEqual(released);
+  const withoutA = released.filter((letter) => letter !== 'a');
+  expect(await orderFrom(['ж', ...withoutA])).toEqual([...withoutA, 'a']);
 });
 
 test('after any words the probabilities sum to about 1, and the search finds the highest', () => {

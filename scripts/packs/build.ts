@@ -8,6 +8,7 @@ import { readLines, tokeniseTexts, type Texts } from './corpus';
 import { dictionaryFor } from './dictionary';
 import { encodeWords, fitToBudget } from './encode';
 import { estimate } from './estimate';
+import { corpusWordsIn, withWholeNames } from './names';
 import { pruner } from './prune';
 import { splitterFor } from './splitters';
 import { tabulate } from './table';
@@ -35,14 +36,15 @@ interface Order {
 
 export async function buildPack({ lang, texts, stockNames, budget }: Order): Promise<Uint8Array> {
   const splitter = await splitterFor(lang);
-  const tokenised = tokeniseTexts(texts, lang, splitter?.segment);
+  const tokenised = tokeniseTexts(withWholeNames(texts, lang), lang, splitter?.segment);
   const corpus = withVocabulary(splitter ? withCompounds(tokenised) : tokenised, {
     lang,
     stockNames: new Set(stockNames),
+    isCorpusWord: corpusWordsIn(lang),
     isHeldBack: swearingIn(lang),
     dictionary: await dictionaryFor(lang),
     essentials: splitter?.essentials,
   });
   const table = tabulate(corpus);
-  return fitToBudget(encodeWords(corpus.words), pruner(table, estimate(corpus, table)), budget);
+  return fitToBudget(encodeWords(corpus.words.slice(0, -1)), pruner(table, estimate(corpus, table)), budget);
 }

@@ -1,4 +1,5 @@
 import { sentencesOf, type Corpus } from './corpus';
+import { dampTopics } from './damping';
 import { expertsOf } from './experts';
 import { fitGates, mix, type Example } from './gates';
 import { byLikeness } from './likeness';
@@ -66,6 +67,7 @@ export function estimate(corpus: Corpus, table: Grams[]): Float32Array[] {
   const { sentences, examples } = holdOut(corpus);
   const experts = (without: Set<number>) => expertsOf(table, corpus.starts, partsOf(corpus, table, without));
   const probabilities = mix(experts(new Set()), table, fitGates(experts(sentences), table, examples));
+  dampTopics(corpus, table, probabilities);
   liftOpeners(table[1], probabilities[1], corpus.starts, sentencesFrom(corpus, isSpoken));
   return probabilities;
 }

@@ -11,7 +11,7 @@ import { splitterFor } from './splitters';
 const LINES_TYPED = 2000;
 
 /** Ranks the keys by how often they are still pressed once the chips have done their part. */
-export async function rankLetters(pack: Uint8Array, texts: Texts, lang: LanguageTag): Promise<string[]> {
+async function rankLetters(pack: Uint8Array, texts: Texts, lang: LanguageTag): Promise<string[]> {
   const typist = { lang, sources: await wordSources(lang, pack), chips: 5 };
   const splitter = await splitterFor(lang);
   const shares = tuningShares(Array.from(texts, ([name, lines]) => ({ name, sentences: lines.length })));
@@ -29,4 +29,13 @@ export async function rankLetters(pack: Uint8Array, texts: Texts, lang: Language
     }
   }
   return [...presses].sort((a, b) => b[1] - a[1]).map(([letter]) => letter);
+}
+
+/** Users know the scanning keys by heart, so the released order stays. Only new letters are ranked, after the rest. */
+export async function letterOrder(released: string[], pack: Uint8Array, texts: Texts, lang: LanguageTag) {
+  const letters = scanLetters(lang);
+  const kept = released.filter((letter) => letters.includes(letter));
+  return kept.length === letters.length
+    ? kept
+    : [...new Set([...kept, ...(await rankLetters(pack, texts, lang))])];
 }

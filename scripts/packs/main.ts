@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { lettersByUse } from '@/services/prediction/letterOrder';
 import { openPack } from '@/services/prediction/pack';
 import { LANGUAGE_TAGS, type LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 
 import { buildPack, stockNamesIn } from './build';
 import { readTexts } from './corpus';
-import { rankLetters } from './letterOrder';
+import { letterOrder } from './letterOrder';
 import { budgetOf } from './recipe';
 
 const USAGE = 'usage: npm run make:packs -- FOLDER [TAG...], where FOLDER/TAG holds .txt or .txt.gz files';
@@ -35,7 +36,7 @@ async function main([root, ...named]: string[]) {
     const pack = await openPack(file, lang);
     writeFileSync(join(PACKS, `${lang}.pack`), file);
     saveEntry('checksums.json', lang, createHash('sha256').update(file).digest('hex'));
-    saveEntry('letters.json', lang, (await rankLetters(file, texts, lang)).join(''));
+    saveEntry('letters.json', lang, (await letterOrder(lettersByUse(lang), file, texts, lang)).join(''));
     console.log(JSON.stringify({ lang, words: pack.all().end - pack.all().start, bytes: file.length }));
   }
 }

@@ -104,7 +104,7 @@ function listingsOf(grams: Grams, { kept, given }: Pruned, shorter: Pruned, long
   return listings;
 }
 
-/** Answers with a function from the price of an n-gram to the listing of the empty context. */
+/** Answers with a function from the price of an n-gram to the listing of the empty context, less the last word. */
 export function pruner(table: Grams[], probabilities: Float32Array[]): (price: number) => Listing {
   const frequencies = frequenciesOf(table, probabilities);
   return (price) => {
@@ -126,6 +126,6 @@ export function pruner(table: Grams[], probabilities: Float32Array[]): (price: n
       cost: costOf(probability),
       next: listings.get(id),
     });
-    return { backOff: 0, entries: Array.from(probabilities[0], entryOf) };
+    return { backOff: 0, entries: Array.from(probabilities[0].subarray(0, -1), entryOf) };
   };
 }

@@ -4,7 +4,7 @@ import type { LanguageTag } from '@/types/enums';
 
 import { tokensOf, votesOf, type Corpus } from './corpus';
 import type { Dictionary } from './dictionary';
-import { OWN, tuningShares, UNEDITED_SOURCES } from './recipe';
+import { OWN, STORY_SOURCES, tuningShares, UNEDITED_SOURCES } from './recipe';
 
 /** A second way to capitalise a word, as with "may" and "May", is kept when it is this common. */
 const VARIANT_SHARE = 0.04;
@@ -17,6 +17,7 @@ export interface Usage {
   importance: number;
   count: number;
   editedCount: number;
+  storyCount: number;
   isOwn: boolean;
   /** How often it is written each way inside a sentence. */
   inside: Map<string, number>;
@@ -28,7 +29,15 @@ export function usagesIn(corpus: Corpus, lang: LanguageTag): Usage[] {
   const byLower = new Map<string, Usage>();
   const usages = words.map((word) => {
     const lower = lowerCase(word, lang);
-    const fresh = { lower, importance: 0, count: 0, editedCount: 0, isOwn: false, inside: new Map() };
+    const fresh = {
+      lower,
+      importance: 0,
+      count: 0,
+      editedCount: 0,
+      storyCount: 0,
+      isOwn: false,
+      inside: new Map(),
+    };
     const usage = byLower.get(lower) ?? fresh;
     byLower.set(lower, usage);
     return usage;
@@ -44,6 +53,7 @@ export function usagesIn(corpus: Corpus, lang: LanguageTag): Usage[] {
       usages[id].importance += count * (shares[index] / own.length + 1 / tokens.length);
       usages[id].count += count;
       usages[id].editedCount += UNEDITED_SOURCES.includes(source.name) ? 0 : count;
+      usages[id].storyCount += STORY_SOURCES.includes(source.name) ? count : 0;
       usages[id].isOwn ||= source.name === OWN;
     });
   }

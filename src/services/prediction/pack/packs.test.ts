@@ -9,6 +9,7 @@ import { LANGUAGE_TAGS } from '@/types/enums';
 import { shippedPack, testPrediction } from '@test/prediction';
 
 import { ownSentences } from '../../../../scripts/packs/corpus';
+import { corpusWordsIn } from '../../../../scripts/packs/names';
 import { swearingIn } from '../heldBack';
 import { lettersByUse } from '../letterOrder';
 import { openPack } from '.';
@@ -27,13 +28,16 @@ test.each(LANGUAGE_TAGS)('the %s pack has the checksum that the app expects', as
   ).toBe(checksums[lang]);
 });
 
-// A failure here means that folding, the keys or the held-back words have changed: build the pack again.
+// A failure here means that folding, the keys or a list of words has changed: build the pack again.
 test.each(LANGUAGE_TAGS)('the %s pack agrees with the code', async (lang) => {
   const pack = await openPack(await shippedPack(lang), lang);
   const { start, end } = pack.all();
   const ids = Array.from({ length: end - start }, (_, index) => start + index);
   expect(ids.filter((id) => pack.keyAt(id) < pack.keyAt(id - 1)).map(pack.spellingAt)).toEqual([]);
   expect(ids.map(pack.spellingAt).filter(swearingIn(lang))).toEqual([]);
+  const own = ownSentences(lang).join(' ');
+  const corpusWords = ids.map(pack.spellingAt).filter(corpusWordsIn(lang));
+  expect(corpusWords.filter((word) => !own.includes(word))).toEqual([]);
   expect(lettersByUse(lang).sort()).toEqual(scanLetters(lang).sort());
 });
 
@@ -43,4 +47,22 @@ test.each(LANGUAGE_TAGS)('an empty %s message offers words that open everyday se
   const opens = (word) =>
     sentences.some((sentence) => sentence.replace(/^[¿¡]/, '').startsWith(lowerCase(word, lang)));
   expect(chips('', lang, 4).filter(opens)).toHaveLength(4);
+});
+
+test.each([
+  ['ar', 'توم زيري تتويبا ماقزوي الإنفصاليون'],
+  ['el', 'Τομ Νοζιμπέλε Μαγκόζουε'],
+  ['en', 'Tom Tatoeba xxx abut'],
+  ['es', 'queTom gustarÃa Wangari'],
+  ['he', 'טום לטום טטואבה'],
+  ['hi', 'टॉम मगोज़वे'],
+  ['hu', 'Tomnak Tatoebán Wangari'],
+  ['ja', 'トム メアリー'],
+  ['ko', '톰은 마고즈위는'],
+  ['ru', 'Зири Татоэба Нозибеле'],
+  ['uk', 'Магозве Фадль'],
+  ['ur', 'ٹام نوزیبیلے ہےکہ ہےاور ہےصدر ہےے'],
+] as const)('the %s pack has none of: %s', async (lang, words) => {
+  const { idsOf } = await openPack(await shippedPack(lang), lang);
+  expect(words.split(' ').filter((word) => idsOf(word.normalize('NFC')).length > 0)).toEqual([]);
 });
