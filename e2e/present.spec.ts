@@ -1,6 +1,7 @@
 import { doubleTap } from './support/fingers';
 import { messageBar } from './support/keyboard';
 import { onboard } from './support/onboarding';
+import { visit } from './support/routes';
 import { button, expect, test } from './support/test';
 import { spokenTexts } from './support/voices';
 
@@ -18,7 +19,10 @@ test('a long message is presented a sentence at a time, from where it was before
   await expect(button(page, '2 of 3, Go to')).toBeVisible();
   expect(await spokenTexts(page)).toEqual(['Good evening.']);
 
-  await page.reload();
+  // History is read from the database, which has stored the place by then.
+  await visit(page, '/history');
+  await button(page, 'Good evening.').waitFor();
+  await page.goto('/present');
   await button(page, 'Speak the rest').click();
   await expect(button(page, 'Back to the start')).toBeVisible();
   expect(await spokenTexts(page)).toEqual(['I will be brief.', 'Cheers!']);
