@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
@@ -77,6 +78,31 @@ test('a category goes to several people, and the one that it did not reach is na
   await button(page, 'Try again').click();
   await expect(page.getByText('2 phrases added')).toHaveCount(2);
   for (const room of rooms) expect(await room.pull()).toHaveLength(3);
+});
+
+test('a supported person’s recordings are not sent to others unasked', async ({ supporter: page }) => {
+  const rooms = [await accountWithFood(page), await registerAccount(page)];
+  const tea = (await rooms[0].pull()).find(({ text }) => text === 'A cup of tea');
+  await rooms[0].push({ ...tea, id: randomUUID(), text: 'Thank you', audioKey: 'a'.repeat(64) });
+  await openWebPlatform(page, await supporterOf(page, rooms));
+  await button(page, 'Send to others').click();
+  await page.getByRole('checkbox', { name: 'Room 2' }).click();
+  await button(page, 'Send').click();
+  await expect
+    .poll(rooms[1].pull)
+    .toContainEqual(expect.objectContaining({ text: 'Thank you', audioKey: null }));
+});
+
+test('words being typed are saved when the device puts another category first', async ({
+  supporter: page,
+}) => {
+  const account = await accountWithFood(page);
+  await page.clock.install();
+  await openWebPlatform(page, account);
+  await cell(page, 'Some water').fill('Iced water');
+  await account.push({ kind: 'category', id: randomUUID(), name: 'Care', color: '#F8E9A0', order: 0 });
+  await page.clock.fastForward(10_000);
+  await expect.poll(account.texts).toEqual(['A cup of tea', 'Iced water']);
 });
 
 test('a take outlives its tab', async ({ supporter: page }) => {

@@ -76,7 +76,8 @@ export function SendSheet({ section, onClose }: { section: Section; onClose(): v
     account.personId === null ? [] : [{ id: null, name: t('supporters.people.own'), email }],
   );
   const [ticked, setTicked] = useState<readonly Recipient[]>([]);
-  const [recordings, setRecordings] = useState(true);
+  // A supported person's recordings may be their banked voice, which is not the supporter's to hand round.
+  const [recordings, setRecordings] = useState(account.personId === null);
   const [withLinked, setWithLinked] = useState(false);
   const [outcomes, setOutcomes] = useState<ReadonlyMap<Recipient['id'], SendOutcome> | null>(null);
   const [closing] = useState(() => new AbortController());

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardQuestion } from '@/components/phrases/editor/EditorFrame';
@@ -16,6 +16,8 @@ export function useCellEdits() {
   const adviceOn = useAdvice();
   const askToDiscard = useDiscardQuestion();
   const [edits] = useState(() => createCellEdits(account.library));
+  // A change on the device can also take it away, by putting another category on show.
+  useEffect(() => () => void edits.saveAll({ again: true }), [edits]);
 
   async function mayLeave() {
     if (await edits.saveAll()) return true;
