@@ -11,6 +11,7 @@ test.use({ permissions: ['microphone'] });
 
 const note = (page: Page, words: string) => page.getByRole('status').filter({ hasText: words });
 const told = (page: Page, words: string) => expect(note(page, words)).toBeVisible();
+const dashedRow = (page: Page) => page.getByRole('group', { name: 'Suggested sentence' });
 
 async function finish(page: Page, title: string) {
   await button(page, 'Done').click();
@@ -36,6 +37,10 @@ test('the Keyboard tutorials follow each step, and leave the draft, history and 
   await button(page, 'Clear').click();
   await told(page, 'Choose “Undo”');
   await button(page, 'Undo').click();
+  await told(page, 'Choose “Hold”');
+  await button(page, 'Hold').click();
+  await told(page, 'Choose “Resume”');
+  await button(page, 'Resume: Hi').click();
   await expectMessage(page, 'Hi');
   await finish(page, 'Your first message');
 
@@ -45,6 +50,8 @@ test('the Keyboard tutorials follow each step, and leave the draft, history and 
     await told(page, words);
     await chips(page).first().click();
   }
+  await told(page, 'dashed row');
+  await dashedRow(page).getByRole('button').last().click();
   await told(page, 'learns from what you say');
   await button(page, 'Speak').click();
   await finish(page, 'Fewer keys with suggestions');
@@ -66,6 +73,20 @@ test('the Keyboard tutorials follow each step, and leave the draft, history and 
   await button(page, 'Speak').click();
   await openTab(page, 'History');
   await expect(page.getByText(/^(Mine|Hi|På)$/)).toHaveText(['Mine']);
+});
+
+test('the step for the dashed row is passed over in a window that has no room for it', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 520 });
+  await onboard(page);
+  await openSettings(page, 'Help');
+  await button(page, 'Fewer keys with suggestions').click();
+  await key(page, 't').click();
+  for (const words of ['suggested words', 'next word']) {
+    await told(page, words);
+    await chips(page).first().click();
+  }
+  await expect(dashedRow(page)).toHaveCount(0);
+  await told(page, 'learns from what you say');
 });
 
 test('a phrase is recorded and a switch set up in practice, and neither is kept', async ({ page }) => {

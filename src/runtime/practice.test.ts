@@ -84,7 +84,7 @@ test('a step waits for its own event, even for someone whose messages clear them
   const app = await startRuntime();
   await app.library.saveSettings('typing', { clearAfterSpeaking: true });
   const { runtime, tutorial } = await startPractice(app, 'message');
-  const { writer, speak } = runtime.talk;
+  const { writer, speak, held } = runtime.talk;
   const step = () => tutorial.store.getState().step;
 
   type(writer, 'hi there');
@@ -94,10 +94,34 @@ test('a step waits for its own event, even for someone whose messages clear them
   await app.clock.advance(1000);
   expect(step()).toBe('clear');
   writer.edit({ type: 'clear' });
-  expect(app.help.tutorialsDone.getState()).toEqual([]);
   writer.edit({ type: 'undo' });
+  expect(step()).toBe('hold');
+  held.hold();
+  expect(step()).toBe('resume');
+  expect(app.help.tutorialsDone.getState()).toEqual([]);
+  held.resume(held.store.getState()[0]);
   expect(step()).toBeNull();
   expect(app.help.tutorialsDone.getState()).toEqual(['message']);
+});
+
+test('a second Hold is no Resume, a Resume over an unsaid answer is, and the user’s own held message stays', async () => {
+  const app = await startRuntime();
+  type(app.talk.writer, 'mine');
+  app.talk.held.hold();
+  const { runtime, tutorial } = await startPractice(app, 'message');
+  const { writer, held } = runtime.talk;
+  tutorial.steps.slice(0, tutorial.steps.indexOf('hold')).forEach(tutorial.skip);
+
+  for (const text of ['one', 'two', 'two']) {
+    type(writer, text);
+    held.hold();
+    expect(tutorial.store.getState().step).toBe('resume');
+  }
+  type(writer, 'unsaid');
+  held.resume(held.store.getState()[1]);
+  expect(tutorial.store.getState().step).toBeNull();
+  await runtime.close();
+  expect(app.talk.held.store.getState()).toMatchObject([{ message: { text: 'Mine' } }]);
 });
 
 test.each([
@@ -115,8 +139,21 @@ test.each([
   type(runtime.talk.writer, start);
   pickFirst(runtime.talk.writer);
   pickFirst(runtime.talk.writer);
+  pickFirst(runtime.talk.writer);
   void runtime.talk.speak();
-  expect(tutorial.store.getState().done).toEqual([true, true, true, true]);
+  expect(tutorial.store.getState().done).toEqual([true, true, true, true, true]);
+});
+
+test('a later word of the dashed row takes several words, and passes its step', async () => {
+  const { runtime, tutorial } = await startPractice(await startRuntime(), 'prediction');
+  const { writer } = runtime.talk;
+  await runtime.prediction.use(['en']);
+  type(writer, 'could you ');
+  tutorial.steps.slice(0, tutorial.steps.indexOf('row')).forEach(tutorial.skip);
+
+  writer.pick(writer.rowOf(writer.store.getState()).offers[1]);
+  expect(writer.store.getState().message.text).toMatch(/^Could you \S+ \S+/);
+  expect(tutorial.store.getState().step).toBe('teach');
 });
 
 test('someone with one language who skips the choice still has a second to toggle to', async () => {

@@ -11,6 +11,8 @@ export function useControlNames() {
     speak: t('common.speak'),
     stop: t('common.stop'),
     undo: t('common.undo'),
+    hold: t('keyboard.held.hold'),
+    resume: t('keyboard.held.resume'),
     record: t('phrases.recorder.record'),
     history: t('common.tabs.history'),
     phrases: t('common.tabs.phrases'),

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -89,8 +89,15 @@ function ComposerWithToggle(props: Omit<ComponentProps<typeof Composer>, 'otherL
   return <Composer {...props} otherLang={useStore(store, ({ other }) => other)} onToggle={toggle} />;
 }
 
-/** The home screen. `shortcuts` is the bar of shortcuts: leave it out when there are none. */
-export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
+interface Props {
+  /** The bar of shortcuts. Leave it out when there are none. */
+  shortcuts?: ReactNode;
+  /** Holds the dashed row while that is on show. */
+  sentenceRef?: Ref<View>;
+}
+
+/** The home screen. */
+export function KeyboardScreen({ shortcuts, sentenceRef }: Props) {
   const { t } = useTranslation();
   const { talk, speech } = useRuntime();
   const { learningPaused, suggestSentences } = useSettings('typing');
@@ -118,7 +125,7 @@ export function KeyboardScreen({ shortcuts }: { shortcuts?: ReactNode }) {
       ]}
       toolsCue={t('keyboard.messageTools')}
       badge={learningPaused && <PausedBadge />}
-      sentence={suggestSentences && <SentenceSlot />}
+      sentence={suggestSentences && <SentenceSlot ref={sentenceRef} />}
       conversation={{
         hold: <HoldButton />,
         resume: <Resume />,

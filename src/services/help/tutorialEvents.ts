@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Cancel } from '@/lib/clock';
 import { cancelAll } from '@/lib/listeners';
 import type { Speech } from '@/services/speech';
-import type { Talk } from '@/services/talk';
+import type { HeldMessage, Talk } from '@/services/talk';
 import type { Change } from '@/services/talk/writer';
 import type { LanguageTag } from '@/types/enums';
 
@@ -35,6 +35,10 @@ export function watchTutorialEvents(
     speech.store.subscribe(({ sounding }) => sounding?.kind === 'message' && notice('spoke')),
     // With no voice for the language nothing sounds, yet the user has done their part.
     talk.writer.store.subscribe((now, before) => now.finished && !before.finished && notice('spoke')),
+    talk.held.store.subscribe((now, before) => {
+      const isOpen = ({ message }: HeldMessage) => message === talk.writer.store.getState().message;
+      notice(before.some(isOpen) && !now.some(isOpen) ? 'resumed' : 'held');
+    }),
     languages.store.subscribe((now, before) => now.active !== before.active && notice('toggled')),
   ];
   return cancelAll(stops);

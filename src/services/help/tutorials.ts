@@ -10,6 +10,8 @@ export type TutorialEvent =
   | 'spoke'
   | 'cleared'
   | 'undid'
+  | 'held'
+  | 'resumed'
   | 'toggled'
   | 'recorded'
   | 'saved'
@@ -31,10 +33,14 @@ const STEPS = {
   speak: { scene: 'keyboard', doneBy: ['spoke'] },
   clear: { scene: 'keyboard', doneBy: ['cleared'] },
   undo: { scene: 'keyboard', doneBy: ['undid'] },
+  hold: { scene: 'keyboard', doneBy: ['held'] },
+  resume: { scene: 'keyboard', doneBy: ['resumed'] },
 
   begin: { scene: 'keyboard', doneBy: ['typed'] },
   pick: { scene: 'keyboard', doneBy: ['picked'] },
   pickNext: { scene: 'keyboard', doneBy: ['picked'] },
+  // The dashed row may have no words to offer, so any suggestion will do.
+  row: { scene: 'keyboard', doneBy: ['picked'] },
   teach: { scene: 'keyboard', doneBy: ['spoke'] },
 
   record: { scene: 'editor', doneBy: ['recorded'] },
@@ -60,8 +66,8 @@ export const TUTORIAL_NAMES = ['message', 'prediction', 'recording', 'switch', '
 export type TutorialName = (typeof TUTORIAL_NAMES)[number];
 
 const TUTORIALS: Record<TutorialName, readonly StepName[]> = {
-  message: ['type', 'speak', 'clear', 'undo'],
-  prediction: ['begin', 'pick', 'pickNext', 'teach'],
+  message: ['type', 'speak', 'clear', 'undo', 'hold', 'resume'],
+  prediction: ['begin', 'pick', 'pickNext', 'row', 'teach'],
   recording: ['record', 'listen', 'save', 'tile'],
   switch: ['way', 'connect', 'pace', 'star'],
   languages: ['second', 'toggle', 'write', 'hear', 'toggleBack'],

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,11 +22,19 @@ export interface SceneProps {
   tutorial: Tutorial;
 }
 
-export function KeyboardScene() {
+export function KeyboardScene({ tutorial }: SceneProps) {
   const { talk } = useRuntime();
   const focused = useIsFocused();
   useEffect(() => (focused ? talk.bringToFront(talk.writer) : undefined), [talk, focused]);
-  return <KeyboardScreen />;
+
+  // The dashed row may be turned off, or have no room.
+  const row = useRef<View>(null);
+  const atRow = useStore(tutorial.store, ({ step }) => step === 'row');
+  useEffect(() => {
+    if (atRow && !row.current) tutorial.skip();
+  }, [atRow, tutorial]);
+
+  return <KeyboardScreen sentenceRef={row} />;
 }
 
 export function EditorScene({ tutorial }: SceneProps) {

@@ -1,4 +1,4 @@
-import { Fragment, memo, useDeferredValue } from 'react';
+import { Fragment, memo, useDeferredValue, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -74,7 +74,7 @@ function LatestWords(box: Box) {
 }
 
 /** The dashed row of likely next words. Choosing one takes everything up to it. */
-export const SentenceSlot = memo(function SentenceSlot() {
+export const SentenceSlot = memo(function SentenceSlot({ ref }: { ref?: Ref<View> }) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const [box, onLayout] = useBox();
@@ -83,7 +83,7 @@ export const SentenceSlot = memo(function SentenceSlot() {
   const name = t('keyboard.sentence');
   return (
     <Directional direction={LANGUAGES[lang].direction} style={flex.fill} onLayout={onLayout}>
-      <View style={[StyleSheet.absoluteFill, styles.edge, paint]} />
+      <View ref={ref} style={[StyleSheet.absoluteFill, styles.edge, paint]} />
       <ScanGroup
         role="group"
         aria-label={name}
