@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { wordsOf } from '@/components/phrases/LossRows';
+import { lostWordsOf } from '@/components/phrases/LossRows';
 import { Button, Column, Heading, ListRow, PagedRows, SpokenText, useAttempt } from '@/components/ui';
 import { differingFields } from '@/lib/records';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { Difference } from '@/services/backup';
 import { recordAt, restoring } from '@/services/library';
-import { openingOf } from '@/services/notes';
+import { excerptOf } from '@/services/notes';
 import { withDependents } from '@/types/records/merging';
 
 const FIELD_NAMES = {
@@ -61,12 +61,12 @@ export function BackupDifferences({ differences }: { differences: readonly Diffe
         pageSize={5}
         renderItem={(difference) => {
           const { record, here, fields } = difference;
-          const [mine, saved] = [wordsOf({ record: here, fields }, t), wordsOf(difference, t)];
+          const [mine, saved] = [lostWordsOf({ record: here, fields }, t), lostWordsOf(difference, t)];
           const named = Object.entries(FIELD_NAMES).flatMap(([field, name]) =>
             fields.includes(field) ? t(name) : [],
           );
-          const words = mine === saved ? [] : [t('backup.restore.inBackup', { text: openingOf(saved) })];
-          const [title, detail] = [openingOf(mine), [...words, ...named].join(' · ')];
+          const words = mine === saved ? [] : [t('backup.restore.inBackup', { text: excerptOf(saved) })];
+          const [title, detail] = [excerptOf(mine), [...words, ...named].join(' · ')];
           return (
             <ListRow
               key={record.id}

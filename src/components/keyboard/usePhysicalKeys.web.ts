@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect } from 'react';
 
-import { hasCandidates, typeStroke } from '@/services/talk';
+import { hasCandidates, typePhysicalKey } from '@/services/talk';
 
 import type { PhysicalKeys } from './physicalKeysTypes';
 
@@ -30,7 +30,7 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
     }
     // A field edits itself, but knows nothing of our Undo.
     const oursAlone = event.key === 'z' && (event.ctrlKey || event.metaKey);
-    return (oursAlone || !isField(event.target)) && typeStroke(writer, event);
+    return (oursAlone || !isField(event.target)) && typePhysicalKey(writer, event);
   });
 
   // It listens from the moment the message bar shows, so that no first letter is lost.

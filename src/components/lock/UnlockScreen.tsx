@@ -10,7 +10,7 @@ import { useRuntime, useShell } from '@/runtime/context';
 import { PinPad } from './PinPad';
 
 /** The minutes and seconds left until a moment, kept up to date. */
-export function useCountdown(until: number): string {
+function useCountdown(until: number): string {
   const { clock } = useShell();
   const [now, setNow] = useState(clock.now);
   useEffect(() => clock.after(1000, () => setNow(clock.now())), [clock, now]);

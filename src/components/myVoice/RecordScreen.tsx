@@ -29,7 +29,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import type { Banking, LineInUse } from '@/services/banking/banking';
 import { playableOf } from '@/services/media';
-import { openingOf } from '@/services/notes';
+import { excerptOf } from '@/services/notes';
 import { size, space, widthInEms } from '@/theme';
 import type { Phrase } from '@/types/records';
 
@@ -170,7 +170,7 @@ function Lines({ banking, lines, at, next, left }: ReturnType<typeof useBanking>
         )}
       </View>
       <FitText preset="caption" tone="softInk" style={styles.next}>
-        {nextLine ? t('myVoice.nextLine', { text: openingOf(nextLine.text) }) : ''}
+        {nextLine ? t('myVoice.nextLine', { text: excerptOf(nextLine.text) }) : ''}
       </FitText>
     </>
   );

@@ -7,7 +7,7 @@ import { TileGrid } from '@/components/phrases/tiles/TileGrid';
 import { Button, Callout, EmptyState, Screen, TextField, useFormat } from '@/components/ui';
 import { useRecords, useShell } from '@/runtime/context';
 import { colorAt } from '@/services/phrases';
-import { findNotes, openingOf } from '@/services/notes';
+import { findNotes, excerptOf } from '@/services/notes';
 import { DRAWING_PAPER } from '@/theme/palettes';
 import type { Note } from '@/types/records';
 
@@ -21,7 +21,7 @@ function NoteTile({ note, ...control }: TileControl & { note: Note }) {
   return (
     <Tile
       {...control}
-      label={openingOf(note.text) || t('shortcuts.draw.drawing')}
+      label={excerptOf(note.text) || t('shortcuts.draw.drawing')}
       lang={note.lang}
       detail={dateTime(note.updatedAt)}
       // The colour comes from the id, so a note can be known by it wherever it stands.

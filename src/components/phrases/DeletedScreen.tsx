@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { EmptyState, ListRow, Loading, Screen, Text, useFormat, useScreenQuery } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { playableOf } from '@/services/media';
-import { openingOf } from '@/services/notes';
+import { excerptOf } from '@/services/notes';
 import type { DeletedEntry, KeptDraft } from '@/services/phrases';
 
-import { LossRows, wordsOf } from './LossRows';
+import { LossRows, lostWordsOf } from './LossRows';
 
 /** The list is read afresh after a visit to the editor, which may have saved a recording or set one aside. */
 export function DeletedScreen() {
@@ -35,7 +35,7 @@ function DeletedList() {
     <ListRow
       key={edited.id}
       icon="edit"
-      title={openingOf(wordsOf({ record: edited, fields: [] }, t))}
+      title={excerptOf(lostWordsOf({ record: edited, fields: [] }, t))}
       lang={edited.lang}
       detail={t('phrases.unsaved.entry', { date: format.dateTime(keptAt) })}
       onSelect={() => router.push(`/edit/phrase?id=${edited.id}`)}

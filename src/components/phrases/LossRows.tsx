@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, PagedRows, useAttempt, useFormat } from '@/components/ui';
 import type { Loss } from '@/db/repos/recentlyDeleted';
 import { useShell } from '@/runtime/context';
-import { openingOf } from '@/services/notes';
+import { excerptOf } from '@/services/notes';
 import { captionOf, type DeletedEntry } from '@/services/phrases';
 import type { Phrase } from '@/types/records';
 
@@ -38,7 +38,7 @@ function kindOf({ lost, record, fields: [field] }: Loss) {
 }
 
 /** The words that were lost, or else those by which the record is known. */
-export function wordsOf({ record, fields }: Pick<Loss, 'record' | 'fields'>, t: TFunction): string {
+export function lostWordsOf({ record, fields }: Pick<Loss, 'record' | 'fields'>, t: TFunction): string {
   switch (record.kind) {
     case 'category':
       return record.name;
@@ -79,13 +79,13 @@ export function LossRows({ groups, leading = [], onRestore, onPlay }: Props) {
   function describe(group: readonly DeletedEntry[]) {
     // A category stands for the phrases that went with it.
     const named = group.slice(0, NAMED_IN_GROUP).filter(({ record }) => record.kind === group[0].record.kind);
-    const words = new Set(named.map((entry) => openingOf(wordsOf(entry, t))));
+    const words = new Set(named.map((entry) => excerptOf(lostWordsOf(entry, t))));
     const when = t(`phrases.deleted.kinds.${kindOf(group[0])}`, {
       date: format.dateTime(group[0].removedAt),
     });
     const total = new Set(group.map(({ record }) => record.id)).size;
     return {
-      title: openingOf([...words].join('\n')).replace(/ ·…$/, '…'),
+      title: excerptOf([...words].join('\n')).replace(/ ·…$/, '…'),
       detail: total > 1 ? `${when} · ${t('phrases.deleted.total', { total })}` : when,
     };
   }

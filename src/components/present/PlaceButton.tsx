@@ -13,7 +13,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import type { Passage } from '@/lib/text';
-import { openingOf } from '@/services/notes';
+import { excerptOf } from '@/services/notes';
 import { space, useTheme } from '@/theme';
 
 /** What a sheet's title, a setting and the page buttons take. */
@@ -40,7 +40,7 @@ export function LineList<Line extends Passage>({ lines, at, markOf, onGoTo }: Pr
         {lines.slice(first, first + rows).map((line, row) => (
           <ListRow
             key={first + row}
-            title={openingOf(line.text)}
+            title={excerptOf(line.text)}
             lang={line.lang}
             trailing={markOf?.(line) ?? null}
             selected={first + row === at || undefined}

@@ -19,7 +19,7 @@ import {
 } from '@/components/ui';
 import { checksum, type Passage } from '@/lib/text';
 import { useRuntime } from '@/runtime/context';
-import { livingNote, openingOf } from '@/services/notes';
+import { livingNote, excerptOf } from '@/services/notes';
 import { createPresenter, type Presenter } from '@/services/present/presenter';
 import { passageIn } from '@/services/typing';
 import { size, space } from '@/theme';
@@ -39,7 +39,7 @@ function Controls({ presenter }: { presenter: Presenter }) {
   function previous() {
     presenter.previous();
     const { text, lang } = presenter.sentences[presenter.store.getState().at];
-    announce({ text: openingOf(text), lang });
+    announce({ text: excerptOf(text), lang });
   }
 
   const rest = (

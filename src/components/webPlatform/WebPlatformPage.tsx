@@ -5,10 +5,10 @@ import { AppearanceScreen } from '@/components/appearance/AppearanceScreen';
 import { BackupScreen } from '@/components/backup/BackupScreen';
 import { ExportScreen } from '@/components/backup/ExportScreen';
 import { ImportScreen } from '@/components/import/ImportScreen';
-import { NotesManager } from '@/components/notes/NotesManager';
+import { SupporterNotes } from '@/components/notes/SupporterNotes';
 import { Starters } from '@/components/phrases/StartersScreen';
-import { Loading } from '@/components/ui';
 import { PrintScreen } from '@/components/print';
+import { Loading } from '@/components/ui';
 import { useSettings } from '@/runtime/context';
 
 import { AccessPage } from './AccessPage';
@@ -33,7 +33,7 @@ function ImportPage() {
 function NotesPage() {
   const { seesNotes } = usePeople();
   if (seesNotes === undefined) return <Loading />;
-  return seesNotes ? <NotesManager /> : <Redirect href="/manage" />;
+  return seesNotes ? <SupporterNotes /> : <Redirect href="/manage" />;
 }
 
 function PrintPage() {

@@ -7,7 +7,7 @@ import {
   askAboutSwitches,
   createAttemptLog,
   createSelector,
-  createSession,
+  createAccessSession,
   createTrials,
   DEFAULT_METHOD,
   firstMethod,
@@ -100,7 +100,7 @@ export function startAccess(
     call,
     observe: (event) => trials.trial.getState() || attempts.observe(event),
   });
-  const session = createSession(selector, device);
+  const session = createAccessSession(selector, device);
   isResting = selector.isResting;
 
   /** Sounds the call. Someone who has a quick way to call is then offered their urgent phrases. */

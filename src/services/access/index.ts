@@ -10,7 +10,7 @@ export { followDraft } from './auditory/readBack';
 export { EVERY_SCOPE, type Reach } from './registry';
 export * from './scanning/scanner';
 export { createSelector, type Selector } from './selector';
-export { createSession, type Session } from './session';
+export { createAccessSession, type AccessSession } from './session';
 export { recallMethod, rememberMethod } from './settings/keychainCopy';
 export { askAboutSwitches, firstMethod, onFirstPress } from './scanning/switchStart';
 export { takesTwoTouches } from './touch/touchFilter';

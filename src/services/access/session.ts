@@ -13,7 +13,7 @@ interface ScreenTest {
 }
 
 /** Connects a selector to the device: its keys, its pointer, its screen, and going to the background. */
-export function createSession(
+export function createAccessSession(
   selector: Selector,
   { input, foreground }: { input: Input; foreground: Signal },
 ) {
@@ -63,4 +63,4 @@ export function createSession(
   };
 }
 
-export type Session = ReturnType<typeof createSession>;
+export type AccessSession = ReturnType<typeof createAccessSession>;

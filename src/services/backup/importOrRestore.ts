@@ -4,7 +4,7 @@ import {
   openPreview,
   refusalOf,
   type Destination,
-  type Preview,
+  type OpenedImport,
   type Refusal,
   type Report,
 } from '@/services/import';
@@ -15,8 +15,8 @@ import { restoreBackup, type RestoreJob } from './restoreBackup';
 import type { Personal, RestoreReport } from './types';
 
 /** An import that waits for its user. It holds the picked files until `add` ends, or until `release`. */
-export interface PendingImport extends Omit<Preview, 'add'> {
-  add(...choices: Parameters<Preview['add']>): Promise<ImportOutcome>;
+export interface PendingImport extends Omit<OpenedImport, 'add'> {
+  add(...choices: Parameters<OpenedImport['add']>): Promise<ImportOutcome>;
   release(): void;
 }
 

@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 import type { Passage } from '@/lib/text';
 import type { Library, RecordTables } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
-import { judgeTake, type Clip } from '@/services/media';
+import { judgeTake, type FinishedTake } from '@/services/media';
 import {
   blankCategory,
   blankPhrase,
@@ -99,7 +99,7 @@ export function createBanking({ device, i18n, keptDrafts, library, sitting }: De
     },
 
     /** A silent take is not saved, since the phrase would then say nothing. */
-    async saveTake(draft: Phrase, audioKey: string, clip: Clip) {
+    async saveTake(draft: Phrase, audioKey: string, clip: FinishedTake) {
       const { level, waveform, ...voiced } = judgeTake(clip);
       if (level === 'silent') return level;
       const { id } = draft;

@@ -1,7 +1,7 @@
 export { openPackage, parseEach } from './package';
 export { baseName } from './paths';
 export { playableWith } from './playable';
-export { openPreview, type Preview } from './preview';
+export { openPreview, type OpenedImport } from './preview';
 export { readPackage, unpackDraft } from './readPackage';
 export { refusalOf, refuse, stopIfCancelled } from './refusal';
 export { isObject, parseJson } from './text';

@@ -35,4 +35,4 @@ export async function openPreview(source: Package, destination: Destination) {
   };
 }
 
-export type Preview = Awaited<ReturnType<typeof openPreview>>;
+export type OpenedImport = Awaited<ReturnType<typeof openPreview>>;

@@ -1,4 +1,4 @@
-export { createRecorder, MAX_RECORDING_MS, type Clip, type Recorder } from './recorder';
+export { createRecorder, MAX_RECORDING_MS, type FinishedTake, type Recorder } from './recorder';
 export { createDeviceMediaStore } from './mediaStore';
 export { judgeTake, playableOf, TAKE_BARS, trimOf } from './trim';
 export type * from './types';

@@ -5,7 +5,7 @@ import { fakeClock } from '@test/fakes/clock';
 import { fakeMedia } from '@test/fakes/media';
 import { fakeSystem } from '@test/fakes/system';
 
-import { createRecorder, type Clip } from './recorder';
+import { createRecorder, type FinishedTake } from './recorder';
 
 function setUp() {
   const clock = fakeClock();
@@ -36,7 +36,10 @@ test('at 60 seconds it stops by itself and keeps the clip', async () => {
   const { clock, recorder, expectReleased } = setUp();
   const clip = recorder.record();
   await clock.advance(90_000);
-  expect(readWav(((await clip) as Clip).file.bytes)).toMatchObject({ sampleRate: 1000, length: 60_000 });
+  expect(readWav(((await clip) as FinishedTake).file.bytes)).toMatchObject({
+    sampleRate: 1000,
+    length: 60_000,
+  });
   await expectReleased();
 });
 

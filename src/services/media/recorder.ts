@@ -21,7 +21,7 @@ interface RecorderState {
   levels: readonly number[];
 }
 
-export interface Clip extends Pick<GuardedTake, 'close'> {
+export interface FinishedTake extends Pick<GuardedTake, 'close'> {
   file: MediaFile;
   waveform: Waveform;
   /** All the meter's readings, from 0 to 100. */
@@ -61,7 +61,7 @@ export function createRecorder({ startRecording, restoreAudioMode, foreground, c
   }
 
   /** Resolves when `stop` is called or the time is up. Null if nothing was recorded. */
-  async function record(): Promise<Clip | Denied | null> {
+  async function record(): Promise<FinishedTake | Denied | null> {
     if (store.getState().phase !== 'idle') return null;
     store.setState({ phase: 'starting' });
     const [opening, ending] = [startRecording(), stopped()];

@@ -5,7 +5,7 @@ import { clamp } from '@/lib/clamp';
 import { readWav, sliceWav, type Wav } from '@/lib/wav';
 import type { Phrase } from '@/types/records';
 
-import type { Clip } from './recorder';
+import type { FinishedTake } from './recorder';
 import type { MediaStore } from './types';
 import { barsOf, levelOf } from './waveform';
 
@@ -55,7 +55,11 @@ function peaksOf({ length, sampleRate, sampleAt }: Wav) {
 }
 
 /** Where the voice is in a take, and how loud. A compressed take is judged by the meter's readings. */
-export function judgeTake({ file, waveform, readings }: Pick<Clip, 'file' | 'waveform' | 'readings'>) {
+export function judgeTake({
+  file,
+  waveform,
+  readings,
+}: Pick<FinishedTake, 'file' | 'waveform' | 'readings'>) {
   const wav = file.type === 'audio/wav' ? readWav(file.bytes) : null;
   const peaks = wav ? peaksOf(wav) : readings;
   const ms = wav ? (wav.length / wav.sampleRate) * 1000 : waveform.ms;

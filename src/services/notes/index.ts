@@ -1,2 +1,2 @@
-export { changeNote, findNotes, livingNote, openingOf, saveDrawing } from './notes';
+export { changeNote, findNotes, livingNote, excerptOf, saveDrawing } from './notes';
 export { createNoteSaver } from './noteSaver';

@@ -9,7 +9,7 @@ import { picture } from '@test/packages';
 import { startRuntime } from '@test/runtime';
 import { startServer } from '@test/server';
 
-import { changeNote, findNotes, openingOf, saveDrawing } from './notes';
+import { changeNote, findNotes, excerptOf, saveDrawing } from './notes';
 import { createNoteSaver } from './noteSaver';
 
 async function start(surroundings = {}) {
@@ -141,7 +141,7 @@ test('search ignores case and accents, and the last written comes first', async 
 });
 
 test('the opening of a note is short, and is never cut inside a word or a letter', () => {
-  expect(openingOf('Milk\n\n eggs ')).toBe('Milk · eggs');
-  expect(openingOf('medicine '.repeat(20))).toBe(`${'medicine '.repeat(6).trim()}…`);
-  expect(graphemes(openingOf('👩‍👩‍👧'.repeat(500)))).toEqual([...Array(60).fill('👩‍👩‍👧'), '…']);
+  expect(excerptOf('Milk\n\n eggs ')).toBe('Milk · eggs');
+  expect(excerptOf('medicine '.repeat(20))).toBe(`${'medicine '.repeat(6).trim()}…`);
+  expect(graphemes(excerptOf('👩‍👩‍👧'.repeat(500)))).toEqual([...Array(60).fill('👩‍👩‍👧'), '…']);
 });

@@ -8,7 +8,7 @@ const OPENING_LETTERS = 60;
 const OPENING_UNITS = OPENING_LETTERS * 16;
 
 /** The start of a note on one line, ending at a word where there is one to end at. */
-export function openingOf(text: string): string {
+export function excerptOf(text: string): string {
   const letters = graphemes(
     text
       .trim()

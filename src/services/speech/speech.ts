@@ -16,7 +16,7 @@ import { createLoudness } from './loudness';
 import { createMessageSpeaker } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
-import type { SpeechOutcome, Passage, Preview, Recording, SpeakOptions, Tone, Voice } from './types';
+import type { SpeechOutcome, Passage, PreviewSettings, Recording, SpeakOptions, Tone, Voice } from './types';
 import type { VoiceFallbackDeps } from './voiceFallbacks';
 import type { VoiceListDeps } from './voiceList';
 import { createVoices } from './voices';
@@ -30,7 +30,7 @@ const ALOUD: Manner = { rate: 1, volume: 1, patienceMs: 4000 };
 /** The scan waits for each cue, so a broken engine must not hold it for long. */
 const CUE_PATIENCE_MS = 1000;
 
-const cueManner = ({ previewRate, previewVolume }: Preview): Manner => ({
+const cueManner = ({ previewRate, previewVolume }: PreviewSettings): Manner => ({
   rate: previewRate,
   volume: previewVolume,
   patienceMs: CUE_PATIENCE_MS,
@@ -127,7 +127,7 @@ export function createSpeech(deps: SpeechDeps) {
     restoreAudioMode,
 
     /** Resolves when the cue has ended, been replaced or been given up on. */
-    cue: (text: string, lang: LanguageTag, preview: Preview, stretches?: Passage['stretches']) =>
+    cue: (text: string, lang: LanguageTag, preview: PreviewSettings, stretches?: Passage['stretches']) =>
       privately(async (signal) => {
         for (const passage of prepare({ text, lang, stretches })) {
           const voice = voices.cueVoiceFor(passage.lang, preview.previewVoiceId);
@@ -135,7 +135,7 @@ export function createSpeech(deps: SpeechDeps) {
             return;
         }
       }),
-    tone: (tone: Tone, preview: Preview) =>
+    tone: (tone: Tone, preview: PreviewSettings) =>
       privately((signal) => output.play({ asset: TONES[tone] }, { ...cueManner(preview), rate: 1 }, signal)),
     stopCue() {
       if (!channel.isSounding()) channel.stop();

@@ -43,7 +43,7 @@ export interface Recording extends Passage {
 }
 
 /** How cues sound. The practice area passes settings that are not saved yet. */
-export type Preview = Pick<AccessSettings, 'previewVoiceId' | 'previewRate' | 'previewVolume'>;
+export type PreviewSettings = Pick<AccessSettings, 'previewVoiceId' | 'previewRate' | 'previewVolume'>;
 
 export type Tone = 'wrap' | 'leave' | 'pause';
 

@@ -8,4 +8,4 @@ export { ROW_WORDS } from './row';
 export { createTalk, type Talk } from './talk';
 export { createWriter, PHONE_CHIPS, TABLET_CHIPS, type Writer, type WriterState } from './writer';
 export { editFromField } from './fieldChange';
-export { typeStroke } from './physicalKeys';
+export { typePhysicalKey } from './physicalKeys';

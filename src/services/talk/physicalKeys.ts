@@ -4,14 +4,14 @@ import { hasCandidates, type Edit } from '@/services/typing';
 import type { Writer } from './writer';
 
 /** The part of a browser's keyboard event that matters here. */
-export interface Stroke {
+export interface PhysicalKey {
   key: string;
   ctrlKey?: boolean;
   metaKey?: boolean;
   altKey?: boolean;
 }
 
-function editOf({ key, ctrlKey, metaKey, altKey }: Stroke, rightward: 1 | -1): Edit | null {
+function editOf({ key, ctrlKey, metaKey, altKey }: PhysicalKey, rightward: 1 | -1): Edit | null {
   // Windows reports AltGr, which types letters, as Ctrl with Alt.
   const command = metaKey || (ctrlKey && !altKey);
   const by = ctrlKey || altKey ? 'word' : 'character';
@@ -34,20 +34,20 @@ function editOf({ key, ctrlKey, metaKey, altKey }: Stroke, rightward: 1 | -1): E
 }
 
 /** Does what a key on a real keyboard does in any text field. Returns whether it meant anything. */
-export function typeStroke(writer: Writer, stroke: Stroke): boolean {
+export function typePhysicalKey(writer: Writer, pressed: PhysicalKey): boolean {
   const { lang, message, offers } = writer.store.getState();
-  const numbered = message.composedIn !== null && hasCandidates(lang) && /^[1-9]$/.test(stroke.key);
-  const candidate = numbered && offers.at(Number(stroke.key) - 1);
+  const numbered = message.composedIn !== null && hasCandidates(lang) && /^[1-9]$/.test(pressed.key);
+  const candidate = numbered && offers.at(Number(pressed.key) - 1);
   if (candidate) {
     writer.pick(candidate);
     return true;
   }
-  if (stroke.key === 'Delete' && message.caret < message.text.length) {
+  if (pressed.key === 'Delete' && message.caret < message.text.length) {
     writer.edit({ type: 'move', by: 'character', step: 1 });
     writer.edit({ type: 'backspace' });
     return true;
   }
-  const edit = editOf(stroke, LANGUAGES[lang].direction === 'rtl' ? -1 : 1);
+  const edit = editOf(pressed, LANGUAGES[lang].direction === 'rtl' ? -1 : 1);
   if (edit) writer.edit(edit);
   return edit !== null;
 }

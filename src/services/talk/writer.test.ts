@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { startTalking } from '@test/talk';
 
-import { editFromField, typeStroke } from '.';
+import { editFromField, typePhysicalKey } from '.';
 
 describe('chips', () => {
   test('the word that was offered is inserted, although another letter came first', async () => {
@@ -64,7 +64,7 @@ describe('unfinished input', () => {
     const app = await startTalking({ langs: ['zh'] });
     app.type('wo shi');
     const second = app.chips()[1];
-    typeStroke(app.writer, { key: '2' });
+    typePhysicalKey(app.writer, { key: '2' });
     expect(app.text()).toBe(`我${second}`);
   });
 
@@ -105,13 +105,14 @@ describe('a real keyboard', () => {
       { key: 'ArrowRight' },
       { key: 'Delete' },
     ];
-    for (const stroke of [...strokes, { key: '@', ctrlKey: true, altKey: true }]) typeStroke(writer, stroke);
+    for (const stroke of [...strokes, { key: '@', ctrlKey: true, altKey: true }])
+      typePhysicalKey(writer, stroke);
     expect(text()).toBe('O@e two ');
-    typeStroke(writer, { key: 'z', metaKey: true });
+    typePhysicalKey(writer, { key: 'z', metaKey: true });
     expect(text()).toBe('Oe two ');
-    expect([{ key: 'r', ctrlKey: true }, { key: 'Tab' }].map((stroke) => typeStroke(writer, stroke))).toEqual(
-      [false, false],
-    );
+    expect(
+      [{ key: 'r', ctrlKey: true }, { key: 'Tab' }].map((stroke) => typePhysicalKey(writer, stroke)),
+    ).toEqual([false, false]);
   });
 
   test('whatever a composing keyboard makes of its field is taken exactly', async () => {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { text } from '../records/fields';
 
 export const INVITATION_HOURS = 48;
-export const MAX_PERSON_NAME = 60;
+const MAX_PERSON_NAME = 60;
 
 const time = z.iso.datetime().transform((stamp) => Date.parse(stamp));
 

@@ -10,7 +10,7 @@ import {
   methodOf,
   onFirstPress as listenForFirstPress,
   screenIsSwitch,
-  type Session,
+  type AccessSession,
 } from '@/services/access';
 
 import { PointerTools, RestingStatus, SoundWarning } from '../pointer/PointerTools';
@@ -19,7 +19,7 @@ import { Corner, HOLD_MS, SupporterCorner } from './SupporterCorner';
 import { CallWarning, ScanStatus, ToolBar } from './ToolBar';
 
 interface Props {
-  session: Session;
+  session: AccessSession;
   /** What a switch does under direct touch. */
   onFirstPress?(code: string): void;
   /** Lies over every screen and dialog. */

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { FitText, Selectable, useRaised, type SelectableProps } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import type { Session } from '@/services/access';
+import type { AccessSession } from '@/services/access';
 import { corner, space, useTheme } from '@/theme';
 
 import { CORNER } from './ToolBar';
@@ -34,7 +34,7 @@ export function Corner({ on, ...control }: Omit<SelectableProps, 'children'> & {
  * Gives a supporter direct touch while the screen is the switch. In case they forget to hand it
  * back, scanning returns by itself on the Keyboard, and when their turn is up.
  */
-export function SupporterCorner({ session }: { session: Session }) {
+export function SupporterCorner({ session }: { session: AccessSession }) {
   const { t } = useTranslation();
   const { clock } = useShell();
   const [step, goTo] = useState<'hold' | 'letGo' | 'resume'>('hold');

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Denied, MediaFile } from '@/device/media/types';
 import { useShell, useWorkspace } from '@/runtime/context';
-import { createRecorder, type Clip, type GuardedTake, type Recorded } from '@/services/media';
+import { createRecorder, type FinishedTake, type GuardedTake, type Recorded } from '@/services/media';
 
 /** Makes takes and puts them in the media store. One that is cut short by leaving the editor still gets there. */
 export function useRecording(
-  onRecorded: (fields: Recorded, clip: Clip) => unknown,
+  onRecorded: (fields: Recorded, clip: FinishedTake) => unknown,
   startTake?: () => Promise<GuardedTake | Denied>,
 ) {
   const { t } = useTranslation();

@@ -6,13 +6,13 @@ import type { Point } from '../types';
 import { swipeCommand, type Binding } from './bindings';
 import type { Command } from './scanner';
 
-export type Refusal = 'tooSoon' | 'tooShort' | 'shortSwipe' | 'wrongWay' | 'notASwitch';
+export type PressRefusal = 'tooSoon' | 'tooShort' | 'shortSwipe' | 'wrongWay' | 'notASwitch';
 
 /** One press and what came of it, for the live test. */
 export interface PressReport {
   input: string;
   heldMs: number;
-  result: Command | Refusal | 'call';
+  result: Command | PressRefusal | 'call';
 }
 
 export const isCommand = (result: PressReport['result']): result is Command =>
@@ -66,7 +66,7 @@ export function createInputFilter({ clock, options, send, report, call, warnOfCa
     if (holdToRepeat) press.timers.push(clock.after(intervalMs, () => actWhileHeld(press, command)));
   }
 
-  function judge({ binding, origin }: Press, heldMs: number, end?: Point): Command | Refusal {
+  function judge({ binding, origin }: Press, heldMs: number, end?: Point): Command | PressRefusal {
     const { switchHoldMs, longPressMs, swipeDistance } = options();
     const [dx, dy] = origin && end ? [end.x - origin.x, end.y - origin.y] : [0, 0];
     const travel = Math.hypot(dx, dy);

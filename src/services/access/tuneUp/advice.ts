@@ -191,5 +191,3 @@ export function review(attempts: readonly Attempt[], options: AccessOptions, key
     advice: (attempts.length >= ENOUGH_ATTEMPTS && candidates.find(isUsable)) || null,
   };
 }
-
-export type Review = ReturnType<typeof review>;

@@ -122,7 +122,7 @@ function textLines(written: string, file: string): Omit<Table, 'entry'> {
 async function tablesIn(entry: Entry, bytes: Uint8Array): Promise<Table[]> {
   const file = entry.path;
   if (isWorkbook(file)) {
-    const sheets = await (await import('./workbook')).sheetsOf(bytes, LIMITS.workbookBytes);
+    const sheets = await (await import('./workbook')).worksheetsOf(bytes, LIMITS.workbookBytes);
     if (typeof sheets === 'string') return [{ entry, lines: [], fault: { reason: sheets } }];
     return sheets.map(({ sheet, ...table }) => ({
       ...table,

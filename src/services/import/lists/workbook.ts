@@ -29,7 +29,7 @@ function cellText(cell: Row[number]) {
 }
 
 /** The sheets of an .xlsx file that are not empty, without their blank rows. */
-export async function sheetsOf(bytes: Uint8Array, mostBytes: number) {
+export async function worksheetsOf(bytes: Uint8Array, mostBytes: number) {
   let size = 0;
   try {
     const parts = unzipSync(bytes, {

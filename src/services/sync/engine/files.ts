@@ -14,7 +14,7 @@ const REFUSALS: readonly ApiFailure[] = ['quotaExceeded', 'tooLarge', 'unsupport
 const filesOf = (record: SyncedRecord) => (record.deleted ? [] : mediaKeysOf(record));
 
 /** Moves pictures and recordings to and from the server. */
-export function createFiles(context: SyncContext) {
+export function createFileSync(context: SyncContext) {
   const { api, db, library, media, report } = context;
   const refused = new Set<string>();
   let toUpload = new Set<string>();

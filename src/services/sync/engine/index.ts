@@ -4,7 +4,7 @@ import { recordAt } from '@/services/library';
 import { sortOut } from '@/types/api';
 
 import type { SyncContext } from '../types';
-import { createFiles } from './files';
+import { createFileSync } from './files';
 import { mergePulled } from './mergePulled';
 import { pull } from './pull';
 import { push } from './push';
@@ -12,7 +12,7 @@ import { commit } from './steps';
 
 export function createEngine(context: SyncContext) {
   const { db, library, report, signal } = context;
-  const files = createFiles(context);
+  const files = createFileSync(context);
   const queue = pLimit(1);
   let waiting: Promise<void> | null = null;
 

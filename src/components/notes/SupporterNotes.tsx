@@ -56,7 +56,7 @@ function NoteSheet({ id, onClose }: { id: string; onClose(): void }) {
 }
 
 /** Notes for a supporter: the list, and a plain editor over it. It needs only a workspace. */
-export function NotesManager() {
+export function SupporterNotes() {
   const [openId, setOpenId] = useState<string | null>(null);
   return (
     <>
