@@ -1,5 +1,5 @@
 export { ThemeContext, useTheme } from './context';
-export { fittedSize, lastLineInEms, legibleSize, longestWordInEms, widthInEms } from './fitting';
+export { fittedSize, lastLineInEms, longestWordInEms, widthInEms } from './fitting';
 export { buildTheme, type Theme } from './theme';
 export * from './tokens';
 export * from './typography';

@@ -1,5 +1,5 @@
 export { needsTwo, sharesAKey, switchOf } from './scanning/bindings';
-export type { MethodName, MethodNeeds } from './methodModule';
+export type { MethodName } from './methodModule';
 export { methodOf, screenIsSwitch, turnOn, untestedKeys } from './methods';
 export { SCREEN_INPUT } from './scanning/scanning';
 export { isCommand } from './scanning/inputFilter';
