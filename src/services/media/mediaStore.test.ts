@@ -58,6 +58,9 @@ test('a recording outlasts its tombstone while Recently deleted has it, and a sh
   await app.db.write((sql) => eraseRecords(sql, gone));
   app = await restartAfter(app, 29 * DAY);
   expect(await app.media.keys()).toEqual([own, shared]);
+  // A new date is believed only once it has held for a day.
+  app = await restartAfter(app, 2 * DAY);
+  expect(await app.media.keys()).toEqual([own, shared]);
   expect(await (await restartAfter(app, 2 * DAY)).media.keys()).toEqual([shared]);
 });
 

@@ -65,7 +65,7 @@ function OutcomeRow({ title, outcome }: { title: string; outcome?: SendOutcome }
 
 /** Sends a category, with its media, to any of the supporter's other people. */
 export function SendSheet({ section, onClose }: { section: Section; onClose(): void }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { dialogs } = useShell();
   const { account, platform } = useOpenAccount();
   const { email, people } = usePeople();
@@ -120,7 +120,7 @@ export function SendSheet({ section, onClose }: { section: Section; onClose(): v
 
   const title = t('webPlatform.send.heading', { name: lookOf(section.category, t).name });
   if (outcomes) {
-    const names = new Intl.ListFormat(i18n.language).format(failed.map(nameOf));
+    const names = failed.map(nameOf).join(', ');
     const footer =
       !running && failed.length > 0 ? (
         <Callout tone="problem" text={t('webPlatform.send.failed', { names })}>

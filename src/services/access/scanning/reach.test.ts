@@ -63,7 +63,7 @@ async function reachAll(options, slowMs) {
   const longPress = longPressOf(options);
   const state = app.selector.scan.getState;
 
-  async function use(source, selects) {
+  async function operate(source, selects) {
     const mustBeBrief = selects ? longPress === 'back' : longPress !== 'off' || holdToRepeat;
     const heldMs =
       (selects && longPress === 'select' ? longPressMs : switchHoldMs) + (mustBeBrief ? 0 : slowMs);
@@ -81,12 +81,12 @@ async function reachAll(options, slowMs) {
       const now = app.clock.elapsed();
       const offered = app.isOffered(label);
       if (phase === 'paused')
-        await (selectSource === 'dwell' ? use(advanceSource, false) : use(selectSource, true));
+        await (selectSource === 'dwell' ? operate(advanceSource, false) : operate(selectSource, true));
       else if (!isScanning(state()) || phase === 'cueing') await app.wait(100);
       else if (offered ? selectSource === 'dwell' : advanceSource === 'timer')
         await app.wait(Math.max(0, due - now - 100));
-      else if (!offered) await use(advanceSource, false);
-      else if (!passed || now - passed.at >= lateAllowanceOf(options)) await use(selectSource, true);
+      else if (!offered) await operate(advanceSource, false);
+      else if (!passed || now - passed.at >= lateAllowanceOf(options)) await operate(selectSource, true);
       await app.wait(100);
     }
   }
