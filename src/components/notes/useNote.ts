@@ -21,6 +21,10 @@ export function useNote(id: string) {
     note: useStore(library.store, ({ note }) => livingNote(note, id)),
     remove: () =>
       confirmed({ title: t('shortcuts.notes.delete'), body: t('phrases.deleted.kept') }, { deleted: true }),
-    removeDrawing: () => confirmed({ title: t('shortcuts.notes.removeQuestion') }, { drawingKey: null }),
+    removeDrawing: () =>
+      confirmed(
+        { title: t('shortcuts.notes.removeQuestion'), body: t('phrases.deleted.kept') },
+        { drawingKey: null },
+      ),
   };
 }
