@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { passageOf } from '@/lib/text';
 import { UNSORTED_ID } from '@/types/records';
 import { clip, startBoard } from '@test/phrases';
+import { startScanning } from '@test/scanning';
 
 import { createPresenter } from './presenter';
 import { findPlace, placeAt, sentencesIn } from './sentences';
@@ -61,6 +62,21 @@ test('a press that comes too late for Stop does not speak the rest', async () =>
   await choose('next', 900);
   await choose('speakTheRest');
   expect(heard()).toEqual(['Good evening.']);
+});
+
+test.each([
+  [{}, 100, []],
+  [{}, 700, []],
+  [{}, 900, ['I will be brief.']],
+  [{ advanceSource: 'switch', selectSource: 'dwell' }, 300, []],
+])('scanning with %o, a press %i ms after a sentence says %o', async (options, afterMs, said) => {
+  const app = await startScanning({ scanPattern: 'linear', ...options }, [['next', 'again']]);
+  const { presenter, choose, heard } = await present({}, app);
+  app.controls.next.onSelect = presenter.next;
+  app.device.sound.durationMs = 2000;
+  await choose('next', 2000 + afterMs);
+  await app.press('Space', 0, 10_000);
+  expect(heard()).toEqual(['Good evening.', ...said]);
 });
 
 test('the sentence that Stop cut short comes next, also after a restart and an edit', async () => {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/clock';
 import type { Passage } from '@/lib/text';
 import type { Speech } from '@/services/speech';
+import { LATE_STOP_MS } from '@/services/speech/types';
 import type { Talk } from '@/services/talk';
 
 import type { Presenting } from '.';
@@ -15,8 +16,8 @@ interface Dependencies {
   talk: Pick<Talk, 'say' | 'partsOf'>;
 }
 
-/** A selection this soon after another is a double tap. This soon after speech ends, it was meant for Stop. */
-const UNMEANT_MS = 800;
+/** A selection this soon after another is a double tap. */
+const DOUBLE_TAP_MS = 800;
 
 /** Says a passage a step at a time. `id` names its place, which passes a sentence only once that has been said. */
 export function createPresenter(
@@ -32,7 +33,7 @@ export function createPresenter(
     speaking: null as number | null,
   }));
   const times = { began: -Infinity, ended: -Infinity };
-  const isJustAfter = (time: number) => clock.elapsed() - time < UNMEANT_MS;
+  const isJustAfter = (time: number, ms = DOUBLE_TAP_MS) => clock.elapsed() - time < ms;
   let turn = 0;
 
   /** The sentences that are said together with this one. */
@@ -109,7 +110,7 @@ export function createPresenter(
 
     async speakTheRest() {
       const { at, speaking } = store.getState();
-      if (speaking === null && !isJustAfter(times.ended)) await say(at, sentences.length);
+      if (speaking === null && !isJustAfter(times.ended, LATE_STOP_MS)) await say(at, sentences.length);
     },
   };
 }

@@ -4,6 +4,9 @@ import type { Api } from '@/services/api';
 import type { LanguageTag } from '@/types/enums';
 import type { AccessSettings } from '@/types/records';
 
+/** A press this soon after speech has ended was meant to stop it. */
+export const LATE_STOP_MS = 800;
+
 export interface Voice {
   id: string;
   name: string;

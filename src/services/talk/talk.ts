@@ -5,6 +5,7 @@ import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import { createScatter, type Prediction } from '@/services/prediction';
+import { LATE_STOP_MS } from '@/services/speech/types';
 import { EMPTY_MESSAGE, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
@@ -56,6 +57,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const inFront = createStore(() => writer);
   const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, draft });
   let latestSaying: Promise<unknown> | undefined;
+  /** When Stop last turned back into Speak, after long enough for someone to reach for it. */
+  let stopGoneAt = -Infinity;
   let cancelSearch: Cancel | undefined;
 
   function findRecording() {
@@ -126,6 +129,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   }
 
   async function speak() {
+    const began = deps.clock.elapsed();
+    if (writer.store.getState().finished && began - stopGoneAt < LATE_STOP_MS) return;
     const passage = current();
     if (passage.text === '') return deps.refuse('nothingToSay');
     const synthetic = recording.getState() === 'declined';
@@ -137,6 +142,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     if (isPaused()) draft.doNotKeep(message);
     const outcome = await saying;
     if (saying !== latestSaying || writer.store.getState().message !== message) return;
+    const ended = deps.clock.elapsed();
+    if (outcome === 'spoken' && ended - began >= LATE_STOP_MS) stopGoneAt = ended;
     // Someone who stops a message has usually not finished writing it.
     if (outcome === 'stopped') writer.setFinished(false);
     if (outcome === 'spoken' && library.settings('typing').clearAfterSpeaking) writer.edit({ type: 'clear' });

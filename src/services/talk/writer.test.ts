@@ -85,7 +85,14 @@ test.each([
   ['(a)', '(A)'],
   ['-5', '-5'],
   ['?and', 'How much? And'],
-  ['.5', 'How much .5'],
+  ['.', 'How much.'],
+  ['?5', 'How much? 5'],
+  ['. 5', 'How much. 5'],
+  ['.5 mg', '.5 mg'],
+  [',5', ',5'],
+  ['-.5', '-.5'],
+  ['..5', '.5'],
+  [' is .5', 'How much is .5'],
   [' more', 'How much more'],
 ])('after Speak, %s gives %s', async (keys, text) => {
   const app = await startTalking();
@@ -93,6 +100,33 @@ test.each([
   await app.speak();
   app.type(keys);
   expect(app.text()).toBe(text);
+});
+
+test('a number that starts with its point leaves the said one alone, also over a restart, and Undo goes back', async () => {
+  const first = await startTalking();
+  first.type('give me 2');
+  await first.speak();
+  first.type('.');
+  await first.close();
+  const app = await startTalking(first);
+  app.writer.edit({ type: 'key', text: '5' });
+  expect(app.text()).toBe('.5');
+  app.writer.edit({ type: 'undo' });
+  expect(app.text()).toBe('Give me 2.');
+});
+
+test.each([
+  ['just after a long message is a late Stop', 3000, 300, 1],
+  ['a while after it says it again', 3000, 1000, 2],
+  ['just after one too short to stop says it again', 400, 300, 2],
+])('Speak %s', async (_, durationMs, afterMs, times) => {
+  const app = await startTalking();
+  app.device.sound.durationMs = durationMs;
+  app.type('no');
+  void app.talk.speak();
+  await app.clock.advance(durationMs + afterMs);
+  await app.speak();
+  expect(app.said()).toHaveLength(times);
 });
 
 describe('a real keyboard', () => {

@@ -72,6 +72,15 @@ function startsAMessage(edit: Edit): boolean {
   return ['press', 'chip', 'insert', 'replace', 'set'].includes(edit.type);
 }
 
+const isMarkedSinceSaid = ({ justAdded, afterSpeech }: Message) => justAdded === 'mark' && afterSpeech;
+
+/** The point or comma after a message that was said, if a digit now shows that it began the next, as in .5 mg. */
+function leadingPoint(message: Message, edit: Edit): string | undefined {
+  const isDigit = (edit.type === 'key' || edit.type === 'physical') && /^\p{Nd}/u.test(edit.text);
+  const mark = message.text[message.caret - 1];
+  return isDigit && isMarkedSinceSaid(message) && /[.,،]/.test(mark) ? mark : undefined;
+}
+
 /** One text being written, with its keys and chips: the Keyboard's message, a field or a note. */
 export function createWriter({
   sources,
@@ -134,16 +143,19 @@ export function createWriter({
 
   function apply(edit: Edit, keys = store.getState().keys, press?: KeyPress) {
     const state = store.getState();
-    const before = startsAMessage(edit) ? openMessage(state) : state.message;
-    const edited = applyEdit(before, edit, optionsOf(state));
+    const point = leadingPoint(state.message, edit);
+    const before = point ? EMPTY_MESSAGE : startsAMessage(edit) ? openMessage(state) : state.message;
+    const begun = point ? applyEdit(before, { type: 'key', text: point }, optionsOf(state)) : before;
+    const edited = applyEdit(begun, edit, optionsOf(state));
     if (edited.text.length > LONGEST_TEXT) return onTooLong?.();
     // One Undo brings back the message that a new one has taken the place of.
     const after = before === state.message ? edited : remember(state.message, edited);
+    const goesOn = (state.finished || isMarkedSinceSaid(before)) && before === state.message;
     // Its last word is as finished as a chip's, so whatever follows the mark is kept apart from it.
-    const marked = state.finished && before === state.message && 'text' in edit && endsAClause(edit.text);
+    const marked = goesOn && 'text' in edit && endsAClause(edit.text);
     if (!secret) trail.follow(edit, before, after, state, press);
     update({
-      message: marked ? { ...after, justAdded: 'mark' } : after,
+      message: marked ? { ...after, justAdded: 'mark', afterSpeech: true } : after,
       keys,
       finished: state.finished && edit.type === 'language',
     });

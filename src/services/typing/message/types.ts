@@ -23,6 +23,8 @@ const cursorSchema = z.object({
    * syllable still being built, or part of a Latin name among pinyin or romaji.
    */
   justAdded: z.enum(['space', 'mark', 'syllable', 'latin']).nullable(),
+  /** That mark, and any just before it, were added to a message that had been said. */
+  afterSpeech: z.boolean().optional(),
   /** The caret was put inside a word, so a chip replaces the rest of that word too. */
   inWord: z.boolean(),
 });

@@ -1,3 +1,5 @@
+import { LATE_STOP_MS } from '@/services/speech/types';
+
 import { BOUNCE_MS } from '../../touch/repeatGuard';
 import {
   carryOn,
@@ -12,7 +14,7 @@ import {
   unchanged,
   wait,
 } from './moves';
-import { isScanning, litStop, relocate } from './position';
+import { isScanning, litStop, placeOf, relocate } from './position';
 import type { Command, ScanTransition, ScanContext, ScanEvent, ScanState } from './types';
 
 export const SCAN_OFF: ScanState = {
@@ -29,6 +31,7 @@ export const SCAN_OFF: ScanState = {
   naming: null,
   passed: null,
   chosenAt: null,
+  lateStopUntil: -Infinity,
   ticket: 0,
 };
 
@@ -43,16 +46,19 @@ export const isBounce = ({ chosenAt }: ScanState, at: number) =>
 
 function obey(before: ScanState, command: Command, at: number, heard: ScanContext): ScanTransition {
   const { options } = heard;
-  const state = { ...before, held: false, litWhileHeld: false, idleSteps: 0 };
+  const state = { ...before, held: false, litWhileHeld: false, idleSteps: 0, lateStopUntil: -Infinity };
   // Any press cuts an announcement short.
   const context = heard.sound === 'announcement' ? { ...heard, sound: null } : heard;
   if (state.phase === 'paused') return fromTop(state, context);
-  if (state.phase === 'speaking') {
-    // Someone who selects by keeping still has only the one input to stop it with.
-    const stops = command === 'select' || options.selectSource === 'dwell';
+  // Someone who selects by keeping still has only the one input to stop a message with.
+  const stops = command === 'select' || options.selectSource === 'dwell';
+  if (state.phase === 'speaking')
     return stops && !isBounce(state, at) ? unchanged(state, { type: 'stopSpeech' }) : unchanged(state);
-  }
   if (!isScanning(state)) return unchanged(state);
+  // A late Stop chooses nothing. It may open a row, which says nothing and spares those who meant to.
+  const { stops: offered, index } = placeOf(state.levels, options);
+  if (stops && at < before.lateStopUntil && !offered.at(index)?.children)
+    return present({ ...state, lateStopUntil: before.lateStopUntil }, context, options.firstStopExtraMs);
   if (command === 'back') return leave(state, context);
   if (command !== 'select') return move(state, command === 'next' ? 1 : -1, context);
   const isDoubled = state.staying && isBounce(state, at) && litStop(state, options)?.repeats === false;
@@ -76,7 +82,8 @@ function followTree(state: ScanState, context: ScanContext): ScanTransition {
 }
 
 function followSound(state: ScanState, context: ScanContext): ScanTransition {
-  if (state.phase === 'speaking') return carryOn(state, context);
+  if (state.phase === 'speaking')
+    return carryOn({ ...state, lateStopUntil: context.now + LATE_STOP_MS }, context);
   return isScanning(state) ? present(state, context, context.options.firstStopExtraMs) : unchanged(state);
 }
 

@@ -68,6 +68,8 @@ export interface ScanState {
   passed: { levels: readonly Level[]; at: number } | null;
   /** Null until the first selection. */
   chosenAt: number | null;
+  /** Until then a press was meant to stop the message that has just ended. */
+  lateStopUntil: number;
   /** Numbers the current timer or cue. An answer with an older number is dropped. */
   ticket: number;
 }
