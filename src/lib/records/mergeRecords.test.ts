@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DEFAULT_SETTINGS, recordSchema } from '@/types/records';
 import { NOW, phrase } from '@test/contract/records';
@@ -93,6 +93,56 @@ test('a later change to what describes the old words neither undoes the new ones
   const versions = [edited(start, { text: 'Hej' }, 1), edited(start, { stretches: 'a en:7 sv:3' }, 2)];
   for (const { text, stretches } of bothWays(...versions))
     expect([text, stretches]).toEqual(['Hej', undefined]);
+});
+
+describe.each([
+  ['phrase', phrase({ lang: 'en' })],
+  ['note', recordSchema.parse({ ...phrase({ lang: 'en' }), kind: 'note' })],
+])('the language of a %s', (_kind, start) => {
+  const [swedish, english] = [
+    { text: 'Hej', lang: 'sv' },
+    { text: 'Hello', lang: 'en' },
+  ];
+  const corrected = { text: 'Hello', lang: 'de' };
+  /** Edits by one author, by their times. */
+  const by = (author, edits, from = start) =>
+    Object.entries(edits).reduce((record, [at, fields]) => edited(record, fields, Number(at), author), from);
+
+  test.each([
+    ['survives a later rewording', { 10: { lang: 'de' } }, { 20: { text: 'Hello' } }, corrected],
+    ['survives an earlier rewording', { 30: { lang: 'de' } }, { 20: { text: 'Hello' } }, corrected],
+    ['goes with the words that it was chosen for', { 10: swedish }, { 20: { text: 'Hello' } }, english],
+    [
+      'does so if chosen after them',
+      { 10: { text: 'Hej' }, 30: { lang: 'sv' } },
+      { 20: { text: 'Hello' } },
+      english,
+    ],
+    [
+      'of new words is not changed by one who never saw them',
+      { 10: swedish },
+      { 20: { lang: 'de' } },
+      swedish,
+    ],
+  ])('%s', (_name, ours, theirs, expected) => {
+    const versions = [by('a', ours), by('b', theirs)];
+    for (const merged of bothWays(...versions)) {
+      expect(merged).toMatchObject(expected);
+      for (const version of versions) expect(mergeRecords(merged, version)).toBe(merged);
+    }
+  });
+
+  test('can be changed by one who saw it chosen, while its author rewords', () => {
+    const seen = by('a', { 10: swedish });
+    const versions = [by('a', { 30: { text: 'Hello' } }, seen), by('b', { 20: { lang: 'de' } }, seen)];
+    expect(bothWays(...versions)).toMatchObject([corrected, corrected]);
+  });
+
+  test('that went with its words does not come back from a device that still has them', () => {
+    const stale = by('a', { 10: swedish });
+    const latest = by('c', { 30: { text: 'Hi' } }, mergeRecords(stale, by('b', { 20: { text: 'Hello' } })));
+    expect(bothWays(latest, stale)).toMatchObject([{ lang: 'en' }, { lang: 'en' }]);
+  });
 });
 
 test('settings of 1.0.0 that have never met keep the choices of both', () => {

@@ -12,6 +12,15 @@ interface Options {
   unrelated?: boolean;
 }
 
+/** Whether one author changed both the words and their language, and the other version has seen neither. */
+function choseLanguageForWords(record: SyncedRecord, other: SyncedRecord): boolean {
+  const { text, lang } = editsOf(record).fields;
+  const isUnseen = (edit: FieldStamp, theirs: FieldStamp) =>
+    edit.at > (theirs.by === edit.by ? theirs.at : theirs.over);
+  if (!text || !lang || text.by !== lang.by) return false;
+  return isUnseen(text, stampOf(other, 'text')) && isUnseen(lang, stampOf(other, 'lang'));
+}
+
 /** The fields whose value, or only whose stamp, is later in `sent`. */
 function wonBy(sent: SyncedRecord, held: SyncedRecord, { unrelated }: Options): string[] {
   const { kind } = sent;
@@ -35,7 +44,10 @@ function wonBy(sent: SyncedRecord, held: SyncedRecord, { unrelated }: Options): 
 
   return fieldsIn(sent, held).filter((field) => {
     if (!differ(sent, held, field) && !editsOf(sent).fields[field]) return false;
-    const main = mainFieldOf(kind, field);
+    // A language that was changed by itself corrects the voice, whatever the wording.
+    const standsAlone =
+      field === 'lang' && !choseLanguageForWords(sent, held) && !choseLanguageForWords(held, sent);
+    const main = standsAlone ? field : mainFieldOf(kind, field);
     return isNewer(differ(sent, held, main) ? main : field);
   });
 }
@@ -50,6 +62,9 @@ function taking(fields: readonly string[], sent: SyncedRecord, held: SyncedRecor
     };
   const stamps = Object.fromEntries(fields.map((field) => [field, stampFor(field)]));
   const { since, fields: heldStamps } = editsOf(held);
+  // A language that won through its words must go on winning, against copies of the one that lost.
+  if ('lang' in stamps && heldStamps.lang)
+    stamps.lang = { ...stamps.lang, at: Math.max(stamps.lang.at, heldStamps.lang.at + 1) };
   return {
     ...held,
     ...Object.fromEntries(fields.map((field) => [field, sent[field]])),

@@ -10,6 +10,7 @@ const BELONGS_WITH: { [Kind in RecordKind]?: Partial<Record<FieldName<Kind>, Fie
   profile: { primaryVoiceId: 'primaryLang', secondaryVoiceId: 'secondaryLang' },
   access: { pointerEnabled: 'scanEnabled' },
   phrase: {
+    lang: 'text',
     stretches: 'text',
     waveform: 'audioKey',
     trim: 'audioKey',
