@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { putRecords } from '@/db/repos/records';
+import { apiError } from '@/services/api';
 import { restoring, stillLost } from '@/services/library';
 import { deletionsIn } from '@/services/webPlatform';
-import { recording, startWorld } from '@test/sync';
+import { photo, recording, startWorld } from '@test/sync';
 
 /** A communicator and a supporter who both have the phrase. Each step comes a second after the last. */
 async function startSupporting() {
@@ -202,6 +203,57 @@ describe('a note deleted on the device', () => {
     await phone.signIn(account);
     expect(JSON.stringify(sent)).not.toContain(id);
     expect(phone.state().unsent).toBe(0);
+  });
+
+  test.each([
+    ['between two syncs', () => undefined],
+    ['after a push that never arrived', (phone) => phone.sync()],
+    ['before a restart', (phone) => phone.restart()],
+  ])('%s is never sent, and nor is its drawing', async (_, meanwhile) => {
+    const { signedInPhone, onServer, server, account } = await startWorld();
+    const phone = await signedInPhone();
+    const { id, sent, save } = await withNote(phone);
+    const drawingKey = await phone.app.media.add(photo());
+    await save({ drawingKey });
+    const online = phone.line;
+    phone.line = (send, route) => (route === 'pull' ? send() : Promise.reject(apiError('timeout')));
+    await meanwhile(phone);
+    await save({ deleted: true });
+    await meanwhile(phone);
+    await phone.atRest();
+    phone.line = online;
+    await phone.sync();
+    expect(sent).not.toEqual([]);
+    expect(JSON.stringify([sent, await onServer()])).not.toContain(id);
+    expect(await server.api.missingMedia(account.token, [drawingKey])).toEqual([drawingKey]);
+    expect(phone.state().unsent).toBe(0);
+  });
+
+  test('under one account is not sent to the next', async () => {
+    const { signedInPhone, server } = await startWorld();
+    const phone = await signedInPhone();
+    const { id, sent, save } = await withNote(phone);
+    await phone.sync();
+    await save({ deleted: true });
+    await phone.sync();
+    await phone.app.account.signOut();
+    sent.length = 0;
+    await phone.signIn(await server.signUp(), 'here');
+    expect(JSON.stringify(sent)).not.toContain(id);
+  });
+
+  test('is deleted on a server that got it, though the reply was lost', async () => {
+    const { signedInPhone, onServer } = await startWorld();
+    const phone = await signedInPhone();
+    const { id, save } = await withNote(phone);
+    const online = phone.line;
+    phone.line = (send, route) =>
+      send().then((reply) => (route === 'push' ? Promise.reject(apiError('timeout')) : reply));
+    await phone.sync();
+    await save({ deleted: true });
+    phone.line = online;
+    await phone.sync();
+    expect(await onServer()).toMatchObject([{ id, deleted: true, text: '' }]);
   });
 
   test('leaves no words in its tombstone, and the communicator’s other device can still restore it', async () => {
