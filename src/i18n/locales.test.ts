@@ -50,7 +50,12 @@ test('no key is unused', () => {
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
     .map((file) => readFileSync(file, 'utf8'))
     .join('\n');
-  const isUsed = (key) => code.includes(`'${key}'`) || code.includes(`\`${key.replace(/[^.]+$/, '')}\${`);
+  // In a template such as `help.steps.${name}`, each placeholder stands for one part of a key.
+  const templates = Array.from(
+    code.matchAll(/`(\w+\.(?:[\w.]|\$\{[^}]+\})+)`/g),
+    ([, key]) => new RegExp(`^${key.replace(/\$\{[^}]+\}/g, '[^.]+')}$`),
+  );
+  const isUsed = (key) => code.includes(`'${key}'`) || templates.some((template) => template.test(key));
   const keys = [...english.keys()].map((key) => key.replace(PLURAL, ''));
   // The phones' permission prompts are read by the app's configuration.
   expect(keys.filter((key) => !key.startsWith('permissions.') && !isUsed(key))).toEqual([]);
