@@ -9,6 +9,8 @@ import { scoredWords } from './words';
 
 /** The row ends where the model has no better idea than this of what comes next. */
 const LEAST_LIKELY = 0.015;
+/** Or where the run after its first word is this unlikely. A chain of weak guesses can say anything. */
+const LEAST_LIKELY_RUN = 0.002;
 const BEYOND_THE_CHIPS = 4;
 /** What a first word is worth by itself if a chip has it too, and at all if it has been on show before. */
 const ON_A_CHIP = 0.1;
@@ -27,7 +29,7 @@ export function predictRow(model: Model, query: RowQuery): Row {
 
   const { typed } = readCaret(model, before);
   const chips = query.chips.map((word) => lowerCase(word, lang));
-  let best = { worth: 0, replaces: 0, context: [] as string[], words: [] as string[] };
+  let best = { worth: 0, chance: 0, replaces: 0, context: [] as string[], words: [] as string[] };
   for (const { word, replaces, score } of scoredWords(model, {
     ...lookup,
     count: chips.length + BEYOND_THE_CHIPS,
@@ -39,15 +41,19 @@ export function predictRow(model: Model, query: RowQuery): Row {
     if (score * passed * (alone + 1) <= best.worth || !/[\p{L}\p{M}]$/u.test(word)) continue;
     const context = wordsBefore(model, before.slice(0, before.length - replaces));
     const second = next([...context, ...word.split(' ')]);
-    const worth = score * passed * (alone + (second?.score ?? 0));
-    if (worth > best.worth) best = { worth, replaces, context, words: second ? [word, second.word] : [word] };
+    const chance = second?.score ?? 0;
+    const worth = score * passed * (alone + chance);
+    if (worth > best.worth) best = { worth, chance, replaces, context, words: second ? [word, second.word] : [word] };
   }
 
   const { words, context, replaces } = best;
+  let { chance } = best;
   while (words.length > 1 && words.length < count) {
-    const word = next([...context, ...words.flatMap((it) => it.split(' '))])?.word;
+    const { word = '', score = 0 } = next([...context, ...words.flatMap((it) => it.split(' '))]) ?? {};
+    chance *= score;
     // The likeliest word each time can lead round in a circle.
-    if (!word || words.some((it, at) => it === word && words[at - 1] === words.at(-1))) break;
+    const repeats = words.some((it, at) => it === word && words[at - 1] === words.at(-1));
+    if (chance < LEAST_LIKELY_RUN || repeats) break;
     words.push(word);
   }
   return { words: words.slice(0, count), replaces };
