@@ -132,6 +132,9 @@ test('a supporter prints a category, and their backup holds no notes that they m
   const account = await accountWithFood(page);
   await account.push({ kind: 'note', id: crypto.randomUUID(), text: 'My diary' });
   await openWebPlatform(page, await supporterOf(page, [account]));
+  // Only a wide window has room for the category's own Print.
+  await page.setViewportSize({ width: 1920, height: 1000 });
+  await expect(button(page, 'Print')).toHaveCount(2);
   await button(page, 'Print').last().click();
   await expect(page.getByRole('checkbox', { name: 'Food' })).toBeChecked();
   await button(page, 'Back').click();

@@ -4,7 +4,7 @@ import type { LanguageTag } from '../src/types/enums';
 import { addressesOf, moveIn } from './support/livedIn';
 import { onboard, pickLanguage } from './support/onboarding';
 import { visit } from './support/routes';
-import { shortcut, turnOnShortcuts } from './support/shortcuts';
+import { pinnedPhrases, turnOnShortcuts } from './support/shortcuts';
 import { stringsOf } from './support/strings';
 import { lit, stopTime, switchUser } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
@@ -72,10 +72,10 @@ test('the menus follow the primary language or are set apart, and the voice keep
   await setMenus(page, 'de', 'en');
 
   await turnOnShortcuts(page, en.shortcuts.names.wait);
-  await shortcut(page, en.shortcuts.names.wait).click();
+  await pinnedPhrases(page).first().click();
   await openTab(page, 'Phrases');
   await button(page, en.phrases.empty.starters).click();
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox', { name: en.phrases.starter.greetings }).click();
   await button(page, 'Add').click();
   await button(page, de.phrases.starter.greetings).click();
   await button(page, de.phrases.starter.goodMorning).click();

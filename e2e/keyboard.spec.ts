@@ -61,7 +61,7 @@ test('the word on a chip at touch-down is the one inserted', async ({ page }) =>
   await typeText(page, 'thank y');
   await chip(page, 'you').hover();
   await page.mouse.down();
-  await page.keyboard.type('ell');
+  await page.keyboard.type('ellow');
   await expect(chip(page, 'you')).toBeHidden();
   await page.mouse.up();
   await expectMessage(page, 'Thank you ');

@@ -113,3 +113,16 @@ describe('while history is paused', () => {
     expect((await restart(app)).text()).toBe('Still writing');
   });
 });
+
+test('a forgotten name that is said again under the pause stays forgotten', async () => {
+  let app = await startTalking();
+  await say(app, 'Please call Zorblat');
+  app = await restart(app);
+  app.type('zo');
+  expect(app.chips()).toContain('Zorblat');
+  await app.prediction.forget('Zorblat', 'en');
+  await app.library.saveSettings('typing', { learningPaused: true });
+  await say(app, 'rblat again');
+  app.type('zo');
+  expect(app.chips()).not.toContain('Zorblat');
+});

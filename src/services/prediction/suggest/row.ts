@@ -43,7 +43,8 @@ export function predictRow(model: Model, query: RowQuery): Row {
     const second = next([...context, ...word.split(' ')]);
     const chance = second?.score ?? 0;
     const worth = score * passed * (alone + chance);
-    if (worth > best.worth) best = { worth, chance, replaces, context, words: second ? [word, second.word] : [word] };
+    if (worth > best.worth)
+      best = { worth, chance, replaces, context, words: second ? [word, second.word] : [word] };
   }
 
   const { words, context, replaces } = best;
