@@ -78,6 +78,7 @@ test('a new name is suggested after a restart until it is forgotten, and a pause
   await button(page, 'Forget').click();
   await page.getByRole('switch', { name: 'Pause history and learning' }).click();
   await backToKeyboard(page);
+  await expect(page.getByText('History paused')).toBeVisible();
   await say(page, 'rblat again');
   await typeText(page, 'zo');
   await expectMessage(page, 'Zo');

@@ -58,13 +58,13 @@ test('acceptance check 3: the toggle changes keys, predictions and voice, and ke
 
 test('the word on a chip at touch-down is the one inserted', async ({ page }) => {
   await onboard(page);
-  await typeText(page, 'thank y');
+  await typeText(page, 'for y');
   await chip(page, 'you').hover();
   await page.mouse.down();
   await page.keyboard.type('ellow');
   await expect(chip(page, 'you')).toBeHidden();
   await page.mouse.up();
-  await expectMessage(page, 'Thank you ');
+  await expectMessage(page, 'For you ');
 });
 
 test('Shift, digits and accents are typed, and deleting is undone after a reload', async ({ page }) => {
