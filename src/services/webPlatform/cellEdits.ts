@@ -59,14 +59,22 @@ export function createCellEdits(library: Library) {
       if (editAt(cell) === edit) put(cell, left);
     });
 
+  /** Resolves to whether nothing is left unsaved. */
+  async function saveAll(options?: { again: boolean }) {
+    await Promise.all(Array.from(store.getState().values(), (edit) => save(edit, options)));
+    return store.getState().size === 0;
+  }
+
   return {
     store,
     type: (cell: CellAddress, typed: string) => put(cell, { ...cell, typed }),
     save,
-    /** Resolves to whether nothing is left unsaved. */
-    async saveAll(options?: { again: boolean }) {
-      await Promise.all(Array.from(store.getState().values(), (edit) => save(edit, options)));
-      return store.getState().size === 0;
+    saveAll,
+    /** For when the table has gone, and cannot show what is unsaved. It tries again for as long as that is wanted. */
+    async saveLast(askToRetry: (unsaved: CellEdit[]) => Promise<boolean>) {
+      while (!(await saveAll({ again: true }))) {
+        if (!(await askToRetry([...store.getState().values()]))) return;
+      }
     },
     discard: (cell: CellAddress) => put(cell, null),
     discardAll: () => store.setState(new Map(), true),

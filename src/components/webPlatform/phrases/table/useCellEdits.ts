@@ -1,8 +1,9 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardQuestion } from '@/components/phrases/editor/EditorFrame';
 import { useBrowserExit } from '@/components/phrases/editor/useBrowserExit';
+import { useShell } from '@/runtime/context';
 import { createCellEdits, type CellEdit } from '@/services/webPlatform/cellEdits';
 import { MAX_PHRASE_TEXT } from '@/types/records';
 
@@ -13,11 +14,10 @@ import { useAdvice } from '../../useAdvice';
 export function useCellEdits() {
   const { t } = useTranslation();
   const { account, openTable } = useOpenAccount();
+  const { dialogs } = useShell();
   const adviceOn = useAdvice();
   const askToDiscard = useDiscardQuestion();
   const [edits] = useState(() => createCellEdits(account.library));
-  // A change on the device can also take it away, by putting another category on show.
-  useEffect(() => () => void edits.saveAll({ again: true }), [edits]);
 
   async function mayLeave() {
     if (await edits.saveAll()) return true;
@@ -35,6 +35,22 @@ export function useCellEdits() {
     if (problem) return t(`phrases.problems.${problem}`, { max: MAX_PHRASE_TEXT });
     return failure && (adviceOn(failure.error) ?? t('common.notSavedAdvice'));
   }
+
+  async function askToRetry(unsaved: CellEdit[]) {
+    const mayWork = unsaved.some(({ failure }) => failure);
+    const answer = await dialogs.ask({
+      title: t('webPlatform.table.unsaved', { number: unsaved.length }),
+      body: [...unsaved.map(({ typed }) => typed.trim()), ...new Set(unsaved.map(errorOf))]
+        .filter(Boolean)
+        .join('\n\n'),
+      dismissLabel: t('phrases.editor.discardChoice'),
+      choices: mayWork ? [{ id: 'again', label: t('common.tryAgain'), tone: 'primary' }] : [],
+    });
+    return answer !== null;
+  }
+  // A change on the device can also take the table away, by putting another category on show.
+  const saveLast = useEffectEvent(() => void edits.saveLast(askToRetry));
+  useEffect(() => () => saveLast(), []);
 
   return { ...edits, mayLeave, errorOf };
 }
