@@ -25,13 +25,14 @@ export const mediaStore = (accountsById: AccountsById): MediaStore => ({
     if (held) held.fromSupporter = true;
   },
 
-  async privateAmong(accountId, keys) {
+  async privateAmong(accountId, keys, seesNotes) {
     const { records, media } = dataOf(accountsById, accountId);
-    const [drawn, shared] = [new Set<string>(), new Set<string>()];
+    const [hidden, shared] = [new Set<string>(), new Set<string>()];
     for (const { record } of records.values()) {
-      for (const key of mediaKeysOf(record)) (record.kind === 'note' ? drawn : shared).add(key);
+      const isShared = !record.deleted && (seesNotes || record.kind !== 'note');
+      for (const key of mediaKeysOf(record)) (isShared ? shared : hidden).add(key);
     }
-    const known = keys.filter((key) => media.has(key) || drawn.has(key));
+    const known = keys.filter((key) => media.has(key) || hidden.has(key));
     return new Set(known.filter((key) => !shared.has(key) && !media.get(key)?.fromSupporter));
   },
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_SYNC_BYTES } from '@/types/api';
-import { recordKey, type SyncedRecord } from '@/types/records';
+import { mediaKeysOf, recordKey, type SyncedRecord } from '@/types/records';
 
 import { refusal } from '../../server/refusal';
 import { sizeOfAll } from '../../server/store/size';
@@ -9,7 +9,7 @@ import type { Decide, RecordStore } from '../../server/store/types';
 import { dataOf, type AccountData, type AccountsById } from './accountData';
 
 function update(
-  { account, records, clockGaps }: Pick<AccountData, 'account' | 'records' | 'clockGaps'>,
+  { account, records, media, clockGaps }: Pick<AccountData, 'account' | 'records' | 'media' | 'clockGaps'>,
   keys: string[],
   now: number,
   decide: Decide,
@@ -27,6 +27,7 @@ function update(
     records.delete(recordKey(record));
     records.set(recordKey(record), { record, json: JSON.stringify(record), changedAt });
   });
+  for (const key of changed.flatMap(mediaKeysOf)) delete media.get(key)?.fromSupporter;
 }
 
 export const recordStore = (accountsById: AccountsById): RecordStore => ({
@@ -45,6 +46,11 @@ export const recordStore = (accountsById: AccountsById): RecordStore => ({
     return keys.flatMap((key) => records.get(key)?.record ?? []).filter(({ deleted }) => deleted);
   },
 
+  tombstonesNaming: async (accountId, mediaKeys) =>
+    [...dataOf(accountsById, accountId).records.values()]
+      .filter(({ record }) => record.deleted && mediaKeysOf(record).some((key) => mediaKeys.includes(key)))
+      .map(({ json }) => json),
+
   update: async (accountId, ...change) => update(dataOf(accountsById, accountId), ...change),
 
   async setAside(accountId, { id, part, records }, receivedAt, quota) {
@@ -59,6 +65,7 @@ export const recordStore = (accountsById: AccountsById): RecordStore => ({
     const draft = {
       account: structuredClone(data.account),
       records: new Map(data.records),
+      media: new Map([...data.media].map(([key, held]) => [key, { ...held }])),
       clockGaps: [...data.clockGaps],
     };
     for (let part = 0; part <= last.part; part++) {

@@ -6,6 +6,7 @@ import { mediaKeysOf, recordSchema } from '@/types/records';
 import { refusal } from '../refusal';
 import { sha256 } from '../secrets';
 import type { Account, MediaFile } from '../store/types';
+import { fitToSend } from '../sync/deletedWords';
 import { pull } from '../sync/pull';
 import { push } from '../sync/push';
 import { save } from '../sync/save';
@@ -66,18 +67,50 @@ const WITHOUT_NOTES = '.without-notes';
 
 const isNote = (record: unknown) => Object(record).kind === 'note';
 
-/** Answers as if there were no notes and no drawings, and refuses a write that names either. */
-function withoutNotes({ store }: Context, whole: Workspace, accountId: string): Workspace {
-  const hidden = (keys: string[]) => store.media.privateAmong(accountId, keys);
+/** Answers as if there were no files but those of the records that a supporter is sent. */
+function withoutHiddenFiles(
+  { store }: Context,
+  whole: Workspace,
+  accountId: string,
+  seesNotes: boolean,
+): Workspace {
+  async function hidden(keys: string[]) {
+    const unseen = await store.media.privateAmong(accountId, keys, seesNotes);
+    if (unseen.size === 0) return unseen;
+    const tombstones = await store.records.tombstonesNaming(accountId, [...unseen]);
+    const restorable = (await fitToSend(store.records, accountId, tombstones))
+      .map((json) => JSON.parse(json))
+      .filter((record) => seesNotes || !isNote(record));
+    for (const key of restorable.flatMap(mediaKeysOf)) unseen.delete(key);
+    return unseen;
+  }
 
+  /** Or a phrase could be given a hidden file, and show it. */
   async function check(records: unknown[]) {
-    if (records.some(isNote)) throw refusal('noAccess');
-    // Or a phrase could be given a drawing as its picture, and show it.
     const keys = records.flatMap((record) => recordSchema.safeParse(record).data ?? []).flatMap(mediaKeysOf);
     if (keys.length > 0 && (await hidden(keys)).size > 0) throw refusal('noAccess');
   }
 
   return {
+    ...whole,
+    push: (records) => check(records).then(() => whole.push(records)),
+    save: (batch) => check(batch.records).then(() => whole.save(batch)),
+    getMedia: async (key) => ((await hidden([key])).has(key) ? undefined : whole.getMedia(key)),
+    async keepMedia(keys) {
+      const unseen = await hidden(keys);
+      return whole.keepMedia(keys.filter((key) => !unseen.has(key)));
+    },
+  };
+}
+
+/** Answers as if there were no notes, and refuses a write that names one. */
+function withoutNotes(whole: Workspace): Workspace {
+  async function check(records: unknown[]) {
+    if (records.some(isNote)) throw refusal('noAccess');
+  }
+
+  return {
+    ...whole,
     async pull({ generation, ...cursor }) {
       const sameRights = generation?.endsWith(WITHOUT_NOTES) ?? true;
       const page = await whole.pull(
@@ -89,12 +122,6 @@ function withoutNotes({ store }: Context, whole: Workspace, accountId: string): 
     push: (records) => check(records).then(() => whole.push(records)),
     // Batches that were set aside with the right to notes cannot be finished without it.
     save: (batch) => check(batch.records).then(() => whole.save({ ...batch, id: batch.id + WITHOUT_NOTES })),
-    addMedia: whole.addMedia,
-    getMedia: async (key) => ((await hidden([key])).has(key) ? undefined : whole.getMedia(key)),
-    async keepMedia(keys) {
-      const unseen = await hidden(keys);
-      return whole.keepMedia(keys.filter((key) => !unseen.has(key)));
-    },
   };
 }
 
@@ -111,8 +138,9 @@ export function createWorkspaces(context: Context, quotas: Quotas) {
     const access = await context.store.supporters.access(checked(idParamsSchema, params).id, caller.id);
     if (!access) throw refusal('noAccess');
     const { seesNotes, ...account } = access;
-    const workspace = asSupporter(context, ownersWorkspace(context, quotas, account), account.id, caller.id);
-    return seesNotes ? workspace : withoutNotes(context, workspace, account.id);
+    const whole = asSupporter(context, ownersWorkspace(context, quotas, account), account.id, caller.id);
+    const workspace = withoutHiddenFiles(context, whole, account.id, seesNotes);
+    return seesNotes ? workspace : withoutNotes(workspace);
   }
 
   /** Goes before the body parser. Access may end while a request uploads or waits, so `gated` looks again. */

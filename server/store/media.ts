@@ -9,7 +9,7 @@ import type { MediaStore } from './types';
 const USE = { key: media.key, unusedSince: media.unusedSince };
 
 /** One parameter for all the keys, since a statement may have only so many. */
-const named = (accountId: string, keys: string[]) =>
+export const named = (accountId: string, keys: string[]) =>
   and(eq(media.accountId, accountId), sql`${media.key} = any(${sql.param(keys)})`);
 
 const keysOf = (files: { key: string }[]) => files.map(({ key }) => key);
@@ -85,10 +85,11 @@ export const mediaStore = (db: Database): MediaStore => ({
       .where(named(accountId, [key]));
   },
 
-  async privateAmong(accountId, keys) {
+  async privateAmong(accountId, keys, seesNotes) {
     const { rows } = await db.execute<{ key: string }>(sql`
       select key from (
-        select unnest(${records.mediaKeys}) as key, ${records.key} not like 'note/%' as shared
+        select unnest(${records.mediaKeys}) as key,
+          not ${records.deleted} and (${seesNotes} or ${records.key} not like 'note/%') as shared
         from ${records} where ${eq(records.accountId, accountId)}
         union all
         select ${media.key}, ${media.fromSupporter} from ${media} where ${named(accountId, keys)}

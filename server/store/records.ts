@@ -48,6 +48,15 @@ export const recordStore = (db: Database): RecordStore => ({
     return found.map(({ json }) => JSON.parse(json));
   },
 
+  async tombstonesNaming(accountId, mediaKeys) {
+    const naming = sql`${records.deleted} and ${records.mediaKeys} && ${sql.param(mediaKeys)}`;
+    const found = await db
+      .select({ json: records.json })
+      .from(records)
+      .where(and(eq(records.accountId, accountId), naming));
+    return found.map(({ json }) => json);
+  },
+
   update: (...change) => inTransaction(db, (tx) => updateRecords(tx, ...change)),
 
   setAside: (accountId, { id, part, records: sent }, receivedAt, quota) =>

@@ -138,7 +138,7 @@ export const media = pgTable(
     bytes: bytea('bytes').notNull(),
     /** When a purge first found that no record needs it. */
     unusedSince: instant('unused_since'),
-    /** A supporter has uploaded it, so it is no secret from supporters. */
+    /** A supporter has uploaded it for a record that is yet to be saved. */
     fromSupporter: boolean('from_supporter').notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.key] })],

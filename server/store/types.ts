@@ -90,6 +90,8 @@ export interface RecordStore {
   ): Promise<{ position: SyncPosition; changes: Change[] }>;
   /** Those of the records under these keys that are deleted. */
   tombstones(accountId: string, keys: string[]): Promise<SyncedRecord[]>;
+  /** The tombstones that name any of these files, as they are stored. */
+  tombstonesNaming(accountId: string, mediaKeys: string[]): Promise<string[]>;
   /**
    * Shows `decide` the records held under `keys`, or refuses as `tooLarge` if they pass `MAX_SYNC_BYTES`.
    * An account's writers take turns, so stamps rise in the order that they become visible.
@@ -130,10 +132,10 @@ export interface MediaStore {
   keep(accountId: string, keys: string[]): Promise<string[]>;
   markFromSupporter(accountId: string, key: string): Promise<void>;
   /**
-   * Those of the keys that may be drawings: the account knows them, no record but a note needs them,
-   * and no supporter has uploaded them.
+   * Those of the keys that the account knows, that no supporter has just uploaded, and that no living
+   * record needs. Notes count only for one who `seesNotes`.
    */
-  privateAmong(accountId: string, keys: string[]): Promise<Set<string>>;
+  privateAmong(accountId: string, keys: string[], seesNotes: boolean): Promise<Set<string>>;
   /** Notes which files no record needs as of `now`, and removes those unused since before the cut-off. */
   purgeUnused(unusedBefore: number, now: number): Promise<void>;
 }

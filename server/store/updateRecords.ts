@@ -5,7 +5,8 @@ import { mediaKeysOf, recordKey } from '@/types/records';
 
 import { refusal } from '../refusal';
 import type { Transaction } from './database';
-import { accounts, clockGaps, records } from './schema';
+import { named } from './media';
+import { accounts, clockGaps, media, records } from './schema';
 import { sizeOfAll } from './size';
 import type { Decide } from './types';
 
@@ -71,6 +72,14 @@ export async function updateRecords(
         changedAt: sql`excluded.changed_at`,
       },
     });
+
+  // From here on, the records that name a file decide who may have it.
+  const files = rows.flatMap(({ mediaKeys }) => mediaKeys);
+  if (files.length > 0)
+    await tx
+      .update(media)
+      .set({ fromSupporter: false })
+      .where(and(named(accountId, files), eq(media.fromSupporter, true)));
 
   const written = new Set(rows.map(({ key }) => key));
   const growth = sizeOfAll(rows) - sizeOfAll(held.filter(({ key }) => written.has(key)));

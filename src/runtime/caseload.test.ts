@@ -191,6 +191,20 @@ describe('the table', () => {
     expect(await source.texts()).toEqual([['Food', 'Tea', 'Soup']]);
   });
 
+  test.each([
+    [true, 'Stew'],
+    [false, 'Soup'],
+  ])('once it is gone, asks about words that it could not save (again: %s)', async (again, saved) => {
+    const { api, source, soup } = await caseload();
+    const edits = createCellEdits(source.library);
+    vi.spyOn(api, 'save').mockRejectedValueOnce(apiError('timeout'));
+    edits.type({ phrase: soup, field: 'text' }, 'Stew');
+    const ask = vi.fn(async () => again);
+    await edits.saveLast(ask);
+    expect(ask.mock.calls).toMatchObject([[[{ typed: 'Stew' }]]]);
+    expect(await source.texts()).toEqual([['Food', 'Tea', saved]]);
+  });
+
   test('keeps what could not be saved, and says why', async () => {
     const { api, source, tea, soup } = await caseload();
     const edits = createCellEdits(source.library);
@@ -208,8 +222,8 @@ describe('the table', () => {
   });
 });
 
-test('a phrase that the device deletes while its form is open is saved whole', async () => {
-  const { source, audioKey } = await caseload();
+test('a phrase that the device deletes while its form is open is saved, less the recording that is gone', async () => {
+  const { source } = await caseload();
   const [opened] = (await source.board())[0].phrases;
   await server.api.push(source.token, [
     { ...opened, deleted: true, updatedAt: Date.now() + 1000, editId: 'device' },
@@ -219,8 +233,19 @@ test('a phrase that the device deletes while its form is open is saved whole', a
     savingPhrase(source.library.store.getState(), opened, { ...opened, label: 'Cuppa' }),
   );
   expect((await source.board())[0].phrases).toContainEqual(
-    expect.objectContaining({ text: 'Tea', label: 'Cuppa', audioKey }),
+    expect.objectContaining({ text: 'Tea', label: 'Cuppa', audioKey: null }),
   );
+});
+
+test('a supporter who still has a file can add it again after the device has deleted it', async () => {
+  const { source, soup, audioKey } = await caseload();
+  const [recorded] = (await source.board())[0].phrases;
+  const file = await source.media.read(audioKey);
+  await server.api.push(source.token, [
+    { ...recorded, deleted: true, updatedAt: Date.now() + 1000, editId: 'device' },
+  ]);
+  await source.change(soup, { audioKey: await source.media.add(file) });
+  expect(await source.media.read(audioKey)).toEqual(file);
 });
 
 test('a save that hangs says so after five seconds, until it ends', async () => {

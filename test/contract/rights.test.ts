@@ -72,8 +72,8 @@ onBothStores('rights', (serve) => {
       ['GET', `/media/${upload.key}`, undefined, [200, 200, 200]],
       ['GET', `/media/${files.photo.key}`, undefined, [200, 200, 200]],
       ['GET', `/media/${files.drawing.key}`, undefined, [200, 200, 404]],
-      ['GET', `/media/${files.deletedDrawing.key}`, undefined, [200, 200, 404]],
-      ['GET', `/media/${files.unused.key}`, undefined, [200, 200, 404]],
+      ['GET', `/media/${files.deletedDrawing.key}`, undefined, [200, 404, 404]],
+      ['GET', `/media/${files.unused.key}`, undefined, [200, 404, 404]],
     ];
     for (const [method, path, body, expected] of routes) {
       const statuses = [(await raw(method, path, { token, body })).status];
@@ -159,7 +159,27 @@ onBothStores('rights', (serve) => {
 
     await api.push(token, [{ ...tea, updatedAt: NOW, deleted: true }]);
     expect(await pulled()).not.toMatch(new RegExp(`Gin|${tea.text}|${files.photo.key}`));
+    expect(await outcome(api.getMedia(trusted.token, files.photo.key, theirs))).toBe('notFound');
   });
+
+  test.each([
+    ['a device', 'device', 'notFound', 'noAccess'],
+    ['a supporter', 'manage-1', 'ok', 'ok'],
+  ])(
+    'once %s deletes a phrase, only what a supporter can restore is in their reach',
+    async (_, editId, fetched, reused) => {
+      const { api, token, trusted, supporter, theirs } = await household();
+      const { key, bytes } = picture();
+      const added = phrase({ imageKey: key });
+      await api.putMedia(trusted.token, key, bytes, theirs);
+      await api.save(trusted.token, saving(added), theirs);
+      await api.push(token, [{ ...added, updatedAt: NOW, editId, deleted: true }]);
+      for (const caller of [trusted, supporter]) {
+        expect(await outcome(api.getMedia(caller.token, key, theirs))).toBe(fetched);
+        expect(await outcome(api.save(caller.token, saving(phrase({ imageKey: key })), theirs))).toBe(reused);
+      }
+    },
+  );
 
   test('a change of rights holds from the next request, and starts the pull afresh', async () => {
     const { api, token, diary, supporter, theirs } = await household();

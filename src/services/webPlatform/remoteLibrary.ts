@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
-import { keptCopy, overruledIn } from '@/lib/records';
+import { isBlank, keptCopy, overruledIn } from '@/lib/records';
 import { apiError, pushBatches } from '@/services/api';
 import {
   createLibrary,
@@ -10,12 +10,13 @@ import {
   recordAt,
   type Library,
   type Publish,
+  type RecordChange,
   type Revision,
 } from '@/services/library';
 import { lossOfTake } from '@/services/phrases';
 import { callWithClock, pullPages, queryAfter } from '@/services/sync';
 import type { PullQuery } from '@/types/api';
-import { recordKey, type Phrase, type SyncedRecord } from '@/types/records';
+import { mediaKeysOf, recordKey, type Phrase, type SyncedRecord } from '@/types/records';
 import { SUPPORTER_EDIT } from '@/types/records/merging';
 
 import { withKeptCopies } from './deletions';
@@ -121,10 +122,27 @@ export function createRemoteLibrary(
     );
   }
 
+  /** A form can bring back the words of what a device has deleted meanwhile, but its files may be gone. */
+  async function withoutGoneFiles(changes: readonly RecordChange[]): Promise<readonly RecordChange[]> {
+    const keys = changes.flatMap((change) => {
+      const record = recordAt(held.store.getState(), change);
+      return record && isBlank(record) ? mediaKeysOf({ ...record, ...change.fields } as SyncedRecord) : [];
+    });
+    if (keys.length === 0) return changes;
+    const gone = new Set<unknown>(await ask((token, options) => api.missingMedia(token, keys, options)));
+    return changes.map((change) => {
+      const fields = Object.entries(change.fields).map(([name, value]) => [
+        name,
+        gone.has(value) ? null : value,
+      ]);
+      return { ...change, fields: Object.fromEntries(fields) };
+    });
+  }
+
   const library: Library = {
     ...held,
     save: async (changes, options) => {
-      if (changes.length > 0) await onLatest(() => held.save(changes, options));
+      if (changes.length > 0) await onLatest(async () => held.save(await withoutGoneFiles(changes), options));
     },
     saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
   };

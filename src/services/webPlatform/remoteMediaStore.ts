@@ -28,7 +28,9 @@ export function createRemoteMediaStore(
   const media: MediaStore = {
     async add({ bytes }) {
       const key = await crypto.sha256(bytes);
-      if (!sent.has(key)) await write((token, options) => api.putMedia(token, key, bytes, options));
+      // A device may have deleted it since.
+      if (!sent.has(key) || (await missing([key])).length > 0)
+        await write((token, options) => api.putMedia(token, key, bytes, options));
       sent.add(key);
       announce(key);
       return key;
