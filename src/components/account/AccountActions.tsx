@@ -66,7 +66,8 @@ interface Props {
   withToken: WithToken;
   onSupporters(): void;
   signOut: { detail?: string; onSelect(): unknown };
-  onNewEmail(email: string): unknown;
+  onNewEmail(email: string, password: string): unknown;
+  onNewPassword?(password: string): unknown;
   deleteAccount(request: PasswordRequest): Promise<unknown>;
 }
 
@@ -77,6 +78,7 @@ export function AccountActions({
   onSupporters,
   signOut,
   onNewEmail,
+  onNewPassword,
   deleteAccount,
 }: Props) {
   const { t } = useTranslation();
@@ -108,7 +110,9 @@ export function AccountActions({
           action={open}
           schema={changeEmailRequestSchema}
           onSubmit={(request) =>
-            withToken((token) => api.changeEmail(token, request)).then(() => onNewEmail(request.newEmail))
+            withToken((token) => api.changeEmail(token, request)).then(() =>
+              onNewEmail(request.newEmail, request.password),
+            )
           }
           done={t('account.emailChanged')}
         >
@@ -120,7 +124,11 @@ export function AccountActions({
           {...shared}
           action={open}
           schema={changePasswordRequestSchema}
-          onSubmit={(request) => withToken((token) => api.changePassword(token, request)).then(setIssued)}
+          onSubmit={async (request) => {
+            const reply = await withToken((token) => api.changePassword(token, request));
+            await onNewPassword?.(request.newPassword);
+            setIssued(reply);
+          }}
           done={t('account.passwordChanged')}
         >
           <SpokenText>{t('account.changePasswordEffects')}</SpokenText>

@@ -31,7 +31,8 @@ function SignedInActions() {
       withToken={account.withToken}
       onSupporters={() => router.push('/settings/supporters')}
       signOut={{ onSelect: signOut }}
-      onNewEmail={account.noteEmail}
+      onNewEmail={account.noteNewEmail}
+      onNewPassword={account.noteNewPassword}
       deleteAccount={account.deleteAccount}
     />
   );

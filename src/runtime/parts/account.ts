@@ -64,13 +64,20 @@ export function startAccount(
   }
   addWaitingSpace().catch(needs.reportStorageFailure);
 
+  /** Only these credentials then open the data, if it is hidden. */
+  async function noteNewPassword(password: string) {
+    const { email } = owner.getState() ?? {};
+    if (email) await spaces.lockWith({ email, password }).catch(needs.reportStorageFailure);
+  }
+
   return {
     store,
     syncNow,
     withToken,
     signOut,
     deleteAccount,
-    noteEmail,
+    noteNewEmail: (email: string, password: string) => noteEmail(email).then(() => noteNewPassword(password)),
+    noteNewPassword,
     refreshEmail,
     signIn: (reply: SignInReply, password: string) =>
       signIn({ ...needs, session, spaces, t: i18n.t }, reply, password),

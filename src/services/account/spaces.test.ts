@@ -222,3 +222,20 @@ test('after a repair, the account brings back the phrases that the damage took',
   await phone.sync();
   expect(phone.texts()).toEqual(['Lost', 'Unsent']);
 });
+
+test('hidden data opens only with the email and password as they were last changed here', async () => {
+  const { signedInPhone, server, account } = await startWorld();
+  const phone = await signedInPhone();
+  await phone.add('My voice');
+  const changed = { email: 'moved@example.org', password: 'another password' };
+  await phone.app.account.noteNewEmail(changed.email, PASSWORD);
+  await phone.app.account.noteNewPassword(changed.password);
+  await changeTo(phone, await server.signUp());
+  for (const email of [account.email, changed.email])
+    expect(await phone.app.account.openHidden({ email, password: PASSWORD }).catch(failureOf)).toBe(
+      'wrongCredentials',
+    );
+  await phone.app.account.openHidden(changed);
+  await phone.restart();
+  expect(phone.texts()).toEqual(['My voice']);
+});
