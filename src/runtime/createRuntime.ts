@@ -61,6 +61,7 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
   const access = borrowed?.access ?? startAccess({ ...base, speech, talk });
   const phrases = startPhrases({ ...base, access, keptDrafts, languages, media, speech, talk });
   const account = startAccount({ ...base, access, history, media, prediction });
+  const sitting = keepSitting({ ...base, history });
 
   return {
     ...base,
@@ -79,13 +80,13 @@ export async function createRuntime(shell: Shell, space: Space, borrowed?: Borro
     keyboardType: createKeyboardType(base),
     storageAtRisk: guardAgainstEviction({ ...base, account, onboarded }),
     lock: startLock(base),
-    backup: startBackup({ ...base, access, history, prediction }),
+    backup: startBackup({ ...base, access, history, prediction, sitting, talk }),
     rescue: startRescue({ ...base, access, media, onboarded }),
     shortcuts: startShortcuts({ ...base, access, history, phrases, speech, talk }),
     assistant: createAssistant({ ...base, withToken: account.withToken }),
     drawing: local.define('sketch', drawingSchema, EMPTY_DRAWING),
     presenting: createPresenting(base),
-    sitting: keepSitting({ ...base, history }),
+    sitting,
     help: startHelp({ ...base, account }),
   };
 }

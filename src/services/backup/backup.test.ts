@@ -326,3 +326,16 @@ test('a pasted NUL costs a message no words, and does not spoil the backup', asy
   expect(await bring(fresh, await backUp(app))).toMatchObject({ kind: 'restored' });
   expect(await fresh.history.list()).toMatchObject([{ text: 'Call the nurse' }]);
 });
+
+test('a held message is backed up without its Undo, and is not doubled by a restore', async () => {
+  const app = await startRuntime();
+  app.talk.insert('A secret');
+  app.talk.writer.edit({ type: 'clear' });
+  app.talk.insert('I was saying');
+  app.talk.held.hold();
+  expect(JSON.stringify(await app.backup.personal.collect())).not.toContain('secret');
+  for (const device of [app, await startRuntime()]) {
+    await bring(device, await backUp(app));
+    expect(device.talk.held.store.getState()).toMatchObject([{ message: { text: 'I was saying ' } }]);
+  }
+});

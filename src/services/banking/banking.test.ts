@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { encodeWav, readWav } from '@/lib/wav';
 import { boardOf } from '@/services/phrases';
 import { UNSORTED_ID } from '@/types/records';
+import { backUp, bring } from '@test/backup';
 import { clip, startBoard } from '@test/phrases';
 
 import { createBanking } from './banking';
@@ -132,4 +133,22 @@ test('a take that a kill cut short is kept with its words, and does not come bac
   await app.record();
   expect(app.keptDrafts.store.getState()).toEqual([]);
   expect(await app.phrases.recentlyDeleted.list()).toMatchObject([{ record: { waveform: { ms: 2000 } } }]);
+});
+
+test('a pasted list is in a backup with its place, and a restore adds it once to a list under way', async () => {
+  const [lost, fresh, busy] = [await start(), await start(), await start()];
+  await lost.begin('One', 'Two');
+  await lost.record();
+  await lost.banking.goTo(1);
+  await busy.begin('Mine');
+  for (const app of [fresh, busy, busy]) await bring(app, await backUp(lost));
+  expect(fresh.banking.progress()).toMatchObject({
+    lines: [{ text: 'One' }, { text: 'Two' }],
+    at: 1,
+    left: 1,
+  });
+  expect(busy.banking.progress()).toMatchObject({
+    lines: [{ text: 'Mine' }, { text: 'One' }, { text: 'Two' }],
+    at: 0,
+  });
 });

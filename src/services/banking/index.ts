@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Cancel } from '@/lib/clock';
+import { whatFits } from '@/lib/whatFits';
 import type { History } from '@/services/history';
 import type { LocalValues } from '@/services/localValues';
 import { languageTag, stretches } from '@/types/records/fields';
@@ -44,3 +45,14 @@ export function keepSitting({ history, local, onClose }: Dependencies) {
   onClose(history.onDeleted(forget));
   return sitting;
 }
+
+/** For a backup. Only a pasted list cannot be made again from what else that holds. */
+export const pastedLists = (sitting: Sitting) => (sitting.source === 'list' ? [sitting] : []);
+
+/** Takes up a backup's list, or adds its lines to a sitting that is under way. */
+export const withPastedLists = (sitting: Sitting, saved: unknown): Sitting =>
+  whatFits(z.array(sittingSchema), saved, []).reduce((current, list) => {
+    if (current.lines.length === 0) return list;
+    const known = new Set(current.lines.map(({ id }) => id));
+    return { ...current, lines: [...current.lines, ...list.lines.filter(({ id }) => !known.has(id))] };
+  }, sitting);

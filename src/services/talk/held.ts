@@ -20,6 +20,8 @@ export const canHold = ({ message }: WriterState) => message.text.trim() !== '';
 
 export const isUnsaid = (state: WriterState) => canHold(state) && !state.finished;
 
+const withoutUndo = (held: HeldMessage) => ({ ...held, message: { ...held.message, past: [] } });
+
 interface Options {
   switchTo(lang: LanguageTag): void;
   draft: ReturnType<typeof createDraft>;
@@ -32,8 +34,6 @@ export function createHeld(local: LocalValues, writer: Writer, { switchTo, draft
   );
 
   const { setState, ...store } = createStore<HeldMessage[]>(stored.getState);
-  // A restored backup adds to what is stored.
-  stored.subscribe((kept) => setState([...store.getState().filter((held) => held.unkept), ...kept], true));
 
   function set(queue: HeldMessage[]) {
     void stored.set(queue.filter((held) => !held.unkept));
@@ -74,7 +74,17 @@ export function createHeld(local: LocalValues, writer: Writer, { switchTo, draft
     /** Drops these messages, and the Undo of the others, which could bring them back. */
     forget(wasDeleted: (text: string) => boolean) {
       const others = store.getState().filter(({ message }) => !wasDeleted(message.text));
-      set(others.map((held) => ({ ...held, message: { ...held.message, past: [] } })));
+      set(others.map(withoutUndo));
+    },
+
+    /** For a backup. Undo stays out of it, since it holds text that was cleared. */
+    exportAll: () => stored.getState().map(withoutUndo),
+
+    /** Adds those of a backup's messages that do not wait here already. */
+    merge(saved: unknown) {
+      const queue = store.getState();
+      const isNew = (held: HeldMessage) => besides(held).length === queue.length;
+      set([...queue, ...whatFits(z.array(heldSchema), saved, []).filter(isNew)]);
     },
   };
 }
