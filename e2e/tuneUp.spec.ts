@@ -6,7 +6,7 @@ import { onboard } from './support/onboarding';
 import { pass, stopTime } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 
-/** Makes the same slip again and again: each key, after its wait. */
+/** Makes the same mistake again and again: each key, after its wait. */
 async function repeat(page: Page, touches: [string, number][]) {
   await stopTime(page);
   const spots = await Promise.all(touches.map(([name]) => middleOf(key(page, name))));

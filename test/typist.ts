@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@/lib/languages';
 import { fold, lowerCase, upperCase } from '@/lib/text';
-import type { Point } from '@/services/prediction';
+import type { Point } from '@/services/access/types';
 import { createWriter, type Offer, type WordSources, type Writer, type WriterState } from '@/services/talk';
 import {
   applyEdit,

@@ -1,11 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { settle } from './routes';
+import type { Point } from '@/services/access/types';
 
-interface Point {
-  x: number;
-  y: number;
-}
+import { settle } from './routes';
 
 export async function middleOf(control: Locator, dx = 0, dy = 0): Promise<Point> {
   const { x, y, width, height } = (await control.boundingBox())!;

@@ -11,7 +11,7 @@ export interface Dictionary {
 /** In the dictionary, but nearly always a contraction that lost its apostrophe, or a stray letter. */
 const ENGLISH_TYPOS =
   /^(?:cant|wont|whats|wheres|whens|hows|whos|hes|shes|im|ive|dont|alot|ur|da|pu|[b-hj-z])$/i;
-/** Also in it: rare words that are far more often a slip, Roman numerals, and scraps with no vowel. */
+/** Also in it: rare words that are far more often a typo, Roman numerals, and scraps with no vowel. */
 const ENGLISH_SCRAPS =
   /^(?:abut|fro|wold|wen|sate|loosing|hep|hap|ope|dun|ans|ea|es|ii+|(?!(?:[cpkm]m|[km]g|ml|mph|hmm|shh)$)[b-df-hj-np-tv-xz]{2,3})$/;
 

@@ -102,7 +102,7 @@ test('guesses from 20 networks do not lock the owner out', async () => {
     (await raw('POST', '/auth/login', { body: { email, password }, headers: from(`192.0.2.${host}`) }))
       .status;
   expect(await times(20 * 15, (index) => signIn('wrong', index % 20))).toContain(429);
-  expect([await signIn('a slip', 99), await signIn(PASSWORD, 99)]).toEqual([401, 200]);
+  expect([await signIn('a typo', 99), await signIn(PASSWORD, 99)]).toEqual([401, 200]);
 });
 
 test('a signed-in device in the wrong hands cannot keep the owner from changing the password', async () => {

@@ -80,7 +80,7 @@ export function TranslateScreen() {
       <WithTools tools={translation && <Uses translation={translation} />}>
         <PagedScroll>
           <PromptCard heading={LANGUAGES[from].ownName} message={message}>
-            {!status.obstacle && (
+            {!status.problem && (
               <Button
                 shape="icon"
                 icon="flip"

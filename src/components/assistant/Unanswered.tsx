@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, EmptyState, goBack, Loading, Text, useSpoken } from '@/components/ui';
 import type { ApiFailure } from '@/services/api';
-import type { Obstacle } from '@/services/assistant';
+import type { SendProblem } from '@/services/assistant';
 import { size } from '@/theme';
 import { MAX_ENGINE_TEXT } from '@/types/api';
 
@@ -54,7 +54,7 @@ function Failed({ failure, retry }: { failure: ApiFailure; retry(): void }) {
   );
 }
 
-function Blocked({ obstacle, example }: { obstacle: Obstacle; example?: string }) {
+function Blocked({ problem, example }: { problem: SendProblem; example?: string }) {
   const { t } = useTranslation();
   const toKeyboard = { label: t('common.toKeyboard'), onSelect: () => goBack() };
   const states = {
@@ -80,7 +80,7 @@ function Blocked({ obstacle, example }: { obstacle: Obstacle; example?: string }
       },
     },
   } as const;
-  const { wayOn, ...state } = states[obstacle];
+  const { wayOn, ...state } = states[problem];
   return (
     <EmptyState {...state}>
       <Button tone="primary" {...wayOn} />
@@ -90,13 +90,13 @@ function Blocked({ obstacle, example }: { obstacle: Obstacle; example?: string }
 
 /** Says why there is no answer to show, and what to do next. `example` is for an empty message. */
 export function Unanswered({
-  obstacle,
+  problem,
   failure,
   failures,
   retry,
   example,
 }: AnswerStatus & { example?: string }) {
-  if (obstacle) return <Blocked obstacle={obstacle} example={example} />;
+  if (problem) return <Blocked problem={problem} example={example} />;
   return failure ? <Failed key={failures} failure={failure} retry={retry} /> : <Waiting />;
 }
 

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import { useScreenQuery } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { failureOf, type ApiFailure } from '@/services/api';
-import { obstacleTo, type Obstacle } from '@/services/assistant';
+import { sendProblemOf, type SendProblem } from '@/services/assistant';
 import type { Passage } from '@/services/speech/types';
 
-/** With neither an obstacle nor a failure, the answer is on its way. */
+/** With neither a problem nor a failure, the answer is on its way. */
 export interface AnswerStatus {
-  obstacle: Obstacle | null;
+  problem: SendProblem | null;
   failure: ApiFailure | null;
   /** Tells one failure from the next, however quickly it follows. */
   failures: number;
@@ -37,15 +37,15 @@ export function useAnswer<Answer>({
   ask,
 }: Question<Answer>): AnswerStatus & { answer?: Answer } {
   const signedIn = useStore(useRuntime().account.store, ({ userId }) => userId !== null);
-  const obstacle = ask ? obstacleTo(text, signedIn) : 'oneLanguage';
+  const problem = ask ? sendProblemOf(text, signedIn) : 'oneLanguage';
   const { data, error, errorUpdateCount, isFetching, refetch } = useScreenQuery(
     [text, variant],
     async (signal) => ask?.(signal),
-    { enabled: obstacle === null, placeholderData: undefined },
+    { enabled: problem === null, placeholderData: undefined },
   );
   return {
     answer: data,
-    obstacle,
+    problem,
     failure: error && !isFetching ? failureOf(error) : null,
     failures: errorUpdateCount,
     retry: () => void refetch(),

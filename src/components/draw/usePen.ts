@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 
-import { curveOn, lineTo, pathFrom, type Point } from '@/services/drawing';
+import { curveOn, lineTo, pathFrom, type PenPosition } from '@/services/drawing';
 
 interface Trace {
   finger: string;
   /** The paper's corner on the page. A touch's own location is unreliable once it leaves the view. */
-  corner: Point;
-  last: Point;
+  corner: PenPosition;
+  last: PenPosition;
   path: string;
 }
 
@@ -33,7 +33,7 @@ export function usePen(scale: number, onStroke: (path: string) => void) {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent: { identifier, pageX, pageY, locationX, locationY } }) {
-      const start: Point = [locationX / scale, locationY / scale];
+      const start: PenPosition = [locationX / scale, locationY / scale];
       follow({
         finger: identifier,
         corner: [pageX - locationX, pageY - locationY],
@@ -45,7 +45,7 @@ export function usePen(scale: number, onStroke: (path: string) => void) {
       const touch = ownTouch(event);
       if (!touch || !trace.current) return;
       const { corner, last, path: soFar } = trace.current;
-      const next: Point = [(touch.pageX - corner[0]) / scale, (touch.pageY - corner[1]) / scale];
+      const next: PenPosition = [(touch.pageX - corner[0]) / scale, (touch.pageY - corner[1]) / scale];
       follow({ ...trace.current, last: next, path: soFar + curveOn(last, next) });
     },
     onResponderEnd: (event) => ownTouch(event) && lift(),

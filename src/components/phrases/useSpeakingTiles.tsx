@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Box } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { wordsOf } from '@/services/phrases';
+import { messageTextOf } from '@/services/phrases';
 import type { Phrase } from '@/types/records';
 
 import { PhraseTile } from './tiles/RecordTiles';
@@ -36,7 +36,7 @@ const SpeakingTile = memo(function SpeakingTile({ phrase, box, shownIn, insertin
       box={box}
       selected={playing}
       mark={inserting ? 'insert' : playing ? 'speak' : undefined}
-      disabled={inserting && !wordsOf(phrase)}
+      disabled={inserting && !messageTextOf(phrase)}
       onSelect={select}
       onLongPress={() => router.push(`/edit/phrase?id=${phrase.id}`)}
     />

@@ -2,7 +2,7 @@ import { createListeners } from '@/lib/listeners';
 
 import { distanceTo } from './geometry';
 import type { Cue, ScanNode } from './scanning/scanner';
-import type { Control, Entry, Group, Point, Announcement, Scope, ScrollArea } from './types';
+import type { Control, RegistryEntry, Group, Point, Announcement, Scope, ScrollArea } from './types';
 
 /** The parent of groups that are scanned after the topmost scope, or with a negative order before it. */
 export const EVERY_SCOPE = 'everyScope';
@@ -27,7 +27,7 @@ function holds(scroller: ScrollArea, control: Control) {
   return Boolean(outer && inner && outer.compareDocumentPosition(inner) & DOCUMENT_POSITION_CONTAINED_BY);
 }
 
-const isStop = (entry: Entry): entry is Control | Group =>
+const isStop = (entry: RegistryEntry): entry is Control | Group =>
   entry.kind === 'group' || (entry.kind === 'control' && !entry.disabled);
 
 /** A number that ticks is not news. Said afresh each second, a countdown would hold the scan still. */
@@ -50,7 +50,7 @@ export interface Reach {
 
 /** Every mounted control, group and scope. Nothing is worked out until somebody asks. */
 export function createRegistry(cueOf: (control: Control) => Cue) {
-  const all = new Map<string, Entry>();
+  const all = new Map<string, RegistryEntry>();
   const listeners = createListeners<void>();
   let known: Reach | null = null;
 
@@ -58,7 +58,7 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
   const scopes = () => [...all.values()].filter((entry) => entry.kind === 'scope').sort(byPlace);
 
   function survey(): Reach {
-    const children = new Map<string | null, Entry[]>();
+    const children = new Map<string | null, RegistryEntry[]>();
     for (const entry of all.values()) {
       const siblings = children.get(entry.parentId);
       if (siblings) siblings.push(entry);
@@ -124,7 +124,7 @@ export function createRegistry(cueOf: (control: Control) => Cue) {
     reach,
     controls,
     onChange: listeners.add,
-    put(entry: Entry) {
+    put(entry: RegistryEntry) {
       all.set(entry.id, entry);
       changed();
     },

@@ -122,4 +122,4 @@ export interface ScrollArea extends Registered {
   turnPage(way: 'up' | 'down'): void;
 }
 
-export type Entry = Control | Group | Scope | Announcement | ScrollArea;
+export type RegistryEntry = Control | Group | Scope | Announcement | ScrollArea;

@@ -5,9 +5,9 @@ import { assistRequestSchema, ENGINE_TIMEOUT_MS } from '@/types/api';
 import type { LanguageTag } from '@/types/enums';
 
 /** What keeps a message from being sent at all. */
-export type Obstacle = 'signedOut' | 'oneLanguage' | 'empty' | 'tooLong';
+export type SendProblem = 'signedOut' | 'oneLanguage' | 'empty' | 'tooLong';
 
-export function obstacleTo(text: string, signedIn: boolean): Obstacle | null {
+export function sendProblemOf(text: string, signedIn: boolean): SendProblem | null {
   if (!signedIn) return 'signedOut';
   if (text === '') return 'empty';
   return assistRequestSchema.shape.prompt.safeParse(text).success ? null : 'tooLong';

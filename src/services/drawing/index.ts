@@ -14,7 +14,7 @@ export const drawingSchema = z.object({ sheet: sheetSchema.nullable(), cleared: 
 export type Stroke = z.infer<typeof strokeSchema>;
 export type Sheet = z.infer<typeof sheetSchema>;
 export type Drawing = z.infer<typeof drawingSchema>;
-export type Point = readonly [x: number, y: number];
+export type PenPosition = readonly [x: number, y: number];
 
 export const EMPTY_DRAWING: Drawing = { sheet: null, cleared: [] };
 
@@ -41,10 +41,10 @@ export function afterUndo({ sheet, cleared }: Drawing): Drawing {
 const spelled = (...values: number[]) => values.map((value) => Math.round(value * 10) / 10).join(' ');
 
 /** SVG path data. A line of almost no length has round ends, so a tap leaves a dot. */
-export const pathFrom = (start: Point) => `M${spelled(...start)}h0.1`;
+export const pathFrom = (start: PenPosition) => `M${spelled(...start)}h0.1`;
 
 /** Bends at each point and ends halfway to the next, which smooths a shaky line. */
-export const curveOn = ([x, y]: Point, [nextX, nextY]: Point) =>
+export const curveOn = ([x, y]: PenPosition, [nextX, nextY]: PenPosition) =>
   `Q${spelled(x, y, (x + nextX) / 2, (y + nextY) / 2)}`;
 
-export const lineTo = (end: Point) => `L${spelled(...end)}`;
+export const lineTo = (end: PenPosition) => `L${spelled(...end)}`;

@@ -7,7 +7,7 @@ import { BACKUP_DATA } from '@/types/backup';
 import { baseName, isWorkbook, packageName, tidyPath } from './paths';
 import { LIMITS, MB, refuse, stopIfCancelled } from './refusal';
 import { decodeText } from './text';
-import type { Entry, Job, Package } from './types';
+import type { PackageEntry, Job, Package } from './types';
 
 /** What a Mac adds to every zip that it makes, and Excel beside a file that is open. */
 const CLUTTER = /(^|\/)(__MACOSX\/|(\._|~\$)[^/]*$|\.DS_Store$)/;
@@ -19,10 +19,10 @@ const BATCH = { entries: 32, bytes: 3 * MB };
 /** A phone goes through the zip's whole directory for each batch, and a set can have thousands of small boards. */
 const TEXT_BATCH_ENTRIES = 500;
 
-export const sizeOf = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
+export const sizeOf = (entries: readonly PackageEntry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 
-function* batchesOf(entries: readonly Entry[], most: number) {
-  let batch: Entry[] = [];
+function* batchesOf(entries: readonly PackageEntry[], most: number) {
+  let batch: PackageEntry[] = [];
   let bytes = 0;
   for (const entry of entries) {
     batch.push(entry);
@@ -40,7 +40,7 @@ function* batchesOf(entries: readonly Entry[], most: number) {
 const allEnded = <const Jobs extends readonly Promise<unknown>[]>(jobs: Jobs) =>
   Promise.allSettled(jobs).then(() => Promise.all(jobs));
 
-function entriesOf(zip: Zip): Entry[] {
+function entriesOf(zip: Zip): PackageEntry[] {
   if (zip.entries.some(({ encrypted }) => encrypted)) refuse('encrypted');
   if (zip.entries.some(({ name }) => LEAVES_ITS_FOLDER.test(name))) refuse('damaged');
   return zip.entries
@@ -49,7 +49,7 @@ function entriesOf(zip: Zip): Entry[] {
 }
 
 /** Some apps hand over a recording under a name with no extension. */
-async function looseEntry({ name, size, bytes }: PickedFile): Promise<Entry> {
+async function looseEntry({ name, size, bytes }: PickedFile): Promise<PackageEntry> {
   const type = !/\.\d?[a-z]\w*$/i.test(name) && size <= MAX_MEDIA_BYTES ? mediaTypeOf(await bytes()) : null;
   const extension = type && isAudio(type) ? `.${MEDIA_EXTENSIONS[type]}` : '';
   return { path: tidyPath(name + extension), size, source: bytes };
@@ -71,7 +71,7 @@ export async function openPackage(
   if (!isBackup && (listed.length > LIMITS.entries || sizeOf(listed) > LIMITS.unpackedBytes))
     refuse('too_large');
 
-  async function unpack(batch: readonly Entry[]) {
+  async function unpack(batch: readonly PackageEntry[]) {
     const positions = batch.map(({ source }) => source).filter((source) => typeof source === 'number');
     const unpacked =
       zip && positions.length > 0 ? await zip.read(positions).catch(() => refuse('damaged')) : [];
@@ -102,8 +102,8 @@ export async function openPackage(
 /** Reads entries as text, and keeps whatever `parse` makes of each. */
 export async function parseEach<Parsed>(
   source: Package,
-  entries: readonly Entry[],
-  parse: (text: string, entry: Entry) => Parsed | null | undefined,
+  entries: readonly PackageEntry[],
+  parse: (text: string, entry: PackageEntry) => Parsed | null | undefined,
 ): Promise<Parsed[]> {
   if (sizeOf(entries) > LIMITS.textBytes) refuse('too_large');
   const results: Parsed[] = [];

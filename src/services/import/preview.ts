@@ -3,7 +3,7 @@ import { MAX_MEDIA_BYTES } from '@/lib/mediaType';
 import { playableWith } from './playable';
 import { isUnsettled, readPackage, refuseIfEmpty, unpackDraft } from './readPackage';
 import { saveDraft } from './saveDraft';
-import type { Destination, Draft, Entry, Job, Package, Placement, Reading } from './types';
+import type { Destination, Draft, PackageEntry, Job, Package, Placement, Reading } from './types';
 import { withMediaSink, type AcceptAudio } from './unpackMedia';
 
 /** A package that has been read, and of which nothing is stored until `add`. */
@@ -19,7 +19,7 @@ export async function openPreview(source: Package, destination: Destination) {
     read,
 
     /** A recording as it would be stored, or why it would not be. */
-    async clip(entry: Entry) {
+    async clip(entry: PackageEntry) {
       let clip: Awaited<ReturnType<AcceptAudio>> | undefined;
       if (entry.size <= MAX_MEDIA_BYTES)
         await source.each([entry], async (_, bytes) => (clip = await acceptAudio(bytes)));

@@ -64,7 +64,7 @@ export interface Refusal extends Place {
   skipped?: readonly ImportIssue[];
 }
 
-export interface Entry {
+export interface PackageEntry {
   /** With forward slashes, in NFC. */
   path: string;
   size: number;
@@ -78,11 +78,11 @@ export interface Package {
   /** The file's name without its extension. */
   name: string;
   zipped: boolean;
-  entries: readonly Entry[];
+  entries: readonly PackageEntry[];
   /** Unpacks the entries a few at a time, in order, and keeps at most one batch ahead of `visit`. */
   each(
-    entries: readonly Entry[],
-    visit: (entry: Entry, bytes: Uint8Array) => unknown,
+    entries: readonly PackageEntry[],
+    visit: (entry: PackageEntry, bytes: Uint8Array) => unknown,
     batchEntries?: number,
   ): Promise<void>;
 }
@@ -129,8 +129,8 @@ export interface DraftPhrase {
   fields: Pick<PhraseFields, 'text' | 'label'> & Partial<PhraseFields>;
   /** The `origin` of the category that it opens. */
   opens?: string;
-  audio?: Entry;
-  image?: Entry;
+  audio?: PackageEntry;
+  image?: PackageEntry;
 }
 
 export interface DraftCategory<Phrase = DraftPhrase> {

@@ -4,7 +4,7 @@ import { isAudio, isImage, MAX_MEDIA_BYTES, mediaTypeOf } from '@/lib/mediaType'
 
 import { sizeOf } from './package';
 import { refuse, stopIfCancelled } from './refusal';
-import type { Destination, Entry, Job, MediaProblem, Package } from './types';
+import type { Destination, PackageEntry, Job, MediaProblem, Package } from './types';
 
 export interface MediaSink extends Job {
   /** Stores a file and gives its key. */
@@ -13,14 +13,14 @@ export interface MediaSink extends Job {
 }
 
 export interface UnpackedMedia {
-  audio: Map<Entry, string>;
-  images: Map<Entry, string>;
+  audio: Map<PackageEntry, string>;
+  images: Map<PackageEntry, string>;
   /** Why each of the other entries is no use as a recording. */
-  problems: Map<Entry, MediaProblem>;
+  problems: Map<PackageEntry, MediaProblem>;
 }
 
 /** A zip is quickest to read from front to back. */
-const positionOf = ({ source }: Entry) => (typeof source === 'number' ? source : -1);
+const positionOf = ({ source }: PackageEntry) => (typeof source === 'number' ? source : -1);
 
 /** The file to store for a recording, or why there is none. */
 export type AcceptAudio = (bytes: Uint8Array) => Promise<MediaFile | MediaProblem>;
@@ -34,7 +34,7 @@ const unchanged: AcceptAudio = async (bytes) => {
 /** Stores the entries whose first bytes show them to be what they are wanted as, each once. */
 export async function unpackMedia(
   source: Package,
-  wanted: Record<'audio' | 'images', ReadonlySet<Entry | undefined>>,
+  wanted: Record<'audio' | 'images', ReadonlySet<PackageEntry | undefined>>,
   { add, freeSpace, onProgress, signal }: MediaSink,
   acceptAudio = unchanged,
 ): Promise<UnpackedMedia> {

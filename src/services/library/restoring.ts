@@ -48,7 +48,7 @@ export function stillLost(entries: readonly DeletedEntry[], tables: RecordTables
 }
 
 /** The losses, and the deleted categories that their phrases go back into. */
-export function withCategories<Entry extends Loss>(chosen: readonly Entry[], all: readonly Entry[]): Entry[] {
+export function withCategories<Item extends Loss>(chosen: readonly Item[], all: readonly Item[]): Item[] {
   const needed = new Set(
     chosen.flatMap(({ lost, record }) => (lost === 'deleted' ? [record.categoryId] : [])),
   );

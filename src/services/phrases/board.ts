@@ -45,7 +45,7 @@ export const categoriesOf = (board: readonly Section[]) => board.flatMap(({ cate
 export const captionOf = ({ label, text }: Pick<Phrase, 'label' | 'text'>) => label || text;
 
 /** What a tile puts in the message. */
-export const wordsOf = (phrase: Phrase) => (phrase.opensOnly ? '' : phrase.text || captionOf(phrase));
+export const messageTextOf = (phrase: Phrase) => (phrase.opensOnly ? '' : phrase.text || captionOf(phrase));
 
 /** The category that a tile opens, unless it is deleted, has not arrived yet or is the tile's own. */
 export function targetOf({ opensCategoryId: id, categoryId }: Phrase, tables: BoardTables): Category | null {

@@ -6,7 +6,7 @@ export {
   keepingBoard,
   reachedFrom,
   targetOf,
-  wordsOf,
+  messageTextOf,
   type BoardTables,
   type Section,
 } from './board';

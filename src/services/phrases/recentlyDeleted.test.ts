@@ -86,7 +86,7 @@ test.each([
   ],
   ['only added to', ['Call', 'Call doctor', 'Call the doctor'], []],
   [
-    'written with slips',
+    'written with typos',
     ['Cak', 'Ca', 'Call thw', 'Call th', 'Call the doctpr', 'Call the doctor'],
     ['Call the doctpr'],
   ],

@@ -4,7 +4,7 @@ import type { Library } from '@/services/library';
 import type { Talk } from '@/services/talk';
 import type { Phrase } from '@/types/records';
 
-import { wordsOf } from './board';
+import { messageTextOf } from './board';
 
 interface Dependencies {
   library: Library;
@@ -28,7 +28,7 @@ export function createPhraseSpeaker({ library, talk, unnamed, reportStorageFailu
 
   return async function say(phrase: Phrase, { aside = false } = {}) {
     const { id, lang, stretches } = phrase;
-    const text = wordsOf(phrase) || unnamed();
+    const text = messageTextOf(phrase) || unnamed();
     const outcome = await talk.say({ text, lang, stretches, phraseId: id }, { tag: id, aside });
     counting(() => countUse(id)).catch(reportStorageFailure);
     return outcome;

@@ -4,7 +4,7 @@ import type { Speech } from '@/services/speech';
 import type { Talk } from '@/services/talk';
 import type { Phrase } from '@/types/records';
 
-import { targetOf, wordsOf } from './board';
+import { targetOf, messageTextOf } from './board';
 import type { PhraseSpeaker } from './speaker';
 import type { Trail } from './trail';
 
@@ -34,7 +34,7 @@ export function createTiles(deps: Dependencies) {
     if (before.text !== after.text || before.caret !== after.caret) added = [];
   });
 
-  const insert = (phrase: Phrase) => talk.insert(wordsOf(phrase), phrase);
+  const insert = (phrase: Phrase) => talk.insert(messageTextOf(phrase), phrase);
 
   function add(phrase: Phrase) {
     const { message, finished } = writer.store.getState();
@@ -46,7 +46,7 @@ export function createTiles(deps: Dependencies) {
 
   /** A category that speaks goes on doing so within a sentence, so "I can't breathe" is never only written. */
   function express(phrase: Phrase, inSentence: boolean) {
-    const words = wordsOf(phrase);
+    const words = messageTextOf(phrase);
     if (!inSentence || !words) {
       if (speech.store.getState().sounding?.tag === phrase.id) return speech.stop();
       void deps.say(phrase);

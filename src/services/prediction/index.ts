@@ -1,4 +1,4 @@
-export { createScatter, createTouchModel, type Point, type Scatter } from './correction/touches';
+export { createScatter, createTouchModel, type Scatter } from './correction/touches';
 export { lettersByUse } from './letterOrder';
 export { createPrediction } from './prediction';
 export type * from './types';

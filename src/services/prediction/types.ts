@@ -4,7 +4,7 @@ import type { Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
 
-import type { Stroke } from './correction/costs';
+import type { TypedLetter } from './correction/costs';
 
 export interface Query {
   lang: LanguageTag;
@@ -15,7 +15,7 @@ export interface Query {
 
 export interface WordQuery extends Query {
   /** The latest presses of the app's own keys. Any other letter is taken to come from a physical keyboard. */
-  strokes?: readonly Stroke[];
+  typedLetters?: readonly TypedLetter[];
   /** The words, in lower case, that were on show while this one was being typed. */
   passedOver?: ReadonlySet<string>;
   /** The user's other language, whose words are offered for letters that begin none of this one's. */

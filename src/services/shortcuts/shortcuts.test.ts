@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { failureOf } from '@/services/api';
-import { createAssistant, obstacleTo } from '@/services/assistant';
+import { createAssistant, sendProblemOf } from '@/services/assistant';
 import { UNSORTED_ID } from '@/types/records';
 import { fakeClock, settle } from '@test/fakes/clock';
 import { startTalking } from '@test/talk';
@@ -89,10 +89,10 @@ test('Say again repeats whatever was last heard, quick replies aside', async () 
 });
 
 test('a message of more than 1,000 characters is not sent, and an emoji counts as one', () => {
-  expect(obstacleTo('🍵'.repeat(1000), true)).toBeNull();
-  expect(obstacleTo('a'.repeat(1001), true)).toBe('tooLong');
-  expect(obstacleTo('', true)).toBe('empty');
-  expect(obstacleTo('Tea', false)).toBe('signedOut');
+  expect(sendProblemOf('🍵'.repeat(1000), true)).toBeNull();
+  expect(sendProblemOf('a'.repeat(1001), true)).toBe('tooLong');
+  expect(sendProblemOf('', true)).toBe('empty');
+  expect(sendProblemOf('Tea', false)).toBe('signedOut');
 });
 
 test('a question is given up after 20 s, or at once when cancelled, and its request is ended', async () => {

@@ -1,5 +1,6 @@
 import { lowerCase, wordAround } from '@/lib/text';
-import { createTouchModel, type Point } from '@/services/prediction';
+import type { Point } from '@/services/access/types';
+import { createTouchModel } from '@/services/prediction';
 import type { Chip, Edit, Key, Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
@@ -45,6 +46,6 @@ export function createTypingTrail({ prediction, scatter }: WordSources) {
   return {
     follow,
     noteRow: (first?: Chip) => void (firstInRow = first),
-    evidence: () => ({ strokes: touches.strokes(), passedOver }),
+    evidence: () => ({ typedLetters: touches.typedLetters(), passedOver }),
   };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createListeners } from '@/lib/listeners';
-import type { Point } from '@/services/prediction';
+import type { Point } from '@/services/access/types';
 import {
   afterChip,
   applyEdit,

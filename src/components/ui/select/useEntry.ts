@@ -1,13 +1,13 @@
 import { use, useId, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import type { Entry, Placed, ScanMark, Selector } from '@/services/access';
+import type { RegistryEntry, Placed, ScanMark, Selector } from '@/services/access';
 
 import { ParentContext, RevealContext } from './context';
 import { reveal } from './reveal';
 
 /** Keeps an entry in the registry for as long as the component is mounted. */
-export function useEntry({ registry }: Selector, entry: Entry | null) {
+export function useEntry({ registry }: Selector, entry: RegistryEntry | null) {
   const id = entry?.id;
   useLayoutEffect(() => void (entry && registry.put(entry)), [registry, entry]);
   useLayoutEffect(() => () => void (id && registry.remove(id)), [registry, id]);

@@ -161,7 +161,7 @@ test('double letters and close neighbours type at any speed', async () => {
   expect(app.chosen).toEqual(['a', 'a', 'b']);
 });
 
-test('with a hold and release-to-select, neither a slip at the lift nor a wobble loses the key', async () => {
+test('with a hold and release-to-select, neither a slide at the lift nor a wobble loses the key', async () => {
   const app = await start({ releaseSelect: true, holdMs: 500 });
   await app.tap('a', 600, app.middleOf('a', 47));
   app.land('d');

@@ -39,8 +39,8 @@ interface Touch {
 
 /** How far a finger may slide off a control and still choose it. */
 const SLIDE_ALLOWANCE = 32;
-/** A finger that is off its control for less than this has only slipped, and keeps its hold. */
-const SLIP_MS = 400;
+/** A finger that is off its control for less than this keeps its hold. */
+const JUST_LEFT_MS = 400;
 const STILL_WITHIN = 8;
 /** Well beyond a slow press, which chooses as usual and shows no progress. */
 const LONG_PRESS = { shownAfterMs: 1000, countdownMs: 1500 };
@@ -133,13 +133,13 @@ export function createTouchFilter(dependencies: Dependencies) {
     choose(control, spotOf(touch));
   }
 
-  const slipOf = ({ left }: Touch) => (left && clock.elapsed() - left.at < SLIP_MS ? left : undefined);
+  const justLeft = ({ left }: Touch) => (left && clock.elapsed() - left.at < JUST_LEFT_MS ? left : undefined);
 
   function reach(id: string, touch: Touch, control: Control | null) {
     const now = clock.elapsed();
-    const slip = slipOf(touch);
-    const heldMs = slip && slip.control.id === control?.id ? slip.heldMs : 0;
-    if (touch.control && touch.bounds && now - touch.reached >= (slip?.heldMs ?? 0))
+    const left = justLeft(touch);
+    const heldMs = left && left.control.id === control?.id ? left.heldMs : 0;
+    if (touch.control && touch.bounds && now - touch.reached >= (left?.heldMs ?? 0))
       touch.left = { control: touch.control, bounds: touch.bounds, heldMs: now - touch.reached, at: now };
     touch.cancelTimer?.();
     show(touch.control, null);
@@ -207,12 +207,12 @@ export function createTouchFilter(dependencies: Dependencies) {
     end(id);
     if (!touch || touch.isPalm) return;
     const { holdMs } = rulesFor(touch);
-    const slip = slipOf(touch);
+    const left = justLeft(touch);
     if (touch.control && clock.elapsed() - touch.reached >= holdMs) accept(touch, touch.control, timeOf(at));
-    else if (slip && holdMs > 0 && slip.heldMs >= holdMs && distanceTo(slip.bounds, at) <= SLIDE_ALLOWANCE)
+    else if (left && holdMs > 0 && left.heldMs >= holdMs && distanceTo(left.bounds, at) <= SLIDE_ALLOWANCE)
       accept(
-        { ...touch, bounds: slip.bounds, at: middleOf(slip.bounds), reached: slip.at - slip.heldMs },
-        slip.control,
+        { ...touch, bounds: left.bounds, at: middleOf(left.bounds), reached: left.at - left.heldMs },
+        left.control,
         timeOf(at),
       );
     else if (touch.control) {

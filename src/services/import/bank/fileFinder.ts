@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/groupBy';
 
 import { baseName, folderOf, isRecording, recordingName, tidyPath } from '../paths';
-import type { Entry, FileProblem } from '../types';
+import type { PackageEntry, FileProblem } from '../types';
 
 /** A file's name as a row spells it, and the folder of that row's list. */
 export interface Mention {
@@ -9,7 +9,7 @@ export interface Mention {
   listFolder: string;
 }
 
-export type Match = Entry | FileProblem;
+export type Match = PackageEntry | FileProblem;
 
 /** From the strictest reading of a name to the loosest. */
 const SPELLINGS = [
@@ -35,7 +35,7 @@ const folderKey = (path: string) => folderOf(path).toLowerCase();
  * Finds what rows mean by their file names. A recorder starts its numbers again in each folder, so a row
  * would sooner have no recording than one that may be another message's.
  */
-export function createFileFinder(entries: readonly Entry[], listFolders: readonly string[]) {
+export function createFileFinder(entries: readonly PackageEntry[], listFolders: readonly string[]) {
   const byPath = groupBy(entries, ({ path }) => path);
   const folders = new Set(entries.map(({ path }) => folderKey(path)));
   for (const folder of folders) folders.add(parentOf(folder));
@@ -98,7 +98,7 @@ export function createFileFinder(entries: readonly Entry[], listFolders: readonl
     const namedFiles = new Set(mentions.flatMap(({ exact }) => exact ?? []));
     const namedFolders = new Set(mentions.flatMap(({ meant }) => meant));
 
-    function looseMatches({ written, list, path, meant }: (typeof mentions)[number]): Entry[] {
+    function looseMatches({ written, list, path, meant }: (typeof mentions)[number]): PackageEntry[] {
       if (written === '') return [];
       if (meant.length > 0) return meant.flatMap((folder) => inFolder(folder, path));
       const beside = inFolder(list, path);

@@ -3,12 +3,12 @@ import { askedOnce } from '../lists/readLists';
 import { readTables, refuseIfFaulty } from '../lists/tables';
 import { folderOf, isList, isRecording, recordingName, tidyPath } from '../paths';
 import { LIMITS, refuse } from '../refusal';
-import type { Entry, ImportIssue, Package, Reading } from '../types';
+import type { PackageEntry, ImportIssue, Package, Reading } from '../types';
 import { createFileFinder } from './fileFinder';
 
 interface Candidate {
   headed: boolean;
-  files: Set<Entry>;
+  files: Set<PackageEntry>;
 }
 
 /**
@@ -18,7 +18,7 @@ interface Candidate {
 function choose<Manifest extends Candidate>(manifests: readonly Manifest[]): Manifest[] {
   const bestFirst = [...manifests].sort((a, b) => +b.headed - +a.headed || b.files.size - a.files.size);
   const chosen = new Set<Manifest>();
-  const named = new Set<Entry>();
+  const named = new Set<PackageEntry>();
   for (const manifest of bestFirst) {
     const files = [...manifest.files];
     if (chosen.size > 0 && (files.length === 0 || files.some((file) => named.has(file)))) continue;
@@ -29,7 +29,7 @@ function choose<Manifest extends Candidate>(manifests: readonly Manifest[]): Man
 }
 
 /** The rows of a bank's manifests with their recordings, and a warning for each list that was passed over. */
-export async function readManifests(source: Package, recordings: readonly Entry[], reading: Reading) {
+export async function readManifests(source: Package, recordings: readonly PackageEntry[], reading: Reading) {
   const lists = source.entries.filter(({ path }) => isList(path));
   const readable = lists.filter(({ size }) => size <= LIMITS.manifestBytes);
   const tables = await readTables(source, readable);

@@ -4,7 +4,7 @@ import type { ExportedCategory } from '@/types/exported';
 import { inCategories } from '../lists/readLists';
 import { baseName, isRecording, recordingName } from '../paths';
 import { tidyText } from '../text';
-import type { Draft, DraftPhrase, Entry, ImportIssue, Package, Reading } from '../types';
+import type { Draft, DraftPhrase, PackageEntry, ImportIssue, Package, Reading } from '../types';
 import type { Match } from './fileFinder';
 import { readManifests } from './manifests';
 import { readOwnManifest } from './ownManifest';
@@ -26,7 +26,7 @@ const beyondAscii = (name: string) => /[^ -~]/.test(name);
 
 async function readListing(
   source: Package,
-  recordings: readonly Entry[],
+  recordings: readonly PackageEntry[],
   reading: Reading,
 ): Promise<Listing> {
   const { rows: listed, ...listing } = await readManifests(source, recordings, reading);
@@ -69,7 +69,7 @@ export async function readBank(source: Package, reading: Reading): Promise<Draft
   const exported = ({ id, ...fields }: ExportedCategory) => [{ id, fields, origin: fields.name, phrases }];
 
   const named = new Set(rows.map(({ match }) => match));
-  const isUnlisted = (entry: Entry) => !named.has(entry) && (category || questions.length > 0);
+  const isUnlisted = (entry: PackageEntry) => !named.has(entry) && (category || questions.length > 0);
   return {
     format: 'bank',
     categories: category ? exported(category) : inCategories(phrases),

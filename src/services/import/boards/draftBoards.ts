@@ -23,11 +23,11 @@ function tileColor(css?: string): string | null {
 }
 
 /** What a button says, whatever else it does. */
-function wordsOf({ label, says = '', acts, opens, audio }: Button): string {
+function saidBy({ label, says = '', acts, opens, audio }: Button): string {
   const saysLabel = audio !== undefined || (!acts && opens === undefined);
   return tidyText(says) || (saysLabel ? tidyText(label) : '');
 }
-const speaks = (button: Button) => !button.hidden && Boolean(wordsOf(button) || button.audio);
+const speaks = (button: Button) => !button.hidden && Boolean(saidBy(button) || button.audio);
 
 /** A board that is too wide or too tall loses its empty columns or rows. Null if it still does not fit. */
 function layoutOf(positions: readonly Position[], declaredColumns = 0) {
@@ -88,7 +88,7 @@ export function draftBoards(boards: readonly Board[], packageName: string): Draf
     const target = targets.get(button.opens);
     const leads = target !== undefined && target !== at && worth.has(boards[at].key);
     const label = tidyText(button.label);
-    const text = speaks(button) ? wordsOf(button) : label || (leads ? names[target] : '');
+    const text = speaks(button) ? saidBy(button) : label || (leads ? names[target] : '');
     const place = { board: names[at], label: label || text };
     // A link of Sayleaf's own works again as soon as its category is here.
     const linked = leads || Boolean(exported.opensCategoryId || exported.opensOnly);

@@ -13,7 +13,7 @@ import { parseEach } from '../package';
 import { baseName, folderOf, packageName } from '../paths';
 import { LIMITS, refuse } from '../refusal';
 import { isObject, parseJson } from '../text';
-import type { Entry, Package } from '../types';
+import type { PackageEntry, Package } from '../types';
 import { dictionary, gridSchema, HOME, inlineEntry, lenient, listOf, word } from './schema';
 import type { Board, Button, Locate } from './schema';
 
@@ -57,7 +57,7 @@ const indexSchema = z.object({
   ),
 });
 
-export const isBoardFile = ({ path }: Entry) => /\.obf$/i.test(path);
+export const isBoardFile = ({ path }: PackageEntry) => /\.obf$/i.test(path);
 
 /** CoughDrop writes an action where the words would be. */
 const isAction = (words = '') => /^(:[a-z]{2}|\+\S{0,4}$)/.test(words);
@@ -101,7 +101,7 @@ function buttonsOf(board: OpenBoard, locale: string) {
 /** The Open Board Format: the boards among these files, the root first. */
 export async function readOpenBoards(
   source: Package,
-  files: readonly Entry[],
+  files: readonly PackageEntry[],
   locate: Locate,
   lang: LanguageTag | undefined,
 ): Promise<Board[]> {

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { ExportedCategory, ExportedPhrase } from '@/types/exported';
 import type { Position } from '@/types/records';
 
-import type { Entry, IssueReason } from '../types';
+import type { PackageEntry, IssueReason } from '../types';
 
 /** A button of any app's board. */
 export interface Button {
@@ -21,8 +21,8 @@ export interface Button {
   color?: string;
   position?: Position;
   /** Null if it has one that is not in the package. */
-  image?: Entry | null;
-  audio?: Entry | null;
+  image?: PackageEntry | null;
+  audio?: PackageEntry | null;
   /** If not its board's. */
   locale?: string;
   warning?: IssueReason;
@@ -78,7 +78,7 @@ export const gridSchema = z
   });
 
 /** The file in a `data:` address. Any other address is never fetched. */
-export function inlineEntry(address = ''): Entry | null {
+export function inlineEntry(address = ''): PackageEntry | null {
   if (!address.startsWith('data:')) return null;
   const comma = address.indexOf(',');
   const data = address.slice(comma + 1);
@@ -93,4 +93,4 @@ export function inlineEntry(address = ''): Entry | null {
 }
 
 /** Finds a file by its path in any case. A program wrote the path, so nothing looser is tried. */
-export type Locate = (path: string) => Entry | null;
+export type Locate = (path: string) => PackageEntry | null;

@@ -6,13 +6,13 @@ import { sizeOf } from '../package';
 import { isPlainText, isRecording, isWorkbook } from '../paths';
 import { LIMITS, refuse } from '../refusal';
 import { decodeText } from '../text';
-import type { Entry, Package, Refusal } from '../types';
+import type { PackageEntry, Package, Refusal } from '../types';
 import { filledIn, headerAmong, TOP_ROWS } from './columns';
 import { jsonLines } from './jsonLines';
 
 /** A list of any kind, as the cells of its lines that are not blank. */
 export interface Table {
-  entry: Entry;
+  entry: PackageEntry;
   /** The sheet's name, in a workbook that has several. */
   sheet?: string;
   lines: string[][];
@@ -119,7 +119,7 @@ function textLines(written: string, file: string): Omit<Table, 'entry'> {
   };
 }
 
-async function tablesIn(entry: Entry, bytes: Uint8Array): Promise<Table[]> {
+async function tablesIn(entry: PackageEntry, bytes: Uint8Array): Promise<Table[]> {
   const file = entry.path;
   if (isWorkbook(file)) {
     const sheets = await (await import('./workbook')).worksheetsOf(bytes, LIMITS.workbookBytes);
@@ -143,9 +143,9 @@ async function tablesIn(entry: Entry, bytes: Uint8Array): Promise<Table[]> {
   return [{ entry, ...table, ...(garbled && { fault: { reason: 'not_unicode', file } }) }];
 }
 
-export async function readTables(source: Package, entries: readonly Entry[]): Promise<Table[]> {
+export async function readTables(source: Package, entries: readonly PackageEntry[]): Promise<Table[]> {
   if (sizeOf(entries) > LIMITS.textBytes) refuse('too_large');
-  const found = new Map<Entry, Table[]>();
+  const found = new Map<PackageEntry, Table[]>();
   await source.each(entries, async (entry, bytes) => found.set(entry, await tablesIn(entry, bytes)));
   return entries.flatMap((entry) => found.get(entry) ?? []);
 }

@@ -104,8 +104,8 @@ describe('a held-back word', () => {
         fc.integer({ min: 1, max: 3 }),
         fc.constantFrom(...'qwrfjov'),
         fc.constantFrom('', ' '),
-        (text, back, slip, end) => {
-          const before = text.slice(0, -back) + slip + text.slice(text.length - back + 1) + end;
+        (text, back, typo, end) => {
+          const before = text.slice(0, -back) + typo + text.slice(text.length - back + 1) + end;
           const corrections = own
             .predict({ lang: 'en', before, count: 6 })
             .filter(({ replaces }) => replaces > 0);
@@ -141,7 +141,12 @@ describe('touches', () => {
       const touches = createTouchModel();
       for (const letter of 'bi')
         touches.press(keyFor(letter), rows, 'en', { x: letter === 'i' ? x : 0.5, y: 0.5 });
-      const words = predict({ lang: 'en', before: 'on the bi', count: 6, strokes: touches.strokes() });
+      const words = predict({
+        lang: 'en',
+        before: 'on the bi',
+        count: 6,
+        typedLetters: touches.typedLetters(),
+      });
       return words.find(({ word }) => !word.startsWith('bi')).word.slice(0, 2);
     }
     expect([firstFor(0.05), firstFor(0.95)]).toEqual(['bu', 'bo']);
@@ -150,8 +155,8 @@ describe('touches', () => {
   test('a switch is taken to be late sooner than early', () => {
     const touches = createTouchModel();
     touches.press(keyFor('i'), rows, 'en');
-    const [{ slips }] = touches.strokes();
-    expect(slips.u).toBeLessThan(slips.o);
+    const [{ missCosts }] = touches.typedLetters();
+    expect(missCosts.u).toBeLessThan(missCosts.o);
   });
 
   test('the scatter is learned within a few words', () => {

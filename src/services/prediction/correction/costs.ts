@@ -30,10 +30,10 @@ export const COSTS = {
 } as const;
 
 /** By letter, the cost of having meant it. */
-export type Slips = Readonly<Partial<Record<string, number>>>;
+export type MissCosts = Readonly<Partial<Record<string, number>>>;
 
 /** One typed letter, folded, and the other keys that it may have been aimed at. */
-export interface Stroke {
+export interface TypedLetter {
   letter: string;
-  slips: Slips;
+  missCosts: MissCosts;
 }

@@ -3,7 +3,7 @@ import { fold } from '@/lib/text';
 import type { Key } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
-import { COSTS, type Slips } from './costs';
+import { COSTS, type MissCosts } from './costs';
 
 /** Keys that meet only at a corner count too, in spite of rounding. */
 const TOUCHING = 0.001;
@@ -43,13 +43,14 @@ const touch = (a: KeyBox, b: KeyBox) =>
   b.left < a.left + a.width + TOUCHING;
 
 /** The cost of having meant each other key. Those that are out of the question are left out. */
-export function slipsFrom(boxes: readonly KeyBox[], costOf: (meant: KeyBox) => number): Slips {
-  const slips: Record<string, number> = {};
+export function missCostsFrom(boxes: readonly KeyBox[], costOf: (meant: KeyBox) => number): MissCosts {
+  const missCosts: Record<string, number> = {};
   for (const box of boxes) {
     const cost = costOf(box);
-    if (box.letter && cost < COSTS.otherLetter) slips[box.letter] = Math.min(cost, slips[box.letter] ?? cost);
+    if (box.letter && cost < COSTS.otherLetter)
+      missCosts[box.letter] = Math.min(cost, missCosts[box.letter] ?? cost);
   }
-  return slips;
+  return missCosts;
 }
 
 /** When all that is known is which key was hit. */

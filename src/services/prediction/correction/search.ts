@@ -1,10 +1,10 @@
 import type { Lexicon, Span } from '../ranking/lexicon';
-import { COSTS, type Stroke } from './costs';
+import { COSTS, type TypedLetter } from './costs';
 import { VOWELS } from './sounds';
 import type { Speller } from './speller';
 import { descend, grow, nodeOf, type Node } from './tree';
 
-/** By the number of strokes. A word that needs more mending than this has nothing to do with them. */
+/** By the number of typed letters. A word that needs more mending than this has nothing to do with them. */
 const MOST_COST = [0, 7, 10, 13, 16, 17];
 /** In nats: how much worse than the best a guess may be. */
 const BEAM_WIDTH = 11;
@@ -13,7 +13,7 @@ const LONGEST_SOUND = 4;
 /** The word under way, that word joined to the one before, and the parts of two words run together. */
 const TRAILS_KEPT = 6;
 
-/** A beginning of words that the strokes may have meant. */
+/** A beginning of words that the typed letters may have meant. */
 interface Guess {
   node: Node;
   cost: number;
@@ -24,31 +24,31 @@ interface Guess {
 }
 
 interface Step {
-  stroke: Stroke;
+  typedLetter: TypedLetter;
   /** Best first. */
   guesses: Guess[];
   /** The words that they begin. The chips and the row both ask. */
   begun?: Span[];
 }
 
-function extraCost({ letter }: Stroke, previous: Stroke, isVowel: boolean): number {
+function extraCost({ letter }: TypedLetter, previous: TypedLetter, isVowel: boolean): number {
   // Words are filed without these.
   if (letter === "'" || letter === '"') return 0;
   if (letter === previous.letter) return COSTS.extraDouble;
   if (previous.letter === '') return COSTS.extraLetter + COSTS.atFirstLetter;
   if (isVowel) return letter === 'e' ? COSTS.extraE : COSTS.extraVowel;
-  return letter in previous.slips ? COSTS.extraNeighbour : COSTS.extraLetter;
+  return letter in previous.missCosts ? COSTS.extraNeighbour : COSTS.extraLetter;
 }
 
 /** One step of a beam search down the tree of words. */
 function advance(
   lexicon: Lexicon,
   trail: readonly Step[],
-  stroke: Stroke,
+  typedLetter: TypedLetter,
   speller: Speller,
   beam: number,
 ): Step {
-  const { letter, slips } = stroke;
+  const { letter, missCosts } = typedLetter;
   const last = trail[trail.length - 1];
   const vowels = VOWELS.find((group) => group.includes(letter)) ?? '';
   const { vowelForVowel, otherLetter, atFirstLetter, keyBeside } = COSTS;
@@ -72,7 +72,7 @@ function advance(
       limit = Math.min(limit, new Float64Array(totals).sort()[beam - 1]);
   }
 
-  /** Takes the stroke for each next letter, and again after leaving that letter out. */
+  /** Takes the typed letter for each next letter, and again after leaving that letter out. */
   function spread(node: Node, cost: number, scatter: number) {
     const children = node.children ?? grow(lexicon, node);
     const surcharge = node.prefix === '' ? atFirstLetter : 0;
@@ -81,25 +81,25 @@ function advance(
       const room = limit - cost - child.rarity;
       if (room < 0) break;
       const meant = child.letter;
-      const slip = meant === letter ? 0 : (slips[meant] ?? Infinity);
+      const missCost = meant === letter ? 0 : (missCosts[meant] ?? Infinity);
       const alike = room >= vowelForVowel && vowels !== '' && vowels.includes(meant);
       const misspelt = surcharge + (alike ? vowelForVowel : otherLetter);
-      if (slip < misspelt && slip <= room)
-        keep(child, cost + slip, slip < keyBeside ? scatter + slip : scatter);
+      if (missCost < misspelt && missCost <= room)
+        keep(child, cost + missCost, missCost < keyBeside ? scatter + missCost : scatter);
       else if (misspelt <= room) keep(child, cost + misspelt, scatter);
       if (child.missing <= room) spread(child, cost + child.missing, scatter);
     }
   }
 
-  /** The latest so many strokes stand for any of these spellings. */
-  function respell(length: number, spellings: readonly string[], added: number) {
+  /** The latest so many typed letters stand for any of these spellings. */
+  function trySpellings(length: number, spellings: readonly string[], added: number) {
     for (const { node, cost, scatter, total } of trail[trail.length - length].guesses) {
       if (total + added > limit) break;
       for (const spelling of spellings) keep(descend(lexicon, node, spelling), cost + added, scatter);
     }
   }
 
-  const extra = extraCost(stroke, last.stroke, vowels !== '');
+  const extra = extraCost(typedLetter, last.typedLetter, vowels !== '');
   // The likeliest go first, which lowers the limit for the rest.
   for (const { node, cost, scatter, total } of last.guesses) {
     if (total > limit && cost > 0) continue;
@@ -107,18 +107,18 @@ function advance(
     keep(node, cost + extra, scatter);
   }
   for (const { node, cost, scatter, total } of last.guesses) if (total < limit) spread(node, cost, scatter);
-  if (trail.length > 1) respell(2, [letter + last.stroke.letter], COSTS.swapped);
+  if (trail.length > 1) trySpellings(2, [letter + last.typedLetter.letter], COSTS.swapped);
   for (let length = 1, typed = letter; length <= Math.min(LONGEST_SOUND, trail.length); length++) {
     const spellings = speller.soundAlikes.get(typed);
     if (spellings)
-      respell(length, spellings, length === trail.length ? COSTS.firstSoundAlike : COSTS.soundAlike);
-    typed = trail[trail.length - length].stroke.letter + typed;
+      trySpellings(length, spellings, length === trail.length ? COSTS.firstSoundAlike : COSTS.soundAlike);
+    typed = trail[trail.length - length].typedLetter.letter + typed;
   }
 
   const guesses = [...found.values()]
     .sort((a, b) => a.total - b.total)
     .filter(({ cost }, place) => place < beam || cost === 0);
-  return { stroke, guesses };
+  return { typedLetter, guesses };
 }
 
 /** The words that the guesses begin. With `whole`, the word has ended, so a longer one is a mistake too. */
@@ -143,29 +143,29 @@ function spansOf(lexicon: Lexicon, guesses: readonly Guess[], typed: number, who
 }
 
 /**
- * Finds the words that some strokes may have been meant for, weighted by how well each explains them. It follows
+ * Finds the words that some typed letters may have been meant for, weighted by how well each explains them. It follows
  * `beam` guesses, and keeps its latest searches, so that a key costs one step however long the word is.
  */
 export function createSearcher(lexicon: Lexicon, speller: Speller, beam: number) {
   const root = nodeOf(lexicon, lexicon.all());
   const first: Step = {
-    stroke: { letter: '', slips: {} },
+    typedLetter: { letter: '', missCosts: {} },
     guesses: [{ node: root, cost: 0, scatter: 0, total: 0 }],
   };
   let trails: Step[][] = [];
 
-  return (strokes: readonly Stroke[], whole = false): Span[] => {
+  return (typedLetters: readonly TypedLetter[], whole = false): Span[] => {
     let trail = [first];
     for (const earlier of trails) {
       let shared = 1;
-      while (shared < earlier.length && earlier[shared].stroke === strokes[shared - 1]) shared++;
+      while (shared < earlier.length && earlier[shared].typedLetter === typedLetters[shared - 1]) shared++;
       if (shared > trail.length) trail = shared === earlier.length ? earlier : earlier.slice(0, shared);
     }
     trails = [trail, ...trails.filter((earlier) => earlier !== trail)].slice(0, TRAILS_KEPT);
-    for (const stroke of strokes.slice(trail.length - 1))
-      trail.push(advance(lexicon, trail, stroke, speller, beam));
-    const step = trail[strokes.length];
-    if (whole) return spansOf(lexicon, step.guesses, strokes.length, true);
-    return (step.begun ??= spansOf(lexicon, step.guesses, strokes.length, false));
+    for (const typedLetter of typedLetters.slice(trail.length - 1))
+      trail.push(advance(lexicon, trail, typedLetter, speller, beam));
+    const step = trail[typedLetters.length];
+    if (whole) return spansOf(lexicon, step.guesses, typedLetters.length, true);
+    return (step.begun ??= spansOf(lexicon, step.guesses, typedLetters.length, false));
   };
 }

@@ -1,17 +1,13 @@
 import { clamp } from '@/lib/clamp';
 import { fold } from '@/lib/text';
+import type { Point } from '@/services/access/types';
 import type { Key } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
-import type { Stroke } from './costs';
-import { boxesOf, neighbourCost, scanCost, slipsFrom, type KeyBox } from './keys';
+import type { TypedLetter } from './costs';
+import { boxesOf, neighbourCost, scanCost, missCostsFrom, type KeyBox } from './keys';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-interface Press extends Stroke {
+interface Press extends TypedLetter {
   boxes: readonly KeyBox[];
   /** In the units of the boxes. A switch has none. */
   point?: Point;
@@ -76,7 +72,7 @@ export function createTouchModel(scatter = createScatter()) {
 
   return {
     /** Oldest first. */
-    strokes: (): readonly Stroke[] => presses,
+    typedLetters: (): readonly TypedLetter[] => presses,
     scatter,
 
     /** `at` is where the key was touched, in shares of its width and height. */
@@ -88,8 +84,11 @@ export function createTouchModel(scatter = createScatter()) {
       if (takenBack) observe(takenBack, hit.letter);
       takenBack = undefined;
       const point = at && { x: hit.left + at.x * hit.width, y: hit.row + at.y };
-      const slips = slipsFrom(boxes, point ? touchCost(point, hit) : (meant) => scanCost(hit, meant, lang));
-      presses = [...presses.slice(-PRESSES_KEPT), { letter: hit.letter, slips, boxes, point }];
+      const missCosts = missCostsFrom(
+        boxes,
+        point ? touchCost(point, hit) : (meant) => scanCost(hit, meant, lang),
+      );
+      presses = [...presses.slice(-PRESSES_KEPT), { letter: hit.letter, missCosts, boxes, point }];
     },
 
     backspace() {

@@ -3,7 +3,7 @@ import { remembered } from '@/lib/remembered';
 import { isCapitalised, lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
-import type { Stroke } from '../correction/costs';
+import type { TypedLetter } from '../correction/costs';
 import { createSearcher } from '../correction/search';
 import { createSpeller, type Speller } from '../correction/speller';
 import { heldBackAfterIn, heldBackIn } from '../heldBack';
@@ -25,9 +25,9 @@ export interface Model {
   pack: Pack | null;
   learned: Learned;
   now(): number;
-  strokesOf: Speller['strokesOf'];
-  /** The words that these strokes may begin, or with `whole` may be, in spite of mistakes. */
-  near(strokes: readonly Stroke[], whole?: boolean): Search;
+  typedLettersOf: Speller['typedLettersOf'];
+  /** The words that these typed letters may begin, or with `whole` may be, in spite of mistakes. */
+  near(typedLetters: readonly TypedLetter[], whole?: boolean): Search;
   // These take a word in lower case.
   isHeldBack(word: string): boolean;
   heldBackAfter(previous: string): (word: string) => boolean;
@@ -75,7 +75,7 @@ export function createModel(
   const isNearMiss = remembered((word) => {
     const known = model.pack!;
     if (known.idsOf(word).length > 0) return false;
-    const spans = model.near(model.strokesOf(word), true)(known);
+    const spans = model.near(model.typedLettersOf(word), true)(known);
     const least = chanceOfNewWord(word);
     return spans.some(({ start, end, weight }) => weight * Math.exp(-known.rarityOf(start, end)) > least);
   });
@@ -86,8 +86,8 @@ export function createModel(
     pack,
     learned,
     now,
-    strokesOf: (typed, pressed) => (speller ??= createSpeller(lang)).strokesOf(typed, pressed),
-    near: (strokes, whole) => (lexicon) => searcherOf(lexicon)(strokes, whole),
+    typedLettersOf: (typed, pressed) => (speller ??= createSpeller(lang)).typedLettersOf(typed, pressed),
+    near: (typedLetters, whole) => (lexicon) => searcherOf(lexicon)(typedLetters, whole),
     isHeldBack: remembered((word) => (heldBack ??= heldBackIn(lang))(word)),
     heldBackAfter: (previous) => (heldBackAfter ??= heldBackAfterIn(lang))(previous),
     isForgotten: (word) =>

@@ -64,10 +64,12 @@ export function wordsFor(
         (word.length > typed.length || typed.endsWith("'") ? STRAY_MARK_SO_FAR : STRAY_MARK)
       );
     const passed = key.length > 2 && word.length <= key.length + 2 ? PASSED_OVER_AT_ITS_END : PASSED_OVER;
-    const strayMark = typed.includes("'") && !word.includes("'") && !lookup.strokes?.length;
+    const strayMark = typed.includes("'") && !word.includes("'") && !lookup.typedLetters?.length;
     return (!lookup.whole && lookup.passedOver?.has(lower) ? passed : 1) * (strayMark ? STRAY_MARK : 1);
   }
 
-  const search = exact ? startingWith(key) : model.near(model.strokesOf(typed, lookup.strokes), lookup.whole);
+  const search = exact
+    ? startingWith(key)
+    : model.near(model.typedLettersOf(typed, lookup.typedLetters), lookup.whole);
   return rankAfter(model, context, lookup.leastUses).best(search, lookup.count, weigh, lookup.floor);
 }

@@ -62,7 +62,8 @@ function runTogether(model: Model, context: string[], typed: string, lookup: Loo
     const head = typed.slice(0, cut);
     if (!knows(model, head) || model.isHeldBack(lowerCase(head, model.lang))) continue;
     const first = rankAfter(model, context, lookup.leastUses).rank(head);
-    const forSpace = model.strokesOf(typed.slice(cut), lookup.strokes).at(0)?.slips[' '] ?? COSTS.otherLetter;
+    const forSpace =
+      model.typedLettersOf(typed.slice(cut), lookup.typedLetters).at(0)?.missCosts[' '] ?? COSTS.otherLetter;
     const rests = [COSTS.missingSpace, forSpace]
       .map((cost, skipped) => ({ rest: typed.slice(cut + skipped), factor: first.score * Math.exp(-cost) }))
       .filter(({ rest }) => rest !== '' && beginsAWord(model, rest.slice(0, 2)));
@@ -100,13 +101,13 @@ function wordBefore(model: Model, before: string) {
  * stray space or mark has cut in two. A known word is left alone, unless the touch that ended it was near a letter.
  */
 function reachingBack(model: Model, typed: string, lookup: Lookup, other?: Model): Scored[] {
-  const { before, count, strokes } = lookup;
+  const { before, count, typedLetters } = lookup;
   const previous = wordBefore(model, before.slice(0, before.length - typed.length));
   if (!previous) return [];
   const { context, word, mark, gap } = previous;
   const length = word.length + gap.length;
   const unknown = isUnknown(model, word, other);
-  const strayed = Object.entries(model.strokesOf(gap + typed, strokes)[0].slips).some(
+  const strayed = Object.entries(model.typedLettersOf(gap + typed, typedLetters)[0].missCosts).some(
     ([meant, cost = Infinity]) => cost < COSTS.pressedLate && /\p{L}/u.test(meant),
   );
   if (!unknown && !strayed) return [];
@@ -123,7 +124,7 @@ function reachingBack(model: Model, typed: string, lookup: Lookup, other?: Model
 
   const ended = {
     ...lookup,
-    strokes: strokes?.slice(0, -gap.length),
+    typedLetters: typedLetters?.slice(0, -gap.length),
     whole: true,
     floor: asTyped * NEW_WORD_DOUBT,
   };

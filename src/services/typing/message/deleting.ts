@@ -1,7 +1,7 @@
 import { graphemeBefore, graphemes, snapToGrapheme, wordSpans } from '@/lib/text';
 
 import { removeJamo } from '../inputMethods/hangul';
-import { respell } from './keys';
+import { recompose } from './keys';
 import { endsAClause } from './punctuation';
 import { afterCaret, beforeCaret, rewrite, withAutoSpace } from './splice';
 import type { EditOptions, Message } from './types';
@@ -40,7 +40,7 @@ export function backspace(message: Message, options: EditOptions): Message {
   const length = TYPED_ONE_BY_ONE.test(before.slice(-1)) ? 1 : graphemeBefore(before).length;
   const rest = before.slice(0, before.length - length);
   if (ahead > 0) return { ...withUnfinished(message, rest, '', options.lang), presses };
-  return respell(message, rest, '', options);
+  return recompose(message, rest, '', options);
 }
 
 /** Removes the unfinished input, or else the word before the caret with the punctuation after it. */

@@ -42,7 +42,7 @@ function cased(message: Message, { text, capital }: Keystroke, options: EditOpti
 }
 
 /** Puts the caret after `before` and a key, and spells the word around it as its input method would have. */
-export function respell(
+export function recompose(
   message: Message,
   before: string,
   key: string,
@@ -89,7 +89,7 @@ function typeLetter(message: Message, key: Keystroke, options: EditOptions): Mes
     case 'thai':
       return rewrite(message, addThai(before, letter));
   }
-  return respell(message, before, letter, options);
+  return recompose(message, before, letter, options);
 }
 
 export function typeKey(current: Message, key: Keystroke, options: EditOptions): Message {

@@ -66,7 +66,7 @@ function assignPlaced({ langs, caret, composing, justAdded }: Message, placed: P
   );
 }
 
-/** Any other edit can only respell a word, as a space makes "i" a capital. */
+/** Any other edit can only recompose a word, as a space makes "i" a capital. */
 const writesLetters = (edit: Edit) => edit.type === 'press' || ('text' in edit && IN_A_WORD.test(edit.text));
 
 /** Gives what an edit added its language, and keeps that of every other word. */
