@@ -10,8 +10,10 @@ interface Props {
   onChange(theme: ThemeName): void;
 }
 
-/** What the ring, the thickest outline and the padding take of an option's width. */
-const OPTION_FRAME = 18;
+/** A sample's outline and padding together, so that all four line up however thick their outlines are. */
+const INSET = 6;
+/** What that and the ring take of an option's width. */
+const OPTION_FRAME = 2 * (INSET + space.xs);
 
 /** The four themes, each drawn in its own colours. */
 export function ThemeChoice({ value, onChange }: Props) {
@@ -41,6 +43,7 @@ export function ThemeChoice({ value, onChange }: Props) {
               style={[
                 styles.sample,
                 { backgroundColor: colors.paper, borderColor: colors.outline, borderWidth: outlineWidth },
+                { padding: INSET - outlineWidth, paddingTop: INSET + space.xs - outlineWidth },
               ]}
             >
               <Icon name={checked ? 'chosen' : 'unchosen'} color={checked ? colors.accent : colors.ink} />
@@ -74,8 +77,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: size.target,
     alignItems: 'center',
-    padding: space.xs / 2,
-    paddingTop: space.sm,
+    paddingBottom: space.xs / 2,
     borderRadius: corner.control,
   },
   name: { alignSelf: 'stretch' },

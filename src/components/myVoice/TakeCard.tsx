@@ -30,7 +30,8 @@ function TakeCard({ icon, title, detail, role, ...bars }: Props) {
       <View role={role} style={styles.verdict}>
         <Icon name={icon} />
         <Text preset="caption" tone={warning ? 'ink' : 'softInk'} style={flex.shrink}>
-          {title && <Text preset="strong">{`${title} `}</Text>}
+          {title && <Text preset="strong">{title}</Text>}
+          {title && detail && ' · '}
           {detail}
         </Text>
       </View>
