@@ -1,95 +1,92 @@
-// Photographs the app at APP_URL for the README.
-import { writeFileSync } from 'node:fs';
+// Photographs the app at APP_URL for the README and the guide.
+// With names, as in `npm run make:screenshots -- board`, it makes only those pictures.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
-import { chromium, type Browser, type Page } from '@playwright/test';
+import { chromium, type Browser, type Page, type ViewportSize } from '@playwright/test';
 
 import { chromiumOptions } from '../../e2e/support/chromium';
-import { chips, key, say, typeAnyScript } from '../../e2e/support/keyboard';
-import { onboard } from '../../e2e/support/onboarding';
-import { addStarters, openCategory } from '../../e2e/support/phrases';
-import { settle, visit } from '../../e2e/support/routes';
-import { turnOnShortcuts } from '../../e2e/support/shortcuts';
-import { stringsOf } from '../../e2e/support/strings';
-import { startScanning } from '../../e2e/support/switch';
 import { installVoices } from '../../e2e/support/voices';
 import { runCommand } from '../../server/process';
+import * as scenes from './scenes';
 
-const FILE = 'docs/screenshots.png';
-const MOST_BYTES = 400_000;
 const PHONE = { width: 390, height: 780 };
+const TABLET = { width: 1080, height: 750 };
+const DESKTOP = { width: 1280, height: 750 };
 const GAP = 20;
+const MOST_BYTES = { readme: 400_000, guide: 90_000 };
+const JPEG_QUALITIES = [90, 80, 70, 60, 50];
 
-const SCENES: ((page: Page) => Promise<void>)[] = [
-  async function midSentence(page) {
-    await onboard(page, { secondary: 'sv' });
-    await turnOnShortcuts(page, 'Notes', 'Draw', 'Yes', 'No', stringsOf('en').shortcuts.names.wait);
-    await say(page, 'Could you open the window a little?');
-    await page.getByRole('button', { name: 'Clear', exact: true }).click();
-    await page.keyboard.type('Could you open the w');
-    await settle(page);
-  },
+/** Each picture's window, and the scenes that stand side by side in it. */
+const PICTURES: Record<string, [ViewportSize, ...scenes.Scene[]]> = {
+  readme: [PHONE, scenes.midSentence, scenes.category, scenes.scanning, scenes.darkArabic],
+  keyboard: [TABLET, scenes.withPins],
+  board: [TABLET, scenes.coreWords],
+  editor: [PHONE, scenes.editor],
+  scanning: [PHONE, scenes.scanningBuilder],
+  pointer: [TABLET, scenes.pointer],
+  history: [PHONE, scenes.history],
+  present: [TABLET, scenes.present],
+  'my-voice': [PHONE, scenes.myVoice],
+  import: [PHONE, scenes.importPreview],
+  languages: [PHONE, scenes.twoLanguages, scenes.pinyin],
+  'web-platform': [DESKTOP, scenes.webPlatform],
+};
 
-  async function category(page) {
-    await onboard(page);
-    await addStarters(page);
-    await openCategory(page, 'Food');
-    await page.waitForLoadState('networkidle');
-    await settle(page);
-  },
-
-  async function scanning(page) {
-    await onboard(page);
-    await chips(page).first().waitFor();
-    await page.keyboard.type('I need my g');
-    const user = await startScanning(page, { moves: 'Switch' });
-    await user.pick(key(page, 'l'));
-    for (let row = 0; row < 2; row++) await user.move();
-  },
-
-  async function darkArabic(page) {
-    const { keyboard, phrases, settings } = stringsOf('ar');
-    await onboard(page, { primary: 'ar', secondary: 'en' });
-    await visit(page, '/settings/appearance');
-    await page.getByRole('radio', { name: settings.appearance.themes.dark, exact: true }).click();
-    await visit(page, '/');
-    await page.getByRole('group', { name: keyboard.suggestions }).getByRole('button').first().waitFor();
-    await typeAnyScript(page, phrases.starter.position.slice(0, -3));
-    await settle(page);
-  },
-];
-
-async function photograph(browser: Browser, baseURL: string, scene: (typeof SCENES)[number]) {
-  const page = await browser.newPage({ baseURL, viewport: PHONE, locale: 'en-GB', serviceWorkers: 'block' });
+async function photograph(browser: Browser, baseURL: string, viewport: ViewportSize, scene: scenes.Scene) {
+  const page = await browser.newPage({ baseURL, viewport, locale: 'en-GB', serviceWorkers: 'block' });
   await installVoices(page);
   await scene(page);
-  const picture = await page.screenshot();
+  const shot = await page.screenshot({ animations: 'disabled' });
   await page.close();
-  return picture;
+  return shot;
 }
 
-async function sideBySide(browser: Browser, pictures: Buffer[]) {
-  const width = pictures.length * (PHONE.width + GAP) - GAP;
-  const page = await browser.newPage({ viewport: { ...PHONE, width } });
-  const images = pictures.map(
-    (picture) =>
-      `<img style="border-radius: ${GAP}px" src="data:image/png;base64,${picture.toString('base64')}">`,
+async function sideBySide(browser: Browser, { width, height }: ViewportSize, shots: Buffer[]) {
+  const page = await browser.newPage({ viewport: { width: shots.length * (width + GAP) - GAP, height } });
+  const images = shots.map(
+    (shot) => `<img style="border-radius: ${GAP}px" src="data:image/png;base64,${shot.toString('base64')}">`,
   );
   await page.setContent(`<body style="margin: 0; display: flex; gap: ${GAP}px">${images.join('')}`);
-  return page.screenshot({ omitBackground: true });
+  return page;
+}
+
+async function forReadme(page: Page) {
+  const picture = await page.screenshot({ omitBackground: true });
+  if (picture.length < MOST_BYTES.readme) return { file: 'docs/screenshots.png', picture };
+  throw new Error(`Keep the README's picture under ${MOST_BYTES.readme} bytes.`);
+}
+
+async function forGuide(page: Page, name: string) {
+  // A JPEG has no transparent corners.
+  await page.addStyleTag({ content: 'img { border-radius: 0 !important }' });
+  for (const quality of JPEG_QUALITIES) {
+    const picture = await page.screenshot({ type: 'jpeg', quality });
+    if (picture.length < MOST_BYTES.guide) return { file: `docs/guide/pictures/${name}.jpg`, picture };
+  }
+  throw new Error(`Keep ${name} under ${MOST_BYTES.guide} bytes.`);
 }
 
 runCommand(async () => {
   const address = process.env.APP_URL;
   if (!address) throw new Error('Set APP_URL to the address of the running web app.');
+  const all = Object.keys(PICTURES);
+  const names = process.argv.length > 2 ? process.argv.slice(2) : all;
+  if (!names.every((name) => all.includes(name))) throw new Error(`The pictures are ${all.join(', ')}.`);
+
   const browser = await chromium.launch(chromiumOptions(['--disable-lcd-text']));
   try {
-    const pictures: Buffer[] = [];
-    for (const scene of SCENES) pictures.push(await photograph(browser, address, scene));
-    const joined = await sideBySide(browser, pictures);
-    if (joined.length >= MOST_BYTES)
-      throw new Error(`It came to ${joined.length} bytes. Keep it under 400 kB.`);
-    writeFileSync(FILE, joined);
-    console.log(`${FILE}: ${joined.length} bytes`);
+    for (const name of names) {
+      const [viewport, ...parts] = PICTURES[name];
+      const shots: Buffer[] = [];
+      for (const scene of parts) shots.push(await photograph(browser, address, viewport, scene));
+      const page = await sideBySide(browser, viewport, shots);
+      const { file, picture } = await (name === 'readme' ? forReadme(page) : forGuide(page, name));
+      await page.close();
+      mkdirSync(dirname(file), { recursive: true });
+      writeFileSync(file, picture);
+      console.log(`${file}: ${picture.length} bytes`);
+    }
   } finally {
     await browser.close();
   }

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 
 import type { CaptionOf, VideoName } from '@/services/help/videos';
 
-import { chip, key } from '../../e2e/support/keyboard';
+import { chip, key, rowWord } from '../../e2e/support/keyboard';
 import { field } from '../../e2e/support/phrases';
 import { lit, pass, switchUser } from '../../e2e/support/switch';
 import { button } from '../../e2e/support/test';
@@ -12,6 +12,8 @@ import { switchMark, voiceMark } from './marks';
 
 export const SPEECH_MS = 900;
 const MOST_SCAN_STEPS = 40;
+/** Under scanning, where a mark hides neither the message nor the chips. */
+const ON_SHEET = { x: 270, y: 60 };
 
 type Storyboard<Name extends VideoName> = Record<CaptionOf<Name>, (camera: Camera) => Promise<unknown>>;
 
@@ -42,9 +44,10 @@ async function hear({ page, shoot }: Camera, x: number, y: number) {
 }
 
 /** Scans to a control with one switch, which is drawn at this height. */
-async function scanTo({ page, shoot }: Camera, control: Locator, y = 100) {
+async function scanTo({ page, shoot }: Camera, control: Locator, y = ON_SHEET.y) {
   const user = switchUser(page);
-  const showSwitch = (pressed: boolean) => shoot(1, { marks: switchMark(280, y, pressed), sign: control });
+  const showSwitch = (pressed: boolean) =>
+    shoot(1, { marks: switchMark(ON_SHEET.x, y, pressed), sign: control });
   for (let step = 0; step < MOST_SCAN_STEPS; step++) {
     await showSwitch(false);
     if ((await control.and(lit(page)).count()) === 0) {
@@ -64,10 +67,15 @@ const talking: Storyboard<'talking'> = {
     await shoot(2, { sign: chip(page, 'I') });
     for (const name of [...'could', 'space']) await touch(key(page, name), 0.4);
   },
-  chips: (camera) => write(camera, ['you', 'open', 'the', 'window'], camera.touch),
+  chips: (camera) => write(camera, ['you', 'please'], camera.touch),
+  async row({ page, shoot, touch }) {
+    // A rebuilt English pack may offer other words.
+    for (const words of ['get me a glass', 'of water']) await touch(rowWord(page, words), 2);
+    await shoot(1);
+  },
   async speak(camera) {
     await touchEach(camera, 'question mark', 'Speak');
-    await hear(camera, 280, 130);
+    await hear(camera, 290, 140);
   },
   async large(camera) {
     await touchEach(camera, 'Show large');
@@ -75,7 +83,7 @@ const talking: Storyboard<'talking'> = {
   },
   async history(camera) {
     await camera.touch(tab(camera, 'History'));
-    await camera.shoot(5, { sign: camera.page.getByText('Could you open the window?') });
+    await camera.shoot(5, { sign: camera.page.getByRole('button', { name: /^Could you please/ }) });
   },
 };
 
@@ -85,7 +93,7 @@ const phrases: Storyboard<'phrases'> = {
   async starters(camera) {
     await camera.touch(tab(camera, 'Phrases'));
     await touchEach(camera, 'Choose starter phrases');
-    for (const name of ['Greetings', 'Care and comfort', 'Food', 'Feelings'])
+    for (const name of ['Emergencies', 'Greetings', 'Care and comfort', 'Food'])
       await camera.touch(camera.page.getByRole('checkbox', { name }), 0.3);
     await touchEach(camera, 'Add');
   },
@@ -101,7 +109,8 @@ const phrases: Storyboard<'phrases'> = {
       await page.keyboard.type(letters);
       await shoot(0.3);
     }
-    await shoot(3);
+    await touch(page.getByRole('button', { name: 'Use the symbol for' }));
+    await shoot(2);
   },
   async saved(camera) {
     const { page, shoot } = camera;
@@ -133,7 +142,7 @@ const scanning: Storyboard<'scanning'> = {
   async everything(camera) {
     await write(camera, ['Thank', 'you'], (control) => scanTo(camera, control), 'th'.length);
     await scanTo(camera, button(camera.page, 'Speak'));
-    await hear(camera, 280, 100);
+    await hear(camera, ON_SHEET.x, ON_SHEET.y);
   },
 };
 

@@ -1,8 +1,8 @@
 /** Each video's captions, with the seconds that each stays for. The videos are cut to these times. */
 const VIDEOS = {
-  talking: { keys: 6, chips: 9, speak: 6, large: 6, history: 6 },
-  phrases: { starters: 10, tiles: 7, add: 5, write: 7, saved: 9 },
-  scanning: { openScanning: 7, preset: 7, keep: 6, rows: 12, everything: 24 },
+  talking: { keys: 6, chips: 6, row: 8, speak: 6, large: 6, history: 6 },
+  phrases: { starters: 10, tiles: 7, add: 5, write: 8, saved: 9 },
+  scanning: { openScanning: 7, preset: 7, keep: 6, rows: 12, everything: 20 },
   appearance: { openAppearance: 5, theme: 9, size: 6, everywhere: 7 },
 } as const;
 
