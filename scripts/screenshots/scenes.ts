@@ -14,7 +14,6 @@ import { turnOnShortcuts } from '../../e2e/support/shortcuts';
 import { stringsOf } from '../../e2e/support/strings';
 import { openBuilder, pass, passUntil, startScanning } from '../../e2e/support/switch';
 import { button, openSettings, openTab } from '../../e2e/support/test';
-import { openWebPlatform } from '../../e2e/support/webPlatform';
 
 export type Scene = (page: Page) => Promise<unknown>;
 
@@ -79,9 +78,9 @@ export async function editor(page: Page) {
 
 export async function scanning(page: Page) {
   await onboard(page);
-  await write(page, 'Can I have a ');
+  await write(page, 'I would like a ');
   const user = await startScanning(page, { moves: 'Switch' });
-  await user.pick(key(page, 'g'));
+  await user.pick(key(page, 'c'));
   for (let row = 0; row < 2; row++) await user.move();
 }
 
@@ -181,7 +180,8 @@ export async function webPlatform(page: Page) {
   await submitCredentials(page, credentials);
   await choose(page, 'I have saved it', 'Add to the account');
   await expectSynced(page);
-  await openWebPlatform(page, credentials);
+  await page.goto('/manage');
+  await submitCredentials(page, credentials);
   await page.getByText('Food', { exact: true }).click();
   await choose(page, 'Edit “A cup of tea, please”');
 }
