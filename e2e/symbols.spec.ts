@@ -2,6 +2,7 @@ import { chip, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { addCategory, addStarters, field, finishAdding, openCategory, startAdding } from './support/phrases';
 import { button, expect, openSettings, openTab, test } from './support/test';
+import { textFaults } from './support/textFaults';
 import { spokenTexts } from './support/voices';
 
 test.beforeEach(({ page }) => onboard(page));
@@ -10,6 +11,10 @@ test('Core words say "I want more juice" in six selections, even on a small phon
   await addStarters(page, ['Core words']);
   await page.setViewportSize({ width: 320, height: 568 });
   await openCategory(page, 'Core words');
+  await expect(button(page, 'different')).toBeVisible();
+  await expect
+    .poll(async () => (await textFaults(page)).filter((fault) => /^(tiny|split)/.test(fault)))
+    .toEqual([]);
   for (const name of ['I', 'want', 'more', 'Drinks', 'juice', 'Speak']) await button(page, name).click();
   await expect.poll(() => spokenTexts(page)).toEqual(['I want more juice']);
 });

@@ -12,6 +12,8 @@ import { size, space } from '@/theme';
 
 /** The most of the window's height that large text may take from the tiles. */
 const HEIGHT_SHARE = 0.12;
+/** On an upright phone one line holds only two or three words of the sentence. */
+const TWO_LINES = 76;
 
 /** The Keyboard's message, above the tiles that add to it. */
 export function MessageBar({ style }: { style?: StyleProp<ViewStyle> }) {
@@ -22,15 +24,16 @@ export function MessageBar({ style }: { style?: StyleProp<ViewStyle> }) {
   const direction = useStore(writer.store, directionOf);
   const empty = useStore(writer.store, ({ message }) => message.text === '');
   const speaking = useStore(speech.store, ({ sounding }) => sounding?.kind === 'message' && !sounding.tag);
-  const { height, tablet } = useWindowShape();
+  const { height, tablet, short } = useWindowShape();
   const { lineHeight } = useTextStyle({ preset: 'message', lang });
   const wanted = lineHeight + (tablet ? size.target : space.xxl);
+  const least = tablet || short ? size.action : TWO_LINES;
   const shape = tablet ? 'row' : 'icon';
 
   return (
     <Row
       cue={t('keyboard.message')}
-      style={[{ height: clamp(wanted, size.action, Math.max(size.action, height * HEIGHT_SHARE)) }, style]}
+      style={[{ height: clamp(wanted, least, Math.max(least, height * HEIGHT_SHARE)) }, style]}
     >
       <Directional direction={direction} style={flex.fill}>
         <RuledPaper lang={lang}>

@@ -45,6 +45,7 @@ const EMS_ACROSS = { pictured: 7.5, wordsOnly: 6.5 };
 const SIDEWAYS_SHAPE = 2;
 /** A smaller tile gives its margin to its words. */
 const ROOMY_SIDE = 84;
+const NARROW_MARGIN = 1;
 /** On a note smaller than this the word makes way for the picture, which is all that some users read. */
 const SMALL_NOTE = { side: 110, wordScale: 0.78 };
 
@@ -88,12 +89,13 @@ export function Tile({
   const sideways = pictured && box.width >= box.height * SIDEWAYS_SHAPE;
   const smallNote = pictured && !framed && !sideways && side < SMALL_NOTE.side;
   const padding = side < ROOMY_SIDE ? space.xs : space.sm;
-  const edge = padding + (plain ? outlineWidth : 0);
+  const paddingHorizontal = box.width < size.row ? NARROW_MARGIN : padding;
+  const outline = plain ? outlineWidth : 0;
   const leading = lineHeight / fontSize;
   const fit = (text: string, largest: number, share: number) =>
     fitCaption(text, {
-      width: box.width - 2 * edge - (sideways ? side : 0),
-      height: (box.height - 2 * edge) * share,
+      width: box.width - 2 * (paddingHorizontal + outline) - (sideways ? side : 0),
+      height: (box.height - 2 * (padding + outline)) * share,
       largest,
       leading,
     });
@@ -114,7 +116,13 @@ export function Tile({
           ? [styles.plain, { borderWidth: outlineWidth, borderColor: colors.outline }]
           : !framed && styles.note,
         sideways && styles.sideways,
-        { ...box, padding, backgroundColor: fill, boxShadow: shadow.paper },
+        {
+          ...box,
+          paddingVertical: padding,
+          paddingHorizontal,
+          backgroundColor: fill,
+          boxShadow: shadow.paper,
+        },
       ]}
     >
       {({ lit }) => {

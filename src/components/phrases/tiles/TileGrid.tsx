@@ -90,7 +90,7 @@ export function TileGrid<Item>(props: Props<Item>) {
   const cramped = useWindowShape().width / useTheme().fontScale < ROOMY_WIDTH;
   const { paging } = useMethodNeeds();
   const releaseSelect = useStore(useSelector().method, ({ options }) => options.releaseSelect);
-  const { rows, rowHeight, tile, pages, pageOf, spanOf } = useGrid(box, props);
+  const { rows, rowHeight, gap, tile, pages, pageOf, spanOf } = useGrid(box, props);
   // The scan must meet only the tiles on show, and a finger that travels to its tile must not drag them.
   const scrolls = pages > 1 && !props.columns && !releaseSelect && !paging;
   const pageHeight = rows * rowHeight;
@@ -108,7 +108,7 @@ export function TileGrid<Item>(props: Props<Item>) {
   useEffect(() => void (first && onFirstShown?.(first)), [first, onFirstShown]);
 
   const renderRow = (row: number) => (
-    <ScanGroup key={row} style={[styles.row, { height: rowHeight }]}>
+    <ScanGroup key={row} style={[styles.row, { height: rowHeight, gap }]}>
       {items.slice(...spanOf(row)).map((item) => renderTile(item, tile))}
     </ScanGroup>
   );
@@ -185,7 +185,7 @@ const styles = StyleSheet.create({
   // The rows' padding keeps tape, shadows and the scan outline inside the scroller, which would clip them.
   room: { flex: 1, minHeight: size.target + GAP, marginHorizontal: -GAP / 2, marginTop: -space.sm },
   roomWithFoot: { minHeight: size.target + GAP + FOOT },
-  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: GAP / 2, paddingTop: space.sm },
+  row: { flexDirection: 'row', paddingHorizontal: GAP / 2, paddingTop: space.sm },
   foot: { flexDirection: 'row', gap: space.sm, minHeight: size.action, marginTop: space.sm },
   inRoom: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   toggle: { flexDirection: 'row' },

@@ -37,6 +37,13 @@ test('fixed columns show every tile once, under the same neighbour and large eno
   );
 });
 
+test('five fixed columns close their gaps on a small phone, and keep three rows on a phone on its side', () => {
+  const small = fixedGridIn({ width: 300, height: 264 }, 5, 40, 12);
+  expect(small).toMatchObject({ columns: 5, rows: 4, gap: 4 });
+  expect(5 * small.tile.width + 4 * small.gap).toBeCloseTo(288);
+  expect(fixedGridIn({ width: 824, height: 207 }, 5, 40, 12)).toMatchObject({ rows: 3, gap: 12 });
+});
+
 test('eight tiles fill a tablet either way up, and keep the usual size on a phone', () => {
   expect(grownGridIn({ width: 1160, height: 630 }, 170, 8, 12)).toMatchObject({ columns: 5, rows: 2 });
   expect(grownGridIn({ width: 800, height: 990 }, 170, 8, 12)).toMatchObject({ columns: 3, rows: 3 });

@@ -1,7 +1,8 @@
 import type { Box } from '@/components/ui/layout/useBox';
+import { clamp } from '@/lib/clamp';
 import { graphemes } from '@/lib/text';
 import { fittedSize, type FitBox } from '@/theme/fitting';
-import { size } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import type { TileSize } from '@/types/enums';
 
 const TILE_WIDTHS: Record<TileSize | 'symbol', number> = { symbol: 96, small: 108, medium: 170, large: 250 };
@@ -16,7 +17,13 @@ export const idealWidthOf = (name: keyof typeof TILE_WIDTHS, fontScale: number) 
 /** Each tile has half a gap round it. */
 function divide(page: Box, columns: number, rows: number, gap: number) {
   const rowHeight = Math.floor(page.height / rows);
-  return { columns, rows, rowHeight, tile: { width: page.width / columns - gap, height: rowHeight - gap } };
+  return {
+    columns,
+    rows,
+    rowHeight,
+    gap,
+    tile: { width: page.width / columns - gap, height: rowHeight - gap },
+  };
 }
 
 type Grid = ReturnType<typeof divide>;
@@ -44,6 +51,16 @@ export function grownGridIn(page: Box, phoneWidth: number, count: number, gap: n
 
 /** Where rows need several pages anyway, they are about this high. */
 const PAGED_ROW = 112;
+/** A low window has lower rows rather than fewer than this, or each word would be a page turn away. */
+const FEWEST_PAGED_ROWS = 3;
+
+/** Narrow tiles take room from the gaps between them, which their words need more. */
+function closeUp(grid: Grid): Grid {
+  const { columns, rowHeight } = grid;
+  const width = columns * (grid.tile.width + grid.gap) - grid.gap;
+  const gap = clamp(Math.floor((width - columns * size.row) / Math.max(1, columns - 1)), space.xs, grid.gap);
+  return { ...grid, gap, tile: { width: (width + gap) / columns - gap, height: rowHeight - gap } };
+}
 
 /** The size of each of the fewest, and most even, parts of at most `most`. */
 const evenPart = (total: number, most: number) =>
@@ -55,10 +72,11 @@ export function fixedGridIn(page: Box, allColumns: number, count: number, gap: n
   const columns = evenPart(allColumns, page.width / least);
   const allRows = Math.max(1, Math.ceil(count / allColumns));
   const across = page.width / columns;
-  const needed =
-    allRows * least <= page.height ? allRows : evenPart(allRows, page.height / Math.min(across, PAGED_ROW));
+  const most = page.height / least;
+  const paged = Math.max(FEWEST_PAGED_ROWS, page.height / Math.min(across, PAGED_ROW));
+  const needed = allRows <= most ? allRows : evenPart(allRows, Math.min(most, paged));
   const fewest = Math.floor(page.height / (across * TALLEST_SHAPE));
-  return divide(page, columns, Math.max(needed, fewest), gap);
+  return closeUp(divide(page, columns, Math.max(needed, fewest), gap));
 }
 
 /** Pages run across rows of `allColumns` items, and then down. Rows are numbered on from page to page. */
