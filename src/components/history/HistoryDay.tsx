@@ -21,8 +21,8 @@ import { useRuntime } from '@/runtime/context';
 import { size, space, useTheme } from '@/theme';
 import type { HistoryEntry } from '@/types/history';
 
-/** The speaker and More, with their gaps. */
-const BESIDE_TEXT = size.icon + size.target + space.xl;
+/** The speaker, with its gap. */
+const BESIDE_TEXT = size.icon + space.md;
 /** A scan waits for each cue, and an entry may be a whole speech. */
 const LONGEST_CUE = 120;
 

@@ -8,6 +8,7 @@ import { ReadOutButton } from '@/components/shortcuts/ReadOutButton';
 import { WithTools } from '@/components/shortcuts/WithTools';
 import { Button, Card, flex, Row, Screen, Text, useFormat, useSpoken, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
+import { useTheme } from '@/theme';
 import type { Note } from '@/types/records';
 
 import { NoteDrawing } from './NoteDrawing';
@@ -20,11 +21,15 @@ interface Props {
   removeDrawing(): void;
 }
 
+/** From this text size on, full-size buttons would leave a phone room for only a line of the note. */
+const CROWDING_SCALE = 2;
+
 /** A note to read, with all that can be done with it. */
 export function NotePage({ note, back, onEdit, remove, removeDrawing }: Props) {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
-  const { height, short } = useWindowShape();
+  const { height, short, tablet } = useWindowShape();
+  const shape = useTheme().fontScale < CROWDING_SCALE || tablet ? 'row' : 'stacked';
   const { dialogs, languages, media, notices, shortcuts, talk } = useRuntime();
   const lang = useStore(languages.store, ({ active }) => note.lang ?? active);
   const { id, drawingKey, stretches } = note;
@@ -81,6 +86,7 @@ export function NotePage({ note, back, onEdit, remove, removeDrawing }: Props) {
       </Row>
       <Row wrap gap="xs" order={-1}>
         <Button
+          shape={shape}
           tone="primary"
           icon="insert"
           label={t('history.insert')}
@@ -89,6 +95,7 @@ export function NotePage({ note, back, onEdit, remove, removeDrawing }: Props) {
           onSelect={putInMessage}
         />
         <Button
+          shape={shape}
           icon="present"
           label={t('present.title')}
           disabled={!written}

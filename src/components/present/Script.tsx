@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { PassageText } from '@/components/shortcuts/PassageText';
-import { Card, Scroller, useWindowShape } from '@/components/ui';
+import { Card, PaneWidthContext, Scroller, useBox, useWindowShape } from '@/components/ui';
 import { groupBy } from '@/lib/groupBy';
 import type { Sentence } from '@/services/present/sentences';
 import { corner, space, useTheme } from '@/theme';
@@ -58,6 +58,7 @@ export function Script({ sentences, start, end }: Props) {
   const { colors } = useTheme();
   const { height } = useWindowShape();
   const scroller = useRef<ScrollView>(null);
+  const [box, onLayout] = useBox();
   const follow = ({ nativeEvent }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({
       y: Math.max(0, nativeEvent.layout.y - height * SAID_SHARE),
@@ -66,16 +67,18 @@ export function Script({ sentences, start, end }: Props) {
 
   return (
     <Card taped style={styles.sheet}>
-      <Scroller ref={scroller} tabIndex={0} contentContainerStyle={styles.text}>
-        {paragraphsOf(sentences.slice(Math.max(0, start - IN_REACH), start), 'said')}
-        <View
-          key={start}
-          onLayout={follow}
-          style={end > start && [styles.marked, { backgroundColor: colors.chip }]}
-        >
-          {paragraphsOf(sentences.slice(start, end), 'current')}
-        </View>
-        {paragraphsOf(sentences.slice(end, end + IN_REACH), 'ahead')}
+      <Scroller ref={scroller} tabIndex={0} contentContainerStyle={styles.text} onLayout={onLayout}>
+        <PaneWidthContext value={box?.width ?? null}>
+          {paragraphsOf(sentences.slice(Math.max(0, start - IN_REACH), start), 'said')}
+          <View
+            key={start}
+            onLayout={follow}
+            style={end > start && [styles.marked, { backgroundColor: colors.chip }]}
+          >
+            {paragraphsOf(sentences.slice(start, end), 'current')}
+          </View>
+          {paragraphsOf(sentences.slice(end, end + IN_REACH), 'ahead')}
+        </PaneWidthContext>
       </Scroller>
     </Card>
   );

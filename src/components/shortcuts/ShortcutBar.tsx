@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/runtime/context';
-import { corner, useTheme } from '@/theme';
+import { corner, useTheme, widthInEms } from '@/theme';
 import type { QuickReply, ShortcutType } from '@/types/records';
 
 import { BarRows } from './BarRows';
@@ -10,6 +10,14 @@ import { LoudnessButton } from './LoudnessButton';
 import { ShortcutButton, useShortcutWidths } from './ShortcutButton';
 
 type Tool = Exclude<ShortcutType, QuickReply>;
+
+const USUAL_NAME_EMS = 4;
+
+/** A longer name takes more of the strip, to stay on one line. The unseen border is thin in every theme. */
+const cellStyle = (name: string) => ({
+  flexGrow: Math.max(1, widthInEms(name) / USUAL_NAME_EMS),
+  borderWidth: 1,
+});
 
 /** One quiet strip, so that the shortcuts are not taken for the buttons that edit the message. */
 export function ShortcutBar({ types }: { types: readonly Tool[] }) {
@@ -43,7 +51,13 @@ export function ShortcutBar({ types }: { types: readonly Tool[] }) {
         type === 'loudness' ? (
           <LoudnessButton key={type} />
         ) : (
-          <ShortcutButton key={type} tone="quiet" type={type} onSelect={actions[type]} />
+          <ShortcutButton
+            key={type}
+            tone="quiet"
+            type={type}
+            style={cellStyle(t(`shortcuts.names.${type}`))}
+            onSelect={actions[type]}
+          />
         ),
       )}
     />

@@ -8,7 +8,7 @@ export { Field } from './forms/Field';
 export { FitText } from './text/FitText';
 export { Icon } from './icons/Icon';
 export type { IconName } from './icons/registry';
-export { Column, flex, Row, sealedFill, useWindowShape } from './layout/flex';
+export { Column, flex, PaneWidthContext, Row, sealedFill, useWindowShape } from './layout/flex';
 export { ListRow, rowStyles, RowWording, ToggleRow } from './controls/ListRow';
 export { LeafMark } from './icons/LeafMark';
 export { NoticeHost } from './overlays/NoticeHost';

@@ -14,11 +14,12 @@ import {
   Sheet,
   Text,
   useBox,
+  useTextStyle,
   useWindowShape,
 } from '@/components/ui';
 import { openingOf } from '@/lib/text/graphemes';
 import { useRuntime } from '@/runtime/context';
-import { corner, size, space, useTheme } from '@/theme';
+import { corner, size, space, useTheme, widthInEms } from '@/theme';
 
 import { SCAN_ORDER } from '../scanOrder';
 import { countFitting, inLines, pinWidth } from './pinLayout';
@@ -28,7 +29,8 @@ import { usePins, type Pin } from './usePins';
 /** Characters that can still be read on a note. Its owner knows how a longer phrase goes on. */
 const LONGEST = { row: 32, column: 60 };
 const TALLEST = size.target * 2.25;
-const ROOM_FOR_A_LINE = size.target * 3.5;
+/** What a button's icon and margins take from its line. */
+const BESIDE_LABEL = size.icon + size.target;
 
 function PinNote({ pin, text, style }: { pin: Pin; text: string; style?: ViewStyle }) {
   const { speech } = useRuntime();
@@ -132,6 +134,8 @@ export function Pinned() {
     />
   );
   const name = t('keyboard.pinned.title');
+  const offer = t('keyboard.pinned.offer');
+  const offerWidth = widthInEms(offer) * useTextStyle({ preset: 'label' }).fontSize + BESIDE_LABEL;
   const spare = pins.length === 0 || (tablet && lines.length * (TALLEST + space.sm) + size.target <= height);
 
   return (
@@ -155,11 +159,11 @@ export function Pinned() {
         {rest.length > 0 && <MorePins pins={rest} />}
         {spare && (
           <Button
-            shape={width < ROOM_FOR_A_LINE ? 'stacked' : 'row'}
+            shape={width < offerWidth ? 'stacked' : 'row'}
             tone="quiet"
             preset="label"
             icon="add"
-            label={t('keyboard.pinned.offer')}
+            label={offer}
             style={[styles.offer, { borderColor: colors.outline }]}
             onSelect={() => router.navigate('/settings/pinned')}
           />

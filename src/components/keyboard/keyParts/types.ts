@@ -20,7 +20,7 @@ export interface KeyLabelProps extends Omit<TextLook, 'align'> {
   style?: {
     width?: number;
     lineHeight?: number;
-    position?: 'absolute';
+    position?: 'absolute' | 'relative';
     top?: number;
     left?: number;
   } & Partial<typeof UNKNOWN_MARK>;

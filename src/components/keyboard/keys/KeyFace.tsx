@@ -33,6 +33,9 @@ export interface KeyRoom {
 const CONTROL_SHARE = 0.68;
 /** Of the key's width. The digit takes no height from the letters. */
 const HINT_SHARE = 0.12;
+/** In ems. A lone Arabic letter hangs so low that its tail and dots would cross the key's edge. */
+const ARABIC_LIFT = 0.15;
+const ARABIC = /\p{Script=Arabic}/u;
 
 /** How a key is drawn. The cell round it takes the touches, so that no gap is dead. */
 export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: boolean }) {
@@ -62,6 +65,8 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
     leading: LETTER_HEIGHT,
     maxLines: 1,
   });
+  const lift =
+    !control && ARABIC.test(face) && ({ position: 'relative', top: -faceSize * ARABIC_LIFT } as const);
 
   return (
     <KeyBackground
@@ -84,7 +89,7 @@ export const KeyFace = memo(function KeyFace(props: KeyLook & KeyRoom & { lit?: 
       {icon && <Icon name={icon} size={iconSize} color={color} />}
       {face !== '' && (
         // As wide as the cell, so that a broad letter overhangs rather than wraps.
-        <KeyLabel preset="key" size={faceSize} color={color} lang={lang} style={{ width }}>
+        <KeyLabel preset="key" size={faceSize} color={color} lang={lang} style={{ width, ...lift }}>
           {face}
         </KeyLabel>
       )}

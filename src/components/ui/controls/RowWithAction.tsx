@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
-import { Row } from '../layout/flex';
+import { PaneWidthContext, Row, useWindowShape } from '../layout/flex';
 import type { ScanGroupProps } from '../select';
 import { Button, type ButtonProps } from './Button';
 
+const ACTION_WIDTH = space.xs + size.target + space.sm;
+
 /** A row of a RowCard that has an icon button of its own at the end. */
 export function RowWithAction({ action, children, ...group }: ScanGroupProps & { action: ButtonProps }) {
+  const { width } = useWindowShape();
   return (
     <Row {...group} gap="xs" style={styles.row}>
-      {children}
+      <PaneWidthContext value={width - ACTION_WIDTH}>{children}</PaneWidthContext>
       <Button shape="icon" {...action} />
     </Row>
   );

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs / 2,
   },
   round: { borderRadius: corner.round },
-  value: { minWidth: size.row, flexShrink: 1 },
+  value: { minWidth: size.row, flexShrink: 1, paddingHorizontal: space.xs },
 });

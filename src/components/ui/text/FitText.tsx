@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { fittedSize } from '@/theme';
+import { fittedSize, size as sizes } from '@/theme';
 
 import { useBox } from '../layout/useBox';
 import { Text, useTextStyle, type TextLook } from './Text';
@@ -17,10 +17,23 @@ export function FitText({ children, maxLines = Infinity, style, align = 'center'
   const [box, onLayout] = useBox();
   const largest = useTextStyle(look).fontSize;
   const leading = useTextStyle({ ...look, size: 100 }).lineHeight / 100;
-  const size = box ? fittedSize(children, { ...box, largest, leading, maxLines }) : largest;
+  const fit = (most: number, extra = 0) =>
+    box
+      ? fittedSize(children, {
+          width: box.width,
+          height: box.height + extra,
+          largest: most,
+          leading,
+          maxLines,
+        })
+      : most;
+  // The blank above the first line and below the last may leave the box, sooner than the text be tiny.
+  const overhang = Math.ceil((sizes.legible * (leading - 1)) / 2);
+  const inside = fit(largest);
+  const size = inside < sizes.legible ? fit(Math.min(largest, sizes.legible), 2 * overhang) : inside;
   return (
     <View style={style ?? styles.remainingRoom} onLayout={onLayout}>
-      <View style={[styles.content, !box && styles.unmeasured]}>
+      <View style={[styles.content, { marginVertical: -overhang }, !box && styles.unmeasured]}>
         <Text {...look} align={align} size={size}>
           {children}
         </Text>
