@@ -98,6 +98,8 @@ export function switchUser(page: Page, { moves = 'Timer', selects = 'Switch' }: 
 export async function chooseOption(page: Page, row: string, option: string) {
   await button(page, row).click();
   await page.getByRole('radio', { name: option, exact: true }).click();
+  // The form hears switches again only once the sheet has gone.
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 export async function openBuilder(page: Page) {

@@ -133,7 +133,7 @@ export function TableHead(props: Props) {
               </Text>
             </View>
           ))}
-          <View role="columnheader" aria-label={t('common.edit')} style={styles.last} />
+          <View role="cell" style={styles.last} />
         </>
       )}
     </View>
