@@ -45,6 +45,7 @@ test('a request for training that failed is there after a restart, and can be se
   const [answer] = await Promise.all([nextAnswer(page), button(page, 'Send again').click()]);
   expect(answer.status()).toBe(204);
   expect(answer.request().postDataJSON()).toEqual({
+    id: expect.any(String),
     preferredDate: expect.stringMatching(/^\d{4}-\d\d-12$/),
     topic: 'Two switches',
     contact: 'carer@example.com',

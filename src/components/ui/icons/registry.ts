@@ -142,5 +142,5 @@ export type IconName = keyof typeof GLYPHS;
 // prettier-ignore
 export const MIRRORED: readonly IconName[] = [
   'back', 'forward', 'previous', 'next', 'undo', 'backspace', 'deleteWord', 'enter', 'insert', 'signIn', 'signOut',
-  'toStart', 'toEnd',
+  'toStart', 'toEnd', 'resume', 'playOn',
 ];
