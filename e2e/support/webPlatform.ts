@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import type { Phrase } from '../../src/types/records';
 import { registerAccount, submitCredentials } from './account';
 import { spaceOutTaps } from './fingers';
 import { button, expect, test as base } from './test';
@@ -38,7 +39,7 @@ export async function accountWithFood(page: Page) {
     })),
   );
   const phrases = async () =>
-    (await account.pull()).filter(({ kind, deleted }) => kind === 'phrase' && !deleted);
+    ((await account.pull()) as Phrase[]).filter(({ kind, deleted }) => kind === 'phrase' && !deleted);
   return {
     ...account,
     /** What the server's phrases say, in their order. */
