@@ -74,14 +74,17 @@ test.each(['Record', 'Camera', 'Gallery'])(
   },
 );
 
-test.each([[['Save']], [['Back', 'Discard']]])(
+test.each([
+// The words that a save replaces are kept in the draft's place.
+[['Save'], 'Tack'], [['Back', 'Discard'], 'Nothing to restore']])(
   'the editor comes back with a kept draft, which %s clears',
-  async (names) => {
+  async (names, left) => {
     const { press } = await start('/edit/deleted', 'Tack så mycket');
     await press('Tack så mycket');
     expect(screen.getByDisplayValue('Tack så mycket')).toBeTruthy();
     for (const name of names) await press(name);
-    expect(screen.getByText('Nothing to restore')).toBeTruthy();
+    expect(screen.getByText(left)).toBeTruthy();
+    expect(screen.queryByRole('button', { name: 'Tack så mycket' })).toBeNull();
   },
 );
 

@@ -31,8 +31,9 @@ test('a note that is left without Done is kept, and can be put in the message', 
 });
 
 test('a finger draws, and Undo takes back a Clear', async () => {
-  await renderWith('draw');
+  const { advance } = await renderWith('draw');
   press('Draw');
+  await advance();
   layOut();
   expect(button('Save to Notes')).toBeDisabled();
 
@@ -46,4 +47,5 @@ test('a finger draws, and Undo takes back a Clear', async () => {
   press('Undo');
   expect(button('Save to Notes')).toBeEnabled();
   expect(paper.findByProps({ strokeLinecap: 'round' }).props.d).toMatch(/^M14 50.*L114 50$/);
+  await advance();
 });
