@@ -75,18 +75,17 @@ test.each(['Record', 'Camera', 'Gallery'])(
 );
 
 test.each([
-// The words that a save replaces are kept in the draft's place.
-[['Save'], 'Tack'], [['Back', 'Discard'], 'Nothing to restore']])(
-  'the editor comes back with a kept draft, which %s clears',
-  async (names, left) => {
-    const { press } = await start('/edit/deleted', 'Tack så mycket');
-    await press('Tack så mycket');
-    expect(screen.getByDisplayValue('Tack så mycket')).toBeTruthy();
-    for (const name of names) await press(name);
-    expect(screen.getByText(left)).toBeTruthy();
-    expect(screen.queryByRole('button', { name: 'Tack så mycket' })).toBeNull();
-  },
-);
+  // The words that a save replaces are kept in the draft's place.
+  [['Save'], 'Tack'],
+  [['Back', 'Discard'], 'Nothing to restore'],
+])('the editor comes back with a kept draft, which %s clears', async (names, left) => {
+  const { press } = await start('/edit/deleted', 'Tack så mycket');
+  await press('Tack så mycket');
+  expect(screen.getByDisplayValue('Tack så mycket')).toBeTruthy();
+  for (const name of names) await press(name);
+  expect(screen.getByText(left)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Tack så mycket' })).toBeNull();
+});
 
 test('a double tap on Record leaves nothing to rescue', async () => {
   const { device, press, advance } = await start(`/edit/phrase?id=${ID}`);

@@ -9,7 +9,7 @@ import { createSelector, SILENT_VOICE, type AccessMethod, type Selector } from '
 export function useKeyListener(listener: KeyListener, listening = true) {
   const { input } = useShell().device;
   const hear = useEffectEvent(listener);
-  useLayoutEffect(() => (listening ? input.onKey((edge) => hear(edge)) : undefined), [input, listening]);
+  useEffect(() => (listening ? input.onKey((edge) => hear(edge)) : undefined), [input, listening]);
 }
 
 /** Holds the app's own scan, but never for long: its user may have no other way to get it back. */
