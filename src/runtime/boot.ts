@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
+import { warmUp } from '@/services/prediction';
 import { isSpaceDamaged, openSpaceFile, repairSpace } from '@/services/rescue';
 
 import { createRuntime, unsavedSpace } from './createRuntime';
@@ -30,6 +31,7 @@ export function createBoot(shell: Shell) {
 
   function start(runtime: Runtime) {
     runtime.onClose(shell.clock.after(TIDY_AFTER_MS, () => void files.tidy().catch(() => undefined)));
+    runtime.onClose(warmUp(runtime.prediction, shell.clock));
     show({ phase: 'ready', runtime });
   }
 

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/lib/languages';
 import { lowerCase } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
@@ -44,7 +45,9 @@ export function wordsFor(
   const key = keyOf(typed, lang);
   const typedLower = lowerCase(typed, lang);
   const agreement = agreementWith(typed, lang);
-  const exact = lookup.exact || key === '' || key.length > LONGEST_CORRECTED || /\p{N}/u.test(key);
+  // A word in another script is equally far from every word, so a search for it would go through them all.
+  const foreign = /\p{Script=Latin}/u.test(key) !== (LANGUAGES[lang].script === 'Latn');
+  const exact = lookup.exact || foreign || key === '' || key.length > LONGEST_CORRECTED || /\p{N}/u.test(key);
   const endsHeldBackPair = model.heldBackAfter(context.at(-1) ?? '');
 
   function weigh(word: string): number {
