@@ -81,6 +81,8 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   writer.onChange(draft.followEdit);
 
   function chooseRecording(wanted: boolean) {
+    // Someone who has chosen a voice means their next Speak.
+    stopGoneAt = -Infinity;
     if (recording.getState() !== 'none') recording.setState(wanted ? 'plays' : 'declined', true);
   }
 
