@@ -58,7 +58,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, draft });
   let latestSaying: Promise<unknown> | undefined;
   /** When Stop last turned back into Speak, after long enough for someone to reach for it. */
-  let stopGoneAt = -Infinity;
+  let stopGone = { at: -Infinity, synthetic: false };
   let cancelSearch: Cancel | undefined;
 
   function findRecording() {
@@ -81,8 +81,6 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   writer.onChange(draft.followEdit);
 
   function chooseRecording(wanted: boolean) {
-    // Someone who has chosen a voice means their next Speak.
-    stopGoneAt = -Infinity;
     if (recording.getState() !== 'none') recording.setState(wanted ? 'plays' : 'declined', true);
   }
 
@@ -132,10 +130,12 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   async function speak() {
     const began = deps.clock.elapsed();
-    if (writer.store.getState().finished && began - stopGoneAt < LATE_STOP_MS) return;
+    const synthetic = recording.getState() === 'declined';
+    // Someone who has chosen the other voice meanwhile means this Speak.
+    const isLateStop = began - stopGone.at < LATE_STOP_MS && synthetic === stopGone.synthetic;
+    if (writer.store.getState().finished && isLateStop) return;
     const passage = current();
     if (passage.text === '') return deps.refuse('nothingToSay');
-    const synthetic = recording.getState() === 'declined';
     const saying = (latestSaying = say(passage, { synthetic, taught: teaches(passage) }));
     learn(passage);
     writer.setFinished(true);
@@ -145,7 +145,7 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     const outcome = await saying;
     if (saying !== latestSaying || writer.store.getState().message !== message) return;
     const ended = deps.clock.elapsed();
-    if (outcome === 'spoken' && ended - began >= LATE_STOP_MS) stopGoneAt = ended;
+    if (outcome === 'spoken' && ended - began >= LATE_STOP_MS) stopGone = { at: ended, synthetic };
     // Someone who stops a message has usually not finished writing it.
     if (outcome === 'stopped') writer.setFinished(false);
     if (outcome === 'spoken' && library.settings('typing').clearAfterSpeaking) writer.edit({ type: 'clear' });
