@@ -81,7 +81,10 @@ test('a bad page of history does not keep the phrases from a backup, or from a r
 test('Try again recovers once the file is no longer held by another page', async ({ page, context }) => {
   await onboard(page);
   await typeText(page, 'hello');
+  await button(page, 'Speak').click();
   await openTab(page, 'History');
+  // Writes take turns, so the draft has been stored by the time that its entry has.
+  await button(page, 'Hello').waitFor();
   await tamper(page, 'hold');
   const second = await context.newPage();
   await second.goto('/');
