@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button, Sheet, SpokenText, useAttempt } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { loginRequestSchema } from '@/types/api';
+import { loginRequestSchema, passwordRequestSchema } from '@/types/api';
 
 import { AccountForm, type Typed } from './AccountForm';
 
@@ -34,5 +35,28 @@ export function HiddenData() {
         </Sheet>
       )}
     </>
+  );
+}
+
+/** Asks for a password for data that is about to be hidden without one. */
+export function HidingPassword() {
+  const { t } = useTranslation();
+  const question = useStore(useRuntime().account.passwordQuestion);
+  const [typed, setTyped] = useState<Typed>({});
+  if (!question) return null;
+  const { email, answer } = question;
+  return (
+    <Sheet title={t('account.fields.password')} onClose={() => answer(null)}>
+      <SpokenText>{t('account.hidden.choosePassword', { email })}</SpokenText>
+      <AccountForm
+        schema={passwordRequestSchema}
+        username={email}
+        typed={typed}
+        onType={setTyped}
+        action={{ label: t('common.continue') }}
+        onSubmit={async ({ password }) => answer(password)}
+      />
+      <Button tone="quiet" label={t('help.skip')} onSelect={() => answer('')} />
+    </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Callout, Column, Sheet, type ButtonProps } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
+import { HidingPassword } from './HiddenData';
 import { useSignInForm, type SignInWay } from './useSignInForm';
 
 interface Props extends Pick<ButtonProps, 'tone'> {
@@ -41,6 +42,7 @@ export function SignInButtons({ tone, onSignedIn }: Props) {
         </Sheet>
       )}
       {codeSheet}
+      <HidingPassword />
     </Column>
   );
 }

@@ -84,6 +84,7 @@ export function startAccount(
     /** Opens an account's data without its server. Null if no other account has any here. */
     openHidden: spaces.hasHidden ? spaces.unlock : null,
     /** Opens the data that was kept out of an account. Null if there is none. */
-    openSeparate: unowned === undefined ? null : () => spaces.moveTo(unowned),
+    openSeparate: unowned === undefined ? null : () => spaces.open(unowned),
+    passwordQuestion: spaces.passwordQuestion,
   };
 }

@@ -67,13 +67,14 @@ async function choosePlace(
 export async function signIn(deps: Dependencies, reply: SignInReply, password: string): Promise<void> {
   const { session, spaces, dialogs, t } = deps;
   const hasHome =
-    session.owner.getState()?.id !== reply.accountId && (await spaces.homeOf(reply)) !== undefined;
+    session.owner.getState()?.id !== reply.accountId && spaces.ownedBy(reply.accountId) !== undefined;
   const place = await choosePlace(deps, reply, hasHome);
   if (place === 'here' && !hasHome) {
     await spaces.lockWith({ email: reply.email, password });
     return session.begin(reply);
   }
   if (place !== null && (hasHome || spaces.hasRoom)) {
+    if (!(await spaces.mayHide())) return session.revoke(reply.token);
     await spaces.enterAs(reply, password, { adding: place === 'here' });
     // The app starts again on the Keyboard, which does not show whose it is.
     return void dialogs.ask({ title: t('account.signedIn'), body: reply.email });

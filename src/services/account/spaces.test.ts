@@ -129,15 +129,41 @@ describe('the data of an account that was deleted elsewhere', () => {
     expect(phone.state().email).toBe(next.email);
   });
 
-  test.each([
-    ['stays hidden from', false, []],
-    ['with no password kept, as under 1.0.0, goes to', true, ['My voice']],
-  ])('%s whoever registers its address again', async (_, passwordless, texts) => {
-    const { phone, next, email, server } = await orphaned();
+  /** As a sign-in on 1.0.0 leaves it. Gives `password` when asked for one. */
+  async function withNoPasswordKept(phone, password) {
+    await phone.device.secrets.remove('sayleaf.password');
+    phone.app.account.passwordQuestion.subscribe((question) => question?.answer(password));
+  }
+
+  test.each([true, false])(
+    'stays hidden from whoever registers its address (password kept: %s)',
+    async (kept) => {
+      const { phone, next, email, server } = await orphaned();
+      if (!kept) await withNoPasswordKept(phone, '');
+      await phone.signIn(next, 'apart');
+      await changeTo(phone, await server.signUp(email));
+      expect(phone.texts()).toEqual([]);
+      await phone.app.account.noteNewPassword('their own');
+      const opening = phone.app.account.openHidden({ email, password: 'their own' });
+      expect(await opening.catch(failureOf)).toBe('wrongCredentials');
+    },
+  );
+
+  test('with no password kept, is given one as it is hidden, which then opens it', async () => {
+    const { phone, next, email } = await orphaned();
+    await withNoPasswordKept(phone, 'chosen on leaving');
     await phone.signIn(next, 'apart');
-    if (passwordless) await phone.device.secrets.remove('sayleaf.password');
-    await changeTo(phone, await server.signUp(email));
-    expect(phone.texts()).toEqual(texts);
+    expect(phone.texts()).toEqual([]);
+    await phone.app.account.openHidden({ email, password: 'chosen on leaving' });
+    await phone.restart();
+    expect(phone.texts()).toEqual(['My voice']);
+  });
+
+  test('stays open if the question about its password is closed', async () => {
+    const { phone, next } = await orphaned();
+    await withNoPasswordKept(phone, null);
+    await phone.signIn(next, 'apart');
+    expect([phone.texts(), phone.state().status]).toEqual([['My voice'], 'signedOut']);
   });
 });
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
 
-import type { Database, SqlReader, SqlWriter } from '@/db/database';
+import type { Database, SqlWriter } from '@/db/database';
 import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { putStartingRecords } from '@/db/repos/records';
-import { forgetServer } from '@/db/repos/sync';
 import type { Device } from '@/device/types';
 import { unchosen } from '@/lib/records';
 import { methodOf } from '@/services/access';
@@ -14,7 +14,7 @@ import { isSpaceDamaged, openSpaceFile } from '@/services/rescue';
 import type { Credentials, SignInReply } from '@/types/api';
 import { DEFAULT_SETTINGS, type AccessOptions } from '@/types/records';
 
-import { OWNER, ownerFrom, ownerSchema, passwordNameIn, tokenNameIn, type Owner } from './session';
+import { OWNER, ownerFrom, passwordNameIn, tokenNameIn, type Owner } from './session';
 
 interface Dependencies {
   db: Database;
@@ -36,7 +36,11 @@ const ACCESS_METHOD = 'confirmedAccess';
 /** The local values that a new space starts with: how the device is worked, and nothing that was said. */
 const INHERITED = [ACCESS_METHOD, 'onboarded', 'interfaceLang', 'bluetoothKeyboard'];
 
-const ownerIn = async (sql: SqlReader) => ownerSchema.safeParse((await readLocalValues(sql)).get(OWNER)).data;
+interface PasswordQuestion {
+  email: string;
+  /** An empty password goes on without one, and null leaves the space open. */
+  answer(password: string | null): void;
+}
 
 /** The spaces on this device. Each one that is left tells the next whose they all are. */
 export function createSpaces(deps: Dependencies) {
@@ -46,6 +50,7 @@ export function createSpaces(deps: Dependencies) {
   const known = { ...markedOwners(), ...told.getState() };
   const others = () => Object.entries(known).filter(([name]) => name !== space.name);
   const owners = () => ({ ...Object.fromEntries(others()), [space.name]: owner.getState()?.id ?? null });
+  const passwordQuestion = createStore<PasswordQuestion | null>(() => null);
 
   /** The copy that outlasts a damaged database. */
   function markedOwners(): Record<string, string | null> {
@@ -104,50 +109,53 @@ export function createSpaces(deps: Dependencies) {
   const lockWith = async (credentials: Credentials, name = space.name) =>
     secrets.set(passwordNameIn(name), await hashOf(credentials, crypto.uuid()));
 
-  /** A space of this address that no password opens: one from before they were kept, or whose keychain is lost. */
-  async function passwordlessSpaceOf(email: string) {
-    for (const name of hidden()) {
-      if ((await secrets.get(passwordNameIn(name))) !== null) continue;
-      const theirs = await openSpaceFile(device, name)
-        .then((file) => ownerIn(file).finally(file.close))
-        .catch(() => undefined);
-      if (theirs?.email === email) return name;
-    }
+  /**
+   * Whether the open space may be hidden. With no password kept, as after a sign-in on 1.0.0, only its
+   * account could open it again, and that may be gone. So whoever has it open is asked for one.
+   */
+  async function mayHide() {
+    const { email } = owner.getState() ?? {};
+    if (!email || (await secrets.get(passwordNameIn(space.name))) !== null) return true;
+    const password = await new Promise<string | null>((answer) =>
+      passwordQuestion.setState({ email, answer }),
+    );
+    passwordQuestion.setState(null);
+    if (password) await lockWith({ email, password });
+    return password !== null;
   }
 
-  const homeOf = async ({ accountId, email }: SignInReply) =>
-    ownedBy(accountId) ?? passwordlessSpaceOf(email);
+  async function open(name: string) {
+    if (await mayHide()) await moveTo(name);
+  }
 
-  async function opens(name: string, credentials: Credentials) {
+  async function isLockedWith(name: string, credentials: Credentials) {
     const stored = await secrets.get(passwordNameIn(name));
     return stored !== null && stored === (await hashOf(credentials, stored.split(':')[0]));
   }
 
   return {
     ownedBy,
-    homeOf,
-    moveTo,
+    mayHide,
+    passwordQuestion,
+    open,
     lockWith,
     hasHidden: hidden().length > 0,
     hasRoom: others().length + 1 < deps.capacity,
 
     /** Opens, signed out, the space that was last signed in to with these. */
     async unlock(credentials: Credentials) {
-      for (const name of hidden()) if (await opens(name, credentials)) return moveTo(name);
-      const earlier =
-        (await opens(space.name, credentials)) && (await passwordlessSpaceOf(credentials.email));
-      if (earlier) return moveTo(earlier);
+      for (const name of hidden()) {
+        if (await isLockedWith(name, credentials)) return open(name);
+      }
       throw apiError('wrongCredentials');
     },
 
     /** Opens the account's own space, signed in, and has it copy this one's data if asked. This runtime closes. */
     async enterAs(reply: SignInReply, password: string, { adding }: { adding: boolean }) {
-      const name = (await homeOf(reply)) ?? nameFor(reply.accountId);
+      const name = ownedBy(reply.accountId) ?? nameFor(reply.accountId);
       await secrets.set(tokenNameIn(name), reply.token);
       await lockWith({ email: reply.email, password }, name);
       await moveTo(name, async (sql) => {
-        const earlier = await ownerIn(sql);
-        if (earlier && earlier.id !== reply.accountId) await forgetServer(sql);
         await putLocalValue(sql, OWNER, ownerFrom(reply));
         if (adding) await putLocalValue(sql, TO_ADD, space.name);
       });
