@@ -59,7 +59,7 @@ onBothStores('guards', (serve) => {
 
   test('another account reads nothing and changes nothing, on any route', async () => {
     const { api, raw, store, signUp, email, token, accountId } = await serve();
-    const own = phrase({ imageKey: file.key });
+    const own = phrase({ text: 'A private matter', label: 'Private', imageKey: file.key, useCount: 7 });
     await api.putMedia(token, file.key, file.bytes);
     await api.push(token, [own]);
     await api.bookTraining(token, { preferredDate: '2027-03-15', topic: 'Switches' });
@@ -68,11 +68,16 @@ onBothStores('guards', (serve) => {
     expect((await api.pull(other.token, { accountId })).records).toEqual([]);
     expect(await outcome(api.getMedia(other.token, file.key))).toBe('notFound');
     expect(await api.missingMedia(other.token, [file.key])).toEqual([file.key]);
-    for (const updatedAt of [1, NOW]) {
-      const { records } = await api.push(other.token, [{ ...own, accountId, text: 'Mine now', updatedAt }]);
-      // The reply may hold their own record, with the stamps that the server gave its fields.
-      expect(records.filter(({ text }) => text !== 'Mine now')).toEqual([]);
+    // A push under the same id gets the answers that any other id gets, so it cannot even be told to exist.
+    async function answersFor(id) {
+      const answers = [];
+      for (const updatedAt of [1, NOW, 1]) {
+        const theirs = phrase({ id, accountId, categoryId: own.categoryId, text: `${updatedAt}`, updatedAt });
+        answers.push(await api.push(other.token, [theirs]));
+      }
+      return JSON.stringify(answers).replaceAll(id, '');
     }
+    expect(await answersFor(own.id)).toBe(await answersFor(crypto.randomUUID()));
     expect(
       await outcome(api.recover({ email, recoveryCode: other.recoveryCode, newPassword: PASSWORD })),
     ).toBe('wrongRecoveryCode');
