@@ -52,6 +52,7 @@ async function caseload() {
       ...account,
       ...workspace,
       board,
+      cellEdits: () => createCellEdits({ ...shell, ...workspace }),
       add: (...records) =>
         workspace.library.save(
           records.map(({ kind, id, ...fields }, order) => ({ kind, id, fields: { ...fields, order } })),
@@ -179,7 +180,7 @@ describe('sending a category', () => {
 describe('the table', () => {
   test('saves what was typed last, even if that undoes a save that is under way', async () => {
     const { api, source, soup } = await caseload();
-    const edits = createCellEdits(source.library);
+    const edits = source.cellEdits();
     const cell = { phrase: soup, field: 'text' } as const;
     vi.spyOn(api, 'save').mockImplementationOnce((...call) => {
       edits.type(cell, ' Soup ');
@@ -196,7 +197,7 @@ describe('the table', () => {
     [false, 'Soup'],
   ])('once it is gone, asks about words that it could not save (again: %s)', async (again, saved) => {
     const { api, source, soup } = await caseload();
-    const edits = createCellEdits(source.library);
+    const edits = source.cellEdits();
     vi.spyOn(api, 'save').mockRejectedValueOnce(apiError('timeout'));
     edits.type({ phrase: soup, field: 'text' }, 'Stew');
     const ask = vi.fn(async () => again);
@@ -207,7 +208,7 @@ describe('the table', () => {
 
   test('keeps what could not be saved, and says why', async () => {
     const { api, source, tea, soup } = await caseload();
-    const edits = createCellEdits(source.library);
+    const edits = source.cellEdits();
     vi.spyOn(api, 'save').mockRejectedValueOnce(apiError('timeout'));
     edits.type({ phrase: tea, field: 'label' }, 'Cuppa');
     edits.type({ phrase: soup, field: 'text' }, ' ');

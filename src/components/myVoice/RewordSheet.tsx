@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardQuestion } from '@/components/phrases/editor/EditorFrame';
 import { Button, Sheet, TextField, useAttempt } from '@/components/ui';
-import { useShell } from '@/runtime/context';
 import type { Banking } from '@/services/banking/banking';
 import { checkPhrase } from '@/services/phrases';
+import { reworded } from '@/services/typing';
 import { MAX_PHRASE_TEXT } from '@/types/records';
 
 /** Puts the current line in the user's own words. */
 export function RewordSheet({ banking, onClose }: { banking: Banking; onClose(): void }) {
   const { t } = useTranslation();
-  const { dialogs } = useShell();
+  const askToDiscard = useDiscardQuestion();
   const { attempt, busy } = useAttempt();
   const [original] = useState(banking.draft);
   const [draft, setDraft] = useState(original);
@@ -22,12 +23,7 @@ export function RewordSheet({ banking, onClose }: { banking: Banking; onClose():
   }
 
   async function leave() {
-    const question = {
-      title: t('phrases.editor.discard'),
-      label: t('phrases.editor.discardChoice'),
-      tone: 'danger',
-    } as const;
-    if (draft.text === original.text || (await dialogs.confirm(question))) onClose();
+    if (draft.text === original.text || (await askToDiscard())) onClose();
   }
 
   return (
@@ -53,7 +49,7 @@ export function RewordSheet({ banking, onClose }: { banking: Banking; onClose():
         lang={draft.lang}
         stretches={draft.stretches}
         error={problem && t(`phrases.problems.${problem}`, { max: MAX_PHRASE_TEXT })}
-        onChange={(text, written) => setDraft({ ...draft, ...written, text })}
+        onChange={(text, written) => setDraft({ ...draft, ...(written ?? reworded(draft, text)) })}
       />
     </Sheet>
   );

@@ -11,7 +11,6 @@ import type { LanguageTag } from '@/types/enums';
 
 import { LanguageBox } from './editor/LanguageBox';
 import { Picture } from './tiles/pictures';
-import { useBoard } from './useBoard';
 
 const PREVIEW_TILES = 3;
 
@@ -29,8 +28,7 @@ const previewOf = (set: StarterSet, t: TFunction) =>
 export function Starters({ firstLang, parent }: { firstLang: LanguageTag; parent: Href }) {
   const { t } = useTranslation();
   const { device, i18n } = useShell();
-  const { library } = useWorkspace();
-  const board = useBoard();
+  const { library, boardOf } = useWorkspace();
   const { attempt, busy } = useAttempt();
   const [lang, setLang] = useState(firstLang);
   const [chosen, setChosen] = useState<readonly StarterSet[]>([]);
@@ -38,9 +36,8 @@ export function Starters({ firstLang, parent }: { firstLang: LanguageTag; parent
     setChosen(STARTER_SETS.filter((other) => chosen.includes(other) !== (other === set)));
 
   async function add() {
-    await library.save(
-      addingStarters(board, chosen, { lang, t: await stringsIn(i18n, lang), uuid: device.crypto.uuid }),
-    );
+    const wording = { lang, t: await stringsIn(i18n, lang), uuid: device.crypto.uuid };
+    await library.save((tables) => addingStarters(boardOf(tables), chosen, wording));
     goBack(parent);
   }
 

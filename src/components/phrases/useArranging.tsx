@@ -26,7 +26,7 @@ export function useArranging(phrases: readonly Phrase[], section: Section | null
   // The spare row is where fixed columns grow.
   const cells = useMemo(() => (section ? cellsOf(section, 1) : phrases), [phrases, section]);
   const index = chosen.length === 1 && section ? cells.findIndex(({ id }) => id === chosen[0]) : -1;
-  const moveTo = (to: number) => section && edits.placePhrase(section, chosen[0], to);
+  const moveTo = (to: number) => section && edits.placePhrase(section.id, chosen[0], to);
   const all = chosen.length === ids.length;
   const toggle = (id: string) =>
     setTicked(new Set(ticked?.has(id) ? chosen.filter((other) => other !== id) : [...chosen, id]));

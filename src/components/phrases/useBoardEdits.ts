@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
-import type { RecordChange } from '@/services/library';
+import type { RecordChange, RecordTables } from '@/services/library';
 import {
+  askAboutRecording,
   categoriesOf,
   deletingCategory,
   deletingPhrases,
@@ -19,49 +20,55 @@ import type { Category, Phrase } from '@/types/records';
 
 /** Each asks what it has to, tells the user of a failure, and resolves to whether it was done. */
 export function useBoardEdits() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { dialogs } = useShell();
   const { library, boardOf } = useWorkspace();
   const { attempt } = useAttempt();
-  const tables = library.store.getState;
-  const save = (changes: readonly RecordChange[]) =>
-    attempt(() => library.save(keepingPlaces(boardOf(tables()), changes)));
+  const save = (changesTo: (board: Section[], tables: RecordTables) => readonly RecordChange[]) =>
+    attempt(() =>
+      library.save((tables) => keepingPlaces(boardOf(tables), changesTo(boardOf(tables), tables))),
+    );
+  const saveIn = (categoryId: string, changesTo: (section: Section) => readonly RecordChange[]) =>
+    save((board) => board.filter(({ id }) => id === categoryId).flatMap(changesTo));
   const body = t('phrases.deleted.kept');
 
   return {
-    savePhrase: (original: Phrase, edited: Phrase) => save(savingPhrase(tables(), original, edited)),
+    async savePhrase(original: Phrase, edited: Phrase) {
+      const saving = await askAboutRecording({ dialogs, i18n, library }, original, edited);
+      return save((_, tables) => saving(tables));
+    },
     saveCategory: (original: Category, edited: Category, place?: number) =>
-      save(savingCategory(tables(), original, edited, place)),
+      save((_, tables) => savingCategory(tables, original, edited, place)),
     changePhrases: (ids: readonly string[], fields: Partial<Phrase>) =>
-      save(
+      save((_, tables) =>
         ids
-          .flatMap((id) => tables().phrase.get(id) ?? [])
+          .flatMap((id) => tables.phrase.get(id) ?? [])
           .flatMap((phrase) =>
-            phrase.deleted ? [] : savingPhrase(tables(), phrase, { ...phrase, ...fields }),
+            phrase.deleted ? [] : savingPhrase(tables, phrase, { ...phrase, ...fields }),
           ),
       ),
     movePhrases: (ids: readonly string[], categoryId: string) =>
-      save(movingPhrases(boardOf(tables()), ids, categoryId)),
+      save((board) => movingPhrases(board, ids, categoryId)),
     /** To an index among the category's cells. */
-    placePhrase: (section: Section, id: string, to: number) =>
-      save(
+    placePhrase: (categoryId: string, id: string, to: number) =>
+      saveIn(categoryId, (section) =>
         section.category?.columns
           ? movingToCell(section, id, to)
           : reordering('phrase', section.phrases, id, to),
       ),
     placeCategory: (id: string, to: number) =>
-      save(reordering('category', categoriesOf(boardOf(tables())), id, to)),
+      save((board) => reordering('category', categoriesOf(board), id, to)),
 
     async deletePhrases(ids: readonly string[]) {
       const title = t('phrases.arrange.delete', { count: ids.length });
       return (
         (await dialogs.confirm({ title, body, label: t('common.delete'), tone: 'danger' })) &&
-        save(deletingPhrases(ids))
+        save(() => deletingPhrases(ids))
       );
     },
 
     async deleteCategory({ id, name }: Category) {
-      const section = boardOf(tables()).find((other) => other.id === id);
+      const section = boardOf(library.store.getState()).find((other) => other.id === id);
       if (!section) return true;
       const itsPhrases = await dialogs.ask({
         title: t('phrases.category.delete', { name }),
@@ -74,7 +81,7 @@ export function useBoardEdits() {
                 { id: 'delete', label: t('phrases.category.deletePhrases'), tone: 'danger' },
               ],
       });
-      return itsPhrases !== null && save(deletingCategory(section, itsPhrases));
+      return itsPhrases !== null && saveIn(id, (latest) => deletingCategory(latest, itsPhrases));
     },
   };
 }

@@ -123,7 +123,8 @@ export function PinnedScreen() {
   const pinned = pinnedIn(table);
   const index = pinned.findIndex(({ id }) => id === chosen);
   const hasPhrases = useBoard().some((section) => section.phrases.length > 0);
-  const pin = ({ id }: Phrase, on: boolean) => attempt(() => library.save(pinning(table, id, on)));
+  const pin = ({ id }: Phrase, on: boolean) =>
+    attempt(() => library.save(({ phrase }) => pinning(phrase, id, on)));
 
   function writeNew() {
     const lang = languages.store.getState().active;
@@ -177,7 +178,7 @@ export function PinnedScreen() {
             <ArrangeButtons
               index={index}
               count={pinned.length}
-              onMove={(to) => attempt(() => library.save(movingPin(table, chosen, to)))}
+              onMove={(to) => attempt(() => library.save(({ phrase }) => movingPin(phrase, chosen, to)))}
             />
             <Button
               shape="stacked"

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { createAccountSession, createSpaces, signIn, TO_ADD } from '@/services/account';
+import { askAboutMergedRecording } from '@/services/phrases';
 import { createSync } from '@/services/sync';
 import type { SignInReply } from '@/types/api';
 
@@ -51,6 +52,7 @@ export function startAccount(
     wakers,
     freeSpace,
     tellOverruled,
+    onReworded: (phrase) => void askAboutMergedRecording(needs, phrase).catch(needs.reportStorageFailure),
   });
   needs.onClose(close);
   const unowned = spaces.ownedBy(null);

@@ -115,7 +115,9 @@ test('a line can be reworded before and after its take', async () => {
   await app.banking.reword(app.banking.draft().id, { text: 'Hiya', lang: 'en' });
   await app.record();
   expect(app.tiles()).toEqual([['My voice', 'Hiya']]);
-  await app.banking.reword(app.banking.draft().id, { text: 'Hiya, love', lang: 'en' });
+  const rewording = app.banking.reword(app.banking.draft().id, { text: 'Hiya, love', lang: 'en' });
+  app.dialogs.store.getState().open[0].answer(null);
+  await rewording;
   expect(app.talk.isRecorded({ text: 'Hiya, love', lang: 'en' })).toBe(true);
 });
 

@@ -1,10 +1,9 @@
-import type { i18n } from 'i18next';
-
 import type { Passage } from '@/lib/text';
-import type { Library, RecordTables } from '@/services/library';
+import type { RecordTables } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
 import { judgeTake, type FinishedTake } from '@/services/media';
 import {
+  askAboutRecording,
   blankCategory,
   blankPhrase,
   boardOf,
@@ -14,17 +13,16 @@ import {
   ordersIn,
   savingCategory,
   type KeptDrafts,
+  type RewordingDeps,
 } from '@/services/phrases';
 import { plainName } from '@/services/phrases/drafts';
 import { UNSORTED_ID, type Phrase } from '@/types/records';
 
 import { NO_SITTING, type Line, type Sitting } from '.';
 
-interface Dependencies {
+interface Dependencies extends RewordingDeps {
   device: { crypto: { uuid(): string } };
-  i18n: i18n;
   keptDrafts: KeptDrafts;
-  library: Library;
   sitting: LocalValue<Sitting>;
 }
 
@@ -53,7 +51,8 @@ export function progressOf(sitting: Sitting, phrases: RecordTables['phrase']) {
 }
 
 /** Message banking: goes through a sitting's lines, and saves each take as a phrase. */
-export function createBanking({ device, i18n, keptDrafts, library, sitting }: Dependencies) {
+export function createBanking(deps: Dependencies) {
+  const { device, i18n, keptDrafts, library, sitting } = deps;
   const tables = library.store.getState;
   const progress = () => progressOf(sitting.getState(), tables().phrase);
   const goTo = (at: number) => sitting.set({ ...sitting.getState(), at });
@@ -104,7 +103,9 @@ export function createBanking({ device, i18n, keptDrafts, library, sitting }: De
       if (level === 'silent') return level;
       const { id } = draft;
       const fields = { audioKey, waveform, trim: { audioKey, ...voiced } };
-      await library.save(stored(id) ? [{ kind: 'phrase', id, fields }] : adding({ ...draft, ...fields }));
+      await library.save(() =>
+        stored(id) ? [{ kind: 'phrase', id, fields }] : adding({ ...draft, ...fields }),
+      );
       await changeLine(id, { take: { audioKey, level } });
       // Half a take, rescued from a crash, must not come back over this one in the editor.
       await keptDrafts.amend(draft, (latest) => ({ ...latest, ...fields }));
@@ -113,7 +114,8 @@ export function createBanking({ device, i18n, keptDrafts, library, sitting }: De
 
     async reword(id: string, { text, lang, stretches }: Passage) {
       const fields = { text, lang, stretches: stretches ?? null };
-      if (stored(id)) await library.save([{ kind: 'phrase', id, fields }]);
+      const phrase = stored(id);
+      if (phrase) await library.save(await askAboutRecording(deps, phrase, { ...phrase, ...fields }));
       await changeLine(id, fields);
     },
 

@@ -48,3 +48,11 @@ test('a choice made during onboarding carries the epoch', async () => {
   await library.saveSettings('profile', { primaryLang: 'sv' }, { keepStamp: true });
   expect(library.settings('profile')).toMatchObject({ primaryLang: 'sv', updatedAt: 0 });
 });
+
+test('changes that are given as a function see the saves that were still under way', async () => {
+  const { library } = await startRuntime();
+  const numbered = (tables) => [category(`Number ${tables.category.size + 1}`)];
+  await Promise.all([library.save(numbered), library.save(numbered)]);
+  const names = Array.from(library.store.getState().category.values(), ({ name }) => name);
+  expect(names).toEqual(['Number 1', 'Number 2']);
+});

@@ -40,8 +40,9 @@ export function createLibrary({ initial, persist, now, uuid, author }: Dependenc
     return { before, after: stampChanges(before, after, { at, by: author(), names: Object.keys(fields) }) };
   }
 
-  const save: Library['save'] = (changes, options = {}) =>
+  const save: Library['save'] = (wanted, options = {}) =>
     queue(async () => {
+      const changes = typeof wanted === 'function' ? wanted(store.getState()) : wanted;
       if (changes.length === 0) return;
       const edit = { updatedAt: now(), editId: uuid() };
       const revisions = changes.map((change) => revise(change, edit, options));

@@ -70,6 +70,17 @@ export function displacingNoTile(changes: readonly RecordChange[], { phrase }: R
   );
 }
 
+/** Words and a recording come back together if either alone would make a tile say other than it shows. */
+function fieldsToRestore({ record, fields }: Omit<Loss, 'editedAt'>, current: SyncedRecord): string[] {
+  const pair = ['text', 'audioKey'];
+  const wouldPart =
+    pair.some((field) => fields.includes(field)) &&
+    pair.every((field) => record[field] !== current[field]) &&
+    record.text &&
+    (fields.includes('audioKey') ? record : current).audioKey;
+  return withDependents(record.kind, wouldPart ? [...fields, ...pair] : fields);
+}
+
 /**
  * What brings the losses back. Whatever that displaces is kept in its turn. Unless asked for
  * `inPlace`, a note's earlier text becomes a note of its own, so that what was written since stays.
@@ -91,15 +102,16 @@ export function restoring(
   }
 
   const copied = new Set<string>();
-  for (const { lost, record, fields } of losses) {
+  for (const loss of losses) {
+    const { lost, record, fields } = loss;
+    const current = recordAt(tables, record);
     const isNoteText = record.kind === 'note' && fields.includes('text');
-    const isApart = recordAt(tables, record)?.deleted !== false || (isNoteText && !inPlace);
     if (lost === 'deleted') change(record, record.id, record);
-    else if (isApart) {
+    else if (current?.deleted !== false || (isNoteText && !inPlace)) {
       if (!copied.has(record.id)) change(record, uuid(), record);
       copied.add(record.id);
     } else {
-      const values = withDependents(record.kind, fields).map((field) => [field, record[field]]);
+      const values = fieldsToRestore(loss, current).map((field) => [field, record[field]]);
       change(record, record.id, Object.fromEntries(values));
     }
   }

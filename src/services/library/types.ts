@@ -19,6 +19,9 @@ export type RecordChange = {
   stamp?: Pick<SyncedRecord, 'updatedAt' | 'editId'>;
 };
 
+/** Changes that depend on other records, such as a place among them, are worked out once earlier saves are in. */
+export type ChangesToSave = readonly RecordChange[] | ((tables: RecordTables) => readonly RecordChange[]);
+
 export interface SaveOptions {
   /** Leaves `updatedAt` alone, so the change beats no real edit: use counts and onboarding choices. */
   keepStamp?: boolean;
@@ -39,7 +42,7 @@ export interface Library {
   author(): string;
   settings<Kind extends SettingsKind>(kind: Kind): RecordOf<Kind>;
   /** Validates, stamps and stores all the changes or none. Rejects if it could not. */
-  save(changes: readonly RecordChange[], options?: SaveOptions): Promise<void>;
+  save(changes: ChangesToSave, options?: SaveOptions): Promise<void>;
   saveSettings<Kind extends SettingsKind>(
     kind: Kind,
     fields: Partial<FieldsOf<Kind>>,

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Cancel, Clock } from '@/lib/clock';
-import pLimit from 'p-limit';
 import type { Library, RecordChange } from '@/services/library';
 import { reworded } from '@/services/typing';
 import { noteSchema, type Note } from '@/types/records';
@@ -52,7 +52,7 @@ export function createNoteSaver({ library, clock, uuid, pauseMs }: Dependencies,
   async function store(words: Words): Promise<SaveStatus> {
     if (!noteSchema.shape.text.safeParse(words.text).success) return 'tooLong';
     try {
-      await library.save(changesFor(words));
+      await library.save(() => changesFor(words));
     } catch {
       return 'failed';
     }

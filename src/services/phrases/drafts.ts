@@ -111,14 +111,14 @@ const holdsFields = (record?: Phrase | Category) => record !== undefined && !isB
  * Saves only the fields that the editor changed, so a form left open does not undo an edit made
  * elsewhere. If the phrase was deleted meanwhile, it comes back.
  */
-export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phrase): RecordChange[] {
+export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phrase) {
   const held = tables.phrase.get(edited.id);
   if (held && !hasChanged(original, edited)) return [];
   const changed = holdsFields(held) ? changedFields(original, edited) : edited;
   const fields: Partial<FieldsOf<'phrase'>> = { ...changed, deleted: false };
   if (fields.categoryId) fields.order = ordersIn(boardOf(tables), fields.categoryId)(0);
   if (edited.position && edited.categoryId !== original.categoryId) fields.position = null;
-  return [{ kind: 'phrase', id: edited.id, fields }];
+  return [{ kind: 'phrase' as const, id: edited.id, fields }];
 }
 
 /** Likewise for a category. `place` counts from 0; without one, a new category goes last. */

@@ -47,7 +47,7 @@ export function createRecentlyDeleted({ db, library, settledTime, now, uuid }: D
         all.filter(({ id }) => ids.has(id)),
         all,
       );
-      await library.save(restoring(entries, library.store.getState(), uuid));
+      await library.save((tables) => restoring(entries, tables, uuid));
       await db.write((sql) =>
         forgetDeleted(
           sql,

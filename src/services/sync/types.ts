@@ -7,6 +7,7 @@ import type { LocalValue } from '@/services/localValues';
 import type { SettledTime } from '@/services/localValues/settledTime';
 import type { DeviceMediaStore } from '@/services/media';
 import type { Progress } from '@/types/progress';
+import type { Phrase } from '@/types/records';
 
 /** What went wrong, on the way to the server or on the device. */
 export type Failure = ApiFailure | StorageProblem;
@@ -52,6 +53,8 @@ export interface SyncParts {
   uuid(): string;
   /** In bytes. */
   freeSpace(): Promise<number>;
+  /** A merge has put this version's recording under words that were written without knowing of it. */
+  onReworded(recorded: Phrase): void;
 }
 
 /** What the engine works with for the length of one sign-in. */

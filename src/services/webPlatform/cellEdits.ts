@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import type { Library } from '@/services/library';
-import { checkPhrase, savingPhrase, type Problem } from '@/services/phrases';
+import { askAboutRecording, checkPhrase, type Problem, type RewordingDeps } from '@/services/phrases';
 import { reworded } from '@/services/typing';
 import type { Phrase } from '@/types/records';
 
@@ -22,7 +21,8 @@ export interface CellEdit extends CellAddress {
 export const cellKey = ({ phrase, field }: CellAddress) => `${phrase.id}/${field}`;
 
 /** What has been typed in the table of phrases. It stays here until it is saved or given up. */
-export function createCellEdits(library: Library) {
+export function createCellEdits(deps: RewordingDeps) {
+  const { library } = deps;
   const store = createStore<ReadonlyMap<string, CellEdit>>(() => new Map());
   const inTurn = pLimit(1);
   const editAt = (cell: CellAddress) => store.getState().get(cellKey(cell));
@@ -43,7 +43,7 @@ export function createCellEdits(library: Library) {
       ...(field === 'text' ? reworded(latest, typed.trim()) : { label: typed }),
     });
     if (problems) return { phrase, field, typed, problem: Object.values(problems)[0] };
-    return library.save(savingPhrase(library.store.getState(), latest, record)).then(
+    return library.save(await askAboutRecording(deps, latest, record)).then(
       () => null,
       (error: unknown) => ({ phrase, field, typed, failure: { error } }),
     );

@@ -141,8 +141,10 @@ export function createRemoteLibrary(
 
   const library: Library = {
     ...held,
-    save: async (changes, options) => {
-      if (changes.length > 0) await onLatest(async () => held.save(await withoutGoneFiles(changes), options));
+    async save(wanted, options) {
+      const changes = () => (typeof wanted === 'function' ? wanted(held.store.getState()) : wanted);
+      if (savesUnderWay.getState() > 0 || changes().length > 0)
+        await onLatest(async () => held.save(await withoutGoneFiles(changes()), options));
     },
     saveSettings: (kind, fields, options) => onLatest(() => held.saveSettings(kind, fields, options)),
   };

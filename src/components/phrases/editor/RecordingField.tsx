@@ -6,6 +6,7 @@ import { Button, Field, flex, Row, ScanScope } from '@/components/ui';
 import { clipOf, type Playable } from '@/device/sound/types';
 import { useShell, useWorkspace } from '@/runtime/context';
 import { playableOf, trimOf, type Recorded } from '@/services/media';
+import { NO_RECORDING } from '@/services/phrases';
 import { size } from '@/theme';
 
 import { useMediaUri } from '../tiles/pictures';
@@ -117,7 +118,7 @@ export function RecordingField({ audioKey, waveform, trim, recording, player, on
               shape="icon"
               icon="delete"
               label={t('phrases.recorder.delete')}
-              onSelect={silently(() => onChange({ audioKey: null, waveform: null, trim: null }))}
+              onSelect={silently(() => onChange(NO_RECORDING))}
             />
           </>
         )}

@@ -5,7 +5,7 @@ import { eraseUnreadable, listNeverShared, putUnreadable } from '@/db/repos/sync
 import { differingFields, mergeRecords, overruledIn } from '@/lib/records';
 import { keepLosses, lossesIn, recordAt, type LibraryState } from '@/services/library';
 import type { PullReply } from '@/types/api';
-import { DEFAULT_SETTINGS, type SyncedRecord } from '@/types/records';
+import { DEFAULT_SETTINGS, type Phrase, type SyncedRecord } from '@/types/records';
 
 import type { SyncContext } from '../types';
 import type { Changes } from './steps';
@@ -37,6 +37,14 @@ function lossesOfMerge(ours: SyncedRecord, theirs: SyncedRecord, merged: SyncedR
   return { losses, isOverruled: own.length > 0 };
 }
 
+/** The side that a merge took the recording from, unless either had it with the merged words. */
+function rewordedIn(merged: SyncedRecord, sides: readonly SyncedRecord[]): Phrase[] {
+  const recorded = sides.filter(
+    (side): side is Phrase => Boolean(side.audioKey) && side.audioKey === merged.audioKey,
+  );
+  return recorded.some(({ text }) => text === merged.text) ? [] : recorded;
+}
+
 /** Merges the server's copies with ours. Whatever of ours survives is left unsent. */
 export async function mergePulled(
   { library, settledTime }: SyncContext,
@@ -56,6 +64,7 @@ export async function mergePulled(
   const stillUnsent: SyncedRecord[] = [];
   const changed: SyncedRecord[] = [];
   const losses: Loss[] = [];
+  const reworded: Phrase[] = [];
   let overruled = 0;
 
   for (const theirs of records) {
@@ -74,10 +83,11 @@ export async function mergePulled(
     const cost = lossesOfMerge(ours, theirs, merged, library.author());
     losses.push(...cost.losses);
     overruled += Number(cost.isOverruled);
+    reworded.push(...rewordedIn(merged, [ours, theirs]));
   }
 
   await keepLosses(sql, losses, settledTime.startOfAge());
   await putRecords(sql, settled, { unsent: false });
   await putRecords(sql, stillUnsent, { unsent: true });
-  return { changed, overruled };
+  return { changed, overruled, reworded };
 }

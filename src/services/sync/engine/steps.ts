@@ -1,7 +1,7 @@
 import type { SqlWriter } from '@/db/database';
 import { apiError, type CallOptions } from '@/services/api';
 import type { LibraryState } from '@/services/library';
-import type { RecordRef, SyncedRecord } from '@/types/records';
+import type { Phrase, RecordRef, SyncedRecord } from '@/types/records';
 
 import type { SyncContext } from '../types';
 
@@ -11,6 +11,8 @@ export interface Changes {
   gone?: readonly RecordRef[];
   /** How many records lost an edit that was made here. */
   overruled?: number;
+  /** Phrases as they were recorded, which have taken other words in a merge. */
+  reworded?: readonly Phrase[];
 }
 
 function stopIfEnded({ signal }: SyncContext) {
@@ -41,7 +43,9 @@ export const commit = (
       changed = [],
       gone = [],
       overruled = 0,
+      reworded = [],
     } = (await context.db.write((sql) => job(sql, tables))) ?? {};
     if (changed.length + gone.length > 0) publish(changed, gone);
     if (overruled > 0) context.onOverruled(overruled);
+    for (const phrase of reworded) context.onReworded(phrase);
   });

@@ -12,12 +12,12 @@ import { useAdvice } from '../../useAdvice';
 
 /** What is typed in the table. Whatever takes the table away saves it first, or asks. */
 export function useCellEdits() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { account, openTable } = useOpenAccount();
   const { dialogs } = useShell();
   const adviceOn = useAdvice();
   const askToDiscard = useDiscardQuestion();
-  const [edits] = useState(() => createCellEdits(account.library));
+  const [edits] = useState(() => createCellEdits({ dialogs, i18n, library: account.library }));
 
   async function mayLeave() {
     if (await edits.saveAll()) return true;
