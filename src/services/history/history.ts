@@ -157,6 +157,14 @@ export function createHistory(deps: HistoryDeps) {
     page: (query: PageQuery) => inTurn(() => readPage(db, query)),
     count: (search?: string) => makeRoomForSearch(db).then(() => inTurn(() => countHistory(db, search))),
 
+    /** The wordings that occur more than once among the latest messages. */
+    repeated: () =>
+      inTurn(async () => {
+        if (!suggesting) await readSentences();
+        suggesting = true;
+        return sentences.filter(([, , , uses]) => uses > 1);
+      }),
+
     /** Whether prediction learned from any time that this was said. */
     hasTaught: async (entry: HistoryEntry) =>
       (await inTurn(() => copiesOf(entry, db))).some(({ taught }) => taught),
