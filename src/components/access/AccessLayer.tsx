@@ -19,6 +19,7 @@ function WithRuntime({ children }: Props) {
   const { access, damage, onboarded } = useRuntime();
   const trial = useStore(access.trial);
   const calling = useStore(access.calling);
+  const settingUp = useStore(access.settingUp);
   const resting = useStore(access.selector.scan, (scan) => scan.resting);
   const isNewcomer = !useStore(onboarded);
   const lostMethod = useStore(damage)?.lost.includes('access');
@@ -28,7 +29,7 @@ function WithRuntime({ children }: Props) {
       onFirstPress={isNewcomer || lostMethod ? access.startBySwitch : undefined}
       cover={calling ? <UrgentCover /> : trial ? <TrialCover {...trial} /> : resting && <RestingCover />}
       pointerTools={<PointerTools onCall={access.call} canRest={!trial && !calling} />}
-      scanTools={<ScanTools mode={trial || calling ? 'callOnly' : resting ? 'none' : 'all'} />}
+      scanTools={<ScanTools mode={trial || calling || settingUp ? 'callOnly' : resting ? 'none' : 'all'} />}
     >
       {children}
     </AccessFrame>

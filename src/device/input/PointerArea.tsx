@@ -28,7 +28,4 @@ export function PointerArea({ onPoint, children }: PointerAreaProps) {
   );
 }
 
-/** A phone plays sound without waiting for a press. */
-export const useSilentUntilPress = () => false;
-
 const styles = StyleSheet.create({ area: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import type { PointerAreaProps } from './types';
 
@@ -19,16 +19,3 @@ export function PointerArea({ onPoint, children }: PointerAreaProps) {
   }, [onPoint]);
   return children;
 }
-
-function onPress(listener: () => void) {
-  const listening = new AbortController();
-  for (const type of ['pointerup', 'pointermove', 'keyup'])
-    window.addEventListener(type, listener, { capture: true, signal: listening.signal });
-  return () => listening.abort();
-}
-
-const isSilent = () =>
-  navigator.userActivation?.hasBeenActive === false && !matchMedia('(display-mode: standalone)').matches;
-
-/** Unless Sayleaf is installed, a browser plays no sound before a click or a key. A dwell is neither. */
-export const useSilentUntilPress = () => useSyncExternalStore(onPress, isSilent);

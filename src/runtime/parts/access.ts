@@ -51,6 +51,7 @@ export function startAccess(
     | 'local'
     | 'notices'
     | 'onClose'
+    | 'onRetry'
     | 'reportStorageFailure'
     | 'space'
     | 'speech'
@@ -63,7 +64,8 @@ export function startAccess(
   const draft = followDraft(needs.talk.inFront, clock, t);
   needs.onClose(draft.close);
   const calling = createStore(() => false);
-  let isResting = () => false;
+  const settingUp = createStore(() => false);
+  let isRestingOrRecording = () => false;
 
   const { close, confirmed, ...trials } = createTrials({
     ...needs,
@@ -71,7 +73,8 @@ export function startAccess(
       voice.isSpeaking() ||
       draft.isBeingWritten() ||
       calling.getState() ||
-      isResting() ||
+      settingUp.getState() ||
+      isRestingOrRecording() ||
       !device.foreground.get(),
     onWentBack: () => notices.problem(t('access.trial.wentBack')),
     onFailure: needs.reportStorageFailure,
@@ -101,7 +104,7 @@ export function startAccess(
     observe: (event) => trials.trial.getState() || attempts.observe(event),
   });
   const session = createAccessSession(selector, device);
-  isResting = selector.isResting;
+  isRestingOrRecording = () => selector.isResting() || selector.registry.reach().silent;
 
   /** Sounds the call. Someone who has a quick way to call is then offered their urgent phrases. */
   function call() {
@@ -118,7 +121,7 @@ export function startAccess(
   function adjust(change: Adjustment) {
     const { options } = method.getState();
     const changes = adjusted(options, change);
-    if (trials.trial.getState()) return;
+    if (trials.trial.getState() || settingUp.getState()) return;
     if (change === 'slower' || change === 'louder') trials.adopt(changes);
     else trials.propose({ options: { ...options, ...changes } }).catch(needs.reportStorageFailure);
   }
@@ -137,7 +140,11 @@ export function startAccess(
   });
 
   const keysLastTried = needs.local.define('switchKeysLastTried', switchKeysSchema.nullable(), null);
-  trials.trial.subscribe((begun) => void (begun && keysLastTried.set(method.getState().keys)));
+  trials.trial.subscribe((begun) => {
+    if (!begun) return;
+    void keysLastTried.set(method.getState().keys);
+    if (selector.isResting()) selector.wake();
+  });
 
   /** The name of the password field that is open, if any. It is said in place of what the field holds. */
   function secretCue() {
@@ -162,12 +169,14 @@ export function startAccess(
   /** Lets someone who has only a switch set up scanning with it. `code` is the key that it sends. */
   async function startBySwitch(code: string) {
     const before = method.getState();
+    settingUp.setState(true);
     method.setState(firstMethod(code));
     const wanted = await askAboutSwitches(
       { t, dialogs, input: device.input, usualPressMs: selector.usualPressMs },
       code,
     );
     method.setState(before);
+    settingUp.setState(false);
     if (wanted) await trials.propose(wanted, { keepStamp: true }).catch(needs.reportStorageFailure);
   }
 
@@ -201,6 +210,8 @@ export function startAccess(
     keysLastTried,
     /** Whether the urgent phrases are on offer. */
     calling,
+    /** Whether a newcomer is answering the questions about their switches, by a method that is not stored. */
+    settingUp,
     call,
     adjust,
     attempts: attempts.read,

@@ -1,6 +1,6 @@
 export { needsTwo, sharesAKey, switchOf } from './scanning/bindings';
 export type { MethodName } from './methodModule';
-export { methodOf, screenIsSwitch, turnOn, untestedKeys } from './methods';
+export { methodOf, screenIsSwitch, trialLengthMs, turnOn, untestedKeys } from './methods';
 export { SCREEN_INPUT } from './scanning/scanning';
 export { isCommand } from './scanning/inputFilter';
 export { adjusted, paceOf, type Adjustment } from './settings/pace';
@@ -14,7 +14,7 @@ export { createAccessSession, type AccessSession } from './session';
 export { recallMethod, rememberMethod } from './settings/keychainCopy';
 export { askAboutSwitches, firstMethod, onFirstPress } from './scanning/switchStart';
 export { takesTwoTouches } from './touch/touchFilter';
-export { createTrials, trialLengthMs, wentBack, type Trial } from './settings/trial';
+export { createTrials, wentBack, type Trial } from './settings/trial';
 export * from './tuneUp/advice';
 export { createAttemptLog } from './tuneUp/attempts';
 export type * from './types';

@@ -26,3 +26,11 @@ export function untestedKeys({ options, keys }: AccessMethod, pressed: readonly 
   const missing = methodOf(options).switchesNeeded(options) - (2 - untested.length);
   return untested.slice(0, Math.max(0, missing));
 }
+
+const SHORTEST_TRIAL_MS = 30_000;
+const TRIAL_PASSES = 3;
+/** Go back, Keep and Call. */
+const TRIAL_STOPS = 3;
+
+export const trialLengthMs = (options: AccessOptions) =>
+  Math.max(SHORTEST_TRIAL_MS, TRIAL_PASSES * methodOf(options).timeToChooseMs(options, TRIAL_STOPS));

@@ -13,7 +13,7 @@ import {
   type AccessSession,
 } from '@/services/access';
 
-import { PointerTools, RestingStatus, SoundWarning } from '../pointer/PointerTools';
+import { PointerTools, RestingStatus } from '../pointer/PointerTools';
 import { ScreenSwitch } from './ScreenSwitch';
 import { Corner, HOLD_MS, SupporterCorner } from './SupporterCorner';
 import { CallWarning, ScanStatus, ToolBar } from './ToolBar';
@@ -63,7 +63,6 @@ export function AccessFrame({
         <Keys keepsFocus={hearsKeys(options)} />
         {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
         <View collapsable={false} style={flex.fill}>
-          {needs.hover && <SoundWarning />}
           <NoticeHost>
             <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
               {children}

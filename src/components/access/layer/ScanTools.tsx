@@ -75,6 +75,7 @@ export function ScanTools({ mode }: { mode: 'all' | 'callOnly' | 'none' }) {
           <Button
             {...tool}
             stays
+            repeats={false}
             icon="more"
             label={t('common.moreOptions')}
             onSelect={() => setTurned(!turned)}

@@ -10,11 +10,11 @@ import { corner, size, space, useTheme } from '@/theme';
 /** The supporter's corner, and with it the thickness of the bar. */
 export const CORNER = { width: 76, height: size.target };
 
-/** Hangs from the top edge, over the screen unless it `takesRoom`. */
-export function StatusLine({ icon, text, takesRoom }: { icon: IconName; text: string; takesRoom?: boolean }) {
+/** Hangs from the top edge, over the screen. */
+export function StatusLine({ icon, text }: { icon: IconName; text: string }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.statusLine, takesRoom && { position: 'relative' }]}>
+    <View style={styles.statusLine}>
       <View
         role="status"
         style={[styles.status, { backgroundColor: colors.scanFill, borderColor: colors.scanOutline }]}

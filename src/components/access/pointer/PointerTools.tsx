@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, useReach, useSelector, useWindowShape } from '@/components/ui';
-import { useSilentUntilPress } from '@/device/input/PointerArea';
 import { size } from '@/theme';
 
 import { StatusLine, ToolBar } from '../layer/ToolBar';
@@ -50,14 +49,6 @@ export function RestingStatus() {
   const { t } = useTranslation();
   return (
     useStore(useSelector().pointer.resting) && <StatusLine icon="rest" text={t('access.pointer.resting')} />
-  );
-}
-
-/** It may stay for as long as nobody comes to click, so it hides nothing. */
-export function SoundWarning() {
-  const { t } = useTranslation();
-  return (
-    useSilentUntilPress() && <StatusLine takesRoom icon="warning" text={t('access.pointer.clickForSound')} />
   );
 }
 

@@ -45,6 +45,8 @@ export function ScanPractice({ draft, onStar }: DraftProps & { onStar?(): void }
   const { clock, notices } = useShell();
   const [started, setStarted] = useState(false);
   const [tabbing, setTabbing] = useState(false);
+  // A trial is answered with the switches, so the test gives them back.
+  if (started && draft.onTrial) setStarted(false);
   const workable = useIsFocused() && draft.name === 'scanning' && !draft.problem;
   const { handsFree } = useMethodNeeds();
   const takesScreen = screenIsSwitch(draft.options);

@@ -126,6 +126,32 @@ test('a switch chooses what is highlighted, also in a blink, and waiting chooses
   expect(app.chosen).toEqual(['a', 'a', 'b']);
 });
 
+test('however the screen has moved, a switch chooses what is under a still pointer, and only that is lit', async () => {
+  const app = await start({ pointerSelect: 'switch' });
+  const letter = fc.constantFrom(...LETTERS.flat());
+  const step = fc.oneof(
+    fc.record({ x: fc.nat(3 * KEY_SIZE), y: fc.nat(4 * KEY_SIZE) }),
+    fc.record({ rows: fc.integer({ min: -1, max: 1 }) }),
+    fc.record({ redrawn: letter }),
+  );
+  const follows = fc.asyncProperty(fc.array(fc.tuple(step, fc.nat(400))), async (steps) => {
+    let at = NOWHERE;
+    await app.look(at, 0);
+    for (const [change, ms] of steps) {
+      if ('x' in change) app.device.input.point((at = change));
+      else if ('rows' in change) app.scroll.y = change.rows * KEY_SIZE;
+      else app.selector.registry.put(app.controls[change.redrawn]);
+      await app.wait(ms);
+    }
+    await app.wait(700);
+    await app.press();
+    const under = app.selector.registry.controlAt(at)?.label ?? [];
+    const lit = [...app.dwellMarks].filter(([, mark]) => mark).map(([label]) => label);
+    expect([lit, app.chosen.splice(0)]).toEqual([[under].flat(), [under].flat()]);
+  });
+  await fc.assert(follows, { numRuns: 300 });
+});
+
 test('a click is not followed by a dwell, and does not count as the method for a trial', async () => {
   const app = await start();
   await app.look('a', 500);

@@ -15,6 +15,8 @@ const SETTLE_MS = 80;
 /** A wandering gaze must not wake Sayleaf or call anyone. */
 const RESTING_EXTRA_MS = 1000;
 const NEAR = 32;
+/** A joystick at rest reports nothing, and neither does a layout that shifts under it. */
+const LOOK_AGAIN_MS = 250;
 
 const bySwitch = (options: AccessOptions) => options.pointerSelect === 'switch';
 
@@ -33,8 +35,11 @@ function create(context: MethodContext) {
   let pointer: { at: Point; over: Control | null; since: number } | null = null;
   /** Where the pointer has settled. Whatever is there must be left before it can be dwelt on. */
   let settled: { at: Point; control: Control | null; cancelLeaving?: Cancel } | null = null;
+  /** What is highlighted for the switch. */
+  let aimed: Control | null = null;
   /** What was pointed at when the switch went down. The eyes may have moved on by the time that it counts. */
   let pressedOn: { at: Point; control: Control } | null = null;
+  let cancelLook: Cancel | undefined;
 
   const isAwake = () => started && !resting.getState();
   const switchSelects = () => started && bySwitch(options());
@@ -46,9 +51,12 @@ function create(context: MethodContext) {
 
   function settle(at: Point | null) {
     settled?.cancelLeaving?.();
-    settled?.control?.showDwell(null);
     settled = at && { at, control: targetAt(at) };
-    if (switchSelects()) settled?.control?.showDwell({ look: 'aimed' });
+    const next = (switchSelects() && settled?.control) || null;
+    if (next?.id === aimed?.id) return;
+    aimed?.showDwell(null);
+    aimed = next;
+    aimed?.showDwell({ look: 'aimed' });
   }
 
   const dwell = createDwell({
@@ -56,6 +64,7 @@ function create(context: MethodContext) {
     neededMs: () =>
       switchSelects() ? SETTLE_MS : options().pointerDwellMs + (isAwake() ? 0 : RESTING_EXTRA_MS),
     show: (control, done, leftMs) =>
+      control.id === aimed?.id ||
       control.showDwell(done === null || switchSelects() ? null : { look: 'ring', done, leftMs }),
     onArrive: (control) => switchSelects() || name(control),
     onDwelt({ id, label }, at, passedMs) {
@@ -125,6 +134,15 @@ function create(context: MethodContext) {
     if (pointer) point(pointer.at);
   }
 
+  function keepAiming() {
+    cancelLook?.();
+    if (!switchSelects()) return;
+    cancelLook = clock.after(LOOK_AGAIN_MS, () => {
+      if (pointer) screenChanged();
+      keepAiming();
+    });
+  }
+
   const andWaitForMove = (change: () => void) => () => {
     change();
     presses.forgetAll();
@@ -134,6 +152,7 @@ function create(context: MethodContext) {
     andWaitForMove(() => {
       started = on;
       resting.setState(false);
+      keepAiming();
     });
 
   return {
@@ -159,7 +178,7 @@ function create(context: MethodContext) {
       return switchSelects() && wasPointedAt;
     },
     point,
-    isAimed: () => Boolean(settled?.control),
+    isAimed: () => aimed !== null,
     resting,
   };
 }

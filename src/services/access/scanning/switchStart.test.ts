@@ -42,6 +42,14 @@ test('a newcomer whose second switch is dead can go back and use one', async () 
   expect(app.chosen).toEqual(['a']);
 });
 
+test('a stray Slower or Faster during the questions does not take the scan away', async () => {
+  const app = await arrive();
+  await app.press();
+  for (const change of ['slower', 'faster']) app.access.adjust(change);
+  await app.wait(60_000);
+  expect(app.method().options).toMatchObject({ scanEnabled: true, intervalMs: 1500 });
+});
+
 test.each([
   [100, 2500],
   [2400, 4000],

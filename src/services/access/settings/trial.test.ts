@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createFallbackAccess } from '@/runtime/fallbackAccess';
 import { createShell } from '@/runtime/shell';
@@ -140,6 +140,67 @@ test('Slower is stored without a trial, and Faster once it is kept, up to the en
   }
   const again = await restart(app);
   expect([inForce(again).intervalMs, onTrial(again)]).toEqual([300, false]);
+});
+
+test('a change made before the last one has been stored keeps the method that was just confirmed', async () => {
+  const app = await startRuntime();
+  await propose(app, { pointerEnabled: true });
+  app.access.keep();
+  void propose(app, { pointerSelect: 'switch' });
+  expect(inForce(app)).toMatchObject({ pointerEnabled: true, pointerSelect: 'switch' });
+});
+
+test('scanning that could not be stored stays on through Faster, and is stored on the next try', async () => {
+  const app = await startRuntime();
+  const full = vi.spyOn(app.db, 'write').mockRejectedValue(new Error('database or disk is full'));
+  app.access.adopt({ scanEnabled: true });
+  await app.clock.advance(0);
+  app.access.adjust('faster');
+  expect(inForce(app)).toMatchObject({ scanEnabled: true, intervalMs: 800 });
+  app.access.keep();
+  await app.clock.advance(0);
+  full.mockRestore();
+  await app.clock.advance(600_000);
+  expect([stored(app).scanEnabled, stored(app).intervalMs, onTrial(app)]).toEqual([true, 800, false]);
+});
+
+test('a kept change that cannot work beside a declined option is stored with the options that it needs', async () => {
+  const app = await startRuntime();
+  app.access.adopt({ scanEnabled: true, advanceSource: 'switch' });
+  await arrive(app, { advanceSource: 'timer' });
+  await app.clock.advance(60_000);
+  await propose(app, { selectSource: 'dwell' });
+  app.access.keep();
+  await app.clock.advance(0);
+  expect(stored(app)).toMatchObject({ advanceSource: 'switch', selectSource: 'dwell' });
+});
+
+test('Go back, just after the trial has ended by itself, leaves the changes for Try again', async () => {
+  const app = await startRuntime();
+  await propose(app, { holdMs: 2000 });
+  await app.clock.advance(30_000);
+  app.access.goBack();
+  await app.clock.advance(0);
+  expect(stored(app).wentBackFrom?.holdMs).toBe(2000);
+});
+
+test('a remote change waits while the microphone is open', async () => {
+  const app = await startRuntime();
+  const { registry } = app.access.selector;
+  registry.put({ kind: 'scope', id: 'recorder', parentId: null, view: () => null, silent: true });
+  await arrive(app, { scanEnabled: true });
+  expect(onTrial(app)).toBe(false);
+  registry.remove('recorder');
+  await app.clock.advance(1000);
+  expect(onTrial(app)).toBe(true);
+});
+
+test('a resting pointer is woken for a trial, since it could not reach Keep', async () => {
+  const { access } = await startRuntime();
+  access.adopt({ pointerEnabled: true });
+  access.selector.rest();
+  access.tryKeyboard('numeric10');
+  expect(access.selector.isResting()).toBe(false);
 });
 
 test('settings that are not in use change without a trial', async () => {

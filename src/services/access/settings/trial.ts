@@ -15,7 +15,7 @@ import {
   type AccessSettings,
 } from '@/types/records';
 
-import { methodOf } from '../methods';
+import { methodOf, trialLengthMs } from '../methods';
 import { sharesAKey } from '../scanning/bindings';
 import type { AccessMethod } from '../types';
 import { DEFAULT_METHOD } from './presets';
@@ -28,6 +28,7 @@ interface Dependencies {
   isBusy(): boolean;
   onWentBack(): void;
   onFailure(error: unknown): void;
+  onRetry(retry: () => void): unknown;
 }
 
 export const methodSchema = z.object({ options: accessOptionsSchema, keys: switchKeysSchema });
@@ -38,14 +39,7 @@ export interface Trial {
   keyboardType?: KeyboardType;
 }
 
-const SHORTEST_TRIAL_MS = 30_000;
-const TRIAL_PASSES = 3;
-/** Go back, Keep and Call. */
-const TRIAL_STOPS = 3;
 const ASK_AGAIN_MS = 1000;
-
-export const trialLengthMs = (options: AccessOptions) =>
-  Math.max(SHORTEST_TRIAL_MS, TRIAL_PASSES * methodOf(options).timeToChooseMs(options, TRIAL_STOPS));
 
 /** In `wentBackTo`: a device has gone back to its own options, and left the account's as they were. */
 const OWN_OPTIONS = 'own';
@@ -75,7 +69,15 @@ const risksOf = (method: AccessMethod) => ({
  * the user confirms it. This device writes an option only once it has been confirmed here, so its
  * trials never change what another device has confirmed.
  */
-export function createTrials({ clock, library, local, isBusy, onWentBack, onFailure }: Dependencies) {
+export function createTrials({
+  clock,
+  library,
+  local,
+  isBusy,
+  onWentBack,
+  onFailure,
+  onRetry,
+}: Dependencies) {
   const confirmed = local.define('confirmedAccess', methodSchema.nullable(), null);
   const unfinished = local.define('accessOnTrial', z.boolean(), false);
   /** Changes made here, which the record will have if they are kept. */
@@ -92,11 +94,12 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
   const changeWaiting = createStore(() => false);
   let cancelDeadline: Cancel | undefined;
   let cancelWait: Cancel | undefined;
-  let ownWrites = 0;
+  /** Until this device's own changes are stored, the record's older values must not pass for new ones. */
+  let unwritten: Partial<AccessSettings> = {};
   let howToSave: SaveOptions | undefined;
   let backedUp: AccessOptions | undefined;
 
-  const record = () => library.settings('access');
+  const record = () => ({ ...library.settings('access'), ...unwritten });
   const recorded = () => accessOptionsSchema.parse(record());
   const unconfirmed = () => notIn(lastGood().options, recorded());
   const offered = () => notIn(declined.getState().options, unconfirmed());
@@ -110,8 +113,9 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
   }
 
   async function write(fields: Partial<AccessSettings>, how?: SaveOptions) {
-    ownWrites++;
-    await library.saveSettings('access', fields, how).finally(() => ownWrites--);
+    const writing = (unwritten = { ...unwritten, ...fields });
+    await library.saveSettings('access', writing, how);
+    if (unwritten === writing) unwritten = {};
     consider();
   }
 
@@ -125,9 +129,10 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
     void unfinished.set(false);
   }
 
-  function confirm(on: AccessMethod, changes: Changes, how?: SaveOptions) {
+  function confirm(on: AccessMethod, made: Changes, how?: SaveOptions) {
     settle(on);
-    if (isEmpty(changes)) return;
+    if (isEmpty(made)) return;
+    const changes = scanProblemOf({ ...recorded(), ...made }) ? notIn(recorded(), on.options) : made;
     const nowAgrees = isEmpty(where(unconfirmed(), (name) => !(name in changes)));
     const fields = nowAgrees || isRetreat(record()) ? { ...changes, wentBackTo: null } : changes;
     write(fields, how).catch(onFailure);
@@ -143,6 +148,8 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
 
   function goBack() {
     if (trial.getState()?.keyboardType) return settle(lastGood());
+    // A slow touch on Go back may end after the trial has.
+    if (!unfinished.getState()) return;
     const [wentBackFrom, how] = [wantedOptions(), howToSave];
     const options = { ...declined.getState().options, ...offered() };
     if (!isEmpty(offered())) void declined.set({ options, untilAskedAgain: true });
@@ -188,7 +195,6 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
 
   /** Looks at a record that may have come from elsewhere. */
   function consider() {
-    if (ownWrites > 0) return;
     reviewDeclined();
     if (shallow(wantedOptions(), method.getState().options)) return stopWaiting();
     if (!isBusy()) return begin();
@@ -200,9 +206,10 @@ export function createTrials({ clock, library, local, isBusy, onWentBack, onFail
   const stopFollowing = [
     library.store.subscribe((now, before) => now.access !== before.access && consider()),
     library.onSaved((revisions) => {
-      if (ownWrites === 0 && revisions.some(({ after }) => after.kind === 'access')) begin();
+      if (isEmpty(unwritten) && revisions.some(({ after }) => after.kind === 'access')) begin();
     }),
   ];
+  onRetry(() => void (isEmpty(unwritten) || write({}).catch(onFailure)));
   if (unfinished.getState()) goBack();
   else consider();
 

@@ -116,7 +116,10 @@ export function createAttemptLog({ clock, local, settingsKey }: Dependencies) {
     edited({ edit, before, after }: Change) {
       const takesBack = edit.type === 'backspace' || edit.type === 'undo';
       const remaining = Math.min(before.text.length, after.text.length);
-      const gone = written.splice(written.findLastIndex(({ from }) => from < remaining) + 1);
+      // What lies beyond the text's end was written in another text, such as a message that is now on hold.
+      const gone = written
+        .splice(written.findLastIndex(({ from }) => from < remaining) + 1)
+        .filter(({ from }) => from < before.text.length);
       if (takesBack) {
         for (const { attempt } of gone) attempt.meant = false;
         return void (takenBack = gone.at(0) ?? takenBack);

@@ -55,6 +55,19 @@ test('someone who takes most things back is not told to have every touch ignored
   expect(review(attempts, DEFAULT_OPTIONS, true).advice).toBeNull();
 });
 
+test('a Backspace in a resumed message does not count the one put on hold as mistakes', async () => {
+  const { access, talk, press } = await startScanning({ scanPattern: 'linear' });
+  talk.writer.edit({ type: 'key', text: 'a' });
+  talk.held.hold();
+  for (const text of 'a long answer') {
+    await press();
+    talk.writer.edit({ type: 'key', text });
+  }
+  talk.held.resume(talk.held.store.getState()[0]);
+  talk.writer.edit({ type: 'backspace' });
+  expect(access.attempts().filter(({ meant }) => !meant)).toHaveLength(1);
+});
+
 test('larger keys are a trial too', async () => {
   const { access, keyboardType, wait } = await startAccess({});
   access.tryKeyboard('numeric10');
