@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { flex, ListRow, Panes, RowCard, ScanGroup, Screen, useWindowShape } from '@/components/ui';
+import { flex, InSight, ListRow, Panes, RowCard, ScanGroup, Screen, useWindowShape } from '@/components/ui';
 import { LanguagesScreen } from '@/components/voices/LanguagesScreen';
 import { useTheme } from '@/theme';
 
@@ -56,15 +56,16 @@ function SettingsList({ current, replaces }: { current?: string; replaces?: bool
         <ScanGroup key={rows[0].page}>
           <RowCard>
             {rows.map(({ page, icon }) => (
-              <ListRow
-                key={page}
-                icon={icon}
-                detail={details[page]}
-                title={t(`settings.titles.${page}`)}
-                selected={current === undefined ? undefined : page === current}
-                style={page === current && { backgroundColor: colors.accentWash }}
-                onSelect={() => open(page)}
-              />
+              <InSight key={page} wanted={page === current}>
+                <ListRow
+                  icon={icon}
+                  detail={details[page]}
+                  title={t(`settings.titles.${page}`)}
+                  selected={current === undefined ? undefined : page === current}
+                  style={page === current && { backgroundColor: colors.accentWash }}
+                  onSelect={() => open(page)}
+                />
+              </InSight>
             ))}
           </RowCard>
         </ScanGroup>

@@ -43,6 +43,7 @@ export function EditorScene({ tutorial }: SceneProps) {
   const { savePhrase } = useBoardEdits();
   return (
     <PhraseEditor
+      atRecording
       phrase={phrase}
       onTake={() => tutorial.notice('recorded')}
       onSave={async (original, edited) => {

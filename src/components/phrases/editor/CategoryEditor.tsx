@@ -9,9 +9,9 @@ import { MAX_CATEGORY_NAME, MAX_COLUMNS, type Category } from '@/types/records';
 import { Tile } from '../tiles/Tile';
 import { useBoard } from '../useBoard';
 import { EditorFrame, type EditorHost } from './EditorFrame';
-import { PictureRow } from './PictureRow';
 import { TilePreview, useLookBeside } from './TilePreview';
 import { useDraft } from './useDraft';
+import { usePictureRow } from './usePictureRow';
 
 interface Props extends EditorHost {
   /** A stored category or a `blankCategory`. It is read once, so give the editor its id as `key`. */
@@ -43,16 +43,13 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
   }
 
   const beside = useLookBeside(host);
-  const picture = (
-    <Field label={t('phrases.editor.picture')}>
-      <PictureRow
-        text={draft.name}
-        symbol={draft.icon}
-        color={draft.color}
-        onSymbol={(icon) => change({ icon })}
-      />
-    </Field>
-  );
+  const { row, sheet } = usePictureRow({
+    text: draft.name,
+    symbol: draft.icon,
+    color: draft.color,
+    onSymbol: (icon) => change({ icon }),
+  });
+  const picture = <Field label={t('phrases.editor.picture')}>{row}</Field>;
   const colors = (
     <Swatches
       label={t('phrases.editor.color')}
@@ -81,6 +78,7 @@ export function CategoryEditor({ category, onSave, keeper, ...host }: Props) {
       />
       {!beside && picture}
       {!beside && colors}
+      {sheet}
       <RowCard>
         <ToggleRow
           title={t('phrases.category.addsToMessage')}

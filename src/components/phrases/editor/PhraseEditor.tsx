@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, flex, Row, RowCard, Swatches, TextField, ToggleRow } from '@/components/ui';
+import { Field, flex, InSight, Row, RowCard, Swatches, TextField, ToggleRow } from '@/components/ui';
 import type { Denied } from '@/device/media/types';
 import { useWorkspace } from '@/runtime/context';
 import type { GuardedTake } from '@/services/media';
@@ -15,10 +15,10 @@ import { CategoryBox } from './CategoryPicker';
 import { EditorFrame, type EditorHost } from './EditorFrame';
 import { LanguageBox } from './LanguageBox';
 import { OpensField } from './OpensField';
-import { PictureField } from './PictureField';
 import { RecordingField, type ClipPlayer } from './RecordingField';
 import { TilePreview, useLookBeside } from './TilePreview';
 import { useDraft } from './useDraft';
+import { usePictureField } from './usePictureField';
 import { useRecording } from './useRecording';
 
 interface Props extends EditorHost {
@@ -31,12 +31,23 @@ interface Props extends EditorHost {
   startTake?(draft: () => Phrase): Promise<GuardedTake | Denied>;
   /** Called each time a recording is made. */
   onTake?(): void;
+  /** Opens with the recording in sight. */
+  atRecording?: boolean;
   player?: ClipPlayer;
 }
 
 const LINK_EXAMPLE = 'example.com';
 
-export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player, ...host }: Props) {
+export function PhraseEditor({
+  phrase,
+  onSave,
+  keeper,
+  startTake,
+  onTake,
+  atRecording,
+  player,
+  ...host
+}: Props) {
   const { t } = useTranslation();
   const { library } = useWorkspace();
   const { original, draft, changed, latest, change, errorOf, submit } = useDraft(
@@ -68,7 +79,7 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
   }
 
   const beside = useLookBeside(host);
-  const picture = <PictureField draft={draft} onChange={change} />;
+  const picture = usePictureField(draft, change);
   const colors = (
     <Swatches
       label={t('phrases.editor.color')}
@@ -93,7 +104,7 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
           />
         )}
       </TilePreview>
-      {picture}
+      {picture.field}
       {colors}
     </>
   );
@@ -122,14 +133,17 @@ export function PhraseEditor({ phrase, onSave, keeper, startTake, onTake, player
           <LanguageBox value={draft.lang} onChange={(lang) => change({ lang, stretches: null })} />
         </Field>
       </Row>
-      {!beside && picture}
-      <RecordingField
-        {...{ recording, player }}
-        audioKey={draft.audioKey}
-        waveform={draft.waveform}
-        trim={draft.trim}
-        onChange={change}
-      />
+      {!beside && picture.field}
+      {picture.sheet}
+      <InSight wanted={atRecording}>
+        <RecordingField
+          {...{ recording, player }}
+          audioKey={draft.audioKey}
+          waveform={draft.waveform}
+          trim={draft.trim}
+          onChange={change}
+        />
+      </InSight>
       {!draft.opensOnly && (
         <RowCard>
           <ToggleRow

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, type ComponentPropsWithRef } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, type ComponentPropsWithRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { usePaging } from '../select';
+import { reveal } from '../select/reveal';
 
 interface Props extends ComponentPropsWithRef<typeof ScrollView> {
   /** False where it follows a caret, or has page buttons of its own. */
@@ -37,4 +38,13 @@ export function Scroller({ ref, paged = true, onLayout, onContentSizeChange, onS
       }}
     />
   );
+}
+
+/** A part of a Scroller's content, which is scrolled into sight when it becomes `wanted`. */
+export function InSight({ wanted, children }: { wanted?: boolean; children: ReactNode }) {
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (wanted && view.current) reveal(view.current);
+  }, [wanted]);
+  return <View ref={view}>{children}</View>;
 }

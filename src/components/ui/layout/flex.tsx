@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { space } from '@/theme';
+import { fontSizeOf, space, TEXT_PRESETS, useTheme } from '@/theme';
 
 import { ScanGroup, type ScanGroupProps } from '../select';
 
@@ -46,6 +46,13 @@ export function useWindowShape() {
     /** A phone on its side. */
     short: height < SHORT_HEIGHT,
   };
+}
+
+/** A phone that shows as few lines of text as one on its side does. What matters most must come first there. */
+export function useFewLines() {
+  const { height, tablet } = useWindowShape();
+  const growth = fontSizeOf('body', useTheme().fontScale) / TEXT_PRESETS.body.size;
+  return !tablet && height < SHORT_HEIGHT * Math.max(1, growth);
 }
 
 /** `fill` takes an equal share of the room. `grow` starts from its own size, so a wrapping row can break. */

@@ -8,17 +8,16 @@ import type { Phrase } from '@/types/records';
 
 import { useTileColor } from '../tiles/RecordTiles';
 import { PermissionHelp } from './PermissionHelp';
-import { PictureRow } from './PictureRow';
+import { usePictureRow } from './usePictureRow';
 import { WebcamSheet } from './WebcamSheet';
 
 const SOURCES = ['camera', 'gallery'] as const;
 
-interface Props {
-  draft: Phrase;
-  onChange(fields: Pick<Phrase, 'symbol' | 'imageKey'>): void;
-}
-
-export function PictureField({ draft, onChange }: Props) {
+/** `usePictureRow` for a phrase, which can have a photograph too. */
+export function usePictureField(
+  draft: Phrase,
+  onChange: (fields: Pick<Phrase, 'symbol' | 'imageKey'>) => void,
+) {
   const { t } = useTranslation();
   const { openWebcam, pickPicture } = useShell().device.media;
   const { media } = useWorkspace();
@@ -43,38 +42,42 @@ export function PictureField({ draft, onChange }: Props) {
     else if (await mayOpen()) await receive(source, pickPicture(source));
   }
 
-  return (
-    <Field
-      label={t('phrases.editor.picture')}
-      error={last?.state === 'failed' ? t('phrases.pictureFailed') : null}
-    >
-      <PictureRow
-        symbol={draft.symbol}
-        imageKey={draft.imageKey}
-        text={draft.text || (draft.label ?? '')}
-        lang={draft.lang}
-        color={useTileColor(draft)}
-        onSymbol={(symbol) => onChange({ symbol, imageKey: null })}
+  const { row, sheet } = usePictureRow({
+    symbol: draft.symbol,
+    imageKey: draft.imageKey,
+    text: draft.text || (draft.label ?? ''),
+    lang: draft.lang,
+    color: useTileColor(draft),
+    onSymbol: (symbol) => onChange({ symbol, imageKey: null }),
+    sources: SOURCES.map((source) => (
+      <Button
+        key={source}
+        shape="stacked"
+        icon={source}
+        label={t(`phrases.editor.${source}`)}
+        busy={last?.source === source && last.state === 'busy'}
+        onSelect={() => open(source)}
+      />
+    )),
+  });
+  return {
+    field: (
+      <Field
+        label={t('phrases.editor.picture')}
+        error={last?.state === 'failed' ? t('phrases.pictureFailed') : null}
       >
-        {SOURCES.map((source) => (
-          <Button
-            key={source}
-            shape="stacked"
-            icon={source}
-            label={t(`phrases.editor.${source}`)}
-            busy={last?.source === source && last.state === 'busy'}
-            onSelect={() => open(source)}
-          />
-        ))}
-      </PictureRow>
-      {last?.state === 'denied' && <PermissionHelp refused={last.source} />}
-      {webcam && (
-        <WebcamSheet
-          {...webcam}
-          onPhoto={(photo) => receive('camera', photo)}
-          onClose={() => setWebcam(null)}
-        />
-      )}
-    </Field>
-  );
+        {row}
+        {last?.state === 'denied' && <PermissionHelp refused={last.source} />}
+      </Field>
+    ),
+    sheet: webcam ? (
+      <WebcamSheet
+        {...webcam}
+        onPhoto={(photo) => receive('camera', photo)}
+        onClose={() => setWebcam(null)}
+      />
+    ) : (
+      sheet
+    ),
+  };
 }

@@ -28,7 +28,7 @@ interface Props {
   /** Null removes the picture, whichever kind it is. */
   onSymbol(symbol: string | null): void;
   /** Buttons for other sources. */
-  children?: ReactNode;
+  sources?: ReactNode;
 }
 
 function Corner({ icon }: { icon: IconName }) {
@@ -40,8 +40,11 @@ function Corner({ icon }: { icon: IconName }) {
   );
 }
 
-/** The chosen picture or else a suggested one, and the ways to choose another. */
-export function PictureRow({ onSymbol, text, lang, children, ...picture }: Props) {
+/**
+ * The chosen picture or else a suggested one, and the ways to choose another. Turning a tablet moves the
+ * `row` to another pane, so the `sheet` that it opens is for the editor to keep in one place.
+ */
+export function usePictureRow({ onSymbol, text, lang, sources, ...picture }: Props) {
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const [picking, setPicking] = useState(false);
@@ -56,7 +59,7 @@ export function PictureRow({ onSymbol, text, lang, children, ...picture }: Props
   ];
   const chosen = picture.symbol ?? picture.imageKey;
   useSpokenChange(`${t('phrases.editor.picture')}. ${chosen ? t('common.on') : t('common.off')}`);
-  return (
+  const row = (
     <Row cue={t('phrases.editor.picture')} style={styles.row}>
       {chosen ? (
         <Selectable
@@ -85,10 +88,13 @@ export function PictureRow({ onSymbol, text, lang, children, ...picture }: Props
         label={t('phrases.editor.symbol')}
         onSelect={() => setPicking(true)}
       />
-      {children}
-      {picking && <SymbolSheet suggested={suggested} onPick={onSymbol} onClose={() => setPicking(false)} />}
+      {sources}
     </Row>
   );
+  const sheet = picking && (
+    <SymbolSheet suggested={suggested} onPick={onSymbol} onClose={() => setPicking(false)} />
+  );
+  return { row, sheet };
 }
 
 const styles = StyleSheet.create({
