@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
+import express from 'express';
+
 import { listen } from '../server/listen';
 import { onStopSignal, runCommand } from '../server/process';
 import { environment, readSettings } from '../server/settings';
@@ -42,7 +44,7 @@ runCommand(async () => {
   const settings = readSettings(devSettingsSchema, environment());
   const address = `http://localhost:${settings.PORT}`;
   // Expo would move to another port, and the browser keeps the app's data by port.
-  await (await listen(() => {}, settings.PORT, settings.HOST)).close();
+  await (await listen(express(), settings.PORT, settings.HOST)).close();
 
   const api = await startDevApi(settings, settings.PORT + 1);
   const expo = startExpo(settings, api.url);

@@ -1,3 +1,4 @@
+import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { listen } from './listen';
@@ -5,7 +6,11 @@ import { listen } from './listen';
 test('closing lets a request that is under way finish', async () => {
   let arrive;
   const arrived = new Promise((resolve) => (arrive = resolve));
-  const server = await listen((_request, response) => arrive(response), 0, '127.0.0.1');
+  const server = await listen(
+    express().use((_request, response) => arrive(response)),
+    0,
+    '127.0.0.1',
+  );
   const reply = fetch(`http://127.0.0.1:${server.port}`);
   const response = await arrived;
 
@@ -16,9 +21,9 @@ test('closing lets a request that is under way finish', async () => {
 });
 
 test('a port that is taken is explained', async () => {
-  const { port, close } = await listen(() => {}, 0, '127.0.0.1');
+  const { port, close } = await listen(express(), 0, '127.0.0.1');
   onTestFinished(() => close());
-  await expect(listen(() => {}, port, '127.0.0.1')).rejects.toThrow(
+  await expect(listen(express(), port, '127.0.0.1')).rejects.toThrow(
     `cannot listen on port ${port} (EADDRINUSE)`,
   );
 });

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Level, type Logger } from 'pino';
 
 export type Log = Logger;
 
@@ -23,8 +23,11 @@ function describeFault(error: unknown): Fault {
   };
 }
 
+/** Standard output in batches, since a write for each request slows the commonest ones. */
+export const batchedOutput = () => destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+
 /** JSON lines. Log an error as `{ fault }`. */
-export const createLog = (level: Level | 'silent', destination?: DestinationStream): Log =>
+export const createLog = (level: Level | 'silent', output?: DestinationStream): Log =>
   pino(
     {
       level,
@@ -32,5 +35,5 @@ export const createLog = (level: Level | 'silent', destination?: DestinationStre
       formatters: { level: (label) => ({ level: label }) },
       serializers: { fault: describeFault },
     },
-    destination,
+    output,
   );

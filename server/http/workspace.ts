@@ -114,7 +114,9 @@ function withoutNotes(whole: Workspace): Workspace {
     async pull({ generation, ...cursor }) {
       const sameRights = generation?.endsWith(WITHOUT_NOTES) ?? true;
       const page = await whole.pull(
-        sameRights ? { ...cursor, generation: generation?.replace(WITHOUT_NOTES, '') } : {},
+        sameRights
+          ? { ...cursor, generation: generation?.replace(WITHOUT_NOTES, '') }
+          : { limit: cursor.limit },
       );
       const records = page.records.filter((json) => !isNote(JSON.parse(json)));
       return { ...page, records, generation: page.generation + WITHOUT_NOTES };

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { refusal } from '../refusal';
@@ -44,12 +45,21 @@ export async function holdSecrets(tx: Transaction, account: Account) {
 const UNIQUE_VIOLATION = '23505';
 
 export function accountStore(db: Database): AccountStore {
-  const byToken = db
-    .select(ACCOUNT)
+  const holders = db
+    .select({ ...ACCOUNT, tokenHash: tokens.hash })
     .from(tokens)
     .innerJoin(accounts, eq(accounts.id, tokens.accountId))
-    .where(eq(tokens.hash, sql.placeholder('hash')))
-    .prepare('account_by_token');
+    .where(sql`${tokens.hash} = any(${sql.placeholder('hashes')})`)
+    .prepare('accounts_by_token');
+  // Nearly every request has a token, so those that arrive together share one query. No answer is kept.
+  const byToken = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await holders.execute({ hashes });
+      const found = new Map(rows.map(({ tokenHash, ...account }) => [tokenHash, account]));
+      return hashes.map((hash) => found.get(hash));
+    },
+    { cache: false, batchScheduleFn: (run) => setImmediate(run) },
+  );
 
   return {
     async create(email, secrets) {
@@ -66,7 +76,7 @@ export function accountStore(db: Database): AccountStore {
     byEmail: async (email) =>
       (await db.select(ACCOUNT).from(accounts).where(eq(accounts.email, email))).at(0),
 
-    byToken: async (hash) => (await byToken.execute({ hash })).at(0),
+    byToken: (hash) => byToken.load(hash),
 
     addToken: (account, hash) =>
       inTransaction(db, async (tx) => {

@@ -15,14 +15,13 @@ function startOf(query: PullQuery, { clock, floor, generation }: SyncPosition) {
 }
 
 /** As many changes as a page has room for. No one record is too large for it. */
-function onePage(changes: Change[]) {
+function onePage(changes: Change[], limit: number) {
   let bytes = 0;
-  return changes
-    .slice(0, MAX_SYNC_RECORDS)
-    .filter(({ json }) => (bytes += Buffer.byteLength(json)) <= MAX_SYNC_BYTES);
+  return changes.slice(0, limit).filter(({ json }) => (bytes += Buffer.byteLength(json)) <= MAX_SYNC_BYTES);
 }
 
 export async function pull(store: RecordStore, account: Account, query: PullQuery) {
+  const { limit = MAX_SYNC_RECORDS } = query;
   const expected = startOf(query, account.sync);
   // Most pulls find nothing new, which looking up the token has shown already.
   const upToDate = !expected.reset && expected.after === account.sync.clock;
@@ -37,10 +36,10 @@ export async function pull(store: RecordStore, account: Account, query: PullQuer
 
   const { position, changes } = upToDate
     ? { position: account.sync, changes: [] }
-    : await store.read(account.id, (current) => startOf(query, current).after, MAX_SYNC_RECORDS + 1);
+    : await store.read(account.id, (current) => startOf(query, current).after, limit + 1);
 
   const { reset, restored } = startOf(query, position);
-  const page = onePage(changes);
+  const page = onePage(changes, limit);
   const more = page.length < changes.length;
   return {
     records: await fitToSend(

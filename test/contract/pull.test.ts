@@ -38,6 +38,7 @@ onBothStores('pulling', (serve) => {
       [200, false],
     ]);
     expect(records).toEqual(phrases);
+    expect(await api.pull(token, { limit: 1200 })).toMatchObject({ records: phrases, more: false });
   });
 
   test('a tombstone lasts 30 days from its arrival, and a device that missed it starts again', async () => {

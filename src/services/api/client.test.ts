@@ -1,3 +1,4 @@
+import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { outcome, picture, serve } from '@test/contract/support';
@@ -8,7 +9,7 @@ import { send } from './send';
 
 async function apiBehind(status, page) {
   const server = await listen(
-    (_request, response) => response.writeHead(status, { 'Content-Type': 'text/html' }).end(page),
+    express().use((_request, response) => response.status(status).send(page)),
     0,
     '127.0.0.1',
   );

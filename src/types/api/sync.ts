@@ -2,8 +2,9 @@ import * as z from 'zod';
 
 import { recordSchema, type SyncedRecord } from '../records';
 
-/** The most that one push or one page of a pull holds. */
+/** The most that one push holds, and one page of a pull that names no `limit`. */
 export const MAX_SYNC_RECORDS = 500;
+export const MAX_PULL_LIMIT = 6000;
 /** 500 ordinary phrases take about 200 KB. */
 export const MAX_PUSH_BYTES = 512 * 1024;
 /** The most stored records that the server reads at once, for a pull or a push. */
@@ -15,17 +16,23 @@ export const TOMBSTONE_DAYS = 30;
 
 const stamp = z.iso.datetime({ offset: true });
 
-/** Each field echoes the previous reply: its `cursor`, `generation` and, between pages, its `floor`. */
+/** It echoes the previous reply's `cursor`, `generation` and `floor`. */
 export const pullQuerySchema = z.object({
   since: stamp.or(z.literal('')).optional(),
   generation: z.string().max(100).optional(),
   floor: stamp.optional(),
+  /** How many records a page may hold. */
+  limit: z.coerce.number().int().min(1).max(MAX_PULL_LIMIT).optional(),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-const anyRecord = z.looseObject({ kind: z.string(), id: z.string() });
-const anyRecords = z.array(anyRecord);
-export type AnyRecord = z.infer<typeof anyRecord>;
+export type AnyRecord = { kind: string; id: string; [field: string]: unknown };
+/** Not an object schema, which would copy every record only for `sortOut` to copy it again. */
+const anyRecords = z.array(
+  z.custom<AnyRecord>(
+    (record) => typeof Object(record).kind === 'string' && typeof Object(record).id === 'string',
+  ),
+);
 
 /** A record that only a newer app understands must not hold up the others. */
 export function sortOut(received: readonly AnyRecord[]) {
