@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,8 @@ import { Card, Column, Heading, LeafMark, Prose, SpokenText, Screen, Text } from
 import { APP_NAME } from '@/lib/appName';
 import { size } from '@/theme';
 
+// Not through expo-constants: on the web, Metro's cache keeps its copy from the release before.
+import appConfig from '../../../app.json';
 import { Credits } from './Credits';
 
 export function AboutScreen() {
@@ -19,7 +20,7 @@ export function AboutScreen() {
         </Heading>
         <Prose align="center">{t('settings.about.tagline')}</Prose>
         <Text preset="caption" tone="softInk">
-          {t('settings.about.version', { version: Constants.expoConfig?.version })}
+          {t('settings.about.version', { version: appConfig.expo.version })}
         </Text>
       </Column>
       <Card taped>
