@@ -6,6 +6,7 @@ import { useRuntime } from '@/runtime/context';
 import { failureOf, type ApiFailure } from '@/services/api';
 import { sendProblemOf, type SendProblem } from '@/services/assistant';
 import type { Passage } from '@/services/speech/types';
+import { passageIn } from '@/services/typing';
 
 /** With neither a problem nor a failure, the answer is on its way. */
 export interface AnswerStatus {
@@ -16,10 +17,10 @@ export interface AnswerStatus {
   retry(): void;
 }
 
-/** The Keyboard's message as it was when the screen opened. */
+/** The Keyboard's message as it was when the screen opened, in the language that it was written in. */
 export function useOpeningMessage(): Passage {
   const { message, lang } = useRuntime().talk.writer.store.getState();
-  return useState({ text: message.text.trim(), lang })[0];
+  return useState(() => ({ text: message.text.trim(), lang: passageIn(message, lang).lang }))[0];
 }
 
 interface Question<Answer> {

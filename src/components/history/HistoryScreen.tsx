@@ -16,7 +16,6 @@ import {
   useWindowShape,
 } from '@/components/ui';
 import { useSettings } from '@/runtime/context';
-import type { HistoryEntry } from '@/types/history';
 
 import { EntryPane, EntrySheet } from './EntrySheet';
 import { HistoryDay } from './HistoryDay';
@@ -34,9 +33,12 @@ export function HistoryScreen() {
   const { found, failed, reload, paging, search, setSearch } = useHistoryPage(useRowsThatFit(FRAME_HEIGHT));
   const actions = useHistoryActions(reload);
   const clearAll = useLockedAction(actions.clearAll);
-  const [opened, setOpened] = useState<HistoryEntry | null>(null);
-  const close = () => setOpened(null);
-  const beside = opened ?? found?.days[0]?.[0];
+  const [chosen, setChosen] = useState<{ id?: string; open: boolean }>({ open: false });
+  // The pane keeps its message, so that a question about deleting it is not asked beside another.
+  const close = () => setChosen(({ id }) => ({ id, open: false }));
+  const entry = found?.days.flat().find(({ id }) => id === chosen.id);
+  const opened = chosen.open ? entry : undefined;
+  const beside = entry ?? found?.days[0]?.[0];
   const pager = paging.pages > 1 && <Pager {...paging} />;
 
   function content() {
@@ -53,7 +55,11 @@ export function HistoryScreen() {
       <>
         <TextField kind="search" label={t('history.search')} value={search} onChange={setSearch} />
         {found.days.map((entries) => (
-          <HistoryDay key={entries[0].id} entries={entries} onMore={setOpened} />
+          <HistoryDay
+            key={entries[0].id}
+            entries={entries}
+            onMore={({ id }) => setChosen({ id, open: true })}
+          />
         ))}
         {found.days.length === 0 && <EmptyState icon="search" title={t('common.nothingFound')} />}
         {short && pager}
@@ -73,7 +79,9 @@ export function HistoryScreen() {
         found &&
         !found.empty && (
           <>
-            {beside && <EntryPane entry={beside} asked={opened !== null} actions={actions} onClose={close} />}
+            {beside && (
+              <EntryPane entry={beside} asked={opened !== undefined} actions={actions} onClose={close} />
+            )}
           </>
         )
       }

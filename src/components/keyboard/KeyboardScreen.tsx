@@ -9,7 +9,7 @@ import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
 import { Button, useMethodNeeds, useSpoken, useWindowShape, type IconName } from '@/components/ui';
 import type { Passage } from '@/lib/text';
 import { useRuntime, useSettings } from '@/runtime/context';
-import { isUnsaid } from '@/services/talk';
+import { isUnsaid, speakTurnsIntoStop } from '@/services/talk';
 import { size, space } from '@/theme';
 
 import { CallButton } from './CallButton';
@@ -26,10 +26,9 @@ function SpeakButton() {
   const { t } = useTranslation();
   const { talk, speech } = useRuntime();
   const unsaid = useDeferredWriter(talk.writer, isUnsaid);
-  // A Stop for a pinned phrase or a tile that came too late would speak a half-written message.
   const speaking = useStore(
     speech.store,
-    ({ sounding }) => sounding?.kind === 'message' && !(sounding.tag && unsaid),
+    ({ sounding }) => sounding?.kind === 'message' && speakTurnsIntoStop(sounding, unsaid),
   );
   const recorded = useStore(talk.recording) === 'plays';
   if (speaking) return <MainButton icon="stop" label={t('common.stop')} onSelect={speech.stop} />;

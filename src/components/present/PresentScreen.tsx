@@ -59,6 +59,7 @@ function Controls({ presenter }: { presenter: Presenter }) {
     <Column gap="sm" style={landscape && styles.beside}>
       <Button
         stays
+        repeats={false}
         order={-2}
         tone="primary"
         preset="heading"
@@ -72,6 +73,7 @@ function Controls({ presenter }: { presenter: Presenter }) {
         <Button
           {...small}
           stays
+          repeats={false}
           icon="toStart"
           label={t('present.previous')}
           disabled={at === 0}

@@ -26,10 +26,10 @@ export function createPhraseSpeaker({ library, talk, unnamed, reportStorageFailu
       });
   }
 
-  return async function say(phrase: Phrase, { aside = false } = {}) {
+  return async function say(phrase: Phrase, { aside = false, urgent = false } = {}) {
     const { id, lang, stretches } = phrase;
     const text = messageTextOf(phrase) || unnamed();
-    const outcome = await talk.say({ text, lang, stretches, phraseId: id }, { tag: id, aside });
+    const outcome = await talk.say({ text, lang, stretches, phraseId: id }, { tag: id, aside, urgent });
     counting(() => countUse(id)).catch(reportStorageFailure);
     return outcome;
   };

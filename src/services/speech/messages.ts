@@ -10,7 +10,7 @@ interface MessageDeps extends VoiceFallbackDeps {
   channel: Channel;
   output: Output;
   sound: Sound;
-  manner(lang: LanguageTag): Manner;
+  manner(lang: LanguageTag, sounding: Sounding): Manner;
 }
 
 /** Voices that speak this one message in place of the usual ones. */
@@ -27,9 +27,9 @@ export function createMessageSpeaker(deps: MessageDeps) {
   const fallbacks = createVoiceFallbacks(deps);
   const isOutOfReach = (voice: Voice) => voice.source !== 'device' && !online.get();
 
-  function say({ text, lang }: Passage, voice: Voice, signal: AbortSignal) {
+  function say({ text, lang }: Passage, voice: Voice, sounding: Sounding, signal: AbortSignal) {
     const serverPatienceMs = voices.bestOffline(lang) ? SERVER_PATIENCE_MS : undefined;
-    return output.say(text, voice, { ...manner(lang), serverPatienceMs }, signal);
+    return output.say(text, voice, { ...manner(lang, sounding), serverPatienceMs }, signal);
   }
 
   function obstacleTo(voice: Voice, lang: LanguageTag): Obstacle {
@@ -41,6 +41,7 @@ export function createMessageSpeaker(deps: MessageDeps) {
 
   async function attempt(
     passages: readonly Passage[],
+    sounding: Sounding,
     standIns: StandIns,
     signal: AbortSignal,
   ): Promise<Attempt> {
@@ -62,7 +63,7 @@ export function createMessageSpeaker(deps: MessageDeps) {
       }
       if (!own) fallbacks.noteBorrowed(lang, voice);
       else if (!standIns[lang]) fallbacks.noteStandIn(lang, voice);
-      const ending = isOutOfReach(voice) ? 'failed' : await say({ text, lang }, voice, signal);
+      const ending = isOutOfReach(voice) ? 'failed' : await say({ text, lang }, voice, sounding, signal);
       if (ending === 'stopped') return 'stopped';
       if (ending === 'failed') return { ...obstacleTo(voice, lang), rest: passages.slice(index) };
     }
@@ -74,11 +75,12 @@ export function createMessageSpeaker(deps: MessageDeps) {
     sounding: Sounding,
     standIns: StandIns = {},
   ): Promise<SpeechOutcome> {
-    const result = await channel.run(sounding, (signal) => attempt(passages, standIns, signal));
+    const result = await channel.run(sounding, (signal) => attempt(passages, sounding, standIns, signal));
     if (typeof result === 'string') return result;
     // The channel is free again by now, so the scan runs and a switch user can answer a dialog.
-    const mayRetry = sounding.kind === 'message' && !standIns[result.lang];
-    const voice = mayRetry ? await fallbacks.overcome(result) : fallbacks.mention(result);
+    const voice = standIns[result.lang]
+      ? fallbacks.mention(result)
+      : await fallbacks.overcome(result, sounding);
     return voice ? deliver(result.rest, sounding, { ...standIns, [result.lang]: voice }) : 'unspoken';
   };
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import callSound from '@assets/sounds/call.wav';
 import leave from '@assets/sounds/leave.wav';
 import pause from '@assets/sounds/pause.wav';
@@ -6,7 +8,6 @@ import wrap from '@assets/sounds/wrap.wav';
 import { clipOf } from '@/device/sound/types';
 import { stringsIn } from '@/i18n';
 import { LANGUAGES } from '@/lib/languages';
-import pLimit from 'p-limit';
 import { living, type Library } from '@/services/library';
 import type { LanguageTag } from '@/types/enums';
 
@@ -16,7 +17,16 @@ import { createLoudness } from './loudness';
 import { createMessageSpeaker } from './messages';
 import { createOutput, type Manner } from './output';
 import { passagesOf } from './passages';
-import type { SpeechOutcome, Passage, PreviewSettings, Recording, SpeakOptions, Tone, Voice } from './types';
+import type {
+  SpeechOutcome,
+  Passage,
+  PreviewSettings,
+  Recording,
+  Sounding,
+  SpeakOptions,
+  Tone,
+  Voice,
+} from './types';
 import type { VoiceFallbackDeps } from './voiceFallbacks';
 import type { VoiceListDeps } from './voiceList';
 import { createVoices } from './voices';
@@ -36,6 +46,11 @@ const cueManner = ({ previewRate, previewVolume }: PreviewSettings): Manner => (
   patienceMs: CUE_PATIENCE_MS,
 });
 
+const soundingOf = ({ tag, asTyped, urgent }: SpeakOptions): Sounding => ({
+  kind: urgent ? 'call' : asTyped ? 'typed' : 'message',
+  tag: tag ?? null,
+});
+
 /** The one way to make sound. */
 export function createSpeech(deps: SpeechDeps) {
   const { clock, sound, server, library, i18n, notices } = deps;
@@ -47,9 +62,11 @@ export function createSpeech(deps: SpeechDeps) {
   /** Typed words waiting to be said. Replacing the queue drops them. */
   let typed = pLimit(1);
 
-  function manner(lang: LanguageTag): Manner {
+  const volumeOf = ({ kind }: Sounding) => (kind === 'call' ? ALOUD.volume : loudness.volume());
+
+  function manner(lang: LanguageTag, sounding: Sounding): Manner {
     const profile = library.settings('profile');
-    return { ...ALOUD, rate: rateOf(profile, lang), pitch: profile.speechPitch, volume: loudness.volume() };
+    return { ...ALOUD, rate: rateOf(profile, lang), pitch: profile.speechPitch, volume: volumeOf(sounding) };
   }
 
   function prepare(message: Passage) {
@@ -60,14 +77,9 @@ export function createSpeech(deps: SpeechDeps) {
     return passagesOf(message, message.lang === primaryLang ? secondaryLang : primaryLang, pronunciations);
   }
 
-  function speak(
-    text: string,
-    lang: LanguageTag,
-    { tag, asTyped, stretches }: SpeakOptions = {},
-  ): Promise<SpeechOutcome> {
-    const say = () =>
-      deliver(prepare({ text, lang, stretches }), { kind: asTyped ? 'typed' : 'message', tag: tag ?? null });
-    if (!asTyped) {
+  function speak(text: string, lang: LanguageTag, options: SpeakOptions = {}): Promise<SpeechOutcome> {
+    const say = () => deliver(prepare({ text, lang, stretches: options.stretches }), soundingOf(options));
+    if (!options.asTyped) {
       typed = pLimit(1);
       return say();
     }
@@ -84,21 +96,22 @@ export function createSpeech(deps: SpeechDeps) {
   /** Plays a recording, or speaks its text if it cannot be played. */
   async function play(
     { source, text, lang, stretches, onMissing }: Recording,
-    { tag }: SpeakOptions = {},
+    options: SpeakOptions = {},
   ): Promise<SpeechOutcome> {
     typed = pLimit(1);
-    const ending = await channel.run({ kind: 'message', tag: tag ?? null }, async (signal) => {
+    const sounding = soundingOf(options);
+    const ending = await channel.run(sounding, async (signal) => {
       const found = source instanceof Promise ? await source.catch(() => null) : source;
       if (signal.aborted) return 'stopped';
       return found === null
         ? 'missing'
-        : output.play(clipOf(found), { ...ALOUD, volume: loudness.volume() }, signal);
+        : output.play(clipOf(found), { ...ALOUD, volume: volumeOf(sounding) }, signal);
     });
     if (ending === 'ended') return 'spoken';
     if (ending === 'stopped') return ending;
     if (ending === 'missing' && onMissing) onMissing();
     else tellUnplayed();
-    return text.trim() === '' ? 'unspoken' : speak(text, lang, { tag, stretches });
+    return text.trim() === '' ? 'unspoken' : speak(text, lang, { ...options, stretches });
   }
 
   /** Cues and tones are for the user alone, and give way to whatever others are listening to. */

@@ -25,6 +25,7 @@ export type SpeechOutcome = 'spoken' | 'stopped' | 'unspoken';
 
 /** What others can hear. Cues and tones are not part of it. */
 export interface Sounding {
+  /** A `call` is the call sound or an urgent phrase, which no switch cuts short. */
   kind: 'message' | 'typed' | 'call' | 'sample';
   /** The caller's own mark, so that a tile can show that it is the one playing. */
   tag: string | null;
@@ -34,6 +35,8 @@ export interface SpeakOptions extends Pick<Passage, 'stretches'> {
   tag?: string;
   /** For a word or sentence just typed: it waits its turn, and never opens a dialog. */
   asTyped?: boolean;
+  /** For a call for help: it is at full volume, and takes an offline voice without asking. */
+  urgent?: boolean;
 }
 
 export type { Passage };

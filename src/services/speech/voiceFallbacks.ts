@@ -4,7 +4,7 @@ import type { Signal, System } from '@/device/system/types';
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag } from '@/types/enums';
 
-import type { Voice } from './types';
+import type { Sounding, Voice } from './types';
 import type { Voices } from './voices';
 
 interface Question {
@@ -82,7 +82,7 @@ export function createVoiceFallbacks(deps: VoiceFallbackDeps) {
     return voice;
   }
 
-  async function replace(obstacle: Obstacle, failed: Voice) {
+  async function replace(obstacle: Obstacle, failed?: Voice) {
     // A phone does not announce that a voice was removed. It only stays silent.
     await voices.refresh();
     const voice = voices.bestOffline(obstacle.lang, failed);
@@ -93,12 +93,11 @@ export function createVoiceFallbacks(deps: VoiceFallbackDeps) {
 
   return {
     mention,
-    async overcome(obstacle: Obstacle): Promise<Voice | null> {
-      if (obstacle.kind === 'blocked') return mention(obstacle);
-      if (obstacle.kind === 'noVoice') return offerOnline(obstacle);
-      if (obstacle.kind === 'failed' && obstacle.voice.source === 'device')
-        return replace(obstacle, obstacle.voice);
-      return offerOffline(obstacle);
+    async overcome(obstacle: Obstacle, { kind }: Sounding): Promise<Voice | null> {
+      if (obstacle.kind === 'blocked' || kind === 'typed' || kind === 'sample') return mention(obstacle);
+      const failed = obstacle.kind === 'failed' ? obstacle.voice : undefined;
+      if (kind === 'call' || failed?.source === 'device') return replace(obstacle, failed);
+      return obstacle.kind === 'noVoice' ? offerOnline(obstacle) : offerOffline(obstacle);
     },
     /** Says, once, that another language's voice says this one's words. */
     noteBorrowed(lang: LanguageTag, voice: Voice) {

@@ -2,7 +2,7 @@ import type { Cancel, Clock } from '@/lib/clock';
 import { lowerCase, slicePassage, splitSentences, stretchesOf, type Passage } from '@/lib/text';
 import type { Library } from '@/services/library';
 import { playableOf, type MediaStore } from '@/services/media';
-import type { Speech, SpeechOutcome } from '@/services/speech';
+import type { SpeakOptions, Speech, SpeechOutcome } from '@/services/speech';
 import type { Phrase } from '@/types/records';
 
 /** Words to say, with the recording that says them if there is one. */
@@ -137,7 +137,7 @@ export function createOwnVoice({ clock, library, media, speech, onNotDownloaded 
   }
 
   /** A clip takes its turn before it is found, so that Stop or later words overrule it. */
-  const soundOne = ({ audioKey, trim, text, lang, stretches }: Part, tag?: string) =>
+  const soundOne = ({ audioKey, trim, text, lang, stretches }: Part, options: SpeakOptions) =>
     audioKey
       ? speech.play(
           {
@@ -147,15 +147,15 @@ export function createOwnVoice({ clock, library, media, speech, onNotDownloaded 
             stretches,
             onMissing: onNotDownloaded,
           },
-          { tag },
+          options,
         )
-      : speech.speak(text, lang, { tag, stretches });
+      : speech.speak(text, lang, { ...options, stretches });
 
   /** A part that cannot be said does not silence the rest. */
-  async function sound(parts: readonly Part[], tag?: string): Promise<SpeechOutcome> {
+  async function sound(parts: readonly Part[], options: SpeakOptions): Promise<SpeechOutcome> {
     let whole: SpeechOutcome = 'spoken';
     for (const part of parts) {
-      const outcome = await soundOne(part, tag);
+      const outcome = await soundOne(part, options);
       if (outcome === 'stopped') return outcome;
       if (outcome === 'unspoken') whole = outcome;
     }

@@ -164,3 +164,40 @@ describe('pinned phrases', () => {
     expect(app.heard()).toEqual(['[Aye]', 'Ja']);
   });
 });
+
+describe('a selection that comes just too late for Stop', () => {
+  async function startLong() {
+    const app = await start();
+    app.device.sound.durationMs = 2700;
+    return app;
+  }
+
+  test('does not start a tile, a reply or a note again, and the one after it does', async () => {
+    const app = await startLong();
+    const tile = await app.save({ text: 'Tile' });
+    for (const select of [
+      () => app.phrases.say(tile),
+      () => app.shortcuts.reply('no'),
+      () => app.shortcuts.readOut({ text: 'Note', lang: 'en' }),
+    ])
+      for (let times = 0; times < 3; times++) await app.hear(select());
+    expect(app.heard()).toEqual(['Tile', 'Tile', 'No', 'No', 'Note', 'Note']);
+  });
+
+  test('does not speak the half-written message after Say again', async () => {
+    const app = await startLong();
+    await app.hear(app.talk.say({ text: 'Hello', lang: 'en' }));
+    app.type('i do not');
+    await app.hear(app.shortcuts.sayAgain());
+    await app.speak();
+    expect(app.heard()).toEqual(['Hello', 'Hello']);
+  });
+
+  test('is not what Speak is straight after a reply, when it never was Stop', async () => {
+    const app = await startLong();
+    app.type('tea');
+    await app.hear(app.shortcuts.reply('yes'));
+    await app.speak();
+    expect(app.heard()).toEqual(['Yes', 'Tea']);
+  });
+});

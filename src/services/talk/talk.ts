@@ -5,14 +5,13 @@ import type { Passage } from '@/lib/text';
 import { living } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import { createScatter, type Prediction } from '@/services/prediction';
-import { LATE_STOP_MS } from '@/services/speech/types';
 import { EMPTY_MESSAGE, passageIn, type Insertion } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { justEnded } from './asTyped';
 import type { WordSources } from './chips';
 import { createDraft } from './draft';
-import { createHeld } from './held';
+import { createHeld, isUnsaid } from './held';
 import { createSaying, type SayingDeps } from './saying';
 import { createWriter, type Writer, type WriterSetup } from './writer';
 
@@ -29,6 +28,9 @@ interface TalkDeps extends SayingDeps {
 /** A message longer than this is searched for recordings only after its key has been drawn. */
 const LONG_MESSAGE = 500;
 const AFTER_DRAWING_MS = 150;
+
+/** Beside an unsaid message, a pinned phrase or a tile is stopped where it was chosen, and Speak stays Speak. */
+export const speakTurnsIntoStop = ({ tag }: { tag?: string | null }, unsaid: boolean) => !(tag && unsaid);
 
 /** The Keyboard's message: a writer whose text is kept, spoken and learned from. */
 export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
@@ -52,13 +54,11 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   const newWriter = (setup: Omit<WriterSetup, 'sources'>) =>
     createWriter({ ...setup, sources, onTooLong: () => deps.refuse('tooLong') });
   const writer = newWriter({ ...draft.get(), lang: startLang });
-  const { say, partsOf, isRecorded, ...largeText } = createSaying(deps);
+  const { say, partsOf, isRecorded, justSaid, forgetJustSaid, ...largeText } = createSaying(deps);
   const recording = createStore<'none' | 'plays' | 'declined'>(() => 'none');
   const inFront = createStore(() => writer);
   const held = createHeld(deps.local, writer, { switchTo: deps.switchTo, draft });
   let latestSaying: Promise<unknown> | undefined;
-  /** When Stop last turned back into Speak, after long enough for someone to reach for it. */
-  let stopGone = { at: -Infinity, synthetic: false };
   let cancelSearch: Cancel | undefined;
 
   function findRecording() {
@@ -76,12 +76,14 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
 
   writer.store.subscribe(({ message, finished }, before) => {
     if (message !== before.message || finished !== before.finished) draft.update({ message, finished });
+    if (message !== before.message) forgetJustSaid();
   });
 
   writer.onChange(draft.followEdit);
 
   function chooseRecording(wanted: boolean) {
     if (recording.getState() !== 'none') recording.setState(wanted ? 'plays' : 'declined', true);
+    forgetJustSaid();
   }
 
   writer.onChange((change) => {
@@ -129,11 +131,9 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
   }
 
   async function speak() {
-    const began = deps.clock.elapsed();
+    const said = justSaid();
+    if (said && speakTurnsIntoStop(said, isUnsaid(writer.store.getState()))) return;
     const synthetic = recording.getState() === 'declined';
-    // Someone who has chosen the other voice meanwhile means this Speak.
-    const isLateStop = began - stopGone.at < LATE_STOP_MS && synthetic === stopGone.synthetic;
-    if (writer.store.getState().finished && isLateStop) return;
     const passage = current();
     if (passage.text === '') return deps.refuse('nothingToSay');
     const saying = (latestSaying = say(passage, { synthetic, taught: teaches(passage) }));
@@ -144,8 +144,6 @@ export function createTalk(deps: TalkDeps, startLang: LanguageTag) {
     if (isPaused()) draft.doNotKeep(message);
     const outcome = await saying;
     if (saying !== latestSaying || writer.store.getState().message !== message) return;
-    const ended = deps.clock.elapsed();
-    if (outcome === 'spoken' && ended - began >= LATE_STOP_MS) stopGone = { at: ended, synthetic };
     // Someone who stops a message has usually not finished writing it.
     if (outcome === 'stopped') writer.setFinished(false);
     if (outcome === 'spoken' && library.settings('typing').clearAfterSpeaking) writer.edit({ type: 'clear' });

@@ -24,6 +24,8 @@ export function useUrgentPhrases() {
     const own = rewordings.find(({ urgent }) => urgent === name);
     const { lang } = own ?? strings;
     const text = own ? captionOf(own) || t('phrases.recording') : strings.t(`phrases.starter.${name}`);
-    return { name, own, text, lang, say: () => void (own ? phrases.say(own) : talk.say({ text, lang })) };
+    const how = { urgent: true };
+    const say = () => void (own ? phrases.say(own, how) : talk.say({ text, lang }, how));
+    return { name, own, text, lang, say };
   });
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { putLocalValue } from '@/db/repos/localValues';
+import { deviceVoice } from '@test/fakes/sound';
 import { startRuntime } from '@test/runtime';
 import { mountRows, startAccess, startScanning } from '@test/scanning';
 
@@ -115,6 +116,22 @@ test('pressing on in alarm does not cut the call short', async () => {
   app.access.call();
   await app.press();
   expect(isCalling(app)).toBe(true);
+});
+
+test('an urgent phrase is loud though the voice is quiet, waits for no question, and outlasts more presses', async () => {
+  const app = await holding();
+  const { sound, online } = app.device;
+  sound.setVoices([deviceVoice('Anna', 'en'), deviceVoice('Cloud', 'en', { network: true })]);
+  sound.durationMs = 2000;
+  await app.speech.voices.choose('en', 'Cloud');
+  online.set(false);
+  app.speech.loudness.next();
+  for (let times = 0; times < 2; times++) {
+    const saying = app.talk.say({ text: 'Suction', lang: 'en' }, { tag: 'own wording', urgent: true });
+    for (let presses = 0; presses < 3; presses++) await app.press('Space', 100, 600);
+    expect(await saying).toBe('spoken');
+  }
+  expect(sound.said).toMatchObject(Array(2).fill({ text: 'Suction', voice: { id: 'Anna' }, volume: 1 }));
 });
 
 test('Call closes an open microphone, however it is chosen', async () => {
