@@ -1,7 +1,10 @@
 import { Platform, type TextStyle } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { LANGUAGES } from '@/lib/languages';
 import type { LanguageTag, Script } from '@/types/enums';
+
+import { size as sizes, space } from './tokens';
 
 /** `hand` is for titles. `message` is bold, except that Urdu takes its Nastaliq. */
 export type Face = 'regular' | 'bold' | 'hand' | 'message';
@@ -31,6 +34,14 @@ export function fontSizeOf(preset: TextPreset, fontScale: number): number {
   const { size, growth } = TEXT_PRESETS[preset];
   return Math.round(size * (1 + (fontScale - 1) * growth));
 }
+
+/** An icon that stands in for a label grows as the label would, as far as the smallest target has room. */
+export const loneIconSizeOf = (fontScale: number) =>
+  clamp(
+    Math.round((sizes.icon * fontSizeOf('small', fontScale)) / TEXT_PRESETS.small.size),
+    sizes.icon,
+    sizes.target - space.lg,
+  );
 
 /** `leading` is the line height at which no mark above or below a letter is clipped. */
 const SCRIPTS: Record<Script, { family: string | null; leading: number }> = {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FitText, Icon, Row, Selectable, useTextStyle, useWindowShape } from '@/components/ui';
-import { buildTheme, corner, longestWordInEms, size, space, TEXT_PRESETS, useTheme } from '@/theme';
+import { buildTheme, corner, longestWordInEms, size, space, useTheme } from '@/theme';
 import { THEME_NAMES, type ThemeName } from '@/types/enums';
 
 interface Props {
@@ -20,9 +20,10 @@ export function ThemeChoice({ value, onChange }: Props) {
   const { t } = useTranslation();
   const current = useTheme();
   const { lineHeight } = useTextStyle({ preset: 'label' });
+  const { fontSize: smallest } = useTextStyle({ preset: 'small' });
   const label = t('settings.appearance.theme');
   const names = THEME_NAMES.map((theme) => t(`settings.appearance.themes.${theme}`));
-  const needed = longestWordInEms(names.join(' ')) * TEXT_PRESETS.small.size + OPTION_FRAME;
+  const needed = longestWordInEms(names.join(' ')) * smallest + OPTION_FRAME;
   const inPairs = needed * names.length > useWindowShape().width - 2 * space.lg;
   return (
     <Row wrap={inPairs} style={styles.row} role="radiogroup" aria-label={label} cue={label}>

@@ -7,7 +7,17 @@ import { PagedScroll } from '@/components/shortcuts/PagedScroll';
 import { PassageText } from '@/components/shortcuts/PassageText';
 import { ReadOutButton } from '@/components/shortcuts/ReadOutButton';
 import { WithTools } from '@/components/shortcuts/WithTools';
-import { Button, Card, goBack, Heading, Row, Screen, useSpoken, useWindowShape } from '@/components/ui';
+import {
+  Button,
+  Card,
+  goBack,
+  Heading,
+  Row,
+  Screen,
+  useFewLines,
+  useSpoken,
+  useWindowShape,
+} from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import type { Passage } from '@/services/speech/types';
@@ -61,6 +71,7 @@ export function TranslateScreen() {
   const { t } = useTranslation();
   const { assistant, languages } = useRuntime();
   const { short } = useWindowShape();
+  const answerFirst = useFewLines();
   const { active, other } = useStore(languages.store);
   const { text, lang } = useOpeningMessage();
   const second = lang === active ? other : active;
@@ -74,23 +85,30 @@ export function TranslateScreen() {
     ask: to && ((signal) => assistant.translate(message, to, signal)),
   });
   const translation = to && answer !== undefined ? { text: answer, lang: to } : null;
+  const swap = !status.problem && (
+    <Button
+      shape="icon"
+      icon="flip"
+      label={t('shortcuts.assistant.swap')}
+      order={1}
+      onSelect={() => setSwapped(!swapped)}
+    />
+  );
+  const prompt = { heading: LANGUAGES[from].ownName, message };
 
   return (
-    <Screen title={t('shortcuts.names.translate')} back="/" scroll={false} wide={short}>
+    <Screen
+      title={t('shortcuts.names.translate')}
+      back="/"
+      actions={answerFirst && swap}
+      scroll={false}
+      wide={short}
+    >
       <WithTools tools={translation && <Uses translation={translation} />}>
         <PagedScroll>
-          <PromptCard heading={LANGUAGES[from].ownName} message={message}>
-            {!status.problem && (
-              <Button
-                shape="icon"
-                icon="flip"
-                label={t('shortcuts.assistant.swap')}
-                order={1}
-                onSelect={() => setSwapped(!swapped)}
-              />
-            )}
-          </PromptCard>
+          {!answerFirst && <PromptCard {...prompt}>{swap}</PromptCard>}
           {translation ? <Translation {...translation} /> : <Unanswered {...status} />}
+          {answerFirst && <PromptCard {...prompt} />}
         </PagedScroll>
       </WithTools>
     </Screen>

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Large text on a small phone shrinks, or it would leave no room for what it is about. */
-const MOST_OF_WINDOW = 0.3;
+const MOST_OF_WINDOW = { usual: 0.3, bare: 0.2 };
 
 /** A sticky note that says one thing at a time. It is as tall as its longest text, so nothing near it moves. */
 export function StepNote({ texts, place, steps, bare, style }: Props) {
@@ -29,7 +29,7 @@ export function StepNote({ texts, place, steps, bare, style }: Props) {
   const { fontSize: largest, lineHeight } = useTextStyle({ preset });
   const room = {
     width: box?.width ?? Infinity,
-    height: height * MOST_OF_WINDOW,
+    height: height * MOST_OF_WINDOW[bare ? 'bare' : 'usual'],
     largest,
     leading: lineHeight / largest,
     maxLines: Infinity,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Tile, type TileControl } from '@/components/phrases/tiles/Tile';
 import { TileGrid } from '@/components/phrases/tiles/TileGrid';
-import { Button, Callout, EmptyState, Screen, TextField, useFormat } from '@/components/ui';
+import { Button, Callout, EmptyState, Screen, TextField, TitleButton, useFormat } from '@/components/ui';
 import { useRecords, useShell } from '@/runtime/context';
 import { colorAt } from '@/services/phrases';
 import { findNotes, excerptOf } from '@/services/notes';
@@ -64,7 +64,7 @@ const Pinboard = memo(function Pinboard({ notes, back, openId, onOpen }: Props &
     );
   }
   return (
-    <Screen {...frame} scroll={false} actions={<Button {...add} shape="icon" />}>
+    <Screen {...frame} scroll={false} actions={<TitleButton {...add} />}>
       {(notes.length > FEW_NOTES || query !== '') && (
         <TextField kind="search" label={t('shortcuts.notes.search')} value={query} onChange={setQuery} />
       )}

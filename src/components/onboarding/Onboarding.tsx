@@ -17,6 +17,7 @@ import {
   SpokenText,
   Text,
   Title,
+  useFewLines,
   useMethodNeeds,
   useWindowShape,
 } from '@/components/ui';
@@ -36,6 +37,7 @@ export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
   const { short, twoPanes } = useWindowShape();
+  const fewLines = useFewLines();
   const { handsFree } = useMethodNeeds();
   // The web platform has no scanning or dwell, so their users could not come back from it.
   const offersWebPlatform = device.platform === 'browser' && !handsFree;
@@ -114,7 +116,7 @@ export function Onboarding({ signInStep }: Props) {
         )}
       </Row>
       <Column gap="xs" style={styles.greeting}>
-        {first && !short && !twoPanes && <LeafMark size={MARK_SIZE} />}
+        {first && !fewLines && !twoPanes && <LeafMark size={MARK_SIZE} />}
         <Title centered>{t(`onboarding.titles.${name}`)}</Title>
         <SpokenText align="center">{t(`onboarding.prompts.${name}`)}</SpokenText>
       </Column>

@@ -9,15 +9,20 @@ import {
   Pager,
   RowCard,
   Sheet,
+  useFormat,
   useRowsThatFit,
+  useTextStyle,
+  useWindowShape,
   type IconName,
 } from '@/components/ui';
 import type { Passage } from '@/lib/text';
 import { excerptOf } from '@/services/notes';
-import { space, useTheme } from '@/theme';
+import { space, useTheme, widthInEms } from '@/theme';
 
 /** What a sheet's title, a setting and the page buttons take. */
 const FRAME_HEIGHT = 280;
+/** The most of the window's width that the place may take from the title, when it is written out. */
+const WORDED_SHARE = 0.16;
 
 interface Props<Line> {
   lines: readonly Line[];
@@ -63,7 +68,12 @@ export function PlaceButton<Line extends Passage>({
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const pages = list.lines.length;
-  const place = t('common.pageOf', { page: Math.min(list.at + 1, pages), pages });
+  const page = Math.min(list.at + 1, pages);
+  const place = t('common.pageOf', { page, pages });
+  const { number } = useFormat();
+  const widest =
+    widthInEms(t('common.pageOf', { page: pages, pages })) * useTextStyle({ preset: 'caption' }).fontSize;
+  const worded = widest <= useWindowShape().width * WORDED_SHARE;
 
   function goTo(at: number) {
     setOpen(false);
@@ -73,9 +83,9 @@ export function PlaceButton<Line extends Passage>({
   return (
     <>
       <Button
-        preset="caption"
+        preset={worded ? 'caption' : 'small'}
         label={`${place}, ${t('present.goTo')}`}
-        caption={place}
+        caption={worded ? place : `${number(page)}/${number(pages)}`}
         style={styles.place}
         onSelect={() => setOpen(true)}
       />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { hrefOfCategory } from '@/components/phrases/useBoard';
 import { flex, Icon, ScanGroup, Selectable, Text, useTextStyle, useWindowShape } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
-import { corner, size, space, useTheme, widthInEms } from '@/theme';
+import { corner, loneIconSizeOf, size, space, useTheme, widthInEms } from '@/theme';
 
 import { useTabHeight } from './useTabHeight';
 
@@ -31,10 +31,11 @@ function fitLabels(labels: string[], fontSize: number, room: number): { fontSize
 export const TabBar = memo(function TabBar({ route }: { route: string }) {
   const { t } = useTranslation();
   const { trail } = useRuntime().phrases;
-  const { colors, outlineWidth } = useTheme();
+  const { colors, fontScale, outlineWidth } = useTheme();
   const { short, width } = useWindowShape();
   const minHeight = useTabHeight();
   const labelled = short || minHeight >= size.row;
+  const iconSize = labelled ? space.xl : loneIconSizeOf(fontScale);
   const labels = TABS.map(({ name }) => t(`common.tabs.${name}`));
   const { fontSize, widths } = fitLabels(labels, useTextStyle({ preset: 'small' }).fontSize, width);
   const current = TABS.find(({ name }) => route.startsWith(name)) ?? TABS[0];
@@ -63,7 +64,7 @@ export const TabBar = memo(function TabBar({ route }: { route: string }) {
               const color = lit ? colors.onScanFill : selected ? colors.accent : colors.softInk;
               return (
                 <>
-                  <Icon name={selected ? `${tab.icon}Current` : tab.icon} size={space.xl} color={color} />
+                  <Icon name={selected ? `${tab.icon}Current` : tab.icon} size={iconSize} color={color} />
                   {labelled && (
                     <Text preset="small" size={fontSize} color={color} style={short && flex.shrink}>
                       {label}

@@ -8,14 +8,16 @@ import { corner, size, space, useTheme } from '@/theme';
 import { Icon } from './icons/Icon';
 import type { IconName } from './icons/registry';
 import { useRaised } from './layout/Card';
-import { Column, flex, useWindowShape } from './layout/flex';
+import { Column, flex, useFewLines } from './layout/flex';
 import { StickyStrip } from './layout/paper';
 import { useSpoken } from './select';
 import { Prose, SpokenText } from './text/Prose';
-import { Text } from './text/Text';
+import { Text, useTextStyle } from './text/Text';
 import { Heading } from './text/Title';
 
 const PRINT = { width: 132, height: 108, icon: 64 };
+/** The longest line of an empty state's advice. */
+const ADVICE_EMS = 27.5;
 
 /** An icon as a taped photograph. */
 function Illustration({ icon }: { icon: IconName }) {
@@ -41,15 +43,16 @@ interface EmptyStateProps {
 
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
-  const { short } = useWindowShape();
+  const fewLines = useFewLines();
+  const maxWidth = useTextStyle({}).fontSize * ADVICE_EMS;
   useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>
-      {!short && <Illustration icon={icon} />}
+      {!fewLines && <Illustration icon={icon} />}
       <Heading preset="heading" face="hand" tone="ink" align="center">
         {title}
       </Heading>
-      <Column style={styles.advice}>
+      <Column style={{ width: fewLines ? '100%' : '88%', maxWidth }}>
         {body !== undefined && (
           <Prose tone="softInk" align="center">
             {body}
@@ -84,6 +87,7 @@ interface CalloutProps {
 /** A message that stays on the screen. */
 export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
   const { colors, outlineWidth } = useTheme();
+  const { lineHeight } = useTextStyle({});
   const problem = tone === 'problem';
   const paint = {
     backgroundColor: problem ? colors.accentWash : colors.paper,
@@ -93,7 +97,9 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
   return (
     <Column gap="sm" style={[styles.callout, !problem && styles.dashed, paint]}>
       <View style={styles.message}>
-        <Icon name={icon ?? (problem ? 'warning' : 'info')} />
+        <View style={[styles.sign, { height: lineHeight }]}>
+          <Icon name={icon ?? (problem ? 'warning' : 'info')} />
+        </View>
         <SpokenText role={problem ? 'alert' : undefined} beside={size.icon} style={styles.messageText}>
           {text}
         </SpokenText>
@@ -105,7 +111,8 @@ export function Callout({ text, tone = 'info', icon, children }: CalloutProps) {
 
 /** `value` is from 0 to 1. */
 export function ProgressBar({ label, value }: { label: string; value: number }) {
-  const { colors } = useTheme();
+  const { colors, plain } = useTheme();
+  const outlined = [useRaised(), styles.thick];
   const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
     <View
@@ -114,7 +121,7 @@ export function ProgressBar({ label, value }: { label: string; value: number }) 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, useRaised()]}
+      style={[styles.track, plain ? outlined : { backgroundColor: colors.dot }]}
     >
       <View style={[flex.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
@@ -131,10 +138,11 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-3deg' }],
   },
   print: { width: PRINT.width, height: PRINT.height, alignItems: 'center', justifyContent: 'center' },
-  advice: { width: '88%', maxWidth: size.dialog },
   callout: { padding: space.md, borderRadius: corner.control },
   dashed: { borderStyle: 'dashed' },
   message: { flexDirection: 'row', gap: space.sm },
+  sign: { justifyContent: 'center' },
   messageText: { flex: 1, minWidth: 0 },
-  track: { height: space.lg, borderRadius: corner.round, overflow: 'hidden' },
+  track: { height: space.sm, borderRadius: corner.round, overflow: 'hidden' },
+  thick: { height: space.lg },
 });

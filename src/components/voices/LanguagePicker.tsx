@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** Every language, with or without a voice, searchable by any of its names. */
-export function LanguagePicker({ title, value, onChange, none, except, pageSize = 8 }: Props) {
+export function LanguagePicker({ title, value, onChange, none, except, pageSize = 9 }: Props) {
   const { t } = useTranslation();
   const { device } = useShell();
   const nameOf = useLanguageNames();

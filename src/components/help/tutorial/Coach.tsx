@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, flex, goBack, Heading, Row, Text, useSpoken, useWindowShape } from '@/components/ui';
+import { Button, Column, flex, goBack, Heading, Row, Text, useSpoken, useWindowShape } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import { useSettings } from '@/runtime/context';
 import type { Tutorial } from '@/services/help';
@@ -24,7 +24,10 @@ export function Coach({ tutorial }: { tutorial: Tutorial }) {
   const { name, steps } = tutorial;
   const { done, step } = useStore(tutorial.store);
   const { primaryLang, secondaryLang } = useSettings('profile');
-  const roomy = useWindowShape().height >= ROOMY_HEIGHT * Math.sqrt(useTheme().fontScale);
+  const { height, landscape, tablet } = useWindowShape();
+  const roomy = height >= ROOMY_HEIGHT * Math.sqrt(useTheme().fontScale);
+  // Between the two buttons, the note would have only a few words to a line.
+  const narrow = !roomy && !landscape && !tablet;
   const title = t(`help.tutorials.${name}`);
   useSpoken(`${title}. ${t('help.onlyPractice')}`);
 
@@ -38,11 +41,14 @@ export function Coach({ tutorial }: { tutorial: Tutorial }) {
     place: done.length,
     steps: steps.length,
   };
+  const leave = (
+    <Button shape="icon" icon="close" label={t('help.leave')} order={1} onSelect={leaveTutorial} />
+  );
 
   return (
     <View style={[styles.coach, roomy && styles.roomy]}>
       <Row order={SCAN_ORDER} style={styles.bar}>
-        <Button shape="icon" icon="close" label={t('help.leave')} order={1} onSelect={leaveTutorial} />
+        {!narrow && leave}
         {roomy ? (
           <View style={flex.fill}>
             <Heading preset="action" face="hand" tone="ink">
@@ -55,14 +61,17 @@ export function Coach({ tutorial }: { tutorial: Tutorial }) {
         ) : (
           <StepNote {...note} bare style={styles.between} />
         )}
-        <View style={styles.onward}>
-          <Button
-            shape="stacked"
-            {...(step
-              ? { icon: 'toEnd', label: t('help.skip'), onSelect: tutorial.skip }
-              : { icon: 'check', label: t('common.done'), onSelect: leaveTutorial, tone: 'primary' })}
-          />
-        </View>
+        <Column gap="xs">
+          {narrow && leave}
+          <View style={styles.onward}>
+            <Button
+              shape="stacked"
+              {...(step
+                ? { icon: 'toEnd', label: t('help.skip'), onSelect: tutorial.skip }
+                : { icon: 'check', label: t('common.done'), onSelect: leaveTutorial, tone: 'primary' })}
+            />
+          </View>
+        </Column>
       </Row>
       {roomy && <StepNote {...note} />}
     </View>

@@ -81,3 +81,8 @@ test('a caption shrinks before it is shortened, and is shortened only between wo
   expect(long.text).toMatch(/^(comfortable )+comfortable…$/);
   expect(long.size).toBeGreaterThanOrEqual(11);
 });
+
+test('a word that would be tiny on a tile of Core words takes two lines', () => {
+  const box = { width: 52, height: 34, largest: 14, leading: 1.36 };
+  expect(fitCaption('Beschreiben', box)).toEqual({ text: 'Beschreiben', size: 12 });
+});

@@ -1,7 +1,7 @@
 import type { Box } from '@/components/ui/layout/useBox';
 import { clamp } from '@/lib/clamp';
 import { graphemes } from '@/lib/text';
-import { fittedSize, type FitBox } from '@/theme/fitting';
+import { fittedSize, legibleSize, type FitBox } from '@/theme/fitting';
 import { size, space } from '@/theme/tokens';
 import type { TileSize } from '@/types/enums';
 
@@ -102,10 +102,11 @@ const MOST_LETTERS = 320;
 /** Longer than a word, so it is a script that is written without spaces. */
 const LONGEST_WORD = 32;
 
-/** Fits the text to a tile. One too long to be legible there shows its opening words. */
+/** Fits the text to a tile. Sooner than be tiny, a long text shows its opening words and a long word breaks. */
 export function fitCaption(text: string, box: Omit<FitBox, 'maxLines'>) {
   const whole = text.replace(/\s+/g, ' ');
-  const sizeOf = (shown: string) => fittedSize(shown, { ...box, maxLines: Infinity });
+  const room = { ...box, maxLines: Infinity };
+  const sizeOf = (shown: string) => fittedSize(shown, room);
   let caption = { text: whole, size: sizeOf(whole) };
   let letters = caption.size < SMALLEST_LEGIBLE ? graphemes(whole).slice(0, MOST_LETTERS) : [];
   while (caption.size < SMALLEST_LEGIBLE && letters.length > LONGEST_WORD) {
@@ -115,5 +116,5 @@ export function fitCaption(text: string, box: Omit<FitBox, 'maxLines'>) {
     const shown = `${letters.join('')}…`;
     caption = { text: shown, size: sizeOf(shown) };
   }
-  return caption;
+  return caption.size < size.legible ? { ...caption, size: legibleSize(caption.text, room) } : caption;
 }

@@ -1,6 +1,15 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, longestWordInEms, size, space, useTheme, type TextPreset, type Theme } from '@/theme';
+import {
+  corner,
+  loneIconSizeOf,
+  longestWordInEms,
+  size,
+  space,
+  useTheme,
+  type TextPreset,
+  type Theme,
+} from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { Icon } from '../icons/Icon';
@@ -73,6 +82,7 @@ export function Button({
   const labelHeight = Math.max(lineHeight + space.sm, Math.ceil((2 * size.legible * lineHeight) / fontSize));
   const { box, ink } = paintOf(tone, Boolean(control.selected ?? control.checked), theme);
   const main = tone === 'primary' && shape === 'row';
+  const iconSize = shape === 'icon' ? loneIconSizeOf(theme.fontScale) : size.icon;
   return (
     <Selectable
       cueLang={lang}
@@ -87,7 +97,7 @@ export function Button({
             {busy ? (
               <ActivityIndicator aria-hidden color={color} />
             ) : (
-              icon && <Icon name={icon} color={color} />
+              icon && <Icon name={icon} size={iconSize} color={color} />
             )}
             {shape === 'row' && (
               <Prose

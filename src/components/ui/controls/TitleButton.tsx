@@ -1,4 +1,6 @@
-import { widthInEms } from '@/theme';
+import { StyleSheet } from 'react-native';
+
+import { size, widthInEms } from '@/theme';
 
 import type { IconName } from '../icons/registry';
 import { useWindowShape } from '../layout/flex';
@@ -18,5 +20,8 @@ const LABEL_SHARE = { usual: 0.2, crowded: 0.1 };
 export function TitleButton({ crowded, ...button }: Props) {
   const needed = widthInEms(button.label) * useTextStyle({ preset: 'strong' }).fontSize;
   const room = useWindowShape().width * LABEL_SHARE[crowded ? 'crowded' : 'usual'];
-  return <Button {...button} shape={needed > room ? 'icon' : 'row'} />;
+  return <Button preset="strong" style={styles.level} {...button} shape={needed > room ? 'icon' : 'row'} />;
 }
+
+// As high as Back, even as the screen's main action.
+const styles = StyleSheet.create({ level: { minHeight: size.target } });

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
+import { clamp } from '@/lib/clamp';
 import { useShell } from '@/runtime/context';
 import type { FieldKind, FieldRequest } from '@/stores/fieldEntry';
-import { corner, size, space, useTheme } from '@/theme';
+import { corner, size, space, useTheme, widthInEms } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { Button } from '../controls/Button';
 import { Icon } from '../icons/Icon';
 import { useRaised } from '../layout/Card';
 import { flex, Row } from '../layout/flex';
+import { useBox } from '../layout/useBox';
 import { Selectable } from '../select';
 import { reveal } from '../select/reveal';
 import { Text, useTextStyle } from '../text/Text';
@@ -54,6 +56,11 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
   }, [focused]);
   // A field aligns by the direction of what is written in it.
   const { textAlign, ...text } = useTextStyle({ preset: kind === 'search' ? 'body' : 'input', lang });
+  const [line, onLayout] = useBox();
+  // A placeholder cannot wrap.
+  const fitting =
+    line && input.placeholder ? Math.floor(line.width / widthInEms(input.placeholder)) : Infinity;
+  const empty = value === '' && { textAlign, fontSize: clamp(fitting, size.legible, text.fontSize) };
   const focusRing = { borderColor: colors.accent, boxShadow: `0 0 0 ${outlineWidth}px ${colors.accent}` };
   return (
     <View ref={box} style={[styles.box, useRaised(), focused && focusRing]}>
@@ -67,9 +74,10 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
         onSubmitEditing={onSubmit && (() => onSubmit())}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        onLayout={onLayout}
         allowFontScaling={false}
         placeholderTextColor={colors.softInk}
-        style={[styles.input, input.multiline && styles.tall, text, value === '' && { textAlign }]}
+        style={[styles.input, input.multiline && styles.tall, text, empty]}
       />
     </View>
   );

@@ -129,8 +129,6 @@ export const GLYPHS = {
   loud: 'volume-high-outline',
   mute: 'volume-mute-outline',
 
-  tutorial: 'school-outline',
-  video: 'videocam-outline',
   calendar: 'calendar-outline',
   send: 'paper-plane-outline',
   thought: 'chatbubble-ellipses-outline',

@@ -63,10 +63,11 @@ function placeIn(layer: View | null, { views }: Titles, rightToLeft: boolean) {
   };
 }
 
-function NoticeCard({ text, tone }: Notice) {
+function NoticeCard({ text, tone, overTitle }: Notice & { overTitle: boolean }) {
   const { colors, shadow } = useTheme();
+  const paint = { backgroundColor: colors.ink, boxShadow: shadow.paper };
   return (
-    <View role="alert" style={[styles.card, { backgroundColor: colors.ink, boxShadow: shadow.paper }]}>
+    <View role="alert" style={[styles.card, overTitle && styles.overTitle, paint]}>
       <Icon name={tone === 'done' ? 'chosen' : 'warning'} color={colors.raised} />
       <Prose beside={size.icon + size.target} preset="label" color={colors.raised} style={flex.shrink}>
         {text}
@@ -74,10 +75,6 @@ function NoticeCard({ text, tone }: Notice) {
     </View>
   );
 }
-
-const config: ToastConfig = {
-  success: ({ isVisible, props }) => isVisible && <NoticeCard {...(props as Notice)} />,
-};
 
 function Notices({ titles }: { titles: Titles }) {
   const { clock, notices } = useShell();
@@ -116,6 +113,10 @@ function Notices({ titles }: { titles: Titles }) {
     return titles.layouts.add(measure);
   }, [pathname, rightToLeft, showing, titles]);
 
+  const config: ToastConfig = {
+    success: ({ isVisible, props }) =>
+      isVisible && <NoticeCard {...(props as Notice)} overTitle={place?.start !== undefined} />,
+  };
   return (
     <View ref={layer} collapsable={false} style={styles.layer}>
       <View style={[styles.place, place]}>
@@ -150,4 +151,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     pointerEvents: 'none',
   },
+  // No half of a word shows beside it.
+  overTitle: { alignSelf: 'stretch', maxWidth: size.readable },
 });

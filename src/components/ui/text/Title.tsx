@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { fittedSize, lastLineInEms, space, useTheme } from '@/theme';
+import { fittedSize, lastLineInEms, space, TEXT_PRESETS, useTheme } from '@/theme';
 
 import { useBox } from '../layout/useBox';
 import { useSpoken } from '../select';
@@ -25,8 +25,13 @@ export function Title({ children, centered, lang }: Props) {
     box
       ? fittedSize(children, { width: box.width - space.lg, height: Infinity, largest, leading: 1, maxLines })
       : largest;
-  const size =
-    sizeOn(1) >= largest * SHARES.oneLine ? sizeOn(1) : Math.min(largest * SHARES.wrapped, sizeOn(3));
+  // A third line keeps a title legible, but is never taken just to enlarge it.
+  const wrappedSize = () =>
+    Math.max(
+      Math.min(largest * SHARES.wrapped, sizeOn(2)),
+      Math.min(Math.min(largest, TEXT_PRESETS.title.size) * SHARES.wrapped, sizeOn(3)),
+    );
+  const size = sizeOn(1) >= largest * SHARES.oneLine ? sizeOn(1) : wrappedSize();
   // Wrapped text is as wide as its room, and the stroke should end with the last line.
   const wrapped = box && size > sizeOn(1);
   const width = wrapped ? lastLineInEms(children, (box.width - space.sm) / size) * size + space.sm : '100%';
