@@ -17,6 +17,7 @@ import type { NGram } from '@/types/ngram';
 
 import { ngramsOf } from './learning/ngrams';
 import { createModels, type PredictionNeeds } from './loader';
+import type { Ranked } from './ranking/rank';
 import { isTypedByReading } from './ranking/spelling';
 import { segmenterFor } from './segment';
 import { convert } from './suggest/convert';
@@ -31,6 +32,8 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
   // Checksums, so that the list of what was forgotten does not spell it out.
   const forgotten = needs.local.define('forgottenWords', z.array(z.string()), []);
   const models = createModels(needs, (word) => forgotten.getState().includes(checksum(word)));
+  const nextWords = new Map<string, Ranked[]>();
+  models.store.subscribe(() => nextWords.clear());
 
   /** Memory takes its counts from the database, so the two cannot drift apart. */
   async function change(job: (sql: SqlWriter) => Promise<NGram[]>) {
@@ -56,7 +59,7 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     store: models.store,
     use: models.use,
     predict: (query) => predict(models.current(query.lang), query, otherModel(query.otherLang)),
-    predictRow: (query) => predictRow(models.current(query.lang), query),
+    predictRow: (query) => predictRow(models.current(query.lang), query, nextWords),
     isUnknown: (word, lang, otherLang) =>
       LANGUAGES[lang].spaced && isUnknown(models.current(lang), word, otherModel(otherLang)),
     isSpelledAsKnown: (word, lang) => !LANGUAGES[lang].spaced || isSpelledAsKnown(models.current(lang), word),

@@ -6,9 +6,9 @@ import { warmUp } from '.';
 
 test('each language is looked up in once its pack has loaded, until that is cancelled', async () => {
   const { prediction, clock } = await startTalking();
-  const predictRow = vi.fn(prediction.predictRow);
-  const cancel = warmUp({ ...prediction, predictRow }, clock);
-  const warmed = () => [...new Set(predictRow.mock.calls.map(([{ lang }]) => lang))].sort();
+  const predict = vi.fn(prediction.predict);
+  const cancel = warmUp({ ...prediction, predict }, clock);
+  const warmed = () => [...new Set(predict.mock.calls.map(([{ lang }]) => lang))].sort();
 
   await prediction.use(['en', 'ar', 'zh']);
   await clock.advance(1000);

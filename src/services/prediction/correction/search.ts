@@ -2,15 +2,17 @@ import type { Lexicon, Span } from '../ranking/lexicon';
 import { COSTS, type TypedLetter } from './costs';
 import { VOWELS } from './sounds';
 import type { Speller } from './speller';
-import { descend, grow, nodeOf, type Node } from './tree';
+import { childOf, childrenOf, descend, nodeOf, type Node } from './tree';
 
 /** By the number of typed letters. A word that needs more mending than this has nothing to do with them. */
 const MOST_COST = [0, 7, 10, 13, 16, 17];
 /** In nats: how much worse than the best a guess may be. */
-const BEAM_WIDTH = 11;
+const BEAM_WIDTH = 9;
 const FOUND_BETWEEN_SORTS = 12;
+/** In nats. With less than this left to spend, a guess goes on only by the keys under the finger. */
+const LITTLE_ROOM = 3;
 const LONGEST_SOUND = 4;
-/** The word under way, that word joined to the one before, and the parts of two words run together. */
+/** Enough for the word under way, joined to the one before or cut into two words that ran together. */
 const TRAILS_KEPT = 6;
 
 /** A beginning of words that the typed letters may have meant. */
@@ -72,14 +74,31 @@ function advance(
       limit = Math.min(limit, new Float64Array(totals).sort()[beam - 1]);
   }
 
-  /** Takes the typed letter for each next letter, and again after leaving that letter out. */
-  function spread(node: Node, cost: number, scatter: number) {
-    const children = node.children ?? grow(lexicon, node);
+  const underFinger = Object.keys(missCosts).filter(
+    (meant) => meant !== letter && missCosts[meant]! < LITTLE_ROOM,
+  );
+  /** Those of the last step, then those that leave out one more letter, and so on. */
+  const starts = [...last.guesses];
+
+  /** Takes the typed letter for each next letter, and leaves each out. */
+  function spread({ node, cost, scatter, total }: Guess) {
+    const allowed = mostCost - cost;
+    if (allowed < LITTLE_ROOM) {
+      keep(childOf(lexicon, node, letter), cost, scatter);
+      for (let index = 0; index < underFinger.length; index++) {
+        const missCost = missCosts[underFinger[index]]!;
+        if (missCost <= allowed && total + missCost <= limit)
+          keep(childOf(lexicon, node, underFinger[index]), cost + missCost, scatter + missCost);
+      }
+      return;
+    }
+    const children = childrenOf(lexicon, node);
     const surcharge = node.prefix === '' ? atFirstLetter : 0;
     for (let index = 0; index < children.length; index++) {
       const child = children[index];
-      const room = limit - cost - child.rarity;
+      let room = limit - cost - child.rarity;
       if (room < 0) break;
+      if (room > allowed) room = allowed;
       const meant = child.letter;
       const missCost = meant === letter ? 0 : (missCosts[meant] ?? Infinity);
       const alike = room >= vowelForVowel && vowels !== '' && vowels.includes(meant);
@@ -87,7 +106,9 @@ function advance(
       if (missCost < misspelt && missCost <= room)
         keep(child, cost + missCost, missCost < keyBeside ? scatter + missCost : scatter);
       else if (misspelt <= room) keep(child, cost + misspelt, scatter);
-      if (child.missing <= room) spread(child, cost + child.missing, scatter);
+      const skipped = cost + child.missing;
+      if (child.missing <= room)
+        starts.push({ node: child, cost: skipped, scatter, total: skipped + child.rarity });
     }
   }
 
@@ -103,10 +124,10 @@ function advance(
   // The likeliest go first, which lowers the limit for the rest.
   for (const { node, cost, scatter, total } of last.guesses) {
     if (total > limit && cost > 0) continue;
-    keep(descend(lexicon, node, letter), cost, scatter);
+    keep(childOf(lexicon, node, letter), cost, scatter);
     keep(node, cost + extra, scatter);
   }
-  for (const { node, cost, scatter, total } of last.guesses) if (total < limit) spread(node, cost, scatter);
+  for (let index = 0; index < starts.length; index++) if (starts[index].total < limit) spread(starts[index]);
   if (trail.length > 1) trySpellings(2, [letter + last.typedLetter.letter], COSTS.swapped);
   for (let length = 1, typed = letter; length <= Math.min(LONGEST_SOUND, trail.length); length++) {
     const spellings = speller.soundAlikes.get(typed);
@@ -130,8 +151,7 @@ function spansOf(lexicon: Lexicon, guesses: readonly Guess[], typed: number, who
   for (const { node, cost, scatter } of guesses) {
     if (whole) {
       add(node, node.wholeEnd, cost);
-      for (const child of node.children ?? grow(lexicon, node))
-        add(child, child.wholeEnd, cost + child.missing);
+      for (const child of childrenOf(lexicon, node)) add(child, child.wholeEnd, cost + child.missing);
     } else if (cost === scatter) add(node, node.end, cost);
     else {
       if (typed > 1) add(node, node.wholeEnd, typed > 2 ? cost - COSTS.finished : cost);
@@ -146,22 +166,23 @@ function spansOf(lexicon: Lexicon, guesses: readonly Guess[], typed: number, who
  * Finds the words that some typed letters may have been meant for, weighted by how well each explains them. It follows
  * `beam` guesses, and keeps its latest searches, so that a key costs one step however long the word is.
  */
-export function createSearcher(lexicon: Lexicon, speller: Speller, beam: number) {
+export function createSearcher(lexicon: Lexicon, speller: Speller) {
   const root = nodeOf(lexicon, lexicon.all());
   const first: Step = {
     typedLetter: { letter: '', missCosts: {} },
     guesses: [{ node: root, cost: 0, scatter: 0, total: 0 }],
   };
-  let trails: Step[][] = [];
+  const trailsByBeam = new Map<number, Step[][]>();
 
-  return (typedLetters: readonly TypedLetter[], whole = false): Span[] => {
+  return (typedLetters: readonly TypedLetter[], beam: number, whole = false): Span[] => {
+    const trails = trailsByBeam.get(beam) ?? [];
     let trail = [first];
     for (const earlier of trails) {
       let shared = 1;
       while (shared < earlier.length && earlier[shared].typedLetter === typedLetters[shared - 1]) shared++;
       if (shared > trail.length) trail = shared === earlier.length ? earlier : earlier.slice(0, shared);
     }
-    trails = [trail, ...trails.filter((earlier) => earlier !== trail)].slice(0, TRAILS_KEPT);
+    trailsByBeam.set(beam, [trail, ...trails.filter((earlier) => earlier !== trail)].slice(0, TRAILS_KEPT));
     for (const typedLetter of typedLetters.slice(trail.length - 1))
       trail.push(advance(lexicon, trail, typedLetter, speller, beam));
     const step = trail[typedLetters.length];

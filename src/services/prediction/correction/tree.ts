@@ -1,20 +1,23 @@
-import { branches, exactly, type Lexicon, type Span } from '../ranking/lexicon';
+import { branches, exactly, hasWords, narrow, type Lexicon, type Span } from '../ranking/lexicon';
 import { COSTS } from './costs';
 import { VOWELS } from './sounds';
 
 const ANY_VOWEL = VOWELS.join('');
+/** Among so few words, it is quicker to find every child at once. */
+const FEW_WORDS = 24;
 
-/** The words that begin alike. A node's children are found when a search first passes through it. */
+/** The words that begin alike. Each child is found when a search first asks for it. */
 export interface Node extends Omit<Span, 'weight'> {
   letter: string;
   /** Of its commonest word, in nats. */
   rarity: number;
   /** The cost of leaving its letter out. */
   missing: number;
-  /** Commonest first. */
-  children: Node[] | null;
-  /** The children's letters, in the same order. */
+  /** The next letters that were asked for, and the child of each, if any word goes on so. */
   letters: string;
+  found: (Node | undefined)[];
+  /** All of them, commonest first. */
+  children: Node[] | null;
   /** Where the words that are no longer than the prefix end. */
   wholeEnd: number;
 }
@@ -31,24 +34,38 @@ export function nodeOf(lexicon: Lexicon, span: Span): Node {
     letter,
     rarity: prefix ? lexicon.rarityOf(start, end) : 0,
     missing: missing + (prefix.length === 1 ? COSTS.atFirstLetter : 0),
-    children: null,
     letters: '',
+    found: [],
+    children: null,
     wholeEnd: exactly(lexicon, span).end,
   };
 }
 
-export function grow(lexicon: Lexicon, node: Node): Node[] {
-  const spans = branches(lexicon, { prefix: node.prefix, start: node.start, end: node.end, weight: 1 });
-  const children = spans.map((span) => nodeOf(lexicon, span)).sort((a, b) => a.rarity - b.rarity);
+const spanOf = ({ prefix, start, end }: Node): Span => ({ prefix, start, end, weight: 1 });
+
+export function childrenOf(lexicon: Lexicon, node: Node): Node[] {
+  if (node.children) return node.children;
+  const children = branches(lexicon, spanOf(node))
+    .map((span) => node.found[node.letters.indexOf(span.prefix.slice(-1))] ?? nodeOf(lexicon, span))
+    .sort((a, b) => a.rarity - b.rarity);
   node.letters = children.map(({ letter }) => letter).join('');
-  return (node.children = children);
+  return (node.found = node.children = children);
+}
+
+export function childOf(lexicon: Lexicon, node: Node, letter: string): Node | undefined {
+  if (!node.children && node.end - node.start <= FEW_WORDS) childrenOf(lexicon, node);
+  const index = node.letters.indexOf(letter);
+  if (index >= 0) return node.found[index];
+  if (node.children) return undefined;
+  const span = narrow(lexicon, spanOf(node), letter);
+  const child = hasWords(span) ? nodeOf(lexicon, span) : undefined;
+  node.letters += letter;
+  node.found.push(child);
+  return child;
 }
 
 export function descend(lexicon: Lexicon, from: Node, letters: string): Node | undefined {
   let node: Node | undefined = from;
-  for (let at = 0; node && at < letters.length; at++) {
-    const children: (Node | undefined)[] = node.children ?? grow(lexicon, node);
-    node = children[node.letters.indexOf(letters[at])];
-  }
+  for (let at = 0; node && at < letters.length; at++) node = childOf(lexicon, node, letters[at]);
   return node;
 }

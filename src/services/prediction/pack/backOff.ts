@@ -38,11 +38,15 @@ export function addLikeliest(
 ): void {
   // Imports are slow to read in an interpreter's inner loop.
   const [probabilities, blockSize] = [PROBABILITY_OF_COST, WORDS_PER_BLOCK];
-  for (const { followers, share } of chain) {
-    const { ids, costs, floors } = followers;
-    for (const span of spans) {
+  const highest = Math.max(...chain.map(({ followers, share }) => share * followers.highest));
+  for (let place = 0; place < spans.length; place++) {
+    const span = spans[place];
+    if (span.weight * highest <= list.bar) continue;
+    for (let level = 0; level < chain.length; level++) {
+      const { followers, share } = chain[level];
       const scale = share * span.weight;
-      if (scale <= list.bar) continue;
+      if (scale * followers.highest <= list.bar) continue;
+      const { ids, costs, floors } = followers;
       const first = placeOf(followers, span.start);
       if (ids && !(ids[first] < span.end)) continue;
       const last = placeOf(followers, span.end);

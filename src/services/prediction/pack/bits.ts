@@ -8,12 +8,14 @@ export interface Cursor {
  * for each bit by which that is longer than `width` + 1.
  */
 export function readNumber(cursor: Cursor, width: number): number {
-  const { bits } = cursor;
-  let { at } = cursor;
+  const { bits, at } = cursor;
   // A shift takes its count modulo 32. The second is made in two steps, so that it can be by all 32.
-  const zeros = Math.clz32((bits[at >>> 5] << at) | ((bits[(at >>> 5) + 1] >>> 1) >>> ~at));
-  at += zeros;
   const window = (bits[at >>> 5] << at) | ((bits[(at >>> 5) + 1] >>> 1) >>> ~at);
-  cursor.at = at + zeros + width + 1;
-  return (window >>> (31 - zeros - width)) - (1 << width);
+  const zeros = Math.clz32(window);
+  const length = 2 * zeros + width + 1;
+  cursor.at = at + length;
+  if (length <= 32) return (window >>> -length) - (1 << width);
+  const from = at + zeros;
+  const digits = (bits[from >>> 5] << from) | ((bits[(from >>> 5) + 1] >>> 1) >>> ~from);
+  return (digits >>> (zeros - length)) - (1 << width);
 }

@@ -11,30 +11,37 @@ export interface Followers {
   costs: Uint8Array;
   /** The lowest cost in each block, so that a search can pass over it. */
   floors: Uint8Array;
+  /** That of the likeliest. */
+  highest: number;
   /** The probability left to the next shorter context. */
   backOff: number;
   /** By a follower's index, the bit at which its own followers start. */
-  links: Map<number, number>;
+  linkOf(index: number): number | undefined;
 }
 
-function floorsOf(costs: Uint8Array): Uint8Array {
-  return new Uint8Array(Math.ceil(costs.length / WORDS_PER_BLOCK)).map((_, block) =>
-    Reflect.apply(Math.min, null, costs.subarray(block * WORDS_PER_BLOCK, (block + 1) * WORDS_PER_BLOCK)),
+const lowest = (costs: Uint8Array): number => Reflect.apply(Math.min, null, costs);
+
+function boundsOf(costs: Uint8Array) {
+  const floors = new Uint8Array(Math.ceil(costs.length / WORDS_PER_BLOCK)).map((_, block) =>
+    lowest(costs.subarray(block * WORDS_PER_BLOCK, (block + 1) * WORDS_PER_BLOCK)),
   );
+  return { floors, highest: PROBABILITY_OF_COST[lowest(floors)] };
 }
 
-/** Each list comes after the number of words passed that have none, and its length in bits. */
-function readLinks(cursor: Cursor, size: number): Map<number, number> {
+/** Each list comes after the number of words passed that have none, and its length in bits. Reads as far as it is asked. */
+function openLinks(cursor: Cursor, size: number): Followers['linkOf'] {
   const links = new Map<number, number>();
   const { passed: passedBits, length: lengthBits } = BITS;
-  for (let index = 0; index < size; index++) {
-    index += readNumber(cursor, passedBits);
-    if (index === size) break;
-    const length = readNumber(cursor, lengthBits);
-    links.set(index, cursor.at);
-    cursor.at += length;
-  }
-  return links;
+  let next = readNumber(cursor, passedBits);
+  return (index) => {
+    while (next <= index) {
+      const length = readNumber(cursor, lengthBits);
+      links.set(next, cursor.at);
+      cursor.at += length;
+      next = next + 1 < size ? next + 1 + readNumber(cursor, passedBits) : size;
+    }
+    return links.get(index);
+  };
 }
 
 function readFollowers(cursor: Cursor, words: number): Followers {
@@ -48,7 +55,7 @@ function readFollowers(cursor: Cursor, words: number): Followers {
     ids[index] = id += readNumber(cursor, gapBits) + 1;
     costs[index] = size === 1 ? highestCost : highestCost - readNumber(cursor, costBits);
   }
-  return { ids, costs, floors: floorsOf(costs), backOff, links: readLinks(cursor, size) };
+  return { ids, costs, ...boundsOf(costs), backOff, linkOf: openLinks(cursor, size) };
 }
 
 /** Where a word stands among the followers, or would stand. */
@@ -73,8 +80,8 @@ export type FollowersOf = (context: readonly number[]) => Followers | undefined;
 
 /** Decodes a list when it is first asked for. */
 export function openFollowers({ costs, followers: { bits, blocks } }: PackData): FollowersOf {
-  const everyWord: Followers = { ids: null, costs, floors: floorsOf(costs), backOff: 0, links: new Map() };
-  const blockLinks = new Array<Followers['links'] | undefined>(blocks.length);
+  const everyWord: Followers = { ids: null, costs, ...boundsOf(costs), backOff: 0, linkOf: () => undefined };
+  const blockLinks = new Array<Followers['linkOf'] | undefined>(blocks.length);
   const decoded = new Map<number, Followers>();
 
   function listAt(at: number | undefined): Followers | undefined {
@@ -87,10 +94,10 @@ export function openFollowers({ costs, followers: { bits, blocks } }: PackData):
   return (context) => {
     if (context.length === 0) return everyWord;
     const block = Math.floor(context[0] / WORDS_PER_BLOCK);
-    const links = (blockLinks[block] ??= readLinks({ bits, at: blocks[block] }, WORDS_PER_BLOCK));
-    let list = listAt(links.get(context[0] % WORDS_PER_BLOCK));
+    const linkOf = (blockLinks[block] ??= openLinks({ bits, at: blocks[block] }, WORDS_PER_BLOCK));
+    let list = listAt(linkOf(context[0] % WORDS_PER_BLOCK));
     for (let depth = 1; list && depth < context.length; depth++) {
-      list = listAt(list.links.get(indexOf(list, context[depth])));
+      list = listAt(list.linkOf(indexOf(list, context[depth])));
     }
     return list;
   };

@@ -32,7 +32,7 @@ export const BITS = {
   gap: (words: number, followers: number) => Math.max(0, 30 - Math.clz32(words / followers)),
 };
 
-const COSTS_PER_NAT = 7;
+export const COSTS_PER_NAT = 7;
 export const costOf = (probability: number) =>
   Math.max(0, Math.min(255, Math.round(-Math.log(probability) * COSTS_PER_NAT)));
 export const PROBABILITY_OF_COST = Array.from({ length: 256 }, (_, cost) => Math.exp(-cost / COSTS_PER_NAT));

@@ -54,8 +54,8 @@ function searchByKey(vocabulary: Vocabulary, lang: LanguageTag) {
 export async function openPack(file: Uint8Array, lang: LanguageTag, pause = async () => {}): Promise<Pack> {
   const data = readPackData(file);
   const { costs } = data;
-  const vocabulary = openVocabulary(data, lang);
   const followersOf = openFollowers(data);
+  const vocabulary = openVocabulary(data, followersOf([])!, lang);
   const find = LANGUAGES[lang].spaced
     ? remembered(searchByKey(vocabulary, lang))
     : await indexBySpelling(vocabulary, pause);

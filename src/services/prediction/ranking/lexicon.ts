@@ -69,13 +69,12 @@ export function narrowEach(
 
 /** The words of a span whose key is its prefix and no more. */
 export function exactly(lexicon: Lexicon, { prefix, start, end, weight }: Span): Span {
-  const found = start < end && lexicon.keyAt(start) === prefix;
-  return {
-    prefix,
-    start,
-    end: found ? seek(lexicon, prefix + BEFORE_EVERY_LETTER, start + 1, end) : start,
-    weight,
-  };
+  let last = start;
+  // Few keys have more than one word, except for readings.
+  if (last < end && lexicon.keyAt(last) === prefix) last++;
+  if (last > start && last < end && lexicon.keyAt(last) === prefix)
+    last = seek(lexicon, prefix + BEFORE_EVERY_LETTER, last + 1, end);
+  return { prefix, start, end: last, weight };
 }
 
 /** Splits a span by what comes next in its keys: one letter, or all up to and including `until`. */

@@ -12,12 +12,19 @@ import type { Pack } from '../pack';
 import type { Lexicon, Search } from './lexicon';
 import { isTypedByReading, keyOf } from './spelling';
 
-/** How many guesses a search follows. */
-const PACK_BEAM = 60;
-const LEARNED_BEAM = 16;
+/** How many guesses a search follows. One among the user's own words is always brief. */
+const BEAM = 48;
+const BRIEF_BEAM = 8;
 /** In nats. */
 const NEW_WORD_COST = 7;
 const NEW_LETTER_COST = 1.7;
+
+export interface SearchOptions {
+  /** The word has ended. */
+  whole?: boolean;
+  /** The letters are read this way only if a space was missed or stray, which leaves room for few other mistakes. */
+  brief?: boolean;
+}
 
 /** All that is known of one language. */
 export interface Model {
@@ -27,8 +34,9 @@ export interface Model {
   now(): number;
   typedLettersOf: Speller['typedLettersOf'];
   /** The words that these typed letters may begin, or with `whole` may be, in spite of mistakes. */
-  near(typedLetters: readonly TypedLetter[], whole?: boolean): Search;
+  near(typedLetters: readonly TypedLetter[], options: SearchOptions): Search;
   // These take a word in lower case.
+  keyOf(word: string): string;
   isHeldBack(word: string): boolean;
   heldBackAfter(previous: string): (word: string) => boolean;
   /** The user had it forgotten, and has not used it since. */
@@ -63,11 +71,7 @@ export function createModel(
     if (searchers.get(lexicon)?.revision !== revision)
       searchers.set(lexicon, {
         revision,
-        search: createSearcher(
-          lexicon,
-          (speller ??= createSpeller(lang)),
-          lexicon === learned ? LEARNED_BEAM : PACK_BEAM,
-        ),
+        search: createSearcher(lexicon, (speller ??= createSpeller(lang))),
       });
     return searchers.get(lexicon)!.search;
   }
@@ -75,7 +79,7 @@ export function createModel(
   const isNearMiss = remembered((word) => {
     const known = model.pack!;
     if (known.idsOf(word).length > 0) return false;
-    const spans = model.near(model.typedLettersOf(word), true)(known);
+    const spans = model.near(model.typedLettersOf(word), { whole: true })(known);
     const least = chanceOfNewWord(word);
     return spans.some(({ start, end, weight }) => weight * Math.exp(-known.rarityOf(start, end)) > least);
   });
@@ -87,9 +91,13 @@ export function createModel(
     learned,
     now,
     typedLettersOf: (typed, pressed) => (speller ??= createSpeller(lang)).typedLettersOf(typed, pressed),
-    near: (typedLetters, whole) => (lexicon) => searcherOf(lexicon)(typedLetters, whole),
+    near:
+      (typedLetters, { whole, brief }) =>
+      (lexicon) =>
+        searcherOf(lexicon)(typedLetters, brief || lexicon === learned ? BRIEF_BEAM : BEAM, whole),
+    keyOf: remembered((word) => keyOf(word, lang)),
     isHeldBack: remembered((word) => (heldBack ??= heldBackIn(lang))(word)),
-    heldBackAfter: (previous) => (heldBackAfter ??= heldBackAfterIn(lang))(previous),
+    heldBackAfter: remembered((previous) => (heldBackAfter ??= heldBackAfterIn(lang))(previous)),
     isForgotten: (word) =>
       word.split("'").some((part) => wasForgotten(part) && learned.usesOf(part) === 0) &&
       learned.usesOf(word) === 0,

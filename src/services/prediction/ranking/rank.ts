@@ -88,8 +88,9 @@ export function rankAfter(model: Model, sentence: readonly string[], leastUses?:
 
   return {
     rank: (word) => rank(lowerCase(word, lang), likeliestId(word), 1),
-    best(search, count, weigh = () => 1, floor) {
+    best(search, count, weigh = () => 1, floor = 0) {
       const found = new Map<string, Ranked>();
+      let learnedFloor = floor;
       if (pack) {
         const bundled = createShortlist<number>(count + EXTRA_CANDIDATES, floor);
         addLikeliest(bundled, chain, search(pack), (id) =>
@@ -101,8 +102,12 @@ export function rankAfter(model: Model, sentence: readonly string[], leastUses?:
           if (found.has(lower) || (isCapitalised(pack.spellingAt(id)) && model.isForgotten(lower))) continue;
           found.set(lower, rank(lower, id, weight));
         }
+        // Any other word has at most the bar from the pack, and needs the rest of the last place's score from its uses.
+        const toBeat = [...found.values()].sort(byScore).at(count - 1)?.score;
+        if (toBeat && !habit)
+          learnedFloor = Math.max(floor, (toBeat - BUNDLED_WEIGHT * bundled.bar) / LEARNED_WEIGHT);
       }
-      const used = createShortlist<string>(count + EXTRA_CANDIDATES, floor);
+      const used = createShortlist<string>(count + EXTRA_CANDIDATES, learnedFloor);
       own.addBest(used, search(learned), (word) => weigh(word, byReading ? readingOf(word) : undefined));
       for (const { item: word, weight } of used.entries) {
         if (!found.has(word)) found.set(word, rank(word, likeliestId(word), weight));

@@ -4,20 +4,18 @@ import { lowerCase } from '@/lib/text';
 import { COSTS } from '../correction/costs';
 import { isMostlyTyped } from '../heldBack';
 import { startingWith } from '../ranking/lexicon';
-import type { Model } from '../ranking/model';
+import type { Model, SearchOptions } from '../ranking/model';
 import { habitAfter, rankAfter, type Ranked } from '../ranking/rank';
 import { agreementWith, keyOf } from '../ranking/spelling';
 import type { WordQuery } from '../types';
 
-export interface Lookup extends WordQuery {
+export interface Lookup extends WordQuery, SearchOptions {
   /** Only what the user has said this often counts. */
   leastUses?: number;
   /** Words that cannot score above this are passed over. */
   floor?: number;
   /** The letters are taken as they stand. */
   exact?: boolean;
-  /** The word has ended. */
-  whole?: boolean;
   /** The word comes with others or with its language: it helps even if typed in full, and must not be held back. */
   joined?: boolean;
 }
@@ -53,11 +51,11 @@ export function wordsFor(
   function weigh(word: string): number {
     if (allows?.(word) === false) return 0;
     const lower = lowerCase(word, lang);
-    const begun = exact || lower.startsWith(typedLower) || keyOf(word, lang).startsWith(key);
+    const begun = exact || lower.startsWith(typedLower) || model.keyOf(lower).startsWith(key);
     const alone = model.isHeldBack(lower);
     if (alone || endsHeldBackPair(lower)) {
       const used = alone ? learned.usesOf(lower) > 0 : habitAfter(model, context) === word;
-      const asked = used || isMostlyTyped(key.length, keyOf(word, lang).length);
+      const asked = used || isMostlyTyped(key.length, model.keyOf(lower).length);
       if (!begun || !asked || lookup.whole || lookup.joined || agreement?.(word) === 0) return 0;
     }
     if (word === typed || word === typedLower) return lookup.joined ? 1 : ALREADY_TYPED;
@@ -73,6 +71,6 @@ export function wordsFor(
 
   const search = exact
     ? startingWith(key)
-    : model.near(model.typedLettersOf(typed, lookup.typedLetters), lookup.whole);
+    : model.near(model.typedLettersOf(typed, lookup.typedLetters), lookup);
   return rankAfter(model, context, lookup.leastUses).best(search, lookup.count, weigh, lookup.floor);
 }

@@ -1,5 +1,6 @@
 import { lowerCase } from '@/lib/text';
 
+import { ORDER } from '../pack/format';
 import type { Model } from '../ranking/model';
 import type { Ranked } from '../ranking/rank';
 import type { Row, RowQuery } from '../types';
@@ -18,14 +19,20 @@ const PASSED_OVER = 0.1;
 
 /**
  * The likeliest run of next words. It begins with the word that promises to save most, by itself or through the
- * word after it, and goes on with the likeliest word each time.
+ * word after it, and goes on with the likeliest word each time. Every letter of a word leads to the same few
+ * runs, so `nextWords` keeps their steps for as long as the model stays as it is.
  */
-export function predictRow(model: Model, query: RowQuery): Row {
+export function predictRow(model: Model, query: RowQuery, nextWords: Map<string, Ranked[]>): Row {
   const { before, lang, count } = query;
   // Bystanders can read the row. It must not spell out a message said once, or any message before a key is pressed.
   const lookup: Lookup = { ...query, joined: true, leastUses: before.trim() ? 2 : Infinity };
-  const next = (sentence: readonly string[]): Ranked | undefined =>
-    wordsFor(model, sentence, '', { ...lookup, count: 1, floor: LEAST_LIKELY }).at(0);
+  const next = (sentence: readonly string[]): Ranked | undefined => {
+    const key = `${lang} ${lookup.leastUses} ${sentence.slice(-ORDER).join(' ')}`;
+    const found =
+      nextWords.get(key) ?? wordsFor(model, sentence, '', { ...lookup, count: 1, floor: LEAST_LIKELY });
+    nextWords.set(key, found);
+    return found.at(0);
+  };
 
   const { typed } = readCaret(model, before);
   const chips = query.chips.map((word) => lowerCase(word, lang));

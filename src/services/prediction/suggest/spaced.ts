@@ -76,6 +76,7 @@ function runTogether(model: Model, context: string[], typed: string, lookup: Loo
         count: 1,
         floor,
         joined: true,
+        brief: true,
       });
       const pairs = seconds.map(({ word, score }) => ({
         word: `${first.word} ${word}`,
@@ -113,7 +114,7 @@ function reachingBack(model: Model, typed: string, lookup: Lookup, other?: Model
   if (!unknown && !strayed) return [];
 
   const asTyped = unknown ? chanceOfNewWord(word) : rankAfter(model, context).rank(word).score;
-  const rejoin = { ...lookup, floor: (lookup.floor ?? 0) * asTyped };
+  const rejoin = { ...lookup, floor: (lookup.floor ?? 0) * asTyped, brief: true };
   const joined = strayed || typed ? wordsFor(model, context, word + gap + typed, rejoin) : [];
   const found = replacing(
     joined.filter((it) => it.word.length > word.length),
