@@ -7,11 +7,20 @@ import { isDamaged } from './salvage';
 
 export type { SqlReader, SqlWriter };
 
+interface WriteOptions {
+  /** The job is one statement, which SQLite commits by itself. It is then stored sooner. */
+  single?: boolean;
+}
+
 export interface Database extends SqlReader {
   /** Runs the job in a transaction of its own, after every earlier one. */
-  write<Result>(job: (sql: SqlWriter) => Promise<Result>): Promise<Result>;
+  write<Result>(job: (sql: SqlWriter) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   isDamaged(): Promise<boolean>;
   close(): Promise<void>;
+}
+
+function failWrite(error: unknown): never {
+  throw writeError(error);
 }
 
 async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Promise<Result>) {
@@ -23,7 +32,7 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
   } catch (error) {
     // After a full disk SQLite has rolled back already, and the first error is the one to report.
     await sql.execAsync('ROLLBACK').catch(() => undefined);
-    throw writeError(error);
+    failWrite(error);
   }
 }
 
@@ -53,7 +62,8 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
   const queue = pLimit(1);
   return {
     getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
-    write: (job) => queue(() => inTransaction(connection, job)),
+    write: (job, { single } = {}) =>
+      queue(() => (single ? job(connection).catch(failWrite) : inTransaction(connection, job))),
     isDamaged: () => queue(() => isDamaged(connection)),
     close: () => queue(() => connection.closeAsync()),
   };

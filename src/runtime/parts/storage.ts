@@ -36,8 +36,8 @@ export async function openStorage(
   }
   const db: Database = {
     ...opened,
-    async write(job) {
-      const result = await opened.write(job);
+    async write(job, options) {
+      const result = await opened.write(job, options);
       // The warning goes once writes have been working again for a while.
       if (clock.elapsed() - failedAt > WARNING_MS) storageProblem.setState(null);
       return result;

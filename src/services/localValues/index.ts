@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Database } from '@/db/database';
+import type { Database, SqlWriter } from '@/db/database';
 import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
 import { createListeners } from '@/lib/listeners';
 import { whatFits } from '@/lib/whatFits';
@@ -67,18 +67,17 @@ export async function loadLocalValues(
       const { setState, ...store } = createStore<Value>(() => first);
       // Changes made while a write waits for its turn ride along with it.
       let waiting: Promise<void> | null = null;
+      function putLatest(sql: SqlWriter) {
+        waiting = null;
+        retries.delete(name);
+        return putLocalValue(sql, name, store.getState());
+      }
       const write = (): Promise<void> =>
-        (waiting ??= db
-          .write((sql) => {
-            waiting = null;
-            retries.delete(name);
-            return putLocalValue(sql, name, store.getState());
-          })
-          .catch((error: unknown) => {
-            waiting = null;
-            retries.set(name, write);
-            onFailure(error);
-          }));
+        (waiting ??= db.write(putLatest, { single: true }).catch((error: unknown) => {
+          waiting = null;
+          retries.set(name, write);
+          onFailure(error);
+        }));
       if (parsed?.error) {
         mended.tell();
         void write();

@@ -55,7 +55,7 @@ export function watchForDamage(file: Database, clock: Clock) {
     ...file,
     getAllAsync: <Row>(...query: Parameters<Database['getAllAsync']>) =>
       file.getAllAsync<Row>(...query).catch(failed),
-    write: (job) => file.write(job).catch(failed),
+    write: (job, options) => file.write(job, options).catch(failed),
   };
   return { db, fileDamaged, check };
 }
