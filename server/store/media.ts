@@ -1,9 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, lte, sql } from 'drizzle-orm';
 
 import { refusal } from '../refusal';
 import { lockAccount } from './accounts';
 import { inTransaction, type Database, type Transaction } from './database';
-import { media, records } from './schema';
+import { accounts, media, records } from './schema';
 import type { MediaStore } from './types';
 
 const USE = { key: media.key, unusedSince: media.unusedSince };
@@ -52,18 +52,28 @@ async function sweep(tx: Transaction, accountId: string, unusedBefore: number, n
   const expired = unused.filter(({ unusedSince }) => unusedSince !== null && unusedSince < unusedBefore);
   await mark(tx, accountId, neededAgain, null);
   await mark(tx, accountId, newlyUnused, now);
-  if (expired.length > 0) await tx.delete(media).where(named(accountId, keysOf(expired)));
+  if (expired.length === 0) return;
+  await tx.delete(media).where(named(accountId, keysOf(expired)));
+  const left = tx
+    .select({ bytes: sql`coalesce(sum(octet_length(${media.bytes})), 0)` })
+    .from(media)
+    .where(eq(media.accountId, accountId));
+  await tx
+    .update(accounts)
+    .set({ mediaBytes: sql`${left}` })
+    .where(eq(accounts.id, accountId));
 }
 
 export const mediaStore = (db: Database): MediaStore => ({
   add: (accountId, key, file, quota) =>
     inTransaction(db, async (tx) => {
       if ((await keep(tx, accountId, [key])).length > 0) return true;
-      const [{ used }] = await tx
-        .select({ used: sql`coalesce(sum(octet_length(${media.bytes})), 0)`.mapWith(Number) })
-        .from(media)
-        .where(eq(media.accountId, accountId));
-      if (used + file.bytes.length > quota) return false;
+      const size = file.bytes.length;
+      const { rowCount } = await tx
+        .update(accounts)
+        .set({ mediaBytes: sql`${accounts.mediaBytes} + ${size}` })
+        .where(and(eq(accounts.id, accountId), lte(accounts.mediaBytes, quota - size)));
+      if (rowCount === 0) return false;
       await tx.insert(media).values({ accountId, key, ...file });
       return true;
     }),
@@ -86,11 +96,13 @@ export const mediaStore = (db: Database): MediaStore => ({
   },
 
   async privateAmong(accountId, keys, seesNotes) {
+    // A download asks about one file, which the index finds. For many, one pass over the records is quicker.
+    const naming = keys.length === 1 ? arrayContains(records.mediaKeys, keys) : undefined;
     const { rows } = await db.execute<{ key: string }>(sql`
       select key from (
         select unnest(${records.mediaKeys}) as key,
           not ${records.deleted} and (${seesNotes} or ${records.key} not like 'note/%') as shared
-        from ${records} where ${eq(records.accountId, accountId)}
+        from ${records} where ${and(eq(records.accountId, accountId), naming)}
         union all
         select ${media.key}, ${media.fromSupporter} from ${media} where ${named(accountId, keys)}
       ) uses

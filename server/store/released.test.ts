@@ -30,6 +30,9 @@ async function migrate(release: string, rowCounts: Record<string, number>) {
   const store = await openStore(database.url, createLog('silent'));
   onTestFinished(store.close);
   expect(await everyRow()).toMatchObject(before);
+  const miscounted = `select id from accounts
+    where media_bytes <> (select coalesce(sum(octet_length(bytes)), 0) from media where account_id = id)`;
+  expect(await query(database.url, miscounted)).toEqual([]);
   return store;
 }
 

@@ -34,6 +34,8 @@ export const accounts = pgTable('accounts', {
   generation: uuid('generation').notNull().defaultRandom(),
   /** The size of the JSON of all its records, kept here so that no push has to add it up. */
   recordBytes: bigint('record_bytes', { mode: 'number' }).notNull().default(0),
+  /** Likewise of its files. */
+  mediaBytes: bigint('media_bytes', { mode: 'number' }).notNull().default(0),
   createdAt: instant('created_at')
     .notNull()
     .default(sql`now()`),
@@ -99,6 +101,7 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.accountId, table.key] }),
     uniqueIndex('records_by_change').on(table.accountId, table.changedAt),
+    index('records_by_media').using('gin', table.mediaKeys).with({ fastupdate: false }),
     index('tombstones_by_age')
       .on(table.changedAt)
       .where(sql`deleted`),

@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 import { Client } from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { systemClock } from '@/lib/clock';
 import { outcome, phrase, picture, pullAll, serve } from '@test/contract/support';
 import { createDatabase, query } from '@test/postgres';
 import { PASSWORD } from '@test/server';
@@ -124,10 +123,14 @@ test('while its database is frozen the server fails its health check, and voices
   const relay = await relayTo(database.url);
   const store = await openStore(relay.url, createLog('silent'));
   onTestFinished(store.close);
-  const { api, raw } = await serve({ store, clock: systemClock });
+  const { api, raw, clock } = await serve({ store });
 
   relay.freeze();
-  expect((await raw('GET', '/health')).status).toBe(503);
+  const pinged = vi.spyOn(store, 'ping');
+  const health = raw('GET', '/health');
+  await vi.waitFor(() => expect(pinged).toHaveBeenCalled(), 30_000);
+  await clock.advance(2000);
+  expect((await health).status).toBe(503);
   expect(await outcome(api.tts({ text: 'I need help', voiceId: 'stand-in:en' }))).toBe('ok');
   relay.thaw();
   expect((await raw('GET', '/health')).status).toBe(200);

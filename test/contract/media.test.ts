@@ -52,6 +52,9 @@ onBothStores('media', (serve) => {
     expect(outcomes.toSorted()).toEqual([...Array(3).fill('ok'), ...Array(5).fill('quotaExceeded')]);
     expect(await upload(server, files[outcomes.indexOf('ok')])).toBe('ok');
     expect(await upload({ ...server, ...(await server.signUp()) }, picture(300))).toBe('ok');
+
+    for (const days of [0, 31]) await server.purge(NOW + days * DAY);
+    expect(await upload(server, picture(300))).toBe('ok');
   });
 
   test('the server says which of many keys it lacks', async () => {

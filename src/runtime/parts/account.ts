@@ -33,7 +33,7 @@ export function startAccount(
   >,
 ) {
   const { access, device, i18n } = needs;
-  const parts = { ...needs, secrets: device.secrets, uuid: device.crypto.uuid };
+  const parts = { ...needs, secrets: device.secrets };
   const session = createAccountSession(parts);
   const { owner, withToken, signOut, deleteAccount, noteEmail, refreshEmail } = session;
   const spaces = createSpaces({

@@ -9,7 +9,7 @@ import type { Library } from '@/services/library';
 import type { LocalValues } from '@/services/localValues';
 import type { PasswordRequest, SignInReply } from '@/types/api';
 
-export const ownerSchema = z.object({ id: z.string(), email: z.string(), signedIn: z.boolean() });
+const ownerSchema = z.object({ id: z.string(), email: z.string(), signedIn: z.boolean() });
 
 /** Whose data a space holds. Signing out does not change that. */
 export type Owner = z.infer<typeof ownerSchema>;

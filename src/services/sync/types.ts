@@ -50,7 +50,6 @@ export interface SyncParts {
   media: DeviceMediaStore;
   serverTimeOffset: LocalValue<number>;
   withToken: WithToken;
-  uuid(): string;
   /** In bytes. */
   freeSpace(): Promise<number>;
   /** A merge has put this version's recording under words that were written without knowing of it. */
