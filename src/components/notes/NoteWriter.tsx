@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TextComposer } from '@/components/keyboard/TextComposer';
-import { flex, Heading, Icon, SpokenText, Text } from '@/components/ui';
+import { FitText, flex, Heading, Icon, SpokenText } from '@/components/ui';
 import { size, space, useTheme } from '@/theme';
 
 import { useNoteWriting } from './useNoteWriting';
@@ -19,20 +19,20 @@ export function NoteWriter({ id, onDone }: { id: string; onDone(): void }) {
       <View style={styles.header}>
         <Heading>{name}</Heading>
         <View style={styles.status}>
-          <Icon
-            name={problem ? 'warning' : saved ? 'check' : 'edit'}
-            size={size.smallIcon}
-            color={problem ? colors.accent : colors.softInk}
-          />
           {problem ? (
             <SpokenText role="alert" preset="label" tone="accent" style={flex.shrink}>
               {problem}
             </SpokenText>
           ) : (
-            <Text preset="caption" tone="softInk" numberOfLines={1} style={flex.shrink}>
+            <FitText preset="caption" tone="softInk" align="end">
               {saved ? t('common.saved') : t('shortcuts.notes.savedAsWritten')}
-            </Text>
+            </FitText>
           )}
+          <Icon
+            name={problem ? 'warning' : saved ? 'check' : 'edit'}
+            size={size.smallIcon}
+            color={problem ? colors.accent : colors.softInk}
+          />
         </View>
       </View>
       <TextComposer

@@ -11,13 +11,13 @@ import {
   Button,
   Column,
   flex,
+  FooterButtons,
   LeafMark,
   Row,
   Screen,
   SpokenText,
   Text,
   Title,
-  useFewLines,
   useMethodNeeds,
   useWindowShape,
 } from '@/components/ui';
@@ -32,12 +32,14 @@ interface Props {
 }
 
 const MARK_SIZE = 64;
+/** In a lower window the first step scrolls, so the hint for a switch, whose user cannot, comes before the list. */
+const ROOMY_HEIGHT = 700;
 
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
-  const { short, twoPanes } = useWindowShape();
-  const fewLines = useFewLines();
+  const { height, twoPanes } = useWindowShape();
+  const low = height < ROOMY_HEIGHT;
   const { handsFree } = useMethodNeeds();
   // The web platform has no scanning or dwell, so their users could not come back from it.
   const offersWebPlatform = device.platform === 'browser' && !handsFree;
@@ -64,22 +66,21 @@ export function Onboarding({ signInStep }: Props) {
   const { name, content } = steps[index];
   const first = index === 0;
   const last = index === steps.length - 1;
-  const Actions = short ? Row : Column;
-  const action = short && flex.fill;
 
   const footer = (
     <>
       {first && <PointerHint />}
-      <Actions gap="sm">
-        <Button
-          tone="primary"
-          label={last ? t('onboarding.finish') : t('common.continue')}
-          onSelect={last ? finish : () => goTo(index + 1)}
-          guardKey="onboarding"
-          style={action}
-        />
-        {first && <Button label={t('onboarding.startNow')} onSelect={finish} style={action} />}
-      </Actions>
+      <FooterButtons
+        buttons={[
+          {
+            tone: 'primary',
+            label: last ? t('onboarding.finish') : t('common.continue'),
+            onSelect: last ? finish : () => goTo(index + 1),
+            guardKey: 'onboarding',
+          },
+          first && { label: t('onboarding.startNow'), onSelect: finish },
+        ]}
+      />
     </>
   );
 
@@ -116,12 +117,13 @@ export function Onboarding({ signInStep }: Props) {
         )}
       </Row>
       <Column gap="xs" style={styles.greeting}>
-        {first && !fewLines && !twoPanes && <LeafMark size={MARK_SIZE} />}
+        {first && !low && !twoPanes && <LeafMark size={MARK_SIZE} />}
         <Title centered>{t(`onboarding.titles.${name}`)}</Title>
         <SpokenText align="center">{t(`onboarding.prompts.${name}`)}</SpokenText>
+        {first && low && <SwitchHint />}
       </Column>
       {content}
-      {first && <SwitchHint />}
+      {first && !low && <SwitchHint />}
       {first && (
         <Button
           tone="quiet"

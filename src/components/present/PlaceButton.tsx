@@ -9,20 +9,18 @@ import {
   Pager,
   RowCard,
   Sheet,
-  useFormat,
   useRowsThatFit,
-  useTextStyle,
-  useWindowShape,
+  useShortPlace,
   type IconName,
 } from '@/components/ui';
 import type { Passage } from '@/lib/text';
 import { excerptOf } from '@/services/notes';
-import { space, useTheme, widthInEms } from '@/theme';
+import { space, useTheme } from '@/theme';
 
 /** What a sheet's title, a setting and the page buttons take. */
 const FRAME_HEIGHT = 280;
 /** The most of the window's width that the place may take from the title, when it is written out. */
-const WORDED_SHARE = 0.16;
+const PLACE_SHARE = 0.16;
 
 interface Props<Line> {
   lines: readonly Line[];
@@ -70,10 +68,7 @@ export function PlaceButton<Line extends Passage>({
   const pages = list.lines.length;
   const page = Math.min(list.at + 1, pages);
   const place = t('common.pageOf', { page, pages });
-  const { number } = useFormat();
-  const widest =
-    widthInEms(t('common.pageOf', { page: pages, pages })) * useTextStyle({ preset: 'caption' }).fontSize;
-  const worded = widest <= useWindowShape().width * WORDED_SHARE;
+  const short = useShortPlace(page, pages, PLACE_SHARE);
 
   function goTo(at: number) {
     setOpen(false);
@@ -83,9 +78,9 @@ export function PlaceButton<Line extends Passage>({
   return (
     <>
       <Button
-        preset={worded ? 'caption' : 'small'}
+        preset={short ? 'small' : 'caption'}
         label={`${place}, ${t('present.goTo')}`}
-        caption={worded ? place : `${number(page)}/${number(pages)}`}
+        caption={short ?? place}
         style={styles.place}
         onSelect={() => setOpen(true)}
       />

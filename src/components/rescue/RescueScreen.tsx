@@ -30,7 +30,8 @@ export function RescueScreen() {
       await rescue.finish();
       router.dismissTo(strays > 0 ? '/phrases' : '/');
     });
-  const footer = (
+  // It follows its explanation, which a small screen would leave out of sight of a footer.
+  const finishButton = (
     <Button
       tone="primary"
       busy={busy}
@@ -41,7 +42,7 @@ export function RescueScreen() {
   );
 
   return (
-    <Screen title={t('rescue.title')} back="/settings/account" footer={footer}>
+    <Screen title={t('rescue.title')} back="/settings/account">
       {lost.length > 0 && (
         <Callout icon="warning" text={lost.map((kind) => t(`rescue.lost.${kind}`)).join('\n')} />
       )}
@@ -65,6 +66,7 @@ export function RescueScreen() {
           <SpokenText>{t('rescue.strays.advice')}</SpokenText>
         </Column>
       )}
+      {finishButton}
     </Screen>
   );
 }

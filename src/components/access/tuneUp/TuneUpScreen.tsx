@@ -6,6 +6,7 @@ import {
   Card,
   EmptyState,
   flex,
+  FooterButtons,
   goBack,
   Heading,
   Icon,
@@ -13,6 +14,7 @@ import {
   SpokenText,
   Text,
   useAttempt,
+  useFewLines,
   useFormat,
   useSpoken,
 } from '@/components/ui';
@@ -91,6 +93,7 @@ export function TuneUpScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { access } = useRuntime();
+  const fewLines = useFewLines();
   const { attempt } = useAttempt();
   const { count, shares, advice, options } = useReview();
   const isTimed = methodOf(options).needs.scanOrder && options.advanceSource === 'timer';
@@ -104,13 +107,17 @@ export function TuneUpScreen() {
   }
 
   const footer = advice && (
-    <>
-      <Button tone="primary" icon="check" label={t('access.tuneUp.try')} onSelect={() => tryIt(advice)} />
-      <Button label={t('access.tuneUp.notNow')} onSelect={() => goBack('/settings/access')} />
-    </>
+    <FooterButtons
+      buttons={[
+        { tone: 'primary', icon: 'check', label: t('access.tuneUp.try'), onSelect: () => tryIt(advice) },
+        { label: t('access.tuneUp.notNow'), onSelect: () => goBack('/settings/access') },
+      ]}
+    />
   );
+  const note = advice && <AdviceNote advice={advice} options={options} />;
   return (
     <Screen title={t('access.tuneUp.title')} back="/settings/access" footer={footer}>
+      {fewLines && note}
       {count >= ENOUGH_ATTEMPTS / 10 && (
         <Card style={styles.chart}>
           <SpokenText preset="strong">{t('access.tuneUp.latest', { number: count })}</SpokenText>
@@ -131,7 +138,7 @@ export function TuneUpScreen() {
       )}
       {advice ? (
         <>
-          <AdviceNote advice={advice} options={options} />
+          {!fewLines && note}
           <SpokenText preset="caption" tone="softInk">
             {t('access.tuneUp.safe')}
           </SpokenText>

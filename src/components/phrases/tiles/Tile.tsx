@@ -11,7 +11,7 @@ import {
   type IconName,
   type SelectableProps,
 } from '@/components/ui';
-import { corner, size, space, useTheme } from '@/theme';
+import { corner, size, space, SURFACE_COLORS, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
 import { fitCaption } from './geometry';
@@ -50,10 +50,12 @@ const NARROW_MARGIN = 1;
 const SMALL_NOTE = { side: 110, wordScale: 0.78 };
 
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
-  const { colors } = useTheme();
+  const { colors, surface } = useTheme();
+  // An empty one is white in every theme, since a dark disc reads as ticked.
+  const blank = surface(SURFACE_COLORS.white);
   const [fill, ink] =
     icon === 'unchosen'
-      ? [colors.raised, colors.ink]
+      ? [blank.fill, blank.ink]
       : accent
         ? [colors.accent, colors.onAccent]
         : [colors.ink, colors.raised];
@@ -91,6 +93,9 @@ export function Tile({
   const padding = side < ROOMY_SIDE ? space.xs : space.sm;
   const paddingHorizontal = box.width < size.row ? NARROW_MARGIN : padding;
   const outline = plain ? outlineWidth : 0;
+  const corners = plain
+    ? styles.plain
+    : !framed && { borderBottomEndRadius: Math.min(corner.curl, side / 4) };
   const leading = lineHeight / fontSize;
   const fit = (text: string, largest: number, share: number) =>
     fitCaption(text, {
@@ -112,9 +117,8 @@ export function Tile({
       {...control}
       style={[
         styles.tile,
-        plain
-          ? [styles.plain, { borderWidth: outlineWidth, borderColor: colors.outline }]
-          : !framed && styles.note,
+        corners,
+        plain && { borderWidth: outlineWidth, borderColor: colors.outline },
         sideways && styles.sideways,
         {
           ...box,
@@ -151,15 +155,7 @@ export function Tile({
                 </Text>
               )}
             </View>
-            {on && (
-              <View
-                style={[
-                  styles.ring,
-                  plain ? styles.plain : !framed && styles.note,
-                  { borderColor: colors.accent },
-                ]}
-              />
-            )}
+            {on && <View style={[styles.ring, corners, { borderColor: colors.accent }]} />}
             {opens && (
               <View style={[styles.opens, { top: padding / 2, end: padding }]}>
                 <Icon
@@ -189,7 +185,6 @@ const BADGE = space.xl + space.xs;
 
 const styles = StyleSheet.create({
   tile: { borderRadius: corner.paper, alignItems: 'center', justifyContent: 'center' },
-  note: { borderBottomEndRadius: corner.curl },
   plain: { borderRadius: corner.control },
   print: { flex: 1, alignSelf: 'stretch' },
   icon: { flex: 1, maxHeight: '54%', aspectRatio: 1 },

@@ -4,12 +4,13 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '@/lib/clamp';
-import { size, space } from '@/theme';
+import { size, space, widthInEms } from '@/theme';
 
 import { RowCard } from '../layout/Card';
 import { Column, flex, Row, useWindowShape } from '../layout/flex';
 import { useSelector } from '../select';
 import { Text, useTextStyle } from '../text/Text';
+import { useFormat } from '../text/useFormat';
 import { Button } from './Button';
 
 const ROWS = { least: 3, most: 10 };
@@ -40,6 +41,25 @@ export function usePages<Item>(items: readonly Item[], pageSize: number, listKey
   return { shown: items.slice(page * pageSize, (page + 1) * pageSize), paging };
 }
 
+/** "3/9", where "3 of 9" or a later place would take more than this share of the width. Otherwise null. */
+export function useShortPlace(page: number, pages: number, share: number) {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const { fontSize } = useTextStyle({ preset: 'caption' });
+  const widest = widthInEms(t('common.pageOf', { page: pages, pages })) * fontSize;
+  return widest > useWindowShape().width * share ? `${number(page)}/${number(pages)}` : null;
+}
+
+const PLACE_SHARE = 0.27;
+
+function Place({ page, pages, children }: Omit<Paging, 'onPage'> & { children: string }) {
+  return (
+    <Text preset="caption" tone="softInk" align="center" aria-live="polite" style={styles.place}>
+      {useShortPlace(page + 1, pages, PLACE_SHARE) ?? children}
+    </Text>
+  );
+}
+
 /** Page buttons, for people who cannot scroll. They go round, so the last page is one step from the first. */
 export function Pager({ page, pages, onPage }: Paging) {
   const { t } = useTranslation();
@@ -55,9 +75,9 @@ export function Pager({ page, pages, onPage }: Paging) {
   return (
     <Row cue={t('common.pages')} style={styles.pager}>
       <Button {...button} icon="previous" label={t('common.previousPage')} onSelect={turnBy(-1)} />
-      <Text preset="caption" tone="softInk" align="center" aria-live="polite" style={styles.place}>
+      <Place page={page} pages={pages}>
         {placeOf(page)}
-      </Text>
+      </Place>
       <Button {...button} icon="next" label={t('common.nextPage')} onSelect={turnBy(1)} />
     </Row>
   );

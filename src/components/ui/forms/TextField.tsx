@@ -43,6 +43,7 @@ const SYSTEM_KEYBOARDS: Record<FieldKind, TextInputProps> = {
   password: { ...AS_TYPED, secureTextEntry: true },
 };
 const HIDDEN_LETTER = '•';
+const LINES_IN_VIEW = 3;
 
 function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, stretches, ...input }: Props) {
   const { colors, outlineWidth } = useTheme();
@@ -61,6 +62,7 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
   const fitting =
     line && input.placeholder ? Math.floor(line.width / widthInEms(input.placeholder)) : Infinity;
   const empty = value === '' && { textAlign, fontSize: clamp(fitting, size.legible, text.fontSize) };
+  const tall = { minHeight: LINES_IN_VIEW * text.lineHeight + 2 * space.md, verticalAlign: 'top' } as const;
   const focusRing = { borderColor: colors.accent, boxShadow: `0 0 0 ${outlineWidth}px ${colors.accent}` };
   return (
     <View ref={box} style={[styles.box, useRaised(), focused && focusRing]}>
@@ -77,7 +79,7 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
         onLayout={onLayout}
         allowFontScaling={false}
         placeholderTextColor={colors.softInk}
-        style={[styles.input, input.multiline && styles.tall, text, empty]}
+        style={[styles.input, input.multiline && tall, text, empty]}
       />
     </View>
   );
@@ -165,5 +167,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { minHeight: size.target * 2, verticalAlign: 'top' },
 });

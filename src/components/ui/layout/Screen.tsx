@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/theme';
 
-import { Button } from '../controls/Button';
+import { Button, type ButtonProps } from '../controls/Button';
 import { useNoticePlace } from '../overlays/NoticeHost';
 import { Title } from '../text/Title';
-import { flex, Row, useWindowShape } from './flex';
+import { Column, flex, Row, useWindowShape } from './flex';
 import { Panes } from './Panes';
 import { Scroller } from './Scroller';
 
@@ -77,7 +77,7 @@ export function Screen({
       )}
       <Panes aside={split && <Scroller contentContainerStyle={[content, styles.aside]}>{aside}</Scroller>}>
         {scroll ? (
-          <Scroller style={flex.fill} contentContainerStyle={[content, flex.grow]}>
+          <Scroller edged={Boolean(footer)} style={flex.fill} contentContainerStyle={[content, flex.grow]}>
             {children}
           </Scroller>
         ) : (
@@ -90,6 +90,19 @@ export function Screen({
         )}
       </Panes>
     </View>
+  );
+}
+
+/** A footer's buttons, one above the other, or side by side in a low window. */
+export function FooterButtons({ buttons }: { buttons: readonly (ButtonProps | false)[] }) {
+  const { short } = useWindowShape();
+  const Group = short ? Row : Column;
+  return (
+    <Group gap="sm">
+      {buttons.map(
+        (button, place) => button && <Button key={place} {...button} style={short && flex.fill} />,
+      )}
+    </Group>
   );
 }
 

@@ -1,22 +1,40 @@
 import { useEffect, useImperativeHandle, useRef, type ComponentPropsWithRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useTheme } from '@/theme';
+
 import { usePaging } from '../select';
 import { reveal } from '../select/reveal';
 
 interface Props extends ComponentPropsWithRef<typeof ScrollView> {
   /** False where it follows a caret, or has page buttons of its own. */
   paged?: boolean;
+  /** Draws a line where its content is cut, for when buttons stand just below. */
+  edged?: boolean;
 }
 
 /**
  * A ScrollView that a pointer can page. It stays still while its content fits: iOS would let an
  * unsteady finger drag it, which cancels the touch.
  */
-export function Scroller({ ref, paged = true, onLayout, onContentSizeChange, onScroll, ...view }: Props) {
+export function Scroller({
+  ref,
+  paged = true,
+  edged,
+  style,
+  onLayout,
+  onContentSizeChange,
+  onScroll,
+  ...view
+}: Props) {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => scroller.current!, []);
-  const measured = usePaging(scroller, paged);
+  const { measured, moreBelow } = usePaging(scroller, paged);
+  const { colors } = useTheme();
+  const edge = edged && {
+    borderBottomWidth: 1,
+    borderBottomColor: moreBelow ? colors.outline : 'transparent',
+  };
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -24,6 +42,7 @@ export function Scroller({ ref, paged = true, onLayout, onContentSizeChange, onS
       scrollEventThrottle={16}
       {...view}
       ref={scroller}
+      style={[style, edge]}
       onLayout={(event) => {
         measured({ height: event.nativeEvent.layout.height });
         onLayout?.(event);

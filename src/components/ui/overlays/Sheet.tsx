@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space, useTheme } from '@/theme';
 
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
-import { Column, flex, useWindowShape } from '../layout/flex';
+import { Column, flex, PaneWidthContext, useWindowShape } from '../layout/flex';
 import { Scroller } from '../layout/Scroller';
 import { Heading } from '../text/Title';
 import { Cover } from './Cover';
@@ -23,9 +23,12 @@ interface Props {
 /** A sheet of paper over the screen, open for as long as it is mounted. */
 export function Sheet({ title, onClose, shape = 'form', footer, children }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, outlineWidth } = useTheme();
   const { short } = useWindowShape();
   const asking = shape === 'question';
+  const maxWidth = asking && !short ? size.dialog : size.readable;
+  const width = Math.min(useWindowDimensions().width - 2 * space.md, maxWidth) - 2 * outlineWidth;
+  const content = <PaneWidthContext value={width}>{children}</PaneWidthContext>;
   const heading = (
     <Heading preset="heading" tone="ink" beside={asking ? 0 : size.target}>
       {title}
@@ -36,7 +39,7 @@ export function Sheet({ title, onClose, shape = 'form', footer, children }: Prop
     <Cover label={title} onClose={onClose} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
       <Card
         taped
-        style={[styles.sheet, styles[shape], short && styles.low, { backgroundColor: colors.paper }]}
+        style={[styles.sheet, shape === 'full' && flex.fill, { maxWidth, backgroundColor: colors.paper }]}
       >
         {!asking && (
           <View style={styles.header}>
@@ -45,11 +48,11 @@ export function Sheet({ title, onClose, shape = 'form', footer, children }: Prop
           </View>
         )}
         {shape === 'full' ? (
-          <Column style={flex.fill}>{children}</Column>
+          <Column style={flex.fill}>{content}</Column>
         ) : (
           <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
             {asking && heading}
-            {children}
+            {content}
             {asking && actions}
           </Scroller>
         )}
@@ -61,11 +64,7 @@ export function Sheet({ title, onClose, shape = 'form', footer, children }: Prop
 
 const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', padding: space.md },
-  sheet: { width: '100%', maxHeight: '100%', maxWidth: size.readable },
-  question: { maxWidth: size.dialog },
-  low: { maxWidth: size.readable },
-  form: {},
-  full: { flex: 1 },
+  sheet: { width: '100%', maxHeight: '100%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // The margin leaves room for the scan outline, which a scroller would clip.
   scroller: { flexGrow: 0, margin: -space.sm },

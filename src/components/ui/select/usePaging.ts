@@ -11,7 +11,7 @@ import { useEntry } from './useEntry';
 /** Less than this is only padding. */
 const WORTH_A_TURN = 4;
 
-/** Lets the pointer's page buttons turn a ScrollView. Tell the result whenever one of its measures changes. */
+/** Lets the pointer's page buttons turn a ScrollView. Call `measured` whenever one of its measures changes. */
 export function usePaging(scroller: RefObject<ScrollView | null>, paged: boolean) {
   const id = useId();
   const parentId = use(ParentContext);
@@ -37,9 +37,10 @@ export function usePaging(scroller: RefObject<ScrollView | null>, paged: boolean
   );
   useEntry(useSelector(), area);
 
-  return (changed: Partial<typeof measures.current>) => {
+  function measured(changed: Partial<typeof measures.current>) {
     const { offset, height, contentHeight } = Object.assign(measures.current, changed);
     setUp(offset > WORTH_A_TURN);
     setDown(height > 0 && contentHeight - height - offset > WORTH_A_TURN);
-  };
+  }
+  return { measured, moreBelow: down };
 }
