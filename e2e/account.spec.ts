@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { expectSynced, newCredentials, registerAccount, signIn, submitCredentials } from './support/account';
+import {
+  expectSynced,
+  newCredentials,
+  reconnect,
+  registerAccount,
+  signIn,
+  submitCredentials,
+} from './support/account';
 import { key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { addCategory, openBoard } from './support/phrases';
@@ -86,6 +93,33 @@ test('two accounts share a browser, and the first comes back by its recovery cod
   await expectOnly('Home', 'Work');
 });
 
+test('data with no password kept asks for one as it is hidden, and opens with it', async ({ page }) => {
+  const [first, next] = [await registerAccount(page), await registerAccount(page)];
+  async function signOut() {
+    await openSettings(page, 'Account and Sync');
+    await button(page, 'Sign out').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  }
+  await onboard(page);
+  await addCategory(page, 'Home');
+  await signIn(page, first);
+  await page.evaluate(() => localStorage.removeItem('sayleaf.password'));
+  await signOut();
+  await button(page, 'Sign in').click();
+  await submitCredentials(page, next);
+  await button(page, 'Continue').click();
+  await page.getByRole('dialog', { name: 'Password' }).getByLabel('Password', { exact: true }).fill('teapot');
+  await page.keyboard.press('Enter');
+  await button(page, 'OK').click();
+
+  await signOut();
+  await button(page, 'Open an earlier account’s data').click();
+  await submitCredentials(page, { email: first.email, password: 'teapot' });
+  await button(page, 'Speak').waitFor();
+  await openBoard(page);
+  await expect(button(page, 'Home')).toBeVisible();
+});
+
 test('someone with one switch signs in again', async ({ page }) => {
   test.slow();
   await onboard(page);
@@ -102,7 +136,7 @@ test('someone with one switch signs in again', async ({ page }) => {
   await expectSynced(page);
 });
 
-test('deleting the lit phrase by sync never activates its neighbour', async ({ page, context }) => {
+test('deleting the lit phrase by sync never activates its neighbour', async ({ page }) => {
   await onboard(page);
   const account = await registerAccount(page);
   const [drinks, tea, ...others] = board('Drinks', 'Tea', 'Water', 'Milk');
@@ -119,8 +153,7 @@ test('deleting the lit phrase by sync never activates its neighbour', async ({ p
   await wait(400);
 
   await account.push({ ...tea, deleted: true });
-  await context.setOffline(true);
-  await context.setOffline(false);
+  await reconnect(page);
   await expect(button(page, 'Tea')).toHaveCount(0);
   await select();
   expect(await spokenTexts(page)).toEqual([]);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { registerAccount } from './support/account';
@@ -19,6 +19,11 @@ import {
 const row = (page: Page, name: string) => page.getByRole('row', { name, exact: true });
 const cell = (page: Page, phrase: string, name = 'What it says') =>
   row(page, phrase).getByRole('textbox', { name });
+const care = () => ({ kind: 'category', id: randomUUID(), name: 'Care', color: '#F8E9A0', order: 0 });
+
+/** Brings the page's regular look at the server forward, until it shows this. */
+const untilRefreshed = (page: Page, shown: Locator) =>
+  expect.poll(() => page.clock.fastForward(10_000).then(() => shown.isVisible())).toBe(true);
 
 test('phrases are reworded in the table from the keyboard, and given a language together', async ({
   supporter: page,
@@ -93,16 +98,48 @@ test('a supported person’s recordings are not sent to others unasked', async (
     .toContainEqual(expect.objectContaining({ text: 'Thank you', audioKey: null }));
 });
 
-test('words being typed are saved when the device puts another category first', async ({
+test('a row that is being typed in stays when the device deletes it and puts another category first', async ({
   supporter: page,
 }) => {
   const account = await accountWithFood(page);
   await page.clock.install();
   await openWebPlatform(page, account);
-  await cell(page, 'Some water').fill('Iced water');
-  await account.push({ kind: 'category', id: randomUUID(), name: 'Care', color: '#F8E9A0', order: 0 });
-  await page.clock.fastForward(10_000);
+  await cell(page, 'Some water').fill('Iced wa');
+  const water = (await account.pull()).find(({ text }) => text === 'Some water');
+  await account.push({ ...water, deleted: true }, care());
+  await untilRefreshed(page, button(page, 'Care'));
+  await page.keyboard.type('ter');
+  await page.keyboard.press('Enter');
   await expect.poll(account.texts).toEqual(['A cup of tea', 'Iced water']);
+});
+
+test('sending goes on when the device deletes the category meanwhile', async ({ supporter: page }) => {
+  const rooms = [await accountWithFood(page), await registerAccount(page)];
+  await page.clock.install();
+  await openWebPlatform(page, await supporterOf(page, rooms));
+  let answer;
+  const line = new Promise((resolve) => (answer = resolve));
+  await page.route(`**/people/${rooms[1].accountId}/**`, (route) => line.then(() => route.continue()));
+  await button(page, 'Send to others').click();
+  await page.getByRole('checkbox', { name: 'Room 2' }).click();
+  await button(page, 'Send').click();
+  const [food] = await rooms[0].pull();
+  await rooms[0].push({ ...food, deleted: true }, care());
+  await untilRefreshed(page, page.getByText('Care', { exact: true }).first());
+  answer();
+  await expect(page.getByText('2 phrases added')).toBeVisible();
+});
+
+test('each tab comes back from a reload to its own person', async ({ supporter: page }) => {
+  const rooms = [await accountWithFood(page), await registerAccount(page)];
+  await openWebPlatform(page, await supporterOf(page, rooms));
+  const other = await page.context().newPage();
+  await other.goto('/manage');
+  await button(other, 'Change person: Room 1').click();
+  await other.getByRole('radio', { name: 'Room 2' }).click();
+  await expect(button(other, 'Change person: Room 2')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Change person: Room 1')).toBeVisible();
 });
 
 test('a take outlives its tab', async ({ supporter: page }) => {

@@ -3,6 +3,7 @@ import { spawnServer } from '../test/serverProcess';
 import {
   expectSynced,
   newCredentials,
+  reconnect,
   registerAccount,
   signIn,
   submitCredentials,
@@ -140,8 +141,7 @@ withOwnServer(
     atPush = () => page.close();
     const killed = page.waitForEvent('close', { timeout: 0 });
     await own.setReachable(true);
-    await context.setOffline(true);
-    await context.setOffline(false);
+    await reconnect(page);
     await killed;
 
     const reopened = await context.newPage();

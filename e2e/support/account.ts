@@ -71,3 +71,10 @@ export const syncNow = (page: Page) =>
   onAccountScreen(page, async () => {
     await Promise.all([page.waitForResponse(/\/sync(\?|$)/), button(page, 'Sync now').click()]);
   });
+
+/** Starts a sync without touching the screen. The page must see the connection gone before it is back. */
+export async function reconnect(page: Page) {
+  await page.context().setOffline(true);
+  await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(false);
+  await page.context().setOffline(false);
+}

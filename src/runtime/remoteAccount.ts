@@ -2,7 +2,7 @@ import { MutationObserver, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { addressOf } from '@/device/media/blobAddress';
-import { failureOf, type ApiFailure } from '@/services/api';
+import { apiError, failureOf, type ApiFailure } from '@/services/api';
 import type { ImportOutcome } from '@/services/backup';
 import { keepingBoard } from '@/services/phrases';
 import { createRemoteLibrary, createRemoteMediaStore, type Ask, type Session } from '@/services/webPlatform';
@@ -52,6 +52,7 @@ export function openRemoteAccount(
     session
       .ask((token) => timed(call(token, options)))
       .catch((error: unknown) => {
+        closing.signal.throwIfAborted();
         if (failureOf(error) === 'noAccess') onNoAccess();
         throw error;
       });
@@ -76,9 +77,10 @@ export function openRemoteAccount(
   /** Whether leaving now would cut a save or an import short. */
   const isBusy = () => records.savesUnderWay.getState() > 0 || incoming.store.getState().progress !== null;
 
-  function close() {
+  /** Whatever is still asked of it then fails for this reason. */
+  function closeAs(reason: ApiFailure) {
     incoming.cancel();
-    closing.abort();
+    closing.abort(apiError(reason));
     for (const [, address] of queries.getQueriesData<string>({ queryKey: ['media'] }))
       if (address) URL.revokeObjectURL(address);
     queries.clear();
@@ -96,7 +98,9 @@ export function openRemoteAccount(
     refresh,
     isBusy,
     saveHangs,
-    close,
+    isOpen: () => !closing.signal.aborted,
+    closeAs,
+    close: () => closeAs('cancelled'),
   };
 }
 

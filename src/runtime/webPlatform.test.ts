@@ -251,12 +251,15 @@ test('a workspace opened beside the one on show saves to its own person alone', 
 test('when access ends, the next call closes that person and says why', async () => {
   const { own, rooms, shell, platform, textsIn } = await startSupporting();
   await platform.refreshPeople();
+  const { library } = platform.store.getState().account!;
+  await textsIn(platform);
   await server.api.endAccess(rooms[0].token, own.accountId);
   await expect(textsIn(platform)).rejects.toThrow('noAccess');
   await eventually(() =>
     expect(shell.dialogs.store.getState().open).toMatchObject([{ body: expect.stringContaining('Room 4') }]),
   );
   expect(await textsIn(platform)).toEqual(['Room 10']);
+  await expect(library.saveSettings('appearance', { theme: 'dark' })).rejects.toThrow('noAccess');
 });
 
 test('it opens in the first of the browser’s languages that Sayleaf has, and opens no database', async () => {

@@ -30,12 +30,19 @@ interface WebPlatformState extends AccountReply {
 
 export type SendOutcome = SendReport | { error: unknown };
 
+/** By account, whom this tab has on show. It outlives a reload, and no other tab shares it. */
+export interface TabMemory {
+  get(accountId: string): string | null | undefined;
+  set(accountId: string, shownId: string): void;
+  clear(): void;
+}
+
 const PEOPLE_AT_ONCE = 3;
 
 const NOBODY = { email: '', hasRecords: false, people: [], account: null };
 
 /** What the web platform has in place of a communicator's runtime. It opens no database. */
-export function createWebPlatform(shell: Shell) {
+export function createWebPlatform(shell: Shell, tab: TabMemory = new Map()) {
   const { api, device, dialogs, i18n, notices } = shell;
   const signIns = createSignIns(device.secrets);
   const store = createStore<WebPlatformState>(() => ({ ...NOBODY, ready: false }));
@@ -63,6 +70,9 @@ export function createWebPlatform(shell: Shell) {
   function openShown(personId: string | null) {
     const account = openWorkspace(personId);
     account.onOverruled(() => notices.problem(i18n.t('webPlatform.overruled')));
+    tab.set(signedIn().accountId, personId ?? '');
+    // The records are on their way while the page is drawn, which also shows any failure.
+    account.refresh().catch(() => undefined);
     return account;
   }
 
@@ -123,6 +133,7 @@ export function createWebPlatform(shell: Shell) {
       store.setState(reply);
       if (!account?.personId || reply.people.some(isShown)) return reply;
 
+      account.closeAs('noAccess');
       await choose(firstToOpen(reply));
       const lost = before.find(isShown);
       void dialogs.ask({
@@ -132,15 +143,18 @@ export function createWebPlatform(shell: Shell) {
       return reply;
     });
 
+  const lastShown = ({ accountId, personId }: SignIn) => (tab.get(accountId) ?? personId) || null;
+
   /** The account that is open already stays so, with whatever its forms hold. */
   function show(signIn: SignIn | null) {
     if (session && session.accountId === signIn?.accountId) return session.resume();
     closeShown();
     session?.end();
     session = signIn && createSession({ accountId: signIn.accountId, signIns, onLeftElsewhere: showStored });
-    const opened = signIn && { email: signIn.email, account: openShown(signIn.personId) };
+    const opened = signIn && { email: signIn.email, account: openShown(lastShown(signIn)) };
     store.setState({ ...NOBODY, ...opened, ready: true });
     if (signIn) rescueTakes().catch(() => undefined);
+    else tab.clear();
   }
 
   const showStored = (): Promise<void> => signIns.recall().then(show);

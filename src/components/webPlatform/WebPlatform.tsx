@@ -5,17 +5,23 @@ import { useStore } from 'zustand';
 
 import type { EditorHandle } from '@/components/phrases/editor/EditorFrame';
 import { Layers, Stage } from '@/components/shell/Stage';
-import { Ground } from '@/components/ui';
+import { flex, Ground, ScanScope, SelectorView, useSelector } from '@/components/ui';
 import { AdviceContext } from '@/components/ui/forms/useAttempt';
 import { useShell, WorkspaceContext } from '@/runtime/context';
 import type { RemoteAccount } from '@/runtime/remoteAccount';
-import { createWebPlatform, type WebPlatformRuntime } from '@/runtime/webPlatform';
+import { createWebPlatform, type TabMemory, type WebPlatformRuntime } from '@/runtime/webPlatform';
 
 import { OpenAccountContext, type OpenAccount } from './context';
 import { Frame } from './Frame';
 import { hrefOf } from './pages';
 import { SignInAgain, SignInPage } from './SignInPage';
 import { useAdvice } from './useAdvice';
+
+const THIS_TAB: TabMemory = {
+  get: (name) => sessionStorage.getItem(name),
+  set: (name, value) => sessionStorage.setItem(name, value),
+  clear: () => sessionStorage.clear(),
+};
 
 interface Props {
   platform: WebPlatformRuntime;
@@ -54,7 +60,9 @@ function SignedIn({ platform, account, children }: Props) {
 /** It has no `Themed` and no `AccessLayer`: the communicator's settings are edited here, never applied. */
 export function WebPlatform({ children }: { children: ReactNode }) {
   const shell = useShell();
-  const [platform] = useState(() => createWebPlatform(shell));
+  const [platform] = useState(() => createWebPlatform(shell, THIS_TAB));
+  // One for all controls, so that the second half of a double click misses whatever the first has opened.
+  const selector = useSelector();
   const { ready, account } = useStore(platform.store);
 
   useEffect(() => {
@@ -65,13 +73,17 @@ export function WebPlatform({ children }: { children: ReactNode }) {
   return (
     <Stage>
       <Ground />
-      {account ? (
-        <SignedIn key={account.key} platform={platform} account={account}>
-          {children}
-        </SignedIn>
-      ) : (
-        <Layers>{ready && <SignInPage platform={platform} />}</Layers>
-      )}
+      <SelectorView selector={selector} style={flex.fill}>
+        <ScanScope>
+          {account ? (
+            <SignedIn key={account.key} platform={platform} account={account}>
+              {children}
+            </SignedIn>
+          ) : (
+            <Layers>{ready && <SignInPage platform={platform} />}</Layers>
+          )}
+        </ScanScope>
+      </SelectorView>
     </Stage>
   );
 }

@@ -1,7 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { askAboutRecording, checkPhrase, type Problem, type RewordingDeps } from '@/services/phrases';
+import {
+  askAboutRecording,
+  byOrder,
+  checkPhrase,
+  type Problem,
+  type RewordingDeps,
+} from '@/services/phrases';
 import { reworded } from '@/services/typing';
 import type { Phrase } from '@/types/records';
 
@@ -19,6 +25,16 @@ export interface CellEdit extends CellAddress {
 }
 
 export const cellKey = ({ phrase, field }: CellAddress) => `${phrase.id}/${field}`;
+
+/** A page of phrases, with any that are being typed in but have left it, as when a device deletes one. */
+export function withTypedIn(page: readonly Phrase[], typedIn: readonly Phrase[]): Phrase[] {
+  const rows = [...page];
+  for (const phrase of typedIn) {
+    if (rows.some(({ id }) => id === phrase.id)) continue;
+    rows.splice(rows.findLastIndex((other) => byOrder(other, phrase) < 0) + 1, 0, phrase);
+  }
+  return rows;
+}
 
 /** What has been typed in the table of phrases. It stays here until it is saved or given up. */
 export function createCellEdits(deps: RewordingDeps) {
@@ -70,13 +86,15 @@ export function createCellEdits(deps: RewordingDeps) {
     type: (cell: CellAddress, typed: string) => put(cell, { ...cell, typed }),
     save,
     saveAll,
-    /** For when the table has gone, and cannot show what is unsaved. It tries again for as long as that is wanted. */
-    async saveLast(askToRetry: (unsaved: CellEdit[]) => Promise<boolean>) {
-      while (!(await saveAll({ again: true }))) {
-        if (!(await askToRetry([...store.getState().values()]))) return;
-      }
+    /** For when the table has gone, perhaps in mid-word. What is unsaved is saved only if that is wanted. */
+    async saveLast(askToSave: (unsaved: CellEdit[]) => Promise<boolean>) {
+      await inTurn(() => undefined);
+      while (store.getState().size > 0 && (await askToSave([...store.getState().values()])))
+        await saveAll({ again: true });
     },
     discard: (cell: CellAddress) => put(cell, null),
     discardAll: () => store.setState(new Map(), true),
   };
 }
+
+export type CellEdits = ReturnType<typeof createCellEdits>;

@@ -15,7 +15,7 @@ import {
 } from '@/services/library';
 import { lossOfTake } from '@/services/phrases';
 import { callWithClock, pullPages, queryAfter } from '@/services/sync';
-import type { PullQuery } from '@/types/api';
+import { MAX_PULL_LIMIT, type PullQuery } from '@/types/api';
 import { mediaKeysOf, recordKey, type Phrase, type SyncedRecord } from '@/types/records';
 import { SUPPORTER_EDIT } from '@/types/records/merging';
 
@@ -62,7 +62,8 @@ export function createRemoteLibrary(
     author: () => author,
   });
 
-  async function fetchPage(query: PullQuery) {
+  async function fetchPage(cursor: PullQuery) {
+    const query = { ...cursor, limit: MAX_PULL_LIMIT };
     const patience = held.store.getState().loaded && PROMPTLY;
     const call = () => ask((token, options) => api.pull(token, query, { ...options, ...patience }));
     const { reply, offset } = await callWithClock(call, clock.elapsed, serverEpoch);

@@ -11,7 +11,7 @@ import type { Ask } from './types';
 const NAME = 'sayleaf.supporter';
 
 const signInSchema = signInReplySchema.extend({
-  /** The supported person who was last on show. */
+  /** The supported person who was last chosen, with whom a new tab opens. */
   personId: z.uuid().nullable().default(null),
 });
 export type SignIn = z.infer<typeof signInSchema>;

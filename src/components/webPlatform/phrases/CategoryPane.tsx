@@ -32,6 +32,7 @@ interface Props {
   onOpen(subject: Subject | null): void;
   /** Shows a category that the search found. */
   onChoose(categoryId: string): void;
+  onSend(): void;
 }
 
 /** The communicator's own tile size is for their screen, not this one. */
@@ -101,6 +102,7 @@ export function CategoryPane(props: Props) {
     <CategoryTools
       {...{ section, title, query, onQuery, view, onOpen, arrange }}
       onView={(wanted) => leaveForm(() => show(wanted))}
+      onSend={props.onSend}
       onNewPhrase={() => open(newPhrase())}
       arranging={arranging.on ? { tools: arranging.tools, onDone: () => arranging.turn(false) } : undefined}
     >

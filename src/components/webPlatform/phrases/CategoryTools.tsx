@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { size, space } from '@/theme';
 
 import { useOpenAccount, usePeople } from '../context';
 import type { Subject } from './Panel';
-import { SendSheet } from './SendSheet';
 
 const VIEWS = [
   { name: 'table', icon: 'list' },
@@ -29,6 +28,7 @@ interface Props {
   onView(view: ViewName): void;
   onOpen(subject: Subject | null): void;
   onNewPhrase(): void;
+  onSend(): void;
   arrange: ButtonProps;
   /** While tiles are arranged: what takes the place of the other tools, and the way back. */
   arranging?: { tools: ReactNode; onDone(): void };
@@ -42,16 +42,13 @@ export function CategoryTools(props: Props) {
   const { leaveForm } = useOpenAccount();
   const { people } = usePeople();
   const { short } = useWindowShape();
-  const [box, onLayout] = useBox();
-  const [sending, setSending] = useState(false);
-  const width = box?.width ?? 0;
+  const pane = useRef<View>(null);
+  const [box, onLayout] = useBox(pane);
+  if (!box) return <View ref={pane} style={styles.pane} onLayout={onLayout} />;
+
+  const { width } = box;
   const roomy = width >= ROOM.all;
   const noCategory = query.trim() !== '' || !section.category;
-
-  function startSending() {
-    onOpen(null);
-    setSending(true);
-  }
 
   const open = (subject: Subject | null) => leaveForm(() => onOpen(subject));
   const addList = {
@@ -68,7 +65,7 @@ export function CategoryTools(props: Props) {
     icon: 'supporter',
     label: t('webPlatform.send.title'),
     disabled: noCategory,
-    onSelect: () => leaveForm(startSending),
+    onSelect: () => leaveForm(props.onSend),
   };
   const sharing = people.length > 0 ? [send] : [];
   const editing: ButtonProps[] = [
@@ -119,7 +116,7 @@ export function CategoryTools(props: Props) {
   );
 
   return (
-    <View style={[styles.pane, short && styles.low, !box && styles.unmeasured]} onLayout={onLayout}>
+    <View ref={pane} style={[styles.pane, short && styles.low]} onLayout={onLayout}>
       <Row wrap={roomy} style={styles.line}>
         <View style={[flex.fill, roomy && styles.title]}>{title}</View>
         {short && !roomy && finding}
@@ -149,7 +146,6 @@ export function CategoryTools(props: Props) {
       {arranging
         ? arranging.tools
         : !roomy && <Row gap="xs">{buttons([...editing, ...sharing], 'stacked')}</Row>}
-      {sending && <SendSheet section={section} onClose={() => setSending(false)} />}
     </View>
   );
 }
@@ -157,7 +153,6 @@ export function CategoryTools(props: Props) {
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: space.sm, padding: space.lg },
   low: { paddingVertical: space.xs },
-  unmeasured: { opacity: 0 },
   line: { alignItems: 'center' },
   title: { minWidth: 180 },
   finding: { flex: 1, minWidth: 284 },

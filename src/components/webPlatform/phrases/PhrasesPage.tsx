@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { lookOf, useBoard } from '@/components/phrases/useBoard';
 import { Button, EmptyState, Screen, Title } from '@/components/ui';
 import { useShell } from '@/runtime/context';
-import { blankCategory, categoriesOf, colorAt } from '@/services/phrases';
+import { blankCategory, categoriesOf, colorAt, type Section } from '@/services/phrases';
 import { useTheme } from '@/theme';
 
 import { useOpenAccount } from '../context';
@@ -16,6 +16,7 @@ import { CategoryColumn, CategoryMenu } from './CategoryList';
 import { CategoryPane } from './CategoryPane';
 import type { ViewName } from './CategoryTools';
 import { Panel, type Subject } from './Panel';
+import { SendSheet } from './SendSheet';
 
 function EmptyBoard({ onAdd }: { onAdd(): void }) {
   const { t } = useTranslation();
@@ -42,10 +43,13 @@ export function PhrasesPage() {
   const [usualView] = useState<ViewName>(room.categories ? 'table' : 'tiles');
   const view = useStore(platform.phraseView) ?? usualView;
   const board = useBoard();
-  const { category } = useLocalSearchParams<{ category?: string }>();
+  // So that a device that puts another category first does not change the one on show.
+  const [firstId] = useState(board.at(0)?.id);
+  const { category = firstId } = useLocalSearchParams<{ category?: string }>();
   const [query, setQuery] = useState('');
   const [form, setForm] = useState<{ key: string; subject: Subject } | null>(null);
   const [addedId, setAddedId] = useState<string>();
+  const [sending, setSending] = useState<Section | null>(null);
   const covered = form !== null && !room.panel;
   const section = board.find(({ id }) => id === category) ?? board.at(0);
   const searching = query.trim() !== '';
@@ -99,6 +103,10 @@ export function PhrasesPage() {
             addedId={addedId}
             onOpen={open}
             onChoose={choice.onChoose}
+            onSend={() => {
+              open(null);
+              setSending(section);
+            }}
           />
         ) : (
           <EmptyBoard onAdd={addCategory} />
@@ -125,6 +133,7 @@ export function PhrasesPage() {
           )}
         </View>
       )}
+      {sending && <SendSheet section={sending} onClose={() => setSending(null)} />}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useShell } from '@/runtime/context';
 import type { SendOutcome } from '@/runtime/webPlatform';
+import { failureOf } from '@/services/api';
 import { reachedFrom, type Section } from '@/services/phrases';
 import { nameOf } from '@/services/webPlatform';
 import { useTheme } from '@/theme';
@@ -41,6 +42,7 @@ function OutcomeRow({ title, outcome }: { title: string; outcome?: SendOutcome }
 
   function describe() {
     if (!outcome) return t('webPlatform.send.sending');
+    if ('error' in outcome && failureOf(outcome.error) === 'noAccess') return t('supporters.ended');
     if ('error' in outcome) return adviceOn(outcome.error) ?? t('common.notSavedAdvice');
     const { added, awaited } = outcome;
     const done = added > 0 ? t('import.report.added', { count: added }) : t('webPlatform.send.nothingNew');
@@ -69,8 +71,8 @@ export function SendSheet({ section, onClose }: { section: Section; onClose(): v
   const { dialogs } = useShell();
   const { account, platform } = useOpenAccount();
   const { email, people } = usePeople();
-  const board = useBoard();
-  // As they were on opening, so that someone whose access ends meanwhile can still be named.
+  // As they were on opening, so that everyone gets the same, and someone whose access ends can still be named.
+  const [board] = useState(useBoard());
   const [others] = useState<Recipient[]>(() => people.filter(({ id }) => id !== account.personId));
   const [own] = useState<Recipient[]>(
     account.personId === null ? [] : [{ id: null, name: t('supporters.people.own'), email }],

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -6,13 +6,14 @@ import { Picture } from '@/components/phrases/tiles/pictures';
 import { Button, Selectable, Text } from '@/components/ui';
 import { reveal } from '@/components/ui/select/reveal';
 import { captionOf } from '@/services/phrases';
-import { cellKey, type CellAddress } from '@/services/webPlatform/cellEdits';
+import { cellKey, type CellAddress, type CellEdits } from '@/services/webPlatform/cellEdits';
 import { corner, size, space, useTheme } from '@/theme';
 import type { Phrase } from '@/types/records';
 
 import { cellStyles, Checkbox, columnStyles, PlayButton, type ColumnName } from './cells';
 import { TextCell } from './TextCell';
-import type { CellEdits } from './useCellEdits';
+
+export type RowActions = Record<'tick' | 'open' | 'askLanguage' | 'play', (phrase: Phrase) => unknown>;
 
 interface Props {
   phrase: Phrase;
@@ -27,14 +28,12 @@ interface Props {
   /** Its editor is open, and is the one place to change it meanwhile. */
   open: boolean;
   justAdded: boolean;
-  onTick(): void;
-  onOpen(): void;
-  onLanguage(): void;
-  onPlay(): void;
+  /** In a ref, so that a change to one row draws no other. */
+  actions: RefObject<RowActions | null>;
 }
 
-export function PhraseRow(props: Props) {
-  const { phrase, next, languageName, columns, edits, fields, ticked, open, justAdded } = props;
+export const PhraseRow = memo(function PhraseRow(props: Props) {
+  const { phrase, next, languageName, columns, edits, fields, ticked, open, justAdded, actions } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const row = useRef<View>(null);
@@ -69,12 +68,14 @@ export function PhraseRow(props: Props) {
         label={`${t('phrases.editor.language')}: ${languageName}`}
         disabled={open}
         style={cellStyles.button}
-        onSelect={props.onLanguage}
+        onSelect={() => actions.current?.askLanguage(phrase)}
       >
         <Text style={styles.language}>{languageName}</Text>
       </Selectable>
     ),
-    recording: phrase.audioKey && <PlayButton phrase={phrase} onSelect={props.onPlay} />,
+    recording: phrase.audioKey && (
+      <PlayButton phrase={phrase} onSelect={() => actions.current?.play(phrase)} />
+    ),
   };
 
   return (
@@ -93,7 +94,7 @@ export function PhraseRow(props: Props) {
         <Checkbox
           label={t('webPlatform.table.select', { phrase: name })}
           checked={ticked}
-          onSelect={props.onTick}
+          onSelect={() => actions.current?.tick(phrase)}
         />
       </View>
       {columns.map((column) => (
@@ -107,12 +108,12 @@ export function PhraseRow(props: Props) {
           tone="quiet"
           icon="editMark"
           label={t('webPlatform.table.edit', { phrase: name })}
-          onSelect={() => open || props.onOpen()}
+          onSelect={() => open || actions.current?.open(phrase)}
         />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { borderRadius: corner.key },

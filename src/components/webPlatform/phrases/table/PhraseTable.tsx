@@ -1,22 +1,34 @@
-import { Fragment, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useBoardEdits } from '@/components/phrases/useBoardEdits';
-import { Button, Callout, Card, Column, flex, Pager, useBox, usePages } from '@/components/ui';
+import { Button, Callout, Card, Pager, useBox, usePages } from '@/components/ui';
 import { LanguageSheet } from '@/components/voices/LanguagePicker';
 import { useLanguageNames } from '@/components/voices/useLanguageNames';
-import { space, useTheme } from '@/theme';
+import { withTypedIn, type CellEdits } from '@/services/webPlatform/cellEdits';
+import { size, space, useTheme } from '@/theme';
 import type { Phrase } from '@/types/records';
 
 import { usePlayRecording } from '../../usePlayRecording';
 import { columnsFor } from './cells';
-import { PhraseRow } from './PhraseRow';
+import { PhraseRow, type RowActions } from './PhraseRow';
 import { sharedBy, TableHead } from './TableHead';
-import { useCellEdits, type CellEdits } from './useCellEdits';
+import { useCellEdits } from './useCellEdits';
 
-/** Most categories whole, and few enough to draw at once. */
+/** Most categories whole. */
 const ROWS_ON_A_PAGE = 50;
 
 interface Props {
@@ -54,8 +66,13 @@ export function PhraseTable({ phrases, listKey, openId, addedId, empty, onOpen }
   const { changePhrases } = useBoardEdits();
   const nameOfLanguage = useLanguageNames();
   const play = usePlayRecording();
-  const edits = useCellEdits();
-  const [box, onLayout] = useBox();
+  const { edits, mayLeave } = useCellEdits();
+  const typedIn = useStore(
+    edits.store,
+    useShallow((all) => Array.from(all.values(), ({ phrase }) => phrase)),
+  );
+  const frame = useRef<View>(null);
+  const [box, onLayout] = useBox(frame);
   const [fields] = useState(() => new Map<string, TextInput | null>());
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const [inLanguage, askLanguage] = useState<readonly Phrase[] | null>(null);
@@ -64,6 +81,10 @@ export function PhraseTable({ phrases, listKey, openId, addedId, empty, onOpen }
   const chosen = useMemo(() => phrases.filter(({ id }) => ticked.has(id)), [phrases, ticked]);
   const allChosen = chosen.length === phrases.length;
   const columns = columnsFor(box?.width ?? 0);
+  const pageKey = `${paging.page} ${listKey}`;
+  // The rows that are out of view follow in a later render.
+  const rowsNow = useDeferredValue(pageKey, '') === pageKey ? Infinity : (box?.height ?? 0) / size.target;
+  const onPage = withTypedIn(shown, typedIn);
 
   const turnToAdded = useEffectEvent(() => {
     const index = phrases.findIndex(({ id }) => id === addedId);
@@ -71,48 +92,48 @@ export function PhraseTable({ phrases, listKey, openId, addedId, empty, onOpen }
   });
   useEffect(() => turnToAdded(), [addedId]);
 
-  function toggle(id: string) {
+  function tick({ id }: Phrase) {
     const next = new Set(ticked);
     if (!next.delete(id)) next.add(id);
     setTicked(next);
   }
 
-  const rows = shown.map((phrase, index) => (
+  const actions = useRef<RowActions>(null);
+  useImperativeHandle(actions, () => ({
+    tick,
+    play,
+    open: ({ id }) => onOpen(id),
+    askLanguage: (phrase) => askLanguage([phrase]),
+  }));
+
+  const rows = onPage.slice(0, rowsNow).map((phrase, index) => (
     <Fragment key={phrase.id}>
       <View style={[styles.rule, { borderColor: colors.dot, borderTopWidth: outlineWidth }]} />
       <PhraseRow
-        {...{ phrase, columns, edits, fields }}
-        next={shown.at(index + 1)}
+        {...{ phrase, columns, edits, fields, actions }}
+        next={onPage.at(index + 1)}
         languageName={nameOfLanguage(phrase.lang)}
         ticked={ticked.has(phrase.id)}
         open={phrase.id === openId}
         justAdded={phrase.id === addedId}
-        onTick={() => toggle(phrase.id)}
-        onOpen={() => onOpen(phrase.id)}
-        onLanguage={() => askLanguage([phrase])}
-        onPlay={() => play(phrase)}
       />
     </Fragment>
   ));
 
   return (
-    <Column gap="sm" style={flex.fill} onLayout={onLayout}>
-      {phrases.length === 0 ? (
+    <View ref={frame} style={styles.frame} onLayout={onLayout}>
+      {onPage.length === 0 ? (
         empty
       ) : (
         <Card role="table" aria-label={t('common.tabs.phrases')} style={styles.table}>
           {box && (
-            <ScrollView
-              key={`${paging.page} ${listKey}`}
-              stickyHeaderIndices={[0]}
-              contentContainerStyle={styles.rows}
-            >
+            <ScrollView key={pageKey} stickyHeaderIndices={[0]} contentContainerStyle={styles.rows}>
               <View style={{ backgroundColor: colors.raised }}>
                 <TableHead
                   {...{ columns, chosen, allChosen }}
                   onChooseAll={() => setTicked(new Set(allChosen ? [] : phrases.map(({ id }) => id)))}
                   onLanguage={() => askLanguage(chosen)}
-                  settle={edits.mayLeave}
+                  settle={mayLeave}
                 />
               </View>
               {rows}
@@ -121,7 +142,7 @@ export function PhraseTable({ phrases, listKey, openId, addedId, empty, onOpen }
         </Card>
       )}
       <UnsavedCells edits={edits} />
-      <Pager {...paging} onPage={async (page) => (await edits.mayLeave()) && paging.onPage(page)} />
+      <Pager {...paging} onPage={async (page) => (await mayLeave()) && paging.onPage(page)} />
       {inLanguage && (
         <LanguageSheet
           title={t('phrases.editor.language')}
@@ -135,11 +156,12 @@ export function PhraseTable({ phrases, listKey, openId, addedId, empty, onOpen }
           onClose={() => askLanguage(null)}
         />
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, gap: space.sm },
   table: { flex: 1, padding: 0, overflow: 'hidden' },
   rows: { paddingHorizontal: space.xs, paddingBottom: space.xs },
   rule: { marginHorizontal: space.sm, borderStyle: 'dashed' },

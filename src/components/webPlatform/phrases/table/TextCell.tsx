@@ -3,10 +3,10 @@ import { StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-
 import { useStore } from 'zustand';
 
 import { Text, useTextStyle } from '@/components/ui';
-import { cellKey, type CellAddress } from '@/services/webPlatform/cellEdits';
+import { cellKey, type CellAddress, type CellEdit, type CellEdits } from '@/services/webPlatform/cellEdits';
 import { corner, space, useTheme } from '@/theme';
 
-import type { CellEdits } from './useCellEdits';
+import { useErrorOf } from './useCellEdits';
 
 interface Props {
   cell: CellAddress;
@@ -17,6 +17,15 @@ interface Props {
   onEnter(): void;
 }
 
+function CellError({ edit }: { edit: CellEdit }) {
+  const errorOf = useErrorOf();
+  return (
+    <Text role="alert" preset="caption" tone="accent" style={styles.error}>
+      {errorOf(edit)}
+    </Text>
+  );
+}
+
 /** Words that are edited where they stand. Enter or leaving saves them, and Escape takes them back. */
 export function TextCell({ cell, label, edits, readOnly, ref, onEnter }: Props) {
   const { colors, outlineWidth } = useTheme();
@@ -24,7 +33,7 @@ export function TextCell({ cell, label, edits, readOnly, ref, onEnter }: Props) 
   const [hovered, setHovered] = useState(false);
   const edit = useStore(edits.store, (all) => all.get(cellKey(cell)));
   const value = edit?.typed ?? cell.phrase[cell.field] ?? '';
-  const error = edit && edits.errorOf(edit);
+  const failed = Boolean(edit?.problem ?? edit?.failure);
   const look = { preset: cell.field === 'text' ? 'strong' : 'body', lang: cell.phrase.lang } as const;
   const ring = (color: string, width: number) => ({ boxShadow: `inset 0 0 0 ${width}px ${color}` });
 
@@ -55,7 +64,7 @@ export function TextCell({ cell, label, edits, readOnly, ref, onEnter }: Props) 
           multiline
           readOnly={readOnly}
           aria-label={label}
-          {...{ lang: look.lang, 'aria-invalid': Boolean(error) }}
+          {...{ lang: look.lang, 'aria-invalid': failed }}
           value={value}
           onChangeText={(typed) => edits.type(cell, typed)}
           onKeyPress={onKeyPress}
@@ -66,15 +75,11 @@ export function TextCell({ cell, label, edits, readOnly, ref, onEnter }: Props) 
             styles.words,
             styles.field,
             hovered && !readOnly && ring(colors.outline, outlineWidth),
-            (focused || Boolean(error)) && ring(colors.accent, outlineWidth * 2),
+            (focused || failed) && ring(colors.accent, outlineWidth * 2),
           ]}
         />
       </View>
-      {error && (
-        <Text role="alert" preset="caption" tone="accent" style={styles.error}>
-          {error}
-        </Text>
-      )}
+      {edit && failed && <CellError edit={edit} />}
     </>
   );
 }

@@ -10,12 +10,22 @@ import { MAX_PHRASE_TEXT } from '@/types/records';
 import { useOpenAccount } from '../../context';
 import { useAdvice } from '../../useAdvice';
 
+/** Gives the reason why an edit is not saved, if it has been tried. */
+export function useErrorOf() {
+  const { t } = useTranslation();
+  const adviceOn = useAdvice();
+  return ({ problem, failure }: CellEdit) => {
+    if (problem) return t(`phrases.problems.${problem}`, { max: MAX_PHRASE_TEXT });
+    return failure && (adviceOn(failure.error) ?? t('common.notSavedAdvice'));
+  };
+}
+
 /** What is typed in the table. Whatever takes the table away saves it first, or asks. */
 export function useCellEdits() {
   const { t, i18n } = useTranslation();
   const { account, openTable } = useOpenAccount();
   const { dialogs } = useShell();
-  const adviceOn = useAdvice();
+  const errorOf = useErrorOf();
   const askToDiscard = useDiscardQuestion();
   const [edits] = useState(() => createCellEdits({ dialogs, i18n, library: account.library }));
 
@@ -31,28 +41,21 @@ export function useCellEdits() {
     () => void mayLeave(),
   );
 
-  function errorOf({ problem, failure }: CellEdit) {
-    if (problem) return t(`phrases.problems.${problem}`, { max: MAX_PHRASE_TEXT });
-    return failure && (adviceOn(failure.error) ?? t('common.notSavedAdvice'));
-  }
-
-  async function askToRetry(unsaved: CellEdit[]) {
-    const mayWork = unsaved.some(({ failure }) => failure);
+  async function askToSave(unsaved: CellEdit[]) {
+    const mayWork = account.isOpen() && unsaved.some(({ problem }) => !problem);
     const answer = await dialogs.ask({
       title: t('webPlatform.table.unsaved', { number: unsaved.length }),
       body: [...unsaved.map(({ typed }) => typed.trim()), ...new Set(unsaved.map(errorOf))]
         .filter(Boolean)
         .join('\n\n'),
       dismissLabel: t('phrases.editor.discardChoice'),
-      choices: mayWork ? [{ id: 'again', label: t('common.tryAgain'), tone: 'primary' }] : [],
+      choices: mayWork ? [{ id: 'save', label: t('common.save'), tone: 'primary' }] : [],
     });
     return answer !== null;
   }
-  // A change on the device can also take the table away, by putting another category on show.
-  const saveLast = useEffectEvent(() => void edits.saveLast(askToRetry));
+  // A change on the device can also take the table away, by deleting its category or ending the access.
+  const saveLast = useEffectEvent(() => void edits.saveLast(askToSave));
   useEffect(() => () => saveLast(), []);
 
-  return { ...edits, mayLeave, errorOf };
+  return { edits, mayLeave };
 }
-
-export type CellEdits = ReturnType<typeof useCellEdits>;
