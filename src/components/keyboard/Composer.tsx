@@ -1,12 +1,11 @@
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { Directional, flex, ScanGroup, useCovered, useMethodNeeds } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
+import { useCovered, useMethodNeeds, type Box } from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
 import { arrangementOf, layoutsIn, type Writer } from '@/services/talk';
-import { corner } from '@/theme';
+import type { Layout } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { ChipRow } from './chips/ChipRow';
@@ -14,14 +13,15 @@ import { ComposerLayout } from './ComposerLayout';
 import type { Conversation } from './composerRows';
 import { EditButton, LanguageToggle } from './EditButtons';
 import { KeyPad } from './keys/KeyPad';
+import { useWriterLang, type LanguagePair } from './languagePair';
 import { MessageInput } from './message/MessageInput';
-import { directionOf, hasOtherLanguage, MessageLanguage, typefaceLangOf } from './message/MessageLanguage';
+import { MessageLanguage } from './message/MessageLanguage';
+import { MessageSheet, type SheetExtras } from './message/MessageSheet';
 import { MessageText } from './message/MessageText';
-import { RuledPaper } from './message/RuledPaper';
 import { SCAN_ORDER } from './scanOrder';
 import { CHIP_KEYS, usePhysicalKeys } from './usePhysicalKeys';
 
-interface Props {
+interface Props extends SheetExtras {
   writer: Writer;
   /** Names the text. */
   label: string;
@@ -29,15 +29,10 @@ interface Props {
   focused?: boolean;
   main: ReactNode;
   chipsCue: string;
-  /** Where the language toggle leads. With null there is none. */
-  otherLang: LanguageTag | null;
-  onToggle(lang: LanguageTag): void;
+  /** With null there is no language toggle. */
+  pair: LanguagePair | null;
   /** False for a text whose language does not matter, such as a search or a name. */
   spoken?: boolean;
-  tools?: readonly ReactNode[];
-  toolsCue?: string;
-  /** Lies over the message's top edge. */
-  badge?: ReactNode;
   sentence?: ReactNode;
   conversation?: Conversation;
   /** Without it, Enter starts a new line. */
@@ -47,17 +42,22 @@ interface Props {
 
 const NO_KEYS: readonly string[] = [];
 
+function Keys({ writer, layoutOf, ...box }: Box & { writer: Writer; layoutOf(lang: LanguageTag): Layout }) {
+  const layout = layoutOf(useWriterLang(writer));
+  useLayoutEffect(() => writer.setLayout(layout), [writer, layout]);
+  return <KeyPad {...box} writer={writer} layout={layout} />;
+}
+
 /** Everything needed to write with a writer, on the user's own kind of keyboard. */
 export function Composer(props: Props) {
   const {
     writer,
     label,
     focused = true,
-    tools = [],
+    tools,
     toolsCue,
     badge,
-    otherLang,
-    onToggle,
+    pair,
     spoken = true,
     onEnter,
     onEscape,
@@ -68,64 +68,51 @@ export function Composer(props: Props) {
   const { scanOrder: scanning, ownKeyboard } = useMethodNeeds();
   const reachable = ownKeyboard && type !== 'numeric10' ? 'qwerty' : type;
   const arrangement = arrangementOf(reachable, useSettings('typing').letterOrder, scanning);
-  const lang = useStore(writer.store, (state) => state.lang);
+  const langs = useStore(
+    writer.store,
+    useShallow(({ lang }) => pair?.langs ?? [lang]),
+  );
   const active = !useCovered() && focused;
 
   const layoutOf = useMemo(() => arrangement && layoutsIn(arrangement), [arrangement]);
-  const layout = layoutOf && layoutOf(lang);
-  useLayoutEffect(() => writer.setLayout(layout), [writer, layout]);
-  const chipKeys = type === 'bluetooth' && !layout ? CHIP_KEYS : NO_KEYS;
+  const chipKeys = type === 'bluetooth' && !layoutOf ? CHIP_KEYS : NO_KEYS;
   usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape });
 
   // Both languages get the larger one's room, so that the toggle stays under the finger.
-  const pads = [lang, otherLang ?? lang].map((tag) => layoutOf?.(tag).letters ?? []);
-  const { direction } = LANGUAGES[lang];
-  const messageDirection = useStore(writer.store, directionOf);
-  const typefaceLang = useStore(writer.store, typefaceLangOf);
-  const mixed = useStore(writer.store, hasOtherLanguage);
-  const language = spoken && otherLang && (
-    <MessageLanguage key="language" {...{ writer, otherLang, onToggle }} />
-  );
-  const paperTools = language && mixed ? { tools: [...tools, language] } : { tools, spareTool: language };
+  const pads = langs.map((lang) => layoutOf?.(lang).letters ?? []);
+  const languageTool = spoken && pair && <MessageLanguage key="language" writer={writer} pair={pair} />;
   const sheet = (
-    <Directional direction={messageDirection} style={flex.fill}>
-      <ScanGroup cue={toolsCue} order={SCAN_ORDER.sheet} style={styles.sheet}>
-        <RuledPaper lang={typefaceLang} {...paperTools}>
-          {(ruling) =>
-            layout ? (
-              <MessageText {...ruling} writer={writer} label={label} />
-            ) : (
-              <MessageInput
-                {...ruling}
-                writer={writer}
-                label={label}
-                hardware={type === 'bluetooth'}
-                active={active}
-                onEnter={onEnter}
-              />
-            )
-          }
-        </RuledPaper>
-        {badge}
-      </ScanGroup>
-    </Directional>
+    <MessageSheet {...{ writer, tools, toolsCue, badge, languageTool }}>
+      {(ruling) =>
+        layoutOf ? (
+          <MessageText {...ruling} writer={writer} label={label} />
+        ) : (
+          <MessageInput
+            {...ruling}
+            writer={writer}
+            label={label}
+            hardware={type === 'bluetooth'}
+            active={active}
+            onEnter={onEnter}
+          />
+        )
+      }
+    </MessageSheet>
   );
   return (
     <ComposerLayout
       {...slots}
       sheet={sheet}
-      direction={direction}
-      language={otherLang && <LanguageToggle lang={otherLang} onToggle={onToggle} />}
+      writer={writer}
+      language={pair && <LanguageToggle writer={writer} pair={pair} />}
       clear={<EditButton writer={writer} type="clear" />}
       deleteWord={<EditButton writer={writer} type="deleteWord" />}
       undo={<EditButton writer={writer} type="undo" />}
       chips={!writer.secret && ((grid) => <ChipRow {...grid} writer={writer} hints={chipKeys} />)}
-      keys={layout && <KeyPad writer={writer} layout={layout} />}
+      keys={layoutOf && ((box) => <Keys {...box} writer={writer} layoutOf={layoutOf} />)}
       keyRows={Math.max(...pads.map((rows) => rows.length))}
       keyColumns={Math.min(...pads.map((rows) => rows[0]?.length ?? 0))}
       scanning={scanning}
     />
   );
 }
-
-const styles = StyleSheet.create({ sheet: { flex: 1, borderRadius: corner.key } });

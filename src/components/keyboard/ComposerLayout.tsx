@@ -21,6 +21,7 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
   const window = useWindowShape();
   const chipNeeds = useChipNeeds();
   const tabHeight = useTabHeight();
+  const { outlineWidth } = useTheme();
   const [box, onLayout] = useBox();
   const [shortcutsBox, onShortcutsLayout] = useBox();
   const [contentHeight, setContentHeight] = useState(0);
@@ -28,8 +29,8 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
   const twoLines = 2 * useTextStyle({ preset: 'small', size: size.legible }).lineHeight;
   const plan = planComposer({
     ...{ window, freedHeight, keyRows, keyColumns, scanning },
-    height: (box?.height ?? window.height - tabHeight) - freedHeight,
-    barHeight: Math.max(size.action, space.xl + twoLines + 2 * (useTheme().outlineWidth + 1)),
+    height: (box?.height ?? window.height - tabHeight - outlineWidth) - freedHeight,
+    barHeight: Math.max(size.action, space.xl + twoLines + 2 * (outlineWidth + 1)),
     shortcutsHeight: conversation?.shortcuts ? (shortcutsBox?.height ?? size.action) : 0,
     chips: parts.chips ? chipNeeds : null,
     sentence: Boolean(parts.sentence),
@@ -57,10 +58,11 @@ export function ComposerLayout({ keyRows, keyColumns, scanning, ...parts }: Prop
   const rows = scanning
     ? scanRows(parts, { ...plan, crowded }, extras, editsCue)
     : touchRows(parts, { ...plan, crowded }, extras);
+  const keysBox = { width: plan.keysWidth + space.xs, height: plan.keysHeight + space.xs };
   const chipsAndKeys = (
     <>
       {rows.chips}
-      {parts.keys && <View style={[cellsStyle, { height: plan.keysHeight + space.xs }]}>{parts.keys}</View>}
+      {parts.keys && <View style={[cellsStyle, { height: keysBox.height }]}>{parts.keys(keysBox)}</View>}
     </>
   );
   // What a system keyboard leaves of a phone on its side shows only the first rows.

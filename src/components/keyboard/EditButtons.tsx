@@ -6,8 +6,8 @@ import { graphemes } from '@/lib/text';
 import type { Writer } from '@/services/talk';
 import { canUndo, type Message } from '@/services/typing';
 import { size, space, useTheme } from '@/theme';
-import type { LanguageTag } from '@/types/enums';
 
+import { otherOf, useWriterLang, type LanguagePair } from './languagePair';
 import { useDeferredWriter } from './useDeferredWriter';
 
 const EDITS = {
@@ -54,7 +54,8 @@ const SIDEWAYS_SHARE = 0.4;
 const shortened = (name: string) => graphemes(name.replace(/.* /, '')).slice(0, 3).join('').toUpperCase();
 
 /** As wide for both languages, so that it stays under the finger. A name too long for it is shortened. */
-export function LanguageToggle({ lang, onToggle }: { lang: LanguageTag; onToggle(lang: LanguageTag): void }) {
+export function LanguageToggle({ writer, pair }: { writer: Writer; pair: LanguagePair }) {
+  const lang = otherOf(pair, useWriterLang(writer));
   const { announce } = useSelector();
   const { width, short, tablet } = useWindowShape();
   const { ownName } = LANGUAGES[lang];
@@ -63,7 +64,7 @@ export function LanguageToggle({ lang, onToggle }: { lang: LanguageTag; onToggle
   const fits = legibleWidthOf(ownName, useTheme()) <= minWidth;
 
   function toggle() {
-    onToggle(lang);
+    pair.onToggle(lang);
     announce({ text: ownName, lang });
   }
 

@@ -1,14 +1,16 @@
 import { useIsFocused } from 'expo-router';
-import type { ComponentProps, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { RestButton } from '@/components/access/pointer/RestButton';
 import { useSaveAsPhrase } from '@/components/phrases/useSaveAsPhrase';
 import { Button, useMethodNeeds, useSpoken, useWindowShape, type IconName } from '@/components/ui';
 import type { Passage } from '@/lib/text';
 import { useRuntime, useSettings } from '@/runtime/context';
+import type { Languages } from '@/runtime/parts/languages';
 import { isUnsaid, speakTurnsIntoStop } from '@/services/talk';
 import { size, space } from '@/theme';
 
@@ -82,11 +84,9 @@ function Call() {
   );
 }
 
-/** Follows the language by itself, so that a toggle does not redraw the parts that it is handed. */
-function ComposerWithToggle(props: Omit<ComponentProps<typeof Composer>, 'otherLang' | 'onToggle'>) {
-  const { store, toggle } = useRuntime().languages;
-  return <Composer {...props} otherLang={useStore(store, ({ other }) => other)} onToggle={toggle} />;
-}
+/** In an order that a toggle does not change. */
+const bothOf = ({ active, other }: Languages) =>
+  other && (active < other ? ([active, other] as const) : ([other, active] as const));
 
 interface Props {
   /** The bar of shortcuts. Leave it out when there are none. */
@@ -98,7 +98,8 @@ interface Props {
 /** The home screen. */
 export function KeyboardScreen({ shortcuts, sentenceRef }: Props) {
   const { t } = useTranslation();
-  const { talk, speech } = useRuntime();
+  const { talk, speech, languages } = useRuntime();
+  const langs = useStore(languages.store, useShallow(bothOf));
   const { learningPaused, suggestSentences } = useSettings('typing');
   const saveAsPhrase = useSaveAsPhrase();
   const recorded = useStore(talk.recording, (state) => state !== 'none');
@@ -106,8 +107,9 @@ export function KeyboardScreen({ shortcuts, sentenceRef }: Props) {
   const hasPins = useHasPins();
   useSpoken(t('common.tabs.keyboard'));
   return (
-    <ComposerWithToggle
+    <Composer
       writer={talk.writer}
+      pair={langs && { langs, onToggle: languages.toggle }}
       label={t('keyboard.message')}
       focused={useIsFocused()}
       main={<SpeakButton />}

@@ -38,7 +38,7 @@ export function TextComposer({
       secret: kind === 'password',
     }),
   );
-  const writingIn = useStore(writer.store, (state) => state.lang);
+  const otherLang = startLang === active ? other : active;
 
   const report = useEffectEvent((message: Message) => {
     const text = valueOf(message, multiline);
@@ -66,9 +66,8 @@ export function TextComposer({
 
       main={<MainButton icon="check" label={t('common.done')} onSelect={finish} />}
       chipsCue={t('keyboard.wordsOr', { action: t('common.done') })}
-      otherLang={[startLang, active, other].find((tag) => tag !== writingIn) ?? null}
+      pair={otherLang && { langs: [startLang, otherLang], onToggle: writer.setLang }}
       spoken={multiline === true}
-      onToggle={writer.setLang}
       onEnter={multiline ? undefined : finish}
     />
   );

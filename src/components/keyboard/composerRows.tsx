@@ -1,11 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Directional, flex, ScanGroup } from '@/components/ui';
+import { flex, ScanGroup, type Box } from '@/components/ui';
+import type { Writer } from '@/services/talk';
 import { corner, size, space } from '@/theme';
 
 import type { ChipGrid } from './chips/chipGrid';
 import type { ComposerPlan } from './composerPlan';
+import { InWritingDirection } from './languagePair';
 import { orderAmongChips, SCAN_ORDER, SCAN_TREE } from './scanOrder';
 
 /** What the Keyboard has and a field or a note does not. */
@@ -17,17 +19,14 @@ export interface Conversation extends Record<
   hasPins: boolean;
 }
 
-export interface Parts extends Record<
-  'sheet' | 'language' | 'clear' | 'deleteWord' | 'undo' | 'keys',
-  ReactNode
-> {
+export interface Parts extends Record<'sheet' | 'language' | 'clear' | 'deleteWord' | 'undo', ReactNode> {
   /** Speak, or whatever ends the writing. */
   main: ReactNode;
   /** Names the chips and the main action aloud. */
   chipsCue: string;
   chips: false | ((grid: ChipGrid) => ReactNode);
-  /** Of the language being written. */
-  direction: 'ltr' | 'rtl';
+  keys: null | ((box: Box) => ReactNode);
+  writer: Writer;
   sentence?: ReactNode;
   conversation?: Conversation;
 }
@@ -115,7 +114,7 @@ export function scanRows(parts: Parts, plan: RowPlan, extras: ReactNode, editsCu
     besideSheet: null,
     aboveKeys: null,
     chips: (
-      <Directional direction={parts.direction}>
+      <InWritingDirection writer={parts.writer}>
         <ScanGroup cue={parts.chipsCue} order={SCAN_ORDER.chips} style={styles.row}>
           <View style={[styles.cells, flex.fill]}>
             {plan.chips && parts.chips && parts.chips(plan.chips)}
@@ -124,7 +123,7 @@ export function scanRows(parts: Parts, plan: RowPlan, extras: ReactNode, editsCu
             {parts.main}
           </ScanGroup>
         </ScanGroup>
-      </Directional>
+      </InWritingDirection>
     ),
     belowKeys: (
       <>

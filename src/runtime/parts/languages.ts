@@ -7,7 +7,7 @@ import { languageTag } from '@/types/records/fields';
 
 import type { Needs } from '../types';
 
-interface LanguagePair {
+export interface Languages {
   /** The language of the keyboard, the predictions and the voice. */
   active: LanguageTag;
   /** Where the toggle leads. */
@@ -19,7 +19,7 @@ export function startLanguages(needs: Needs<'library' | 'local'>) {
   // It belongs to the device, so that toggling never overrides a supporter's edit of the profile.
   const slot = local.define('activeLang', z.enum(['primary', 'secondary']), 'primary');
 
-  function currentPair(): LanguagePair {
+  function currentPair(): Languages {
     const { primaryLang, secondaryLang } = library.settings('profile');
     if (secondaryLang === null || secondaryLang === primaryLang) return { active: primaryLang, other: null };
     return slot.getState() === 'primary'

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { KeyPad } from '@/components/keyboard/keys/KeyPad';
-import { Text, useWindowShape } from '@/components/ui';
+import { Text, useBox, useWindowShape } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { useRuntime } from '@/runtime/context';
 import { keysFor } from '@/services/talk';
@@ -16,6 +16,7 @@ const ROW_SHARE = 0.08;
 export function TenKeySample() {
   const { languages, talk } = useRuntime();
   const { height } = useWindowShape();
+  const [box, onLayout] = useBox();
   const [{ writer, layout, lang }] = useState(() => {
     const { active } = languages.store.getState();
     return { lang: active, writer: talk.newWriter({ lang: active }), layout: keysFor(active, 'tenKey') };
@@ -25,8 +26,8 @@ export function TenKeySample() {
       <Text preset="strong" lang={lang} numberOfLines={1}>
         {useStore(writer.store, ({ message }) => message.text) || '…'}
       </Text>
-      <View style={{ height: 4 * clamp(height * ROW_SHARE, size.target, size.row) }}>
-        <KeyPad writer={writer} layout={layout} />
+      <View style={{ height: 4 * clamp(height * ROW_SHARE, size.target, size.row) }} onLayout={onLayout}>
+        {box && <KeyPad {...box} writer={writer} layout={layout} />}
       </View>
     </>
   );

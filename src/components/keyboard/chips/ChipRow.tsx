@@ -10,6 +10,7 @@ import { hasCandidates, type Writer } from '@/services/talk';
 import { corner, size, space } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
+import { useWriterLang } from '../languagePair';
 import { orderAmongChips, partOfChip } from '../scanOrder';
 import { BlankChip, ChipFace, SymbolChipFace } from './ChipFace';
 import type { ChipGrid } from './chipGrid';
@@ -79,7 +80,7 @@ export const ChipRow = memo(function ChipRow({
   ...cell
 }: Props) {
   const { t } = useTranslation();
-  const lang = useStore(writer.store, (state) => state.lang);
+  const lang = useWriterLang(writer);
   useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
 
   const width = cell.width - (hasCandidates(lang) ? (size.target + space.xs) / columns : 0);

@@ -17,6 +17,7 @@ import type { Offer, Writer } from '@/services/talk';
 import { corner, size, space, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
+import { useWriterLang } from '../languagePair';
 import { ChipFace } from './ChipFace';
 import { useChipGrid } from './useChipGrid';
 
@@ -68,7 +69,7 @@ function CandidateList({ offers, lang, onPick, onClose }: ListProps) {
 /** One sound has far more characters than there are chips. This opens them all, a page at a time. */
 export function MoreCandidates({ writer }: { writer: Writer }) {
   const { t } = useTranslation();
-  const lang = useStore(writer.store, (state) => state.lang);
+  const lang = useWriterLang(writer);
   const composing = useStore(writer.store, ({ message }) => message.composing > 0);
   const [offers, setOffers] = useState<Offer[] | null>(null);
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
-  Directional,
   flex,
   Icon,
   ScanGroup,
@@ -14,13 +13,13 @@ import {
   useTextStyle,
   type Box,
 } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
 import { useRuntime } from '@/runtime/context';
 import type { Writer, WriterState } from '@/services/talk';
 import { corner, space, useTheme } from '@/theme';
 
 import { KeyBackground, KeyLabel } from '../keyParts';
 import { UNKNOWN_MARK } from '../keyParts/types';
+import { InWritingDirection } from '../languagePair';
 import { SCAN_ORDER } from '../scanOrder';
 import { rowCells } from './rowCells';
 
@@ -78,11 +77,11 @@ export const SentenceSlot = memo(function SentenceSlot({ ref }: { ref?: Ref<View
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const [box, onLayout] = useBox();
-  const lang = useStore(useRuntime().talk.writer.store, (state) => state.lang);
+  const { writer } = useRuntime().talk;
   const paint = { borderColor: colors.outline, borderWidth: outlineWidth, backgroundColor: colors.paper };
   const name = t('keyboard.sentence');
   return (
-    <Directional direction={LANGUAGES[lang].direction} style={flex.fill} onLayout={onLayout}>
+    <InWritingDirection writer={writer} style={flex.fill} onLayout={onLayout}>
       <View ref={ref} style={[StyleSheet.absoluteFill, styles.edge, paint]} />
       <ScanGroup
         role="group"
@@ -93,7 +92,7 @@ export const SentenceSlot = memo(function SentenceSlot({ ref }: { ref?: Ref<View
       >
         {box && <LatestWords width={box.width} height={box.height} />}
       </ScanGroup>
-    </Directional>
+    </InWritingDirection>
   );
 });
 

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Directional, flex, ScanGroup, Selectable, useBox, useWindowShape } from '@/components/ui';
+import { Directional, flex, ScanGroup, Selectable, type Box } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
 import type { Writer } from '@/services/talk';
 import type { Layout } from '@/services/typing';
-import { corner, size } from '@/theme';
+import { corner } from '@/theme';
 
 import { useDeferredWriter } from '../useDeferredWriter';
 import { cursorCaps, layerCaps, startsAtRight, type Cap } from './caps';
@@ -40,10 +40,12 @@ const KeyCap = memo(function KeyCap(props: Cap & KeyRoom & { writer: Writer }) {
 const isCapital = ({ capital }: { capital: boolean }) => capital;
 
 /** The keys. Typing redraws them only when their case or their layer changes. */
-export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer; layout: Layout }) {
+export const KeyPad = memo(function KeyPad({
+  writer,
+  layout,
+  ...box
+}: Box & { writer: Writer; layout: Layout }) {
   const { t } = useTranslation();
-  const { width } = useWindowShape();
-  const [box, onLayout] = useBox();
   const shown = useStore(
     writer.store,
     useShallow(({ lang, cursorKeys, keys: { layer, shift } }) => ({ lang, cursorKeys, layer, shift })),
@@ -55,7 +57,7 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
     [layout, state, t],
   );
   const reversed = !state.cursorKeys && startsAtRight(state);
-  const roomOf = useKeyRoom(rows, box ?? { width, height: rows.length * size.row });
+  const roomOf = useKeyRoom(rows, box);
 
   return (
     // Letters stand where their writers know them, whichever way they are read.
@@ -64,7 +66,6 @@ export const KeyPad = memo(function KeyPad({ writer, layout }: { writer: Writer;
       aria-label={t('common.tabs.keyboard')}
       direction={state.cursorKeys ? LANGUAGES[state.lang].direction : 'ltr'}
       style={flex.fill}
-      onLayout={onLayout}
     >
       {rows.map((row, index) => (
         <ScanGroup key={index} style={[styles.row, reversed && styles.reversed]}>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -64,6 +64,7 @@ export function MessageInput({
     return message === ownMessage ? undefined : { start: caret, end: caret };
   }, [drawn, finished, message, ownMessage]);
 
+  useLayoutEffect(() => writer.setLayout(null), [writer]);
   useEffect(() => {
     if (!active) return;
     // Whoever picks a chip or changes the language is about to type on.

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui';
 import { LANGUAGES } from '@/lib/languages';
@@ -8,6 +7,7 @@ import { useShell } from '@/runtime/context';
 import type { Writer, WriterState } from '@/services/talk';
 import type { LanguageTag } from '@/types/enums';
 
+import { otherOf, type LanguagePair } from '../languagePair';
 import { isBlank, useDeferredWriter } from '../useDeferredWriter';
 
 /** A message keeps the direction that it began in. */
@@ -32,22 +32,17 @@ export function markAfterCaret(state: WriterState): string {
 export const hasOtherLanguage = ({ message, lang }: WriterState) =>
   message.langs.some((run) => run.lang !== lang);
 
-interface Props {
-  writer: Writer;
-  otherLang: LanguageTag;
-  onToggle(lang: LanguageTag): void;
-}
-
 /** Makes the whole message the keyboard's language or, if it is that already, makes both the other one. */
-export function MessageLanguage({ writer, otherLang, onToggle }: Props) {
+export function MessageLanguage({ writer, pair }: { writer: Writer; pair: LanguagePair }) {
   const { t } = useTranslation();
   const { notices } = useShell();
   const empty = useDeferredWriter(writer, isBlank);
-  const meant = useStore(writer.store, (state) => (hasOtherLanguage(state) ? state.lang : otherLang));
 
   function correct() {
+    const state = writer.store.getState();
+    const meant = hasOtherLanguage(state) ? state.lang : otherOf(pair, state.lang);
     writer.edit({ type: 'language', lang: meant });
-    if (meant === otherLang) onToggle(meant);
+    if (meant !== state.lang) pair.onToggle(meant);
     notices.done(t('keyboard.messageLanguage.changed', { language: LANGUAGES[meant].ownName }));
   }
 
