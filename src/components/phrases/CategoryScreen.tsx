@@ -35,6 +35,19 @@ function Tiles({ section, building }: { section: Section; building: boolean }) {
   );
 }
 
+function AndroidBack({ onBack }: { onBack(): void }) {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+  return null;
+}
+
 export function CategoryScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const { trail } = useRuntime().phrases;
@@ -43,22 +56,13 @@ export function CategoryScreen({ id }: { id: string }) {
   useEffect(() => trail.showing(id), [id, trail]);
 
   const back = useCallback(() => router.navigate(hrefOfCategory(trail.before(id))), [id, trail]);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        back();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [back]),
-  );
 
   if (!section) return <Redirect href={hrefOfCategory(trail.before(id))} />;
   const empty = section.phrases.length === 0;
   const building = trail.buildsSentence(id);
   return (
     <View style={flex.fill}>
+      {Platform.OS === 'android' && <AndroidBack onBack={back} />}
       {building && !short && <MessageBar style={styles.above} />}
       <Screen
         wide

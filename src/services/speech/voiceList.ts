@@ -5,7 +5,7 @@ import { waitAtMost, type Clock } from '@/lib/clock';
 import { cancelAll, nextState } from '@/lib/listeners';
 import { isCantonese, languageOfLocale } from '@/lib/locales';
 import type { LocalValues } from '@/services/localValues';
-import { voicesReplySchema, type OnlineVoice } from '@/types/api';
+import { voicesReplySchema, type OnlineVoice } from '@/types/api/engines';
 
 import { rankVoices } from './ranking';
 import type { OnlineEngine, Voice } from './types';
