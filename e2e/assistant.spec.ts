@@ -76,6 +76,8 @@ test('a translation is spoken in its own language, also from the message, and a 
 }) => {
   await startSignedIn(page, 'translate', { secondary: 'sv' });
   await page.keyboard.type('hello');
+  // The message stays English, whichever keys are on show.
+  await button(page, 'Svenska').click();
   await shortcut(page, 'Translate').click();
   await button(page, 'Swap languages').click();
   await expect(page.getByText('Stand-in translation (en): Hello')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expectMessage, key, say, typeText } from './support/keyboard';
+import { chips, expectMessage, key, say, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { field, record } from './support/phrases';
 import { pinnedPhrases, turnOnShortcuts } from './support/shortcuts';
@@ -83,6 +83,7 @@ test('on a tablet, a switch holds and resumes, and what waits slows neither Spea
   await page.setViewportSize({ width: 1180, height: 820 });
   await onboard(page);
   await typeText(page, 'tea');
+  await chips(page).first().waitFor();
   const user = await startScanning(page, { moves: 'Switch' });
   await user.pick('Hold');
   await user.move();

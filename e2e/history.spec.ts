@@ -61,6 +61,18 @@ test('history is searched, and deleting from it offers to forget what it taught'
   await expect(button(page, 'Forget: Zorblat')).toBeHidden();
 });
 
+test('on a tablet, the message beside the list stays the one that Delete was asked about', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  for (const text of ['A secret', 'Good morning']) await say(page, text);
+  await openTab(page, 'History');
+  for (const name of ['More: A secret', 'Delete', 'Cancel', 'Delete', 'Delete and forget its words'])
+    await button(page, name).click();
+  await expect(page.getByText('A secret')).toHaveCount(0);
+  await expect(button(page, 'Good morning')).toBeVisible();
+});
+
 test('a new name is suggested after a restart until it is forgotten, and a pause learns nothing', async ({
   page,
 }) => {

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
-import { chooseOption, litNames, pass, startScanning } from './support/switch';
+import { visit } from './support/routes';
+import { chooseOption, litNames, pass, passUntil, startScanning, stopTime } from './support/switch';
 import { button, expect, test } from './support/test';
 import { spokenTexts } from './support/voices';
 
@@ -15,14 +16,11 @@ test('a hold in mid-message calls, offers the user’s own wording, and leaves t
   page,
 }) => {
   await onboard(page);
-  await page.goto('/settings/urgent');
+  await visit(page, '/settings/urgent');
   await button(page, 'I’m choking').click();
   await page.getByRole('textbox').first().fill('I need suction');
   await button(page, 'Save').click();
   await button(page, 'I need suction').waitFor();
-  const back = (await button(page, 'Back').boundingBox())!;
-  const notice = (await page.getByRole('alert').filter({ hasText: 'Saved' }).boundingBox())!;
-  expect(notice.x, 'the notice is clear of Back').toBeGreaterThanOrEqual(back.x + back.width);
   await page.goto('/');
 
   const user = await startWith(page, 'Hold the switch');
@@ -37,6 +35,21 @@ test('a hold in mid-message calls, offers the user’s own wording, and leaves t
   await expect.poll(() => spokenTexts(page)).toEqual(['I need suction']);
   await user.pick('Close');
   await expectMessage(page, 'H');
+});
+
+test('the notice that an urgent phrase is saved lies clear of Back', async ({ page }) => {
+  await onboard(page);
+  await visit(page, '/settings/urgent');
+  await button(page, 'I’m choking').click();
+  await page.getByRole('textbox').first().fill('I need suction');
+  await stopTime(page);
+  await button(page, 'Save').click();
+  await passUntil(page, button(page, 'I need suction'));
+  const back = (await button(page, 'Back').boundingBox())!;
+  const notice = page.getByRole('alert').filter({ hasText: 'Saved' });
+  await expect
+    .poll(() => pass(page, 20).then(async () => (await notice.boundingBox())!.x))
+    .toBeGreaterThanOrEqual(back.x + back.width);
 });
 
 test('for someone who cannot hold, one press after a letter calls, and two while resting', async ({

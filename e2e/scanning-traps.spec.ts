@@ -32,6 +32,16 @@ test('in the test of Screen tap, the whole window is the switch', async ({ page 
   await expect(page).toHaveURL('/settings/access');
 });
 
+test('a live test that is still running gives the switch back for the trial', async ({ page }) => {
+  const user = await startScanning(page);
+  await openBuilder(page);
+  for (const name of ['Loops before pause: More', 'Start', 'Use these settings'])
+    await button(page, name).click();
+  await user.pick('Keep');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Try again')).toBeHidden();
+});
+
 test('a hand that rests on the corner does not stop the scan, and taps cannot keep it off', async ({
   page,
 }) => {

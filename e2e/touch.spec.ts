@@ -4,6 +4,7 @@ import { doubleTap, fingersOn, middleOf } from './support/fingers';
 import { chips, expectMessage, key } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { addStarters } from './support/phrases';
+import { settle } from './support/routes';
 import { pass, passUntil, stopTime } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { installVoices, spoken, spokenTexts } from './support/voices';
@@ -23,6 +24,8 @@ async function setUp(page: Page, change: () => Promise<unknown>, touch = { delay
   await button(page, 'Back').click(touch);
   // The tab stands where the last button did, so a repeat guard would take a touch for a second knock.
   await page.getByRole('tab', { name: 'Keyboard' }).dispatchEvent('click');
+  await chips(page).first().waitFor();
+  await settle(page);
 }
 
 test('acceptance check 6: with a repeat guard of 1000 ms, two taps on "a" within 0.5 s type one', async ({

@@ -106,13 +106,14 @@ test('a phrase is recorded and a switch set up in practice, and neither is kept'
   expect(await spokenTexts(page)).toEqual([]);
 
   await button(page, 'Setting up a switch').click();
+  await button(page, 'One switch').waitFor();
+  await stopTime(page);
   await button(page, 'One switch').click();
   await told(page, 'press your switch');
   await button(page, 'Switch').click();
   await page.getByText('Press the switch now.').waitFor();
   await page.keyboard.press('Enter');
   await told(page, 'Change the time');
-  await stopTime(page);
   await button(page, 'Time on each item: More').click();
   await told(page, 'Pick the star');
   await switchUser(page).pick('Star');

@@ -1,4 +1,4 @@
-import { expectMessage, say } from './support/keyboard';
+import { expectMessage, say, speakAgain, typeText } from './support/keyboard';
 import { onboard, pickLanguage } from './support/onboarding';
 import { shortcut, turnOnShortcuts } from './support/shortcuts';
 import { button, expect, openSettings, openTab, test } from './support/test';
@@ -56,7 +56,7 @@ test('the quiet/loud shortcut lowers the voice and raises it again', async ({ pa
   await shortcut(page, 'Volume: Normal').click();
   await say(page, 'Hush');
   await shortcut(page, 'Volume: Quiet').click();
-  await button(page, 'Speak').click();
+  await speakAgain(page);
   await expect.poll(() => spoken(page)).toMatchObject([{ volume: 0.3 }, { volume: 1 }]);
 });
 
@@ -79,7 +79,7 @@ test('a saved voice is kept when voices come late, replaced when it goes, and wi
   expect(await spoken(page)).toMatchObject([{ voice: 'Anna' }]);
 
   await setVoices(page, []);
-  await button(page, 'Speak').click();
+  await speakAgain(page);
   await expect(page.getByText('No voice for English on this device')).toBeVisible();
   await button(page, 'OK').click();
   await expect(shownLarge(page)).toContainText('Hello');
@@ -88,7 +88,7 @@ test('a saved voice is kept when voices come late, replaced when it goes, and wi
 test('Speak works again after an engine that never calls back', async ({ page }) => {
   await installVoices(page, { voices: [anna], dead: true });
   await onboard(page);
-  await page.keyboard.type('Hello');
+  await typeText(page, 'hello');
   await button(page, 'Speak').click();
   await expect(shownLarge(page)).toContainText('Hello');
   await button(page, 'Close').click();
@@ -116,7 +116,7 @@ test('acceptance check 8: offline, an online voice says that it needs internet a
   await expect.poll(() => sent).toMatchObject([{ text: 'Hello', voiceId: 'piper:alba' }]);
 
   await context.setOffline(true);
-  await button(page, 'Speak').click();
+  await speakAgain(page);
   await expect(page.getByText('This voice needs internet')).toBeVisible();
   expect(await spoken(page)).toEqual([]);
   await button(page, 'Use offline voice').click();

@@ -56,6 +56,8 @@ export const spaceOutTaps = (page: Page) => page.context().addInitScript(SPACE_O
 export async function doubleTap(control: Locator, gapMs = 150) {
   const page = control.page();
   const session = await page.context().newCDPSession(page);
+  await control.waitFor();
+  await settle(page);
   const touchPoints = [await middleOf(control)];
   const start = Date.now();
   for (const ms of [0, gapMs]) {

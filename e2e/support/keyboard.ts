@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { LATE_STOP_MS } from '../../src/services/speech/types';
 import { button, expect } from './test';
 
 const KEY_NAMES: Record<string, string> = {
@@ -47,6 +48,13 @@ export async function say(page: Page, text: string) {
   await page.keyboard.type(text);
   await button(page, 'Speak').click();
   await button(page, 'Speak').waitFor();
+}
+
+/** Speaks the same message again, once that can no longer be taken for a late Stop. */
+export async function speakAgain(page: Page) {
+  await button(page, 'Speak').waitFor();
+  await page.waitForTimeout(LATE_STOP_MS);
+  await button(page, 'Speak').click();
 }
 
 /** Types as a physical keyboard would, also letters that Playwright's US keyboard lacks. */

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { middleOf } from './fingers';
 import { pass, passUntil, stopTime } from './switch';
-import { button } from './test';
+import { button, expect } from './test';
 
 const DWELL_MS = 1000;
 const LEAVING_MS = 400;
@@ -10,7 +10,6 @@ const LEAVING_MS = 400;
 /** Someone who can only move a pointer. The page's time must be stopped. */
 export function pointerUser(page: Page) {
   async function lookAt(target: Locator, ms: number) {
-    await (await target.elementHandle())!.waitForElementState('stable');
     const { x, y } = await middleOf(target);
     await page.mouse.move(x, y);
     await pass(page, ms);
@@ -21,7 +20,13 @@ export function pointerUser(page: Page) {
     const target = typeof control === 'string' ? button(page, control) : control;
     await page.mouse.move(0, 0);
     await passUntil(page, target);
-    await pass(page, LEAVING_MS);
+    // A layout is measured in a frame, which is real, and changed by a timer, which waits for `pass`.
+    await expect(async () => {
+      await (await target.elementHandle())!.waitForElementState('stable');
+      const place = await middleOf(target);
+      await pass(page, LEAVING_MS);
+      expect(await middleOf(target)).toEqual(place);
+    }).toPass();
     await lookAt(target, ms);
   }
 

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { settle } from './routes';
 import { button, expect, openSettings } from './test';
 import { spokenTexts } from './voices';
 
@@ -22,10 +23,13 @@ export const lit = (page: Page) => page.locator('[aria-current="true"]');
 
 export const litNames = (page: Page) => lit(page).evaluateAll((all) => all.map((one) => one.ariaLabel));
 
-/** From here on the page's time passes only through `pass`. */
+/** From here on the page's time passes only through `pass`. A timer that is set already stays real. */
 export async function stopTime(page: Page) {
+  await settle(page);
+  // The fake `performance.now()` starts again from 0, and the page must not see it go back.
+  const elapsedMs = Math.ceil(await page.evaluate<number>('performance.now()'));
   await page.clock.install({ time: Date.now() });
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.clock.pauseAt(Date.now() + Math.max(60_000, elapsedMs));
 }
 
 /** Lets some of the page's time pass, and React draw what came of it. */
@@ -78,6 +82,8 @@ export function switchUser(page: Page, { moves = 'Timer', selects = 'Switch' }: 
   /** Scans to a control, given as a locator or by its exact name, and selects it. */
   async function pick(control: string | Locator) {
     const target = typeof control === 'string' ? page.getByLabel(control, { exact: true }) : control;
+    const shown = target.filter({ visible: true }).first();
+    if (!(await shown.isVisible())) await passUntil(page, shown);
     for (let turn = 0; turn < MOST_TURNS; turn++) {
       const sight = await target.evaluateAll((wanted) => ({
         offered: wanted.some((one) => one.ariaCurrent === 'true'),
