@@ -1,4 +1,4 @@
-import { destination, pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { pino, type DestinationStream, type Level, type Logger } from 'pino';
 
 export type Log = Logger;
 
@@ -23,11 +23,8 @@ function describeFault(error: unknown): Fault {
   };
 }
 
-/** Standard output in batches, since a write for each request slows the commonest ones. */
-export const batchedOutput = () => destination({ sync: false, minLength: 4096, periodicFlush: 250 });
-
 /** JSON lines. Log an error as `{ fault }`. */
-export const createLog = (level: Level | 'silent', output?: DestinationStream): Log =>
+export const createLog = (level: Level | 'silent', destination?: DestinationStream): Log =>
   pino(
     {
       level,
@@ -35,5 +32,5 @@ export const createLog = (level: Level | 'silent', output?: DestinationStream): 
       formatters: { level: (label) => ({ level: label }) },
       serializers: { fault: describeFault },
     },
-    output,
+    destination,
   );

@@ -7,7 +7,7 @@ import { createApp } from './app';
 import { openEngines } from './engines';
 import { WEB_FOLDER } from './folders';
 import { listen } from './listen';
-import { batchedOutput, createLog } from './log';
+import { createLog } from './log';
 import { onStopSignal, runCommand } from './process';
 import { environment, readSettings, serverSettingsSchema } from './settings';
 import { openStore } from './store';
@@ -15,7 +15,7 @@ import { startUpkeep } from './upkeep';
 
 runCommand(async () => {
   const settings = readSettings(serverSettingsSchema, environment());
-  const log = createLog(settings.LOG_LEVEL, batchedOutput());
+  const log = createLog(settings.LOG_LEVEL);
   const engines = await openEngines(settings, log);
   const store = await openStore(settings.DATABASE_URL, log);
   const app = createApp({ store, engines, log, webFolder: WEB_FOLDER, proxies: settings.TRUST_PROXY });
