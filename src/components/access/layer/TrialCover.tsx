@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, Callout, ProgressBar } from '@/components/ui';
+import { Callout, FooterButtons, ProgressBar } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { methodOf, trialLengthMs, type Trial } from '@/services/access';
 
@@ -33,19 +33,28 @@ export function TrialCover({ endsAt, keyboardType }: Trial) {
     else notices.problem(instructions);
   }
 
+  const footer = (
+    <>
+      <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
+      <FooterButtons
+        buttons={[
+          { label: t('access.trial.goBack'), onSelect: access.goBack },
+          { tone: 'primary', label: t('access.trial.keep'), onSelect: keep },
+        ]}
+      />
+    </>
+  );
   return (
     <TopCover
       title={t('access.trial.title')}
       body={t(keyboardType ? 'access.trial.tryKeys' : 'access.trial.body')}
       onClose={access.goBack}
+      footer={footer}
     >
       {keyboardType && <TenKeySample />}
       {!keyboardType && instructions !== '' && (
         <Callout icon={name === 'touch' ? 'access' : name} text={instructions} />
       )}
-      <TimeLeft endsAt={endsAt} lengthMs={trialLengthMs(options)} />
-      <Button label={t('access.trial.goBack')} onSelect={access.goBack} />
-      <Button tone="primary" label={t('access.trial.keep')} onSelect={keep} />
     </TopCover>
   );
 }

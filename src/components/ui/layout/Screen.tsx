@@ -93,16 +93,15 @@ export function Screen({
   );
 }
 
-/** A footer's buttons, one above the other, or side by side in a low window. */
+/** A footer's buttons, one above the other, or side by side in a low window. They are scanned alike either way. */
 export function FooterButtons({ buttons }: { buttons: readonly (ButtonProps | false)[] }) {
   const { short } = useWindowShape();
-  const Group = short ? Row : Column;
   return (
-    <Group gap="sm">
+    <Column gap="sm" style={short && styles.sideBySide}>
       {buttons.map(
         (button, place) => button && <Button key={place} {...button} style={short && flex.fill} />,
       )}
-    </Group>
+    </Column>
   );
 }
 
@@ -113,5 +112,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   content: { gap: space.md },
   aside: { flexGrow: 1, paddingStart: space.sm },
+  sideBySide: { flexDirection: 'row' },
   footer: { gap: space.sm, paddingTop: space.sm },
 });
