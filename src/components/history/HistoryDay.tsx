@@ -14,6 +14,7 @@ import {
   RowWithAction,
   Selectable,
   Text,
+  useCurrentRowStyle,
   useFormat,
 } from '@/components/ui';
 import { openingOf } from '@/lib/text/graphemes';
@@ -30,6 +31,7 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   // Larger text gets more lines, to show about as many words.
+  const current = useCurrentRowStyle();
   const lines = Math.round(2 + fontScale);
   const { time } = useFormat();
   const { speech, talk, library } = useRuntime();
@@ -52,7 +54,7 @@ function EntryRow({ entry, onMore }: { entry: HistoryEntry; onMore(): void }) {
         cue={openingOf(text, LONGEST_CUE)}
         cueLang={lang}
         onSelect={playing ? speech.stop : () => talk.say(entry, { tag: id })}
-        style={[rowStyles.row, flex.fill, playing && { backgroundColor: colors.accentWash }]}
+        style={[rowStyles.row, flex.fill, playing && current]}
       >
         {({ lit }) => {
           const color = lit ? colors.onScanFill : undefined;

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import type { Passage } from '@/lib/text';
 import { excerptOf } from '@/services/notes';
-import { space, useTheme } from '@/theme';
+import { space } from '@/theme';
 
 /** What a sheet's title, a setting and the page buttons take. */
 const FRAME_HEIGHT = 280;
@@ -31,7 +31,6 @@ interface Props<Line> {
 
 /** Lines to go to, a page at a time. It opens on the current one, and follows it. */
 export function LineList<Line extends Passage>({ lines, at, markOf, onGoTo }: Props<Line>) {
-  const { colors } = useTheme();
   const rows = useRowsThatFit(FRAME_HEIGHT);
   const [turned, setTurned] = useState<{ at: number; page: number }>();
   const pages = Math.ceil(lines.length / rows);
@@ -47,7 +46,6 @@ export function LineList<Line extends Passage>({ lines, at, markOf, onGoTo }: Pr
             lang={line.lang}
             trailing={markOf?.(line) ?? null}
             selected={first + row === at || undefined}
-            style={first + row === at && { backgroundColor: colors.accentWash }}
             onSelect={() => onGoTo(first + row)}
           />
         ))}

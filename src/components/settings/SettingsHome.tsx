@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { flex, InSight, ListRow, Panes, RowCard, ScanGroup, Screen, useWindowShape } from '@/components/ui';
 import { LanguagesScreen } from '@/components/voices/LanguagesScreen';
-import { useTheme } from '@/theme';
 
 import { EvictionAdvice } from './EvictionAdvice';
 import { useSettingsDetails } from './useSettingsDetails';
@@ -44,7 +43,6 @@ const PAGES_OF: Partial<Record<Section, readonly string[]>> = {
 
 /** `current` is the row of the page beside it. With `replaces`, another page takes that one's place. */
 function SettingsList({ current, replaces }: { current?: string; replaces?: boolean }) {
-  const { colors } = useTheme();
   const open = (page: Section) =>
     page === 'help' ? router.push('/help') : (replaces ? router.replace : router.push)(`/settings/${page}`);
   const { t } = useTranslation();
@@ -62,7 +60,6 @@ function SettingsList({ current, replaces }: { current?: string; replaces?: bool
                   detail={details[page]}
                   title={t(`settings.titles.${page}`)}
                   selected={current === undefined ? undefined : page === current}
-                  style={page === current && { backgroundColor: colors.accentWash }}
                   onSelect={() => open(page)}
                 />
               </InSight>

@@ -21,7 +21,7 @@ const cellStyle = (name: string) => ({
 
 /** One quiet strip, so that the shortcuts are not taken for the buttons that edit the message. */
 export function ShortcutBar({ types }: { types: readonly Tool[] }) {
-  const { colors } = useTheme();
+  const { colors, plain } = useTheme();
   const { t } = useTranslation();
   const { shortcuts, talk } = useRuntime();
 
@@ -40,12 +40,14 @@ export function ShortcutBar({ types }: { types: readonly Tool[] }) {
     sayAgain: shortcuts.sayAgain,
     copy: shortcuts.copyMessage,
   };
+  // A plain theme has no fill to show the strip by. A border would take room from its labels.
+  const boxShadow = plain ? `0 0 0 1px ${colors.outline}` : undefined;
   return (
     <BarRows
       strip
       role="group"
       aria-label={t('settings.titles.shortcuts')}
-      style={{ backgroundColor: colors.functionKey, borderRadius: corner.control }}
+      style={{ backgroundColor: colors.functionKey, borderRadius: corner.control, boxShadow }}
       widths={useShortcutWidths(types)}
       cells={types.map((type) =>
         type === 'loudness' ? (

@@ -9,7 +9,7 @@ export { FitText } from './text/FitText';
 export { Icon } from './icons/Icon';
 export type { IconName } from './icons/registry';
 export { Column, flex, PaneWidthContext, Row, sealedFill, useFewLines, useWindowShape } from './layout/flex';
-export { ListRow, rowStyles, RowWording, ToggleRow } from './controls/ListRow';
+export { ListRow, rowStyles, RowWording, ToggleRow, useCurrentRowStyle } from './controls/ListRow';
 export { LeafMark } from './icons/LeafMark';
 export { NoticeHost } from './overlays/NoticeHost';
 export { OverlayHost, useCovered } from './overlays/Overlay';

@@ -39,6 +39,19 @@ export function RowWording({ title, detail, lang, color }: Wording & { color?: s
   );
 }
 
+/** What marks the current row of a RowCard. A plain theme has no wash, so there it is an outline. */
+export function useCurrentRowStyle() {
+  const { colors, plain, outlineWidth } = useTheme();
+  const borderWidth = plain ? outlineWidth * 2 : 0;
+  return {
+    backgroundColor: colors.accentWash,
+    borderColor: colors.accent,
+    borderWidth,
+    paddingHorizontal: space.md - borderWidth,
+    paddingVertical: space.sm - borderWidth,
+  };
+}
+
 export interface ListRowProps extends Wording, Omit<SelectableProps, 'label' | 'children'> {
   /** The accessible name, if not the title. */
   label?: string;
@@ -64,6 +77,7 @@ export function ListRow({
   ...control
 }: ListRowProps) {
   const { colors } = useTheme();
+  const current = useCurrentRowStyle();
   const { role, checked = false } = control;
 
   function ending(color: string | undefined) {
@@ -86,7 +100,7 @@ export function ListRow({
       cueLang={lang}
       {...control}
       label={control.label ?? title}
-      style={[rowStyles.row, style]}
+      style={[rowStyles.row, control.selected && current, style]}
     >
       {({ lit }) => {
         const color = lit ? colors.onScanFill : undefined;

@@ -139,7 +139,11 @@ export function CategoryTools(props: Props) {
       {(roomy || !short) && (
         <Row wrap style={styles.line}>
           {finding}
-          {roomy && !arranging && buttons(editing, 'row')}
+          {roomy && !arranging && (
+            <Row wrap gap="xs" style={flex.shrink}>
+              {buttons(editing, 'row')}
+            </Row>
+          )}
         </Row>
       )}
       {props.children}
@@ -155,7 +159,7 @@ const styles = StyleSheet.create({
   low: { paddingVertical: space.xs },
   line: { alignItems: 'center' },
   title: { minWidth: 180 },
-  finding: { flex: 1, minWidth: 284 },
+  finding: { flex: 1, minWidth: 272 },
   tool: { paddingHorizontal: space.md },
   main: { maxWidth: '50%', minHeight: size.target },
 });
