@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { readWav, type Wav } from '../src/lib/wav';
+import { LATE_STOP_MS } from '../src/services/speech/types';
 import { onboard } from './support/onboarding';
 import { addCategory, field, finishAdding, openCategory, record, startAdding } from './support/phrases';
 import { button, expect, test } from './support/test';
@@ -68,12 +69,14 @@ test('acceptance check 4: a tile plays its recording, after a reload and five ti
   expect(hasBeep(wav)).toBe(true);
 
   const playedToTheEnd = await countClipsEnded(page);
+  await page.clock.install();
   await page.reload();
   const tile = button(page, 'A cup of tea');
   for (const times of [1, 2, 3, 4, 5]) {
     await tile.click();
     await expect.poll(playedToTheEnd).toBe(times);
     await expect(tile).toHaveAttribute('aria-pressed', 'false');
+    await page.clock.runFor(LATE_STOP_MS);
   }
   expect(await spokenTexts(page)).toEqual([]);
 
@@ -81,6 +84,24 @@ test('acceptance check 4: a tile plays its recording, after a reload and five ti
   await page.reload();
   await tile.click();
   await expect.poll(() => spokenTexts(page)).toEqual(['A cup of tea']);
+});
+
+test('a reworded phrase asks about its recording, and without it says its new words', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['microphone']);
+  await record(page);
+  for (const name of ['Save', 'A cup of tea']) await button(page, name).click();
+  await field(page, 'What it says').fill('Coffee');
+  await button(page, 'Save').click();
+  const question = page.getByRole('dialog');
+  await expect(question).toContainText('It was recorded for “A cup of tea”');
+  await question.getByRole('button', { name: 'Delete recording' }).click();
+  await button(page, 'Done').click();
+  await button(page, 'To message').waitFor();
+  await button(page, 'Coffee').click();
+  await expect.poll(() => spokenTexts(page)).toEqual(['Coffee']);
 });
 
 /** How many pieces of takes the browser holds. */

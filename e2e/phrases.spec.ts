@@ -1,8 +1,9 @@
 import { expectMessage, typeText } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { addCategory, addPhrase, addStarters, field, openBoard, openCategory } from './support/phrases';
+import { pass, stopTime } from './support/switch';
 import { button, expect, test } from './support/test';
-import { spokenTexts } from './support/voices';
+import { installVoices, spokenTexts } from './support/voices';
 
 test.beforeEach(({ page }) => onboard(page));
 
@@ -24,6 +25,7 @@ test('starter phrases are added only when chosen, and can be paged, spoken, foun
   await button(page, 'Done').waitFor();
   await expect(button(page, 'That was delicious')).toBeInViewport({ ratio: 1 });
   await button(page, 'Done').click();
+  await button(page, 'To message').waitFor();
   await button(page, 'That was delicious').hover();
   await page.mouse.wheel(0, -2000);
   await expect(page.getByText('1 of 2')).toBeVisible();
@@ -125,4 +127,23 @@ test('phrases are reordered without dragging, moved and deleted several at once,
   await answer('Move its phrases to Unsorted');
   await button(page, 'Done').click();
   await expect(button(page, 'Unsorted')).toContainText('10 phrases');
+});
+
+test('a slow touch that lands on a speaking tile does not say it again', async ({ page }) => {
+  await installVoices(page, { durationMs: 2000 });
+  await addStarters(page, ['Greetings']);
+  await page.reload();
+  await openCategory(page, 'Greetings');
+  const tile = button(page, 'Hello');
+  await tile.waitFor();
+  await stopTime(page);
+  await tile.click();
+  await expect(tile).toHaveAttribute('aria-pressed', 'true');
+  await pass(page, 1900);
+  await page.mouse.down();
+  await pass(page, 1500);
+  await expect(tile).toHaveAttribute('aria-pressed', 'false');
+  await page.mouse.up();
+  await button(page, 'Good morning').click();
+  await expect.poll(() => spokenTexts(page)).toEqual(['Hello', 'Good morning']);
 });

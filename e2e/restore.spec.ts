@@ -26,13 +26,16 @@ test('a backup is restored from the first screen of a new device', async ({ page
   await chooseFile(fresh, backup);
   await button(fresh, 'Show phrases').click();
   await expect(button(fresh, 'Greetings')).toBeVisible();
+  await fresh.close();
 });
 
 test('a phrase edited since the backup is shown, and either version can be had', async ({ page }) => {
   const backup = await backUpGreetings(page);
   await page.goto('/');
   await openCategory(page, 'Greetings');
-  for (const name of ['Edit', 'Hello']) await button(page, name).click();
+  await button(page, 'Edit').click();
+  await button(page, 'Done').waitFor();
+  await button(page, 'Hello').click();
   await field(page, 'What it says').fill('Hi there');
   await finishAdding(page);
 

@@ -32,6 +32,7 @@ export async function startAdding(page: Page) {
 export async function finishAdding(page: Page) {
   await button(page, 'Save').click();
   await button(page, 'Done').click();
+  await page.waitForURL(/\/phrases/);
 }
 
 /** From any tab. It ends on the board. */

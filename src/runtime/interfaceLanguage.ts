@@ -2,13 +2,15 @@ import { preferredLanguage } from '@/lib/locales';
 
 import type { Needs } from './types';
 
-/** A fresh install starts in the device's language, so that one tap is enough to talk in it. */
+/** A fresh install starts in the device's language, and so does one whose profile was lost to damage. */
 async function adoptDeviceLanguage({
+  damage,
   device,
   library,
   onboarded,
-}: Needs<'device' | 'library' | 'onboarded'>) {
-  if (onboarded.getState() || library.store.getState().profile.size > 0) return;
+}: Needs<'damage' | 'device' | 'library' | 'onboarded'>) {
+  const hasChosen = onboarded.getState() && !damage.getState()?.lost.includes('records');
+  if (hasChosen || library.store.getState().profile.size > 0) return;
   const primaryLang = preferredLanguage(device.locales());
   if (primaryLang === library.settings('profile').primaryLang) return;
   await library.saveSettings('profile', { primaryLang }, { keepStamp: true });
@@ -16,7 +18,7 @@ async function adoptDeviceLanguage({
 
 /** Keeps the interface in the primary language, unless another has been chosen for it on this device. */
 export async function followInterfaceLanguage(
-  needs: Needs<'device' | 'i18n' | 'languages' | 'library' | 'onboarded' | 'reportStorageFailure'>,
+  needs: Needs<'damage' | 'device' | 'i18n' | 'languages' | 'library' | 'onboarded' | 'reportStorageFailure'>,
 ) {
   const { i18n, languages, library } = needs;
   await adoptDeviceLanguage(needs).catch(needs.reportStorageFailure);

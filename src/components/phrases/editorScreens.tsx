@@ -9,6 +9,7 @@ import {
   blankPhrase,
   categoriesOf,
   colorAt,
+  editableIn,
   hasChanged,
   positionAt,
 } from '@/services/phrases';
@@ -51,9 +52,9 @@ function KeptPhraseEditor({ id = '', category = '', cell, offered }: PhraseAddre
     const fresh = begun ?? { ...blankPhrase(device.crypto.uuid(), categoryId, lang), ...words };
     const columns = tables.category.get(categoryId)?.columns;
     const position = columns && cell?.match(/^\d{1,4}$/) ? positionAt(Number(cell), columns) : fresh.position;
-    return tables.phrase.get(id) ?? { ...fresh, position };
+    return editableIn(tables.phrase, id) ?? { ...fresh, position };
   });
-  const [stored] = useState(() => library.store.getState().phrase.has(id));
+  const [stored] = useState(() => Boolean(editableIn(library.store.getState().phrase, id)));
   const [keeper] = useState(() => keptDrafts.open(phrase));
   useEffect(() => {
     if (hasChanged(phrase, keeper.resumed)) notices.done(t('phrases.unsaved.kept'));
@@ -85,7 +86,7 @@ export function CategoryEditorScreen({ id = '' }: { id?: string }) {
   const count = categoriesOf(useBoard()).length;
   const [category] = useState(
     () =>
-      library.store.getState().category.get(id) ??
+      editableIn(library.store.getState().category, id) ??
       keptDrafts.categories.begun().at(0) ??
       blankCategory(device.crypto.uuid(), colorAt(count)),
   );

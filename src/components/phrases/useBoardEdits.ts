@@ -4,7 +4,6 @@ import { useAttempt } from '@/components/ui';
 import { useShell, useWorkspace } from '@/runtime/context';
 import type { RecordChange, RecordTables } from '@/services/library';
 import {
-  askAboutRecording,
   categoriesOf,
   deletingCategory,
   deletingPhrases,
@@ -12,6 +11,7 @@ import {
   movingPhrases,
   movingToCell,
   reordering,
+  savePhrase,
   savingCategory,
   savingPhrase,
   type Section,
@@ -33,10 +33,8 @@ export function useBoardEdits() {
   const body = t('phrases.deleted.kept');
 
   return {
-    async savePhrase(original: Phrase, edited: Phrase) {
-      const saving = await askAboutRecording({ dialogs, i18n, library }, original, edited);
-      return save((_, tables) => saving(tables));
-    },
+    savePhrase: (original: Phrase, edited: Phrase) =>
+      attempt(() => savePhrase({ dialogs, i18n, library }, original, edited)),
     saveCategory: (original: Category, edited: Category, place?: number) =>
       save((_, tables) => savingCategory(tables, original, edited, place)),
     changePhrases: (ids: readonly string[], fields: Partial<Phrase>) =>

@@ -26,6 +26,8 @@ const SpeakingTile = memo(function SpeakingTile({ phrase, box, shownIn, insertin
       phrases.tiles.insert(phrase);
       return router.navigate('/');
     }
+    // As it was when the finger landed, since a slow touch can outlast the phrase.
+    if (playing) return speech.stop();
     const next = phrases.tiles.select(phrase, shownIn);
     if (next) router.navigate(`/phrases/${next}`);
   }

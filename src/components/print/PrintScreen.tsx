@@ -30,23 +30,23 @@ export function PrintScreen({ parent, only }: { parent?: Href; only?: string }) 
   const langs = [...new Set([primaryLang, secondaryLang ?? primaryLang])];
   const board = useBoard().filter(({ phrases }) => phrases.length > 0);
   const [paper, setPaper] = useState(() => usualPaper(device.locales().at(0)));
-  const [ticked, setTicked] = useState<readonly string[]>([only ?? primaryLang]);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set([only ?? primaryLang]));
   const choice = {
     paper,
-    letterBoards: langs.filter((lang) => ticked.includes(lang)),
-    sections: board.filter(({ id }) => ticked.includes(id)),
+    letterBoards: langs.filter((lang) => ticked.has(lang)),
+    sections: board.filter(({ id }) => ticked.has(id)),
   };
   const { busy, sendTo } = usePrinting(choice);
   const count = countPages(choice);
 
   function tick(...ids: string[]) {
-    const checked = ids.every((id) => ticked.includes(id));
-    const others = ticked.filter((id) => !ids.includes(id));
-    return {
-      role: 'checkbox',
-      checked,
-      onSelect: () => setTicked(checked ? others : [...others, ...ids]),
-    } as const;
+    const checked = ids.every((id) => ticked.has(id));
+    function onSelect() {
+      const next = new Set([...ticked, ...ids]);
+      if (checked) for (const id of ids) next.delete(id);
+      setTicked(next);
+    }
+    return { role: 'checkbox', checked, onSelect } as const;
   }
 
   const action = { busy, disabled: count === 0, style: flex.grow };

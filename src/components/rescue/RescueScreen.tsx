@@ -6,7 +6,6 @@ import {
   Button,
   Callout,
   Column,
-  Heading,
   ListRow,
   RowCard,
   Screen,
@@ -62,7 +61,7 @@ export function RescueScreen() {
       </RowCard>
       {strays > 0 && (
         <Column gap="sm">
-          <Heading>{t('rescue.strays.found', { total: strays })}</Heading>
+          <SpokenText preset="strong">{t('rescue.strays.found', { total: strays })}</SpokenText>
           <SpokenText>{t('rescue.strays.advice')}</SpokenText>
         </Column>
       )}

@@ -68,7 +68,9 @@ export function startRescue(
       damage.getState()?.lost.includes('access') &&
       !methodOf(access.method.getState().options).needs.handsFree;
     const { loaded } = needs.library.store.getState();
-    if (toldEarlier && loaded && !awaitsSwitch && (await media.unused()).length === 0) await damage.set(null);
+    if (!toldEarlier || !loaded || awaitsSwitch) return;
+    // After a repair that lost nothing, no screen offers to finish the rescue.
+    if (damage.getState()?.lost.length === 0 || (await media.unused()).length === 0) await damage.set(null);
   }
   const toldEarlier = damage.getState()?.told;
   needs.onClose(clock.after(TIDY_AFTER_MS, () => void tidy().catch(needs.reportStorageFailure)));

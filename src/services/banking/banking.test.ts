@@ -116,6 +116,7 @@ test('a line can be reworded before and after its take', async () => {
   await app.record();
   expect(app.tiles()).toEqual([['My voice', 'Hiya']]);
   const rewording = app.banking.reword(app.banking.draft().id, { text: 'Hiya, love', lang: 'en' });
+  await app.clock.advance(0);
   app.dialogs.store.getState().open[0].answer(null);
   await rewording;
   expect(app.talk.isRecorded({ text: 'Hiya, love', lang: 'en' })).toBe(true);

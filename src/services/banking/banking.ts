@@ -3,7 +3,6 @@ import type { RecordTables } from '@/services/library';
 import type { LocalValue } from '@/services/localValues';
 import { judgeTake, type FinishedTake } from '@/services/media';
 import {
-  askAboutRecording,
   blankCategory,
   blankPhrase,
   boardOf,
@@ -11,6 +10,7 @@ import {
   colorAt,
   keepingPlaces,
   ordersIn,
+  savePhrase,
   savingCategory,
   type KeptDrafts,
   type RewordingDeps,
@@ -115,7 +115,7 @@ export function createBanking(deps: Dependencies) {
     async reword(id: string, { text, lang, stretches }: Passage) {
       const fields = { text, lang, stretches: stretches ?? null };
       const phrase = stored(id);
-      if (phrase) await library.save(await askAboutRecording(deps, phrase, { ...phrase, ...fields }));
+      if (phrase) await savePhrase(deps, phrase, { ...phrase, ...fields });
       await changeLine(id, fields);
     },
 

@@ -90,6 +90,17 @@ describe('importing again', () => {
     ]);
   });
 
+  test('takes a list for an earlier list by another name, but not for a category that was made here', async () => {
+    const app = await startRuntime();
+    await addCategory(app, { name: 'Care', phrases: [{ text: 'Yes' }, { text: 'No' }] });
+    await bring(app, new File(['Yes\nNo\nMaybe'], 'Quiz.txt'));
+    await bring(app, new File(['Yes\nNo\nMaybe\nPass'], 'Pub quiz.txt'));
+    expect(wordsIn(app)).toEqual([
+      ['Care', 'Yes', 'No'],
+      ['Quiz', 'Yes', 'No', 'Maybe', 'Pass'],
+    ]);
+  });
+
   test('knows a recording whatever its id, as one that an earlier release imported', async () => {
     const app = await startRuntime();
     await addCategory(app, {

@@ -111,7 +111,8 @@ export async function findHomes(
   }
 
   const homes = new Map<Incoming, Home>();
-  type Overlap = { shared: number; incoming: number; there: number };
+  /** Of the `shared` phrases, those that were `imported` have the ids that an import gives. */
+  type Overlap = Record<'shared' | 'imported' | 'incoming' | 'there', number>;
 
   /** Settles each category that is still homeless in its candidate, if the two have enough in common. */
   async function settle(
@@ -123,7 +124,9 @@ export async function findHomes(
       if (!id || claimed.has(id) || !alive(tables.category.get(id))) continue;
       const home = await homeIn(id, category);
       const shared = home.phrases.filter(({ here }) => here).length;
-      if (!isEnough({ shared, incoming: home.phrases.length, there: held.get(id)?.size ?? 0 })) continue;
+      const imported = home.phrases.filter((phrase) => phrase.here?.id === phrase.id).length;
+      const there = held.get(id)?.size ?? 0;
+      if (!isEnough({ shared, imported, incoming: home.phrases.length, there })) continue;
       homes.set(category, home);
       claimed.add(id);
     }
@@ -139,10 +142,11 @@ export async function findHomes(
   // A name alone is not enough to go by.
   const related = ({ shared, incoming, there }: Overlap) =>
     shared > 0 && (shared * 2 >= incoming || shared * 2 > there);
-  // Boards of one set can be much alike, and each must stay whole.
-  const same = ({ shared, incoming, there }: Overlap) =>
+  // Boards of one set can be much alike, and each must stay whole. So can a starter set and anyone's list.
+  const same = ({ shared, imported, incoming, there }: Overlap) =>
     shared * 2 > incoming &&
-    (shared >= there || format === 'bank' || (format === 'list' && shared >= NEARLY_ALL * incoming));
+    (format === 'bank' ||
+      (imported * 2 > shared && (shared >= there || (format === 'list' && shared >= NEARLY_ALL * incoming))));
 
   await settle(
     ({ id }, at) => id ?? byContent[at],

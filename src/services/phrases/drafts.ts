@@ -104,8 +104,11 @@ export const changedFields = <Draft extends object>(original: Draft, edited: Dra
 export const hasChanged = <Draft extends object>(original: Draft, edited: Draft) =>
   Object.keys(changedFields(original, edited)).length > 0;
 
-/** A record that another device has deleted has only placeholders left. */
-const holdsFields = (record?: Phrase | Category) => record !== undefined && !isBlank(record);
+/** The stored record, unless another device has deleted it, which leaves only placeholders. */
+export function editableIn<Item extends Phrase | Category>(table: ReadonlyMap<string, Item>, id: string) {
+  const record = table.get(id);
+  return record && !isBlank(record) ? record : undefined;
+}
 
 /**
  * Saves only the fields that the editor changed, so a form left open does not undo an edit made
@@ -114,7 +117,7 @@ const holdsFields = (record?: Phrase | Category) => record !== undefined && !isB
 export function savingPhrase(tables: BoardTables, original: Phrase, edited: Phrase) {
   const held = tables.phrase.get(edited.id);
   if (held && !hasChanged(original, edited)) return [];
-  const changed = holdsFields(held) ? changedFields(original, edited) : edited;
+  const changed = editableIn(tables.phrase, edited.id) ? changedFields(original, edited) : edited;
   const fields: Partial<FieldsOf<'phrase'>> = { ...changed, deleted: false };
   if (fields.categoryId) fields.order = ordersIn(boardOf(tables), fields.categoryId)(0);
   if (edited.position && edited.categoryId !== original.categoryId) fields.position = null;
@@ -134,7 +137,7 @@ export function savingCategory(
   const section = board.find((other) => other.id === id);
   const [own, ...pushed] = place === undefined ? [] : placeAt(siblings, id, place);
   const changed = {
-    ...(holdsFields(tables.category.get(id))
+    ...(editableIn(tables.category, id)
       ? changedFields(original, edited)
       : { ...edited, order: ordersAfter(siblings)(0) }),
     ...(own && { order: own.order }),

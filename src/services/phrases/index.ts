@@ -15,6 +15,7 @@ export {
   blankPhrase,
   checkCategory,
   checkPhrase,
+  editableIn,
   hasChanged,
   linkingTo,
   lossOfTake,
@@ -29,7 +30,7 @@ export { hostOf } from './link';
 export { byOrder, ordersAfter } from './order';
 export { cellsOf, keepingPlaces, movingToCell, positionAt, type Cell, type Gap } from './positions';
 export { createRecentlyDeleted, type DeletedEntry } from './recentlyDeleted';
-export { askAboutMergedRecording, askAboutRecording, NO_RECORDING, type RewordingDeps } from './rewording';
+export { askAboutMergedRecording, NO_RECORDING, savePhrase, type RewordingDeps } from './rewording';
 export { createPhraseSearch, findCategories } from './search';
 export { createPhraseSpeaker } from './speaker';
 export { createTakes } from './takes';

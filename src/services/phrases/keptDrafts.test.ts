@@ -2,6 +2,7 @@ import { clip, startBoard } from '@test/phrases';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
+import { blankTombstone } from '@/lib/records';
 import { UNSORTED_ID } from '@/types/records';
 
 import { blankCategory, blankPhrase } from '.';
@@ -35,6 +36,16 @@ test('a draft comes back as it was typed, though it could not be saved, and its 
   expect(app.keptDrafts.begun()).toEqual([phrase]);
   expect(app.keptDrafts.open(phrase).resumed).toEqual(edited);
   expect(await app.media.keys()).toEqual([edited.imageKey, edited.audioKey]);
+});
+
+test('a draft keeps the words of a phrase that has been deleted elsewhere', async () => {
+  const app = await startBoard();
+  const tea = await app.addPhrase(UNSORTED_ID, { text: 'Tea' });
+  app.keptDrafts.open(tea).keep({ ...tea, label: 'Cuppa' });
+  await app.library.exclusively(async (publish) => publish([blankTombstone({ ...tea, deleted: true })]));
+  const [original] = app.keptDrafts.begun();
+  const saved = await app.edit(original, app.keptDrafts.open(original).resumed);
+  expect(saved).toMatchObject({ text: 'Tea', label: 'Cuppa', deleted: false });
 });
 
 test('a draft undoes no edit made elsewhere, and editing another phrase does not displace it', async () => {

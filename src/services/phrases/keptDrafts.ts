@@ -7,7 +7,7 @@ import type { SettledTime } from '@/services/localValues/settledTime';
 import type { Recorded } from '@/services/media';
 import { categorySchema, phraseSchema, type Category, type Phrase } from '@/types/records';
 
-import { changedFields, hasChanged } from './drafts';
+import { changedFields, editableIn, hasChanged } from './drafts';
 import { oldestKeptAt } from './recentlyDeleted';
 
 /** A phrase in the making, which may be empty or too long, or have half a link. */
@@ -82,7 +82,7 @@ function keepDrafts<Draft extends Phrase | Category>(
 
   return {
     store: drafts,
-    /** New records that were never saved, as their editors first showed them. */
+    /** Records that were never saved, or have been deleted elsewhere, as their editors first showed them. */
     begun: () => list().flatMap(({ original }) => (stored(original.id) ? [] : [original])),
 
     open(original: Draft): DraftKeeper<Draft> {
@@ -129,12 +129,12 @@ export function createKeptDrafts(deps: Dependencies) {
   const tables = library.store.getState;
   const phrases = keepDrafts<Phrase>(
     local.define('phraseDrafts', draftsOf<Phrase>(unfinishedPhraseSchema), []),
-    (id) => tables().phrase.get(id),
+    (id) => editableIn(tables().phrase, id),
     deps,
   );
   const categories = keepDrafts<CategoryDraft>(
     local.define('categoryDrafts', draftsOf<CategoryDraft>(unfinishedCategorySchema), []),
-    (id) => tables().category.get(id),
+    (id) => editableIn(tables().category, id),
     deps,
   );
   return {

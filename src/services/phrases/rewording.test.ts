@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { UNSORTED_ID } from '@/types/records';
 
-import { askAboutRecording } from './rewording';
+import { savePhrase } from './rewording';
 
 const questionsOf = (app) => app.dialogs.store.getState().open;
 
@@ -14,10 +14,11 @@ async function withTea(text = 'Tea, please') {
   const tea = await app.addPhrase(UNSORTED_ID, { text, audioKey });
   /** Saves an editor that was opened on `original`, and gives what it asked. */
   async function save(fields, answer = null, original = tea) {
-    const saving = askAboutRecording(app, original, { ...original, ...fields });
+    const saving = savePhrase(app, original, { ...original, ...fields });
+    await app.clock.advance(0);
     const [question] = questionsOf(app);
     question?.answer(answer);
-    await app.library.save(await saving);
+    await saving;
     return question?.body;
   }
   return { ...app, tea, newTake, save, now: () => app.phraseWith(tea.id) };

@@ -48,7 +48,6 @@ export function createTiles(deps: Dependencies) {
   function express(phrase: Phrase, inSentence: boolean) {
     const words = messageTextOf(phrase);
     if (!inSentence || !words) {
-      if (speech.store.getState().sounding?.tag === phrase.id) return speech.stop();
       void deps.say(phrase);
     } else {
       const last = added.at(-1);

@@ -190,6 +190,27 @@ test('a file that ends early keeps what came before, and is set aside unchanged 
   expect(existsSync(phone.file)).toBe(false);
 });
 
+test('someone whose profile is lost goes on in the device’s language', async () => {
+  const phone = await livedIn();
+  phone.device.locales = () => ['sv-SE'];
+  await phone.app().library.saveSettings('profile', { primaryLang: 'sv' });
+  await phone.damage(wipePagesWith('"primaryLang":"sv"'));
+  await phone.repair();
+  expect(phone.app().damage.getState().lost).toEqual(['records']);
+  expect(phone.app().languages.store.getState().active).toBe('sv');
+});
+
+test('after a repair that lost nothing, files that nothing needs are removed again', async () => {
+  const phone = await livedIn();
+  const recordings = await phone.app().media.keys();
+  await phone.app().media.add({ bytes: Uint8Array.of(1), type: 'audio/wav' });
+  await phone.repair();
+  await phone.app().damage.set({ ...phone.app().damage.getState(), told: true });
+  await phone.restart();
+  await phone.clock.advance(2 * MINUTE);
+  expect(await phone.app().media.keys()).toEqual(recordings);
+});
+
 test('a passing failure to open is not called damage, and Try again recovers', async () => {
   const phone = await livedIn();
   vi.spyOn(phone.device.sqlite, 'open').mockRejectedValueOnce(new Error('database is locked'));

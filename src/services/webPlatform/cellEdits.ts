@@ -2,9 +2,9 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import {
-  askAboutRecording,
   byOrder,
   checkPhrase,
+  savePhrase,
   type Problem,
   type RewordingDeps,
 } from '@/services/phrases';
@@ -59,7 +59,7 @@ export function createCellEdits(deps: RewordingDeps) {
       ...(field === 'text' ? reworded(latest, typed.trim()) : { label: typed }),
     });
     if (problems) return { phrase, field, typed, problem: Object.values(problems)[0] };
-    return library.save(await askAboutRecording(deps, latest, record)).then(
+    return savePhrase(deps, latest, record).then(
       () => null,
       (error: unknown) => ({ phrase, field, typed, failure: { error } }),
     );
