@@ -1,13 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import {
-  byOrder,
-  checkPhrase,
-  savePhrase,
-  type Problem,
-  type RewordingDeps,
-} from '@/services/phrases';
+import { byOrder, checkPhrase, savePhrase, type Problem, type RewordingDeps } from '@/services/phrases';
 import { reworded } from '@/services/typing';
 import type { Phrase } from '@/types/records';
 
