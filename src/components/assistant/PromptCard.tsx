@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PassageText } from '@/components/shortcuts/PassageText';
-import { flex, Heading, useFewLines } from '@/components/ui';
+import { flex, Heading, useWindowShape } from '@/components/ui';
 import type { Passage } from '@/services/speech/types';
 import { corner, space, useTheme } from '@/theme';
 
@@ -16,7 +16,7 @@ interface Props {
 /** A reminder of the message that is being asked about. */
 export function PromptCard({ heading, message, children }: Props) {
   const { colors, outlineWidth } = useTheme();
-  const fewLines = useFewLines();
+  const { short } = useWindowShape();
   if (message.text === '') return null;
   return (
     <View
@@ -27,7 +27,7 @@ export function PromptCard({ heading, message, children }: Props) {
     >
       <View style={flex.fill}>
         <Heading>{heading}</Heading>
-        <PassageText {...message} preset="input" numberOfLines={fewLines ? 1 : 3} />
+        <PassageText {...message} preset="input" numberOfLines={short ? 1 : 3} />
       </View>
       {children}
     </View>

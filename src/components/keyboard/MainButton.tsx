@@ -23,7 +23,8 @@ interface Props {
 
 const TABLET_GROWTH = 1.3;
 const DETAIL_HEIGHT = 20;
-const SMALLEST_BESIDE_ICON = 15;
+/** The icon goes sooner than shrink the label under this share of its size. */
+const LEAST_SHARE = 0.83;
 
 /** The composer's main action. Its label fits itself to the button, so that Speak turning to Stop moves nothing. */
 export function MainButton({ label, detail, icon, onSelect }: Props) {
@@ -43,8 +44,9 @@ export function MainButton({ label, detail, icon, onSelect }: Props) {
           maxLines: 2,
         })
       : largest;
+  const alone = fittedBeside(0);
   const besideIcon = fittedBeside(iconSize + space.md);
-  const withIcon = besideIcon >= Math.min(largest, SMALLEST_BESIDE_ICON);
+  const withIcon = besideIcon >= Math.min(alone, fontSize * LEAST_SHARE);
 
   return (
     <View style={styles.room} onLayout={onLayout}>
@@ -62,7 +64,7 @@ export function MainButton({ label, detail, icon, onSelect }: Props) {
                 {withIcon && <Icon name={icon} size={iconSize} color={color} />}
                 <Text
                   preset="action"
-                  size={withIcon ? besideIcon : fittedBeside(0)}
+                  size={withIcon ? besideIcon : alone}
                   color={color}
                   align="center"
                   style={flex.shrink}

@@ -2,7 +2,7 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { PointerHint } from '@/components/access/pointer/PointerHint';
 import { SwitchHint } from '@/components/access/SwitchHint';
@@ -22,7 +22,7 @@ import {
   useWindowShape,
 } from '@/components/ui';
 import { useRuntime, useSettings } from '@/runtime/context';
-import { size } from '@/theme';
+import { size, space } from '@/theme';
 
 import { stepsFor } from './steps';
 
@@ -38,7 +38,7 @@ const ROOMY_HEIGHT = 700;
 export function Onboarding({ signInStep }: Props) {
   const { t } = useTranslation();
   const { onboarded, device, speech } = useRuntime();
-  const { height, twoPanes } = useWindowShape();
+  const { height, short, twoPanes } = useWindowShape();
   const low = height < ROOMY_HEIGHT;
   const { handsFree } = useMethodNeeds();
   // The web platform has no scanning or dwell, so their users could not come back from it.
@@ -66,6 +66,7 @@ export function Onboarding({ signInStep }: Props) {
   const { name, content } = steps[index];
   const first = index === 0;
   const last = index === steps.length - 1;
+  const title = <Title centered>{t(`onboarding.titles.${name}`)}</Title>;
 
   const footer = (
     <>
@@ -98,27 +99,33 @@ export function Onboarding({ signInStep }: Props) {
       }
     >
       <Row style={styles.top}>
-        {!first && (
-          <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => goTo(index - 1)} />
-        )}
-        <Text preset="caption" tone="softInk" style={flex.grow}>
-          {t('onboarding.step', { step: index + 1, steps: steps.length })}
-        </Text>
-        {first && offersWebPlatform && (
-          <Button
-            role="link"
-            tone="quiet"
-            icon="supporter"
-            label={t('onboarding.webPlatform')}
-            // With a page load, so that the database does not stay open behind it.
-            onSelect={() => openURL('/manage')}
-            style={styles.link}
-          />
-        )}
+        <View style={[styles.side, short && flex.fill]}>
+          {!first && (
+            <Button shape="icon" icon="back" label={t('common.back')} onSelect={() => goTo(index - 1)} />
+          )}
+          <Text preset="caption" tone="softInk" style={flex.shrink}>
+            {t('onboarding.step', { step: index + 1, steps: steps.length })}
+          </Text>
+        </View>
+        {short && <View style={styles.title}>{title}</View>}
+        <View style={[styles.end, short && flex.fill]}>
+          {' '}
+          {first && offersWebPlatform && (
+            <Button
+              role="link"
+              tone="quiet"
+              icon="supporter"
+              label={t('onboarding.webPlatform')}
+              // With a page load, so that the database does not stay open behind it.
+              onSelect={() => openURL('/manage')}
+              style={styles.link}
+            />
+          )}
+        </View>
       </Row>
       <Column gap="xs" style={styles.greeting}>
         {first && !low && !twoPanes && <LeafMark size={MARK_SIZE} />}
-        <Title centered>{t(`onboarding.titles.${name}`)}</Title>
+        {!short && title}
         <SpokenText align="center">{t(`onboarding.prompts.${name}`)}</SpokenText>
         {first && low && <SwitchHint />}
       </Column>
@@ -138,7 +145,10 @@ export function Onboarding({ signInStep }: Props) {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center', minHeight: size.target },
-  link: { flexShrink: 1, paddingHorizontal: 0 },
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1.6 },
+  end: { flexShrink: 1, alignItems: 'flex-end' },
+  link: { paddingHorizontal: 0 },
   preview: { flexGrow: 1, justifyContent: 'center' },
   greeting: { alignItems: 'center' },
 });

@@ -44,7 +44,7 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   const fewLines = useFewLines();
-  const maxWidth = useTextStyle({}).fontSize * ADVICE_EMS;
+  const maxWidth = Math.min(useTextStyle({}).fontSize * ADVICE_EMS, size.readable);
   useSpoken(body === undefined ? title : `${title}. ${body}`);
   return (
     <Column style={styles.middle}>

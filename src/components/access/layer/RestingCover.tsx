@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
+import { FooterButtons } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 
 import { TopCover } from './TopCover';
@@ -13,9 +13,14 @@ export function RestingCover() {
       title={t('access.resting.title')}
       body={t('access.resting.body')}
       onClose={access.selector.wake}
-    >
-      <Button tone="primary" icon="wake" label={t('access.tools.wake')} onSelect={access.selector.wake} />
-      <Button icon="call" label={t('access.tools.call')} onSelect={access.call} />
-    </TopCover>
+      footer={
+        <FooterButtons
+          buttons={[
+            { tone: 'primary', icon: 'wake', label: t('access.tools.wake'), onSelect: access.selector.wake },
+            { icon: 'call', label: t('access.tools.call'), onSelect: access.call },
+          ]}
+        />
+      }
+    />
   );
 }

@@ -12,7 +12,7 @@ interface Props {
   onClose(): void;
   /** Stays in view, however long the rest is. */
   footer?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A question that stays above every dialog. */

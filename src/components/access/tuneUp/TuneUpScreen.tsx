@@ -10,6 +10,7 @@ import {
   goBack,
   Heading,
   Icon,
+  Prose,
   Screen,
   SpokenText,
   Text,
@@ -17,6 +18,7 @@ import {
   useFewLines,
   useFormat,
   useSpoken,
+  useWindowShape,
 } from '@/components/ui';
 import { useRuntime } from '@/runtime/context';
 import { ENOUGH_ATTEMPTS, methodOf, type Advice, type Outcome } from '@/services/access';
@@ -38,16 +40,21 @@ const SETTING_TITLES = {
 
 /** How much of its room the longest bar takes, which leaves the rest to its figure. */
 const LONGEST_BAR_PERCENT = 72;
+/** Of a line, for the name beside a bar. */
+const NAME_SHARE = 0.32;
 
 function Bar({ name, share, color }: { name: string; share: number; color: string }) {
   const figure = useFormat().percent(share);
   useSpoken(`${name}, ${figure}`);
+  const { width, short } = useWindowShape();
+  const nameAbove = useFewLines() && !short;
+  const beside = nameAbove ? 0 : (Math.min(width, size.readable) - 4 * space.lg) * (1 - NAME_SHARE);
   return (
-    <View style={styles.line}>
-      <Text preset="caption" tone="softInk" style={styles.barName}>
+    <View style={!nameAbove && styles.line}>
+      <Prose preset="caption" tone="softInk" beside={beside} style={!nameAbove && styles.barName}>
         {name}
-      </Text>
-      <View style={[styles.line, flex.fill]}>
+      </Prose>
+      <View style={[styles.line, !nameAbove && flex.fill]}>
         <View style={[styles.bar, { width: `${share * LONGEST_BAR_PERCENT}%`, backgroundColor: color }]} />
         <Text preset="label">{figure}</Text>
       </View>
@@ -72,7 +79,7 @@ function AdviceNote({ advice, options }: { advice: Advice; options: AccessOption
       <Heading preset="heading" color={onChip}>
         {title}
       </Heading>
-      <Text color={onChip}>{body}</Text>
+      <Prose color={onChip}>{body}</Prose>
       <View style={[styles.line, styles.wrapping]}>
         <Text preset="strong" color={onChip} style={[flex.grow, flex.shrink]}>
           {setting}
@@ -161,6 +168,6 @@ const styles = StyleSheet.create({
   note: { gap: space.sm, marginTop: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrapping: { flexWrap: 'wrap' },
-  barName: { width: '32%' },
+  barName: { width: `${NAME_SHARE * 100}%` },
   bar: { height: size.smallIcon, minWidth: space.xs, flexShrink: 1, borderRadius: corner.paper },
 });

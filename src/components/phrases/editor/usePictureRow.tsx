@@ -57,6 +57,7 @@ export function usePictureRow({ onSymbol, text, lang, sources, ...picture }: Pro
     styles.dashed,
     { borderColor: colors.outline, borderWidth: outlineWidth * 2 },
   ];
+  const inner = [flex.fill, { borderRadius: corner.control - outlineWidth * 2 }];
   const chosen = picture.symbol ?? picture.imageKey;
   useSpokenChange(`${t('phrases.editor.picture')}. ${chosen ? t('common.on') : t('common.off')}`);
   const row = (
@@ -67,7 +68,7 @@ export function usePictureRow({ onSymbol, text, lang, sources, ...picture }: Pro
           onSelect={() => onSymbol(null)}
           style={[flex.fill, styles.round, { borderColor: colors.accent, borderWidth: outlineWidth * 2 }]}
         >
-          <Picture {...picture} style={[flex.fill, styles.inner]} />
+          <Picture {...picture} style={inner} />
           <Corner icon="close" />
         </Selectable>
       ) : best ? (
@@ -76,7 +77,7 @@ export function usePictureRow({ onSymbol, text, lang, sources, ...picture }: Pro
           onSelect={() => onSymbol(best.id)}
           style={vacant}
         >
-          <Picture symbol={best.id} style={[flex.fill, styles.inner]} />
+          <Picture symbol={best.id} style={inner} />
           <Corner icon="add" />
         </Selectable>
       ) : (
@@ -100,7 +101,6 @@ export function usePictureRow({ onSymbol, text, lang, sources, ...picture }: Pro
 const styles = StyleSheet.create({
   row: { minHeight: size.action },
   round: { borderRadius: corner.control },
-  inner: { borderRadius: corner.control - space.xs / 2 },
   dashed: { borderStyle: 'dashed' },
   empty: { opacity: opacity.disabled },
   corner: {
