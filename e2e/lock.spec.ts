@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { fingersOn, middleOf } from './support/fingers';
 import { say } from './support/keyboard';
 import { onboard } from './support/onboarding';
+import { settle } from './support/routes';
 import { litNames, startScanning } from './support/switch';
 import { button, expect, openSettings, openTab, test } from './support/test';
 import { spokenTexts } from './support/voices';
+
+test.use({ hasTouch: true });
 
 const asked = (page: Page) => page.getByRole('heading', { name: 'Enter the PIN' });
 
@@ -32,6 +36,18 @@ test('a PIN guards Settings and the editors, by deep link and after a reload', a
   }
   await enter(page, '2468');
   await expect(page.getByRole('radio', { name: 'High contrast' })).toBeVisible();
+});
+
+test('two thumbs that overlap lose no digit of the PIN', async ({ page }) => {
+  await setPin(page);
+  for (const name of ['Keyboard', 'Settings']) await openTab(page, name);
+  await settle(page);
+  const fingers = await fingersOn(page);
+  for (const pair of ['24', '68']) {
+    for (const thumb of [0, 1]) await fingers.land(await middleOf(button(page, pair[thumb])), thumb);
+    for (const thumb of [0, 1]) await fingers.lift(thumb);
+  }
+  await expect(button(page, 'Appearance')).toBeVisible();
 });
 
 test('five wrong PINs pause the pad through a restart, and speech goes on', async ({ page }) => {

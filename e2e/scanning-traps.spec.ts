@@ -1,8 +1,10 @@
+import { reconnect, registerAccount, signIn } from './support/account';
 import { middleOf } from './support/fingers';
-import { key } from './support/keyboard';
+import { expectMessage, key, say } from './support/keyboard';
 import { onboard } from './support/onboarding';
 import { openBuilder, pass, startScanning, stopTime, switchUser } from './support/switch';
 import { button, expect, openSettings, test } from './support/test';
+import { spokenTexts } from './support/voices';
 
 test.beforeEach(({ page }) => onboard(page));
 
@@ -40,6 +42,20 @@ test('a live test that is still running gives the switch back for the trial', as
   await user.pick('Keep');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(button(page, 'Try again')).toBeHidden();
+});
+
+test('a switch that a trial has no use for neither types into the covered message nor speaks it', async ({
+  page,
+}) => {
+  const account = await registerAccount(page);
+  await signIn(page, account);
+  await say(page, 'hello');
+  await account.push({ kind: 'access', id: 'access', pointerEnabled: true });
+  await reconnect(page);
+  await button(page, 'Keep').waitFor();
+  for (const code of ['Space', 'Enter', 'Escape']) await page.keyboard.press(code);
+  await expectMessage(page, 'Hello');
+  expect(await spokenTexts(page)).toEqual(['Hello']);
 });
 
 test('a hand that rests on the corner does not stop the scan, and taps cannot keep it off', async ({

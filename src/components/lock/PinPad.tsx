@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import {
   Button,
@@ -32,14 +33,16 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
   const { t } = useTranslation();
   const { colors, outlineWidth } = useTheme();
   const { short } = useWindowShape();
-  const [pin, setPin] = useState('');
+  // A second thumb may land before the first has lifted, so a key reads the digits only when it counts.
+  const [digits] = useState(() => createStore(() => ''));
+  const pin = useStore(digits);
 
   useSpoken(prompt);
   useSpokenChange(t('common.pageOf', { page: pin.length, pages: PIN_LENGTH }));
 
   function press(digit: string) {
-    const longer = pin + digit;
-    setPin(longer.length < PIN_LENGTH ? longer : '');
+    const longer = digits.getState() + digit;
+    digits.setState(longer.length < PIN_LENGTH ? longer : '');
     if (longer.length === PIN_LENGTH) onComplete(longer);
   }
 
@@ -98,7 +101,7 @@ export function PinPad({ prompt, disabled, onComplete, onCancel, children }: Pro
             icon="backspace"
             label={t('common.delete')}
             disabled={pin === ''}
-            onSelect={() => setPin(pin.slice(0, -1))}
+            onSelect={() => digits.setState((typed) => typed.slice(0, -1))}
             style={keyStyle}
           />
         </Row>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { flex, NoticeHost, SelectorView, useWindowShape } from '@/components/ui';
+import { Layer } from '@/components/ui/overlays/Overlay';
 import { useShell } from '@/runtime/context';
 import {
   methodOf,
@@ -64,9 +65,9 @@ export function AccessFrame({
         {/* If a phone flattened this view, a lit control in it would rise above the screen switch. */}
         <View collapsable={false} style={flex.fill}>
           <NoticeHost>
-            <View collapsable={false} style={flex.fill} aria-hidden={covered} {...{ inert: covered }}>
+            <Layer covered={covered} style={flex.fill}>
               {children}
-            </View>
+            </Layer>
             {cover}
           </NoticeHost>
           <CallWarning selector={selector}>

@@ -19,7 +19,7 @@ import { useKeyListener, usePractice } from './usePractice';
 export function PointerPractice({ draft }: DraftProps) {
   const { input } = useShell().device;
   const covered = useCovered();
-  const running = useIsFocused() && !covered && !draft.onTrial;
+  const running = useIsFocused() && !covered;
   const { options, keys } = draft;
   const byPointer = useMemo(() => ({ options: { ...options, ...turnOn('pointer') }, keys }), [options, keys]);
   const selector = usePractice(byPointer, running);

@@ -16,9 +16,9 @@ const CoveredContext = createContext(false);
 export const useCovered = () => use(CoveredContext);
 
 /** A covered layer is taken away from screen readers and from the Tab key. */
-function Layer({ covered, ...view }: ViewProps & { covered: boolean }) {
+export function Layer({ covered, ...view }: ViewProps & { covered: boolean }) {
   return (
-    <CoveredContext value={covered}>
+    <CoveredContext value={useCovered() || covered}>
       <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} {...view} />
     </CoveredContext>
   );
