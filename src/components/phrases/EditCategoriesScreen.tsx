@@ -40,7 +40,7 @@ export function EditCategoriesScreen() {
           <ArrangeButtons
             index={index}
             count={categoriesOf(board).length}
-            onMove={(to) => edits.placeCategory(board[index].id, to)}
+            onMove={(move) => edits.placeCategory(board[index].id, move)}
           />
         </Row>
       }

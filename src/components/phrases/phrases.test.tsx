@@ -106,3 +106,39 @@ test('with only Unsorted, Edit leads to its phrases, whose colour can go back to
   for (const name of ['Save', 'Tack']) await press(name);
   expect(screen.getByRole('radio', { name: 'The category’s colour' })).toBeChecked();
 });
+
+describe('presses that come before the last one is stored', () => {
+  const TEXTS = ['One', 'Two', 'Three'];
+
+  async function startWithThree(url: string) {
+    const phrases = TEXTS.map((text, order) => ({
+      kind: 'phrase' as const,
+      id: ID.replace(/1$/, String(order)),
+      fields: { categoryId: UNSORTED_ID, text, lang: 'en' as const, order },
+    }));
+    const { advance } = await renderApp({ url, prepare: ({ library }) => library.save(phrases) });
+    return async (role: string, ...names: string[]) => {
+      layOut();
+      for (const name of names) fireEvent.press(screen.getByRole(role, { name }));
+      await advance();
+    };
+  }
+  const expectOrder = (role: string, names: string[]) =>
+    names.forEach((name, index) => expect(screen.getAllByRole(role)[index]).toHaveAccessibleName(name));
+
+  test('each move a tile on, as far as the end', async () => {
+    const press = await startWithThree(`/edit/board?category=${UNSORTED_ID}`);
+    await press('button', 'Arrange');
+    await press('checkbox', 'One');
+    await press('button', 'Later', 'Later', 'Later');
+    expectOrder('checkbox', ['Two', 'Three', 'One']);
+  });
+
+  test('pin phrases in the order of the presses', async () => {
+    const press = await startWithThree('/settings/pinned');
+    await press('button', 'Pin a phrase');
+    await press('checkbox', 'Three', 'One');
+    await press('button', 'Close');
+    expectOrder('radio', ['Three', 'One']);
+  });
+});

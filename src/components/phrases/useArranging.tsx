@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, type ButtonProps } from '@/components/ui';
-import { cellsOf, positionAt, type Gap, type Section } from '@/services/phrases';
+import { cellsOf, positionAt, type Gap, type Move, type Section } from '@/services/phrases';
 import type { Phrase, Position } from '@/types/records';
 
 import { ArrangeButtons } from './ArrangeButtons';
@@ -26,7 +26,7 @@ export function useArranging(phrases: readonly Phrase[], section: Section | null
   // The spare row is where fixed columns grow.
   const cells = useMemo(() => (section ? cellsOf(section, 1) : phrases), [phrases, section]);
   const index = chosen.length === 1 && section ? cells.findIndex(({ id }) => id === chosen[0]) : -1;
-  const moveTo = (to: number) => section && edits.placePhrase(section.id, chosen[0], to);
+  const place = (move: Move) => section && edits.placePhrase(section.id, chosen[0], move);
   const all = chosen.length === ids.length;
   const toggle = (id: string) =>
     setTicked(new Set(ticked?.has(id) ? chosen.filter((other) => other !== id) : [...chosen, id]));
@@ -50,13 +50,13 @@ export function useArranging(phrases: readonly Phrase[], section: Section | null
     gap({ cell }: Gap, add: (position: Position) => void) {
       const position = positionAt(cell, columns ?? 1);
       return on
-        ? ({ position, mark: 'swipes', disabled: index < 0, onSelect: () => moveTo(cell) } as const)
+        ? ({ position, mark: 'swipes', disabled: index < 0, onSelect: () => place(() => cell) } as const)
         : { position, onSelect: () => add(position) };
     },
     tools: (
       <>
         <Row wrap gap="xs">
-          <ArrangeButtons index={index} count={cells.length} columns={columns} onMove={moveTo} />
+          <ArrangeButtons index={index} count={cells.length} columns={columns} onMove={place} />
           <Button {...bulk} icon="move" label={t('phrases.arrange.move')} onSelect={() => setMoving(true)} />
           <Button
             {...bulk}

@@ -5,15 +5,18 @@ import { useShell, useWorkspace } from '@/runtime/context';
 import type { RecordChange, RecordTables } from '@/services/library';
 import {
   categoriesOf,
+  cellsOf,
   deletingCategory,
   deletingPhrases,
   keepingPlaces,
+  moving,
   movingPhrases,
   movingToCell,
   reordering,
   savePhrase,
   savingCategory,
   savingPhrase,
+  type Move,
   type Section,
 } from '@/services/phrases';
 import type { Category, Phrase } from '@/types/records';
@@ -47,15 +50,20 @@ export function useBoardEdits() {
       ),
     movePhrases: (ids: readonly string[], categoryId: string) =>
       save((board) => movingPhrases(board, ids, categoryId)),
-    /** To an index among the category's cells. */
-    placePhrase: (categoryId: string, id: string, to: number) =>
+    /** Among the category's cells, with their spare row. */
+    placePhrase: (categoryId: string, id: string, move: Move) =>
       saveIn(categoryId, (section) =>
-        section.category?.columns
-          ? movingToCell(section, id, to)
-          : reordering('phrase', section.phrases, id, to),
+        moving(cellsOf(section, 1), id, move, (to) =>
+          section.category?.columns
+            ? movingToCell(section, id, to)
+            : reordering('phrase', section.phrases, id, to),
+        ),
       ),
-    placeCategory: (id: string, to: number) =>
-      save((board) => reordering('category', categoriesOf(board), id, to)),
+    placeCategory: (id: string, move: Move) =>
+      save((board) => {
+        const categories = categoriesOf(board);
+        return moving(categories, id, move, (to) => reordering('category', categories, id, to));
+      }),
 
     async deletePhrases(ids: readonly string[]) {
       const title = t('phrases.arrange.delete', { count: ids.length });

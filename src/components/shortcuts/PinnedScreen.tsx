@@ -24,7 +24,7 @@ import {
 } from '@/components/ui';
 import { stringsToSay } from '@/i18n';
 import { useRuntime } from '@/runtime/context';
-import { captionOf } from '@/services/phrases';
+import { captionOf, moving, type Move } from '@/services/phrases';
 import { isPinned, movingPin, nextPinOrder, pinnedIn, pinning, rewordingsIn } from '@/services/shortcuts';
 import { QUICK_REPLIES, type Phrase, type QuickReply } from '@/types/records';
 
@@ -125,6 +125,10 @@ export function PinnedScreen() {
   const hasPhrases = useBoard().some((section) => section.phrases.length > 0);
   const pin = ({ id }: Phrase, on: boolean) =>
     attempt(() => library.save(({ phrase }) => pinning(phrase, id, on)));
+  const place = (move: Move) =>
+    library.save(({ phrase }) =>
+      moving(pinnedIn(phrase), chosen, move, (to) => movingPin(phrase, chosen, to)),
+    );
 
   function writeNew() {
     const lang = languages.store.getState().active;
@@ -178,7 +182,7 @@ export function PinnedScreen() {
             <ArrangeButtons
               index={index}
               count={pinned.length}
-              onMove={(to) => attempt(() => library.save(({ phrase }) => movingPin(phrase, chosen, to)))}
+              onMove={(move) => attempt(() => place(move))}
             />
             <Button
               shape="stacked"

@@ -3,6 +3,23 @@ import type { RecordChange } from '@/services/library';
 import type { Section } from './board';
 import { ordersAfter, placeAt, type Ordered } from './order';
 
+/** From an index to another. It is applied when it is saved, so that quick presses add up. */
+export type Move = (from: number) => number;
+
+export const canMove = (move: Move, from: number, count: number) =>
+  from >= 0 && move(from) !== from && move(from) >= 0 && move(from) < count;
+
+/** The changes that make the move, unless it leads out of the list or the item has left it. */
+export function moving(
+  items: readonly { id: string }[],
+  id: string,
+  move: Move,
+  placingAt: (index: number) => RecordChange[],
+): RecordChange[] {
+  const from = items.findIndex((item) => item.id === id);
+  return canMove(move, from, items.length) ? placingAt(move(from)) : [];
+}
+
 export const reordering = (
   kind: 'category' | 'phrase',
   siblings: readonly Ordered[],

@@ -24,7 +24,16 @@ export {
   type Checked,
   type Problem,
 } from './drafts';
-export { deletingCategory, deletingPhrases, movingPhrases, ordersIn, reordering } from './edits';
+export {
+  canMove,
+  deletingCategory,
+  deletingPhrases,
+  moving,
+  movingPhrases,
+  ordersIn,
+  reordering,
+  type Move,
+} from './edits';
 export { createKeptDrafts, type DraftKeeper, type KeptDraft, type KeptDrafts } from './keptDrafts';
 export { hostOf } from './link';
 export { byOrder, ordersAfter } from './order';
