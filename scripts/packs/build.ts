@@ -7,6 +7,7 @@ import { withCompounds } from './compounds';
 import { readLines, tokeniseTexts, type Texts } from './corpus';
 import { dictionaryFor } from './dictionary';
 import { encodeWords, fitToBudget } from './encode';
+import { withEndings } from './endings';
 import { estimate } from './estimate';
 import { corpusWordsIn, withWholeNames } from './names';
 import { pruner } from './prune';
@@ -30,7 +31,7 @@ interface Order {
   lang: LanguageTag;
   texts: Texts;
   stockNames: readonly string[];
-  /** The most bytes that the pack may take. */
+  /** The most bytes that the words and n-grams may take. */
   budget: number;
 }
 
@@ -46,5 +47,10 @@ export async function buildPack({ lang, texts, stockNames, budget }: Order): Pro
     essentials: splitter?.essentials,
   });
   const table = tabulate(corpus);
-  return fitToBudget(encodeWords(corpus.words.slice(0, -1)), pruner(table, estimate(corpus, table)), budget);
+  const file = fitToBudget(
+    encodeWords(corpus.words.slice(0, -1)),
+    pruner(table, estimate(corpus, table)),
+    budget,
+  );
+  return withEndings(file, texts, lang);
 }

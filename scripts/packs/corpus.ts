@@ -6,7 +6,7 @@ import { tokenise, type Segmenter } from '@/lib/text';
 import { FIRST_WORD, SENTENCE_START } from '@/services/prediction/pack/format';
 import type { LanguageTag } from '@/types/enums';
 
-import { SPOKEN_SOURCES, OWN } from './recipe';
+import { SPOKEN_SOURCES, OWN, tuningShares } from './recipe';
 
 export interface Source {
   name: string;
@@ -43,6 +43,15 @@ export function readTexts(folder: string, lang: LanguageTag): Texts {
     if (name) texts.set(name, readLines(join(folder, file)));
   }
   return texts;
+}
+
+/** About so many lines, or all that there are, from each source by its part in what users are expected to say. */
+export function typicalLines(texts: Texts, count: number): string[] {
+  const shares = tuningShares(Array.from(texts, ([name, lines]) => ({ name, sentences: lines.length })));
+  return [...texts.values()].flatMap((lines, source) => {
+    const stride = Math.ceil(lines.length / (shares[source] * count));
+    return lines.filter((_, index) => index % stride === 0);
+  });
 }
 
 /** A line that a source has n times counts √n times, so that no stock reply drowns the rest. */

@@ -102,7 +102,12 @@ function encodeFollowers({ entries: words }: Listing): Stream {
 
 export function encodePack(words: EncodedWords, everyWord: Listing): Uint8Array {
   const costs = Uint8Array.from(everyWord.entries, ({ cost }) => cost);
-  return writePackData({ ...words, costs, followers: encodeFollowers(everyWord) });
+  return writePackData({
+    ...words,
+    costs,
+    followers: encodeFollowers(everyWord),
+    endings: new Uint32Array(),
+  });
 }
 
 /** Looks for the price of an n-gram at which the pack just fits. */

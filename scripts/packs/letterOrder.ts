@@ -4,8 +4,7 @@ import type { LanguageTag } from '@/types/enums';
 import { typeWords } from '@test/conversion';
 
 import { wordSources } from '../../bench/support/prediction';
-import type { Texts } from './corpus';
-import { tuningShares } from './recipe';
+import { typicalLines, type Texts } from './corpus';
 import { splitterFor } from './splitters';
 
 const LINES_TYPED = 2000;
@@ -14,18 +13,14 @@ const LINES_TYPED = 2000;
 async function rankLetters(pack: Uint8Array, texts: Texts, lang: LanguageTag): Promise<string[]> {
   const typist = { lang, sources: await wordSources(lang, pack), chips: 5 };
   const splitter = await splitterFor(lang);
-  const shares = tuningShares(Array.from(texts, ([name, lines]) => ({ name, sentences: lines.length })));
   const presses = new Map(scanLetters(lang).map((letter) => [letter, 0]));
-  for (const [source, lines] of [...texts.values()].entries()) {
-    const stride = Math.ceil(lines.length / (shares[source] * LINES_TYPED));
-    for (let index = 0; index < lines.length; index += stride) {
-      for (const { target: letter } of typeWords(lines[index], typist, splitter?.segment)) {
-        if (typeof letter !== 'string') continue;
-        // A letter with no key of its own starts from its plain one.
-        const key = presses.has(letter) ? letter : fold(letter, lang);
-        const count = presses.get(key);
-        if (count !== undefined) presses.set(key, count + 1);
-      }
+  for (const line of typicalLines(texts, LINES_TYPED)) {
+    for (const { target: letter } of typeWords(line, typist, splitter?.segment)) {
+      if (typeof letter !== 'string') continue;
+      // A letter with no key of its own starts from its plain one.
+      const key = presses.has(letter) ? letter : fold(letter, lang);
+      const count = presses.get(key);
+      if (count !== undefined) presses.set(key, count + 1);
     }
   }
   return [...presses].sort((a, b) => b[1] - a[1]).map(([letter]) => letter);

@@ -4,7 +4,7 @@ import type { LanguageTag } from '@/types/enums';
 export const OWN = 'own';
 const AAC = 'aac-train';
 
-/** In bytes, by how much text and how many word forms a language has. All 43 come to under 32 MB. */
+/** In bytes of words and n-grams, by how much text and how many word forms a language has. All 43 come to under 32 MB. */
 const BUDGETS: [number, LanguageTag[]][] = [
   [3_990_000, ['en']],
   [1_210_000, ['hu']],

@@ -44,7 +44,10 @@ const LONGEST = 12;
 
 /** Whether a full stop after this text would belong to its last word, and so end no sentence. */
 export function endsInAbbreviation(text: string, lang: LanguageTag): boolean {
-  const word = lowerCase(LAST_WORD.exec(text.slice(-LONGEST))?.[0] ?? '', lang);
+  const written = LAST_WORD.exec(text.slice(-LONGEST))?.[0] ?? '';
+  // "I have MS." has no title in it.
+  if (/^\p{Lu}{2,}$/u.test(written)) return false;
+  const word = lowerCase(written, lang);
   if (/^(?:\d\d?\.)?\d\d?$/.test(word)) return DOTTED_ORDINALS.includes(lang);
   return (
     DOTTED_LETTERS.test(word) ||

@@ -44,6 +44,7 @@ describe('words', () => {
 
   test.each([
     ['en', 'Ask Dr. Lee. Is 3.5 right? "Yes!" Good\nBye', 5],
+    ['en', 'I have MS. Ask Ms. Lee', 2],
     ['el', 'Τι κάνεις; Καλά.', 2],
     ['en', 'Wait; I am typing.', 1],
     ['ur', 'کیا ہوا؟ کچھ نہیں۔ چلو', 3],

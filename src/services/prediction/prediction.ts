@@ -17,11 +17,11 @@ import type { NGram } from '@/types/ngram';
 
 import { ngramsOf } from './learning/ngrams';
 import { createModels, type PredictionNeeds } from './loader';
-import type { Ranked } from './ranking/rank';
+import type { Model } from './ranking/model';
 import { isTypedByReading } from './ranking/spelling';
 import { segmenterFor } from './segment';
 import { convert } from './suggest/convert';
-import { predictRow } from './suggest/row';
+import { nextWordIn, predictRow, type NextWord } from './suggest/row';
 import { isSpelledAsKnown, isUnknown } from './suggest/spaced';
 import { resolve } from './suggest/tenKey';
 import { predict } from './suggest/words';
@@ -32,7 +32,7 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
   // Checksums, so that the list of what was forgotten does not spell it out.
   const forgotten = needs.local.define('forgottenWords', z.array(z.string()), []);
   const models = createModels(needs, (word) => forgotten.getState().includes(checksum(word)));
-  const nextWords = new Map<string, Ranked[]>();
+  const nextWords = new Map<Model, NextWord>();
   models.store.subscribe(() => nextWords.clear());
 
   /** Memory takes its counts from the database, so the two cannot drift apart. */
@@ -59,7 +59,11 @@ export function createPrediction(needs: PredictionNeeds): Prediction {
     store: models.store,
     use: models.use,
     predict: (query) => predict(models.current(query.lang), query, otherModel(query.otherLang)),
-    predictRow: (query) => predictRow(models.current(query.lang), query, nextWords),
+    predictRow(query) {
+      const model = models.current(query.lang);
+      if (!nextWords.has(model)) nextWords.set(model, nextWordIn(model));
+      return predictRow(model, query, nextWords.get(model)!);
+    },
     isUnknown: (word, lang, otherLang) =>
       LANGUAGES[lang].spaced && isUnknown(models.current(lang), word, otherModel(otherLang)),
     isSpelledAsKnown: (word, lang) => !LANGUAGES[lang].spaced || isSpelledAsKnown(models.current(lang), word),

@@ -48,6 +48,23 @@ describe('the dashed row', () => {
   });
 
   test.each([
+    ['I need my medi', /^medic\w+$/],
+    ['good ni', /^night$/],
+    ['I want some wa', /^water$/],
+    ['I need my medicine ', /^\w+$/],
+    ['please ', /^help me/],
+  ])('stops where a sentence would, after "%s"', async (typed, row) => {
+    expect((await start()).rowAfter(typed)).toMatch(row);
+  });
+
+  test("goes on past a usual ending with the user's own words, as soon as they are learned", async () => {
+    const app = await start();
+    expect(app.rowAfter('I want some wa')).toBe('water');
+    for (let times = 0; times < 3; times++) await app.prediction.learn('some water thickened', 'en');
+    expect(app.rowAfter('I want some wa')).toMatch(/^water thickened/);
+  });
+
+  test.each([
     ['its start', 'ple', 'Please fetch my purple blanket from the attic, dear. '],
     ['a whole word', 'please', 'Please fetch my purple blanket from the attic, dear. '],
     ['its middle', 'purple bl', 'Please fetch my purple blanket from the attic, dear. '],

@@ -40,6 +40,12 @@ describe('corrections', () => {
     ['ko', '감사함니다', '감사합니다'],
   ])('%s: "%s" offers %s first', (lang, before, word) => expect(chips(before, lang)[0]).toBe(word));
 
+  test('letters that spell or begin a word are not taken for a distant one, however likely that is', () => {
+    expect(chips('thank yellow')[0]).toBe('yellow');
+    for (const before of ['thank yellow', 'thank yello']) expect(chips(before)).not.toContain('you');
+    expect(chips('you are my best fiend')[0]).toBe('friend');
+  });
+
   test('Thai is corrected too', () => expect(chips('ฉันอยากไปโรงพยบา', 'th')).toContain('โรงพยาบาล'));
 
   test.each(LANGUAGE_TAGS.filter((lang) => LANGUAGES[lang].spaced && lang !== 'ko'))(

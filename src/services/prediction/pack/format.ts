@@ -30,12 +30,20 @@ export const BITS = {
   highestCost: 4,
   costBelow: 2,
   gap: (words: number, followers: number) => Math.max(0, 30 - Math.clz32(words / followers)),
+  endingGap: 6,
+  endingLevel: 3,
 };
 
 export const COSTS_PER_NAT = 7;
 export const costOf = (probability: number) =>
   Math.max(0, Math.min(255, Math.round(-Math.log(probability) * COSTS_PER_NAT)));
 export const PROBABILITY_OF_COST = Array.from({ length: 256 }, (_, cost) => Math.exp(-cost / COSTS_PER_NAT));
+
+const HIGHEST_ODDS = 8;
+const LEVELS_PER_NAT = 2;
+export const levelOfOdds = (odds: number) =>
+  Math.max(0, Math.round(Math.log(HIGHEST_ODDS / odds) * LEVELS_PER_NAT));
+export const oddsOfLevel = (level: number) => HIGHEST_ODDS * Math.exp(-level / LEVELS_PER_NAT);
 
 /** Coded numbers, and the bit at which those of each block of words start. */
 export interface Stream {
@@ -50,13 +58,23 @@ export interface PackData {
   /** Of each word with no context. */
   costs: Uint8Array;
   followers: Stream;
+  /** Coded numbers that say at which words sentences end. */
+  endings: Uint32Array;
 }
 
 const padded = (bytes: number) => Math.ceil(bytes / ALIGNMENT) * ALIGNMENT;
 
 /** Each array is written after its length, in the order in which `readPackData` takes them. */
-export function writePackData({ alphabet, spellings, costs, followers }: PackData): Uint8Array {
-  const arrays = [alphabet, spellings.bits, spellings.blocks, costs, followers.bits, followers.blocks];
+export function writePackData({ alphabet, spellings, costs, followers, endings }: PackData): Uint8Array {
+  const arrays = [
+    alphabet,
+    spellings.bits,
+    spellings.blocks,
+    costs,
+    followers.bits,
+    followers.blocks,
+    endings,
+  ];
   const parts = [
     Uint32Array.of(SIGNATURE),
     ...arrays.flatMap((array) => [Uint32Array.of(array.length), array]),
@@ -94,5 +112,6 @@ export function readPackData(file: Uint8Array): PackData {
     spellings: stream(),
     costs: take<Uint8Array>(Uint8Array, number()),
     followers: stream(),
+    endings: longs(number()),
   };
 }

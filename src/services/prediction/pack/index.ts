@@ -6,6 +6,7 @@ import type { LanguageTag } from '@/types/enums';
 import { exactly, seek } from '../ranking/lexicon';
 import { keyOf } from '../ranking/spelling';
 import { backOffChainAfter, type BackOffChain } from './backOff';
+import { openEndings } from './endings';
 import { openFollowers } from './followers';
 import { NUMBER, ORDER, PROBABILITY_OF_COST, readPackData, SENTENCE_START, UNKNOWN_WORD } from './format';
 import { openVocabulary, type Vocabulary } from './vocabulary';
@@ -20,6 +21,8 @@ export interface Pack extends Vocabulary {
   frequencyOf(id: number): number;
   /** What may follow these words, which open a sentence. */
   after(words: readonly string[]): BackOffChain;
+  /** How many times likelier it is that a sentence ends at this word than that it goes on. */
+  oddsOfEnding(word: string): number;
 }
 
 export const idOfUnlisted = (word: string) => (/^\p{N}/u.test(word) ? NUMBER : UNKNOWN_WORD);
@@ -56,6 +59,7 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
   const { costs } = data;
   const followersOf = openFollowers(data);
   const vocabulary = openVocabulary(data, followersOf([])!, lang);
+  const endingOdds = openEndings(data.endings);
   const find = LANGUAGES[lang].spaced
     ? remembered(searchByKey(vocabulary, lang))
     : await indexBySpelling(vocabulary, pause);
@@ -82,5 +86,11 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
   const after = (sentence: readonly string[]) =>
     chainAfter((sentence.length < ORDER ? ['', ...sentence] : sentence.slice(1 - ORDER)).join(' '));
 
-  return { ...vocabulary, idsOf, frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]], after };
+  return {
+    ...vocabulary,
+    idsOf,
+    frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]],
+    after,
+    oddsOfEnding: (word) => endingOdds(contextId(word, true)),
+  };
 }

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import checksums from '@assets/packs/checksums.json';
 import { expect, test } from 'vitest';
 
-import { lowerCase } from '@/lib/text';
+import { lowerCase, tokenise } from '@/lib/text';
 import { scanLetters } from '@/services/typing';
 import { LANGUAGE_TAGS } from '@/types/enums';
 import { shippedPack, testPrediction } from '@test/prediction';
@@ -12,6 +12,7 @@ import { ownSentences } from '../../../../scripts/packs/corpus';
 import { corpusWordsIn } from '../../../../scripts/packs/names';
 import { swearingIn } from '../heldBack';
 import { lettersByUse } from '../letterOrder';
+import { segmenterFor } from '../segment';
 import { openPack } from '.';
 
 test('English is within 4 MB, and all 43 within 32 MB', async () => {
@@ -47,6 +48,16 @@ test.each(LANGUAGE_TAGS)('an empty %s message offers words that open everyday se
   const opens = (word) =>
     sentences.some((sentence) => sentence.replace(/^[¿¡]/, '').startsWith(lowerCase(word, lang)));
   expect(chips('', lang, 4).filter(opens)).toHaveLength(4);
+});
+
+test.each(LANGUAGE_TAGS)('the %s pack tells the words that end sentences from the others', async (lang) => {
+  const pack = await openPack(await shippedPack(lang), lang);
+  const sentences = tokenise(ownSentences(lang).join('\n'), lang, segmenterFor(lang, pack));
+  function meanChance(from, to) {
+    const odds = sentences.flatMap((words) => words.slice(1).slice(from, to)).map(pack.oddsOfEnding);
+    return odds.reduce((sum, it) => sum + it / (1 + it), 0) / odds.length;
+  }
+  expect(meanChance(-1)).toBeGreaterThan(1.3 * meanChance(0, -1));
 });
 
 test.each([

@@ -9,7 +9,7 @@ import { createSpeller, type Speller } from '../correction/speller';
 import { heldBackAfterIn, heldBackIn } from '../heldBack';
 import { createLearned, type Learned } from '../learning/learned';
 import type { Pack } from '../pack';
-import type { Lexicon, Search } from './lexicon';
+import { startingWith, type Lexicon, type Search } from './lexicon';
 import { isTypedByReading, keyOf } from './spelling';
 
 /** How many guesses a search follows. One among the user's own words is always brief. */
@@ -110,6 +110,11 @@ export function createModel(
       isNearMiss(word),
   };
   return model;
+}
+
+export function beginsAWord({ lang, pack, learned }: Model, typed: string): boolean {
+  const search = startingWith(keyOf(typed, lang));
+  return (pack !== null && search(pack).length > 0) || search(learned).length > 0;
 }
 
 /** Whether the pack has a word, or the user has made it their own. */

@@ -3,8 +3,8 @@ import { lowerCase } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
 import { isMostlyTyped } from '../heldBack';
-import { startingWith } from '../ranking/lexicon';
-import type { Model, SearchOptions } from '../ranking/model';
+import { startingWith, type Search } from '../ranking/lexicon';
+import { beginsAWord, type Model, type SearchOptions } from '../ranking/model';
 import { habitAfter, rankAfter, type Ranked } from '../ranking/rank';
 import { agreementWith, keyOf } from '../ranking/spelling';
 import type { WordQuery } from '../types';
@@ -30,6 +30,15 @@ const PASSED_OVER_AT_ITS_END = 0.4;
 /** An accent or apostrophe that the word lacks. It says more while the word is only begun. */
 const STRAY_MARK = Math.exp(-COSTS.soundAlike);
 const STRAY_MARK_SO_FAR = STRAY_MARK * Math.exp(-COSTS.extraLetter);
+/** So many letters seldom begin a word by accident. They may still hold two slips, but not more. */
+const FEWEST_ON_PURPOSE = 4;
+const TWO_SLIPS = Math.exp(-10);
+
+function correctionsOf(model: Model, typed: string, lookup: Lookup): Search {
+  const near = model.near(model.typedLettersOf(typed, lookup.typedLetters), lookup);
+  if (typed.length < FEWEST_ON_PURPOSE || !beginsAWord(model, typed)) return near;
+  return (lexicon) => near(lexicon).filter(({ weight }) => weight >= TWO_SLIPS);
+}
 
 /** The likeliest words for what has been typed of one, completions and corrections alike. */
 export function wordsFor(
@@ -69,8 +78,6 @@ export function wordsFor(
     return (!lookup.whole && lookup.passedOver?.has(lower) ? passed : 1) * (strayMark ? STRAY_MARK : 1);
   }
 
-  const search = exact
-    ? startingWith(key)
-    : model.near(model.typedLettersOf(typed, lookup.typedLetters), lookup);
+  const search = exact ? startingWith(key) : correctionsOf(model, typed, lookup);
   return rankAfter(model, context, lookup.leastUses).best(search, lookup.count, weigh, lookup.floor);
 }

@@ -1,10 +1,8 @@
 import { isCapitalised, isLearnable, lowerCase, wordsOf } from '@/lib/text';
 
 import { COSTS } from '../correction/costs';
-import { startingWith } from '../ranking/lexicon';
-import { chanceOfNewWord, knows, type Model } from '../ranking/model';
+import { beginsAWord, chanceOfNewWord, knows, type Model } from '../ranking/model';
 import { byScore, rankAfter, type Ranked } from '../ranking/rank';
-import { keyOf } from '../ranking/spelling';
 import type { Suggestion } from '../types';
 import { readCaret } from './caret';
 import { canFollowArticle, splitElision } from './elision';
@@ -27,11 +25,6 @@ const ENDED_WORD = /[\p{L}\p{M}]((?:\u00a0?[.,?!:;…،؛؟۔।"”»)]+)?)( ?)
 
 const replacing = (ranked: readonly Ranked[], replaces: number, factor = 1): Scored[] =>
   ranked.map(({ word, score }) => ({ word, score: score * factor, replaces }));
-
-function beginsAWord({ lang, pack, learned }: Model, typed: string): boolean {
-  const search = startingWith(keyOf(typed, lang));
-  return (pack !== null && search(pack).length > 0) || search(learned).length > 0;
-}
 
 /** A word that neither language has. Until the pack has loaded, there is no telling. */
 export function isUnknown(model: Model, written: string, other?: Model): boolean {

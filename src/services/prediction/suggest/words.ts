@@ -2,10 +2,10 @@ import { LANGUAGES } from '@/lib/languages';
 import { wordsOf } from '@/lib/text';
 
 import type { Pack } from '../pack';
-import { startingWith } from '../ranking/lexicon';
-import type { Model } from '../ranking/model';
+import { hasWords } from '../ranking/lexicon';
+import { beginsAWord, type Model } from '../ranking/model';
 import { byScore, distinct, habitAfter } from '../ranking/rank';
-import { isTypedByReading, keyOf } from '../ranking/spelling';
+import { isTypedByReading } from '../ranking/spelling';
 import { LONGEST_SEGMENT, splitRun } from '../segment';
 import type { Suggestion, WordQuery } from '../types';
 import { readCaret, wordsBefore } from './caret';
@@ -30,9 +30,8 @@ function readUnspaced(model: Model, pack: Pack, context: string[], run: string, 
   for (let start = from; start <= run.length; start++) {
     if (costs[start] === Infinity) continue;
     const typed = run.slice(start);
-    const search = startingWith(keyOf(typed, model.lang));
     const exact = !corrected.includes(start);
-    if (exact && search(pack).length + search(model.learned).length === 0) continue;
+    if (exact && !beginsAWord(model, typed)) continue;
     for (const { word, score } of wordsFor(model, [...context, ...wordsUpTo(start)], typed, {
       ...lookup,
       exact,
@@ -44,9 +43,13 @@ function readUnspaced(model: Model, pack: Pack, context: string[], run: string, 
   return found.sort(byScore);
 }
 
+/** Not at start-up, before anything has loaded. */
+const knowsAnyWord = (model?: Model) => model && (model.pack !== null || hasWords(model.learned.all()));
+
 /** The words for the caret, best first. `other` is the user's other language. */
 export function scoredWords(model: Model, lookup: Lookup, other?: Model): Scored[] {
   const { lang, pack } = model;
+  if (!knowsAnyWord(model) && !knowsAnyWord(other)) return [];
   const { context, typed } = readCaret(model, lookup.before);
   if (LANGUAGES[lang].spaced || /^\p{Script=Latin}/u.test(typed))
     return distinct(readingsOf(model, context, typed, lookup, other));
@@ -56,6 +59,7 @@ export function scoredWords(model: Model, lookup: Lookup, other?: Model): Scored
 
 /** A habit is offered before the space is typed, so that "I want" shows "tea". */
 function habitAt(model: Model, before: string): Suggestion[] {
+  if (!hasWords(model.learned.all())) return [];
   const { context, typed } = readCaret(model, before);
   const ended = typed !== '' && LANGUAGES[model.lang].spaced;
   const word = ended && habitAfter(model, [...context, ...wordsOf(typed, model.lang)]);
