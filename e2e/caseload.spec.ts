@@ -5,6 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { registerAccount } from './support/account';
+import { doubleTap, middleOf } from './support/fingers';
 import { field } from './support/phrases';
 import { button, expect } from './support/test';
 import {
@@ -187,4 +188,18 @@ test('a supporter prints a category, and their backup holds no notes that they m
     .join();
   expect(held).toContain('A cup of tea');
   expect(held).not.toContain('My diary');
+});
+
+test.describe('on a phone', () => {
+  test.use({ hasTouch: true });
+
+  test('a double tap in the menu does not reach what lies under it', async ({ page }) => {
+    await openWebPlatform(page, await accountWithFood(page));
+    await button(page, 'Menu').click();
+    const { x, y } = await middleOf(button(page, 'Phrases'));
+    await doubleTap(button(page, 'Phrases'));
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.mouse.click(x, y);
+    await expect(page.getByRole('dialog', { name: 'Categories' })).toBeVisible();
+  });
 });

@@ -134,12 +134,13 @@ export function createWebPlatform(shell: Shell, tab: TabMemory = new Map()) {
       if (!account?.personId || reply.people.some(isShown)) return reply;
 
       account.closeAs('noAccess');
-      await choose(firstToOpen(reply));
+      const chosen = choose(firstToOpen(reply));
       const lost = before.find(isShown);
       void dialogs.ask({
         title: i18n.t('supporters.ended'),
         body: lost && i18n.t('supporters.people.lost', { name: nameOf(lost) }),
       });
+      await chosen;
       return reply;
     });
 
