@@ -1,25 +1,28 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import type { Writer } from '@/services/talk';
-import type { WriterState } from '@/services/talk/writer';
+import { cancelAll } from '@/lib/listeners';
+import type { Writer, WriterState } from '@/services/talk';
 
 export const isBlank = ({ message }: WriterState) => message.text.trim() === '';
 
 /**
- * Follows a fact about a writer, once the letter that changed it has been painted. A message's first
- * letter wakes every button and takes the capital off every key. `test` must not change between renders.
+ * Follows a writer one frame late, so that what it redraws never holds up the letter. A message's first
+ * letter wakes every button and takes the capital off every key. `read` must not change between renders.
  */
-export function useDeferredWriter({ store }: Writer, test: (state: WriterState) => boolean) {
-  const [holds, setHolds] = useState(() => test(store.getState()));
+export function useDeferredWriter<Value>({ store }: Writer, read: (state: WriterState) => Value) {
+  const [value, setValue] = useState(() => read(store.getState()));
   useEffect(() => {
-    let shown: boolean | undefined;
+    let latest: Value | undefined;
+    let frame = 0;
     function follow(state: WriterState) {
-      const now = test(state);
-      if (now !== shown) startTransition(() => setHolds(now));
-      shown = now;
+      const now = read(state);
+      if (now === latest) return;
+      latest = now;
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(() => startTransition(() => setValue(now)));
     }
     follow(store.getState());
-    return store.subscribe(follow);
-  }, [store, test]);
-  return holds;
+    return cancelAll([store.subscribe(follow), () => cancelAnimationFrame(frame)]);
+  }, [store, read]);
+  return value;
 }

@@ -1,7 +1,6 @@
-import { Fragment, memo, useDeferredValue, type Ref } from 'react';
+import { Fragment, memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import {
   flex,
@@ -21,6 +20,7 @@ import { KeyBackground, KeyLabel } from '../keyParts';
 import { UNKNOWN_MARK } from '../keyParts/types';
 import { InWritingDirection } from '../languagePair';
 import { SCAN_ORDER } from '../scanOrder';
+import { useDeferredWriter } from '../useDeferredWriter';
 import { rowCells } from './rowCells';
 
 const Separator = memo(function Separator() {
@@ -31,7 +31,11 @@ const Separator = memo(function Separator() {
   );
 });
 
-const Words = memo(function Words({ writer, state, ...box }: Box & { writer: Writer; state: WriterState }) {
+const whole = (state: WriterState) => state;
+
+/** The words are worked out once the key's letter and chips have been drawn, so that they never hold those up. */
+const Words = memo(function Words({ writer, ...box }: Box & { writer: Writer }) {
+  const state = useDeferredWriter(writer, whole);
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { lang } = state;
@@ -66,12 +70,6 @@ const Words = memo(function Words({ writer, state, ...box }: Box & { writer: Wri
   ));
 });
 
-/** The words are worked out once the key's letter and chips have been drawn, so that they never hold those up. */
-function LatestWords(box: Box) {
-  const { writer } = useRuntime().talk;
-  return <Words {...box} writer={writer} state={useDeferredValue(useStore(writer.store))} />;
-}
-
 /** The dashed row of likely next words. Choosing one takes everything up to it. */
 export const SentenceSlot = memo(function SentenceSlot({ ref }: { ref?: Ref<View> }) {
   const { t } = useTranslation();
@@ -90,7 +88,7 @@ export const SentenceSlot = memo(function SentenceSlot({ ref }: { ref?: Ref<View
         order={SCAN_ORDER.sentence}
         style={[sealedFill, styles.row]}
       >
-        {box && <LatestWords width={box.width} height={box.height} />}
+        {box && <Words writer={writer} width={box.width} height={box.height} />}
       </ScanGroup>
     </InWritingDirection>
   );
