@@ -40,11 +40,18 @@ async function inTransaction<Result>(sql: SqlWriter, job: (sql: SqlWriter) => Pr
 export const versionOf = async (sql: SqlReader) =>
   (await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []))[0].user_version;
 
-async function migrate(connection: SqlConnection, migrations: readonly string[]) {
-  const version = await versionOf(connection);
+async function migrate(
+  connection: SqlConnection,
+  migrations: readonly string[],
+  onEmpty?: () => Promise<void>,
+) {
+  // Without secure_delete, cleared history and forgotten words stay readable in the file's free pages.
+  const [version] = await Promise.all([
+    versionOf(connection),
+    connection.execAsync('PRAGMA secure_delete = ON'),
+  ]);
   if (version > migrations.length) throw newerDatabaseError();
-  // Otherwise cleared history and forgotten words stay readable in the file's free pages.
-  await connection.execAsync('PRAGMA secure_delete = ON');
+  if (version === 0) await onEmpty?.();
   if (version < migrations.length) {
     const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length};`];
     await inTransaction(connection, (sql) => sql.execAsync(script.join('\n')));
@@ -52,9 +59,13 @@ async function migrate(connection: SqlConnection, migrations: readonly string[])
 }
 
 /** Brings the file up to date. One that fails, or is from a newer release, is closed and left as it is. */
-export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
+export async function openDatabase(
+  connection: SqlConnection,
+  migrations = MIGRATIONS,
+  onEmpty?: () => Promise<void>,
+): Promise<Database> {
   try {
-    await migrate(connection, migrations);
+    await migrate(connection, migrations, onEmpty);
   } catch (error) {
     await connection.closeAsync().catch(() => undefined);
     throw error;

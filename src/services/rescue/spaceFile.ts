@@ -26,22 +26,16 @@ async function withFile<Result>(device: Device, file: string, job: (sql: SqlConn
   return job(connection).finally(() => closeQuietly(connection));
 }
 
-/** SQLite takes a file that is missing, or cut to nothing, for a new one. */
-const wasEmptied = async (device: Device, space: string, sql: SqlConnection) =>
-  (await versionOf(sql)) === 0 &&
-  (device.markers.get(markerOf(space)) !== null || (await device.media.folder(space).keys()).length > 0);
+/** SQLite takes a file that is missing, or cut to nothing, for a new one. This tells them apart. */
+const hasBeenUsed = async (device: Device, space: string) =>
+  device.markers.get(markerOf(space)) !== null || (await device.media.folder(space).keys()).length > 0;
 
 /** Opens a space's database, or makes one for a space that never had any. */
 export async function openSpaceFile(device: Device, space: string): Promise<Database> {
   const file = fileOf(device, space);
-  const connection = await device.sqlite.open(file);
-  try {
-    if (await wasEmptied(device, space, connection)) throw new Error('The database has been emptied');
-  } catch (error) {
-    await closeQuietly(connection);
-    throw error;
-  }
-  const db = await openDatabase(connection);
+  const db = await openDatabase(await device.sqlite.open(file), MIGRATIONS, async () => {
+    if (await hasBeenUsed(device, space)) throw new Error('The database has been emptied');
+  });
   try {
     if (device.markers.get(markerOf(space)) === null) device.markers.set(markerOf(space), file);
   } catch {
@@ -54,7 +48,7 @@ export const isSpaceDamaged = async (device: Device, space: string) =>
   withFile(
     device,
     fileOf(device, space),
-    async (sql) => (await isDamaged(sql)) || wasEmptied(device, space, sql),
+    async (sql) => (await isDamaged(sql)) || ((await versionOf(sql)) === 0 && hasBeenUsed(device, space)),
   );
 
 /**
