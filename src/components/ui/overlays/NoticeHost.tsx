@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -76,42 +77,22 @@ function NoticeCard({ text, tone, overTitle }: Notice & { overTitle: boolean }) 
   );
 }
 
-function Notices({ titles }: { titles: Titles }) {
-  const { clock, notices } = useShell();
+function ShownNotice({ notice, titles, onHide }: { notice: Notice; titles: Titles; onHide(): void }) {
   const pathname = usePathname();
   const layer = useRef<View>(null);
-  const problemAt = useRef(Infinity);
-  const [showing, setShowing] = useState(false);
   const [place, setPlace] = useState<ReturnType<typeof placeIn>>(null);
   const rightToLeft = LANGUAGES[useInterfaceLang()].direction === 'rtl';
 
-  useEffect(
-    () =>
-      notices.store.subscribe(({ latest }) => {
-        if (!latest) return;
-        problemAt.current = latest.tone === 'problem' ? clock.elapsed() : Infinity;
-        setShowing(true);
-        Toast.show({
-          props: latest,
-          visibilityTime: SHOWN_MS[latest.tone] + latest.text.length * MS_PER_CHARACTER,
-          onHide: () => setShowing(false),
-        });
-        AccessibilityInfo.announceForAccessibility(latest.text);
-      }),
-    [clock, notices],
-  );
-
-  // A problem belongs to the screen on which it arose.
-  useEffect(() => {
-    if (clock.elapsed() - problemAt.current > FRESH_MS) Toast.hide();
-  }, [clock, pathname]);
+  useLayoutEffect(() => {
+    const visibilityTime = SHOWN_MS[notice.tone] + notice.text.length * MS_PER_CHARACTER;
+    Toast.show({ props: notice, visibilityTime, onHide });
+  }, [notice, onHide]);
 
   useLayoutEffect(() => {
-    if (!showing) return;
     const measure = () => setPlace(placeIn(layer.current, titles, rightToLeft));
     measure();
     return titles.layouts.add(measure);
-  }, [pathname, rightToLeft, showing, titles]);
+  }, [pathname, rightToLeft, titles]);
 
   const config: ToastConfig = {
     success: ({ isVisible, props }) =>
@@ -124,6 +105,32 @@ function Notices({ titles }: { titles: Titles }) {
       </View>
     </View>
   );
+}
+
+function Notices({ titles }: { titles: Titles }) {
+  const { clock, notices } = useShell();
+  const pathname = usePathname();
+  const problemAt = useRef(Infinity);
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const hide = useCallback(() => setNotice(null), []);
+
+  useEffect(
+    () =>
+      notices.store.subscribe(({ latest }) => {
+        if (!latest) return;
+        problemAt.current = latest.tone === 'problem' ? clock.elapsed() : Infinity;
+        setNotice(latest);
+        AccessibilityInfo.announceForAccessibility(latest.text);
+      }),
+    [clock, notices],
+  );
+
+  // A problem belongs to the screen on which it arose.
+  useEffect(() => {
+    if (clock.elapsed() - problemAt.current > FRESH_MS) hide();
+  }, [clock, hide, pathname]);
+
+  return notice && <ShownNotice notice={notice} titles={titles} onHide={hide} />;
 }
 
 /** Shows each notice over its children, for long enough to read it. Touches pass through it. */
