@@ -6,8 +6,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'pack');
 
 // A module runs when it is first used, so the Keyboard does not wait for the rest of the app.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// For browsers, Babel rewrites the imports.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
 });
 
 module.exports = config;

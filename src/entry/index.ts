@@ -1,3 +1,5 @@
+// Hermes has no plural rules of its own.
+import 'intl-pluralrules';
 import 'expo-router/entry';
 
 import { app } from './app';

@@ -1,5 +1,3 @@
-import 'intl-pluralrules';
-
 import { createInstance, type BackendModule, type i18n, type TFunction } from 'i18next';
 
 import type { LanguageTag } from '@/types/enums';
