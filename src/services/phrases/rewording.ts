@@ -8,10 +8,10 @@ import { boardOf, type BoardTables } from './board';
 import { savingPhrase } from './drafts';
 import { keepingPlaces } from './positions';
 
+type Question = Record<'title' | 'body' | 'label' | 'dismissLabel', string> & { tone: 'danger' };
+
 export interface RewordingDeps {
-  dialogs: {
-    confirm(question: Record<'title' | 'body' | 'label' | 'dismissLabel', string>): Promise<boolean>;
-  };
+  dialogs: { confirm(question: Question): Promise<boolean> };
   i18n: i18n;
   library: Library;
 }
@@ -29,6 +29,7 @@ const askToDropRecording = ({ dialogs, i18n: { t } }: RewordingDeps, recorded: P
     body: t('phrases.reworded.body', { before: recorded.text, after: result.text }),
     dismissLabel: t('phrases.reworded.keep'),
     label: t('phrases.recorder.delete'),
+    tone: 'danger',
   });
 
 /** Saves an edit. If that would leave a recording under other words, it first asks whether to keep it. */
