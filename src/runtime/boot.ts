@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
 import { storageProblemOf, type StorageProblem } from '@/db/problems';
+import { emptyFolder } from '@/services/media';
 import { warmUp } from '@/services/prediction';
 import { isSpaceDamaged, openSpaceFile, repairSpace } from '@/services/rescue';
 
@@ -94,12 +95,7 @@ export function createBoot(shell: Shell) {
   }
 
   async function talkWithoutSaving() {
-    // Recordings from the last time are of no use, and storage that is failing must not stop the talking.
-    const folder = media.folder(UNSAVED_SPACE);
-    folder
-      .keys()
-      .then(folder.remove)
-      .catch(() => undefined);
+    emptyFolder(media.folder(UNSAVED_SPACE));
     start(await createRuntime(shell, { ...unsavedSpace(UNSAVED_SPACE), switchTo }));
   }
 

@@ -1,6 +1,7 @@
 import { stringsToSay } from '@/i18n';
 import { languageOfLocale } from '@/lib/locales';
 import { createTutorial, watchTutorialEvents, type TutorialName } from '@/services/help';
+import { emptyFolder } from '@/services/media';
 import { blankPhrase } from '@/services/phrases';
 import { SETTINGS_KINDS, UNSORTED_ID, type SyncedRecord } from '@/types/records';
 
@@ -47,21 +48,15 @@ async function createPracticeRuntime(own: Runtime, records: readonly SyncedRecor
 
 /** Starts a tutorial. Closing its runtime leaves nothing of it but the tick in Help. */
 export async function startPractice(own: Runtime, name: TutorialName) {
-  const folder = own.device.media.folder(SPACE);
-  // What cannot be removed now, or is left by a crash, goes when the next tutorial closes.
-  const emptyFolder = () =>
-    void folder
-      .keys()
-      .then(folder.remove)
-      .catch(() => undefined);
+  const removeMedia = () => emptyFolder(own.device.media.folder(SPACE));
 
   const runtime = await createPracticeRuntime(own, await startingRecords(own, name));
   const tutorial = createTutorial(name);
   runtime.onClose(watchTutorialEvents(runtime, tutorial.notice));
   runtime.onClose(() => {
-    emptyFolder();
+    removeMedia();
     // A take that is cut short by leaving arrives after this.
-    runtime.media.onAdded(emptyFolder);
+    runtime.media.onAdded(removeMedia);
   });
 
   const { tutorialsDone } = own.help;

@@ -61,3 +61,10 @@ export function createDeviceMediaStore({
     sweep: async () => removeUnused(await folder.keys()),
   };
 }
+
+/** For a space that keeps nothing. What cannot be removed now goes the next time. */
+export const emptyFolder = (folder: MediaFolder) =>
+  void folder
+    .keys()
+    .then(folder.remove)
+    .catch(() => undefined);

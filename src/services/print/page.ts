@@ -21,7 +21,7 @@ export interface Page {
 }
 
 /** Lengths are in thousandths of the page's width, since print engines disagree on the size of a pixel. */
-export const length = (units: number) => `${(units / 10).toFixed(2)}cqw`;
+const length = (units: number) => `${(units / 10).toFixed(2)}cqw`;
 
 /** What the margins and the title leave on either paper. */
 export const ROOM = { width: 920, height: 570 };

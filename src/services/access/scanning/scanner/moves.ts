@@ -111,7 +111,7 @@ export function move(state: ScanState, by: 1 | -1, context: ScanContext, extraMs
   return reached === wanted ? outcome : withTone('wrap', outcome, context);
 }
 
-export function choose(state: ScanState, context: ScanContext): ScanTransition {
+function choose(state: ScanState, context: ScanContext): ScanTransition {
   const stop = litStop(state, context.options);
   // What was lit has gone, or has not been named yet: show what is there, and choose nothing.
   if (!stop || state.phase === 'announcing') return arrive(state, state.levels, context);
