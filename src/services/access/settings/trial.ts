@@ -69,15 +69,8 @@ const risksOf = (method: AccessMethod) => ({
  * the user confirms it. This device writes an option only once it has been confirmed here, so its
  * trials never change what another device has confirmed.
  */
-export function createTrials({
-  clock,
-  library,
-  local,
-  isBusy,
-  onWentBack,
-  onFailure,
-  onRetry,
-}: Dependencies) {
+export function createTrials(deps: Dependencies) {
+  const { clock, library, local, isBusy, onWentBack, onFailure, onRetry } = deps;
   const confirmed = local.define('confirmedAccess', methodSchema.nullable(), null);
   const unfinished = local.define('accessOnTrial', z.boolean(), false);
   /** Changes made here, which the record will have if they are kept. */
