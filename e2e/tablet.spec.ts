@@ -1,3 +1,4 @@
+import { version } from '../package.json';
 import { moveIn } from './support/livedIn';
 import { onboard } from './support/onboarding';
 import { visit } from './support/routes';
@@ -15,6 +16,7 @@ test('Settings, History and Notes show a list beside its page', async ({ page })
   await button(page, 'Shortcuts').click();
   await button(page, 'About').click();
   await expect(heading(page, 'About')).toBeVisible();
+  await expect(page.getByText(`Version ${version}`)).toBeVisible();
   await button(page, 'Back').click();
 
   await openTab(page, 'History');
@@ -37,7 +39,11 @@ test('an editor shows its tile as it is typed, and keeps the form when the table
   await expect(page.getByText('Garden', { exact: true })).toBeVisible();
   await expect(button(page, 'Garden')).toHaveCount(0);
 
+  await button(page, 'Symbol').click();
+  await page.getByRole('searchbox').fill('tree');
   await page.setViewportSize({ width: TABLET.height, height: TABLET.width });
   await expect(page.getByText('Garden', { exact: true })).toBeHidden();
+  await expect(page.getByRole('searchbox')).toHaveValue('tree');
+  await button(page, 'Close').click();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Garden');
 });

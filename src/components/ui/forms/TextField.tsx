@@ -76,7 +76,7 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
         onSubmitEditing={onSubmit && (() => onSubmit())}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        onLayout={onLayout}
+        onLayout={input.placeholder ? onLayout : undefined}
         allowFontScaling={false}
         placeholderTextColor={colors.softInk}
         style={[styles.input, input.multiline && tall, text, empty]}

@@ -85,6 +85,7 @@ export function CategoryTools(props: Props) {
         key={tool.label}
         {...tool}
         shape={shape}
+        firm
         preset="label"
         style={shape === 'row' && styles.tool}
       />
@@ -149,7 +150,11 @@ export function CategoryTools(props: Props) {
       {props.children}
       {arranging
         ? arranging.tools
-        : !roomy && <Row gap="xs">{buttons([...editing, ...sharing], 'stacked')}</Row>}
+        : !roomy && (
+            <Row wrap gap="xs">
+              {buttons([...editing, ...sharing], 'stacked')}
+            </Row>
+          )}
     </View>
   );
 }
