@@ -70,7 +70,7 @@ const talking: Storyboard<'talking'> = {
   chips: (camera) => write(camera, ['you', 'please'], camera.touch),
   async row({ page, shoot, touch }) {
     // A rebuilt English pack may offer other words.
-    for (const words of ['get me a glass', 'of water']) await touch(rowWord(page, words), 2);
+    for (const words of ['get me a', 'glass of water']) await touch(rowWord(page, words), 2);
     await shoot(1);
   },
   async speak(camera) {

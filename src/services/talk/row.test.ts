@@ -53,6 +53,8 @@ describe('the dashed row', () => {
     ['I want some wa', /^water$/],
     ['I need my medicine ', /^\w+$/],
     ['please ', /^help me/],
+    ['could you please ', /^get me a/],
+    ['could you please get me a ', /^glass of water$/],
   ])('stops where a sentence would, after "%s"', async (typed, row) => {
     expect((await start()).rowAfter(typed)).toMatch(row);
   });

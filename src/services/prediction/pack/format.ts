@@ -31,6 +31,7 @@ export const BITS = {
   costBelow: 2,
   gap: (words: number, followers: number) => Math.max(0, 30 - Math.clz32(words / followers)),
   endingGap: 6,
+  endingPrevious: 15,
   endingLevel: 3,
 };
 

@@ -21,8 +21,8 @@ export interface Pack extends Vocabulary {
   frequencyOf(id: number): number;
   /** What may follow these words, which open a sentence. */
   after(words: readonly string[]): BackOffChain;
-  /** How many times likelier it is that a sentence ends at this word than that it goes on. */
-  oddsOfEnding(word: string): number;
+  /** How many times likelier it is that a sentence ends after these words than that it goes on. */
+  oddsOfEnding(words: readonly string[]): number;
 }
 
 export const idOfUnlisted = (word: string) => (/^\p{N}/u.test(word) ? NUMBER : UNKNOWN_WORD);
@@ -86,11 +86,17 @@ export async function openPack(file: Uint8Array, lang: LanguageTag, pause = asyn
   const after = (sentence: readonly string[]) =>
     chainAfter((sentence.length < ORDER ? ['', ...sentence] : sentence.slice(1 - ORDER)).join(' '));
 
+  function oddsOfEnding(sentence: readonly string[]) {
+    const [previous, id] = sentence.slice(-2).map((word) => contextId(word, true));
+    // A first word, such as "Please", is not taken for a whole sentence.
+    return sentence.length < 2 ? 0 : endingOdds(id, previous);
+  }
+
   return {
     ...vocabulary,
     idsOf,
     frequencyOf: (id) => PROBABILITY_OF_COST[costs[id]],
     after,
-    oddsOfEnding: (word) => endingOdds(contextId(word, true)),
+    oddsOfEnding,
   };
 }

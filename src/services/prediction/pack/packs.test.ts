@@ -54,7 +54,12 @@ test.each(LANGUAGE_TAGS)('the %s pack tells the words that end sentences from th
   const pack = await openPack(await shippedPack(lang), lang);
   const sentences = tokenise(ownSentences(lang).join('\n'), lang, segmenterFor(lang, pack));
   function meanChance(from, to) {
-    const odds = sentences.flatMap((words) => words.slice(1).slice(from, to)).map(pack.oddsOfEnding);
+    const odds = sentences.flatMap((words) =>
+      words
+        .map((_, at) => pack.oddsOfEnding(words.slice(0, at + 1)))
+        .slice(1)
+        .slice(from, to),
+    );
     return odds.reduce((sum, it) => sum + it / (1 + it), 0) / odds.length;
   }
   expect(meanChance(-1)).toBeGreaterThan(1.3 * meanChance(0, -1));

@@ -20,9 +20,9 @@ const BEYOND_THE_CHIPS = 4;
 const ON_A_CHIP = 0.1;
 const PASSED_OVER = 0.1;
 
-/** What a next word must score for the sentence to be taken to go on. A first word, such as "Please", ends none. */
+/** What a next word must score for the sentence to be taken to go on. */
 const scoreToGoOn = ({ pack }: Model, sentence: readonly string[]) =>
-  pack && sentence.length > 1 ? Math.min(1, pack.oddsOfEnding(sentence.at(-1)!) / ENDING_LEAD) : 0;
+  Math.min(1, (pack?.oddsOfEnding(sentence) ?? 0) / ENDING_LEAD);
 
 /** The word with which a sentence is likely to go on, if any. */
 export type NextWord = (sentence: readonly string[], leastUses: number) => Ranked | undefined;
