@@ -1,8 +1,7 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { lowerCase, wordsOf, type Segmenter } from '@/lib/text';
 import { AFTER_READING, AFTER_SYLLABLE } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
-import { hasCandidates } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import { wordSources } from '../bench/support/prediction';
@@ -11,7 +10,7 @@ import { typeOut, type Typist } from './typist';
 
 /** What the typist needs for Chinese and Japanese: a dictionary's readings, and the shipped candidates. */
 export async function conversionFor(lang: LanguageTag): Promise<Pick<Typist, 'readings' | 'sources'>> {
-  const splitter = hasCandidates(lang) && (await splitterFor(lang));
+  const splitter = isTypedByReading(lang) && (await splitterFor(lang));
   if (!splitter) return {};
 
   return {
@@ -34,10 +33,10 @@ export function typeWords(line: string, typist: Typist, segment?: Segmenter) {
   const readingAt = new Map<number, string[]>();
   let text = '';
   for (const entry of wordsOf(lowerCase(line, lang), lang, segment)) {
-    if (hasCandidates(lang)) readingAt.set(text.length, [readingIn(entry).replaceAll(AFTER_SYLLABLE, '')]);
+    if (isTypedByReading(lang)) readingAt.set(text.length, [readingIn(entry).replaceAll(AFTER_SYLLABLE, '')]);
     text += spellingIn(entry) + (LANGUAGES[lang].spaced ? ' ' : '');
   }
   const readings = (rest: string) => readingAt.get(text.length - rest.length) ?? [];
-  const wordEnds = hasCandidates(lang) ? [...readingAt.keys(), text.length] : undefined;
+  const wordEnds = isTypedByReading(lang) ? [...readingAt.keys(), text.length] : undefined;
   return typeOut(text, { ...typist, readings, wordEnds, anyCase: true }).selections;
 }

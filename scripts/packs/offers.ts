@@ -5,10 +5,9 @@
  *
  * Words of the everyday sentences in `sentences/` are known to be fit, and are left out.
  */
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { lowerCase, wordSpans, wordsOf } from '@/lib/text';
 import { openPack } from '@/services/prediction/pack';
-import { isTypedByReading } from '@/services/prediction/ranking/spelling';
 import type { LanguageTag } from '@/types/enums';
 import { languageTag } from '@/types/records/fields';
 

@@ -1,9 +1,9 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { isCapitalised } from '@/lib/text';
 import { idOfUnlisted } from '@/services/prediction/pack';
 import { AFTER_READING, FIRST_WORD, UNKNOWN_WORD } from '@/services/prediction/pack/format';
 import { readingIn, spellingIn } from '@/services/prediction/pack/vocabulary';
-import { isTypedByReading, keyOf } from '@/services/prediction/ranking/spelling';
+import { keyOf } from '@/services/prediction/ranking/spelling';
 import type { LanguageTag } from '@/types/enums';
 
 import type { Corpus } from './corpus';

@@ -1,6 +1,7 @@
 import { useEffectEvent, useLayoutEffect } from 'react';
 
-import { hasCandidates, typePhysicalKey } from '@/services/talk';
+import { isTypedByReading } from '@/lib/languages';
+import { typePhysicalKey } from '@/services/talk';
 
 import type { PhysicalKeys } from './physicalKeysTypes';
 
@@ -15,7 +16,7 @@ export function usePhysicalKeys({ writer, active, chipKeys, onEnter, onEscape }:
   /** Returns whether the key was taken. */
   const handle = useEffectEvent((event: KeyboardEvent): boolean => {
     const { message, lang, offers } = writer.store.getState();
-    const converting = message.composedIn !== null && hasCandidates(lang);
+    const converting = message.composedIn !== null && isTypedByReading(lang);
     const commands: Record<string, (() => void) | undefined> = {
       ...Object.fromEntries(
         chipKeys.map((key, slot) => [key, () => offers[slot] && writer.pick(offers[slot])]),

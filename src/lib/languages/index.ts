@@ -1,1 +1,1 @@
-export { LANGUAGES } from './table';
+export { isTypedByReading, LANGUAGES } from './table';

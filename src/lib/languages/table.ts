@@ -88,3 +88,9 @@ export const LANGUAGES: Record<LanguageTag, Language> = {
   vi: language('vi', 'Tiếng Việt', 'Latn', { inputMethod: 'vietnamese' }),
   zh: language('zh', '中文', 'Hans'),
 };
+
+/** Chinese and Japanese are typed as they are read, and the chips turn that into characters. */
+export function isTypedByReading(lang: LanguageTag): boolean {
+  const { inputMethod } = LANGUAGES[lang];
+  return inputMethod === 'pinyin' || inputMethod === 'kana';
+}

@@ -4,14 +4,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Database } from '@/db/database';
 import { pageOfNGrams } from '@/db/repos/ngrams';
 import type { Clock } from '@/lib/clock';
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import type { Stretch } from '@/lib/text';
 import type { LocalValues } from '@/services/localValues';
 import type { LanguageTag } from '@/types/enums';
 
 import { openPack, type Pack } from './pack';
 import { createModel, type Model } from './ranking/model';
-import { isTypedByReading } from './ranking/spelling';
 import type { PackStatus, PredictionState } from './types';
 
 const LONGEST_TASK_MS = 8;

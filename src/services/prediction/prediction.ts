@@ -10,7 +10,7 @@ import {
   listSingleWords,
   subtractNGrams,
 } from '@/db/repos/ngrams';
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { checksum, graphemes, lowerCase, searchFold, stretchesOf, type Passage } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 import type { NGram } from '@/types/ngram';
@@ -18,7 +18,6 @@ import type { NGram } from '@/types/ngram';
 import { ngramsOf } from './learning/ngrams';
 import { createModels, type PredictionNeeds } from './loader';
 import type { Model } from './ranking/model';
-import { isTypedByReading } from './ranking/spelling';
 import { segmenterFor } from './segment';
 import { convert } from './suggest/convert';
 import { nextWordIn, predictRow, type NextWord } from './suggest/row';

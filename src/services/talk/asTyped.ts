@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { endsSentence, slicePassage, splitSentences, type Passage } from '@/lib/text';
 import type { Prediction } from '@/services/prediction';
-import { hasCandidates, inputOf, languageAt, passageIn, type Message } from '@/services/typing';
+import { inputOf, languageAt, passageIn, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 
 import type { Change } from './writer';
@@ -58,7 +58,7 @@ export function justEnded(
   // Without spaces, only a chip or an accepted reading shows where a word ends.
   if (unit === 'word' && edit.type === 'chip' && !LANGUAGES[lang].spaced)
     return { text: edit.text, lang: edit.lang ?? lang };
-  if (unit === 'word' && hasCandidates(lang)) {
+  if (unit === 'word' && isTypedByReading(lang)) {
     const accepted = inputOf(after).before.replace(/[\da-z]$/i, '');
     return before.composedIn ? between(inputOf(before).before.length, accepted.length) : null;
   }

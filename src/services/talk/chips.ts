@@ -1,8 +1,8 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { fold, wordAround, wordSpans, type WordSpan } from '@/lib/text';
 import type { Completion } from '@/services/history';
 import type { Prediction, Scatter, WordQuery } from '@/services/prediction';
-import { hasCandidates, inputOf, languageAt, type Chip, type Message } from '@/services/typing';
+import { inputOf, languageAt, type Chip, type Message } from '@/services/typing';
 import type { LanguageTag } from '@/types/enums';
 import type { Substitution } from '@/types/records';
 
@@ -60,7 +60,7 @@ function lengthTyped(abbreviation: string, { text, caret, composing, presses }: 
 
 function predicted({ prediction }: WordSources, message: Message, query: ChipQuery): Chip[] {
   const { before, composing, presses } = inputOf(message);
-  if (message.composing > 0 && hasCandidates(query.lang)) {
+  if (message.composing > 0 && isTypedByReading(query.lang)) {
     return prediction.convert({ ...query, before, reading: composing || presses });
   }
   if (presses.length > 0)

@@ -1,5 +1,3 @@
-export { hasCandidates } from '@/services/typing';
-
 export type { Offer, OfferRow, WordSources } from './chips';
 export { canHold, isUnsaid, type HeldMessage } from './held';
 export { arrangementOf, createKeyboardType, keysFor, layoutsIn } from './keyboardType';

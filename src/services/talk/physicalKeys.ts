@@ -1,5 +1,5 @@
-import { LANGUAGES } from '@/lib/languages';
-import { hasCandidates, type Edit } from '@/services/typing';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
+import { type Edit } from '@/services/typing';
 
 import type { Writer } from './writer';
 
@@ -36,7 +36,7 @@ function editOf({ key, ctrlKey, metaKey, altKey }: PhysicalKey, rightward: 1 | -
 /** Does what a key on a real keyboard does in any text field. Returns whether it meant anything. */
 export function typePhysicalKey(writer: Writer, pressed: PhysicalKey): boolean {
   const { lang, message, offers } = writer.store.getState();
-  const numbered = message.composedIn !== null && hasCandidates(lang) && /^[1-9]$/.test(pressed.key);
+  const numbered = message.composedIn !== null && isTypedByReading(lang) && /^[1-9]$/.test(pressed.key);
   const candidate = numbered && offers.at(Number(pressed.key) - 1);
   if (candidate) {
     writer.pick(candidate);

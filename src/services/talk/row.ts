@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { slicePassage, wordSpans } from '@/lib/text';
 import type { Completion } from '@/services/history';
-import { hasCandidates, inputOf, type Chip, type Message } from '@/services/typing';
+import { inputOf, type Chip, type Message } from '@/services/typing';
 
 import type { ChipQuery, WordSources } from './chips';
 
@@ -10,7 +10,7 @@ export const ROW_WORDS = 5;
 /** What unfinished ten-key presses or a reading are most likely to become. */
 function settled({ prediction }: WordSources, message: Message, { lang }: ChipQuery): string | undefined {
   const { before, composing, presses } = inputOf(message);
-  if (!hasCandidates(lang)) {
+  if (!isTypedByReading(lang)) {
     const { word, others } = prediction.resolve({ lang, before, presses, count: 1 });
     return word ?? others.at(0);
   }
@@ -25,7 +25,7 @@ function predicted(sources: WordSources, message: Message, query: ChipQuery, chi
   const space = LANGUAGES[query.lang].spaced ? ' ' : '';
   const upTo = (words: string[], replaces: number) =>
     words.map((_, last) => ({ text: words.slice(0, last + 1).join(space), replaces }));
-  if (message.presses.length === 0 && !(message.composing > 0 && hasCandidates(query.lang))) {
+  if (message.presses.length === 0 && !(message.composing > 0 && isTypedByReading(query.lang))) {
     const { words, replaces } = prediction.predictRow({ ...query, before, chips });
     return upTo(words, replaces);
   }

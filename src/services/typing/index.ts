@@ -10,4 +10,4 @@ export { endsAClause } from './message/punctuation';
 export { EMPTY_MESSAGE, messageOf, messageSchema, messageWordsSchema } from './message/types';
 export type { Chip, Edit, EditOptions, Insertion, Message } from './message/types';
 export { canUndo, remember } from './message/undo';
-export { atEndOfReading, hasCandidates, inputOf } from './message/unfinished';
+export { atEndOfReading, inputOf } from './message/unfinished';

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { Picture, useSymbolLookup } from '@/components/phrases/tiles/pictures';
 import { type Box } from '@/components/ui';
+import { isTypedByReading } from '@/lib/languages';
 import { openingOf } from '@/lib/text/graphemes';
-import { hasCandidates } from '@/services/talk';
 import { corner, opacity, space, TILE_COLORS, useTheme } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -45,7 +45,7 @@ export const ChipFace = memo(function ChipFace({
   const shown = word.length > LONGEST ? openingOf(word, LONGEST / 2) : word;
   const color = lit ? colors.onScanFill : colors.onChip;
   const cell = { width, height: height - (hint ? space.md : 0), ...useChipFont(lang) };
-  const size = chipTextSize(shown, cell, hasCandidates(lang));
+  const size = chipTextSize(shown, cell, isTypedByReading(lang));
   return (
     <KeyBackground
       {...SHAPE}

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Directional, Selectable, type Box } from '@/components/ui';
-import { LANGUAGES } from '@/lib/languages';
-import { hasCandidates, type Writer } from '@/services/talk';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
+import { type Writer } from '@/services/talk';
 import { corner, size, space } from '@/theme';
 import type { LanguageTag } from '@/types/enums';
 
@@ -83,7 +83,7 @@ export const ChipRow = memo(function ChipRow({
   const lang = useWriterLang(writer);
   useLayoutEffect(() => writer.setChipCount(count), [writer, count]);
 
-  const width = cell.width - (hasCandidates(lang) ? (size.target + space.xs) / columns : 0);
+  const width = cell.width - (isTypedByReading(lang) ? (size.target + space.xs) / columns : 0);
   return (
     <Directional direction={LANGUAGES[lang].direction} style={styles.row}>
       <View role="group" aria-label={t('keyboard.suggestions')} style={styles.chips}>
@@ -95,7 +95,7 @@ export const ChipRow = memo(function ChipRow({
           />
         ))}
       </View>
-      {hasCandidates(lang) && <MoreCandidates writer={writer} />}
+      {isTypedByReading(lang) && <MoreCandidates writer={writer} />}
     </Directional>
   );
 });

@@ -163,8 +163,8 @@ function spansOf(lexicon: Lexicon, guesses: readonly Guess[], typed: number, who
 }
 
 /**
- * Finds the words that some typed letters may have been meant for, weighted by how well each explains them. It follows
- * `beam` guesses, and keeps its latest searches, so that a key costs one step however long the word is.
+ * Finds the words that some typed letters may have been meant for, weighted by how well each explains them. A search
+ * follows `beam` guesses. The latest are kept, so that a key costs one step however long the word is.
  */
 export function createSearcher(lexicon: Lexicon, speller: Speller) {
   const root = nodeOf(lexicon, lexicon.all());

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { wordSpans } from '@/lib/text';
 import { LANGUAGE_TAGS } from '@/types/enums';
 import { shippedPack, testPrediction } from '@test/prediction';
 
 import { ownSentences } from '../../../../scripts/packs/corpus';
 import { openPack } from '../pack';
-import { isTypedByReading, keyOf } from '../ranking/spelling';
+import { keyOf } from '../ranking/spelling';
 import { heldBackIn } from '.';
 
 test.each([

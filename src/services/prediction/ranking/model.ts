@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { remembered } from '@/lib/remembered';
 import { isCapitalised, lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
@@ -10,7 +10,7 @@ import { heldBackAfterIn, heldBackIn } from '../heldBack';
 import { createLearned, type Learned } from '../learning/learned';
 import type { Pack } from '../pack';
 import { startingWith, type Lexicon, type Search } from './lexicon';
-import { isTypedByReading, keyOf } from './spelling';
+import { keyOf } from './spelling';
 
 /** How many guesses a search follows. One among the user's own words is always brief. */
 const BEAM = 48;

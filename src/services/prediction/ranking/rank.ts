@@ -1,10 +1,11 @@
+import { isTypedByReading } from '@/lib/languages';
 import { isCapitalised, lowerCase, toHiragana } from '@/lib/text';
 
 import { addLikeliest, probabilityIn } from '../pack/backOff';
 import { startingWith, type Search } from './lexicon';
 import type { Model } from './model';
 import { createShortlist } from './shortlist';
-import { isTypedByReading, type Weigh } from './spelling';
+import { type Weigh } from './spelling';
 
 const LEARNED_WEIGHT = 0.35;
 const BUNDLED_WEIGHT = 0.65;

@@ -14,12 +14,6 @@ export const keyOf = (text: string, lang: LanguageTag): string => fold(text, lan
 export const alternativesOf = (presses: Presses | string, lang: LanguageTag): string[][] =>
   Array.from(presses, (letters) => [...new Set(Array.from(letters, (letter) => keyOf(letter, lang)))]);
 
-/** Chinese and Japanese words are found by how they are read, not by how they are written. */
-export function isTypedByReading(lang: LanguageTag): boolean {
-  const { inputMethod } = LANGUAGES[lang];
-  return inputMethod === 'pinyin' || inputMethod === 'kana';
-}
-
 /** `reading` is given in Chinese and Japanese. */
 export type Weigh = (word: string, reading?: string) => number;
 

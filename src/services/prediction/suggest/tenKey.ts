@@ -1,10 +1,11 @@
+import { isTypedByReading } from '@/lib/languages';
 import { lowerCase } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
 import { exactly, hasWords, narrowEach, oncePerLexicon, type Search, type Span } from '../ranking/lexicon';
 import type { Model } from '../ranking/model';
 import { rankAfter } from '../ranking/rank';
-import { alternativesOf, isTypedByReading, keyOf } from '../ranking/spelling';
+import { alternativesOf, keyOf } from '../ranking/spelling';
 import type { Presses, Query, Resolution } from '../types';
 import { wordsBefore } from './caret';
 import { likeliestReading } from './convert';

@@ -1,11 +1,10 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { wordsOf } from '@/lib/text';
 
 import type { Pack } from '../pack';
 import { hasWords } from '../ranking/lexicon';
 import { beginsAWord, type Model } from '../ranking/model';
 import { byScore, distinct, habitAfter } from '../ranking/rank';
-import { isTypedByReading } from '../ranking/spelling';
 import { LONGEST_SEGMENT, splitRun } from '../segment';
 import type { Suggestion, WordQuery } from '../types';
 import { readCaret, wordsBefore } from './caret';

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import {
   capitalise,
   graphemes,
@@ -13,7 +13,7 @@ import { withoutDeadAccent } from '../inputMethods/greek';
 import { DUTCH_ELISION, finishWord, startsSentence } from './capitals';
 import { afterCaret, beforeCaret, rewrite, withAutoSpace } from './splice';
 import type { Chip, EditOptions, Message } from './types';
-import { accept, atEndOfReading, convert, hasCandidates, inputOf } from './unfinished';
+import { accept, atEndOfReading, convert, inputOf } from './unfinished';
 
 /** Whether a new word can follow with no space: after one, or after an opening mark or a hyphen. */
 const OPEN_ENDED = /(?:^|[\s¿¡([“„«/-])["']?$/;
@@ -64,7 +64,7 @@ function endOfUnspacedWord(
   start: number,
   options: EditOptions,
 ) {
-  if (!inWord || hasCandidates(options.lang)) return caret;
+  if (!inWord || isTypedByReading(options.lang)) return caret;
   const { end } = wordAround(text, caret);
   const wordsFrom = (from: number) => wordSpans(text.slice(from, end), options.segment ?? graphemes);
   let rest = Math.min(end, start + word.length);

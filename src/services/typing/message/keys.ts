@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { upperCase } from '@/lib/text';
 
 import { addGreek, isDeadAccent, withoutDeadAccent, withSigmas } from '../inputMethods/greek';
@@ -11,7 +11,7 @@ import { startsWithCapital } from './capitals';
 import { beforeKey, typeSymbol } from './punctuation';
 import { afterCaret, beforeAutoSpace, beforeCaret, rewrite, withAutoSpace } from './splice';
 import type { EditOptions, Keystroke, Message } from './types';
-import { accept, hasCandidates, settle, takeFirstCandidate, withUnfinished } from './unfinished';
+import { accept, settle, takeFirstCandidate, withUnfinished } from './unfinished';
 
 const PART_OF_A_WORD = /^(?:[\p{L}\p{M}]|\u200c|\u200d)/u;
 const CANNOT_START_A_WORD = /^(?:\p{M}|\u200c|\u200d)/u;
@@ -130,7 +130,7 @@ export function typePhysical(message: Message, text: string, options: EditOption
   if (options.plain || options.deviceInput) return literally();
   const { inputMethod } = LANGUAGES[options.lang];
   if (inputMethod === 'hangul') return typeKey(message, { text: jamoOnKey(text) }, options);
-  if (!hasCandidates(options.lang)) return literally();
+  if (!isTypedByReading(options.lang)) return literally();
   // As in their own input methods, a capital starts a Latin word.
   if ((message.justAdded === 'latin' ? /^[a-z]$/i : /^[A-Z]$/).test(text))
     return { ...literally(), justAdded: 'latin' };

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/lib/languages';
+import { isTypedByReading, LANGUAGES } from '@/lib/languages';
 import { capitalise, fold, wordAround } from '@/lib/text';
 import type { LanguageTag } from '@/types/enums';
 
@@ -88,13 +88,9 @@ export function moveInReading(current: Message, position: number): Message | nul
   const message = atEndOfReading(current);
   const ahead = message.caret - position;
   const inside =
-    message.composedIn && hasCandidates(message.composedIn) && ahead >= 0 && ahead <= message.composing;
+    message.composedIn && isTypedByReading(message.composedIn) && ahead >= 0 && ahead <= message.composing;
   return inside ? { ...message, caret: position, composing: message.composing - ahead, ahead } : null;
 }
-
-/** Chinese and Japanese are typed by their sound, which the chips then turn into characters. */
-export const hasCandidates = (lang: LanguageTag) =>
-  ['pinyin', 'kana'].includes(LANGUAGES[lang].inputMethod ?? '');
 
 /** Converts the start of a reading and leaves the rest of it unfinished. */
 export function convert(current: Message, { text, consumes = 0 }: Chip, options: EditOptions): Message {
@@ -123,7 +119,7 @@ export function takeFirstCandidate(current: Message, options: EditOptions): Mess
   const message = atEndOfReading(current);
   const { composing, presses } = message;
   const unreadable =
-    presses.length > 0 ? hasCandidates(options.lang) : LANGUAGES[options.lang].inputMethod === 'pinyin';
+    presses.length > 0 ? isTypedByReading(options.lang) : LANGUAGES[options.lang].inputMethod === 'pinyin';
   const first = composing > 0 && unreadable && options.firstChip?.(message);
   return first ? convert(message, { ...first, consumes: first.consumes || composing }, options) : null;
 }
