@@ -6,6 +6,8 @@ import { createApp } from '@/runtime/app';
 
 import { startRuntime } from './runtime';
 
+const FRAME_MS = 16;
+
 type Started = Awaited<ReturnType<typeof startRuntime>>;
 
 interface Options {
@@ -17,7 +19,7 @@ interface Options {
   prepare?(runtime: Started): Promise<unknown>;
 }
 
-/** The real routes on a fake device and real SQLite. `advance` moves the app's clock. */
+/** The real routes on a fake device and real SQLite. `advance` moves the app's clock, and draws a frame. */
 export async function renderApp({ url = '/', onboarded = true, screens, prepare }: Options = {}) {
   const earlier = await startRuntime();
   await earlier.onboarded.set(onboarded);
@@ -32,7 +34,10 @@ export async function renderApp({ url = '/', onboarded = true, screens, prepare 
     </AppProvider>
   );
   renderRouter({ appDir: './app', overrides: { ...screens, _layout: Root } }, { initialUrl: url });
-  const advance = (ms = 0) => act(() => clock.advance(ms));
+  async function advance(ms = 0) {
+    await act(() => clock.advance(ms));
+    await act(async () => jest.advanceTimersByTime(FRAME_MS));
+  }
   await advance();
   await advance();
   return { app, device, clock, advance };
