@@ -7,7 +7,7 @@ import {
   overruledIn,
   withStamp,
 } from '@/lib/records';
-import { DEFAULT_SETTINGS, scanOptionsSchema, type SettingsKind, type SyncedRecord } from '@/types/records';
+import { DEFAULT_SETTINGS, type SettingsKind, type SyncedRecord } from '@/types/records';
 import { contentFieldsOf, SUPPORTER_EDIT } from '@/types/records/merging';
 
 /** The first settings from a device on 1.0.0 are laid over the defaults, which shows what was chosen. */
@@ -22,21 +22,8 @@ function tombstoneFor(held: SyncedRecord | undefined, sent: SyncedRecord, merged
   return sent.editId.startsWith(SUPPORTER_EDIT) ? merged : blankTombstone(merged);
 }
 
-/**
- * Going back from an access trial, a device on 1.0.0 writes its own options over the account's. If that would
- * end scanning, the account keeps its own, under the `wentBackTo` that stops the device from trying them again.
- */
-function keepingScanning(held: SyncedRecord | undefined, sent: SyncedRecord): SyncedRecord {
-  if (sent.kind !== 'access' || !held?.scanEnabled || sent.scanEnabled || !sent.wentBackFrom) return sent;
-  const nameOf = (options: object) => Object.values(scanOptionsSchema.parse(options)).join();
-  if (sent.edits?.upTo === sent.updatedAt || sent.wentBackTo !== nameOf(sent)) return sent;
-  const kept = scanOptionsSchema.parse(sent.wentBackFrom);
-  return { ...sent, ...kept, wentBackTo: nameOf(kept), updatedAt: sent.updatedAt + 1 };
-}
-
-/** What the server holds once a record has arrived. It is `held` itself when nothing changes. */
-export function recordToStore(held: SyncedRecord | undefined, arrived: SyncedRecord): SyncedRecord {
-  const sent = keepingScanning(held, arrived);
+/** What the server holds once `sent` has arrived. It is `held` itself when nothing changes. */
+export function recordToStore(held: SyncedRecord | undefined, sent: SyncedRecord): SyncedRecord {
   const merged = mergeRecords(held ?? startOf(sent), sent);
   const record = merged.deleted ? tombstoneFor(held, sent, merged) : merged;
   if (!isLater(sent, record)) return record;

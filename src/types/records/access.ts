@@ -52,8 +52,7 @@ export const touchOptionsSchema = z.object({
   previewVolume: within('previewVolume').default(0.6),
 });
 
-/** All that release 1.0.0 knows, in the order by which it writes `wentBackTo`. */
-export const scanOptionsSchema = touchOptionsSchema.extend({
+export const accessOptionsSchema = touchOptionsSchema.extend({
   scanEnabled: z.boolean().default(false),
   scanPattern: z.enum(SCAN_PATTERNS).default('rowColumn'),
   advanceSource: z.enum(ADVANCE_SOURCES).default('timer'),
@@ -79,9 +78,6 @@ export const scanOptionsSchema = touchOptionsSchema.extend({
   swipeSelect: z.enum(SWIPE_DIRECTIONS).default('down'),
   /** In points. A touch that travels under a third of it is a tap. */
   swipeDistance: within('swipeDistance').int().default(60),
-});
-
-export const accessOptionsSchema = scanOptionsSchema.extend({
   /** Scanning comes first, since a device that knows no pointer turns it on without turning this off. */
   pointerEnabled: z.boolean().default(false),
   pointerSelect: z.enum(POINTER_SELECTS).default('dwell'),
