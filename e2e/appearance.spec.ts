@@ -46,7 +46,7 @@ test('Appearance changes the Keyboard, which stays whole at the largest text siz
 test('long words stay whole and legible on the narrowest phone at the largest text size', async ({
   page,
 }) => {
-  const { account, note } = await moveInWithLargestText(page, 'ta');
+  const { note } = await moveInWithLargestText(page, 'ta');
   const strings = stringsOf('ta');
   await button(page, strings.common.clear).click();
   await page.setViewportSize({ width: 320, height: 640 });

@@ -88,10 +88,11 @@ export function MainButton({ label, detail, icon, onSelect }: Props) {
 const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: size.action },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
-  detail: { alignSelf: 'stretch', height: DETAIL_HEIGHT, marginHorizontal: space.xs },
+  detail: { alignSelf: 'stretch', height: DETAIL_HEIGHT },
   button: {
     position: 'absolute',
     inset: 0,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.control,

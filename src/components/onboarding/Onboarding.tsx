@@ -113,6 +113,7 @@ export function Onboarding({ signInStep }: Props) {
           {first && offersWebPlatform && (
             <Button
               role="link"
+              preset={short ? 'label' : undefined}
               tone="quiet"
               icon="supporter"
               label={t('onboarding.webPlatform')}

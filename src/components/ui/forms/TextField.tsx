@@ -16,6 +16,7 @@ import { flex, Row } from '../layout/flex';
 import { useBox } from '../layout/useBox';
 import { Selectable } from '../select';
 import { reveal } from '../select/reveal';
+import { useDirection } from '../text/Directional';
 import { Text, useTextStyle } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 
@@ -57,11 +58,16 @@ function SystemInput({ label, value, onChange, onSubmit, kind = 'text', lang, st
   }, [focused]);
   // A field aligns by the direction of what is written in it.
   const { textAlign, ...text } = useTextStyle({ preset: kind === 'search' ? 'body' : 'input', lang });
+  const writingDirection = useDirection();
   const [line, onLayout] = useBox();
   // A placeholder cannot wrap.
   const fitting =
     line && input.placeholder ? Math.floor(line.width / widthInEms(input.placeholder)) : Infinity;
-  const empty = value === '' && { textAlign, fontSize: clamp(fitting, size.legible, text.fontSize) };
+  const empty = value === '' && {
+    textAlign,
+    writingDirection,
+    fontSize: clamp(fitting, size.legible, text.fontSize),
+  };
   const tall = { minHeight: LINES_IN_VIEW * text.lineHeight + 2 * space.md, verticalAlign: 'top' } as const;
   const focusRing = { borderColor: colors.accent, boxShadow: `0 0 0 ${outlineWidth}px ${colors.accent}` };
   return (

@@ -99,7 +99,7 @@ function ShownNotice({ notice, titles, onHide }: { notice: Notice; titles: Title
       isVisible && <NoticeCard {...(props as Notice)} overTitle={place?.start !== undefined} />,
   };
   return (
-    <View ref={layer} collapsable={false} style={styles.layer}>
+    <View ref={layer} collapsable={false} style={styles.layer} onLayout={() => titles.layouts.tell()}>
       <View style={[styles.place, place]}>
         <Toast config={config} swipeable={false} topOffset={space.sm} />
       </View>
