@@ -9,9 +9,12 @@ export async function readLocalValues(db: SqlReader): Promise<Map<string, unknow
   return new Map(rows.map(({ name, data }) => [name, data === null ? NaN : JSON.parse(data)]));
 }
 
-export async function putLocalValue(db: SqlWriter, name: string, value: unknown): Promise<void> {
-  await db.runAsync('INSERT OR REPLACE INTO local_values (name, data) VALUES (?, ?)', [
-    name,
-    JSON.stringify(value),
-  ]);
+export async function putLocalValues(db: SqlWriter, values: readonly [string, unknown][]): Promise<void> {
+  await db.runAsync(
+    `INSERT OR REPLACE INTO local_values (name, data) VALUES ${values.map(() => '(?, ?)')}`,
+    values.flatMap(([name, value]) => [name, JSON.stringify(value)]),
+  );
 }
+
+export const putLocalValue = (db: SqlWriter, name: string, value: unknown) =>
+  putLocalValues(db, [[name, value]]);

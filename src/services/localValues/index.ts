@@ -1,10 +1,12 @@
 import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Database, SqlWriter } from '@/db/database';
-import { putLocalValue, readLocalValues } from '@/db/repos/localValues';
+import type { Database } from '@/db/database';
+import { readLocalValues } from '@/db/repos/localValues';
 import { createListeners } from '@/lib/listeners';
 import { whatFits } from '@/lib/whatFits';
+
+import { createWrites } from './writes';
 
 /** A value that belongs to this device and never syncs. `useStore(value)` follows it. */
 export interface LocalValue<Value> extends Omit<StoreApi<Value>, 'setState'> {
@@ -38,7 +40,7 @@ export async function loadLocalValues(
   onFailure: (error: unknown) => void,
 ): Promise<LocalValues> {
   const stored = await readLocalValues(db);
-  const retries = new Map<string, () => unknown>();
+  const { save, retry } = createWrites(db, onFailure);
   const mended = createListeners<void>();
   const lists = new Map<string, { get(): unknown[]; set(items: unknown[]): Promise<void> }>();
   return {
@@ -53,9 +55,9 @@ export async function loadLocalValues(
     peek: (name) => stored.get(name),
     replace(name, value) {
       stored.set(name, value);
-      return db.write((sql) => putLocalValue(sql, name, value)).catch(onFailure);
+      return save(name, value);
     },
-    retry: () => retries.forEach((retry) => retry()),
+    retry,
     define<Value>(
       name: string,
       schema: z.ZodType<Value>,
@@ -65,26 +67,13 @@ export async function loadLocalValues(
       const parsed = stored.has(name) ? schema.safeParse(stored.get(name)) : undefined;
       const first = !parsed ? fallback : parsed.success ? parsed.data : mend(stored.get(name));
       const { setState, ...store } = createStore<Value>(() => first);
-      // Changes made while a write waits for its turn ride along with it.
-      let waiting: Promise<void> | null = null;
-      function putLatest(sql: SqlWriter) {
-        waiting = null;
-        retries.delete(name);
-        return putLocalValue(sql, name, store.getState());
-      }
-      const write = (): Promise<void> =>
-        (waiting ??= db.write(putLatest, { single: true }).catch((error: unknown) => {
-          waiting = null;
-          retries.set(name, write);
-          onFailure(error);
-        }));
       if (parsed?.error) {
         mended.tell();
-        void write();
+        void save(name, first);
       }
       function set(value: Value) {
         setState(() => value, true);
-        return write();
+        return save(name, store.getState());
       }
       if (Array.isArray(fallback)) {
         // Parsing puts an item's fields in one order, so that equal items read alike.
