@@ -18,6 +18,7 @@ import {
   SpokenText,
   Text,
   Title,
+  useFewLines,
   useMethodNeeds,
   useWindowShape,
 } from '@/components/ui';
@@ -40,6 +41,7 @@ export function Onboarding({ signInStep }: Props) {
   const { onboarded, device, speech } = useRuntime();
   const { height, short, twoPanes } = useWindowShape();
   const low = height < ROOMY_HEIGHT;
+  const fewLines = useFewLines();
   const { handsFree } = useMethodNeeds();
   // The web platform has no scanning or dwell, so their users could not come back from it.
   const offersWebPlatform = device.platform === 'browser' && !handsFree;
@@ -113,7 +115,7 @@ export function Onboarding({ signInStep }: Props) {
           {first && offersWebPlatform && (
             <Button
               role="link"
-              preset={short ? 'label' : undefined}
+              preset={fewLines ? 'small' : undefined}
               tone="quiet"
               icon="supporter"
               label={t('onboarding.webPlatform')}

@@ -33,7 +33,7 @@ export function TopCover({ title, body, onClose, footer, children }: Props) {
       <View {...noticePlace} collapsable={false} style={styles.notices} />
       <ScanScope cue={title}>
         <Card taped style={[styles.card, { maxWidth, backgroundColor: colors.paper }]}>
-          <Scroller edged={Boolean(footer)} contentContainerStyle={styles.content}>
+          <Scroller edged contentContainerStyle={styles.content}>
             <Heading preset="heading" tone="ink">
               {title}
             </Heading>

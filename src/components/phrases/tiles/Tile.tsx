@@ -50,9 +50,9 @@ const NARROW_MARGIN = 1;
 const SMALL_NOTE = { side: 110, wordScale: 0.78 };
 
 function Badge({ icon, accent }: { icon: IconName; accent?: boolean }) {
-  const { colors, surface } = useTheme();
-  // An empty one is white in every theme, since a dark disc reads as ticked.
-  const blank = surface(SURFACE_COLORS.white);
+  const { colors, plain, surface } = useTheme();
+  // In Dark, a disc of the paper's colour would read as ticked.
+  const blank = surface(plain ? colors.raised : SURFACE_COLORS.white);
   const [fill, ink] =
     icon === 'unchosen'
       ? [blank.fill, blank.ink]

@@ -9,7 +9,7 @@ import { reveal } from '../select/reveal';
 interface Props extends ComponentPropsWithRef<typeof ScrollView> {
   /** False where it follows a caret, or has page buttons of its own. */
   paged?: boolean;
-  /** Draws a line where its content is cut, for when buttons stand just below. */
+  /** Draws a line where its content is cut. Buttons or a margin just below would make it look complete. */
   edged?: boolean;
 }
 

@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, shape = 'form', footer, children }: Prop
         {shape === 'full' ? (
           <Column style={flex.fill}>{content}</Column>
         ) : (
-          <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
+          <Scroller edged style={styles.scroller} contentContainerStyle={styles.content}>
             {asking && heading}
             {content}
             {asking && actions}
