@@ -28,3 +28,11 @@ test('the side of the key that was touched decides the first chip', async ({ pag
   await expectMessage(page, 'I am j');
   await expect(chips(page).first()).toHaveAccessibleName(/^h/);
 });
+
+test('a touch in the gap where four keys meet types the nearest', async ({ page }) => {
+  await onboard(page);
+  await typeText(page, 'a');
+  const { x, y } = (await key(page, 's').boundingBox())!;
+  await page.mouse.click(x + 1, y + 1);
+  await expectMessage(page, 'As');
+});

@@ -118,6 +118,8 @@ export function TouchArea({ selector, control, onPress, bare, style, ...view }: 
   const look = [styles.area, styles.active, style];
   if (!bare) return <View {...view} {...(handlers as ViewProps)} style={look} />;
   const css = { ...LIKE_A_VIEW, ...(StyleSheet.flatten(look) as CSSProperties) };
+  // A touch outside a rounded corner would reach nothing, so only a control that is filled has one.
+  if (css.backgroundColor === 'transparent' && !css.borderWidth) css.borderRadius = 0;
   return <button type="button" {...(view as ComponentProps<'button'>)} {...handlers} style={css} />;
 }
 

@@ -82,6 +82,7 @@ test.each([
 test('the second word of a pair waits only there, and not once it is a habit', async () => {
   const { chips, predictRow, learn } = await testPrediction();
   expect(chips('Sit me ')).toContain('up');
+  expect(predictRow({ lang: 'en', before: 'Keep your mo', count: 4, chips: [] }).words).not.toContain('shut');
   expect(chips('Oh shut ', 'en', 40)).not.toContain('up');
   for (let times = 0; times < 3; times++) await learn('Oh shut up', 'en');
   expect(chips('Oh shut ')[0]).toBe('up');
