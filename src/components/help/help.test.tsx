@@ -13,7 +13,10 @@ test('a tutorial speaks in the user’s voice, and leaves their draft on the Key
   });
   await press('Your first message');
   await advance();
-  for (const name of ['h', 'm', 'Speak', 'Clear', 'Undo', 'Hold', 'Skip', 'Done']) await press(name);
+  for (const name of ['h', 'm', 'Speak', 'Clear', 'Undo', 'Hold', 'Skip', 'Done']) {
+    await press(name);
+    await advance(50);
+  }
   await advance(1000);
   expect(device.sound.said).toMatchObject([{ text: 'Hm', voice: { id: 'en-voice' } }]);
   expect(screen.getByRole('button', { name: 'Your first message, Done' })).toBeOnTheScreen();
