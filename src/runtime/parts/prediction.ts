@@ -41,7 +41,8 @@ export function startPrediction(
     const { active, other } = languages.store.getState();
     void prediction.use(other ? [active, other] : [active]);
   }
-  loadChosen();
+  // Read any sooner, their megabytes would hold up the first frame.
+  needs.onClose(clock.after(0, loadChosen));
   needs.onClose(() => void prediction.use([]));
   needs.onClose(languages.store.subscribe(loadChosen));
   // A browser fetches a pack when it is first chosen, which may be while it is offline.
