@@ -1,4 +1,5 @@
 import type { ThemeName } from '@/types/enums';
+import { remembered } from '@/lib/remembered';
 import type { Appearance } from '@/types/records';
 
 import { isLight, readableShade } from './contrast';
@@ -34,10 +35,10 @@ export function buildTheme({ theme: name, fontScale, keyColor, bgColor }: ThemeC
   const paletteOn = (color: string) =>
     isLight(color) ? PALETTES[plain ? 'starkLight' : 'light'] : PALETTES[plain ? name : 'dark'];
 
-  function surface(color: string): Surface {
+  const surface = remembered((color): Surface => {
     const { ink } = paletteOn(color);
     return { ink, fill: readableShade(color, [ink], least) };
-  }
+  });
 
   const palette = bgColor ? paletteOn(bgColor) : PALETTES[name];
   const ground = bgColor ? readableShade(bgColor, [palette.softInk, palette.accent], least) : palette.ground;
