@@ -1,5 +1,5 @@
-import type { ThemeName } from '@/types/enums';
 import { remembered } from '@/lib/remembered';
+import type { ThemeName } from '@/types/enums';
 import type { Appearance } from '@/types/records';
 
 import { isLight, readableShade } from './contrast';
