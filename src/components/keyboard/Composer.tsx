@@ -18,7 +18,6 @@ import { MessageInput } from './message/MessageInput';
 import { MessageLanguage } from './message/MessageLanguage';
 import { MessageSheet, type SheetExtras } from './message/MessageSheet';
 import { MessageText } from './message/MessageText';
-import { SCAN_ORDER } from './scanOrder';
 import { CHIP_KEYS, usePhysicalKeys } from './usePhysicalKeys';
 
 interface Props extends SheetExtras {
