@@ -111,7 +111,6 @@ export function Onboarding({ signInStep }: Props) {
         </View>
         {short && <View style={styles.title}>{title}</View>}
         <View style={[styles.end, short && flex.fill]}>
-          {' '}
           {first && offersWebPlatform && (
             <Button
               role="link"
