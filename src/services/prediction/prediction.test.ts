@@ -166,6 +166,7 @@ describe('loading', () => {
     await close();
     device.readAsset = () => Promise.reject(new Error('offline'));
     const { prediction, notices } = await startRuntime({ device, clock });
+    await clock.advance(0);
     expect(notices.store.getState().latest).toEqual({
       tone: 'problem',
       text: expect.stringContaining('suggestions'),
@@ -188,6 +189,7 @@ describe('loading', () => {
     damaged[50_000] ^= 1;
     device.readAsset = async (_file, options) => (mendable && options?.afresh ? file : damaged);
     const { prediction } = await startRuntime({ device, clock });
+    await clock.advance(0);
     expect(prediction.store.getState().packs).toEqual({ en: status });
   });
 
@@ -197,7 +199,7 @@ describe('loading', () => {
     const asked = [];
     device.readAsset = (file) => new Promise(() => asked.push(file));
     const { prediction } = await startRuntime({ device, clock });
-    await settle();
+    await clock.advance(0);
     expect(asked.filter((file) => file.includes('/packs/'))).toEqual([expect.stringMatching(/en\.pack$/)]);
     expect(prediction.store.getState().packs).toEqual({ en: 'loading' });
     expect(prediction.predict({ lang: 'en', before: 'he', count: 4 })).toEqual([]);
